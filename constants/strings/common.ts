@@ -1,0 +1,15 @@
+export const commonText = {
+  back: "Back",
+  close: "Close",
+  cancel: "Cancel",
+  retry: "Retry",
+  loading: "Loading",
+  all: "All",
+  tabs: { News: "News", Events: "Events", Weather: "Weather", Dining: "Dining", More: "More" },
+  fictional: "A fictional city: every story, event and business here is made up.",
+  notSaved: "That could not be saved. Free some storage and try again.",
+  cannotOpen: "Nothing on this device could open that link.",
+  crashed: "Something went wrong on this screen",
+  crashedHint: "Your saved stories and settings are safe.",
+  backToNews: "Back to News",
+};

@@ -1,0 +1,58 @@
+export const moreText = {
+  about: "About",
+  privacy: "Privacy",
+  version: (version: string): string => `Version ${version}`,
+  summary: (city: string): string =>
+    `Local news, events and services for the residents of ${city}. Free, with no account and no ads.`,
+  creditsTitle: "Credits",
+  stories: (newsroom: string): string => `Stories by ${newsroom}`,
+  calendars: (names: string[]): string => `Events from ${names.join(", ")}`,
+  credits: [
+    "Weather data by Open-Meteo.com, under CC BY 4.0",
+    "Source Serif 4 by Adobe, under the SIL Open Font License",
+    "Material Design Icons by Pictogrammers, under the Apache License 2.0",
+  ],
+  clear: "Clear all data",
+  confirmClear:
+    "Remove all saved stories, settings, favourites, reminders and 311 reports from this device? This cannot be undone.",
+  cleared: "All data was cleared",
+  notCleared: "Not everything could be cleared. Try again.",
+  shortcut: { short: "Listen", long: "Listen to the news" },
+
+  statement: (hosts: { news: string; calendars: string[]; weather: string; requests: string }) => [
+    {
+      heading: "Nothing is collected",
+      text: "There is no account, no advertising and no analytics. Settings, favourites, reminders and reports are stored on this device.",
+    },
+    {
+      heading: "Stories and events",
+      text: `The app asks ${[...new Set([hosts.news, ...hosts.calendars])].join(", ")} for stories and calendars, and loads pictures from the newsroom and its image hosts. Like any website, they see your internet address. They are sent no identifier.`,
+    },
+    {
+      heading: "Search",
+      text: `The words that you search for in News are sent to ${hosts.news}, if it offers search.`,
+    },
+    {
+      heading: "Weather",
+      text: `The forecast comes from Open-Meteo (${hosts.weather}), for the middle of the city. Your own position is never sent for weather.`,
+    },
+    {
+      heading: "311 reports",
+      text: `When you submit a report, its category, description and location go to ${hosts.requests}, in the link or by way of your clipboard. Your position is read only when you ask for it.`,
+    },
+    {
+      heading: "Listening and notifications",
+      text: "Stories are spoken by a voice installed on this device. Notifications are made on this device too, so no push token leaves it.",
+    },
+    {
+      heading: "Links",
+      text: "Links, sharing and directions open other apps, which have privacy rules of their own.",
+    },
+  ],
+};
+
+/** What the system shows when it asks on the app's behalf. */
+export const permissionText = {
+  location: "Your position fills in the location of a 311 report, when you ask for it.",
+  calendar: "Events are added to your calendar when you ask for it.",
+};

@@ -1,0 +1,41 @@
+export const weatherText = {
+  skies: {
+    clear: "Clear",
+    mainlyClear: "Mainly clear",
+    partlyCloudy: "Partly cloudy",
+    overcast: "Overcast",
+    fog: "Fog",
+    drizzle: "Drizzle",
+    freezing: "Freezing rain",
+    rain: "Rain",
+    showers: "Showers",
+    snow: "Snow",
+    thunder: "Thunderstorms",
+    unknown: "Conditions unknown",
+  },
+  mph: (speed: number): string => `${speed} mph`,
+  kph: (speed: number): string => `${speed} km/h`,
+  feelsLike: "Feels like",
+  wind: "Wind",
+  sunrise: "Sunrise",
+  sunset: "Sunset",
+  forecastForNow: "Forecast for this hour",
+  hourly: "Next 24 hours",
+  daily: "7 days",
+  timesIn: (zone: string): string => `Times in ${zone}`,
+  lastUpdated: (when: string): string => `Last updated ${when}`,
+  stale: "Stale – showing the saved forecast",
+  notLoaded: "No forecast yet – connect to load weather",
+  ranOut: "The saved forecast has run out – connect to update it",
+  credit: "Weather data by Open-Meteo.com",
+  spoken: {
+    degrees: (temperature: string): string =>
+      temperature.includes("°")
+        ? temperature.replace("-", "minus ").replace("°", " degrees")
+        : "unknown",
+    chance: (percent: number | null): string =>
+      percent === null ? "" : `${Math.round(percent)} percent chance of precipitation`,
+    range: (high: string, low: string): string => `high ${high}, low ${low}`,
+    chip: (words: string): string => `Weather: ${words}`,
+  },
+};

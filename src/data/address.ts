@@ -1,0 +1,40 @@
+/** An address so ordinary that every parser agrees on its host. */
+const PLAIN = /^https?:\/\/([a-z0-9.-]+)(?::\d+)?(?:[/?#]|$)/;
+
+/** An absolute `http(s)`, `mailto` or `tel` address, or nothing. */
+export function safeAddress(raw: string | undefined, base?: string): string | undefined {
+  const address = raw?.trim();
+  if (!address) return undefined;
+  // `URL` is written in JavaScript on phones, and a story can hold hundreds of links.
+  if (PLAIN.test(address)) return address;
+  try {
+    const { href } = new URL(address, base);
+    return PLAIN.test(href) || /^(mailto|tel):/.test(href) ? href : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+/** An absolute `http(s)` address, or nothing. */
+export function webAddress(raw: string | undefined, base?: string): string | undefined {
+  const address = safeAddress(raw, base);
+  return address?.startsWith("http") ? address : undefined;
+}
+
+export const hostOf = (address: string): string => PLAIN.exec(address)?.[1] ?? "";
+
+export const domainOf = (address: string): string => hostOf(address).replace(/^www\./, "");
+
+export const withoutScheme = (address: string): string => address.replace(/^https?:\/\//i, "");
+
+/** Adds parameters to an address, ahead of any fragment. Values stay text. */
+export function withQuery(address: string, parameters: Record<string, string | number>): string {
+  const query = Object.entries(parameters)
+    .map(([name, value]) => `${encodeText(name)}=${encodeText(String(value))}`)
+    .join("&");
+  return address.replace(/^[^#]*/, (head) => `${head}${head.includes("?") ? "&" : "?"}${query}`);
+}
+
+/** `encodeURIComponent` throws on half an emoji, which a length limit can leave behind. */
+const encodeText = (text: string): string =>
+  encodeURIComponent(text.replace(/[\ud800-\udfff]/gu, "\ufffd"));

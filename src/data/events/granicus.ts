@@ -1,0 +1,78 @@
+import { problemText } from "@/constants/strings/problems";
+
+import { webAddress } from "../address";
+import { SourceError } from "../http";
+import { pace } from "../pace";
+import { plainLine, plainParagraphs } from "../plainText";
+import { DAY, dayToIso, toIso, wallTime } from "../time/days";
+import { hourOfDay } from "../time/feedDates";
+import { fromWall } from "../time/zone";
+import { fieldText, readXmlItems } from "../xmlItems";
+import { type EventTimes, spanOf, touches, type Window } from "./event";
+import type { Occurrence } from "./ical";
+
+const TITLE = /^(.*)\((\d[^()]*)\)$/;
+const SIDE = /^(?:(\d\d?)\/(\d\d?)\/(\d{4}))?\s*(?:(\d\d?)(?::(\d\d))?\s*([ap])\.?m\.?)?$/i;
+
+function readSide(text: string): { date?: number; time?: number } {
+  const [, month, date, year, hour, minute = 0, half] = SIDE.exec(text.trim()) ?? [];
+  const midnight = year ? wallTime(+year, +month, +date) : NaN;
+  return {
+    date: Number.isNaN(midnight) ? undefined : midnight,
+    time: hour ? wallTime(1970, 1, 1, hourOfDay(+hour, half), +minute) : undefined,
+  };
+}
+
+/** Reads "01/12/2027 6:00 PM - 8:00 PM" or "01/04/2027 - 02/28/2027", on the city's clock. */
+function readTimes(text: string, zone: string): EventTimes | undefined {
+  const [from, to = {}] = text.split(/[-–]/).map(readSide);
+  if (from.date === undefined || Number.isNaN(from.time)) return undefined;
+  const lastDate = Math.max(from.date, to.date ?? 0);
+  if (from.time === undefined) {
+    const [startAt, endAt] = [dayToIso(from.date / DAY), dayToIso(lastDate / DAY + 1)];
+    return { startAt, endAt, allDay: true };
+  }
+  const start = from.date + from.time;
+  const given = lastDate + (to.time ?? (to.date ? DAY : from.time));
+  // "9:00 PM - 1:00 AM" ends the next day.
+  const end = given < start ? given + DAY : given;
+  return {
+    startAt: toIso(fromWall(start, zone)),
+    endAt: end > start ? toIso(fromWall(end, zone)) : undefined,
+    allDay: false,
+  };
+}
+
+/** The events of a Granicus (govAccess) calendar feed, whose times are at the end of each title. */
+export async function readGranicus(
+  xml: string,
+  feedUrl: string,
+  window: Window,
+  onProblem?: (message: string) => void,
+): Promise<Occurrence[]> {
+  const { items, complete } = await readXmlItems(xml);
+  if (!complete) throw new SourceError(problemText.cutOff);
+  const occurrences: Occurrence[] = [];
+  for (const item of items) {
+    await pace();
+    const heading = plainLine(fieldText(item, "title"));
+    const [, name = "", when = ""] = TITLE.exec(heading) ?? [];
+    const times = readTimes(when, window.zone);
+    if (!times) {
+      onProblem?.(problemText.skipped(heading || problemText.unnamed, problemText.noStart));
+      continue;
+    }
+    const { start, over } = spanOf(times, window.zone);
+    if (!touches(start, times.endAt ? over : start, window)) continue;
+    const url = webAddress(fieldText(item, "link"), feedUrl);
+    occurrences.push({
+      ...times,
+      // The guid changes whenever the event is edited.
+      key: url?.match(/\/Event\/(\d+)/i)?.[1] ?? url ?? name,
+      title: name.trim(),
+      description: plainParagraphs(fieldText(item, "description")),
+      url,
+    });
+  }
+  return occurrences;
+}

@@ -1,0 +1,58 @@
+import * as z from "zod/mini";
+
+import { instant } from "../schemas";
+import { DAY } from "../time/days";
+
+export const STORY_LIMIT = 200;
+export const RANKING_LIMIT = 20;
+export const TRENDING_SPAN = 7 * DAY;
+
+/** The spec's Article without its body: all that a list needs. */
+export const storySchema = z.object({
+  id: z.string(),
+  title: z.string(),
+  url: z.string(),
+  author: z.optional(z.string()),
+  publishedAt: instant,
+  excerpt: z.string(),
+  imageUrl: z.optional(z.string()),
+  trendingRank: z.optional(z.number()),
+  fetchedAt: instant,
+  /** When the newsroom last changed it, if it says. */
+  revision: z.optional(z.string()),
+});
+
+export const bodySchema = z.object({
+  html: z.string(),
+  /** What is spoken, a paragraph to a line. */
+  prose: z.string(),
+  /** Visible text that is searched but not spoken: captions, credits, table cells. */
+  aside: z.string(),
+});
+
+export type Story = z.infer<typeof storySchema>;
+export type Body = z.infer<typeof bodySchema>;
+export type Article = { story: Story; body: Body };
+
+/** Stable, so stories of the same moment keep the newsroom's order. ISO times sort as text. */
+export const newestFirst = (stories: Story[]): Story[] =>
+  stories
+    .map((story, place) => ({ story, place, at: story.publishedAt }))
+    .sort((a, b) => (a.at === b.at ? a.place - b.place : a.at < b.at ? 1 : -1))
+    .map(({ story }) => story);
+
+/** The newest 200, then any older ones that the ranking holds. */
+export const trimStories = (stories: Story[]): Story[] =>
+  newestFirst(stories).filter((story, place) => place < STORY_LIMIT || story.trendingRank);
+
+export const latestOf = (stories: Story[]): Story[] => stories.slice(0, STORY_LIMIT);
+
+/** The newsroom's ranking if there is one, else the newest stories of the past seven days. */
+export function trendingOf(stories: Story[], now: number): { ranked: boolean; stories: Story[] } {
+  const ranked = stories
+    .filter((story) => story.trendingRank)
+    .sort((a, b) => (a.trendingRank ?? 0) - (b.trendingRank ?? 0));
+  if (ranked.length > 0) return { ranked: true, stories: ranked };
+  const recent = stories.filter((story) => Date.parse(story.publishedAt) > now - TRENDING_SPAN);
+  return { ranked: false, stories: recent.slice(0, RANKING_LIMIT) };
+}

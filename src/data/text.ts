@@ -1,0 +1,51 @@
+const UNEVEN_SPACE = /\s\s|[^\S ]/;
+
+/** Trims, and turns each run of white space into one space. */
+export function tidy(text: string): string {
+  const trimmed = text.trim();
+  return UNEVEN_SPACE.test(trimmed) ? trimmed.replace(/\s+/g, " ") : trimmed;
+}
+
+/** Where to end a piece of at most `limit` characters: between words, and never inside an emoji. */
+export function cutPoint(text: string, limit: number): number {
+  if (text.length <= limit) return text.length;
+  const space = text.lastIndexOf(" ", limit);
+  if (space > limit / 2) return space;
+  let end = limit;
+  const joins = (at: number): boolean =>
+    /^(?:[\udc00-\udfff\u200d\ufe0f]|\ud83c[\udffb-\udfff])/.test(text.slice(at, at + 2)) ||
+    text[at - 1] === "\u200d";
+  while (end > limit / 2 && joins(end)) end--;
+  return end;
+}
+
+export const shorten = (text: string, limit: number): string =>
+  text.length <= limit ? text : `${text.slice(0, cutPoint(text, limit - 1))}…`;
+
+/** Joins the parts that are there, so that no separator is left stray. */
+export const joinParts = (parts: (string | false | null | undefined)[], separator = " · "): string =>
+  parts.filter(Boolean).join(separator);
+
+/** A short id, safe in a link or a file name, that is always the same for the same text. */
+export function fingerprint(text: string): string {
+  let low = 0x811c9dc5;
+  let high = 0x9747b28c;
+  for (let index = 0; index < text.length; index++) {
+    const code = text.charCodeAt(index);
+    low = Math.imul(low ^ code, 0x01000193);
+    high = Math.imul(high ^ code, 0x5bd1e995) ^ (high >>> 15);
+  }
+  return (high >>> 0).toString(36) + (low >>> 0).toString(36);
+}
+
+export function escapeHtml(text: string): string {
+  // Most text holds none of these, and on Hermes `includes` is far cheaper than a pattern.
+  let escaped = text;
+  if (escaped.includes("&")) escaped = escaped.replace(/&/g, "&amp;");
+  if (escaped.includes("<")) escaped = escaped.replace(/</g, "&lt;");
+  if (escaped.includes(">")) escaped = escaped.replace(/>/g, "&gt;");
+  return escaped;
+}
+
+export const escapeAttribute = (text: string): string =>
+  text.includes('"') ? escapeHtml(text).replace(/"/g, "&quot;") : escapeHtml(text);

@@ -1,0 +1,33 @@
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
+
+export const MINUTE = millisecondsInMinute;
+export const HOUR = millisecondsInHour;
+export const DAY = millisecondsInDay;
+
+/** A calendar day with no zone, counted from 1 January 1970: the next day is always `day + 1`. */
+export type Day = number;
+
+export const toIso = (time: number): string => new Date(time).toISOString();
+
+/** From "2027-01-06". */
+export const parseDay = (date: string): Day => Date.parse(`${date}T00:00:00Z`) / DAY;
+
+/** To "2027-01-06". */
+export const dayToIso = (day: Day): string => toIso(day * DAY).slice(0, 10);
+
+/** 0 is Sunday. */
+export const weekdayOf = (day: Day): number => (day + 4) % 7;
+
+/** A clock reading as if it were UTC, or NaN when no such date or time exists. */
+export function wallTime(
+  year: number,
+  month: number,
+  date: number,
+  hour = 0,
+  minute = 0,
+  second = 0,
+): number {
+  const midnight = Date.UTC(year, month - 1, date);
+  const exists = new Date(midnight).getUTCMonth() === month - 1 && hour <= 24 && minute < 60;
+  return exists ? midnight + hour * HOUR + minute * MINUTE + second * 1000 : NaN;
+}

@@ -1,0 +1,54 @@
+import { tzOffset } from "@date-fns/tz/tzOffset";
+
+import { DAY, type Day, MINUTE } from "./days";
+
+/** No zone changes its clocks twice within this span. */
+const SPAN = 14 * DAY;
+
+type Span = { before: number; changesAt: number; after: number };
+
+const spansByZone = new Map<string, Map<number, Span>>();
+
+const askSystem = (zone: string, time: number): number => tzOffset(zone, new Date(time)) * MINUTE;
+
+function measureSpan(zone: string, start: number): Span {
+  let low = start;
+  let high = start + SPAN;
+  const before = askSystem(zone, low);
+  const after = askSystem(zone, high);
+  while (before !== after && high - low > MINUTE) {
+    const middle = low + Math.floor((high - low) / 2 / MINUTE) * MINUTE;
+    if (askSystem(zone, middle) === before) low = middle;
+    else high = middle;
+  }
+  return { before, changesAt: high, after };
+}
+
+/** Milliseconds ahead of UTC. Cached, because on Hermes each `Intl` call goes to the system. */
+export function offsetAt(time: number, zone: string): number {
+  let spans = spansByZone.get(zone);
+  if (!spans) spansByZone.set(zone, (spans = new Map()));
+  const index = Math.floor(time / SPAN);
+  let span = spans.get(index);
+  if (!span) spans.set(index, (span = measureSpan(zone, index * SPAN)));
+  return time < span.changesAt ? span.before : span.after;
+}
+
+/** `tzOffset` alone would take any text that holds "-05:00" for a zone. */
+export const isIanaZone = (name: string): boolean =>
+  /^[a-z]\w*(\/[\w+-]+)*$/i.test(name) && !Number.isNaN(askSystem(name, 0));
+
+/** What the zone's clocks read at `time`, as if it were UTC. */
+export const toWall = (time: number, zone: string): number => time + offsetAt(time, zone);
+
+/** As in RFC 5545: a repeated reading means its first moment, and a skipped one moves forward. */
+export function fromWall(wall: number, zone: string): number {
+  const earlier = wall - offsetAt(wall - DAY, zone);
+  if (toWall(earlier, zone) === wall) return earlier;
+  const later = wall - offsetAt(wall + DAY, zone);
+  return toWall(later, zone) === wall ? later : earlier;
+}
+
+export const dayAt = (time: number, zone: string): Day => Math.floor(toWall(time, zone) / DAY);
+
+export const startOfDay = (day: Day, zone: string): number => fromWall(day * DAY, zone);

@@ -1,0 +1,33 @@
+import * as z from "zod/mini";
+
+import { instant } from "../schemas";
+import { HOUR } from "../time/days";
+
+export const REFRESH_AFTER = HOUR;
+export const STALE_AFTER = 6 * HOUR;
+
+/** The provider can leave out any value, and a missing one must never read as zero. */
+const reading = z.nullable(z.number());
+
+/** The spec's WeatherSnapshot: metric, with ISO times. */
+export const weatherSchema = z.object({
+  fetchedAt: instant,
+  current: z.object({ tempC: reading, code: reading, windKph: reading, feelsC: reading }),
+  hourly: z.array(z.object({ time: instant, tempC: reading, precipProb: reading, code: reading })),
+  daily: z.array(
+    z.object({
+      date: instant,
+      code: reading,
+      maxC: reading,
+      minC: reading,
+      precipProb: reading,
+      precipSumMm: reading,
+      snowCm: reading,
+      sunrise: z.nullable(instant),
+      sunset: z.nullable(instant),
+    }),
+  ),
+});
+
+export type WeatherSnapshot = z.infer<typeof weatherSchema>;
+export type DayForecast = WeatherSnapshot["daily"][number];

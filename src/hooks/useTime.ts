@@ -1,0 +1,46 @@
+import { useSyncExternalStore } from "react";
+import { AppState } from "react-native";
+
+import { type Day, MINUTE } from "@/src/data/time/days";
+import type { Clock } from "@/src/data/time/format";
+import { dayAt } from "@/src/data/time/zone";
+import { now, readClock } from "@/src/services/environment";
+import { observable } from "@/src/services/observable";
+
+export type Time = { now: number; today: Day; clock: Clock };
+
+function read(): Time {
+  const clock = readClock();
+  return { now: now(), today: dayAt(now(), clock.zone), clock };
+}
+
+const time = observable(read());
+let readers = 0;
+let stopTicking: (() => void) | undefined;
+
+/** One timer for all screens, on the minute, so that a screen left open passes midnight rightly. */
+function startTicking(): () => void {
+  let timer: ReturnType<typeof setTimeout>;
+  function tick(): void {
+    clearTimeout(timer);
+    timer = setTimeout(tick, MINUTE - (now() % MINUTE));
+    time.set(read());
+  }
+  const states = AppState.addEventListener("change", tick);
+  tick();
+  return () => {
+    clearTimeout(timer);
+    states.remove();
+  };
+}
+
+function subscribe(listener: () => void): () => void {
+  const unsubscribe = time.subscribe(listener);
+  if (readers++ === 0) stopTicking = startTicking();
+  return () => {
+    unsubscribe();
+    if (--readers === 0) stopTicking?.();
+  };
+}
+
+export const useTime = (): Time => useSyncExternalStore(subscribe, time.get, time.get);

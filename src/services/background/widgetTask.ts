@@ -1,0 +1,2 @@
+// Only Android's widgets call back into the app.
+export const registerWidgetTask = (): void => undefined;

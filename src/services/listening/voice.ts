@@ -1,0 +1,87 @@
+import * as Speech from "expo-speech";
+
+import { within } from "@/src/data/pace";
+import { type Accent, ACCENTS } from "@/src/data/settings";
+
+import { observable } from "../observable";
+import type { Utterance, Voice } from "./ports";
+import { LIST_IS_STEADY, voiceOptions } from "./voiceOptions";
+
+const START_WITHIN = 8000;
+/** A browser with no voices never answers. */
+const LIST_WAIT = 5000;
+/** Several times slower than any voice, so that only a hung engine runs out of time. */
+const MS_PER_CHARACTER = 250;
+const END_GRACE = 10_000;
+
+/** The accents that have a voice, once the list has loaded. */
+export const installedAccents = observable<Accent[] | undefined>(undefined);
+
+let known: Speech.Voice[] = [];
+let speaking: Utterance | undefined;
+let watchdog: ReturnType<typeof setTimeout> | undefined;
+
+/** Only voices on the device: a network voice would send the story away. */
+function bestVoice(voices: Speech.Voice[], accent?: Accent): Speech.Voice | undefined {
+  const language = new RegExp(accent ? `^en[-_]${accent}\\b` : "^en(?![a-z])", "i");
+  const matching = voices.filter(
+    (voice) => language.test(voice.language) && (voice as Speech.WebVoice).localService !== false,
+  );
+  return matching.find(({ quality }) => quality === "Enhanced") ?? matching[0];
+}
+
+export async function loadVoices(): Promise<Speech.Voice[]> {
+  const voices = await within(LIST_WAIT, Speech.getAvailableVoicesAsync()).catch(() => undefined);
+  // Android's first list can be empty while its engine starts.
+  if (!voices?.length) return known;
+  known = voices;
+  const accents = ACCENTS.filter((accent) => bestVoice(voices, accent));
+  if (accents.join() !== installedAccents.get()?.join()) installedAccents.set(accents);
+  return voices;
+}
+
+function stop(): void {
+  clearTimeout(watchdog);
+  if (!speaking) return;
+  speaking = undefined;
+  Speech.stop().catch(() => undefined);
+}
+
+async function speak(utterance: Utterance): Promise<void> {
+  stop();
+  speaking = utterance;
+  const { text, accent, speed } = utterance;
+  // iOS can report an utterance as done because it was stopped.
+  const ifCurrent = (action: () => void) => (): void => void (speaking === utterance && action());
+  const fail = ifCurrent(() => {
+    stop();
+    utterance.onError();
+  });
+  // iOS reports no errors at all, so silence has to count as one.
+  const expectWithin = (milliseconds: number): void => {
+    clearTimeout(watchdog);
+    watchdog = setTimeout(fail, milliseconds);
+  };
+  expectWithin(START_WITHIN);
+
+  // Waiting for the list also waits for Android's engine, whose `stop` misses what came earlier.
+  const voices = LIST_IS_STEADY && known.length > 0 ? known : await loadVoices();
+  if (speaking !== utterance) return;
+  const voice = bestVoice(voices, accent) ?? bestVoice(voices, "us") ?? bestVoice(voices);
+  if (!voice && voices.length > 0) return fail();
+  Speech.speak(text, {
+    ...voiceOptions(voice, speed),
+    onStart: ifCurrent(() => {
+      expectWithin(END_GRACE + (text.length * MS_PER_CHARACTER) / speed);
+      utterance.onStart();
+    }),
+    onDone: ifCurrent(() => {
+      clearTimeout(watchdog);
+      speaking = undefined;
+      utterance.onDone();
+    }),
+    onError: fail,
+  });
+}
+
+export const deviceVoice: Voice = { speak: (utterance) => void speak(utterance), stop };

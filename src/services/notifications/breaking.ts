@@ -1,0 +1,58 @@
+import { noticeText } from "@/constants/strings/notifications";
+import { paths } from "@/src/data/links";
+import { latestOf, type Story } from "@/src/data/news/story";
+import type { Store } from "@/src/storage/database";
+import { settingsSlot } from "@/src/storage/personal";
+
+import { database, now } from "../environment";
+import { localPush } from "./localPush";
+import type { PushMessage, PushService } from "./ports";
+import { scheduler } from "./scheduler";
+
+const IDS_REMEMBERED = 50;
+
+/** A real sender would be plugged in here. */
+export const pushService: PushService = localPush;
+
+async function announce({ articleId, title }: PushMessage): Promise<void> {
+  const store = database.open();
+  let isNew = false;
+  await store.update(settingsSlot, (settings) => {
+    const { notif, pushToken, lastBreakingId, earlierBreakingIds } = settings;
+    const seen = [...(lastBreakingId ? [lastBreakingId] : []), ...earlierBreakingIds];
+    isNew = notif.breaking && !!pushToken && !seen.includes(articleId);
+    if (!isNew) return settings;
+    return { ...settings, lastBreakingId: articleId, earlierBreakingIds: seen.slice(0, IDS_REMEMBERED) };
+  });
+  if (!isNew || store.abandoned.aborted) return;
+  await scheduler.showNow({
+    id: `breaking-${articleId}`,
+    channel: "breaking",
+    at: now(),
+    title: noticeText.names.breaking,
+    body: title,
+    link: paths.story(articleId),
+  });
+}
+
+/** Called at the entry file's module scope, since messages come with no screen mounted. */
+export const registerBreakingNews = (): void => void pushService.onMessage(announce);
+
+/** Registers or unregisters to match the toggle. A failure leaves it on, for the next launch. */
+export async function syncPushToken(store: Store): Promise<void> {
+  const { notif, pushToken } = await store.read(settingsSlot);
+  if (notif.breaking === !!pushToken) return;
+  const asking = notif.breaking ? pushService.register() : pushService.unregister();
+  const token = (await asking.catch(() => null)) ?? undefined;
+  await store.update(settingsSlot, (settings) => ({ ...settings, pushToken: token }));
+}
+
+/** Plays the sender: tells of the newest story that a background refresh has brought. */
+export async function sendNewest(store: Store, before: Story[], after: Story[]): Promise<void> {
+  const { breakingSince = Infinity } = await store.read(settingsSlot);
+  const [newest] = latestOf(after);
+  const found = newest && before.length > 0 && !before.some(({ id }) => id === newest.id);
+  if (found && Date.parse(newest.publishedAt) >= breakingSince) {
+    await localPush.emit({ articleId: newest.id, title: newest.title });
+  }
+}

@@ -1,0 +1,32 @@
+import type { Channel, Notice } from "@/src/data/notifications/notice";
+
+/** A notification that the system holds. `mark` changes whenever anything about it does. */
+export type Pending = { id: string; mark?: string; at?: number; channel?: Channel };
+
+/** The system's notifications. */
+export type Scheduler = {
+  /** False in a browser, which only keeps the plan. */
+  delivers: boolean;
+  isAllowed(): Promise<boolean>;
+  /** Shows the system's prompt, if it still will. */
+  askPermission(): Promise<boolean>;
+  openSettings(): void;
+  pending(): Promise<Pending[]>;
+  schedule(notice: Notice, mark: string): Promise<void>;
+  showNow(notice: Notice): Promise<void>;
+  cancel(id: string): Promise<void>;
+  /** Cancels what is pending and dismisses what is showing. */
+  clear(): Promise<void>;
+  /** The link of the notification that opened the app, given once. */
+  takeOpeningTap(): string | undefined;
+  onTap(listener: (link: string) => void): () => void;
+};
+
+export type PushMessage = { articleId: string; title: string };
+
+/** The spec's interface for Breaking News. */
+export type PushService = {
+  register(): Promise<string | null>;
+  onMessage(listener: (message: PushMessage) => Promise<void>): () => void;
+  unregister(): Promise<void>;
+};

@@ -1,0 +1,22 @@
+import { noticeText } from "@/constants/strings/notifications";
+
+import { showToast } from "../toast";
+import type { Scheduler } from "./ports";
+
+const hasPermissions = "Notification" in window;
+const nothing = (): Promise<void> => Promise.resolve();
+
+/** A page cannot schedule anything, so only the permission is real. Screens show the plan. */
+export const scheduler: Scheduler = {
+  delivers: false,
+  isAllowed: async () => !hasPermissions || Notification.permission === "granted",
+  askPermission: async () => !hasPermissions || (await Notification.requestPermission()) === "granted",
+  openSettings: () => showToast(noticeText.browserSettings),
+  pending: async () => [],
+  schedule: nothing,
+  showNow: nothing,
+  cancel: nothing,
+  clear: nothing,
+  takeOpeningTap: () => undefined,
+  onTap: () => () => undefined,
+};

@@ -1,0 +1,3 @@
+export const serverOrigin = window.location.origin;
+
+export const conditionalRequests = false;

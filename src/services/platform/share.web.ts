@@ -1,0 +1,11 @@
+import { newsText } from "@/constants/strings/news";
+import type { Story } from "@/src/data/news/story";
+
+import { copyText } from "../outside";
+import { showToast } from "../toast";
+
+export async function shareStory({ title, url }: Story): Promise<void> {
+  // Closing the sheet rejects.
+  if (navigator.share) await navigator.share({ title, url }).catch(() => undefined);
+  else if (await copyText(`${title}\n${url}`)) showToast(newsText.copied);
+}

@@ -1,0 +1,43 @@
+import { xmlOf } from "@/src/data/http";
+import { publishedTime, toArticles } from "@/src/data/news/entry";
+import { isLocked, readFeed } from "@/src/data/news/feed";
+import { STORY_LIMIT } from "@/src/data/news/story";
+import { toIso } from "@/src/data/time/days";
+
+import type { Job } from "./job";
+import { openShelf } from "./shelf";
+
+const FIRST_PAGE = 10;
+const VALIDATORS = { etag: "If-None-Match", "last-modified": "If-Modified-Since" };
+
+/** Merges a feed into the saved stories. A feed is short, so absence from it deletes nothing. */
+export async function refreshFeed(job: Job): Promise<void> {
+  const { city, get, now } = job;
+  const shelf = await openShelf(job);
+  const { before, reading } = shelf;
+  const checkedAt = toIso(now);
+
+  // "Not modified" is no help when something saved needs fetching again.
+  const whole = before.stories.length > 0 && before.stories.every(({ id }) => shelf.holds(id));
+  const reply = await get(city.newsroom.url, job.conditional && whole ? before.validators : undefined);
+  if (reply.status === 304) return shelf.finish({ checkedAt });
+
+  const all = await readFeed(xmlOf(reply), city.newsroom.url, city.timeZone);
+  for (const { id } of all.filter(isLocked)) shelf.stories.delete(id);
+  const entries = all
+    .filter((entry) => !isLocked(entry))
+    .map((entry, place) => ({ entry, place, time: publishedTime(entry, reading) }))
+    .sort((a, b) => b.time - a.time || a.place - b.place)
+    .slice(0, STORY_LIMIT)
+    .map(({ entry }) => entry);
+  for (const batch of [entries.slice(0, FIRST_PAGE), entries.slice(FIRST_PAGE)]) {
+    if (batch.length > 0) await shelf.save(await toArticles(batch, reading), { checkedAt });
+  }
+
+  const validators: Record<string, string> = {};
+  for (const [given, sent] of Object.entries(VALIDATORS)) {
+    const value = reply.headers.get(given);
+    if (value) validators[sent] = value;
+  }
+  await shelf.finish({ checkedAt, validators });
+}

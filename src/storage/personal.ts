@@ -1,0 +1,14 @@
+import { favouriteSchema } from "@/src/data/dining/restaurant";
+import { reminderSchema } from "@/src/data/events/reminders";
+import { EMPTY_FORM, formSchema, reportSchema } from "@/src/data/report";
+import { listOf } from "@/src/data/schemas";
+import { DEFAULT_SETTINGS, settingsSchema } from "@/src/data/settings";
+
+import { personalSlot } from "./database";
+
+export const settingsSlot = personalSlot("settings", settingsSchema, DEFAULT_SETTINGS);
+export const favouritesSlot = personalSlot("favourites", listOf(favouriteSchema), []);
+export const remindersSlot = personalSlot("reminders", listOf(reminderSchema), []);
+export const reportsSlot = personalSlot("reports", listOf(reportSchema), []);
+export const reportFormSlot = personalSlot("report-form", formSchema, EMPTY_FORM);
+

@@ -1,0 +1,87 @@
+// The shared cache: the little that each widget needs, with times as numbers.
+import * as z from "zod/mini";
+
+import type { City } from "@/src/data/city";
+import { maybe } from "@/src/data/schemas";
+import { weatherSchema } from "@/src/data/weather/snapshot";
+import { cacheSlot, type Slot } from "@/src/storage/database";
+import { cityKey } from "@/src/storage/sources";
+
+const headlineSchema = z.object({
+  id: z.string(),
+  title: z.string(),
+  at: z.number(),
+  /** The name of its thumbnail's file. */
+  image: z.optional(z.string()),
+});
+
+const storiesSchema = z.object({
+  fetchedAt: z.number(),
+  ranked: z.boolean(),
+  stories: z.array(headlineSchema),
+});
+
+const happeningSchema = z.object({
+  id: z.string(),
+  title: z.string(),
+  place: z.optional(z.string()),
+  allDay: z.boolean(),
+  hasEnd: z.boolean(),
+  start: z.number(),
+  over: z.number(),
+  firstDay: z.number(),
+  lastDay: z.number(),
+});
+
+const eventsSchema = z.object({
+  hasCalendars: z.boolean(),
+  /** Of the calendar read most lately, and of the one read least lately. */
+  fetchedAt: z.number(),
+  oldestAt: z.number(),
+  /** The last day that all of its calendars are known for. */
+  coveredDay: z.number(),
+  events: z.array(happeningSchema),
+});
+
+const forecastSchema = z.object({ fetchedAt: z.number(), snapshot: weatherSchema });
+
+export type Headline = z.infer<typeof headlineSchema>;
+export type StoriesData = z.infer<typeof storiesSchema>;
+export type Happening = z.infer<typeof happeningSchema>;
+export type EventsData = z.infer<typeof eventsSchema>;
+export type WeatherData = z.infer<typeof forecastSchema>;
+
+export type WidgetData = {
+  latest: StoriesData;
+  trending: StoriesData;
+  events: EventsData;
+  meetings: EventsData;
+  weather: WeatherData;
+};
+
+/** What a widget shows and since when, and any newer data with the moment that it takes over. */
+export type WidgetRecord<Data> = { current: Data; since: number; pending?: { data: Data; at: number } };
+export type WidgetCache = { [Kind in keyof WidgetData]?: WidgetRecord<WidgetData[Kind]> };
+
+/** A damaged record costs its own widget alone. */
+const recordOf = <Data>(data: z.ZodMiniType<Data>): ReturnType<typeof maybe<WidgetRecord<Data>>> =>
+  maybe(
+    z.object({
+      current: data,
+      since: z.number(),
+      pending: z.optional(z.object({ data, at: z.number() })),
+    }) as z.ZodMiniType<WidgetRecord<Data>>,
+  );
+
+const cacheSchema = z.object({
+  latest: recordOf(storiesSchema.check(z.refine(({ stories }) => stories.length > 0))),
+  trending: recordOf(storiesSchema),
+  events: recordOf(eventsSchema),
+  meetings: recordOf(eventsSchema),
+  weather: recordOf(forecastSchema),
+});
+
+const NO_CACHE: WidgetCache = {};
+
+export const widgetSlot = (city: City): Slot<WidgetCache> =>
+  cacheSlot<WidgetCache>(`widgets/${cityKey(city)}`, cacheSchema, NO_CACHE);

@@ -1,0 +1,36 @@
+import { widgetText } from "@/constants/strings/widgets";
+
+import type { WidgetData, WidgetRecord } from "../data";
+import type { WidgetKind } from "../kinds";
+import { eventsWidget } from "./events";
+import type { Face } from "./face";
+import { expiredDesign, messageDesign, type Scene, type Widget } from "./states";
+import { latestWidget, trendingWidget } from "./stories";
+import { fitDesign } from "./type";
+import { weatherWidget } from "./weather";
+
+export const WIDGETS: { [Kind in WidgetKind]: Widget<WidgetData[Kind]> } = {
+  latest: latestWidget,
+  trending: trendingWidget,
+  events: eventsWidget("events"),
+  meetings: eventsWidget("meetings"),
+  weather: weatherWidget,
+};
+
+/** The data that a widget shows at this moment. */
+export const dataAt = <Data>(record: WidgetRecord<Data> | undefined, now: number): Data | undefined =>
+  record?.pending && now >= record.pending.at ? record.pending.data : record?.current;
+
+/** What a widget shows: a pure function of its shared cache, the time and its box. */
+export function faceOf<Kind extends WidgetKind>(
+  kind: Kind,
+  record: WidgetRecord<WidgetData[Kind]> | undefined,
+  scene: Scene,
+): Face {
+  const data = dataAt(record, scene.now);
+  const widget = WIDGETS[kind];
+  if (!data) return fitDesign(messageDesign(kind, widgetText.load), scene.box);
+  const expired = scene.now >= widget.expiresAt(data, scene);
+  const design = expired ? expiredDesign(kind, data.fetchedAt, scene) : widget.design(data, scene);
+  return fitDesign(design, scene.box);
+}

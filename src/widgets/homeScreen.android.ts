@@ -1,0 +1,38 @@
+import { Directory, Paths } from "expo-file-system";
+import { PixelRatio } from "react-native";
+import { getWidgetInfo, requestPinWidget, requestWidgetUpdateById } from "react-native-android-widget";
+
+import { androidBox, USUAL_BOXES } from "./boxes";
+import { faceOf } from "./faces";
+import type { WidgetHost } from "./host";
+import { NATIVE_NAMES } from "./kinds";
+import { androidLayout } from "./renderers/androidLayout";
+
+export const homeScreen: WidgetHost = {
+  // Not the cache folder, which Android may empty while a widget still needs its pictures.
+  folder: new Directory(Paths.document, "widgets").uri.replace(/\/?$/, "/"),
+
+  boxes() {
+    const { small, medium } = USUAL_BOXES;
+    const fontScale = PixelRatio.getFontScale();
+    return {
+      small: androidBox(small.width, small.height, fontScale),
+      medium: androidBox(medium.width, medium.height, fontScale),
+    };
+  },
+
+  async publish(kinds, cache, now, setting) {
+    for (const kind of kinds) {
+      const widgetName = NATIVE_NAMES[kind];
+      for (const { widgetId, width, height } of await getWidgetInfo(widgetName)) {
+        // Some launchers report no size at first, and send a resize once they know it.
+        if (width <= 0 || height <= 0) continue;
+        const box = androidBox(width, height, PixelRatio.getFontScale());
+        const layout = androidLayout(faceOf(kind, cache[kind], { ...setting, now, box }), this.folder);
+        await requestWidgetUpdateById({ widgetName, widgetId, renderWidget: () => layout });
+      }
+    }
+  },
+
+  add: (kind) => requestPinWidget({ widgetName: NATIVE_NAMES[kind] }),
+};

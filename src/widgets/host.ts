@@ -1,0 +1,15 @@
+import type { Boxes } from "./boxes";
+import type { WidgetCache } from "./data";
+import type { Setting } from "./faces/states";
+import type { WidgetKind } from "./kinds";
+
+/** A platform's home screen. */
+export type WidgetHost = {
+  /** The boxes of this phone's widgets, as far as they are known. */
+  boxes(): Boxes;
+  /** Where the widgets can read thumbnails, ending in "/". A browser has no such place. */
+  folder: string;
+  publish(kinds: readonly WidgetKind[], cache: WidgetCache, now: number, setting: Setting): Promise<void>;
+  /** Asks the home screen to add a widget, where an app may. False if it cannot. */
+  add?: (kind: WidgetKind) => Promise<boolean>;
+};
