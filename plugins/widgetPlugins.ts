@@ -1,0 +1,46 @@
+import type { ExpoConfig } from "expo/config";
+import type { WithAndroidWidgetsParams } from "react-native-android-widget";
+
+import { widgetText } from "../constants/strings/widgets";
+import { ANDROID_LIMITS } from "../src/widgets/boxes";
+import { NATIVE_NAMES, WIDGET_KINDS } from "../src/widgets/kinds";
+
+const ICON_FONT =
+  "./node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf";
+
+/** Declares the five widgets to each platform's library. */
+export function widgetPlugins(appId: string): NonNullable<ExpoConfig["plugins"]> {
+  const ios = {
+    bundleIdentifier: `${appId}.widgets`,
+    groupIdentifier: `group.${appId}`,
+    widgets: WIDGET_KINDS.map((kind) => ({
+      name: NATIVE_NAMES[kind],
+      displayName: widgetText.names[kind],
+      description: widgetText.descriptions[kind],
+      supportedFamilies: ["systemSmall", "systemMedium"],
+      // The faces measure their text against the whole box and draw their own margins.
+      contentMarginsDisabled: true,
+    })),
+  };
+  const android: WithAndroidWidgetsParams = {
+    fonts: [ICON_FONT],
+    widgets: WIDGET_KINDS.map((kind) => ({
+      name: NATIVE_NAMES[kind],
+      label: widgetText.names[kind],
+      description: widgetText.descriptions[kind],
+      previewImage: `./assets/widgets/${kind}.png`,
+      minWidth: `${ANDROID_LIMITS.small}dp`,
+      minHeight: `${ANDROID_LIMITS.lowest}dp`,
+      maxResizeWidth: `${ANDROID_LIMITS.widest}dp`,
+      maxResizeHeight: `${ANDROID_LIMITS.tallest}dp`,
+      targetCellWidth: 4,
+      targetCellHeight: 2,
+      resizeMode: "horizontal|vertical",
+      updatePeriodMillis: 30 * 60_000,
+    })),
+  };
+  return [
+    ["expo-widgets", ios],
+    ["react-native-android-widget", android],
+  ];
+}

@@ -1,0 +1,22 @@
+import { type ConfigPlugin, withEntitlementsPlist, withInfoPlist } from "expo/config-plugins";
+
+const UNUSED_KEYS = [
+  "NSSupportsLiveActivities",
+  "NSSupportsLiveActivitiesFrequentUpdates",
+  // From iOS 17 the system's event form needs no permission.
+  "NSCalendarsFullAccessUsageDescription",
+];
+
+/** Removes what other plugins always declare, and a store review would ask about. */
+const withoutUnusedCapabilities: ConfigPlugin = (config) => {
+  const withoutPush = withEntitlementsPlist(config, (mod) => {
+    delete mod.modResults["aps-environment"];
+    return mod;
+  });
+  return withInfoPlist(withoutPush, (mod) => {
+    for (const key of UNUSED_KEYS) delete mod.modResults[key];
+    return mod;
+  });
+};
+
+export default withoutUnusedCapabilities;
