@@ -12,7 +12,12 @@ export type Newsroom = {
   newsletterUrl?: string;
 };
 
-export type Calendar = { name: string; kind: "ical" | "granicus"; source: EventSource; url: string };
+export type Calendar = {
+  name: string;
+  kind: "ical" | "granicus";
+  source: EventSource;
+  url: string;
+};
 
 /** The request page's own names for the parameters that it can be given. */
 export type Prefill = { category?: string; description?: string; location?: string };

@@ -23,8 +23,10 @@ export const shorten = (text: string, limit: number): string =>
   text.length <= limit ? text : `${text.slice(0, cutPoint(text, limit - 1))}…`;
 
 /** Joins the parts that are there, so that no separator is left stray. */
-export const joinParts = (parts: (string | false | null | undefined)[], separator = " · "): string =>
-  parts.filter(Boolean).join(separator);
+export const joinParts = (
+  parts: (string | false | null | undefined)[],
+  separator = " · ",
+): string => parts.filter(Boolean).join(separator);
 
 /** A short id, safe in a link or a file name, that is always the same for the same text. */
 export function fingerprint(text: string): string {

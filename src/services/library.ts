@@ -108,7 +108,9 @@ export function createLibrary(
       for (let start = 0; start < unread.length; start += BODIES_PER_READ) {
         const batch = unread.slice(start, start + BODIES_PER_READ);
         const bodies = await database.open().readMany(batch.map(({ id }) => bodySlot(city, id)));
-        batch.forEach(({ id, title }, at) => searchTexts.set(id, searchableText(title, bodies[at])));
+        batch.forEach(({ id, title }, at) =>
+          searchTexts.set(id, searchableText(title, bodies[at])),
+        );
         await pace();
       }
       return stories.filter(({ id }) => matchesAll(searchTexts.get(id) ?? "", words));

@@ -11,4 +11,3 @@ export const favouritesSlot = personalSlot("favourites", listOf(favouriteSchema)
 export const remindersSlot = personalSlot("reminders", listOf(reminderSchema), []);
 export const reportsSlot = personalSlot("reports", listOf(reportSchema), []);
 export const reportFormSlot = personalSlot("report-form", formSchema, EMPTY_FORM);
-

@@ -64,7 +64,11 @@ export async function readCalendars(store: Store, city: City): Promise<CalendarS
   return city.calendars.map((calendar, index) => ({ calendar, saved: saved[index] }));
 }
 
-export type Saved = { news: SavedNews; calendars: CalendarState[]; weather: WeatherSnapshot | null };
+export type Saved = {
+  news: SavedNews;
+  calendars: CalendarState[];
+  weather: WeatherSnapshot | null;
+};
 
 /** All that widgets and notifications are made from. */
 export async function readSaved(store: Store, city: City): Promise<Saved> {

@@ -70,7 +70,9 @@ function startsOf(block: string, start: Stamp, read: StampReader, near: Window):
   const wanted = starts.filter(({ wall }) => wall >= near.from && wall <= near.to);
   if (wanted.length === 0) return wanted;
   const taken = stampsOf(block, "EXDATE", read, start);
-  return wanted.filter((stamp) => !taken.some((other) => isSame(other, stamp)) && taken.push(stamp));
+  return wanted.filter(
+    (stamp) => !taken.some((other) => isSame(other, stamp)) && taken.push(stamp),
+  );
 }
 
 const nameOf = (stamp: Stamp, allDay: boolean): string =>

@@ -15,7 +15,8 @@ export type Zone = { fromWall: (wall: number) => number; toWall: (time: number) 
 export type Stamp = { wall: number; zone: Zone; allDay: boolean };
 
 const PARTS = /^((?:[^:"]|"[^"]*")*):(.*)/;
-const DATE = /^(\d{4})-?(\d\d)-?(\d\d)(?:[T ](\d\d):?(\d\d):?(\d\d)?(?:\.\d+)?(Z|[+-]\d\d:?\d\d)?|T?Z?)$/i;
+const DATE =
+  /^(\d{4})-?(\d\d)-?(\d\d)(?:[T ](\d\d):?(\d\d):?(\d\d)?(?:\.\d+)?(Z|[+-]\d\d:?\d\d)?|T?Z?)$/i;
 
 /** Every line of one property in a block, unfolded. */
 export function linesOf(block: string, name: string, limit = Infinity): Line[] {
@@ -26,7 +27,7 @@ export function linesOf(block: string, name: string, limit = Infinity): Line[] {
     const from = at + start.length;
     if (block[from] !== ":" && block[from] !== ";") continue;
     let text = "";
-    for (let piece = from; ; ) {
+    for (let piece = from; ;) {
       const found = block.indexOf("\n", piece);
       const end = found < 0 ? block.length : found;
       text += block.slice(piece, block[end - 1] === "\r" ? end - 1 : end);
@@ -52,7 +53,7 @@ const unescape = (_pair: string, character: string): string =>
 /** The text of each `BEGIN:<name>` to `END:<name>`, up to any alarm inside it. */
 export function* blocksOf(text: string, name: string): Generator<string> {
   const [begin, end] = [`\nBEGIN:${name}`, `\nEND:${name}`];
-  for (let at = text.indexOf(begin); at >= 0; ) {
+  for (let at = text.indexOf(begin); at >= 0;) {
     const next = text.indexOf(begin, at + 1);
     const piece = text.slice(at, next < 0 ? undefined : next);
     const close = piece.indexOf(end);

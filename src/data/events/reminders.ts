@@ -25,7 +25,11 @@ export const reminderSchema = z.object({
 export type Reminder = z.infer<typeof reminderSchema>;
 
 /** When a reminder set now would fire, on the phone's clock; nothing if it is too late. */
-export function reminderTime(event: ListedEvent, now: number, phoneZone: string): number | undefined {
+export function reminderTime(
+  event: ListedEvent,
+  now: number,
+  phoneZone: string,
+): number | undefined {
   const early = event.allDay
     ? fromWall(event.firstDay * DAY + ALL_DAY_HOUR * HOUR, phoneZone)
     : event.start - LEAD;

@@ -17,7 +17,8 @@ export function hoursOn(event: ListedEvent, day: Day, clock: Clock): string {
 export function fullWhen(event: ListedEvent, clock: Clock): string {
   const { allDay, start, over, firstDay, lastDay } = event;
   if (firstDay === lastDay) return `${spokenDate(firstDay)}\n${hoursOn(event, firstDay, clock)}`;
-  if (allDay) return `${weekdayAndDate(firstDay)} – ${weekdayAndDate(lastDay)}\n${eventText.allDay}`;
+  if (allDay)
+    return `${weekdayAndDate(firstDay)} – ${weekdayAndDate(lastDay)}\n${eventText.allDay}`;
   const side = (day: Day, time: number): string =>
     `${weekdayAndDate(day)}, ${formatTime(time, clock)}`;
   return `${side(firstDay, start)} –\n${side(lastDay, over)}`;

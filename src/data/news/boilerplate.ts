@@ -49,7 +49,8 @@ export type Link = { href: string; text: string };
 export type StoryIdentity = { url: string; title: string };
 
 const FEED_FOOTER = /^The (?:post|article) .+ (?:appeared first|first appeared) on .+$/;
-const ONWARD = /^\W*(?:continue reading|keep reading|read (?:more|on|the (?:full|rest) \w+)|permalink)\W*$/i;
+const ONWARD =
+  /^\W*(?:continue reading|keep reading|read (?:more|on|the (?:full|rest) \w+)|permalink)\W*$/i;
 const POINTER = /^\W*(?:related(?: \w+)?|read (?:more|also|next)|see also|also read)\s*:\W*$/i;
 const BOX_TITLE =
   /^(?:related(?: (?:posts|stories|articles|coverage))?|(?:share|like) this(?: \w+)?|you (?:may|might) also like|advertisement)\W*$/i;

@@ -119,6 +119,8 @@ class Cleaner implements Partial<Handler> {
 
   onend(): void {
     this.endLine();
+    // A removed footer leaves behind the breaks that set it apart.
+    while (/^(?:<br>|<hr>|\s*)$/.test(this.html[this.html.length - 1] ?? "end")) this.html.pop();
   }
 
   private enter(tag: string, rule: TagRule, attributes: Attributes, unspoken: boolean): void {
@@ -203,7 +205,9 @@ class Cleaner implements Partial<Handler> {
   private image(attributes: Attributes): void {
     const alt = tidy(decoded(attributes.alt));
     if (/\b(?:wp-smiley|emoji)\b/.test(attributes.class ?? "")) return this.write(alt);
-    const source = pictureSource(attributes, (value) => webAddress(decoded(value), this.options.url));
+    const source = pictureSource(attributes, (value) =>
+      webAddress(decoded(value), this.options.url),
+    );
     if (!source || isTracker(source, attributes)) return;
     const allowed = this.options.gate(source);
     if (!allowed) return this.linkTo(source, newsText.pictureLink(alt || domainOf(source)));

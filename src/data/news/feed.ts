@@ -58,24 +58,26 @@ function toEntry(item: Field[], feedUrl: string, zone: string): Entry {
   };
 }
 
-/** The items of an RSS or Atom feed, in its own order and with its own dates. */
+/** The items of an RSS or Atom feed, in its own order and with its own dates. A repeat shares its id. */
 export async function readFeed(xml: string, feedUrl: string, zone: string): Promise<Entry[]> {
   const { items, complete } = await readXmlItems(xml);
   if (items.length === 0) {
     throw new SourceError(complete ? problemText.noStories : problemText.cutOff);
   }
-  const entries = new Map<string, Entry>();
+  const entries: Entry[] = [];
+  const firsts = new Map<string, Entry>();
   for (const item of items) {
     const entry = toEntry(item, feedUrl, zone);
-    const namesake = entries.get(entry.id);
+    const namesake = firsts.get(entry.id);
     // Some feeds give different stories the same guid.
     if (namesake && withoutScheme(namesake.url) !== withoutScheme(entry.url)) {
       entry.id = fingerprint(withoutScheme(entry.url));
     }
-    if (!entries.has(entry.id)) entries.set(entry.id, entry);
+    if (!namesake) firsts.set(entry.id, entry);
+    entries.push(entry);
     await pace();
   }
-  return [...entries.values()];
+  return entries;
 }
 
 /** WordPress lists a password-protected post in its feeds, with a form in place of its text. */

@@ -3,6 +3,8 @@ import { cutPoint, tidy } from "../text";
 export const MAX_CHUNK_LENGTH = 3000;
 
 const BARE_ADDRESS = /\(?\b(?:https?:\/\/|www\.|pic\.twitter\.com\/)\S*[^\s.,;:!?]/g;
+/** WordPress ends a summary with this, and some voices read it out. */
+const CUT_MARK = / ?\[(?:…|\.\.\.)\]$/;
 const SAYS_SOMETHING = /[0-9a-z\u00c0-\u1fff\u3040-\ud7ff]/i;
 const STOP = /[.!?…]["”’')\]]* (?=["“‘'([]?[A-Z0-9À-Þ])/g;
 const ABBREVIATIONS = new Set(
@@ -37,7 +39,8 @@ export function speechChunks(title: string, prose: string): string[] {
   addSentence(chunks, title);
   for (const written of prose.split("\n")) {
     const hasAddress = ["http", "www.", ".com/"].some((sign) => written.includes(sign));
-    const line = hasAddress ? tidy(written.replace(BARE_ADDRESS, "")) : written;
+    const uncut = written.endsWith("]") ? written.replace(CUT_MARK, "") : written;
+    const line = hasAddress ? tidy(uncut.replace(BARE_ADDRESS, "")) : uncut;
     if (!SAYS_SOMETHING.test(line)) continue;
     let start = 0;
     for (let stop = STOP.exec(line); stop; stop = STOP.exec(line)) {

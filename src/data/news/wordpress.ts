@@ -77,7 +77,11 @@ function toEntry(post: z.infer<typeof postSchema>, url: string): Entry {
   };
 }
 
-export function wordPress(site: string, get: Get, onProblem?: (message: string) => void): WordPress {
+export function wordPress(
+  site: string,
+  get: Get,
+  onProblem?: (message: string) => void,
+): WordPress {
   const api = `${site.replace(/\/+$/, "")}/wp-json`;
   type Query = Record<string, string | number>;
 

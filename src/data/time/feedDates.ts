@@ -21,7 +21,8 @@ export const hourOfDay = (hour: number, half?: string): number =>
 function applyOffset(wall: number, suffix: string, zone: string): number | undefined {
   if (Number.isNaN(wall)) return undefined;
   const digits = /([+-])(\d\d?):?(\d\d)?\b/.exec(suffix);
-  if (digits) return wall - Number(`${digits[1]}1`) * (+digits[2] * HOUR + +(digits[3] ?? 0) * MINUTE);
+  if (digits)
+    return wall - Number(`${digits[1]}1`) * (+digits[2] * HOUR + +(digits[3] ?? 0) * MINUTE);
   const hours = NAMED_OFFSETS.get(suffix);
   return hours === undefined ? fromWall(wall, zone) : wall - hours * HOUR;
 }

@@ -33,6 +33,8 @@ const replySchema = z.object({
   daily: columns,
 });
 
+const LOCAL_TIME = /^\d{4}-\d\d-\d\dT\d\d:\d\d$/;
+
 const numberOf = (value: unknown): number | null => (typeof value === "number" ? value : null);
 
 export function readForecast(json: unknown, now: number): WeatherSnapshot {
@@ -43,6 +45,8 @@ export function readForecast(json: unknown, now: number): WeatherSnapshot {
   const { current = {}, hourly, daily } = data;
   // The whole reply uses the one offset in force at the request, even across a clock change.
   const momentOf = (local: unknown): string | null => {
+    // Some engines find a date in any text, even "null:00Z".
+    if (typeof local !== "string" || !LOCAL_TIME.test(local)) return null;
     const time = Date.parse(`${local}:00Z`) - data.utc_offset_seconds * 1000;
     return Number.isNaN(time) ? null : toIso(time);
   };

@@ -25,7 +25,8 @@ export function outlookOf(snapshot: WeatherSnapshot, zone: string): Outlook {
     const start = Date.parse(time);
     const { sunrise, sunset } = days.get(dayAt(start, zone)) ?? {};
     const middle = start + HOUR / 2;
-    const night = !!sunrise && !!sunset && (middle < Date.parse(sunrise) || middle > Date.parse(sunset));
+    const night =
+      !!sunrise && !!sunset && (middle < Date.parse(sunrise) || middle > Date.parse(sunset));
     // The provider gives each probability for the hour before its time.
     return { start, tempC, code, night, chance: snapshot.hourly[row + 1]?.precipProb ?? null };
   });
@@ -48,5 +49,12 @@ export function conditionsAt(outlook: Outlook, now: number): Conditions | undefi
     return { ...outlook.current, night, observed: true };
   }
   if (!hour) return undefined;
-  return { tempC: hour.tempC, code: hour.code, feelsC: null, windKph: null, night, observed: false };
+  return {
+    tempC: hour.tempC,
+    code: hour.code,
+    feelsC: null,
+    windKph: null,
+    night,
+    observed: false,
+  };
 }

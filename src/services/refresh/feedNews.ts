@@ -19,15 +19,21 @@ export async function refreshFeed(job: Job): Promise<void> {
 
   // "Not modified" is no help when something saved needs fetching again.
   const whole = before.stories.length > 0 && before.stories.every(({ id }) => shelf.holds(id));
-  const reply = await get(city.newsroom.url, job.conditional && whole ? before.validators : undefined);
+  const reply = await get(
+    city.newsroom.url,
+    job.conditional && whole ? before.validators : undefined,
+  );
   if (reply.status === 304) return shelf.finish({ checkedAt });
 
   const all = await readFeed(xmlOf(reply), city.newsroom.url, city.timeZone);
   for (const { id } of all.filter(isLocked)) shelf.stories.delete(id);
+  // Of a story that is listed twice, the newer copy is kept.
+  const seen = new Set<string>();
   const entries = all
     .filter((entry) => !isLocked(entry))
     .map((entry, place) => ({ entry, place, time: publishedTime(entry, reading) }))
     .sort((a, b) => b.time - a.time || a.place - b.place)
+    .filter(({ entry }) => !seen.has(entry.id) && seen.add(entry.id))
     .slice(0, STORY_LIMIT)
     .map(({ entry }) => entry);
   for (const batch of [entries.slice(0, FIRST_PAGE), entries.slice(FIRST_PAGE)]) {

@@ -49,7 +49,15 @@ export function createRefresher(options: RefresherOptions): Refresher {
     try {
       const get = createGet(fetch, store.abandoned);
       const onProblem = (message: string): void => options.onProblem?.(source, message);
-      await source.refresh({ city, store, get, now: now(), conditional, onProblem, onImageRefused });
+      await source.refresh({
+        city,
+        store,
+        get,
+        now: now(),
+        conditional,
+        onProblem,
+        onImageRefused,
+      });
     } catch (error) {
       failure = { message: messageOf(error), unsaved: !(error instanceof SourceError) };
     }
@@ -80,7 +88,9 @@ export function createRefresher(options: RefresherOptions): Refresher {
   return {
     status,
     async refresh(forced = []) {
-      await Promise.all(sources.map((source) => refreshSource(source, forced.includes(source.topic))));
+      await Promise.all(
+        sources.map((source) => refreshSource(source, forced.includes(source.topic))),
+      );
     },
   };
 }

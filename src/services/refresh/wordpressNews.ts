@@ -38,7 +38,9 @@ export async function refreshWordPress(job: Job): Promise<void> {
   const unshown: Record<string, string> = {};
   const isCurrent = ({ id, modified_gmt: revision }: Head): boolean => {
     if (revision && before.unshown?.[id] === revision) unshown[id] = revision;
-    return id in unshown || (shelf.holds(id) && (!revision || stories.get(id)?.revision === revision));
+    return (
+      id in unshown || (shelf.holds(id) && (!revision || stories.get(id)?.revision === revision))
+    );
   };
   // Newest first, so that a refresh which is cut short has saved what matters most.
   const wanted = [...new Set([...listing.heads, ...(ranking ?? [])].map(({ id }) => id))].filter(

@@ -1,0 +1,26 @@
+import { destinationOf, filterRestaurants, type Restaurant, spin } from "./restaurant";
+
+const all: Restaurant[] = ["Joe’s Café", "Lotus"].map((name) => ({
+  id: name,
+  name,
+  village: "Millbrook",
+  cuisines: ["Diner"],
+  address: "1 Elm St",
+}));
+
+test("filters combine, and a favourite that left the list is ignored", () => {
+  expect(filterRestaurants(all, { query: "joes cafe", cuisine: "Diner" })).toEqual([all[0]]);
+  expect(filterRestaurants(all, { query: "", ids: new Set(["Lotus", "gone"]) })).toEqual([all[1]]);
+  expect(filterRestaurants(all, { query: "lotus", village: "North End" })).toEqual([]);
+});
+
+test("a spin repeats only when there is one match", () => {
+  for (const roll of [0, 0.99]) expect(spin(all, all[0], () => roll)).toBe(all[1]);
+  expect(spin([all[0]], all[0])).toBe(all[0]);
+  expect(spin([], undefined)).toBeUndefined();
+});
+
+test("directions use the address when there are no coordinates", () => {
+  expect(destinationOf(all[0], "Test City")).toBe("1 Elm St, Test City");
+  expect(destinationOf({ ...all[0], lat: 0, lon: 1 }, "Test City")).toBe("0,1");
+});

@@ -1,0 +1,113 @@
+// Real feeds, calendars and forecasts. They are their publishers' and so are kept out of the
+// repository: set CORPUS to a folder that holds them with their expected.json.
+import { readFileSync } from "node:fs";
+import { join } from "node:path";
+
+import { readIcal } from "@/src/data/events/ical";
+import { type Reply, textOf, xmlOf } from "@/src/data/http";
+import { type Entry, toArticles } from "@/src/data/news/entry";
+import { readFeed } from "@/src/data/news/feed";
+import { speechChunks } from "@/src/data/news/speech";
+import { toIso } from "@/src/data/time/days";
+import { formatTime } from "@/src/data/time/format";
+import { readForecast } from "@/src/data/weather/openMeteo";
+
+import city from "./city";
+
+type Item = {
+  title: string;
+  titleAlso?: string | string[];
+  link: string;
+  published: string | null;
+};
+type Listed = { title: string; start: string; allDay: boolean };
+type Expected = {
+  feeds: Record<string, { itemCount: number; itemCountAlso?: number | number[]; items: Item[] }>;
+  calendars: Record<
+    string,
+    { window: { from: string; to: string }; occurrences: Listed[]; optionalOccurrences?: Listed[] }
+  >;
+};
+
+const folder = process.env.CORPUS;
+const zone = city.timeZone;
+const ADDRESS = "https://city.test/source";
+const MARKUP = /<(?:script|iframe|style|form|object|embed)\b|<[^>]*\s(?:style|on\w+)="/i;
+const TRACKER =
+  /(?:src|href)="[^"]*(?:feedburner\.com\/~|(?:pixel|stats|feeds)\.(?:wp|wordpress)\.com|doubleclick|cpx\.golem)/;
+const BOILERPLATE =
+  /appeared first on|proviene da|dök först upp|Continue reading|Share this|https?:\/\//;
+
+const reply = (path: string): Reply => ({
+  status: 200,
+  headers: new Headers(),
+  bytes: new Uint8Array(readFileSync(join(folder ?? "", path))),
+});
+const entriesOf = (name: string): Promise<Entry[]> =>
+  readFeed(xmlOf(reply(`feeds/${name}`)), ADDRESS, zone);
+
+if (!folder) {
+  test.skip("the corpus, when CORPUS names its folder", () => undefined);
+} else {
+  const expected: Expected = JSON.parse(textOf(reply("expected.json")));
+
+  describe.each(Object.entries(expected.feeds))("%s", (name, answer) => {
+    test("gives the expected items", async () => {
+      const entries = await entriesOf(name);
+      expect([answer.itemCount, answer.itemCountAlso].flat()).toContain(entries.length);
+      answer.items.forEach((item, place) => {
+        const { title, url, published } = entries[place];
+        expect([item.title, item.titleAlso].flat()).toContain(title);
+        expect([url, published ? toIso(published) : null]).toEqual([item.link, item.published]);
+      });
+    });
+
+    test("leaves no script, frame, tracker or boilerplate", async () => {
+      const reading = { newsroom: city.newsroom, now: Date.now() };
+      const articles = await toArticles(await entriesOf(name), reading);
+      expect(articles.length).toBeGreaterThan(0);
+      for (const { story, body } of articles) {
+        expect(MARKUP.exec(body.html)?.[0]).toBeUndefined();
+        expect(TRACKER.exec(body.html)?.[0]).toBeUndefined();
+        expect(
+          speechChunks(story.title, body.prose).filter((chunk) => BOILERPLATE.test(chunk)),
+        ).toEqual([]);
+      }
+    });
+  });
+
+  test.each(Object.entries(expected.calendars))(
+    "%s gives the expected occurrences",
+    async (name, answer) => {
+      // The answers keep a title's "&amp;", which the app shows as plain text.
+      const line = ({ start, allDay, title }: Listed): string =>
+        `${start} ${allDay} ${title.replace(/&amp;/g, "&")}`;
+      const window = {
+        from: Date.parse(answer.window.from),
+        to: Date.parse(answer.window.to),
+        zone,
+      };
+      const found = await readIcal(textOf(reply(`calendars/${name}`)), ADDRESS, window);
+      const optional = new Set(answer.optionalOccurrences?.map(line));
+      const required = (all: Listed[]): string[] =>
+        all
+          .map(line)
+          .filter((one) => !optional.has(one))
+          .sort();
+      expect(required(found.map((one) => ({ ...one, start: one.startAt })))).toEqual(
+        required(answer.occurrences),
+      );
+    },
+  );
+
+  test("the Toronto sunrise is an hour later on the clock after its change", () => {
+    const json = JSON.parse(textOf(reply("weather/open-meteo-toronto-dst-imperial.json")));
+    const clock = { zone: "America/Toronto", phoneZone: "America/Toronto", hour12: false };
+    const sunrise = (date: string): string => {
+      const day = readForecast(json, 0).daily.find((one) => one.date === date);
+      return formatTime(Date.parse(day?.sunrise ?? ""), clock);
+    };
+    expect(sunrise("2026-03-07")).toMatch(/^06:4/);
+    expect(sunrise("2026-03-08")).toMatch(/^07:4/);
+  });
+}
