@@ -16,5 +16,10 @@ export function findChromium(): string | undefined {
 
 export const launchOptions = (): LaunchOptions => ({
   executablePath: findChromium(),
-  args: ["--disable-gpu", "--disable-quic", "--disable-background-networking", "--disable-component-update"],
+  args: [
+    "--disable-gpu",
+    "--disable-quic",
+    "--disable-background-networking",
+    "--disable-component-update",
+  ],
 });

@@ -3,6 +3,7 @@ export const commonText = {
   close: "Close",
   cancel: "Cancel",
   retry: "Retry",
+  refresh: "Refresh",
   loading: "Loading",
   all: "All",
   tabs: { News: "News", Events: "Events", Weather: "Weather", Dining: "Dining", More: "More" },

@@ -20,7 +20,9 @@ const queryFor = <T>(slot: Slot<T>): UseQueryOptions<T> => ({
 export const useStored = <T>(slot: Slot<T>): T | undefined => useQuery(queryFor(slot)).data;
 
 const allRead = <T>(results: { data?: T }[]): T[] | undefined =>
-  results.every(({ data }) => data !== undefined) ? results.map(({ data }) => data as T) : undefined;
+  results.every(({ data }) => data !== undefined)
+    ? results.map(({ data }) => data as T)
+    : undefined;
 
 export const useAllStored = <T>(slots: Slot<T>[]): T[] | undefined =>
   useQueries({ queries: slots.map(queryFor), combine: allRead<T> });

@@ -13,7 +13,11 @@ const TYPING_PAUSE = 350;
 /** Read once for each visit, so that a refresh which trims the story leaves the reader alone. */
 export function useArticle(id: string): UseQueryResult<Article | null> & { awaited: boolean } {
   const { waiting } = useRefresh("news");
-  const query = useQuery({ queryKey: ["article", id], queryFn: () => library.article(id), gcTime: 0 });
+  const query = useQuery({
+    queryKey: ["article", id],
+    queryFn: () => library.article(id),
+    gcTime: 0,
+  });
   const { data, refetch } = query;
   // From a cold start, a feed's story may be in the refresh that is still under way.
   useEffect(() => void (data === null && !waiting && refetch()), [data, waiting, refetch]);
@@ -53,7 +57,9 @@ export function useSearch(query: string): Search {
   });
 
   if (!enabled) return { stories: [], searching: false, savedOnly: false };
-  const found = new Map([...(remote.data ?? []), ...(saved.data ?? [])].map((one) => [one.id, one]));
+  const found = new Map(
+    [...(remote.data ?? []), ...(saved.data ?? [])].map((one) => [one.id, one]),
+  );
   return {
     stories: newestFirst([...found.values()]),
     searching: saved.isPending || saved.isPlaceholderData || (!!searchNewsroom && remote.isPending),

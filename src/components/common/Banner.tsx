@@ -1,0 +1,46 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { RADIUS, TOUCH_TARGET } from "@/constants/theme";
+import { useColors } from "@/src/hooks/useColors";
+
+import AppText from "./AppText";
+import Notice from "./Notice";
+import Touch from "./Touch";
+
+type Props = { message: string; action?: string; onPress?: () => void };
+
+const Banner = ({ message, action, onPress }: Props): ReactElement => {
+  const colors = useColors();
+  return (
+    <View style={[styles.banner, { backgroundColor: colors.card, borderColor: colors.trending }]}>
+      <Notice kind="detail" style={styles.message}>
+        {message}
+      </Notice>
+      {action && (
+        <Touch onPress={onPress}>
+          <AppText kind="strong" tone="news">
+            {action}
+          </AppText>
+        </Touch>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: 8,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: 14,
+    borderRadius: RADIUS,
+    borderWidth: 1,
+  },
+  message: { paddingVertical: 12 },
+});
+
+export default Banner;

@@ -1,0 +1,41 @@
+import type { ReactElement } from "react";
+import { StyleSheet, TextInput, type TextInputProps } from "react-native";
+
+import { RADIUS, TOUCH_TARGET } from "@/constants/theme";
+import { useColors } from "@/src/hooks/useColors";
+import { SYSTEM_SCALES_TEXT, useFontScale } from "@/src/hooks/useFontScale";
+
+import Notice from "./Notice";
+
+const Field = ({
+  label,
+  error,
+  ...input
+}: TextInputProps & { label: string; error?: string }): ReactElement => {
+  const colors = useColors();
+  const fontScale = useFontScale();
+  const look = {
+    color: colors.ink,
+    backgroundColor: colors.card,
+    borderColor: error ? colors.trending : colors.line,
+    fontSize: 17 * (SYSTEM_SCALES_TEXT ? 1 : fontScale),
+  };
+  return (
+    <>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={colors.soft}
+        style={[styles.input, input.multiline && styles.tall, look]}
+        {...input}
+      />
+      {error && <Notice tone="trending">{error}</Notice>}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  input: { minHeight: TOUCH_TARGET, padding: 12, borderRadius: RADIUS, borderWidth: 1 },
+  tall: { minHeight: 120, textAlignVertical: "top" },
+});
+
+export default Field;

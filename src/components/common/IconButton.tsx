@@ -1,0 +1,17 @@
+import type { ComponentProps, ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import Icon from "./Icon";
+import Touch from "./Touch";
+
+type Props = ComponentProps<typeof Icon> & { label: string; onPress: () => void };
+
+const IconButton = ({ label, onPress, ...icon }: Props): ReactElement => (
+  <Touch aria-label={label} onPress={() => onPress()} style={styles.button}>
+    <Icon {...icon} />
+  </Touch>
+);
+
+const styles = StyleSheet.create({ button: { alignItems: "center" } });
+
+export default IconButton;

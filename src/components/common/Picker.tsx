@@ -1,0 +1,95 @@
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { brand, GUTTER, RADIUS } from "@/constants/theme";
+import { useColors } from "@/src/hooks/useColors";
+
+import AppText from "./AppText";
+import type { ChoiceProps } from "./Choices";
+import Icon from "./Icon";
+import Sheet from "./Sheet";
+import Touch from "./Touch";
+
+export const OptionList = <T,>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<T>): ReactElement => {
+  const colors = useColors();
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.list, { backgroundColor: colors.card }]}
+    >
+      {options.map((option) => (
+        <Touch
+          key={option.label}
+          role="radio"
+          aria-checked={option.value === value}
+          onPress={() => onChange(option.value)}
+          style={styles.option}
+        >
+          <AppText style={styles.label}>{option.label}</AppText>
+          {option.value === value && <Icon name="check" color={colors.news} />}
+        </Touch>
+      ))}
+    </View>
+  );
+};
+
+/** One of many, chosen in a sheet. `onBrand` is for the player's colour. */
+const Picker = <T,>({
+  onBrand,
+  ...choice
+}: ChoiceProps<T> & { onBrand?: boolean }): ReactElement => {
+  const colors = useColors();
+  const [open, setOpen] = useState(false);
+  const shown = choice.options.find(({ value }) => value === choice.value)?.label ?? "";
+  const color = onBrand ? brand.ink : undefined;
+  return (
+    <>
+      <Touch
+        aria-label={`${choice.label}: ${shown}`}
+        onPress={() => setOpen(true)}
+        style={[styles.button, onBrand ? styles.outlined : { backgroundColor: colors.card }]}
+      >
+        <AppText kind="caption" tone="soft" color={color}>
+          {choice.label}
+        </AppText>
+        <AppText kind="strong" color={color}>
+          {shown}
+        </AppText>
+      </Touch>
+      {open && (
+        <Sheet title={choice.label} onClose={() => setOpen(false)}>
+          <OptionList
+            {...choice}
+            onChange={(value) => {
+              setOpen(false);
+              choice.onChange(value);
+            }}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  button: {
+    flexGrow: 1,
+    minWidth: 130,
+    maxWidth: "100%",
+    paddingHorizontal: 14,
+    paddingVertical: 8,
+    borderRadius: RADIUS,
+  },
+  outlined: { borderWidth: 1, borderColor: brand.faint },
+  list: { borderRadius: RADIUS, paddingVertical: 4 },
+  option: { flexDirection: "row", alignItems: "center", paddingHorizontal: GUTTER },
+  label: { flex: 1 },
+});
+
+export default Picker;

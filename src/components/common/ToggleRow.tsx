@@ -1,0 +1,50 @@
+import type { ReactElement } from "react";
+import { Pressable, StyleSheet, Switch } from "react-native";
+
+import { brand, GAP, TOUCH_TARGET } from "@/constants/theme";
+
+import AppText from "./AppText";
+import Card from "./Card";
+
+type Props = {
+  label: string;
+  details?: string[];
+  value: boolean;
+  disabled?: boolean;
+  onChange: (on: boolean) => void;
+};
+
+const ToggleRow = ({ label, details = [], value, disabled, onChange }: Props): ReactElement => (
+  <Card style={styles.row}>
+    {/* The words are a larger target for the switch, which alone is the control. */}
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => disabled || onChange(!value)}
+      style={styles.words}
+    >
+      <AppText kind="row" maxScale={1.6}>
+        {label}
+      </AppText>
+      {details.map((detail) => (
+        <AppText key={detail} kind="caption" tone="soft">
+          {detail}
+        </AppText>
+      ))}
+    </Pressable>
+    <Switch
+      aria-label={label}
+      value={value}
+      disabled={disabled}
+      onValueChange={onChange}
+      trackColor={{ true: brand.faint }}
+    />
+  </Card>
+);
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: GAP, paddingVertical: 10 },
+  words: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: "center" },
+});
+
+export default ToggleRow;

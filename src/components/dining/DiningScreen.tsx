@@ -1,0 +1,103 @@
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { commonText } from "@/constants/strings/common";
+import { diningText } from "@/constants/strings/dining";
+import { GAP } from "@/constants/theme";
+import ActionRow from "@/src/components/common/ActionRow";
+import CardList from "@/src/components/common/CardList";
+import type { Option } from "@/src/components/common/Choices";
+import Empty from "@/src/components/common/Empty";
+import Field from "@/src/components/common/Field";
+import Heading from "@/src/components/common/Heading";
+import Picker from "@/src/components/common/Picker";
+import Screen from "@/src/components/common/Screen";
+import ToggleRow from "@/src/components/common/ToggleRow";
+import { cuisinesOf, filterRestaurants, type Restaurant, spin } from "@/src/data/dining/restaurant";
+import { useStored } from "@/src/hooks/useStored";
+import { city } from "@/src/services/environment";
+import { favouritesSlot } from "@/src/storage/personal";
+
+import RestaurantCard from "./RestaurantCard";
+import SpinResult from "./SpinResult";
+
+const withAll = (names: string[]): Option<string | undefined>[] => [
+  { value: undefined, label: commonText.all },
+  ...names.map((name) => ({ value: name, label: name })),
+];
+
+const DiningScreen = (): ReactElement => {
+  const [query, setQuery] = useState("");
+  const [village, setVillage] = useState<string>();
+  const [cuisine, setCuisine] = useState<string>();
+  const [onlyFavourites, setOnlyFavourites] = useState(false);
+  const [spun, setSpun] = useState<{ pick?: Restaurant; count: number }>({ count: 0 });
+  const favourites = useStored(favouritesSlot);
+  const ids = onlyFavourites
+    ? new Set(favourites?.map(({ restaurantId }) => restaurantId))
+    : undefined;
+  const matches = filterRestaurants(city.restaurants, { query, village, cuisine, ids });
+  const { pick, count } = spun;
+
+  const header = (
+    <>
+      <Field
+        label={diningText.search}
+        placeholder={diningText.searchPlaceholder}
+        value={query}
+        onChangeText={setQuery}
+        autoCorrect={false}
+        returnKeyType="search"
+      />
+      <View style={styles.pickers}>
+        <Picker
+          label={diningText.village}
+          options={withAll(city.villages)}
+          value={village}
+          onChange={setVillage}
+        />
+        <Picker
+          label={diningText.cuisine}
+          options={withAll(cuisinesOf(city.restaurants))}
+          value={cuisine}
+          onChange={setCuisine}
+        />
+      </View>
+      <ToggleRow
+        label={diningText.favourites}
+        value={onlyFavourites}
+        onChange={setOnlyFavourites}
+      />
+      <ActionRow
+        main
+        label={diningText.spin}
+        icon="dice"
+        onPress={() => setSpun({ pick: spin(matches, pick) ?? pick, count: count + 1 })}
+      />
+      {pick && matches.includes(pick) && <SpinResult key={count} pick={pick} />}
+      {matches.length === 0 ? (
+        <Empty key={`none-${count}`} message={diningText.noMatches} />
+      ) : (
+        <Heading>{diningText.count(matches.length)}</Heading>
+      )}
+    </>
+  );
+  return (
+    <Screen bare title={commonText.tabs.Dining}>
+      {city.restaurants.length === 0 ? (
+        <Empty message={diningText.noDirectory(city.name)} />
+      ) : (
+        <CardList
+          header={header}
+          data={matches}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <RestaurantCard restaurant={item} />}
+        />
+      )}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({ pickers: { flexDirection: "row", flexWrap: "wrap", gap: GAP } });
+
+export default DiningScreen;

@@ -1,0 +1,63 @@
+import type { StaticScreenProps } from "@react-navigation/native";
+import type { ReactElement } from "react";
+
+import { diningText } from "@/constants/strings/dining";
+import ActionRow from "@/src/components/common/ActionRow";
+import AppText from "@/src/components/common/AppText";
+import Empty from "@/src/components/common/Empty";
+import Facts from "@/src/components/common/Facts";
+import Screen from "@/src/components/common/Screen";
+import ToggleRow from "@/src/components/common/ToggleRow";
+import { useStored } from "@/src/hooks/useStored";
+import { city } from "@/src/services/environment";
+import { openDirections, openLink } from "@/src/services/outside";
+import { setFavourite } from "@/src/services/preferences";
+import { favouritesSlot } from "@/src/storage/personal";
+
+const RestaurantScreen = ({ route }: StaticScreenProps<{ id: string }>): ReactElement => {
+  const { id } = route.params;
+  const favourite = !!useStored(favouritesSlot)?.some(({ restaurantId }) => restaurantId === id);
+  const restaurant = city.restaurants.find((one) => one.id === id);
+  if (!restaurant) {
+    return (
+      <Screen back>
+        <Empty message={diningText.gone} />
+      </Screen>
+    );
+  }
+  const { name, village, cuisines, address, lat, website, orderUrl } = restaurant;
+  return (
+    <Screen back>
+      <AppText kind="title" role="heading">
+        {name}
+      </AppText>
+      <Facts
+        facts={[
+          [diningText.village, village],
+          [diningText.cuisine, cuisines.join(", ")],
+          [diningText.address, address],
+        ]}
+      />
+      <ToggleRow
+        label={diningText.favourite}
+        value={favourite}
+        onChange={(on) => setFavourite(id, on)}
+      />
+      {!!website && (
+        <ActionRow label={diningText.website} icon="website" onPress={() => openLink(website)} />
+      )}
+      {!!orderUrl && (
+        <ActionRow label={diningText.order} icon="order" onPress={() => openLink(orderUrl)} />
+      )}
+      {(address !== "" || lat !== undefined) && (
+        <ActionRow
+          label={diningText.directions}
+          icon="directions"
+          onPress={() => openDirections(restaurant)}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default RestaurantScreen;

@@ -1,0 +1,35 @@
+import { type ReactElement, useEffect, useState } from "react";
+import { AccessibilityInfo, Animated, Platform } from "react-native";
+
+import { diningText } from "@/constants/strings/dining";
+import Notice from "@/src/components/common/Notice";
+import type { Restaurant } from "@/src/data/dining/restaurant";
+
+import RestaurantCard from "./RestaurantCard";
+
+/** Flips the pick into view, unless the resident has asked for less motion. */
+const SpinResult = ({ pick }: { pick: Restaurant }): ReactElement => {
+  const [turn] = useState(() => new Animated.Value(0));
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then((still) =>
+      Animated.timing(turn, {
+        toValue: 1,
+        duration: still ? 0 : 700,
+        useNativeDriver: Platform.OS !== "web",
+      }).start(),
+    );
+  }, [turn]);
+  const rotateX = turn.interpolate({ inputRange: [0, 1], outputRange: ["450deg", "0deg"] });
+  return (
+    <>
+      <Notice kind="strong" tone="trending">
+        {diningText.picked(pick.name)}
+      </Notice>
+      <Animated.View style={{ opacity: turn, transform: [{ rotateX }] }}>
+        <RestaurantCard restaurant={pick} />
+      </Animated.View>
+    </>
+  );
+};
+
+export default SpinResult;

@@ -1,0 +1,85 @@
+import { Fragment, type ReactElement } from "react";
+import { Platform, StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { widgetText } from "@/constants/strings/widgets";
+import { GAP, GUTTER } from "@/constants/theme";
+import ActionRow from "@/src/components/common/ActionRow";
+import AppText from "@/src/components/common/AppText";
+import Card from "@/src/components/common/Card";
+import Heading from "@/src/components/common/Heading";
+import Screen from "@/src/components/common/Screen";
+import { formatMoment } from "@/src/data/time/format";
+import { useColors } from "@/src/hooks/useColors";
+import { useStored } from "@/src/hooks/useStored";
+import { useTime } from "@/src/hooks/useTime";
+import { city } from "@/src/services/environment";
+import { showToast } from "@/src/services/toast";
+import { widgetSlot } from "@/src/widgets/data";
+import { dataAt, faceOf } from "@/src/widgets/faces";
+import { homeScreen } from "@/src/widgets/homeScreen";
+import { WIDGET_KINDS, type WidgetKind } from "@/src/widgets/kinds";
+import FacePreview from "@/src/widgets/renderers/FacePreview";
+
+const { help, names } = widgetText;
+const CACHE = widgetSlot(city);
+
+async function add(kind: WidgetKind): Promise<void> {
+  if (!(await homeScreen.add?.(kind).catch(() => false))) showToast(help.cannotAdd);
+}
+
+const WidgetsScreen = (): ReactElement => {
+  const cache = useStored(CACHE);
+  const colors = useColors();
+  const { now, clock } = useTime();
+  const room = useWindowDimensions().width - 2 * GUTTER;
+  const boxes = Object.values(homeScreen.boxes()).map((box) => ({
+    ...box,
+    width: Math.min(box.width, room),
+  }));
+  const scene = { now, clock, units: city.units, cityName: city.name };
+  return (
+    <Screen back title={help.title}>
+      <Card>
+        <Heading>{help.stepsTitle}</Heading>
+        {Platform.select(help.steps).map((step, index) => (
+          <AppText key={step}>{`${index + 1}. ${step}`}</AppText>
+        ))}
+        <AppText tone="soft">{help.pace}</AppText>
+      </Card>
+      {cache &&
+        WIDGET_KINDS.map((kind) => {
+          const fetchedAt = dataAt<{ fetchedAt: number }>(cache[kind], now)?.fetchedAt;
+          return (
+            <Fragment key={kind}>
+              <View>
+                <Heading>{names[kind]}</Heading>
+                <AppText kind="caption" tone="soft">
+                  {fetchedAt ? help.age(formatMoment(fetchedAt, now, clock)) : help.noData}
+                </AppText>
+              </View>
+              <View style={styles.previews}>
+                {boxes.map((box) => (
+                  <FacePreview
+                    key={box.size}
+                    face={faceOf(kind, cache[kind], { ...scene, box })}
+                    box={box}
+                    colors={colors}
+                    folder={homeScreen.folder}
+                  />
+                ))}
+              </View>
+              {homeScreen.add && (
+                <ActionRow label={help.add(names[kind])} icon="add" onPress={() => add(kind)} />
+              )}
+            </Fragment>
+          );
+        })}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  previews: { flexDirection: "row", flexWrap: "wrap", gap: GAP },
+});
+
+export default WidgetsScreen;

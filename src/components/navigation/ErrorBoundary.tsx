@@ -1,0 +1,35 @@
+import { Component, type ReactNode } from "react";
+
+import { commonText } from "@/constants/strings/common";
+import Empty from "@/src/components/common/Empty";
+import Screen from "@/src/components/common/Screen";
+
+type Props = { onLeave: () => void; children: ReactNode };
+type State = { failed: boolean };
+
+/** An error in one screen shows a way back, not a blank app. */
+export default class ErrorBoundary extends Component<Props, State> {
+  state = { failed: false };
+
+  static getDerivedStateFromError(): State {
+    return { failed: true };
+  }
+
+  render(): ReactNode {
+    if (!this.state.failed) return this.props.children;
+    const leave = (): void => {
+      this.props.onLeave();
+      this.setState({ failed: false });
+    };
+    return (
+      <Screen>
+        <Empty
+          message={commonText.crashed}
+          hint={commonText.crashedHint}
+          action={commonText.backToNews}
+          onPress={leave}
+        />
+      </Screen>
+    );
+  }
+}

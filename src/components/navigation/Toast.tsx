@@ -1,0 +1,23 @@
+import { useIsFocused } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { GAP } from "@/constants/theme";
+import Notice from "@/src/components/common/Notice";
+import { useColors } from "@/src/hooks/useColors";
+import { useObserved } from "@/src/hooks/useStored";
+import { toast } from "@/src/services/toast";
+
+const Toast = (): ReactElement | null => {
+  const message = useObserved(toast);
+  const focused = useIsFocused();
+  const { ink } = useColors();
+  if (!message || !focused) return null;
+  return (
+    <View style={{ backgroundColor: ink, padding: GAP }}>
+      <Notice tone="card">{message}</Notice>
+    </View>
+  );
+};
+
+export default Toast;

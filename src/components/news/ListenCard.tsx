@@ -1,0 +1,50 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { listenText } from "@/constants/strings/listening";
+import { brand, RADIUS } from "@/constants/theme";
+import AppText from "@/src/components/common/AppText";
+import Icon from "@/src/components/common/Icon";
+import Touch from "@/src/components/common/Touch";
+import type { Story } from "@/src/data/news/story";
+import { joinParts } from "@/src/data/text";
+import { useSettings } from "@/src/hooks/useStored";
+import { listenTo } from "@/src/services/listening/listening";
+
+const ListenCard = ({ stories }: { stories: Story[] }): ReactElement => {
+  const { accent, speed, playlistLength } = useSettings();
+  const count = listenText.stories(Math.min(playlistLength, stories.length));
+  const details = joinParts([count, listenText.accents[accent], listenText.times(speed)]);
+  return (
+    <Touch
+      aria-label={listenText.listen}
+      accessibilityHint={details}
+      onPress={() => listenTo(stories)}
+      style={styles.card}
+    >
+      <View style={styles.words}>
+        <AppText kind="action" color={brand.ink}>
+          {listenText.listen}
+        </AppText>
+        <AppText kind="detail" color={brand.ink}>
+          {details}
+        </AppText>
+      </View>
+      <Icon name="play" size={44} color={brand.ink} />
+    </Touch>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingHorizontal: 20,
+    paddingVertical: 12,
+    borderRadius: RADIUS,
+    backgroundColor: brand.fill,
+  },
+  words: { flex: 1 },
+});
+
+export default ListenCard;

@@ -1,0 +1,70 @@
+import type { StaticScreenProps } from "@react-navigation/native";
+import fonts from "generated:reader-fonts";
+import type { ReactElement } from "react";
+
+import { newsText } from "@/constants/strings/news";
+import Empty from "@/src/components/common/Empty";
+import IconButton from "@/src/components/common/IconButton";
+import Screen from "@/src/components/common/Screen";
+import { readerPage } from "@/src/data/news/readerPage";
+import { joinParts } from "@/src/data/text";
+import { longDate } from "@/src/data/time/format";
+import { dayAt } from "@/src/data/time/zone";
+import { useColors } from "@/src/hooks/useColors";
+import { useFontScale } from "@/src/hooks/useFontScale";
+import { useOpenedList } from "@/src/hooks/useOpenedList";
+import { useArticle } from "@/src/hooks/useStories";
+import { city } from "@/src/services/environment";
+import { listenFrom } from "@/src/services/listening/listening";
+import { openLink } from "@/src/services/outside";
+import { shareStory } from "@/src/services/platform/share";
+
+import PageView from "./PageView";
+
+const ReaderScreen = ({ route }: StaticScreenProps<{ id: string }>): ReactElement => {
+  const { data: article, isError, awaited, refetch } = useArticle(route.params.id);
+  const list = useOpenedList(route.params.id);
+  const colors = useColors();
+  const fontScale = useFontScale();
+  if (!article) {
+    const hint = isError ? newsText.notLoaded : newsText.withdrawn;
+    return (
+      <Screen back ground="card">
+        <Empty
+          waiting={awaited}
+          message={newsText.unavailable}
+          hint={hint}
+          onPress={isError ? refetch : undefined}
+        />
+      </Screen>
+    );
+  }
+  const { story } = article;
+  const byline = joinParts([
+    story.author,
+    longDate(dayAt(Date.parse(story.publishedAt), city.timeZone)),
+  ]);
+  const html = readerPage(article, byline, city.newsroom, { colors, fontScale, fonts });
+  const actions = (
+    <>
+      <IconButton
+        name="headphones"
+        label={newsText.listenFromHere}
+        onPress={() => listenFrom(story, list)}
+      />
+      <IconButton name="share" label={newsText.share} onPress={() => shareStory(story)} />
+      <IconButton
+        name="external"
+        label={newsText.openOriginal}
+        onPress={() => openLink(story.url)}
+      />
+    </>
+  );
+  return (
+    <Screen back bare ground="card" actions={actions}>
+      <PageView html={html} title={story.title} background={colors.card} />
+    </Screen>
+  );
+};
+
+export default ReaderScreen;

@@ -1,0 +1,136 @@
+import type { ReactElement } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { timeText } from "@/constants/strings/time";
+import { weatherText } from "@/constants/strings/weather";
+import { GAP } from "@/constants/theme";
+import AppText from "@/src/components/common/AppText";
+import Card from "@/src/components/common/Card";
+import Facts from "@/src/components/common/Facts";
+import Heading from "@/src/components/common/Heading";
+import Icon from "@/src/components/common/Icon";
+import { joinParts } from "@/src/data/text";
+import { formatHour, formatTime, longWeekday, zoneLabel } from "@/src/data/time/format";
+import {
+  describeSky,
+  formatChance,
+  formatTemperature,
+  formatWind,
+  MISSING,
+  skyIcon,
+} from "@/src/data/weather/conditions";
+import { conditionsAt, hoursFrom, type Outlook } from "@/src/data/weather/outlook";
+import { useColors } from "@/src/hooks/useColors";
+import { useTime } from "@/src/hooks/useTime";
+import { city } from "@/src/services/environment";
+
+const { degrees, chance, range } = weatherText.spoken;
+const shown = (celsius: number | null): string => formatTemperature(celsius, city.units);
+const inWords = (...parts: string[]): object => ({
+  accessible: true,
+  role: "img",
+  "aria-label": joinParts(parts, ", "),
+});
+
+const Forecast = ({ outlook }: { outlook: Outlook }): ReactElement => {
+  const { now, today, clock } = useTime();
+  const color = useColors().weather;
+  const current = conditionsAt(outlook, now);
+  const zone = zoneLabel(now, clock);
+  const time = (iso?: string | null): string =>
+    iso ? formatTime(Date.parse(iso), clock) : MISSING;
+  const days = Array.from({ length: 7 }, (_, ahead) => today + ahead);
+  return (
+    <>
+      {current && (
+        <Card>
+          <View style={styles.now} {...inWords(degrees(shown(current.tempC)))}>
+            <AppText kind="figure">{shown(current.tempC)}</AppText>
+            <Icon name={skyIcon(current.code, current.night)} size={64} color={color} />
+          </View>
+          <AppText kind="row">{describeSky(current.code)}</AppText>
+          <AppText tone="soft">
+            {current.observed
+              ? joinParts([
+                  `${weatherText.feelsLike} ${shown(current.feelsC)}`,
+                  `${weatherText.wind} ${formatWind(current.windKph, city.units)}`,
+                ])
+              : weatherText.forecastForNow}
+          </AppText>
+        </Card>
+      )}
+      <Heading>{joinParts([weatherText.hourly, zone && weatherText.timesIn(zone)])}</Heading>
+      <Card>
+        <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.strip}>
+          {hoursFrom(outlook, now, 24).map((hour) => (
+            <View
+              key={hour.start}
+              style={styles.hour}
+              {...inWords(
+                formatHour(hour.start, clock),
+                degrees(shown(hour.tempC)),
+                describeSky(hour.code),
+                chance(hour.chance),
+              )}
+            >
+              <AppText kind="caption" tone="soft">
+                {formatHour(hour.start, clock)}
+              </AppText>
+              <Icon name={skyIcon(hour.code, hour.night)} color={color} />
+              <AppText kind="strong">{shown(hour.tempC)}</AppText>
+              <AppText kind="caption" tone="weather">
+                {formatChance(hour.chance)}
+              </AppText>
+            </View>
+          ))}
+        </ScrollView>
+      </Card>
+      <Heading>{weatherText.daily}</Heading>
+      <Card style={{ gap: GAP }}>
+        {days.map((day) => {
+          const one = outlook.days.get(day);
+          if (!one) return null;
+          const name = day === today ? timeText.today : longWeekday(day);
+          const [high, low] = [shown(one.maxC), shown(one.minC)];
+          return (
+            <View
+              key={day}
+              style={styles.day}
+              {...inWords(
+                name,
+                describeSky(one.code),
+                range(degrees(high), degrees(low)),
+                chance(one.precipProb),
+              )}
+            >
+              <AppText style={styles.name}>{name}</AppText>
+              <Icon name={skyIcon(one.code)} color={color} />
+              <AppText tone="weather" style={styles.chance}>
+                {formatChance(one.precipProb)}
+              </AppText>
+              <AppText kind="strong" style={styles.range}>{`${high} / ${low}`}</AppText>
+            </View>
+          );
+        })}
+      </Card>
+      <Facts
+        facts={[
+          [weatherText.sunrise, time(outlook.days.get(today)?.sunrise)],
+          [weatherText.sunset, time(outlook.days.get(today)?.sunset)],
+        ]}
+      />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  now: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
+  strip: { gap: 20 },
+  hour: { alignItems: "center", gap: 4 },
+  day: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 8 },
+  name: { flexGrow: 1 },
+  chance: { minWidth: 42, textAlign: "right" },
+  range: { minWidth: 80, textAlign: "right" },
+});
+
+export default Forecast;

@@ -1,0 +1,53 @@
+import type { ReactElement } from "react";
+
+import { commonText } from "@/constants/strings/common";
+import { weatherText } from "@/constants/strings/weather";
+import AppText from "@/src/components/common/AppText";
+import Banner from "@/src/components/common/Banner";
+import Empty from "@/src/components/common/Empty";
+import IconButton from "@/src/components/common/IconButton";
+import Screen from "@/src/components/common/Screen";
+import Touch from "@/src/components/common/Touch";
+import { formatMoment } from "@/src/data/time/format";
+import { OPEN_METEO_SITE } from "@/src/data/weather/openMeteo";
+import { STALE_AFTER } from "@/src/data/weather/snapshot";
+import { useOutlook, useRefresh } from "@/src/hooks/useSources";
+import { useTime } from "@/src/hooks/useTime";
+import { openLink } from "@/src/services/outside";
+
+import Forecast from "./Forecast";
+
+const WeatherScreen = (): ReactElement => {
+  const outlook = useOutlook();
+  const refresh = useRefresh("weather");
+  const { now, today, clock } = useTime();
+  const actions = (
+    <IconButton name="refresh" label={commonText.refresh} onPress={refresh.refresh} />
+  );
+  return (
+    <Screen title={commonText.tabs.Weather} actions={actions} refresh={refresh}>
+      {outlook?.days.has(today) ? (
+        <>
+          {(refresh.failed.length > 0 || now - outlook.fetchedAt > STALE_AFTER) && (
+            <Banner message={weatherText.stale} />
+          )}
+          <Forecast outlook={outlook} />
+          <AppText kind="caption" tone="soft">
+            {weatherText.lastUpdated(formatMoment(outlook.fetchedAt, now, clock))}
+          </AppText>
+          <Touch role="link" onPress={() => openLink(OPEN_METEO_SITE)}>
+            <AppText tone="weather">{weatherText.credit}</AppText>
+          </Touch>
+        </>
+      ) : (
+        <Empty
+          waiting={outlook === undefined || refresh.waiting}
+          message={outlook ? weatherText.ranOut : weatherText.notLoaded}
+          onPress={refresh.refresh}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default WeatherScreen;
