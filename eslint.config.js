@@ -39,6 +39,8 @@ module.exports = defineConfig([
       "import/no-restricted-paths": ["error", { basePath: __dirname, zones }],
     },
   },
+  // fast-check is used as `fc.thing`, the way its documentation does.
+  { files: TESTS, rules: { "import/no-named-as-default-member": "off" } },
   {
     files: ["src/data/**", "src/widgets/faces/**"],
     ignores: TESTS,

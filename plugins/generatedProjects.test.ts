@@ -51,10 +51,9 @@ beforeAll(async () => {
     fs.cpSync(path.join(ROOT, input), path.join(project, input), { recursive: true });
   }
   fs.symlinkSync(path.join(ROOT, "node_modules"), path.join(project, "node_modules"), "junction");
-  const { CITY: _city, ...env } = process.env;
   execFileSync(process.execPath, [require.resolve("expo/bin/cli"), "prebuild", "--no-install"], {
     cwd: project,
-    env: { ...env, CI: "1", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+    env: { ...process.env, CITY: undefined, CI: "1", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
     stdio: "pipe",
   });
   app = IOSConfig.Paths.getSourceRoot(project);
