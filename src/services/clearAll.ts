@@ -18,5 +18,9 @@ export async function clearAllData(): Promise<void> {
     await scheduler.clear();
   });
   await republishWidgets();
-  await Promise.allSettled([pushService.unregister(), Image.clearMemoryCache(), Image.clearDiskCache()]);
+  await Promise.allSettled([
+    pushService.unregister(),
+    Image.clearMemoryCache(),
+    Image.clearDiskCache(),
+  ]);
 }

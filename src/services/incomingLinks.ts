@@ -9,7 +9,8 @@ import { openLink } from "./outside";
 /** What a tap on Android's media notification opens. */
 const MEDIA_NOTIFICATION = "trackplayer://notification.click";
 
-const fromSystem = (url: string): string => (url === MEDIA_NOTIFICATION ? appLink(paths.player) : url);
+const fromSystem = (url: string): string =>
+  url === MEDIA_NOTIFICATION ? appLink(paths.player) : url;
 
 /** The newsletter's notice leads to a page outside the app. */
 function fromNotification(link: string): string {

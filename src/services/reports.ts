@@ -32,8 +32,7 @@ export async function sendReport(report: Report): Promise<string> {
   return copied ? reportText.copied : reportText.notCopied;
 }
 
-/** Saves a valid form as a draft. It rejects, and keeps the form, if that cannot be done. */
-export async function saveReport(form: ReportForm): Promise<Report> {
+async function addDraft(form: ReportForm): Promise<Report> {
   const report: Report = {
     ...form,
     description: form.description.trim(),
@@ -46,6 +45,12 @@ export async function saveReport(form: ReportForm): Promise<Report> {
   await keepForm(EMPTY_FORM);
   return report;
 }
+
+let saving: Promise<Report> | undefined;
+
+/** Saves a valid form as a draft, once for a double tap. If it rejects, the form is kept. */
+export const saveReport = (form: ReportForm): Promise<Report> =>
+  (saving ??= addDraft(form).finally(() => (saving = undefined)));
 
 export const deleteReport = (id: string): Promise<void> =>
   reportFailure(database.open().update(reportsSlot, (all) => all.filter((one) => one.id !== id)));

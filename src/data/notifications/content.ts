@@ -85,7 +85,8 @@ export const WRITERS: Record<TimedType, Writer> = {
 
   meetings(known, day, at) {
     const meetings = known.events.filter(
-      (event) => inGroup(event, "government") && overlapsDays(event, day, day + 6) && event.over > at,
+      (event) =>
+        inGroup(event, "government") && overlapsDays(event, day, day + 6) && event.over > at,
     );
     const body = covers(known, day + 6, "government")
       ? text.meetings(meetings.length, titlesOf(meetings))
@@ -119,4 +120,7 @@ export const WRITERS: Record<TimedType, Writer> = {
 
 /** A clock time, never "in an hour": Android may deliver late. */
 export const reminderBody = ({ allDay, startAt, location }: Reminder, clock: Clock): string =>
-  joinParts([allDay ? text.allDay : text.startsAt(formatTime(Date.parse(startAt), clock)), location]);
+  joinParts([
+    allDay ? text.allDay : text.startsAt(formatTime(Date.parse(startAt), clock)),
+    location,
+  ]);

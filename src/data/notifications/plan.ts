@@ -47,16 +47,14 @@ export function planNotices(
     .flatMap((type) => (toggles[type] ? noticesOf(type, known, now) : []))
     .sort(soonestFirst);
   const reminded = reminders
-    .map(
-      (reminder): Notice => ({
-        id: reminder.localNotificationId,
-        channel: "reminder",
-        at: Date.parse(reminder.notifyAt),
-        title: reminder.title,
-        body: reminderBody(reminder, known.clock),
-        link: paths.event(reminder.eventId),
-      }),
-    )
+    .map((reminder): Notice => ({
+      id: reminder.localNotificationId,
+      channel: "reminder",
+      at: Date.parse(reminder.notifyAt),
+      title: reminder.title,
+      body: reminderBody(reminder, known.clock),
+      link: paths.event(reminder.eventId),
+    }))
     .filter(({ at }) => at > now)
     .sort(soonestFirst);
   const thisWeek = notices.filter(({ at }) => at <= now + 7 * DAY);

@@ -10,7 +10,9 @@ export function registerWidgetTask(): void {
   registerWidgetTaskHandler(async ({ widgetAction, widgetInfo }) => {
     if (widgetAction === "WIDGET_DELETED" || widgetAction === "WIDGET_CLICK") return;
     // From the cache first, so that a slow source never leaves the widget blank.
-    await republishWidgets(WIDGET_KINDS.filter((kind) => NATIVE_NAMES[kind] === widgetInfo.widgetName));
+    await republishWidgets(
+      WIDGET_KINDS.filter((kind) => NATIVE_NAMES[kind] === widgetInfo.widgetName),
+    );
     await refreshInBackground();
   });
 }

@@ -78,7 +78,9 @@ export function registerListening(): void {
 
 /** Plays these stories from the top, up to the playlist length. */
 export async function listenTo(stories: Story[]): Promise<void> {
+  const { abandoned } = database.open();
   const { playlistLength } = await readSettings();
+  if (abandoned.aborted) return;
   if (stories.length === 0) return showToast(listenText.nothingToPlay);
   playlist.start(
     stories.slice(0, playlistLength).map(({ id, title, imageUrl }) => ({ id, title, imageUrl })),
@@ -112,7 +114,9 @@ let answering: Promise<void> | undefined;
 /** The `listen` link. A second one, while it waits or plays, changes nothing. */
 export function listenToLatest(): Promise<void> {
   answering ??= (async () => {
+    const { abandoned } = database.open();
     if ((await savedLatest()).length === 0) await firstLoad();
+    if (abandoned.aborted) return;
     if (!isActive(playlist.playback.get())) await listenTo(await savedLatest());
   })().finally(() => (answering = undefined));
   return answering;
@@ -129,4 +133,6 @@ export async function changeVoice(change: Partial<VoiceChoice>): Promise<void> {
 }
 
 export const previewVoice = (): Promise<void> =>
-  playlist.preview(listenText.previewWords(city.name)).catch(() => showToast(listenText.deadEngine));
+  playlist
+    .preview(listenText.previewWords(city.name))
+    .catch(() => showToast(listenText.deadEngine));

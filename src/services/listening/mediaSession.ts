@@ -8,6 +8,7 @@ import TrackPlayer, {
   IOSCategory,
   IOSCategoryMode,
   RepeatMode,
+  type TrackMetadataBase,
 } from "react-native-track-player";
 
 import silence from "@/assets/silence.m4a";
@@ -32,10 +33,12 @@ let story: NowPlaying | undefined;
 
 /** One call after another. Without a media session the voice still speaks, so none rejects. */
 const inTurn = (work: () => Promise<unknown>): Promise<void> =>
-  calls.add(() => within(CALL_WAIT, work())).then(
-    () => undefined,
-    () => undefined,
-  );
+  calls
+    .add(() => within(CALL_WAIT, work()))
+    .then(
+      () => undefined,
+      () => undefined,
+    );
 
 async function setUp(): Promise<void> {
   // Mixing or ducking would forfeit Now Playing. Android reports interruptions only if we handle them.
@@ -59,7 +62,7 @@ async function setUp(): Promise<void> {
 }
 
 /** Every field, every time: one that is left out is cleared. */
-const metadataOf = ({ title, subtitle, artwork }: NowPlaying): Record<string, string | undefined> => ({
+const metadataOf = ({ title, subtitle, artwork }: NowPlaying): TrackMetadataBase => ({
   title,
   artist: subtitle,
   artwork,
@@ -68,7 +71,8 @@ const metadataOf = ({ title, subtitle, artwork }: NowPlaying): Record<string, st
 async function load(): Promise<void> {
   if (!ready) await setUp();
   if (loaded || !story) return;
-  await TrackPlayer.add({ url: silence, ...metadataOf(story) });
+  // `add` resolves a bundled asset, though its type admits only a string.
+  await TrackPlayer.add({ url: silence as unknown as string, ...metadataOf(story) });
   // `RepeatMode.Track` pauses on every loop on iOS.
   await TrackPlayer.setRepeatMode(RepeatMode.Queue);
   loaded = true;
@@ -134,7 +138,7 @@ export function connectRemote(commands: RemoteCommands): void {
     // This may be the late echo of our own pause, so the player is asked how things stand.
     void inTurn(async () => {
       const stopped = !(await TrackPlayer.getPlayWhenReady());
-      if (stopped && playing && calls.size === 0) commands.outputStopped();
+      if (stopped && playing) commands.outputStopped();
     });
   });
 }

@@ -15,7 +15,11 @@ export const mediaSession: MediaSession = {
   show({ title, subtitle, artwork }) {
     if (!navigator.mediaSession) return;
     const pictures = artwork ? [{ src: artwork }] : [];
-    navigator.mediaSession.metadata = new MediaMetadata({ title, artist: subtitle, artwork: pictures });
+    navigator.mediaSession.metadata = new MediaMetadata({
+      title,
+      artist: subtitle,
+      artwork: pictures,
+    });
   },
 
   play() {

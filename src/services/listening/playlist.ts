@@ -51,7 +51,8 @@ export type Playlist = {
 const STORY_START = { sentence: 0, positionSec: 0, progress: 0 };
 const IDLE: Playback = { state: "idle", queue: [], index: 0, ...STORY_START };
 
-export const isActive = ({ state }: Playback): boolean => state === "loading" || state === "playing";
+export const isActive = ({ state }: Playback): boolean =>
+  state === "loading" || state === "playing";
 
 /** The one state machine behind the screens, the lock screen and the car. */
 export function createPlaylist(options: PlaylistOptions): Playlist {
@@ -63,6 +64,8 @@ export function createPlaylist(options: PlaylistOptions): Playlist {
   let speakingSince: number | undefined;
   let failures = 0;
   let shown: Queued | undefined;
+  /** Set while a sample is being spoken. Whatever stops the voice must give the session back. */
+  let endPreview: (() => void) | undefined;
 
   function change(changes: Partial<Playback>): void {
     const next = { ...playback.get(), ...changes };
@@ -86,6 +89,7 @@ export function createPlaylist(options: PlaylistOptions): Playlist {
     speakingSince = undefined;
     clearTimeout(gap);
     voice.stop();
+    endPreview?.();
     return elapsed;
   }
 
@@ -172,6 +176,7 @@ export function createPlaylist(options: PlaylistOptions): Playlist {
   }
 
   function pause(): void {
+    if (endPreview) hush();
     if (!isActive(playback.get())) return;
     change({ positionSec: hush(), state: "paused" });
     session.pause();
@@ -208,7 +213,8 @@ export function createPlaylist(options: PlaylistOptions): Playlist {
     previous() {
       const { state, index } = playback.get();
       if (state === "ended") begin({ ...STORY_START, index });
-      else if (state !== "idle") goTo(hush() > RESTART_AFTER_SECONDS ? index : Math.max(0, index - 1));
+      else if (state !== "idle")
+        goTo(hush() > RESTART_AFTER_SECONDS ? index : Math.max(0, index - 1));
     },
 
     revoice() {
@@ -217,18 +223,27 @@ export function createPlaylist(options: PlaylistOptions): Playlist {
       void speak();
     },
 
-    async preview(text) {
+    preview(text) {
       pause();
-      hush();
-      const mine = turn;
-      const finish = (): void => void (mine === turn && (shown ? session.pause() : session.release()));
+      const mine = ++turn;
       if (!shown) session.show({ title: listenText.preview, subtitle: options.source });
-      const [choice] = await Promise.all([readVoice(), within(SESSION_WAIT, session.play())]);
-      if (mine !== turn) return;
-      await new Promise<void>((resolve, reject) => {
-        const onError = (): void => reject(new Error(listenText.deadEngine));
-        voice.speak({ ...choice, text, onStart: () => undefined, onDone: resolve, onError });
-      }).finally(finish);
+      return new Promise((resolve, reject) => {
+        endPreview = () => {
+          endPreview = undefined;
+          if (shown) session.pause();
+          else session.release();
+          resolve();
+        };
+        const onDone = (): void => void (mine === turn && hush());
+        const onError = (): void => {
+          reject(new Error(listenText.deadEngine));
+          onDone();
+        };
+        Promise.all([readVoice(), within(SESSION_WAIT, session.play())]).then(([choice]) => {
+          if (mine !== turn) return;
+          voice.speak({ ...choice, text, onStart: () => undefined, onDone, onError });
+        }, onError);
+      });
     },
   };
 }

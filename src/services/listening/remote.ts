@@ -30,9 +30,11 @@ export function remoteCommands(playlist: Playlist, now: () => number): RemoteCom
     },
 
     interrupted() {
-      if (!isActive(playback.get()) && now() - stoppedAt > SAME_EVENT) return;
+      const lastPaused = Math.max(stoppedAt, interruptedAt ?? -Infinity);
+      const isCause = isActive(playback.get()) || now() - lastPaused <= SAME_EVENT;
       playlist.pause();
-      interruptedAt = now();
+      // iOS never ends some interruptions, and a later call must not resume on their behalf.
+      interruptedAt = isCause ? now() : undefined;
     },
 
     interruptionEnded() {
@@ -40,8 +42,9 @@ export function remoteCommands(playlist: Playlist, now: () => number): RemoteCom
     },
 
     outputStopped() {
-      if (isActive(playback.get())) {
-        playlist.pause();
+      const wasActive = isActive(playback.get());
+      playlist.pause();
+      if (wasActive) {
         stoppedAt = now();
       } else if (interruptedAt !== undefined && now() - interruptedAt > SAME_EVENT) {
         // Unplugged during the call: resuming would speak from the loudspeaker.

@@ -10,6 +10,7 @@ import { LIST_IS_STEADY, voiceOptions } from "./voiceOptions";
 const START_WITHIN = 8000;
 /** A browser with no voices never answers. */
 const LIST_WAIT = 5000;
+const LIST_AGAIN_AFTER = 250;
 /** Several times slower than any voice, so that only a hung engine runs out of time. */
 const MS_PER_CHARACTER = 250;
 const END_GRACE = 10_000;
@@ -30,9 +31,16 @@ function bestVoice(voices: Speech.Voice[], accent?: Accent): Speech.Voice | unde
   return matching.find(({ quality }) => quality === "Enhanced") ?? matching[0];
 }
 
+/** Android's first list can be empty while its engine starts, which would cost the title its accent. */
+async function listVoices(): Promise<Speech.Voice[]> {
+  const voices = await Speech.getAvailableVoicesAsync();
+  if (voices.length > 0) return voices;
+  await new Promise((resolve) => setTimeout(resolve, LIST_AGAIN_AFTER));
+  return Speech.getAvailableVoicesAsync();
+}
+
 export async function loadVoices(): Promise<Speech.Voice[]> {
-  const voices = await within(LIST_WAIT, Speech.getAvailableVoicesAsync()).catch(() => undefined);
-  // Android's first list can be empty while its engine starts.
+  const voices = await within(LIST_WAIT, listVoices()).catch(() => undefined);
   if (!voices?.length) return known;
   known = voices;
   const accents = ACCENTS.filter((accent) => bestVoice(voices, accent));

@@ -22,7 +22,11 @@ async function announce({ articleId, title }: PushMessage): Promise<void> {
     const seen = [...(lastBreakingId ? [lastBreakingId] : []), ...earlierBreakingIds];
     isNew = notif.breaking && !!pushToken && !seen.includes(articleId);
     if (!isNew) return settings;
-    return { ...settings, lastBreakingId: articleId, earlierBreakingIds: seen.slice(0, IDS_REMEMBERED) };
+    return {
+      ...settings,
+      lastBreakingId: articleId,
+      earlierBreakingIds: seen.slice(0, IDS_REMEMBERED),
+    };
   });
   if (!isNew || store.abandoned.aborted) return;
   await scheduler.showNow({

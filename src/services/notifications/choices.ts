@@ -32,7 +32,10 @@ async function getPermission(): Promise<boolean> {
 export async function checkPermission(): Promise<void> {
   if (await scheduler.isAllowed()) return permissionRefused.set(false);
   const store = database.open();
-  const [{ notif }, reminders] = await Promise.all([store.read(settingsSlot), store.read(remindersSlot)]);
+  const [{ notif }, reminders] = await Promise.all([
+    store.read(settingsSlot),
+    store.read(remindersSlot),
+  ]);
   if (!Object.values(notif).includes(true) && reminders.length === 0) return;
   permissionRefused.set(true);
   await turnAllOff();

@@ -33,7 +33,13 @@ export async function makePlan(
   const reminders = await store.update(remindersSlot, (before) => {
     const after = followEvents(before, events, calendars, now, clock.phoneZone);
     const mark = (list: typeof before): string =>
-      JSON.stringify(list.map((reminder) => Object.entries(reminder).filter(([, v]) => v).sort()));
+      JSON.stringify(
+        list.map((reminder) =>
+          Object.entries(reminder)
+            .filter(([, v]) => v)
+            .sort(),
+        ),
+      );
     return mark(after) === mark(before) ? before : after;
   });
   const known: Known = {
@@ -57,8 +63,15 @@ export async function makePlan(
 }
 
 /** Makes the system's pending notifications equal to the plan, touching only what differs. */
-export async function reconcile(plan: Plan, scheduler: Scheduler, abandoned: AbortSignal): Promise<void> {
-  const marked = plan.notices.map((notice) => ({ notice, mark: fingerprint(JSON.stringify(notice)) }));
+export async function reconcile(
+  plan: Plan,
+  scheduler: Scheduler,
+  abandoned: AbortSignal,
+): Promise<void> {
+  const marked = plan.notices.map((notice) => ({
+    notice,
+    mark: fingerprint(JSON.stringify(notice)),
+  }));
   const wanted = new Map(marked.map((one) => [one.notice.id, one]));
   for (const pending of await scheduler.pending()) {
     const planned = wanted.get(pending.id);

@@ -26,7 +26,11 @@ const ensureChannels = (): Promise<unknown> =>
         importance: Notifications.AndroidImportance.DEFAULT,
       }),
     ),
-  ));
+  ).catch((error: unknown) => {
+    // One failure must not cost every later notification.
+    channels = undefined;
+    throw error;
+  }));
 
 async function hand(
   { id, title, body, link, at, channel }: Notice,

@@ -10,7 +10,8 @@ const nothing = (): Promise<void> => Promise.resolve();
 export const scheduler: Scheduler = {
   delivers: false,
   isAllowed: async () => !hasPermissions || Notification.permission === "granted",
-  askPermission: async () => !hasPermissions || (await Notification.requestPermission()) === "granted",
+  askPermission: async () =>
+    !hasPermissions || (await Notification.requestPermission()) === "granted",
   openSettings: () => showToast(noticeText.browserSettings),
   pending: async () => [],
   schedule: nothing,

@@ -1,6 +1,6 @@
-import { type TurboModule, TurboModuleRegistry } from "react-native";
+import { TurboModuleRegistry } from "react-native";
 
-type SourceCode = TurboModule & { getConstants(): { scriptURL?: string } };
+type SourceCode = { getConstants(): { scriptURL?: string } };
 
 const script = TurboModuleRegistry.get<SourceCode>("SourceCode")?.getConstants().scriptURL;
 

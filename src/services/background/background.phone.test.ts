@@ -1,0 +1,128 @@
+import { finished, saveStories, stalledFetch, startFreshEachTest, wait } from "@/test/fakes/phone";
+
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { BackgroundFetchResult } from "expo-background-fetch";
+import { defineTask } from "expo-task-manager";
+import { Platform } from "react-native";
+
+import { HOUR, MINUTE, toIso } from "@/src/data/time/days";
+import { NATIVE_NAMES } from "@/src/widgets/kinds";
+import { system } from "@/test/fakes/notifications";
+import { NOW, story } from "@/test/fakes/records";
+import { engine } from "@/test/fakes/speech";
+import { player } from "@/test/fakes/trackPlayer";
+import { launcher } from "@/test/fakes/widgets";
+
+import { clearAllData } from "../clearAll";
+import { listenToLatest } from "../listening/listening";
+import { registerBreakingNews } from "../notifications/breaking";
+import { setNotice } from "../notifications/choices";
+import { refreshAll } from "../sync";
+import { refreshInBackground } from "./backgroundRefresh";
+import { defineFetchTask } from "./fetchTask";
+import { registerWidgetTask } from "./widgetTask";
+
+jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
+jest.mock("expo-background-fetch", () => ({ BackgroundFetchResult: { NewData: 2, Failed: 3 } }));
+
+const post = (id: number, at: number) => ({
+  id,
+  date_gmt: toIso(at).slice(0, 19),
+  modified_gmt: toIso(at).slice(0, 19),
+  link: `https://city.test/${id}`,
+  title: { rendered: `Headline ${id}` },
+  excerpt: { rendered: "" },
+  content: { rendered: `<p>The text of story ${id}.</p>` },
+});
+
+/** A newsroom with these posts and no ranking. Every other source is down. */
+function serve(posts: ReturnType<typeof post>[], delay = 0): void {
+  globalThis.fetch = async (url) => {
+    await new Promise((resolve) => setTimeout(resolve, delay));
+    const ok = /wp(\/|%2F)v2(\/|%2F)posts/.test(String(url));
+    const parts = [new TextEncoder().encode(JSON.stringify(posts))];
+    const read = async () => ({ done: parts.length === 0, value: parts.pop() });
+    const body = { getReader: () => ({ read }) };
+    return { ok, status: ok ? 200 : 404, headers: new Map(), body } as unknown as Response;
+  };
+}
+
+async function stallEverything(): Promise<void> {
+  globalThis.fetch = stalledFetch;
+  await saveStories([story(1, { imageUrl: "https://city.test/1.jpg" })]);
+}
+
+const old = post(1, NOW - HOUR);
+const onWidgets = () => [...launcher.faces.values()].join();
+
+/** What the system calls when no screen is mounted. */
+const wake = (): Promise<unknown> =>
+  Platform.OS === "ios"
+    ? jest.mocked(defineTask).mock.calls[0][1]({} as never)
+    : launcher.handler!({
+        widgetAction: "WIDGET_UPDATE",
+        widgetInfo: { widgetName: NATIVE_NAMES.latest },
+      });
+
+startFreshEachTest();
+beforeAll(() =>
+  [defineFetchTask, registerWidgetTask, registerBreakingNews].forEach((start) => start()),
+);
+
+test("a wake with no screen fetches the news and publishes the widgets", async () => {
+  serve([old]);
+  const result = await finished(wake());
+  expect(result).toBe(Platform.OS === "ios" ? BackgroundFetchResult.NewData : undefined);
+  expect(launcher.faces.get(NATIVE_NAMES.latest)).toContain("Headline 1");
+});
+
+test.each([
+  ["every source and picture stalls", stallEverything],
+  ["every request takes 9 seconds", () => serve([old], 9000)],
+])("a wake ends inside 30 seconds when %s", async (_, slowDown) => {
+  await slowDown();
+  await finished(wake());
+  expect(Date.now() - NOW).toBeLessThan(30_000);
+  expect(launcher.faces.get(NATIVE_NAMES.latest)).toMatch(/(Story|Headline) 1/);
+});
+
+test("Breaking News announces a new story once, and no backlog", async () => {
+  const backlog = post(2, NOW - MINUTE);
+  const fresh = post(3, NOW + MINUTE);
+  await finished(setNotice("breaking", true));
+  // The story is withdrawn and comes back, which must not announce it again.
+  for (const posts of [
+    [old],
+    [backlog, old],
+    [fresh, backlog, old],
+    [backlog, old],
+    [fresh, backlog, old],
+  ]) {
+    serve(posts);
+    await finished(refreshInBackground());
+    await wait(30 * MINUTE);
+  }
+  expect(system.shown.map(({ content }) => content.body)).toEqual(["Headline 3"]);
+});
+
+test.each([0, 1500, 2500, 3500])(
+  "Clear all data, %i ms into a refresh, leaves nothing",
+  async (delay) => {
+    serve([old]);
+    await finished(refreshAll());
+    await finished(setNotice("briefing", true));
+    await finished(listenToLatest());
+    await wait();
+    expect([engine.saying(), system.pending.size]).toEqual(["Headline 1", 60]);
+    expect(onWidgets()).toContain("Headline 1");
+
+    serve([post(2, NOW), old], 1000);
+    const refreshing = refreshAll(["news"]);
+    await wait(delay);
+    await finished(Promise.all([clearAllData(), refreshing]));
+    await wait(MINUTE);
+    expect(await AsyncStorage.getAllKeys()).toEqual([]);
+    expect([system.pending.size, engine.queue, player.tracks]).toEqual([0, [], []]);
+    expect(onWidgets()).not.toContain("Headline");
+  },
+);

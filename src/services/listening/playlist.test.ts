@@ -1,0 +1,79 @@
+import fc from "fast-check";
+
+import { createPlaylist, isActive } from "./playlist";
+import type { Utterance } from "./ports";
+import { remoteCommands } from "./remote";
+
+const QUEUE = ["a", "b", "c", "d"].map((id) => ({ id, title: id }));
+const REMOTE = ["play", "pause", "toggle", "next", "previous", "close"] as const;
+const SYSTEM = ["interrupted", "interruptionEnded", "outputStopped"] as const;
+const CALLBACKS = ["onStart", "onDone", "onError"] as const;
+const OTHERS = ["start", "revoice", "preview"] as const;
+
+const step = fc.record({
+  action: fc.constantFrom(...REMOTE, ...SYSTEM, ...CALLBACKS, ...CALLBACKS, ...OTHERS),
+  /** How many utterances ago a callback's utterance was. */
+  age: fc.constantFrom(0, 0, 1, 2),
+  rest: fc.constantFrom(undefined, 0, 1000, 6000),
+});
+
+function rig() {
+  const heard: Utterance[] = [];
+  const phone = { speaking: undefined as Utterance | undefined, playing: false };
+  const playlist = createPlaylist({
+    voice: {
+      speak: (utterance) => heard.unshift((phone.speaking = utterance)),
+      stop: () => (phone.speaking = undefined),
+    },
+    session: {
+      show: () => undefined,
+      play: async () => void (phone.playing = true),
+      pause: () => (phone.playing = false),
+      release: () => (phone.playing = false),
+    },
+    source: "Courier",
+    now: () => Date.now(),
+    readVoice: async () => ({ accent: "us", speed: 1 }),
+    chunksOf: async ({ id }) =>
+      id === "c" ? Promise.reject(new Error("Gone")) : [id, `${id} body`],
+    savePlace: () => undefined,
+    onSkipped: () => undefined,
+  });
+  return { heard, phone, playlist };
+}
+
+test("any order of commands and late callbacks leaves voice, session and state agreed", async () => {
+  jest.useFakeTimers();
+  const property = fc.asyncProperty(
+    fc.array(step, { maxLength: 40, size: "max" }),
+    async (steps) => {
+      const { heard, phone, playlist } = rig();
+      const commands = {
+        ...remoteCommands(playlist, () => Date.now()),
+        start: () => playlist.start(QUEUE),
+        revoice: playlist.revoice,
+        preview: () => playlist.preview("sample").catch(() => undefined),
+      };
+      commands.start();
+      for (const { action, age, rest } of steps) {
+        if (action === "onStart" || action === "onDone" || action === "onError") {
+          const before = playlist.playback.get();
+          const isLate = heard[age] !== phone.speaking;
+          if (!isLate && action !== "onStart") phone.speaking = undefined;
+          heard[age]?.[action]();
+          if (isLate) expect(playlist.playback.get()).toBe(before);
+        } else void commands[action]();
+        if (rest !== undefined) await jest.advanceTimersByTimeAsync(rest);
+      }
+      await jest.advanceTimersByTimeAsync(2000);
+
+      const playback = playlist.playback.get();
+      const { state, queue, index } = playback;
+      expect(state === "idle" || index in queue).toBe(true);
+      expect(phone.playing).toBe(!!phone.speaking);
+      if (isActive(playback)) expect(phone.speaking?.text[0]).toBe(queue[index].id);
+      else expect([undefined, "sample"]).toContain(phone.speaking?.text);
+    },
+  );
+  await fc.assert(property, { seed: 57, numRuns: 200 });
+});

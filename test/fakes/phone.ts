@@ -1,0 +1,79 @@
+// A whole phone for tests of the services. Import it before them: it mocks their native modules.
+import type { Story } from "@/src/data/news/story";
+import { HOUR, toIso } from "@/src/data/time/days";
+import { clearAllData } from "@/src/services/clearAll";
+import { city, database } from "@/src/services/environment";
+import { toast } from "@/src/services/toast";
+import { bodySlot, newsSlot } from "@/src/storage/sources";
+
+import { system } from "./notifications";
+import { NOW } from "./records";
+import { engine } from "./speech";
+
+jest.mock("expo-widgets", () => jest.requireActual("./widgets"));
+jest.mock("react-native-android-widget", () => ({
+  ...jest.requireActual("react-native-android-widget"),
+  ...jest.requireActual("./widgets"),
+}));
+jest.mock("@expo/ui/swift-ui", () => ({}));
+jest.mock("@expo/ui/swift-ui/modifiers", () => ({}));
+jest.mock("expo-file-system", () => ({
+  Paths: {},
+  Directory: class {
+    uri = "file:///widgets";
+  },
+}));
+jest.mock("@/src/widgets/thumbnails", () => ({
+  thumbnailStore: () => ({
+    prepare: (address: string, get: (url: string) => Promise<unknown>) =>
+      get(address).then(() => "a.jpg"),
+    keepOnly: () => undefined,
+  }),
+}));
+jest.mock("expo-image", () => ({
+  Image: { clearMemoryCache: jest.fn(), clearDiskCache: jest.fn() },
+}));
+jest.mock("expo-crypto", () => ({
+  randomUUID: () => jest.requireActual("node:crypto").randomUUID(),
+}));
+jest.mock("expo-localization", () => ({
+  getCalendars: () => [{ timeZone: "America/New_York", uses24hourClock: false }],
+}));
+
+export const wait = (milliseconds = 100): Promise<void> =>
+  jest.advanceTimersByTimeAsync(milliseconds);
+
+/** Runs the clock until the work has ended. */
+export async function finished<T>(work: Promise<T>): Promise<T> {
+  let done = false;
+  const end = (): boolean => (done = true);
+  work.then(end, end);
+  while (!done) await wait(10);
+  return work;
+}
+
+/** A network that never answers. */
+export const stalledFetch = (): Promise<Response> => new Promise(() => undefined);
+
+/** Each test starts freshly installed and offline, at `NOW`. */
+export function startFreshEachTest(): void {
+  jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
+  beforeEach(async () => {
+    globalThis.fetch = () => Promise.reject(new Error("Offline"));
+    await finished(clearAllData());
+    await wait();
+    jest.setSystemTime(NOW);
+    engine.reset();
+    system.reset();
+    toast.set(undefined);
+  });
+}
+
+export async function saveStories(stories: Story[]): Promise<void> {
+  const store = database.open();
+  for (const { id } of stories) {
+    const prose = `Opening of ${id}. Ending of ${id}.`;
+    await store.write(bodySlot(city, id), { html: `<p>${prose}</p>`, prose, aside: "" });
+  }
+  await store.write(newsSlot(city), { stories, checkedAt: toIso(NOW - HOUR) });
+}
