@@ -1,7 +1,7 @@
 // These ship as ES modules, or as source.
 const UNCOMPILED =
   "(jest-)?react-native.*|@react-native.*|expo.*|@expo.*|@react-navigation|@shopify|standard-navigation|" +
-  "htmlparser2|entities|dom[a-z]+|encoding-sniffer|@exodus|p-queue|p-timeout";
+  "htmlparser2|entities|dom[a-z-]+|encoding-sniffer|@exodus|p-queue|p-timeout";
 
 const shared = {
   transformIgnorePatterns: [`/node_modules/(?!(${UNCOMPILED})/)`],
