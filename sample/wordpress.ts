@@ -1,0 +1,122 @@
+// The part of WordPress's REST API that the app uses, and WP Popular Posts' ranking.
+import { toIso } from "@/src/data/time/days";
+import { toWall } from "@/src/data/time/zone";
+
+import { PICTURE } from "./landscape";
+import { MOST_READ, type Post, postsAt } from "./posts";
+import { json, type Reply, ZONE } from "./reply";
+
+type Resource = Record<string, unknown>;
+
+const stamp = (time: number): string => toIso(time).slice(0, 19);
+
+const refusal = (code: string, message: string, status = 400): Reply =>
+  json({ code, message, data: { status } }, status);
+
+function embedsOf({ desk, picture }: Post, site: string): Record<string, Resource[]> {
+  const author = [{ id: 1, name: desk }];
+  if (picture === undefined) return { author };
+  const source_url = `${site}/wp-content/uploads/landscape-${picture}.png`;
+  const media_details = { ...PICTURE, sizes: { full: { ...PICTURE, source_url } } };
+  return { author, "wp:featuredmedia": [{ id: picture, source_url, media_details }] };
+}
+
+function resourceOf(post: Post, site: string, query: URLSearchParams): Resource {
+  const fields = query.get("_fields")?.split(",");
+  const embed = query.get("_embed");
+  // As in WordPress, an embed comes only when its link was kept.
+  const linked = Object.entries(embedsOf(post, site)).filter(
+    ([name]) => !fields || fields.includes("_links") || fields.includes(`_links.${name}`),
+  );
+  const embedded = linked.filter(
+    ([name]) =>
+      embed !== null && (["", "1", "true"].includes(embed) || embed.split(",").includes(name)),
+  );
+  const links = linked.map(([name, [{ id }]]) => {
+    const href = `${site}/wp-json/wp/v2/${name === "author" ? "users" : "media"}/${id}`;
+    return [name, [{ embeddable: true, href }]];
+  });
+  const whole = {
+    id: post.id,
+    date: stamp(toWall(post.published, ZONE)),
+    date_gmt: stamp(post.published),
+    modified_gmt: stamp(post.published),
+    slug: post.slug,
+    status: "publish",
+    link: `${site}/${post.slug}/`,
+    title: { rendered: post.title },
+    content: { rendered: post.html, protected: false },
+    excerpt: { rendered: `<p>${post.lead}</p>\n`, protected: false },
+  };
+  return {
+    ...Object.fromEntries(Object.entries(whole).filter(([key]) => !fields || fields.includes(key))),
+    ...(links.length > 0 && { _links: Object.fromEntries(links) }),
+    ...(embedded.length > 0 && { _embedded: Object.fromEntries(embedded) }),
+  };
+}
+
+/** Like WordPress, this matches inside words and markup. */
+function matching(posts: Post[], query: URLSearchParams): Post[] {
+  const ids = query.get("include")?.split(",").filter(Boolean).map(Number) ?? [];
+  const words = (query.get("search") ?? "").toLowerCase().split(/[\s,+]+/);
+  const holds = (text: string): boolean => words.every((word) => text.toLowerCase().includes(word));
+  const found = posts.filter(
+    ({ id, title, html }) => (ids.length === 0 || ids.includes(id)) && holds(`${title} ${html}`),
+  );
+  if (query.get("orderby") !== "relevance") return found;
+  return found.sort((a, b) => Number(holds(b.title)) - Number(holds(a.title)));
+}
+
+function listPosts(posts: Post[], url: URL, site: string): Reply {
+  const query = url.searchParams;
+  const size = Number(query.get("per_page") ?? 10);
+  const page = Number(query.get("page") ?? 1);
+  const invalid = (name: string): Reply =>
+    refusal("rest_invalid_param", `Invalid parameter(s): ${name}`);
+  if (!Number.isInteger(size) || size < 1 || size > 100) return invalid("per_page");
+  if (!Number.isInteger(page) || page < 1) return invalid("page");
+  if (!/^[\d,]*$/.test(query.get("include") ?? "")) return invalid("include");
+  if (query.get("orderby") === "relevance" && !query.get("search")) {
+    return refusal(
+      "rest_no_search_term_defined",
+      "You need to define a search term to order by relevance.",
+    );
+  }
+  const found = matching(posts, query);
+  const pages = Math.ceil(found.length / size);
+  if (page > pages && found.length > 0) {
+    return refusal(
+      "rest_post_invalid_page_number",
+      "The page number requested is larger than the number of pages available.",
+    );
+  }
+  const links = Object.entries({ prev: page - 1, next: page + 1 })
+    .filter(([, number]) => number >= 1 && number <= pages)
+    .map(([relation, number]) => {
+      const other = new URL(url);
+      other.searchParams.set("page", String(number));
+      return `<${other.href}>; rel="${relation}"`;
+    });
+  const shown = found.slice((page - 1) * size, page * size);
+  const answer = json(shown.map((post) => resourceOf(post, site, query)));
+  answer.headers["X-WP-Total"] = String(found.length);
+  answer.headers["X-WP-TotalPages"] = String(pages);
+  if (links.length > 0) answer.headers.Link = links.join(", ");
+  return answer;
+}
+
+export function restApi(route: string, url: URL, site: string, now: number): Reply {
+  const posts = postsAt(now);
+  const query = url.searchParams;
+  if (route === "/wp/v2/posts") return listPosts(posts, url, site);
+  if (/^\/wp\/v2\/posts\/\d+$/.test(route)) {
+    const post = posts.find(({ id }) => route.endsWith(`/${id}`));
+    if (post) return json(resourceOf(post, site, query));
+    return refusal("rest_post_invalid_id", "Invalid post ID.", 404);
+  }
+  if (route === "/wordpress-popular-posts/v1/popular-posts") {
+    const ranked = MOST_READ.slice(0, Number(query.get("limit") ?? 10));
+    return json(ranked.map((place) => resourceOf(posts[place], site, query)));
+  }
+  return refusal("rest_no_route", "No route was found matching the URL and request method.", 404);
+}

@@ -1,0 +1,51 @@
+import type { Restaurant } from "@/src/data/dining/restaurant";
+import { mergeCalendars } from "@/src/data/events/agenda";
+import type { CityEvent } from "@/src/data/events/event";
+import { speechChunks } from "@/src/data/news/speech";
+import { type Story, trendingOf } from "@/src/data/news/story";
+import type { WeatherSnapshot } from "@/src/data/weather/snapshot";
+import { bodySlot } from "@/src/storage/sources";
+
+import type { CityReading, Problem } from "./readCity";
+
+export type CityResult = {
+  articles: (Story & { bodyHtml: string; speech: string[] })[];
+  trending: string[];
+  events: CityEvent[];
+  weather: WeatherSnapshot | null;
+  restaurants: Restaurant[];
+  problems: Problem[];
+  refusedHosts: string[];
+};
+
+/** What `npm run city -- --json` prints. */
+export async function resultOf(reading: CityReading, now: number): Promise<CityResult> {
+  const { city, database, saved, problems, refusedHosts } = reading;
+  const { stories } = saved.news;
+  const bodies = await database.open().readMany(stories.map(({ id }) => bodySlot(city, id)));
+  return {
+    articles: stories.map((story, place) => ({
+      ...story,
+      bodyHtml: bodies[place]?.html ?? "",
+      speech: speechChunks(story.title, bodies[place]?.prose ?? ""),
+    })),
+    trending: trendingOf(stories, now).stories.map(({ id }) => id),
+    events: mergeCalendars(saved.calendars, city.timeZone).map(
+      ({ id, title, startAt, endAt, allDay, location, description, source, url }) => ({
+        id,
+        title,
+        startAt,
+        endAt,
+        allDay,
+        location,
+        description,
+        source,
+        url,
+      }),
+    ),
+    weather: saved.weather,
+    restaurants: city.restaurants,
+    problems,
+    refusedHosts,
+  };
+}

@@ -1,0 +1,76 @@
+import { cuisinesOf } from "@/src/data/dining/restaurant";
+import { type CalendarState, mergeCalendars } from "@/src/data/events/agenda";
+import { trendingOf } from "@/src/data/news/story";
+import { toIso } from "@/src/data/time/days";
+import { toWall } from "@/src/data/time/zone";
+import { describeSky, formatTemperature } from "@/src/data/weather/conditions";
+
+import type { CityReading } from "./readCity";
+
+const count = (things: unknown[], one: string, many = `${one}s`): string =>
+  `${things.length} ${things.length === 1 ? one : many}`;
+
+const cityTime = (time: number, zone: string): string =>
+  toIso(toWall(time, zone)).slice(0, 16).replace("T", " ");
+
+function newsLines({ city, saved, refusedHosts }: CityReading, now: number): string[] {
+  const { stories } = saved.news;
+  if (stories.length === 0) return [];
+  const trending = trendingOf(stories, now);
+  const [{ title, publishedAt }] = stories;
+  return [
+    `${count(stories, "story", "stories")}, ${stories.filter((one) => one.imageUrl).length} with a picture`,
+    `Newest: ${title} (${cityTime(Date.parse(publishedAt), city.timeZone)})`,
+    trending.ranked
+      ? `Trending: ${trending.stories.length} ranked by the newsroom`
+      : `Trending: the newsroom has no ranking, so the past week's newest ${trending.stories.length} are shown`,
+    ...refusedHosts.map(
+      (host) =>
+        `Pictures from ${host} are turned away. To show them, add it to newsroom.imageHosts.`,
+    ),
+  ];
+}
+
+function calendarLines(state: CalendarState, zone: string, now: number): string[] {
+  if (!state.saved) return [];
+  const events = mergeCalendars([state], zone);
+  const next = events.find(({ over }) => over > now);
+  if (!next) return [count(events, "event"), "Nothing is coming up"];
+  const when = next.allDay ? `${next.startAt}, all day` : cityTime(next.start, zone);
+  return [count(events, "event"), `Next: ${next.title} (${when})`];
+}
+
+function weatherLines({ city, saved: { weather } }: CityReading): string[] {
+  if (!weather) return [];
+  const { tempC, code } = weather.current;
+  return [
+    `Now: ${formatTemperature(tempC, city.units)}, ${describeSky(code)}`,
+    `${count(weather.daily, "day")} of forecast`,
+  ];
+}
+
+/** Source by source, what residents would get and what to fix. */
+export function summaryOf(reading: CityReading, now: number): string {
+  const { city, saved, problems } = reading;
+  const { restaurants, timeZone } = city;
+  const section = (name: string, address: string, lines: string[]): string => {
+    const own = problems.filter(({ source }) => source === name);
+    const notes = own.map(({ failed, message }) => `${failed ? "FAILED" : "Note"}: ${message}`);
+    return [`${name} (${address})`, ...lines, ...notes].join("\n  ");
+  };
+  const failures = problems.filter(({ failed }) => failed);
+  return [
+    `${city.name}${city.fictional ? " (fictional)" : ""} at ${cityTime(now, timeZone)}, ${timeZone}`,
+    section(city.newsroom.name, city.newsroom.url, newsLines(reading, now)),
+    ...saved.calendars.map((state) =>
+      section(state.calendar.name, state.calendar.url, calendarLines(state, timeZone, now)),
+    ),
+    section("Open-Meteo", city.weatherUrl, weatherLines(reading)),
+    section("Dining", "restaurants.csv", [
+      `${count(restaurants, "restaurant")}, ${count(cuisinesOf(restaurants), "cuisine")}`,
+    ]),
+    failures.length > 0
+      ? `${count(failures, "source")} failed. Check the address and kind in city.json.`
+      : "Every source answered.",
+  ].join("\n\n");
+}
