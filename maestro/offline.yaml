@@ -1,0 +1,23 @@
+# Not yet run on a device. Android only: Maestro cannot switch flight mode on iOS.
+# It needs a release build, since a development build loads its code over the network.
+appId: org.example.localnews
+onFlowComplete:
+  - setAirplaneMode: disabled
+---
+- launchApp:
+    clearState: true
+- extendedWaitUntil:
+    visible: "Listen.*"
+    timeout: 20000
+- extendedWaitUntil:
+    notVisible: "Loading"
+    timeout: 20000
+- stopApp
+- setAirplaneMode: enabled
+- launchApp
+- extendedWaitUntil:
+    visible: "Offline – showing saved stories"
+    timeout: 15000
+- assertNotVisible: "No stories yet.*"
+- tapOn: "Listen.*"
+- assertVisible: "Pause"
