@@ -23,8 +23,9 @@ export const IPHONE_SIZES = [
 /** iOS does not tell a widget its size, so that is worked out from the screen's. */
 export function iosBoxes(screenWidth: number, screenHeight: number, fontScale: number): Boxes {
   const { side, wide } =
-    IPHONE_SIZES.find((one) => screenWidth >= one.screenWidth && screenHeight >= one.screenHeight) ??
-    IPHONE_SIZES[IPHONE_SIZES.length - 1];
+    IPHONE_SIZES.find(
+      (one) => screenWidth >= one.screenWidth && screenHeight >= one.screenHeight,
+    ) ?? IPHONE_SIZES[IPHONE_SIZES.length - 1];
   const shared = { height: side, fontScale, timely: true };
   return {
     small: { ...shared, size: "small", width: side },

@@ -60,7 +60,11 @@ export type WidgetData = {
 };
 
 /** What a widget shows and since when, and any newer data with the moment that it takes over. */
-export type WidgetRecord<Data> = { current: Data; since: number; pending?: { data: Data; at: number } };
+export type WidgetRecord<Data> = {
+  current: Data;
+  since: number;
+  pending?: { data: Data; at: number };
+};
 export type WidgetCache = { [Kind in keyof WidgetData]?: WidgetRecord<WidgetData[Kind]> };
 
 /** A damaged record costs its own widget alone. */

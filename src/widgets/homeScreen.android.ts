@@ -1,6 +1,10 @@
 import { Directory, Paths } from "expo-file-system";
 import { PixelRatio } from "react-native";
-import { getWidgetInfo, requestPinWidget, requestWidgetUpdateById } from "react-native-android-widget";
+import {
+  getWidgetInfo,
+  requestPinWidget,
+  requestWidgetUpdateById,
+} from "react-native-android-widget";
 
 import { androidBox, USUAL_BOXES } from "./boxes";
 import { faceOf } from "./faces";
@@ -28,7 +32,10 @@ export const homeScreen: WidgetHost = {
         // Some launchers report no size at first, and send a resize once they know it.
         if (width <= 0 || height <= 0) continue;
         const box = androidBox(width, height, PixelRatio.getFontScale());
-        const layout = androidLayout(faceOf(kind, cache[kind], { ...setting, now, box }), this.folder);
+        const layout = androidLayout(
+          faceOf(kind, cache[kind], { ...setting, now, box }),
+          this.folder,
+        );
         await requestWidgetUpdateById({ widgetName, widgetId, renderWidget: () => layout });
       }
     }

@@ -9,7 +9,12 @@ export type WidgetHost = {
   boxes(): Boxes;
   /** Where the widgets can read thumbnails, ending in "/". A browser has no such place. */
   folder: string;
-  publish(kinds: readonly WidgetKind[], cache: WidgetCache, now: number, setting: Setting): Promise<void>;
+  publish(
+    kinds: readonly WidgetKind[],
+    cache: WidgetCache,
+    now: number,
+    setting: Setting,
+  ): Promise<void>;
   /** Asks the home screen to add a widget, where an app may. False if it cannot. */
   add?: (kind: WidgetKind) => Promise<boolean>;
 };

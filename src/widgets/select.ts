@@ -1,7 +1,12 @@
 // Picks each widget's data from what is saved. Nothing here depends on the time of the call, so
 // the same saved data always gives the same result, and republishing is not a refresh.
 import { eventText } from "@/constants/strings/events";
-import { calendarsOf, type EventGroup, lastCoveredDay, mergeCalendars } from "@/src/data/events/agenda";
+import {
+  calendarsOf,
+  type EventGroup,
+  lastCoveredDay,
+  mergeCalendars,
+} from "@/src/data/events/agenda";
 import { latestOf, type Story, trendingOf } from "@/src/data/news/story";
 import { joinParts, shorten } from "@/src/data/text";
 import { dayAt } from "@/src/data/time/zone";

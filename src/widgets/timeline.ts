@@ -5,6 +5,7 @@ import type { Face } from "./faces/face";
 import { expiredDesign, midnights, type Setting } from "./faces/states";
 import { fitDesign } from "./faces/type";
 import type { WidgetKind } from "./kinds";
+import { packFaces } from "./packFaces";
 
 /** With the copy of the last one that the iOS adapter adds, this is 60. */
 export const MAX_ENTRIES = 59;
@@ -37,7 +38,7 @@ export function timelineOf<Kind extends WidgetKind>(
   boxes: Boxes,
   setting: Setting,
 ): Entry[] {
-  const entryOf = (at: number, faces: Faces): Entry => ({ at, ...faces, json: JSON.stringify(faces) });
+  const entryOf = (at: number, faces: Faces): Entry => ({ at, ...faces, json: packFaces(faces) });
   const entries: Entry[] = [];
   let length = 0;
   for (const at of momentsOf(kind, record, now, setting)) {
@@ -54,7 +55,10 @@ export function timelineOf<Kind extends WidgetKind>(
     // There is more to say than fits, so the last entry owns up rather than going false.
     const last = entries[entries.length - 1].at;
     const design = expiredDesign(kind, dataAt(record, last)?.fetchedAt ?? now, setting);
-    const faces = { small: fitDesign(design, boxes.small), medium: fitDesign(design, boxes.medium) };
+    const faces = {
+      small: fitDesign(design, boxes.small),
+      medium: fitDesign(design, boxes.medium),
+    };
     return [...entries.slice(0, -1), entryOf(last, faces)];
   }
   return entries;

@@ -44,7 +44,10 @@ export function header(
   const name = beside ?? oneLine(names, font, room, width);
   if (!name) return undefined;
   return {
-    node: row([beside && { is: "icon", name: icon, size, tone }, name], { gap: GAP, align: "center" }),
+    node: row([beside && { is: "icon", name: icon, size, tone }, name], {
+      gap: GAP,
+      align: "center",
+    }),
     width: widthOfNode(name) + (beside ? size + GAP : 0),
   };
 }
@@ -94,11 +97,12 @@ export const cardLayout =
       spare -= sum(node) + extra;
       return node;
     }
-    const top = add(header(card.heading, room)?.node, 2, 2);
+    const top = add(header(card.heading, room)?.node, 2, 1);
     if (!top && !last) return undefined;
     const notes: TextNode[] = [];
     for (const note of card.notes ?? []) {
-      const line = "cut" in note ? cuttable(note.cut, DETAIL, room, width, 1) : oneLine(note, DETAIL, room);
+      const line =
+        "cut" in note ? cuttable(note.cut, DETAIL, room, width, 1) : oneLine(note, DETAIL, room);
       if (!add(line, 3)) break;
       notes.push(line as TextNode);
     }
@@ -106,7 +110,9 @@ export const cardLayout =
     const lines = 1 + Math.floor((spare - textHeight(size, 1)) / leadingOf(size));
     title.lines = Math.max(1, Math.min(title.lines, lines));
 
-    const gap = top && column([], { height: 1 });
+    // The header stands off from the rest as far as the title leaves room.
+    const left = Math.max(0, spare - heightOf(title));
+    const gap = top && column([], { width: 1, height: Math.min(3, left) });
     return column([top, gap, when, title, place, SPACER, ...notes, stale], { gap: 1 });
   };
 
@@ -129,7 +135,8 @@ export const listLayout =
     const top = header(frame.heading, room, beside);
     if (!top && !room.last) return undefined;
     const notes = [frame.caption ? [frame.caption] : undefined, frame.stale].filter((one) => !!one);
-    const inHeader = notes[0] && oneLine(notes[0].slice(0, 2), DETAIL, room, beside - (top?.width ?? 0) - 12);
+    const inHeader =
+      notes[0] && oneLine(notes[0].slice(0, 2), DETAIL, room, beside - (top?.width ?? 0) - 12);
     const below = notes.slice(inHeader ? 1 : 0).map((note) => whole(note, DETAIL, room));
     const { link, label } = frame;
     const title = row([top?.node, SPACER, inHeader], { grow: true, align: "center", link, label });
@@ -149,4 +156,4 @@ export function spread(rows: StackNode[], room: Room, options: { grow?: true } =
 }
 
 /** A tall Android widget has room for two more rows. */
-export const rowLimit = (usual: number, room: Room): number => usual + (room.height > 190 ? 2 : 0);
+export const rowLimit = (usual: number, room: Room): number => usual + (room.height > 135 ? 2 : 0);

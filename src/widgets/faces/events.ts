@@ -4,7 +4,13 @@ import { overlapsDays } from "@/src/data/events/agenda";
 import { appLink, paths } from "@/src/data/links";
 import { joinParts } from "@/src/data/text";
 import type { Day } from "@/src/data/time/days";
-import { dayOfMonth, shortDate, shortWeekday, spokenDate, weekdayAndDate } from "@/src/data/time/format";
+import {
+  dayOfMonth,
+  shortDate,
+  shortWeekday,
+  spokenDate,
+  weekdayAndDate,
+} from "@/src/data/time/format";
 import { dayAt } from "@/src/data/time/zone";
 
 import type { EventsData, Happening } from "../data";
@@ -54,7 +60,9 @@ function lineOf(event: Happening, today: Day, scene: Scene): Line {
 
 /** The time is the point of a row, so it is the place that gives way. */
 function detailOf({ event, when }: Line, tone: Tone, room: Room, width: number): StackNode {
-  const lead = when.lead ? whole([when.lead], { ...DETAIL, weight: "semibold", tone }, room) : undefined;
+  const lead = when.lead
+    ? whole([when.lead], { ...DETAIL, weight: "semibold", tone }, room)
+    : undefined;
   const left = width - (lead ? widthOfNode(lead) + 3 : 0);
   const prefix = lead ? "· " : "";
   const times = when.wordings.map((wording) => prefix + wording);
@@ -62,7 +70,13 @@ function detailOf({ event, when }: Line, tone: Tone, room: Room, width: number):
   const spare = left - (time ? widthOfNode(time) : 0);
   const placed =
     event.place && spare > 40 + 4 * room.step
-      ? cuttable(time ? joinParts([time.text, event.place]) : prefix + event.place, DETAIL, room, left, 1)
+      ? cuttable(
+          time ? joinParts([time.text, event.place]) : prefix + event.place,
+          DETAIL,
+          room,
+          left,
+          1,
+        )
       : time;
   return row([lead, column([placed], { grow: true })], { gap: 3 });
 }
@@ -158,14 +172,16 @@ export const eventsWidget = (kind: Kind): Widget<EventsData> => ({
     const [next] = unfinished;
 
     if (data.coveredDay >= today + 6 && !(next?.firstDay <= today + 6)) {
-      const notes = next ? [[widgetText.next(weekdayAndDate(next.firstDay))], { cut: next.title }] : [];
+      const notes = next
+        ? [[widgetText.next(weekdayAndDate(next.firstDay))], { cut: next.title }]
+        : [];
       return messageDesign(kind, widgetText.noneThisWeek[kind], { notes, stale });
     }
     if (!next) return expiredDesign(kind, data.oldestAt, scene);
 
     const coming = inWidgetOrder(unfinished, today);
     const lines = coming
-      .slice(0, box.size === "small" ? 1 : box.height > 200 ? MOST_ROWS : 3)
+      .slice(0, box.size === "small" ? 1 : box.height > 170 ? MOST_ROWS : 3)
       .map((event) => lineOf(event, today, scene));
     const [first] = lines;
     // "Today" cannot be trusted where redrawing can be late, so there the date is the first row's.

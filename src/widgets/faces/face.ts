@@ -6,8 +6,7 @@ import type { SkyIcon } from "@/src/data/weather/conditions";
 export type Weight = "light" | "regular" | "semibold" | "bold";
 export type Align = "start" | "center" | "end";
 export type FaceIcon =
-  | SkyIcon
-  | Extract<IconName, "news" | "trending" | "events" | "meetings" | "place" | "playCircle">;
+  SkyIcon | Extract<IconName, "news" | "trending" | "events" | "meetings" | "place" | "playCircle">;
 
 /** Named as iOS names them, so that Dynamic Type gives the sizes that a face budgets for. */
 export type TextStyle = "caption2" | "caption" | "footnote" | "subheadline";
@@ -97,7 +96,10 @@ export function heightOf(node: FaceNode): number {
     case "spacer":
       return 0;
     case "row":
-      return node.children.reduce((most, child) => Math.max(most, heightOf(child)), node.height ?? 0);
+      return node.children.reduce(
+        (most, child) => Math.max(most, heightOf(child)),
+        node.height ?? 0,
+      );
     case "column": {
       const gaps = (node.gap ?? 0) * Math.max(0, node.children.length - 1);
       const content = node.children.reduce((sum, child) => sum + heightOf(child), gaps);

@@ -18,7 +18,10 @@ export const WIDGETS: { [Kind in WidgetKind]: Widget<WidgetData[Kind]> } = {
 };
 
 /** The data that a widget shows at this moment. */
-export const dataAt = <Data>(record: WidgetRecord<Data> | undefined, now: number): Data | undefined =>
+export const dataAt = <Data>(
+  record: WidgetRecord<Data> | undefined,
+  now: number,
+): Data | undefined =>
   record?.pending && now >= record.pending.at ? record.pending.data : record?.current;
 
 /** What a widget shows: a pure function of its shared cache, the time and its box. */

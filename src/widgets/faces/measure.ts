@@ -32,7 +32,8 @@ function measure(text: string): Measured {
   return found;
 }
 
-export const widthOf = (text: string, size: number): number => Math.ceil(measure(text).total * size);
+export const widthOf = (text: string, size: number): number =>
+  Math.ceil(measure(text).total * size);
 
 /** Whether the text can be wrapped without breaking inside a word. */
 export const wordsFit = (text: string, size: number, width: number): boolean =>

@@ -45,13 +45,11 @@ const ICONS = {
   weather: "place",
 } as const;
 
-export const HEADINGS = byKind(
-  (kind): Heading => ({
-    icon: ICONS[kind],
-    tone: kind === "latest" ? "news" : kind,
-    names: [widgetText.shortNames[kind].toUpperCase()],
-  }),
-);
+export const HEADINGS = byKind((kind): Heading => ({
+  icon: ICONS[kind],
+  tone: kind === "latest" ? "news" : kind,
+  names: [widgetText.shortNames[kind].toUpperCase()],
+}));
 
 /** With the widget's full name, where that says more than its short one. */
 export const LONG_HEADINGS = byKind((kind) => ({
@@ -69,7 +67,11 @@ export function updatedNote(fetchedAt: number, { now, clock, box }: Scene): stri
   return [at(clock), box.timely ? widgetText.updated(shortWeekday(day)) : date];
 }
 
-export const staleNote = (fetchedAt: number, scene: Scene, after = STALE_AFTER): string[] | undefined =>
+export const staleNote = (
+  fetchedAt: number,
+  scene: Scene,
+  after = STALE_AFTER,
+): string[] | undefined =>
   scene.now >= fetchedAt + after ? updatedNote(fetchedAt, scene) : undefined;
 
 /** The midnights after `from` at which a weekday, a "Yesterday" or a count may change. */

@@ -51,7 +51,12 @@ function ageOf({ at }: Headline, { now, clock, box }: Scene): string[] {
 }
 
 /** These lines as rows, if every title but one can have the two lines that it needs. */
-function tryRows(lines: Line[], room: Room, details: boolean, images: boolean): StackNode | undefined {
+function tryRows(
+  lines: Line[],
+  room: Room,
+  details: boolean,
+  images: boolean,
+): StackNode | undefined {
   const size = sizeOf(ROW_TITLE, room);
   const rankSize = 22 + room.step;
   const rankWidth = Math.ceil(rankSize * 0.7);
@@ -68,7 +73,8 @@ function tryRows(lines: Line[], room: Room, details: boolean, images: boolean): 
   });
 
   // Spare lines go round the titles from the top.
-  const tall = (part: (typeof parts)[0], more = 0): number => Math.max(part.least, part.text + more);
+  const tall = (part: (typeof parts)[0], more = 0): number =>
+    Math.max(part.least, part.text + more);
   let spare = parts.reduce((left, part) => left - tall(part) - LEAST_GAP, room.height + LEAST_GAP);
   for (let round = 1; round < 4; round++) {
     for (const part of parts) {
@@ -104,10 +110,11 @@ const storyRows =
   (room) => {
     for (let count = Math.min(lines.length, rowLimit(usual, room)); count > 0; count--) {
       const shown = lines.slice(0, count);
-      const rows =
-        tryRows(shown, room, true, true) ??
-        tryRows(shown, room, false, true) ??
-        tryRows(shown, room, false, false);
+      const full = tryRows(shown, room, true, true);
+      if (full) return full;
+      // An extra row is not worth the others' details or pictures.
+      if (count > usual) continue;
+      const rows = tryRows(shown, room, false, true) ?? tryRows(shown, room, false, false);
       if (rows) return rows;
     }
     return undefined;

@@ -1,10 +1,22 @@
 import type { Tone } from "@/constants/theme";
 
 import type { Box } from "../boxes";
-import { type Face, heightOf, type StackNode, type TextNode, type TextStyle, type Weight } from "./face";
+import {
+  type Face,
+  heightOf,
+  type StackNode,
+  type TextNode,
+  type TextStyle,
+  type Weight,
+} from "./face";
 import { linesNeeded, widthOf, wordsFit } from "./measure";
 
-const SIZES: Record<TextStyle, number> = { caption2: 11, caption: 12, footnote: 13, subheadline: 15 };
+const SIZES: Record<TextStyle, number> = {
+  caption2: 11,
+  caption: 12,
+  footnote: 13,
+  subheadline: 15,
+};
 
 /** Dynamic Type adds the same points to each small style. Past the first of these, nothing fits. */
 const STEPS = [
@@ -32,7 +44,13 @@ function node(text: string, font: Font, room: Room, lines: number): TextNode {
 }
 
 /** A title or a place, cut off after `most` lines. */
-export function cuttable(text: string, font: Font, room: Room, width: number, most: number): TextNode {
+export function cuttable(
+  text: string,
+  font: Font,
+  room: Room,
+  width: number,
+  most: number,
+): TextNode {
   const made = node(text, font, room, Math.min(most, linesNeeded(text, sizeOf(font, room), width)));
   made.mayCut = true;
   return made;

@@ -8,10 +8,28 @@ import { REFRESH_AFTER, STALE_AFTER } from "@/src/data/weather/snapshot";
 
 import type { WeatherData } from "../data";
 import { header } from "./card";
-import { column, type FaceNode, heightOf, row, SPACER, type StackNode, type TextNode } from "./face";
+import {
+  column,
+  type FaceNode,
+  heightOf,
+  row,
+  SPACER,
+  type StackNode,
+  type TextNode,
+} from "./face";
 import { widthOf } from "./measure";
 import { expiredDesign, HEADINGS, HOME_LINKS, sentence, staleNote, type Widget } from "./states";
-import { DETAIL, figure, fits, type Font, type Layout, oneLine, type Room, sizeOf, whole } from "./type";
+import {
+  DETAIL,
+  figure,
+  fits,
+  type Font,
+  type Layout,
+  oneLine,
+  type Room,
+  sizeOf,
+  whole,
+} from "./type";
 import { HOURLY_SPAN, type Period, type WeatherWords, weatherWords } from "./weatherWords";
 
 const LINE: Font = { style: "caption", weight: "semibold", tone: "ink" };
@@ -29,7 +47,12 @@ function outlookFor(data: WeatherData, zone: string): Outlook {
 function reading(words: WeatherWords, width: number, most: number): [TextNode, FaceNode, number] {
   const perPoint = widthOf(words.figure, 100) / 100 + 0.72;
   const size = Math.floor(Math.min(most, (width - 6) / perPoint));
-  const icon = { is: "icon", name: words.icon, size: Math.floor(size * 0.72), tone: "weather" } as const;
+  const icon = {
+    is: "icon",
+    name: words.icon,
+    size: Math.floor(size * 0.72),
+    tone: "weather",
+  } as const;
   return [figure(words.figure, size, "light", "ink"), icon, Math.ceil(size * perPoint) + 6];
 }
 

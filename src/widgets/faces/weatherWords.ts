@@ -77,7 +77,9 @@ export function weatherWords(outlook: Outlook, scene: Scene): WeatherWords | und
     const hours = hoursFrom(outlook, now, HOURS_SCANNED);
     const { tempC, feelsC, code, night, observed } = conditions;
     const hour = `${shortWeekday(today)} ${formatTime(hours[0]?.start ?? now, clock, true)}`;
-    const current = observed ? [scene.cityName, widgetText.shortNames.weather] : [widgetText.forecast];
+    const current = observed
+      ? [scene.cityName, widgetText.shortNames.weather]
+      : [widgetText.forecast];
     const names = box.timely ? current : [hour];
     const line = usefulLine(hours, code, scene);
     return {
@@ -95,7 +97,12 @@ export function weatherWords(outlook: Outlook, scene: Scene): WeatherWords | und
         note: chanceNote(one.chance),
       })),
       spoken: joinParts(
-        [names[0], degrees(temperature(tempC)), ...new Set([describeSky(code), line[0]]), spokenRange],
+        [
+          names[0],
+          degrees(temperature(tempC)),
+          ...new Set([describeSky(code), line[0]]),
+          spokenRange,
+        ],
         ", ",
       ),
     };

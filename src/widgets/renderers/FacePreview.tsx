@@ -21,13 +21,23 @@ const TEXT_ALIGN = { start: "left", center: "center", end: "right" } as const;
 
 type Look = { colors: Palette; folder: string };
 
-const Part = ({ node, parent, look }: { node: FaceNode; parent: StackNode; look: Look }): ReactElement => {
+const Part = ({
+  node,
+  parent,
+  look,
+}: {
+  node: FaceNode;
+  parent: StackNode;
+  look: Look;
+}): ReactElement => {
   const { colors, folder } = look;
   switch (node.is) {
     case "spacer":
       return <View style={styles.grow} />;
     case "bar":
-      return <View style={[styles.bar, { height: node.height, backgroundColor: colors[node.tone] }]} />;
+      return (
+        <View style={[styles.bar, { height: node.height, backgroundColor: colors[node.tone] }]} />
+      );
     case "image": {
       const size = { width: node.size, height: node.size, borderRadius: IMAGE_RADIUS };
       return <Image source={{ uri: folder + node.file }} style={size} />;

@@ -2,7 +2,12 @@
 "use no memo";
 
 import type { ReactElement } from "react";
-import { FlexWidget, ImageWidget, type ImageWidgetSource, TextWidget } from "react-native-android-widget";
+import {
+  FlexWidget,
+  ImageWidget,
+  type ImageWidgetSource,
+  TextWidget,
+} from "react-native-android-widget";
 
 import { glyphOf, ICON_FONT } from "@/constants/icons";
 import { type Palette, palettes } from "@/constants/theme";

@@ -36,7 +36,19 @@ export function iosLayout(props: IosProps, environment: WidgetEnvironment): Reac
   const fill = frame({ maxWidth: 10000, maxHeight: 10000, alignment: "topLeading" });
   try {
     if (props.version !== 1) throw new Error("Props of another version, or a placeholder");
-    const payload: IosPayload = JSON.parse(props.json ?? "");
+    const payload: IosPayload = JSON.parse(props.json ?? "", (_, value) => {
+      // The reverse of `packFaces`.
+      if (!Array.isArray(value) || typeof value[0] !== "string") return value;
+      return {
+        is: "text",
+        text: value[0],
+        size: value[1],
+        weight: value[2],
+        tone: value[3],
+        lines: value[4],
+        style: value[5],
+      };
+    });
     const small = environment.widgetFamily === "systemSmall";
     const face = small ? payload.faces.small : payload.faces.medium;
     const colors = payload.palettes[dark ? "dark" : "light"];
@@ -80,12 +92,14 @@ export function iosLayout(props: IosProps, environment: WidgetEnvironment): Reac
       const align = node.align ?? "start";
       const isRow = node.is === "row";
       const children = node.children.map((child) => draw(child, isRow ? undefined : align));
-      const alignment = isRow || align === "start" ? "topLeading" : align === "end" ? "topTrailing" : "top";
+      const alignment =
+        isRow || align === "start" ? "topLeading" : align === "end" ? "topTrailing" : "top";
       const modifiers = [];
       if (node.width || node.height) {
         modifiers.push(frame({ width: node.width, height: node.height, alignment }));
       }
-      if (node.grow || (stretch && !node.width)) modifiers.push(frame({ maxWidth: 10000, alignment }));
+      if (node.grow || (stretch && !node.width))
+        modifiers.push(frame({ maxWidth: 10000, alignment }));
       if (!node.link) modifiers.push(...spoken(node.label));
       const stack = isRow ? (
         <HStack spacing={node.gap ?? 0} alignment={down[align]} modifiers={modifiers}>

@@ -1,0 +1,32 @@
+import { render, screen } from "@testing-library/react-native";
+import { StyleSheet, Text, View } from "react-native";
+
+import { ICON_FONT } from "@/constants/icons";
+import { palettes } from "@/constants/theme";
+import { EXAMPLE_NOW, EXAMPLE_SETTING, exampleData } from "@/scripts/widgets/example";
+import { statesOf } from "@/scripts/widgets/states";
+
+import { androidBox, USUAL_BOXES } from "../boxes";
+import { contentOf } from "../faces/face";
+import FacePreview from "./FacePreview";
+
+const BOXES = [USUAL_BOXES.small, USUAL_BOXES.medium, androidBox(338, 276, 1.3)];
+
+test.each(statesOf(exampleData(), EXAMPLE_NOW, EXAMPLE_SETTING))(
+  "the preview has the face's text and links: $kind, $name",
+  (state) => {
+    for (const box of BOXES) {
+      const face = state.face(box);
+      render(
+        <FacePreview face={face} box={box} colors={palettes.light} folder="file:///widgets/" />,
+      );
+      const text = screen
+        .UNSAFE_getAllByType(Text)
+        .filter(({ props }) => StyleSheet.flatten(props.style).fontFamily !== ICON_FONT)
+        .map(({ props }) => props.children);
+      const links = screen.UNSAFE_getAllByType(View).flatMap(({ props }) => props.testID ?? []);
+      expect({ text, links }).toEqual(contentOf(face));
+      expect(screen.getByLabelText(face.label)).toBeTruthy();
+    }
+  },
+);

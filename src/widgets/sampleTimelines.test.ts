@@ -1,0 +1,54 @@
+import { sampleFetch } from "@/sample/server";
+import { firstTimelines, settingOf, widgetDataOf } from "@/scripts/widgets/timelines";
+import { DAY } from "@/src/data/time/days";
+import { createRefresher } from "@/src/services/refresh/refresher";
+import { createDatabase } from "@/src/storage/database";
+import { memoryStore } from "@/src/storage/memoryStore";
+import { readSaved } from "@/src/storage/sources";
+import city from "@/test/city";
+
+import { USUAL_BOXES } from "./boxes";
+import { faceOf } from "./faces";
+import { WIDGET_KINDS } from "./kinds";
+import { iosTimeline } from "./renderers/iosProps";
+
+const FOLDER =
+  "file:///private/var/mobile/Containers/Shared/AppGroup/00000000-0000-0000-0000-000000000000/ExpoWidgets/";
+
+test.each([
+  "2027-01-04T00:05:00-05:00",
+  "2027-01-06T13:10:00-05:00",
+  "2027-03-13T23:40:00-05:00",
+  "2027-11-05T06:30:00-04:00",
+])(
+  "the sample city's timelines from %s last seven days, within 60 entries and 200 KB",
+  async (time) => {
+    const now = Date.parse(time);
+    const database = createDatabase(memoryStore());
+    await createRefresher({
+      city,
+      database,
+      fetch: sampleFetch(() => now),
+      now: () => now,
+    }).refresh();
+    const data = widgetDataOf(await readSaved(database.open(), city), city);
+    for (const phoneZone of [city.timeZone, "Asia/Tokyo"]) {
+      const home = settingOf(city);
+      const setting = { ...home, clock: { ...home.clock, phoneZone } };
+      const timelines = firstTimelines(data, now, setting);
+      for (const kind of WIDGET_KINDS) {
+        const published = iosTimeline(timelines[kind], FOLDER);
+        expect(data[kind]).toBeDefined();
+        expect(published.length).toBeLessThanOrEqual(60);
+        expect(Buffer.byteLength(published.map(({ props }) => props.json).join(""))).toBeLessThan(
+          200_000,
+        );
+
+        // A timeline that met the cap would have ended early, on a face that the data does not give.
+        const last = timelines[kind].filter(({ at }) => at < now + 7 * DAY).at(-1)!;
+        const scene = { ...setting, now: last.at, box: USUAL_BOXES.medium };
+        expect(last.medium).toEqual(faceOf(kind, { current: data[kind]!, since: now }, scene));
+      }
+    }
+  },
+);

@@ -1,0 +1,160 @@
+import fc from "fast-check";
+
+import { EXAMPLE_NOW, EXAMPLE_SETTING, exampleData } from "@/scripts/widgets/example";
+import { DAY, HOUR, MINUTE } from "@/src/data/time/days";
+
+import { androidBox, USUAL_BOXES } from "./boxes";
+import type { WidgetData } from "./data";
+import { faceOf } from "./faces";
+import { contentOf, type Face } from "./faces/face";
+import type { Setting } from "./faces/states";
+import { WIDGET_KINDS, type WidgetKind } from "./kinds";
+import { iosTimeline } from "./renderers/iosProps";
+import { type Entry, timelineOf } from "./timeline";
+
+const RUNS = { seed: 20270106, numRuns: 60 };
+/** A plain week, and the days before each clock change. */
+const STARTS = ["2027-01-06T05:00Z", "2027-03-10T05:00Z", "2027-11-03T04:00Z"].map(Date.parse);
+
+const minutes = (most: number): fc.Arbitrary<number> =>
+  fc.noBias(fc.integer({ min: 0, max: most / MINUTE })).map((count) => count * MINUTE);
+
+const refreshes = fc
+  .tuple(
+    fc.constantFrom(...STARTS),
+    minutes(4 * DAY),
+    fc.constantFrom("America/New_York", "America/Los_Angeles", "Asia/Tokyo"),
+    fc.boolean(),
+    fc.array(fc.oneof(minutes(8 * DAY), minutes(2 * DAY)), { minLength: 20, maxLength: 20 }),
+  )
+  .map(([start, offset, phoneZone, hour12, waits]) => ({
+    now: start + offset,
+    setting: { ...EXAMPLE_SETTING, clock: { ...EXAMPLE_SETTING.clock, phoneZone, hour12 } },
+    times: waits.map((wait) => start + offset + wait),
+  }));
+
+const publish = (kind: WidgetKind, data: WidgetData, now: number, setting: Setting): Entry[] =>
+  timelineOf(kind, { current: data[kind], since: now }, now, USUAL_BOXES, setting);
+const inForce = (entries: Entry[], time: number): Entry =>
+  entries.filter(({ at }) => at <= time).at(-1)!;
+const textOf = (face: Face): string[] => contentOf(face).text;
+
+// Intl, rather than the app's own date code, says what day it is in the city.
+const dates = new Intl.DateTimeFormat("en-CA", { timeZone: EXAMPLE_SETTING.clock.zone });
+const cityDate = (time: number): string => dates.format(time);
+const daysBetween = (from: number, to: number): number =>
+  (Date.parse(cityDate(to)) - Date.parse(cityDate(from))) / DAY;
+const fahrenheit = (celsius: number | null): string => `${Math.round((celsius! * 9) / 5 + 32)}°`;
+
+test.each(WIDGET_KINDS)(
+  "%s: for 8 days, the entry in force is the face for that moment",
+  (kind) => {
+    fc.assert(
+      fc.property(refreshes, ({ now, setting, times }) => {
+        const data = exampleData(now);
+        const entries = publish(kind, data, now, setting);
+        expect(entries[0].at).toBe(now);
+        for (const time of [...times, now + 400 * DAY]) {
+          for (const box of Object.values(USUAL_BOXES)) {
+            const face = faceOf(
+              kind,
+              { current: data[kind], since: now },
+              { ...setting, now: time, box },
+            );
+            expect(JSON.stringify(inForce(entries, time)[box.size])).toBe(JSON.stringify(face));
+          }
+        }
+      }),
+      RUNS,
+    );
+  },
+);
+
+test.each(["events", "meetings"] as const)("%s: no finished event and no wrong day", (kind) => {
+  fc.assert(
+    fc.property(refreshes, ({ now, setting, times }) => {
+      const data = exampleData(now);
+      const entries = publish(kind, data, now, setting);
+      for (const time of times) {
+        const { small, medium } = inForce(entries, time);
+        const shown = [...textOf(small), ...textOf(medium)];
+        const finished = data[kind].events.filter(({ over }) => over <= time);
+        expect(finished.filter(({ title }) => shown.includes(title))).toEqual([]);
+
+        const date = textOf(medium).find((text) => /^\d+$/.test(text));
+        if (date) expect(Number(date)).toBe(Number(cityDate(time).slice(-2)));
+
+        const first = data[kind].events.find(({ id }) =>
+          small.link.endsWith(encodeURIComponent(id)),
+        );
+        if (!first) continue;
+        const days = daysBetween(time, first.start);
+        const running = !first.allDay && first.start <= time;
+        expect(/\. Now\b/.test(small.label)).toBe(running);
+        expect(/\. Today\b/.test(small.label)).toBe(!running && days === 0);
+        expect(/\. Tomorrow\b/.test(small.label)).toBe(days === 1);
+      }
+    }),
+    RUNS,
+  );
+});
+
+test("weather: the figure is that of the hour, then of the day, and then is withdrawn", () => {
+  fc.assert(
+    fc.property(refreshes, ({ now, setting, times }) => {
+      const data = exampleData(now);
+      const { current, hourly, daily } = data.weather.snapshot;
+      const entries = publish("weather", data, now, setting);
+      for (const time of times) {
+        const hour = hourly.find((one) => Date.parse(one.time) + HOUR > time);
+        const day = daily.find(({ date }) => date === cityDate(time));
+        let expected = "Open the app to update";
+        if (day) expected = `${fahrenheit(day.maxC)}/${fahrenheit(day.minC)}`;
+        if (time < now + 36 * HOUR) expected = fahrenheit(hour!.tempC);
+        if (time < now + HOUR) expected = fahrenheit(current.tempC);
+        expect(textOf(inForce(entries, time).small)).toContain(expected);
+      }
+    }),
+    RUNS,
+  );
+});
+
+test("Android's faces use no word that goes false while a redraw is late", () => {
+  fc.assert(
+    fc.property(refreshes, fc.constantFrom(...WIDGET_KINDS), ({ now, setting, times }, kind) => {
+      const record = { current: exampleData(now)[kind], since: now };
+      for (const time of [now, ...times]) {
+        for (const box of [androidBox(158, 158, 1), androidBox(400, 276, 1)]) {
+          const face = faceOf(kind, record, { ...setting, now: time, box });
+          expect(JSON.stringify(face)).not.toMatch(/\b(now|today|tomorrow|yesterday)\b/i);
+        }
+      }
+    }),
+    RUNS,
+  );
+});
+
+test("a calendar too busy for one timeline ends by asking for the app", () => {
+  const data = exampleData();
+  const [model] = data.events.events;
+  data.events.events = Array.from({ length: 200 }, (_, index) => {
+    const start = EXAMPLE_NOW + index * 2 * MINUTE;
+    return { ...model, id: `${index}`, start, over: start + MINUTE };
+  });
+  const entries = publish("events", data, EXAMPLE_NOW, EXAMPLE_SETTING);
+  const published = iosTimeline(entries, "file:///widgets/");
+  expect(published.length).toBeLessThanOrEqual(60);
+  expect(Buffer.byteLength(published.map(({ props }) => props.json).join(""))).toBeLessThan(
+    200_000,
+  );
+  expect(textOf(entries.at(-1)!.small)).toContain("Open the app to update");
+});
+
+test("the wordiest forecast, wet every hour, still lasts to its final day", () => {
+  const data = exampleData();
+  for (const hour of data.weather.snapshot.hourly)
+    Object.assign(hour, { precipProb: 100, code: 67 });
+  const clock = { ...EXAMPLE_SETTING.clock, phoneZone: "Asia/Tokyo" };
+  const entries = publish("weather", data, EXAMPLE_NOW, { ...EXAMPLE_SETTING, clock });
+  expect(cityDate(entries.at(-1)!.at)).toBe("2027-01-13");
+});
