@@ -20,9 +20,12 @@ const RIDGES = 4;
 
 const drawn = new Map<number, Buffer>();
 
-function mix(from: Colour, to: Colour, amount: number): Colour {
-  if (amount <= 0) return from;
-  return amount >= 1 ? to : from.map((value, channel) => value + (to[channel] - value) * amount);
+/** Moves `colour` towards `to`. In place, because the server waits while a picture is drawn. */
+function blend(colour: Colour, to: Colour, amount: number): Colour {
+  if (amount <= 0) return colour;
+  const part = amount < 1 ? amount : 1;
+  for (let at = 0; at < 3; at++) colour[at] += (to[at] - colour[at]) * part;
+  return colour;
 }
 
 const chance = (seed: number): number => Math.abs(Math.sin(seed * 12.9898 + 1) * 43758.5453) % 1;
@@ -46,29 +49,31 @@ function draw(seed: number): Buffer {
   const sun = { x: width * (0.25 + chance(seed + 0.5) / 2), y: shore - 250 };
   const ridges = Array.from({ length: RIDGES }, (_, ridge) => ({
     line: ridgeLine(seed, ridge, shore),
-    colour: mix(mix(horizon, sky, 0.45), land, (ridge + 1) / RIDGES),
+    colour: blend(blend([...horizon], sky, 0.45), land, (ridge + 1) / RIDGES),
   }));
   const pixels = Buffer.alloc(width * height * 3);
 
-  function scenery(x: number, y: number): Colour {
-    const distance = Math.hypot(x - sun.x, y - sun.y);
-    let colour = mix(sky, horizon, y / (shore - 130));
-    colour = mix(colour, SUN, Math.max(42 - distance, 0.4 - distance / 450));
-    for (const ridge of ridges) colour = mix(colour, ridge.colour, (y - ridge.line[x]) / 2);
-    return colour;
-  }
+  const colour = [...sky];
 
-  function lake(x: number, y: number): Colour {
-    const depth = y - shore;
+  for (let y = 0; y < shore; y++) {
+    const air = blend([...sky], horizon, y / (shore - 130));
+    for (let x = 0; x < width; x++) {
+      const distance = Math.sqrt((x - sun.x) * (x - sun.x) + (y - sun.y) * (y - sun.y));
+      blend(colour, air, 1);
+      blend(colour, SUN, Math.max(42 - distance, 0.4 - distance / 450));
+      for (const ridge of ridges) blend(colour, ridge.colour, (y - ridge.line[x]) / 2);
+      for (let at = 0; at < 3; at++) pixels[(y * width + x) * 3 + at] = colour[at];
+    }
+  }
+  // The lake mirrors what is above it, rippled and tinted by the sky.
+  for (let depth = 0; shore + depth < height; depth++) {
     const ripple = Math.round(Math.sin(depth / 1.7) * (1 + depth / 25));
-    const column = Math.min(width - 1, Math.max(0, x + ripple));
-    const at = (Math.max(0, shore - 1 - Math.round(depth * 1.6)) * width + column) * 3;
-    return mix([pixels[at], pixels[at + 1], pixels[at + 2]], sky, 0.35);
-  }
-
-  for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++)
-      pixels.set((y < shore ? scenery : lake)(x, y), (y * width + x) * 3);
+    const mirrored = Math.max(0, shore - 1 - Math.round(depth * 1.6));
+    for (let x = 0; x < width; x++) {
+      const from = (mirrored * width + Math.min(width - 1, Math.max(0, x + ripple))) * 3;
+      const to = ((shore + depth) * width + x) * 3;
+      for (let at = 0; at < 3; at++) pixels[to + at] = pixels[from + at] * 0.65 + sky[at] * 0.35;
+    }
   }
   return encodePng(pixels, width, height);
 }

@@ -9,7 +9,11 @@ export type Row<Column extends string> = {
   surplus?: string;
 };
 
-const clean = (cell = ""): string => cell.normalize().replace(/\s+/g, " ").trim();
+const clean = (cell = ""): string =>
+  cell
+    .normalize()
+    .replace(/[\s\p{Cc}]+/gu, " ")
+    .trim();
 const columnKey = (heading: string): string => heading.toLowerCase().replace(/[^a-z]/g, "");
 
 /** The rows under the header, wherever a spreadsheet put it and whatever it separated cells with. */

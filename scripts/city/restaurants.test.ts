@@ -1,0 +1,74 @@
+import { readRestaurants } from "./restaurants";
+
+const VILLAGES = ["Millbrook", "North End"];
+const HEADER = "name,village,cuisines,address,lat,lon,website,orderUrl";
+const THAI = 'Fable Thai,North End,"Thai, BBQ",2 Elm St,42.5,-71.25,https://example.org/a,';
+const CAFE = "Café Figment,Millbrook,Café,1 Oak St,,,,";
+
+const read = (...rows: string[]): ReturnType<typeof readRestaurants> =>
+  readRestaurants(rows.join("\n"), VILLAGES);
+
+test("reads a clean file in order of name", () => {
+  expect(read(HEADER, THAI, CAFE)).toEqual([
+    {
+      id: expect.any(String),
+      name: "Café Figment",
+      village: "Millbrook",
+      cuisines: ["Café"],
+      address: "1 Oak St",
+    },
+    {
+      id: expect.any(String),
+      name: "Fable Thai",
+      village: "North End",
+      cuisines: ["Thai", "BBQ"],
+      address: "2 Elm St",
+      lat: 42.5,
+      lon: -71.25,
+      website: "https://example.org/a",
+    },
+  ]);
+});
+
+test.each([
+  ["a byte order mark", [`\ufeff${HEADER}`, THAI, CAFE]],
+  ["Windows line ends", [`${HEADER}\r`, `${THAI}\r`, CAFE]],
+  ["a title and empty rows", ["Where to eat, 2027", "", HEADER, ",,,,,,,", THAI, "", CAFE, ""]],
+  ["rows in another order", [HEADER, CAFE, THAI]],
+  [
+    "other letter case",
+    [HEADER.toUpperCase(), THAI.replace('North End,"Thai, BBQ', 'north END,"THAI, bbq'), CAFE],
+  ],
+  ["a link with no scheme", [HEADER, THAI.replace("https://", ""), CAFE]],
+  [
+    "semicolons and decimal commas",
+    [
+      HEADER.replace(/,/g, ";"),
+      "Fable Thai;North End;Thai, BBQ;2 Elm St;42,5;-71,25;https://example.org/a;",
+      CAFE.replace(/,/g, ";"),
+    ],
+  ],
+])("gives the same directory with %s", (_, rows) => {
+  expect(read(...rows)).toEqual(read(HEADER, THAI, CAFE));
+});
+
+test("keeps a given id", () => {
+  expect(read(`id,${HEADER}`, `cafe,${CAFE}`)[0].id).toBe("cafe");
+});
+
+test.each([
+  [CAFE.replace("Millbrook", "Atlantis"), /row 3: village "Atlantis"/],
+  [`${CAFE}call us`, /row 3: orderUrl "call us"/],
+  ["A,Millbrook,Thai,1 Oak St,142,-71,,", /row 3: lat "142"/],
+  ["A,Millbrook,Thai,1 Oak St,42,,,", /row 3: lat and lon/],
+  [",Millbrook,Thai,1 Oak St,,,,", /row 3: name is empty/],
+  [`${CAFE},stray`, /row 3: has more cells/],
+  [`"${CAFE}`, /row 3: a quotation mark/],
+  [THAI, /row 3: has the same name and address as row 2/],
+])("names the row and cause for %s", (row, message) => {
+  expect(() => read(HEADER, THAI, row)).toThrow(message);
+});
+
+test("names a missing column", () => {
+  expect(() => read(HEADER.replace("village", "town"), CAFE)).toThrow("no column named village");
+});
