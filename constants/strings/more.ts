@@ -19,7 +19,12 @@ export const moreText = {
   notCleared: "Not everything could be cleared. Try again.",
   shortcut: { short: "Listen", long: "Listen to the news" },
 
-  statement: (hosts: { news: string; calendars: string[]; weather: string; requests: string }) => [
+  statement: (hosts: {
+    news: string;
+    calendars: string[];
+    weather: string;
+    requests: string;
+  }): { heading: string; text: string }[] => [
     {
       heading: "Nothing is collected",
       text: "There is no account, no advertising and no analytics. Settings, favourites, reminders and reports are stored on this device.",

@@ -1,6 +1,5 @@
 // Handing things to other apps.
 import { setStringAsync } from "expo-clipboard";
-import { openURL } from "expo-linking";
 
 import { commonText } from "@/constants/strings/common";
 import { diningText } from "@/constants/strings/dining";
@@ -9,6 +8,7 @@ import { destinationOf, type Restaurant } from "@/src/data/dining/restaurant";
 
 import { city } from "./environment";
 import { directionsLink } from "./platform/maps";
+import { openURL } from "./platform/openUrl";
 import { showToast } from "./toast";
 
 const worked = (attempt: Promise<unknown>): Promise<boolean> =>

@@ -6,6 +6,9 @@ import { brand, GAP, TOUCH_TARGET } from "@/constants/theme";
 import AppText from "./AppText";
 import Card from "./Card";
 
+/** Visible on the cards of both themes. */
+const OFF_TRACK = "#8A8F9A";
+
 type Props = {
   label: string;
   details?: string[];
@@ -37,7 +40,7 @@ const ToggleRow = ({ label, details = [], value, disabled, onChange }: Props): R
       value={value}
       disabled={disabled}
       onValueChange={onChange}
-      trackColor={{ true: brand.faint }}
+      trackColor={{ true: brand.fill, false: OFF_TRACK }}
     />
   </Card>
 );

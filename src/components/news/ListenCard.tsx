@@ -15,17 +15,16 @@ const ListenCard = ({ stories }: { stories: Story[] }): ReactElement => {
   const { accent, speed, playlistLength } = useSettings();
   const count = listenText.stories(Math.min(playlistLength, stories.length));
   const details = joinParts([count, listenText.accents[accent], listenText.times(speed)]);
+  const listen = (): void => void listenTo(stories);
   return (
-    <Touch
-      aria-label={listenText.listen}
-      accessibilityHint={details}
-      onPress={() => listenTo(stories)}
-      style={styles.card}
-    >
+    // The whole card can be tapped, but the control is named by its one word.
+    <Touch role={undefined} accessible={false} tabIndex={-1} onPress={listen} style={styles.card}>
       <View style={styles.words}>
-        <AppText kind="action" color={brand.ink}>
-          {listenText.listen}
-        </AppText>
+        <Touch onPress={listen} style={styles.name}>
+          <AppText kind="action" color={brand.ink}>
+            {listenText.listen}
+          </AppText>
+        </Touch>
         <AppText kind="detail" color={brand.ink}>
           {details}
         </AppText>
@@ -45,6 +44,7 @@ const styles = StyleSheet.create({
     backgroundColor: brand.fill,
   },
   words: { flex: 1 },
+  name: { marginVertical: -9 },
 });
 
 export default ListenCard;

@@ -47,7 +47,7 @@ const StoryCard = ({ story, list, lead, rank }: Props): ReactElement => {
   };
   return (
     <Touch
-      aria-label={joinParts([title, date, excerpt], ". ")}
+      aria-label={joinParts([title, excerpt, date], ". ")}
       onPress={open}
       style={[styles.card, { backgroundColor: colors.card }]}
     >

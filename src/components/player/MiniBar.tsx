@@ -26,21 +26,30 @@ const MiniBar = ({ inset = 0 }: { inset?: number }): ReactElement => {
         <Banner message={listenText.deadEngine} action={commonText.retry} onPress={playlist.play} />
       )}
       <View style={styles.row}>
-        <Touch
-          aria-label={listenText.openPlayer(
-            title,
-            listenText.spokenPosition(index + 1, queue.length),
-          )}
-          onPress={() => navigation.navigate("Player")}
-          style={styles.story}
-        >
-          <AppText kind="strong" color={brand.ink} maxScale={1.3} numberOfLines={1}>
-            {title}
-          </AppText>
-          <AppText kind="caption" color={brand.ink} maxScale={1.3}>
+        <View style={styles.words}>
+          <Touch
+            aria-label={listenText.openPlayer(
+              title,
+              listenText.spokenPosition(index + 1, queue.length),
+            )}
+            onPress={() => navigation.navigate("Player")}
+            style={styles.story}
+          >
+            <AppText kind="strong" color={brand.ink} maxScale={1.3} numberOfLines={1}>
+              {title}
+            </AppText>
+          </Touch>
+          {/* The button says this in words. */}
+          <AppText
+            aria-hidden
+            style={styles.position}
+            kind="caption"
+            color={brand.ink}
+            maxScale={1.3}
+          >
             {state === "ended" ? listenText.finished : listenText.position(index + 1, queue.length)}
           </AppText>
-        </Touch>
+        </View>
         <Controls active={isActive(playback)} skipSize={28} playSize={34} />
       </View>
     </View>
@@ -50,7 +59,9 @@ const MiniBar = ({ inset = 0 }: { inset?: number }): ReactElement => {
 const styles = StyleSheet.create({
   bar: { backgroundColor: brand.fill },
   row: { flexDirection: "row", alignItems: "center", paddingRight: 4 },
-  story: { flex: 1, paddingLeft: GUTTER, paddingVertical: 8 },
+  words: { flex: 1 },
+  story: { paddingLeft: GUTTER, paddingTop: 8, paddingBottom: 28 },
+  position: { position: "absolute", left: GUTTER, bottom: 7, pointerEvents: "none" },
 });
 
 export default MiniBar;

@@ -1,0 +1,72 @@
+import { existsSync, readFileSync, statSync } from "node:fs";
+import path from "node:path";
+
+import { test as base } from "@playwright/test";
+
+import { startSample } from "../sample/server";
+
+const BUILD = process.env.WEB_BUILD ?? "dist";
+const TYPES = { ".html": "text/html", ".js": "text/javascript" };
+
+export function serveBuild(request, response) {
+  const asked = path.join(BUILD, decodeURIComponent(new URL(request.url, "http://x").pathname));
+  const file =
+    existsSync(asked) && statSync(asked).isFile() ? asked : path.join(BUILD, "index.html");
+  response.setHeader("content-type", TYPES[path.extname(file)] ?? "application/octet-stream");
+  response.end(readFileSync(file));
+}
+
+/** Headless Chromium has no voices, so this one records what it is asked to say. */
+function fakeSpeech() {
+  const voices = ["en-US", "en-GB"].map((lang) => ({
+    lang,
+    name: lang,
+    voiceURI: lang,
+    localService: true,
+  }));
+  window.spoken = [];
+  window.SpeechSynthesisUtterance = class {};
+  const synthesis = {
+    getVoices: () => voices,
+    cancel() {},
+    speak(utterance) {
+      window.spoken.push({
+        text: utterance.text,
+        voice: utterance.voice?.lang,
+        rate: utterance.rate,
+      });
+      setTimeout(() => utterance.onstart({}), 10);
+    },
+  };
+  Object.defineProperty(window, "speechSynthesis", { value: synthesis });
+}
+
+export const test = base.extend({
+  baseURL: async ({ browserName: _ }, provide) => {
+    const server = await startSample({ fallback: serveBuild });
+    await provide(server.origin);
+    await server.close();
+  },
+  page: async ({ page }, provide) => {
+    const errors = [];
+    page.on("pageerror", (error) => errors.push(error.message));
+    await page.addInitScript(fakeSpeech);
+    await provide(page);
+    base.expect(errors).toEqual([]);
+  },
+});
+
+export const button = (page, name) => page.getByRole("button", { name, exact: true });
+
+/** Opens the app and waits for the whole first load. Gives the saved stories. */
+export async function firstLoad(page) {
+  await page.goto("/");
+  const saved = await page.waitForFunction(() => {
+    const keys = Object.keys(localStorage);
+    const index = keys.find((key) => key.includes("/cache/news/"));
+    return (
+      keys.some((key) => key.includes("/cache/widgets/")) && JSON.parse(localStorage[index]).stories
+    );
+  });
+  return saved.jsonValue();
+}
