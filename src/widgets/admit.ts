@@ -18,7 +18,7 @@ function admitOne<Kind extends WidgetKind>(
   if (!record) return { current: fresh, since: now };
   const { pending } = record;
   if (JSON.stringify(fresh) === JSON.stringify(pending?.data ?? record.current)) return record;
-  const { current, since } =
+  const { current, since }: WidgetRecord<WidgetData[Kind]> =
     pending && now >= pending.at ? { current: pending.data, since: pending.at } : record;
   const waiting = now >= since && now < since + LEAST_INTERVAL;
   return waiting && now < WIDGETS[kind].expiresAt(current, setting)
