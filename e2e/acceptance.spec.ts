@@ -153,3 +153,22 @@ test("links to what is gone say so, and Back leads to a tab", async ({ page }) =
   await button(page, "Back").click();
   await expect(page.getByRole("tab", { name: "News" })).toBeVisible();
 });
+
+for (const [chance, expected] of [
+  [70, /^Next: /],
+  [10, "None due"],
+]) {
+  test(`8: the weather alert when tomorrow's chance is ${chance}%`, async ({ page }) => {
+    await answerPrompt(page, "granted");
+    await page.route("**/sample/forecast*", async (route) => {
+      const json = await (await route.fetch()).json();
+      json.daily.precipitation_probability_max.fill(chance);
+      json.daily.snowfall_sum.fill(0);
+      await route.fulfill({ json });
+    });
+    await firstLoad(page);
+    await page.goto("/notifications");
+    await page.getByRole("switch", { name: "Weather Alerts" }).click();
+    await expect(page.getByText(expected)).toBeVisible();
+  });
+}

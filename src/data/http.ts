@@ -74,7 +74,9 @@ export function createGet(fetch: Fetch, abandoned?: AbortSignal): Get {
     } catch (error) {
       abort();
       if (error instanceof SourceError) throw error;
-      throw new SourceError(problemText.unreachable(messageOf(error)));
+      // Node says only "fetch failed", and keeps the reason in `cause`.
+      const cause = (error instanceof Error && error.cause) || error;
+      throw new SourceError(problemText.unreachable(messageOf(cause) || messageOf(error)));
     } finally {
       abandoned?.removeEventListener("abort", abort);
     }
