@@ -91,7 +91,7 @@ test("6: Tomorrow lists one day, and a reminder is set an hour ahead", async ({ 
   await choose(page, "Tomorrow");
   await expect(page.getByRole("heading", { name: /day, / })).toHaveCount(1);
   await page
-    .getByRole("button", { name: /\d\sPM/ })
+    .getByRole("button", { name: /\d\s[AP]M/ })
     .first()
     .click();
   await page.getByRole("switch", { name: "Remind Me" }).click();

@@ -4,9 +4,10 @@ import { AppState } from "react-native";
 import { MINUTE } from "@/src/data/time/days";
 
 import { scheduleFetchTask } from "./background/fetchTask";
-import { restorePlace } from "./listening/listening";
+import { listenToLatest, restorePlace } from "./listening/listening";
 import { installedAccents, loadVoices } from "./listening/voice";
 import { checkPermission } from "./notifications/choices";
+import { onShortcut } from "./platform/shortcut";
 import { refreshAll, republishWidgets, reschedule } from "./sync";
 
 /** While the app stays open, this is how often it looks for data that has grown old. */
@@ -53,7 +54,10 @@ export function startForeground(): () => void {
   const lookAgain = (): void => void (isOnScreen() && refreshAll());
   const network = addNetworkStateListener(({ isConnected }) => isConnected && lookAgain());
   const timer = setInterval(lookAgain, LOOK_EVERY);
+  // Not by way of a link, which a navigator that is still starting would drop.
+  const stopShortcut = onShortcut(() => void listenToLatest().catch(console.warn));
   return () => {
+    stopShortcut();
     states.remove();
     network.remove();
     clearInterval(timer);
