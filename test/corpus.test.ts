@@ -43,8 +43,8 @@ const reply = (path: string): Reply => ({
   headers: new Headers(),
   bytes: new Uint8Array(readFileSync(join(folder ?? "", path))),
 });
-const entriesOf = (name: string): Promise<Entry[]> =>
-  readFeed(xmlOf(reply(`feeds/${name}`)), ADDRESS, zone);
+const entriesOf = async (name: string): Promise<Entry[]> =>
+  readFeed(await xmlOf(reply(`feeds/${name}`)), ADDRESS, zone);
 
 if (!folder) {
   test.skip("the corpus, when CORPUS names its folder", () => undefined);

@@ -3,11 +3,12 @@ import { getEncoding } from "encoding-sniffer/sniffer";
 
 import { problemText } from "@/constants/strings/problems";
 
-import { within } from "./pace";
+import { pace, within } from "./pace";
 
 export const TIMEOUT_SECONDS = 10;
 export const MAX_MEGABYTES = 10;
 const MAX_BYTES = MAX_MEGABYTES * 1024 * 1024;
+const PIECE_BYTES = 256 * 1024;
 
 export type Fetch = (url: string, init: RequestInit) => Promise<Response>;
 export type Reply = { status: number; headers: Headers; bytes: Uint8Array };
@@ -85,13 +86,21 @@ export function createGet(fetch: Fetch, abandoned?: AbortSignal): Get {
 
 export const textOf = ({ bytes }: Reply): string => new TextDecoder().decode(bytes);
 
-export const xmlOf = ({ bytes, headers }: Reply): string =>
-  new TextDecoder(
+/** In pieces, because a feed can run to megabytes. */
+export async function xmlOf({ bytes, headers }: Reply): Promise<string> {
+  const decoder = new TextDecoder(
     getEncoding(bytes, {
       transportLayerEncodingLabel: headers.get("content-type")?.match(/charset="?([\w-]+)/i)?.[1],
       defaultEncoding: "utf-8",
     }),
-  ).decode(bytes);
+  );
+  const pieces: string[] = [];
+  for (let start = 0; start < bytes.length; start += PIECE_BYTES) {
+    pieces.push(decoder.decode(bytes.subarray(start, start + PIECE_BYTES), { stream: true }));
+    await pace();
+  }
+  return pieces.join("") + decoder.decode();
+}
 
 export function jsonOf(reply: Reply): unknown {
   try {

@@ -45,7 +45,7 @@ export const remoteCalendar = (calendar: Calendar, get: Get): CalendarSource => 
     const { kind, url } = calendar;
     const reply = await get(url);
     if (kind === "granicus") {
-      return toEvents(await readGranicus(xmlOf(reply), url, window, onProblem), calendar);
+      return toEvents(await readGranicus(await xmlOf(reply), url, window, onProblem), calendar);
     }
     const text = textOf(reply);
     if (text.trim() === "") return null;

@@ -25,7 +25,7 @@ export async function refreshFeed(job: Job): Promise<void> {
   );
   if (reply.status === 304) return shelf.finish({ checkedAt });
 
-  const all = await readFeed(xmlOf(reply), city.newsroom.url, city.timeZone);
+  const all = await readFeed(await xmlOf(reply), city.newsroom.url, city.timeZone);
   for (const { id } of all.filter(isLocked)) shelf.stories.delete(id);
   // Of a story that is listed twice, the newer copy is kept.
   const seen = new Set<string>();
