@@ -12,8 +12,8 @@ import { ICON_FONT } from "@/constants/icons";
 import { HEADLINE_FONT } from "@/constants/theme";
 import { queryClient } from "@/src/hooks/queryClient";
 import { useColors } from "@/src/hooks/useColors";
-import { city } from "@/src/services/environment";
-import { startForeground } from "@/src/services/lifecycle";
+import { city } from "@/src/services/app/environment";
+import { startForeground } from "@/src/services/app/lifecycle";
 
 import { linking } from "./linking";
 import { Navigation } from "./navigators";

@@ -1,5 +1,5 @@
-import { escapeHtml } from "@/src/data/text";
-import { DAY, type Day, dayToIso, HOUR, toIso, weekdayOf } from "@/src/data/time/days";
+import { escapeHtml } from "@/src/data/text/text";
+import { DAY_MS, type Day, dayToIso, HOUR_MS, toIso, weekdayOf } from "@/src/data/time/days";
 import { dayAt } from "@/src/data/time/zone";
 
 import { reply, type Reply, ZONE } from "./reply";
@@ -25,8 +25,8 @@ const folded = (line: string): string => line.replace(/.{70}(?=.)/g, "$&\r\n ");
 function icalTimes({ day, hours }: Occurrence): string[] {
   return ["DTSTART", "DTEND"].map((name, end) =>
     hours
-      ? `${name};TZID=${ZONE}:${compact(day * DAY + hours[end] * HOUR)}`
-      : `${name};VALUE=DATE:${compact((day + end) * DAY).slice(0, 8)}`,
+      ? `${name};TZID=${ZONE}:${compact(day * DAY_MS + hours[end] * HOUR_MS)}`
+      : `${name};VALUE=DATE:${compact((day + end) * DAY_MS).slice(0, 8)}`,
   );
 }
 
@@ -34,7 +34,7 @@ export function icalFeed(name: string, fixtures: Fixture[], base: string, now: n
   const events = occurrences(fixtures, now, 45).flatMap((event) => [
     "BEGIN:VEVENT",
     `UID:${name}-${event.id}@example.org`,
-    `DTSTAMP:${compact(dayAt(now, ZONE) * DAY)}Z`,
+    `DTSTAMP:${compact(dayAt(now, ZONE) * DAY_MS)}Z`,
     ...icalTimes(event),
     `SUMMARY:${icalText(event.title)}`,
     `LOCATION:${icalText(event.place ?? "")}`,
@@ -68,7 +68,7 @@ export function granicusFeed(base: string, now: number): Reply {
 <link>${base}/Home/Components/Calendar/Event/${id}/</link>
 <description>${escapeHtml(escapeHtml(`<p>${about}</p><p>${NOTICE}</p>`))}</description>
 <guid isPermaLink="false">meeting-${id}</guid>
-<pubDate>${new Date((day - 20) * DAY).toUTCString()}</pubDate></item>`;
+<pubDate>${new Date((day - 20) * DAY_MS).toUTCString()}</pubDate></item>`;
   });
   return reply(
     "application/rss+xml",

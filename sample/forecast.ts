@@ -1,5 +1,5 @@
 // A forecast in Open-Meteo's format: seasonal, with rain tomorrow afternoon and into the next day.
-import { DAY, dayToIso, HOUR, MINUTE, toIso } from "@/src/data/time/days";
+import { DAY_MS, dayToIso, HOUR_MS, MINUTE_MS, toIso } from "@/src/data/time/days";
 import { dayAt, offsetAt } from "@/src/data/time/zone";
 
 import { json, type Reply, ZONE } from "./reply";
@@ -38,13 +38,13 @@ export function forecast(query: URLSearchParams, now: number): Reply {
   const offset = offsetAt(now, ZONE);
   const hours = Array.from({ length: length * 24 }, (_, hour) => hourAt(today, hour));
   const days = Array.from({ length }, (_, ahead) => hours.slice(ahead * 24, (ahead + 1) * 24));
-  const current = hours[Math.floor((now + offset - today * DAY) / HOUR)];
+  const current = hours[Math.floor((now + offset - today * DAY_MS) / HOUR_MS)];
   const highest = (key: keyof typeof current): number[] =>
     days.map((day) => Math.max(...day.map((hour) => hour[key])));
   const sun = (side: -1 | 1): string[] =>
     days.map((_, ahead) => {
-      const noon = (today + ahead) * DAY + 16.75 * HOUR + offset;
-      return local(noon + side * (6.1 + 1.55 * season(today + ahead)) * HOUR);
+      const noon = (today + ahead) * DAY_MS + 16.75 * HOUR_MS + offset;
+      return local(noon + side * (6.1 + 1.55 * season(today + ahead)) * HOUR_MS);
     });
   return json({
     latitude: Number(query.get("latitude")),
@@ -52,7 +52,7 @@ export function forecast(query: URLSearchParams, now: number): Reply {
     utc_offset_seconds: offset / 1000,
     timezone: ZONE,
     current: {
-      time: local(now + offset - (now % (15 * MINUTE))),
+      time: local(now + offset - (now % (15 * MINUTE_MS))),
       interval: 900,
       temperature_2m: current.temp,
       apparent_temperature: tenth(current.temp - 2.1),
@@ -60,7 +60,7 @@ export function forecast(query: URLSearchParams, now: number): Reply {
       wind_speed_10m: 12.6,
     },
     hourly: {
-      time: hours.map((_, hour) => local(today * DAY + hour * HOUR)),
+      time: hours.map((_, hour) => local(today * DAY_MS + hour * HOUR_MS)),
       temperature_2m: hours.map(({ temp }) => temp),
       precipitation_probability: hours.map(({ chance }) => chance),
       weather_code: hours.map(({ code }) => code),

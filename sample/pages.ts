@@ -1,5 +1,5 @@
 // The web pages that the app links out to.
-import { escapeHtml } from "@/src/data/text";
+import { escapeHtml } from "@/src/data/text/text";
 
 import type { Post } from "./posts";
 import { reply, type Reply } from "./reply";

@@ -1,4 +1,4 @@
-import { HOUR, MINUTE } from "@/src/data/time/days";
+import { HOUR_MS, MINUTE_MS } from "@/src/data/time/days";
 
 import { BRIEFS } from "./briefs";
 import { type Draft, FEATURES } from "./features";
@@ -14,7 +14,7 @@ export type Post = {
   published: number;
 };
 
-const BLOCK = 6 * HOUR;
+const BLOCK = 6 * HOUR_MS;
 const NOTICE = "<p><em>This story is fictional, as is Sample City.</em></p>";
 
 /** Places in the list of posts, most read first. */
@@ -44,6 +44,6 @@ export function postsAt(now: number): Post[] {
   const anchor = Math.floor(now / BLOCK) * BLOCK;
   return POSTS.map((post, place) => ({
     ...post,
-    published: anchor - place * BLOCK - (5 + ((place * 47) % 170)) * MINUTE,
+    published: anchor - place * BLOCK - (5 + ((place * 47) % 170)) * MINUTE_MS,
   }));
 }

@@ -2,7 +2,7 @@
 import { createServer, type IncomingMessage, type ServerResponse } from "node:http";
 import type { AddressInfo } from "node:net";
 
-import type { Fetch } from "@/src/data/http";
+import type { Fetch } from "@/src/data/network/http";
 
 import { granicusFeed, icalFeed } from "./calendars";
 import { forecast } from "./forecast";

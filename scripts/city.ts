@@ -1,7 +1,7 @@
 // `npm run city`: reads the city's sources with the app's own code.
 import { parseArgs } from "node:util";
 
-import { messageOf } from "@/src/data/http";
+import { messageOf } from "@/src/data/network/http";
 
 import { readCity } from "./city/readCity";
 import { resultOf } from "./city/result";

@@ -1,4 +1,4 @@
-import type { City } from "../src/data/city";
+import type { City } from "../src/data/city/city";
 import { loadCity } from "./city/loadCity";
 
 /** Expo and Metro would bury the one line that says what to fix under a stack trace. */

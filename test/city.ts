@@ -1,4 +1,4 @@
-import type { City } from "@/src/data/city";
+import type { City } from "@/src/data/city/city";
 
 /** A fictional city whose hosts are reserved names: tests answer for them with a stand-in `fetch`. */
 const city: City = {

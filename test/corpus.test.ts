@@ -4,8 +4,9 @@ import { readFileSync } from "node:fs";
 import { join } from "node:path";
 
 import { readIcal } from "@/src/data/events/ical";
-import { type Reply, textOf, xmlOf } from "@/src/data/http";
-import { type Entry, toArticles } from "@/src/data/news/entry";
+import { type Reply, textOf, xmlOf } from "@/src/data/network/http";
+import { toArticles } from "@/src/data/news/article";
+import type { Entry } from "@/src/data/news/entry";
 import { readFeed } from "@/src/data/news/feed";
 import { speechChunks } from "@/src/data/news/speech";
 import { toIso } from "@/src/data/time/days";

@@ -4,7 +4,7 @@ const counted = (count: number, thing: string): string =>
 const listed = (lead: string, titles: string[]): string =>
   titles.length > 0 ? `${lead}: ${titles.join(" · ")}` : lead;
 
-export const noticeText = {
+export const notificationText = {
   title: "Notifications",
   names: {
     briefing: "Morning Briefing",

@@ -4,7 +4,7 @@ import path from "node:path";
 
 import * as z from "zod";
 
-import type { City } from "@/src/data/city";
+import type { City } from "@/src/data/city/city";
 
 import { citySchema } from "./citySchema";
 import { readRestaurants } from "./restaurants";

@@ -1,9 +1,9 @@
 import { startSample } from "@/sample/server";
-import { type City, servedFrom } from "@/src/data/city";
+import { type City, servedFrom } from "@/src/data/city/city";
 import { createRefresher } from "@/src/services/refresh/refresher";
 import { createDatabase, type Database } from "@/src/storage/database";
 import { memoryStore } from "@/src/storage/memoryStore";
-import { readSaved, type Saved } from "@/src/storage/sources";
+import { readSaved, type Saved } from "@/src/storage/saved";
 
 import { loadCity } from "./loadCity";
 

@@ -1,6 +1,6 @@
 import type { Restaurant } from "@/src/data/dining/restaurant";
-import { fold } from "@/src/data/search";
-import { fingerprint } from "@/src/data/text";
+import { fold } from "@/src/data/search/search";
+import { fingerprint } from "@/src/data/text/text";
 
 import { readTable } from "./table";
 

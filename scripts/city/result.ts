@@ -4,7 +4,7 @@ import type { CityEvent } from "@/src/data/events/event";
 import { speechChunks } from "@/src/data/news/speech";
 import { type Story, trendingOf } from "@/src/data/news/story";
 import type { WeatherSnapshot } from "@/src/data/weather/snapshot";
-import { bodySlot } from "@/src/storage/sources";
+import { bodySlot } from "@/src/storage/news";
 
 import type { CityReading, Problem } from "./readCity";
 

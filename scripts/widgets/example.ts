@@ -1,13 +1,13 @@
 // Fixed, fictional data for the pictures in Android's widget picker, the docs and the tests.
-import { DAY, HOUR, MINUTE } from "@/src/data/time/days";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/src/data/time/days";
 import { dayAt, fromWall } from "@/src/data/time/zone";
-import type { EventsData, Happening, WeatherData, WidgetData } from "@/src/widgets/data";
-import type { Setting } from "@/src/widgets/faces/states";
+import type { EventsData, WidgetEvent, WeatherData, WidgetData } from "@/src/widgets/data";
+import type { WidgetContext } from "@/src/widgets/faces/states";
 
 const ZONE = "America/New_York";
 
 export const EXAMPLE_NOW = Date.parse("2027-01-06T13:10:00-05:00");
-export const EXAMPLE_SETTING: Setting = {
+export const EXAMPLE_SETTING: WidgetContext = {
   clock: { zone: ZONE, phoneZone: ZONE, hour12: true },
   units: "us",
   cityName: "Sample City",
@@ -41,16 +41,16 @@ const MEETINGS: Listing[] = [
   [13, 19, undefined, "Finance Committee", "Room 204"],
 ];
 
-const wall = (day: number, hour: number): number => fromWall(day * DAY + hour * HOUR, ZONE);
+const wall = (day: number, hour: number): number => fromWall(day * DAY_MS + hour * HOUR_MS, ZONE);
 const iso = (time: number): string => new Date(time).toISOString();
 
 function calendar(listings: Listing[], fetchedAt: number): EventsData {
   const today = dayAt(fetchedAt, ZONE);
-  const events = listings.map(([ahead, hour, hours, title, place]): Happening => {
+  const events = listings.map(([ahead, hour, hours, title, place]): WidgetEvent => {
     const firstDay = today + ahead;
     const allDay = hour === undefined;
     const start = wall(firstDay, hour ?? 0);
-    const over = allDay ? wall(firstDay + 1, 0) : start + (hours ?? 1) * HOUR;
+    const over = allDay ? wall(firstDay + 1, 0) : start + (hours ?? 1) * HOUR_MS;
     const lastDay = dayAt(over - 1, ZONE);
     return { id: title, title, place, allDay, hasEnd: !!hours, start, over, firstDay, lastDay };
   });
@@ -60,13 +60,13 @@ function calendar(listings: Listing[], fetchedAt: number): EventsData {
 function forecast(fetchedAt: number): WeatherData {
   const today = dayAt(fetchedAt, ZONE);
   const hourly = Array.from({ length: 7 * 24 }, (_, hour) => ({
-    time: iso(wall(today, 0) + hour * HOUR),
+    time: iso(wall(today, 0) + hour * HOUR_MS),
     tempC: 5 + 4 * Math.cos(((hour - 12) * Math.PI) / 12) - hour / 12,
     precipProb: [20, 60, 80, 70, 30][hour - 15] ?? 0,
     code: [3, 61, 63, 61, 2][hour - 14] ?? 2,
   }));
   const daily = [61, 3, 71, 0, 2, 3, 1].map((code, ahead) => ({
-    date: iso((today + ahead) * DAY).slice(0, 10),
+    date: iso((today + ahead) * DAY_MS).slice(0, 10),
     code,
     maxC: 9 - 2 * ahead,
     minC: -1 - 2 * ahead,
@@ -84,7 +84,7 @@ export function exampleData(fetchedAt = EXAMPLE_NOW): WidgetData {
   const stories = HEADLINES.map((title, index) => ({
     id: `story-${index}`,
     title,
-    at: fetchedAt - 210 * MINUTE - index * DAY,
+    at: fetchedAt - 210 * MINUTE_MS - index * DAY_MS,
     image: `${index}.jpg`,
   }));
   return {

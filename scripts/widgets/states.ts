@@ -1,16 +1,16 @@
-import { DAY, HOUR } from "@/src/data/time/days";
+import { DAY_MS, HOUR_MS } from "@/src/data/time/days";
 import { dayAt } from "@/src/data/time/zone";
 import type { Box } from "@/src/widgets/boxes";
 import type { WidgetData } from "@/src/widgets/data";
 import { faceOf } from "@/src/widgets/faces";
 import type { Face } from "@/src/widgets/faces/face";
-import type { Setting } from "@/src/widgets/faces/states";
+import type { WidgetContext } from "@/src/widgets/faces/states";
 import { WIDGET_KINDS, type WidgetKind } from "@/src/widgets/kinds";
 
 export type State = { kind: WidgetKind; name: string; face(box: Box): Face };
 
 /** Every state of every widget, made from one refresh by ageing it or taking parts away. */
-export function statesOf(all: Partial<WidgetData>, now: number, setting: Setting): State[] {
+export function statesOf(all: Partial<WidgetData>, now: number, setting: WidgetContext): State[] {
   return WIDGET_KINDS.flatMap((kind) => {
     const data = all[kind];
     const state = (name: string, current: typeof data, age = 0): State => ({
@@ -30,15 +30,15 @@ export function statesOf(all: Partial<WidgetData>, now: number, setting: Setting
         state("No calendar", { ...data, hasCalendars: false }),
       );
     } else if ("snapshot" in data) {
-      own.push(state("Forecast", data, 4 * HOUR), state("Daily figures", data, 3 * DAY));
+      own.push(state("Forecast", data, 4 * HOUR_MS), state("Daily figures", data, 3 * DAY_MS));
     } else if (kind === "latest") {
       const stories = data.stories.map((story) => ({ ...story, image: undefined }));
-      own.push(state("No images", { ...data, stories }), state("Next day", data, 20 * HOUR));
+      own.push(state("No images", { ...data, stories }), state("Next day", data, 20 * HOUR_MS));
     } else {
       const unranked = { ...data, ranked: false };
       own.push(state("No ranking", unranked), state("Empty", { ...unranked, stories: [] }));
     }
-    const old = state(kind === "latest" ? "Weeks old" : "Expired", data, 20 * DAY);
-    return [state("Fresh", data), ...own, state("Stale", data, 25 * HOUR), old, none];
+    const old = state(kind === "latest" ? "Weeks old" : "Expired", data, 20 * DAY_MS);
+    return [state("Fresh", data), ...own, state("Stale", data, 25 * HOUR_MS), old, none];
   });
 }

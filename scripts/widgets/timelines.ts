@@ -1,14 +1,14 @@
-import type { City } from "@/src/data/city";
-import type { Saved } from "@/src/storage/sources";
-import { admit } from "@/src/widgets/admit";
+import type { City } from "@/src/data/city/city";
+import type { Saved } from "@/src/storage/saved";
+import { throttleUpdate } from "@/src/widgets/throttleUpdate";
 import { USUAL_BOXES } from "@/src/widgets/boxes";
 import type { WidgetData } from "@/src/widgets/data";
-import type { Setting } from "@/src/widgets/faces/states";
+import type { WidgetContext } from "@/src/widgets/faces/states";
 import { byKind, type WidgetKind } from "@/src/widgets/kinds";
 import { selectWidgetData } from "@/src/widgets/select";
 import { type Entry, timelineOf } from "@/src/widgets/timeline";
 
-export const settingOf = ({ timeZone, units, name }: City): Setting => ({
+export const settingOf = ({ timeZone, units, name }: City): WidgetContext => ({
   clock: { zone: timeZone, phoneZone: timeZone, hour12: true },
   units,
   cityName: name,
@@ -25,8 +25,8 @@ export function widgetDataOf(saved: Saved, city: City): Partial<WidgetData> {
 export function firstTimelines(
   data: Partial<WidgetData>,
   now: number,
-  setting: Setting,
+  setting: WidgetContext,
 ): Record<WidgetKind, Entry[]> {
-  const cache = admit({}, data, now, setting);
+  const cache = throttleUpdate({}, data, now, setting);
   return byKind((kind) => timelineOf(kind, cache[kind], now, USUAL_BOXES, setting));
 }

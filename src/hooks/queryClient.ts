@@ -1,6 +1,6 @@
 import { QueryClient } from "@tanstack/react-query";
 
-import { database } from "@/src/services/environment";
+import { database } from "@/src/services/app/environment";
 
 /** Queries read this phone's storage, so they run offline and go stale only when it changes. */
 export const queryClient = new QueryClient({

@@ -1,5 +1,5 @@
 import type { Story } from "@/src/data/news/story";
-import { observable } from "@/src/services/observable";
+import { observable } from "@/src/services/app/observable";
 
 import { useObserved } from "./useStored";
 

@@ -1,9 +1,9 @@
 import { useQueries, useQuery, type UseQueryOptions } from "@tanstack/react-query";
 import { useSyncExternalStore } from "react";
 
-import { DEFAULT_SETTINGS, type Settings } from "@/src/data/settings";
-import { database } from "@/src/services/environment";
-import type { Observable } from "@/src/services/observable";
+import { DEFAULT_SETTINGS, type Settings } from "@/src/data/settings/settings";
+import { database } from "@/src/services/app/environment";
+import type { Observable } from "@/src/services/app/observable";
 import type { Slot } from "@/src/storage/database";
 import { settingsSlot } from "@/src/storage/personal";
 

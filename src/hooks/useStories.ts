@@ -2,20 +2,20 @@ import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react
 import { useEffect, useState } from "react";
 
 import { type Article, newestFirst, type Story } from "@/src/data/news/story";
-import { QUERY_LENGTH } from "@/src/data/search";
-import { city, library } from "@/src/services/environment";
-import { newsSlot } from "@/src/storage/sources";
+import { QUERY_LENGTH } from "@/src/data/search/search";
+import { city, articleRepository } from "@/src/services/app/environment";
+import { newsSlot } from "@/src/storage/news";
 
-import { useRefresh } from "./useSources";
+import { useRefresh } from "./useRefresh";
 
-const TYPING_PAUSE = 350;
+const TYPING_PAUSE_MS = 350;
 
 /** Read once for each visit, so that a refresh which trims the story leaves the reader alone. */
 export function useArticle(id: string): UseQueryResult<Article | null> & { awaited: boolean } {
   const { waiting } = useRefresh("news");
   const query = useQuery({
     queryKey: ["article", id],
-    queryFn: () => library.article(id),
+    queryFn: () => articleRepository.article(id),
     gcTime: 0,
   });
   const { data, refetch } = query;
@@ -36,15 +36,15 @@ export function useSearch(query: string): Search {
   const enabled = query.length >= QUERY_LENGTH.min;
   const [settled, setSettled] = useState(query);
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(query), TYPING_PAUSE);
+    const timer = setTimeout(() => setSettled(query), TYPING_PAUSE_MS);
     return () => clearTimeout(timer);
   }, [query]);
 
-  const { searchNewsroom } = library;
+  const { searchNewsroom } = articleRepository;
   const saved = useQuery({
     // Under the index's own key, so that a refresh brings the results up to date.
     queryKey: [newsSlot(city).key, query],
-    queryFn: () => library.searchSaved(query),
+    queryFn: () => articleRepository.searchSaved(query),
     placeholderData: keepPreviousData,
     gcTime: 0,
     enabled,

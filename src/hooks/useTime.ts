@@ -1,11 +1,11 @@
 import { useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 
-import { type Day, MINUTE } from "@/src/data/time/days";
+import { type Day, MINUTE_MS } from "@/src/data/time/days";
 import type { Clock } from "@/src/data/time/format";
 import { dayAt } from "@/src/data/time/zone";
-import { now, readClock } from "@/src/services/environment";
-import { observable } from "@/src/services/observable";
+import { now, readClock } from "@/src/services/app/environment";
+import { observable } from "@/src/services/app/observable";
 
 export type Time = { now: number; today: Day; clock: Clock };
 
@@ -23,7 +23,7 @@ function startTicking(): () => void {
   let timer: ReturnType<typeof setTimeout>;
   function tick(): void {
     clearTimeout(timer);
-    timer = setTimeout(tick, MINUTE - (now() % MINUTE));
+    timer = setTimeout(tick, MINUTE_MS - (now() % MINUTE_MS));
     time.set(read());
   }
   const states = AppState.addEventListener("change", tick);

@@ -34,7 +34,7 @@ export const personalSlot = <T>(name: string, schema: z.ZodMiniType<T>, empty: T
 
 /** One piece of work's access to storage. After a wipe its writes are refused. */
 export type Store = {
-  abandoned: AbortSignal;
+  signal: AbortSignal;
   read<T>(slot: Slot<T>): Promise<T>;
   readMany<T>(slots: Slot<T>[]): Promise<T[]>;
   write<T>(slot: Slot<T>, value: T): Promise<void>;
@@ -103,27 +103,27 @@ export function createDatabase(disk: KeyValueStore): Database {
 
   return {
     open() {
-      const abandoned = era.signal;
-      const inTurn = <T>(work: () => Promise<T>): Promise<T> =>
+      const signal = era.signal;
+      const enqueue = <T>(work: () => Promise<T>): Promise<T> =>
         writes.add(() => {
-          if (abandoned.aborted) throw new Error("The data was cleared while this was under way");
+          if (signal.aborted) throw new Error("The data was cleared while this was under way");
           return work();
         });
       return {
-        abandoned,
+        signal,
         read,
         readMany,
-        write: (slot, value) => inTurn(() => put([[slot, value]])),
-        writeMany: (records) => inTurn(() => put(records)),
+        write: (slot, value) => enqueue(() => put([[slot, value]])),
+        writeMany: (records) => enqueue(() => put(records)),
         update: (slot, change) =>
-          inTurn(async () => {
+          enqueue(async () => {
             const before = await read(slot);
             const after = change(before);
             if (after !== before) await put([[slot, after]]);
             return after;
           }),
         remove: (keys) =>
-          inTurn(async () => {
+          enqueue(async () => {
             if (keys.length > 0) await disk.multiRemove(keys);
             keys.forEach(announce);
           }),

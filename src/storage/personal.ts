@@ -1,8 +1,8 @@
 import { favouriteSchema } from "@/src/data/dining/restaurant";
 import { reminderSchema } from "@/src/data/events/reminders";
-import { EMPTY_FORM, formSchema, reportSchema } from "@/src/data/report";
-import { listOf } from "@/src/data/schemas";
-import { DEFAULT_SETTINGS, settingsSchema } from "@/src/data/settings";
+import { EMPTY_FORM, formSchema, reportSchema } from "@/src/data/reports/report";
+import { listOf } from "@/src/data/validation/schemas";
+import { DEFAULT_SETTINGS, settingsSchema } from "@/src/data/settings/settings";
 
 import { personalSlot } from "./database";
 

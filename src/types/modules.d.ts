@@ -1,6 +1,6 @@
 // Written for each build by metro.config.js.
 declare module "generated:city" {
-  const city: import("@/src/data/city").City;
+  const city: import("@/src/data/city/city").City;
   export default city;
 }
 

@@ -6,7 +6,7 @@ export type Box = {
   height: number;
   fontScale: number;
   /** Whether the platform redraws on time. Where it does not, a face never says "Today". */
-  timely: boolean;
+  redrawsOnTime: boolean;
 };
 
 export type Boxes = Record<WidgetSize, Box>;
@@ -26,7 +26,7 @@ export function iosBoxes(screenWidth: number, screenHeight: number, fontScale: n
     IPHONE_SIZES.find(
       (one) => screenWidth >= one.screenWidth && screenHeight >= one.screenHeight,
     ) ?? IPHONE_SIZES[IPHONE_SIZES.length - 1];
-  const shared = { height: side, fontScale, timely: true };
+  const shared = { height: side, fontScale, redrawsOnTime: true };
   return {
     small: { ...shared, size: "small", width: side },
     medium: { ...shared, size: "medium", width: wide },
@@ -43,5 +43,5 @@ export const androidBox = (width: number, height: number, fontScale: number): Bo
   width,
   height,
   fontScale,
-  timely: false,
+  redrawsOnTime: false,
 });

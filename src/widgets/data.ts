@@ -1,11 +1,11 @@
 // The shared cache: the little that each widget needs, with times as numbers.
 import * as z from "zod/mini";
 
-import type { City } from "@/src/data/city";
-import { maybe } from "@/src/data/schemas";
+import type { City } from "@/src/data/city/city";
+import { maybe } from "@/src/data/validation/schemas";
 import { weatherSchema } from "@/src/data/weather/snapshot";
 import { cacheSlot, type Slot } from "@/src/storage/database";
-import { cityKey } from "@/src/storage/sources";
+import { cityKey } from "@/src/storage/sourceKeys";
 
 const headlineSchema = z.object({
   id: z.string(),
@@ -47,7 +47,7 @@ const forecastSchema = z.object({ fetchedAt: z.number(), snapshot: weatherSchema
 
 export type Headline = z.infer<typeof headlineSchema>;
 export type StoriesData = z.infer<typeof storiesSchema>;
-export type Happening = z.infer<typeof happeningSchema>;
+export type WidgetEvent = z.infer<typeof happeningSchema>;
 export type EventsData = z.infer<typeof eventsSchema>;
 export type WeatherData = z.infer<typeof forecastSchema>;
 

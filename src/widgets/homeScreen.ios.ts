@@ -1,7 +1,7 @@
 import { createWidget, widgetsDirectory } from "expo-widgets";
 import { Dimensions, PixelRatio, Platform } from "react-native";
 
-import { pace } from "@/src/data/pace";
+import { yieldToUI } from "@/src/data/time/yieldToUI";
 
 import { iosBoxes } from "./boxes";
 import type { WidgetHost } from "./host";
@@ -26,7 +26,7 @@ export const homeScreen: WidgetHost = {
 
   async publish(kinds, cache, now, setting) {
     for (const kind of kinds) {
-      await pace();
+      await yieldToUI();
       const entries = timelineOf(kind, cache[kind], now, this.boxes(), setting);
       widgets[kind].updateTimeline(iosTimeline(entries, this.folder));
     }

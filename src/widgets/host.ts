@@ -1,6 +1,6 @@
 import type { Boxes } from "./boxes";
 import type { WidgetCache } from "./data";
-import type { Setting } from "./faces/states";
+import type { WidgetContext } from "./faces/states";
 import type { WidgetKind } from "./kinds";
 
 /** A platform's home screen. */
@@ -13,7 +13,7 @@ export type WidgetHost = {
     kinds: readonly WidgetKind[],
     cache: WidgetCache,
     now: number,
-    setting: Setting,
+    setting: WidgetContext,
   ): Promise<void>;
   /** Asks the home screen to add a widget, where an app may. False if it cannot. */
   add?: (kind: WidgetKind) => Promise<boolean>;

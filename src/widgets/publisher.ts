@@ -1,23 +1,25 @@
-import type { City } from "@/src/data/city";
-import { createGet, type Fetch, type Get } from "@/src/data/http";
-import { pace, within } from "@/src/data/pace";
+import type { City } from "@/src/data/city/city";
+import { createGet, type Fetch, type Get } from "@/src/data/network/http";
+import { withTimeout } from "@/src/data/time/withTimeout";
+import { yieldToUI } from "@/src/data/time/yieldToUI";
 import type { Store } from "@/src/storage/database";
-import { newsSlot, type Saved } from "@/src/storage/sources";
+import { newsSlot } from "@/src/storage/news";
+import type { Saved } from "@/src/storage/saved";
 
-import { admit } from "./admit";
+import { throttleUpdate } from "./throttleUpdate";
 import { type WidgetCache, widgetSlot } from "./data";
-import type { Setting } from "./faces/states";
+import type { WidgetContext } from "./faces/states";
 import type { WidgetHost } from "./host";
 import { WIDGET_KINDS, type WidgetKind } from "./kinds";
 import { selectWidgetData, type Thumbnails } from "./select";
 
-const THUMBNAIL_WAIT = 4000;
+const THUMBNAIL_WAIT_MS = 4000;
 /** The most rows that Latest Stories shows. */
 const THUMBNAIL_COUNT = 4;
 
 export type ThumbnailStore = {
   /** Gives the name of the picture's thumbnail, making it first if need be. */
-  prepare(address: string, get: Get, abandoned: AbortSignal): Promise<string | undefined>;
+  prepare(address: string, get: Get, signal: AbortSignal): Promise<string | undefined>;
   keepOnly(names: Set<string>): void;
 };
 
@@ -27,7 +29,7 @@ export type PublisherOptions = {
   thumbnails: ThumbnailStore;
   fetch: Fetch;
   now: () => number;
-  setting: () => Setting;
+  setting: () => WidgetContext;
 };
 
 export type Publisher = {
@@ -43,7 +45,7 @@ export function createPublisher(options: PublisherOptions): Publisher {
   const { city, host, thumbnails, fetch, now, setting } = options;
   const slot = widgetSlot(city);
   /** The latest thumbnails, which may not have reached the shared cache yet. */
-  let prepared: { names: string[]; abandoned: AbortSignal } | undefined;
+  let prepared: { names: string[]; signal: AbortSignal } | undefined;
 
   async function publish(cache: WidgetCache, kinds: readonly WidgetKind[]): Promise<void> {
     await host.publish(kinds, cache, now(), setting());
@@ -52,34 +54,34 @@ export function createPublisher(options: PublisherOptions): Publisher {
     const stories = [cache.latest?.current, cache.latest?.pending?.data].flatMap(
       (data) => data?.stories ?? [],
     );
-    const coming = prepared?.abandoned.aborted ? [] : (prepared?.names ?? []);
+    const coming = prepared?.signal.aborted ? [] : (prepared?.names ?? []);
     thumbnails.keepOnly(new Set([...stories.flatMap(({ image }) => image ?? []), ...coming]));
   }
 
   return {
     async prepareThumbnails(store) {
       const { stories } = await store.read(newsSlot(city));
-      const get = createGet(fetch, store.abandoned);
+      const get = createGet(fetch, store.signal);
       const addresses = stories.slice(0, THUMBNAIL_COUNT).flatMap(({ imageUrl }) => imageUrl ?? []);
       const ready: Thumbnails = new Map();
       const names: string[] = [];
-      prepared = { names, abandoned: store.abandoned };
+      prepared = { names, signal: store.signal };
       const work = [...new Set(addresses)].map(async (address) => {
-        const name = await thumbnails.prepare(address, get, store.abandoned);
+        const name = await thumbnails.prepare(address, get, store.signal);
         if (!name) return;
         names.push(name);
         ready.set(address, name);
       });
-      await within(THUMBNAIL_WAIT, Promise.allSettled(work));
+      await withTimeout(THUMBNAIL_WAIT_MS, Promise.allSettled(work));
       return new Map(ready);
     },
 
     async update(store, saved, ready) {
       const fresh = selectWidgetData(saved, city.timeZone, ready);
-      await pace();
+      await yieldToUI();
       let changed: WidgetKind[] = [];
       const cache = await store.update(slot, (before) => {
-        const after = admit(before, fresh, now(), setting());
+        const after = throttleUpdate(before, fresh, now(), setting());
         changed = WIDGET_KINDS.filter((kind) => after[kind] !== before[kind]);
         return after;
       });

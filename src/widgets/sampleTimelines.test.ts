@@ -1,10 +1,10 @@
 import { sampleFetch } from "@/sample/server";
 import { firstTimelines, settingOf, widgetDataOf } from "@/scripts/widgets/timelines";
-import { DAY } from "@/src/data/time/days";
+import { DAY_MS } from "@/src/data/time/days";
 import { createRefresher } from "@/src/services/refresh/refresher";
 import { createDatabase } from "@/src/storage/database";
 import { memoryStore } from "@/src/storage/memoryStore";
-import { readSaved } from "@/src/storage/sources";
+import { readSaved } from "@/src/storage/saved";
 import city from "@/test/city";
 
 import { USUAL_BOXES } from "./boxes";
@@ -45,7 +45,7 @@ test.each([
         );
 
         // A timeline that met the cap would have ended early, on a face that the data does not give.
-        const last = timelines[kind].filter(({ at }) => at < now + 7 * DAY).at(-1)!;
+        const last = timelines[kind].filter(({ at }) => at < now + 7 * DAY_MS).at(-1)!;
         const scene = { ...setting, now: last.at, box: USUAL_BOXES.medium };
         expect(last.medium).toEqual(faceOf(kind, { current: data[kind]!, since: now }, scene));
       }

@@ -8,9 +8,9 @@ import {
   mergeCalendars,
 } from "@/src/data/events/agenda";
 import { latestOf, type Story, trendingOf } from "@/src/data/news/story";
-import { joinParts, shorten } from "@/src/data/text";
+import { joinParts, shorten } from "@/src/data/text/text";
 import { dayAt } from "@/src/data/time/zone";
-import type { Saved } from "@/src/storage/sources";
+import type { Saved } from "@/src/storage/saved";
 
 import type { EventsData, Headline, WidgetData } from "./data";
 

@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 
-import { fingerprint } from "@/src/data/text";
+import { fingerprint } from "@/src/data/text/text";
 
 import type { ThumbnailStore } from "./publisher";
 
@@ -27,7 +27,7 @@ async function crop(source: File): Promise<File> {
 
 /** Small local copies, because a widget cannot safely fetch while it is being drawn. */
 export const thumbnailStore = (folder: string): ThumbnailStore => ({
-  async prepare(address, get, abandoned) {
+  async prepare(address, get, signal) {
     if (!folder) return undefined;
     const name = `${fingerprint(address)}.jpg`;
     const target = new File(folder, name);
@@ -37,7 +37,7 @@ export const thumbnailStore = (folder: string): ThumbnailStore => ({
       download.write((await get(address)).bytes);
       const small = await crop(download);
       new Directory(folder).create({ intermediates: true, idempotent: true });
-      if (abandoned.aborted || target.exists) small.delete();
+      if (signal.aborted || target.exists) small.delete();
       else small.moveSync(target);
       return name;
     } finally {

@@ -1,13 +1,13 @@
 import fc from "fast-check";
 
 import { EXAMPLE_NOW, EXAMPLE_SETTING, exampleData } from "@/scripts/widgets/example";
-import { DAY, HOUR, MINUTE } from "@/src/data/time/days";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/src/data/time/days";
 
 import { androidBox, USUAL_BOXES } from "./boxes";
 import type { WidgetData } from "./data";
 import { faceOf } from "./faces";
 import { contentOf, type Face } from "./faces/face";
-import type { Setting } from "./faces/states";
+import type { WidgetContext } from "./faces/states";
 import { WIDGET_KINDS, type WidgetKind } from "./kinds";
 import { iosTimeline } from "./renderers/iosProps";
 import { type Entry, timelineOf } from "./timeline";
@@ -17,15 +17,15 @@ const RUNS = { seed: 20270106, numRuns: 60 };
 const STARTS = ["2027-01-06T05:00Z", "2027-03-10T05:00Z", "2027-11-03T04:00Z"].map(Date.parse);
 
 const minutes = (most: number): fc.Arbitrary<number> =>
-  fc.noBias(fc.integer({ min: 0, max: most / MINUTE })).map((count) => count * MINUTE);
+  fc.noBias(fc.integer({ min: 0, max: most / MINUTE_MS })).map((count) => count * MINUTE_MS);
 
 const refreshes = fc
   .tuple(
     fc.constantFrom(...STARTS),
-    minutes(4 * DAY),
+    minutes(4 * DAY_MS),
     fc.constantFrom("America/New_York", "America/Los_Angeles", "Asia/Tokyo"),
     fc.boolean(),
-    fc.array(fc.oneof(minutes(8 * DAY), minutes(2 * DAY)), { minLength: 20, maxLength: 20 }),
+    fc.array(fc.oneof(minutes(8 * DAY_MS), minutes(2 * DAY_MS)), { minLength: 20, maxLength: 20 }),
   )
   .map(([start, offset, phoneZone, hour12, waits]) => ({
     now: start + offset,
@@ -33,8 +33,12 @@ const refreshes = fc
     times: waits.map((wait) => start + offset + wait),
   }));
 
-const publish = (kind: WidgetKind, data: WidgetData, now: number, setting: Setting): Entry[] =>
-  timelineOf(kind, { current: data[kind], since: now }, now, USUAL_BOXES, setting);
+const publish = (
+  kind: WidgetKind,
+  data: WidgetData,
+  now: number,
+  setting: WidgetContext,
+): Entry[] => timelineOf(kind, { current: data[kind], since: now }, now, USUAL_BOXES, setting);
 const inForce = (entries: Entry[], time: number): Entry =>
   entries.filter(({ at }) => at <= time).at(-1)!;
 const textOf = (face: Face): string[] => contentOf(face).text;
@@ -43,7 +47,7 @@ const textOf = (face: Face): string[] => contentOf(face).text;
 const dates = new Intl.DateTimeFormat("en-CA", { timeZone: EXAMPLE_SETTING.clock.zone });
 const cityDate = (time: number): string => dates.format(time);
 const daysBetween = (from: number, to: number): number =>
-  (Date.parse(cityDate(to)) - Date.parse(cityDate(from))) / DAY;
+  (Date.parse(cityDate(to)) - Date.parse(cityDate(from))) / DAY_MS;
 const fahrenheit = (celsius: number | null): string => `${Math.round((celsius! * 9) / 5 + 32)}°`;
 
 test.each(WIDGET_KINDS)(
@@ -54,7 +58,7 @@ test.each(WIDGET_KINDS)(
         const data = exampleData(now);
         const entries = publish(kind, data, now, setting);
         expect(entries[0].at).toBe(now);
-        for (const time of [...times, now + 400 * DAY]) {
+        for (const time of [...times, now + 400 * DAY_MS]) {
           for (const box of Object.values(USUAL_BOXES)) {
             const face = faceOf(
               kind,
@@ -106,12 +110,12 @@ test("weather: the figure is that of the hour, then of the day, and then is with
       const { current, hourly, daily } = data.weather.snapshot;
       const entries = publish("weather", data, now, setting);
       for (const time of times) {
-        const hour = hourly.find((one) => Date.parse(one.time) + HOUR > time);
+        const hour = hourly.find((one) => Date.parse(one.time) + HOUR_MS > time);
         const day = daily.find(({ date }) => date === cityDate(time));
         let expected = "Open the app to update";
         if (day) expected = `${fahrenheit(day.maxC)}/${fahrenheit(day.minC)}`;
-        if (time < now + 36 * HOUR) expected = fahrenheit(hour!.tempC);
-        if (time < now + HOUR) expected = fahrenheit(current.tempC);
+        if (time < now + 36 * HOUR_MS) expected = fahrenheit(hour!.tempC);
+        if (time < now + HOUR_MS) expected = fahrenheit(current.tempC);
         expect(textOf(inForce(entries, time).small)).toContain(expected);
       }
     }),
@@ -138,8 +142,8 @@ test("a calendar too busy for one timeline ends by asking for the app", () => {
   const data = exampleData();
   const [model] = data.events.events;
   data.events.events = Array.from({ length: 200 }, (_, index) => {
-    const start = EXAMPLE_NOW + index * 2 * MINUTE;
-    return { ...model, id: `${index}`, start, over: start + MINUTE };
+    const start = EXAMPLE_NOW + index * 2 * MINUTE_MS;
+    return { ...model, id: `${index}`, start, over: start + MINUTE_MS };
   });
   const entries = publish("events", data, EXAMPLE_NOW, EXAMPLE_SETTING);
   const published = iosTimeline(entries, "file:///widgets/");

@@ -2,8 +2,8 @@ import type { Boxes } from "./boxes";
 import type { WidgetData, WidgetRecord } from "./data";
 import { dataAt, faceOf, WIDGETS } from "./faces";
 import type { Face } from "./faces/face";
-import { expiredDesign, midnights, type Setting } from "./faces/states";
-import { fitDesign } from "./faces/type";
+import { expiredDesign, midnights, type WidgetContext } from "./faces/states";
+import { fitDesign } from "./faces/typography";
 import type { WidgetKind } from "./kinds";
 import { packFaces } from "./packFaces";
 
@@ -19,7 +19,7 @@ function momentsOf<Kind extends WidgetKind>(
   kind: Kind,
   record: WidgetRecord<WidgetData[Kind]> | undefined,
   now: number,
-  setting: Setting,
+  setting: WidgetContext,
 ): number[] {
   const widget = WIDGETS[kind];
   const all = [record?.current, record?.pending?.data].flatMap((data) =>
@@ -36,7 +36,7 @@ export function timelineOf<Kind extends WidgetKind>(
   record: WidgetRecord<WidgetData[Kind]> | undefined,
   now: number,
   boxes: Boxes,
-  setting: Setting,
+  setting: WidgetContext,
 ): Entry[] {
   const entryOf = (at: number, faces: Faces): Entry => ({ at, ...faces, json: packFaces(faces) });
   const entries: Entry[] = [];

@@ -1,10 +1,10 @@
 // A whole phone for tests of the services. Import it before them: it mocks their native modules.
 import type { Story } from "@/src/data/news/story";
-import { HOUR, toIso } from "@/src/data/time/days";
-import { clearAllData } from "@/src/services/clearAll";
-import { city, database } from "@/src/services/environment";
-import { toast } from "@/src/services/toast";
-import { bodySlot, newsSlot } from "@/src/storage/sources";
+import { HOUR_MS, toIso } from "@/src/data/time/days";
+import { clearAllData } from "@/src/services/app/clearAllData";
+import { city, database } from "@/src/services/app/environment";
+import { toast } from "@/src/services/app/toast";
+import { bodySlot, newsSlot } from "@/src/storage/news";
 
 import { system } from "./notifications";
 import { NOW } from "./records";
@@ -75,5 +75,5 @@ export async function saveStories(stories: Story[]): Promise<void> {
     const prose = `Opening of ${id}. Ending of ${id}.`;
     await store.write(bodySlot(city, id), { html: `<p>${prose}</p>`, prose, aside: "" });
   }
-  await store.write(newsSlot(city), { stories, checkedAt: toIso(NOW - HOUR) });
+  await store.write(newsSlot(city), { stories, checkedAt: toIso(NOW - HOUR_MS) });
 }

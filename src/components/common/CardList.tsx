@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { GAP, GUTTER } from "@/constants/theme";
-import type { Refresh } from "@/src/hooks/useSources";
+import type { Refresh } from "@/src/hooks/useRefresh";
 
 type Props<T> = Pick<FlashListProps<T>, "data" | "renderItem" | "keyExtractor" | "getItemType"> & {
   /** Scrolls with the list, so that large text never leaves the list without room. */

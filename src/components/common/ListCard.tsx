@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import type { Tone } from "@/constants/theme";
-import { joinParts } from "@/src/data/text";
+import { joinParts } from "@/src/data/text/text";
 
 import AppText from "./AppText";
 import Card from "./Card";

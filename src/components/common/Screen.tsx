@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { commonText } from "@/constants/strings/common";
 import { COLUMN_WIDTH, GAP, GUTTER, type Tone } from "@/constants/theme";
 import { useColors } from "@/src/hooks/useColors";
-import type { Refresh } from "@/src/hooks/useSources";
+import type { Refresh } from "@/src/hooks/useRefresh";
 
 import AppText from "./AppText";
 import IconButton from "./IconButton";

@@ -15,7 +15,7 @@ import Screen from "@/src/components/common/Screen";
 import ToggleRow from "@/src/components/common/ToggleRow";
 import { cuisinesOf, filterRestaurants, type Restaurant, spin } from "@/src/data/dining/restaurant";
 import { useStored } from "@/src/hooks/useStored";
-import { city } from "@/src/services/environment";
+import { city } from "@/src/services/app/environment";
 import { favouritesSlot } from "@/src/storage/personal";
 
 import RestaurantCard from "./RestaurantCard";

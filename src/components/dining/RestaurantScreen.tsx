@@ -9,9 +9,9 @@ import Facts from "@/src/components/common/Facts";
 import Screen from "@/src/components/common/Screen";
 import ToggleRow from "@/src/components/common/ToggleRow";
 import { useStored } from "@/src/hooks/useStored";
-import { city } from "@/src/services/environment";
-import { openDirections, openLink } from "@/src/services/outside";
-import { setFavourite } from "@/src/services/preferences";
+import { city } from "@/src/services/app/environment";
+import { openDirections, openLink } from "@/src/services/links/externalLinks";
+import { setFavourite } from "@/src/services/dining/favourites";
 import { favouritesSlot } from "@/src/storage/personal";
 
 const RestaurantScreen = ({ route }: StaticScreenProps<{ id: string }>): ReactElement => {

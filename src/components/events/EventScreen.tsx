@@ -12,13 +12,14 @@ import PermissionBanner from "@/src/components/notifications/PermissionBanner";
 import type { ListedEvent } from "@/src/data/events/agenda";
 import { reminderTime } from "@/src/data/events/reminders";
 import { fullWhen } from "@/src/data/events/when";
-import { joinParts } from "@/src/data/text";
+import { joinParts } from "@/src/data/text/text";
 import { formatMoment } from "@/src/data/time/format";
-import { useEvents, useRefresh } from "@/src/hooks/useSources";
+import { useEvents } from "@/src/hooks/useEvents";
+import { useRefresh } from "@/src/hooks/useRefresh";
 import { useStored } from "@/src/hooks/useStored";
 import { useTime } from "@/src/hooks/useTime";
-import { setReminder } from "@/src/services/notifications/choices";
-import { openLink } from "@/src/services/outside";
+import { setReminder } from "@/src/services/notifications/notificationSettings";
+import { openLink } from "@/src/services/links/externalLinks";
 import { addToCalendar } from "@/src/services/platform/calendar";
 import { remindersSlot } from "@/src/storage/personal";
 

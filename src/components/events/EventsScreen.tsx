@@ -21,9 +21,10 @@ import {
   RANGES,
 } from "@/src/data/events/agenda";
 import { hoursOn } from "@/src/data/events/when";
-import { joinParts } from "@/src/data/text";
+import { joinParts } from "@/src/data/text/text";
 import { spokenDate } from "@/src/data/time/format";
-import { useEvents, useRefresh } from "@/src/hooks/useSources";
+import { useEvents } from "@/src/hooks/useEvents";
+import { useRefresh } from "@/src/hooks/useRefresh";
 import { useTime } from "@/src/hooks/useTime";
 
 const RANGE_OPTIONS = (Object.keys(RANGES) as Range[]).map((value) => ({

@@ -9,9 +9,9 @@ import Card from "@/src/components/common/Card";
 import Confirm from "@/src/components/common/Confirm";
 import Heading from "@/src/components/common/Heading";
 import Screen from "@/src/components/common/Screen";
-import { clearAllData } from "@/src/services/clearAll";
-import { city } from "@/src/services/environment";
-import { showToast } from "@/src/services/toast";
+import { clearAllData } from "@/src/services/app/clearAllData";
+import { city } from "@/src/services/app/environment";
+import { showToast } from "@/src/services/app/toast";
 
 const CREDITS = [
   moreText.stories(city.newsroom.name),

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { commonText } from "@/constants/strings/common";
 import { listenText } from "@/constants/strings/listening";
 import { moreText } from "@/constants/strings/more";
-import { noticeText } from "@/constants/strings/notifications";
+import { notificationText } from "@/constants/strings/notifications";
 import { reportText } from "@/constants/strings/reports";
 import { widgetText } from "@/constants/strings/widgets";
 import ActionRow from "@/src/components/common/ActionRow";
@@ -12,7 +12,7 @@ import Screen from "@/src/components/common/Screen";
 
 const ROWS = [
   { screen: "Report", label: reportText.title, icon: "alert" },
-  { screen: "Notifications", label: noticeText.title, icon: "bell" },
+  { screen: "Notifications", label: notificationText.title, icon: "bell" },
   { screen: "Listening", label: listenText.settings, icon: "headphones" },
   { screen: "Widgets", label: widgetText.help.title, icon: "widgets" },
   { screen: "About", label: moreText.about, icon: "info" },

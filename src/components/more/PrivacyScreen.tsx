@@ -5,8 +5,8 @@ import AppText from "@/src/components/common/AppText";
 import Card from "@/src/components/common/Card";
 import Heading from "@/src/components/common/Heading";
 import Screen from "@/src/components/common/Screen";
-import { domainOf } from "@/src/data/address";
-import { city } from "@/src/services/environment";
+import { domainOf } from "@/src/data/network/address";
+import { city } from "@/src/services/app/environment";
 
 const PrivacyScreen = (): ReactElement => {
   const sections = moreText.statement({

@@ -6,7 +6,7 @@ import { GAP } from "@/constants/theme";
 import Notice from "@/src/components/common/Notice";
 import { useColors } from "@/src/hooks/useColors";
 import { useObserved } from "@/src/hooks/useStored";
-import { toast } from "@/src/services/toast";
+import { toast } from "@/src/services/app/toast";
 
 const Toast = (): ReactElement | null => {
   const message = useObserved(toast);

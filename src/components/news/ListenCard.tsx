@@ -7,7 +7,7 @@ import AppText from "@/src/components/common/AppText";
 import Icon from "@/src/components/common/Icon";
 import Touch from "@/src/components/common/Touch";
 import type { Story } from "@/src/data/news/story";
-import { joinParts } from "@/src/data/text";
+import { joinParts } from "@/src/data/text/text";
 import { useSettings } from "@/src/hooks/useStored";
 import { listenTo } from "@/src/services/listening/listening";
 

@@ -14,9 +14,10 @@ import IconButton from "@/src/components/common/IconButton";
 import Screen from "@/src/components/common/Screen";
 import WeatherChip from "@/src/components/weather/WeatherChip";
 import { latestOf, trendingOf } from "@/src/data/news/story";
-import { useNews, useRefresh } from "@/src/hooks/useSources";
+import { useNews } from "@/src/hooks/useNews";
+import { useRefresh } from "@/src/hooks/useRefresh";
 import { useTime } from "@/src/hooks/useTime";
-import { city } from "@/src/services/environment";
+import { city } from "@/src/services/app/environment";
 
 import ListenCard from "./ListenCard";
 import StoryCard from "./StoryCard";

@@ -8,7 +8,7 @@ import { GAP, GUTTER, RADIUS } from "@/constants/theme";
 import AppText from "@/src/components/common/AppText";
 import Touch from "@/src/components/common/Touch";
 import type { Story } from "@/src/data/news/story";
-import { joinParts } from "@/src/data/text";
+import { joinParts } from "@/src/data/text/text";
 import { formatAge } from "@/src/data/time/format";
 import { useColors } from "@/src/hooks/useColors";
 import { useFontScale } from "@/src/hooks/useFontScale";

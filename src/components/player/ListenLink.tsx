@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 
-import { whenActive } from "@/src/services/lifecycle";
+import { whenActive } from "@/src/services/app/lifecycle";
 import { listenToLatest } from "@/src/services/listening/listening";
 
 /** Where the `listen` link lands: it starts playing and leaves the News tab showing. */

@@ -8,10 +8,10 @@ import Choices from "@/src/components/common/Choices";
 import Heading from "@/src/components/common/Heading";
 import { OptionList } from "@/src/components/common/Picker";
 import Screen from "@/src/components/common/Screen";
-import { PLAYLIST_LENGTHS } from "@/src/data/settings";
+import { PLAYLIST_LENGTHS } from "@/src/data/settings/settings";
 import { useSettings } from "@/src/hooks/useStored";
 import { previewVoice } from "@/src/services/listening/listening";
-import { changeSettings } from "@/src/services/preferences";
+import { changeSettings } from "@/src/services/settings/settings";
 
 import { useVoiceChoices } from "./useVoiceChoices";
 

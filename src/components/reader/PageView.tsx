@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { WebView } from "react-native-webview";
 
-import { openLink } from "@/src/services/outside";
+import { openLink } from "@/src/services/links/externalLinks";
 
 export type PageProps = { html: string; title: string; background: string };
 

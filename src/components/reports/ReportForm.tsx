@@ -13,8 +13,8 @@ import {
   type FormErrors,
   formErrors,
   type ReportForm as Form,
-} from "@/src/data/report";
-import { keepForm, locate, saveReport, sendReport } from "@/src/services/reports";
+} from "@/src/data/reports/report";
+import { keepForm, locate, saveReport, sendReport } from "@/src/services/reports/reports";
 
 const OPTIONS = CATEGORIES.map((value) => ({ value, label: reportText.categories[value] }));
 

@@ -8,13 +8,13 @@ import Confirm from "@/src/components/common/Confirm";
 import Heading from "@/src/components/common/Heading";
 import IconButton from "@/src/components/common/IconButton";
 import Screen from "@/src/components/common/Screen";
-import type { Report } from "@/src/data/report";
-import { joinParts } from "@/src/data/text";
+import type { Report } from "@/src/data/reports/report";
+import { joinParts } from "@/src/data/text/text";
 import { formatAge } from "@/src/data/time/format";
 import { useStored } from "@/src/hooks/useStored";
 import { useTime } from "@/src/hooks/useTime";
-import { deleteReport, sendReport } from "@/src/services/reports";
-import { showToast } from "@/src/services/toast";
+import { deleteReport, sendReport } from "@/src/services/reports/reports";
+import { showToast } from "@/src/services/app/toast";
 import { reportFormSlot, reportsSlot } from "@/src/storage/personal";
 
 import ReportForm from "./ReportForm";

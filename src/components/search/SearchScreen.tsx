@@ -9,7 +9,7 @@ import Empty from "@/src/components/common/Empty";
 import Field from "@/src/components/common/Field";
 import Screen from "@/src/components/common/Screen";
 import StoryCard from "@/src/components/news/StoryCard";
-import { QUERY_LENGTH } from "@/src/data/search";
+import { QUERY_LENGTH } from "@/src/data/search/search";
 import { useSearch } from "@/src/hooks/useStories";
 
 const SearchScreen = (): ReactElement => {

@@ -9,7 +9,7 @@ import Card from "@/src/components/common/Card";
 import Facts from "@/src/components/common/Facts";
 import Heading from "@/src/components/common/Heading";
 import Icon from "@/src/components/common/Icon";
-import { joinParts } from "@/src/data/text";
+import { joinParts } from "@/src/data/text/text";
 import { formatHour, formatTime, longWeekday, zoneLabel } from "@/src/data/time/format";
 import {
   describeSky,
@@ -22,7 +22,7 @@ import {
 import { conditionsAt, hoursFrom, type Outlook } from "@/src/data/weather/outlook";
 import { useColors } from "@/src/hooks/useColors";
 import { useTime } from "@/src/hooks/useTime";
-import { city } from "@/src/services/environment";
+import { city } from "@/src/services/app/environment";
 
 const { degrees, chance, range } = weatherText.spoken;
 const shown = (celsius: number | null): string => formatTemperature(celsius, city.units);

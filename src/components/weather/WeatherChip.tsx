@@ -9,9 +9,9 @@ import Touch from "@/src/components/common/Touch";
 import { describeSky, formatTemperature, skyIcon } from "@/src/data/weather/conditions";
 import { conditionsAt } from "@/src/data/weather/outlook";
 import { useColors } from "@/src/hooks/useColors";
-import { useOutlook } from "@/src/hooks/useSources";
+import { useOutlook } from "@/src/hooks/useWeather";
 import { useTime } from "@/src/hooks/useTime";
-import { city } from "@/src/services/environment";
+import { city } from "@/src/services/app/environment";
 
 const WeatherChip = (): ReactElement | null => {
   const navigation = useNavigation();

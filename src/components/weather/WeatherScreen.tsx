@@ -10,10 +10,11 @@ import Screen from "@/src/components/common/Screen";
 import Touch from "@/src/components/common/Touch";
 import { formatMoment } from "@/src/data/time/format";
 import { OPEN_METEO_SITE } from "@/src/data/weather/openMeteo";
-import { STALE_AFTER } from "@/src/data/weather/snapshot";
-import { useOutlook, useRefresh } from "@/src/hooks/useSources";
+import { STALE_AFTER_MS } from "@/src/data/weather/snapshot";
+import { useRefresh } from "@/src/hooks/useRefresh";
+import { useOutlook } from "@/src/hooks/useWeather";
 import { useTime } from "@/src/hooks/useTime";
-import { openLink } from "@/src/services/outside";
+import { openLink } from "@/src/services/links/externalLinks";
 
 import Forecast from "./Forecast";
 
@@ -28,7 +29,7 @@ const WeatherScreen = (): ReactElement => {
     <Screen title={commonText.tabs.Weather} actions={actions} refresh={refresh}>
       {outlook?.days.has(today) ? (
         <>
-          {(refresh.failed.length > 0 || now - outlook.fetchedAt > STALE_AFTER) && (
+          {(refresh.failed.length > 0 || now - outlook.fetchedAt > STALE_AFTER_MS) && (
             <Banner message={weatherText.stale} />
           )}
           <Forecast outlook={outlook} />

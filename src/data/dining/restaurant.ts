@@ -1,7 +1,7 @@
 import * as z from "zod/mini";
 
-import { fold, matchesAll, queryWords } from "../search";
-import { instant } from "../schemas";
+import { fold, matchesAll, queryWords } from "../search/search";
+import { instant } from "../validation/schemas";
 
 export type Restaurant = {
   id: string;

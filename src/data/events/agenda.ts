@@ -1,5 +1,5 @@
-import type { Calendar } from "../city";
-import { tidy } from "../text";
+import type { Calendar } from "../city/city";
+import { tidy } from "../text/text";
 import type { Day } from "../time/days";
 import { dayAt } from "../time/zone";
 import { DAYS_COVERED } from "./calendarSource";

@@ -1,8 +1,8 @@
 import { problemText } from "@/constants/strings/problems";
 
-import type { Calendar } from "../city";
-import { type Get, SourceError, textOf, xmlOf } from "../http";
-import { fingerprint, shorten } from "../text";
+import type { Calendar } from "../city/city";
+import { type Get, SourceError, textOf, xmlOf } from "../network/http";
+import { fingerprint, shorten } from "../text/text";
 import { type CityEvent, type Window } from "./event";
 import { readGranicus } from "./granicus";
 import { type Occurrence, readIcal } from "./ical";

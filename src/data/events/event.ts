@@ -1,7 +1,7 @@
 import * as z from "zod/mini";
 
-import { instant } from "../schemas";
-import { type Day, HOUR, parseDay } from "../time/days";
+import { instant } from "../validation/schemas";
+import { type Day, HOUR_MS, parseDay } from "../time/days";
 import { dayAt, startOfDay } from "../time/zone";
 
 export const EVENT_SOURCES = ["government", "community", "school"] as const;
@@ -50,7 +50,7 @@ export function spanOf({ startAt, endAt, allDay }: EventTimes, zone: string): Sp
   const end = endAt ? Date.parse(endAt) : undefined;
   return {
     start,
-    over: end ?? start + HOUR,
+    over: end ?? start + HOUR_MS,
     firstDay: dayAt(start, zone),
     // Ending at midnight does not touch the next day.
     lastDay: dayAt(end ? end - 1 : start, zone),

@@ -1,13 +1,13 @@
 import { problemText } from "@/constants/strings/problems";
 
-import { webAddress } from "../address";
-import { SourceError } from "../http";
-import { pace } from "../pace";
-import { plainLine, plainParagraphs } from "../plainText";
-import { DAY, dayToIso, toIso, wallTime } from "../time/days";
+import { webAddress } from "../network/address";
+import { SourceError } from "../network/http";
+import { yieldToUI } from "../time/yieldToUI";
+import { plainLine, plainParagraphs } from "../text/plainText";
+import { DAY_MS, dayToIso, toIso, wallTime } from "../time/days";
 import { hourOfDay } from "../time/feedDates";
 import { fromWall } from "../time/zone";
-import { fieldText, readXmlItems } from "../xmlItems";
+import { fieldText, readXmlItems } from "../text/xmlItems";
 import { type EventTimes, spanOf, touches, type Window } from "./event";
 import type { Occurrence } from "./ical";
 
@@ -29,13 +29,13 @@ function readTimes(text: string, zone: string): EventTimes | undefined {
   if (from.date === undefined || Number.isNaN(from.time)) return undefined;
   const lastDate = Math.max(from.date, to.date ?? 0);
   if (from.time === undefined) {
-    const [startAt, endAt] = [dayToIso(from.date / DAY), dayToIso(lastDate / DAY + 1)];
+    const [startAt, endAt] = [dayToIso(from.date / DAY_MS), dayToIso(lastDate / DAY_MS + 1)];
     return { startAt, endAt, allDay: true };
   }
   const start = from.date + from.time;
-  const given = lastDate + (to.time ?? (to.date ? DAY : from.time));
+  const given = lastDate + (to.time ?? (to.date ? DAY_MS : from.time));
   // "9:00 PM - 1:00 AM" ends the next day.
-  const end = given < start ? given + DAY : given;
+  const end = given < start ? given + DAY_MS : given;
   return {
     startAt: toIso(fromWall(start, zone)),
     endAt: end > start ? toIso(fromWall(end, zone)) : undefined,
@@ -54,7 +54,7 @@ export async function readGranicus(
   if (!complete) throw new SourceError(problemText.cutOff);
   const occurrences: Occurrence[] = [];
   for (const item of items) {
-    await pace();
+    await yieldToUI();
     const heading = plainLine(fieldText(item, "title"));
     const [, name = "", when = ""] = TITLE.exec(heading) ?? [];
     const times = readTimes(when, window.zone);

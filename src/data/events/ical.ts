@@ -3,11 +3,11 @@ import ICAL from "ical.js";
 import { eventText } from "@/constants/strings/events";
 import { problemText } from "@/constants/strings/problems";
 
-import { webAddress } from "../address";
-import { messageOf, SourceError } from "../http";
-import { pace } from "../pace";
-import { plainLine, plainParagraphs } from "../plainText";
-import { DAY, dayToIso, toIso } from "../time/days";
+import { webAddress } from "../network/address";
+import { messageOf, SourceError } from "../network/http";
+import { yieldToUI } from "../time/yieldToUI";
+import { plainLine, plainParagraphs } from "../text/plainText";
+import { DAY_MS, dayToIso, toIso } from "../time/days";
 import { type CityEvent, touches, type Window } from "./event";
 import {
   blocksOf,
@@ -25,10 +25,10 @@ import { repeats } from "./recurrence";
 export type Occurrence = Omit<CityEvent, "id" | "source"> & { key: string };
 
 /** More than any difference between two zones' clocks. */
-const SLACK = 2 * DAY;
+const SLACK_MS = 2 * DAY_MS;
 
 const momentOf = ({ wall, zone }: Stamp): number => zone.fromWall(wall);
-const dayOf = ({ wall }: Stamp): number => Math.floor(wall / DAY);
+const dayOf = ({ wall }: Stamp): number => Math.floor(wall / DAY_MS);
 
 /** Exchange names an all-day occurrence by a midnight; others name a timed one by its date. */
 const isSame = (a: Stamp, b: Stamp): boolean =>
@@ -50,7 +50,7 @@ function lengthOf(block: string, start: Stamp, read: StampReader): number {
   else if (duration && /^\+?P[\dTWDHMS]+$/.test(duration)) {
     length = ICAL.Duration.fromString(duration).toSeconds() * 1000;
   }
-  return start.allDay ? Math.max(1, Math.ceil(length / DAY)) * DAY : Math.max(0, length);
+  return start.allDay ? Math.max(1, Math.ceil(length / DAY_MS)) * DAY_MS : Math.max(0, length);
 }
 
 /** The starts of a series near the window, less those that its `EXDATE`s take out. */
@@ -61,7 +61,7 @@ function startsOf(block: string, start: Stamp, read: StampReader, near: Window):
     const value = /UNTIL=([^;]+)/i.exec(rule)?.[1];
     const until = read(value ? { parameters: "", value } : undefined, start.zone);
     // A last date runs to its end, and a last moment is read on the series' own clock.
-    const last = !until ? Infinity : until.allDay ? until.wall + DAY - 1 : undefined;
+    const last = !until ? Infinity : until.allDay ? until.wall + DAY_MS - 1 : undefined;
     const to = Math.min(near.to, last ?? start.zone.toWall(momentOf(until ?? start)));
     for (const wall of to < near.from ? [] : repeats(rule, start.wall, near.from, to)) {
       starts.push({ ...start, wall });
@@ -112,7 +112,7 @@ export async function readIcal(
   const replaced = new Map<string, Stamp[]>();
 
   for (const block of blocksOf(text, "VEVENT")) {
-    const rest = pace();
+    const rest = yieldToUI();
     if (rest) await rest;
     try {
       const start = read(lineOf(block, "DTSTART"));
@@ -125,14 +125,14 @@ export async function readIcal(
         throw new SourceError(problemText.noStart);
       }
       const series = !replaces && (block.includes("\nRRULE") || block.includes("\nRDATE"));
-      if (!series && start.wall > window.to + SLACK) continue;
+      if (!series && start.wall > window.to + SLACK_MS) continue;
       // Only an event that began lately, or ends late, is worth the cost of exact times.
       const end = series ? undefined : read(lineOf(block, "DTEND"), start.zone);
-      if (end && Math.max(start.wall, end.wall) < window.from - SLACK) continue;
+      if (end && Math.max(start.wall, end.wall) < window.from - SLACK_MS) continue;
       if (cancelled()) continue;
 
       const length = lengthOf(block, start, read);
-      const near = { ...window, from: window.from - length - SLACK, to: window.to + SLACK };
+      const near = { ...window, from: window.from - length - SLACK_MS, to: window.to + SLACK_MS };
       for (const stamp of series ? startsOf(block, start, read, near) : [start]) {
         const zone = stamp.allDay ? cityZone : stamp.zone;
         const begins = zone.fromWall(stamp.wall);
@@ -155,7 +155,7 @@ export async function readIcal(
     const { allDay } = start;
     const original = replaces ?? (series ? start : undefined);
     const begins = allDay ? start.wall : momentOf(start);
-    const write = (time: number): string => (allDay ? dayToIso(time / DAY) : toIso(time));
+    const write = (time: number): string => (allDay ? dayToIso(time / DAY_MS) : toIso(time));
     occurrences.push({
       ...shared,
       key: original ? `${uid} ${nameOf(original, allDay || original.allDay)}` : uid,
@@ -163,7 +163,7 @@ export async function readIcal(
       endAt: length > 0 ? write(begins + length) : undefined,
       allDay,
     });
-    const rest = pace();
+    const rest = yieldToUI();
     if (rest) await rest;
   }
   return occurrences;

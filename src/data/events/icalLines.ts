@@ -2,7 +2,7 @@
 // much, since most of its events are far from today, and one sloppy line would fail all of it.
 import ICAL from "ical.js";
 
-import { MINUTE, wallTime } from "../time/days";
+import { MINUTE_MS, wallTime } from "../time/days";
 import { fromWall, toWall } from "../time/zone";
 import { ianaZoneFor } from "./zoneNames";
 
@@ -79,7 +79,7 @@ const UTC = fixedZone(0);
 
 function zoneOfOffset(text: string): Zone | undefined {
   const [, sign, hours, minutes] = /([+-])(\d\d):?(\d\d)/.exec(text) ?? [];
-  return sign ? fixedZone(Number(`${sign}1`) * (+hours * 60 + +minutes) * MINUTE) : undefined;
+  return sign ? fixedZone(Number(`${sign}1`) * (+hours * 60 + +minutes) * MINUTE_MS) : undefined;
 }
 
 /** A wall time as ical.js holds one: with no zone. */

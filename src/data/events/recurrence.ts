@@ -2,13 +2,13 @@ import ICAL from "ical.js";
 
 import { problemText } from "@/constants/strings/problems";
 
-import { SourceError } from "../http";
-import { DAY } from "../time/days";
+import { SourceError } from "../network/http";
+import { DAY_MS } from "../time/days";
 import { toFloating } from "./icalLines";
 
 export const MAX_OCCURRENCES = 500;
 const MAX_STEPS = 20_000;
-const PERIODS: Record<string, number> = { DAILY: DAY, WEEKLY: 7 * DAY };
+const PERIODS: Record<string, number> = { DAILY: DAY_MS, WEEKLY: 7 * DAY_MS };
 const MONTHS: Record<string, number> = { MONTHLY: 1, YEARLY: 12 };
 
 /** A later start of the same series, a whole period or more before `from`. */
@@ -21,7 +21,7 @@ function jumpForward(start: number, from: number, frequency: string, interval: n
   // Not every month has a 29th, so such a series is followed from its beginning.
   if (!(frequency in MONTHS) || date.getUTCDate() > 28) return start;
   const months = MONTHS[frequency] * interval;
-  const periods = Math.max(0, Math.floor((from - start) / (months * 31 * DAY)) - 1);
+  const periods = Math.max(0, Math.floor((from - start) / (months * 31 * DAY_MS)) - 1);
   return date.setUTCMonth(date.getUTCMonth() + periods * months);
 }
 

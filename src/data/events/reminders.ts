@@ -1,11 +1,11 @@
 import * as z from "zod/mini";
 
-import { instant } from "../schemas";
-import { DAY, HOUR, toIso } from "../time/days";
+import { instant } from "../validation/schemas";
+import { DAY_MS, HOUR_MS, toIso } from "../time/days";
 import { fromWall } from "../time/zone";
 import { type CalendarState, type ListedEvent, titleKey } from "./agenda";
 
-const LEAD = HOUR;
+const LEAD_MS = HOUR_MS;
 const ALL_DAY_HOUR = 8;
 
 /** The spec's EventReminder, with enough of its event to find that again if its id changes. */
@@ -31,8 +31,8 @@ export function reminderTime(
   phoneZone: string,
 ): number | undefined {
   const early = event.allDay
-    ? fromWall(event.firstDay * DAY + ALL_DAY_HOUR * HOUR, phoneZone)
-    : event.start - LEAD;
+    ? fromWall(event.firstDay * DAY_MS + ALL_DAY_HOUR * HOUR_MS, phoneZone)
+    : event.start - LEAD_MS;
   if (early > now) return early;
   return !event.allDay && event.start > now ? event.start : undefined;
 }

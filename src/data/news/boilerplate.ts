@@ -1,5 +1,5 @@
 // What a newsroom's site adds around a story, told by class names and by the shape of a block.
-import { withoutScheme } from "../address";
+import { withoutScheme } from "../network/address";
 import type { Attributes } from "./images";
 
 const words = (list: string): RegExp => new RegExp(`(?:^|[_-])(?:${list})(?:$|[_\\d-])`);

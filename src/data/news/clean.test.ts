@@ -2,7 +2,8 @@ import * as fc from "fast-check";
 
 import city from "@/test/city";
 
-import { type Entry, toArticle, toArticles } from "./entry";
+import { toArticle, toArticles } from "./article";
+import type { Entry } from "./entry";
 import type { Article } from "./story";
 
 const now = Date.parse("2027-01-06T15:00:00Z");

@@ -4,9 +4,9 @@ import { type Handler, Parser } from "htmlparser2";
 import { newsText } from "@/constants/strings/news";
 import { problemText } from "@/constants/strings/problems";
 
-import { domainOf, safeAddress, webAddress } from "../address";
-import { SourceError } from "../http";
-import { escapeAttribute, escapeHtml, tidy } from "../text";
+import { domainOf, safeAddress, webAddress } from "../network/address";
+import { SourceError } from "../network/http";
+import { escapeAttribute, escapeHtml, tidy } from "../text/text";
 import {
   isAddedParagraph,
   isBoxTitle,

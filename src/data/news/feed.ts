@@ -1,12 +1,12 @@
 import { problemText } from "@/constants/strings/problems";
 
-import { webAddress, withoutScheme } from "../address";
-import { SourceError } from "../http";
-import { pace } from "../pace";
-import { plainLine } from "../plainText";
-import { escapeHtml, fingerprint } from "../text";
+import { webAddress, withoutScheme } from "../network/address";
+import { SourceError } from "../network/http";
+import { yieldToUI } from "../time/yieldToUI";
+import { plainLine } from "../text/plainText";
+import { escapeHtml, fingerprint } from "../text/text";
 import { parseFeedDate } from "../time/feedDates";
-import { type Field, fieldOf, fieldText, readXmlItems } from "../xmlItems";
+import { type Field, fieldOf, fieldText, readXmlItems } from "../text/xmlItems";
 import type { Entry } from "./entry";
 
 const PICTURE_FIELD = /(?:^|\/)(?:media:content|media:thumbnail|enclosure)$/;
@@ -75,7 +75,7 @@ export async function readFeed(xml: string, feedUrl: string, zone: string): Prom
     }
     if (!namesake) firsts.set(entry.id, entry);
     entries.push(entry);
-    await pace();
+    await yieldToUI();
   }
   return entries;
 }

@@ -1,5 +1,5 @@
-import { domainOf, hostOf, withoutScheme } from "../address";
-import type { Newsroom } from "../city";
+import { domainOf, hostOf, withoutScheme } from "../network/address";
+import type { Newsroom } from "../city/city";
 
 const WORDPRESS_HOSTS = ["i0.wp.com", "i1.wp.com", "i2.wp.com", "files.wordpress.com"];
 const COUNTER =

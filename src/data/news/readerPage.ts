@@ -1,7 +1,7 @@
 import { type Palette, RADIUS } from "@/constants/theme";
 
-import type { Newsroom } from "../city";
-import { escapeAttribute, escapeHtml } from "../text";
+import type { Newsroom } from "../city/city";
+import { escapeAttribute, escapeHtml } from "../text/text";
 import { developmentOrigin, imageDomains, showsPicture } from "./images";
 import type { Article } from "./story";
 

@@ -1,4 +1,4 @@
-import { cutPoint, tidy } from "../text";
+import { cutPoint, tidy } from "../text/text";
 
 export const MAX_CHUNK_LENGTH = 3000;
 

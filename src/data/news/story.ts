@@ -1,11 +1,11 @@
 import * as z from "zod/mini";
 
-import { instant } from "../schemas";
-import { DAY } from "../time/days";
+import { instant } from "../validation/schemas";
+import { DAY_MS } from "../time/days";
 
 export const STORY_LIMIT = 200;
 export const RANKING_LIMIT = 20;
-export const TRENDING_SPAN = 7 * DAY;
+export const TRENDING_SPAN_MS = 7 * DAY_MS;
 
 /** The spec's Article without its body: all that a list needs. */
 export const storySchema = z.object({
@@ -16,7 +16,17 @@ export const storySchema = z.object({
   publishedAt: instant,
   excerpt: z.string(),
   imageUrl: z.optional(z.string()),
+  /** A small copy of the picture, when the newsroom has one. */
+  thumbnailUrl: z.optional(z.string()),
   trendingRank: z.optional(z.number()),
+  /** A paid story. */
+  sponsored: z.optional(z.boolean()),
+  /** The newsroom gave only a summary, or no text. */
+  summaryOnly: z.optional(z.boolean()),
+  /** How many words are spoken, title included. Absent until the story is next cleaned. */
+  wordCount: z.optional(z.number()),
+  /** When it reached this phone. Absent for the stories of the first load. */
+  arrivedAt: z.optional(instant),
   fetchedAt: instant,
   /** When the newsroom last changed it, if it says. */
   revision: z.optional(z.string()),
@@ -28,6 +38,9 @@ export const bodySchema = z.object({
   prose: z.string(),
   /** Visible text that is searched but not spoken: captions, credits, table cells. */
   aside: z.string(),
+  /** The lead picture's caption and credit, and its description. Both are plain text. */
+  imageCaption: z.optional(z.string()),
+  imageAlt: z.optional(z.string()),
 });
 
 export type Story = z.infer<typeof storySchema>;
@@ -53,6 +66,6 @@ export function trendingOf(stories: Story[], now: number): { ranked: boolean; st
     .filter((story) => story.trendingRank)
     .sort((a, b) => (a.trendingRank ?? 0) - (b.trendingRank ?? 0));
   if (ranked.length > 0) return { ranked: true, stories: ranked };
-  const recent = stories.filter((story) => Date.parse(story.publishedAt) > now - TRENDING_SPAN);
+  const recent = stories.filter((story) => Date.parse(story.publishedAt) > now - TRENDING_SPAN_MS);
   return { ranked: false, stories: recent.slice(0, RANKING_LIMIT) };
 }

@@ -2,11 +2,11 @@ import * as z from "zod/mini";
 
 import { problemText } from "@/constants/strings/problems";
 
-import { webAddress, withQuery } from "../address";
-import { type Get, jsonOf, SourceError } from "../http";
-import { pace } from "../pace";
-import { plainLine } from "../plainText";
-import { listOf, maybe } from "../schemas";
+import { webAddress, withQuery } from "../network/address";
+import { type Get, jsonOf, SourceError } from "../network/http";
+import { yieldToUI } from "../time/yieldToUI";
+import { plainLine } from "../text/plainText";
+import { listOf, maybe } from "../validation/schemas";
 import { parseFeedDate } from "../time/feedDates";
 import type { Entry } from "./entry";
 import { RANKING_LIMIT, STORY_LIMIT } from "./story";
@@ -87,7 +87,7 @@ export function wordPress(
 
   async function list(route: string, query: Query): Promise<{ rows: unknown[]; total: number }> {
     const reply = await get(withQuery(api + route, query));
-    await pace();
+    await yieldToUI();
     const rows = jsonOf(reply);
     if (!Array.isArray(rows)) throw new SourceError(problemText.notFormat("a list of posts"));
     return { rows, total: Number(reply.headers.get("x-wp-total") ?? NaN) };
@@ -104,7 +104,7 @@ export function wordPress(
         const name = headSchema.safeParse(row).data?.id ?? problemText.unnamed;
         onProblem?.(problemText.skipped(name, problemText.brokenPost));
       }
-      await pace();
+      await yieldToUI();
     }
     return found;
   }

@@ -1,7 +1,7 @@
 // What each notice says. It is written ahead of time, so it must be true for the moment it fires.
-import { noticeText as text } from "@/constants/strings/notifications";
+import { notificationText as text } from "@/constants/strings/notifications";
 
-import type { City } from "../city";
+import type { City } from "../city/city";
 import {
   type CalendarState,
   calendarsOf,
@@ -12,21 +12,21 @@ import {
   overlapsDays,
 } from "../events/agenda";
 import type { Reminder } from "../events/reminders";
-import { paths } from "../links";
+import { paths } from "../links/appLinks";
 import { type Story, trendingOf } from "../news/story";
-import { joinParts } from "../text";
-import { DAY, type Day, HOUR } from "../time/days";
+import { joinParts } from "../text/text";
+import { DAY_MS, type Day, HOUR_MS } from "../time/days";
 import { type Clock, formatTime } from "../time/format";
 import { fromWall } from "../time/zone";
 import { formatChance, formatTemperature, isSnowy } from "../weather/conditions";
 import type { DayForecast } from "../weather/snapshot";
-import type { Notice, TimedType } from "./notice";
+import type { PlannedNotification, TimedType } from "./plannedNotification";
 
 const ALERT_CHANCE = 50;
-const WEEKEND_STARTS = 17 * HOUR;
+const WEEKEND_STARTS_MS = 17 * HOUR_MS;
 const TITLES_NAMED = 3;
 
-export type Known = {
+export type NotificationInputs = {
   city: City;
   clock: Clock;
   stories: Story[];
@@ -36,16 +36,16 @@ export type Known = {
   forecasts: Map<Day, DayForecast>;
 };
 
-export type Content = Pick<Notice, "body" | "link">;
-type Writer = (known: Known, day: Day, at: number) => Content | undefined;
+export type Content = Pick<PlannedNotification, "body" | "link">;
+type Writer = (known: NotificationInputs, day: Day, at: number) => Content | undefined;
 
-function covers({ calendars, clock }: Known, day: Day, group?: EventGroup): boolean {
+function covers({ calendars, clock }: NotificationInputs, day: Day, group?: EventGroup): boolean {
   const concerned = calendarsOf(calendars, group);
   return concerned.length > 0 && lastCoveredDay(concerned, clock.zone) >= day;
 }
 
-const newsIsFresh = ({ newsCheckedAt }: Known, at: number): boolean =>
-  newsCheckedAt !== undefined && at - newsCheckedAt <= DAY;
+const newsIsFresh = ({ newsCheckedAt }: NotificationInputs, at: number): boolean =>
+  newsCheckedAt !== undefined && at - newsCheckedAt <= DAY_MS;
 
 const titlesOf = (items: { title: string }[]): string[] =>
   [...new Set(items.map(({ title }) => title))].slice(0, TITLES_NAMED);
@@ -100,7 +100,7 @@ export const WRITERS: Record<TimedType, Writer> = {
   }),
 
   events(known, day) {
-    const from = fromWall((day + 1) * DAY + WEEKEND_STARTS, known.clock.zone);
+    const from = fromWall((day + 1) * DAY_MS + WEEKEND_STARTS_MS, known.clock.zone);
     const events = known.events.filter(
       (event) => inGroup(event, "community") && event.over > from && event.firstDay <= day + 3,
     );

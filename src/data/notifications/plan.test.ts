@@ -4,15 +4,15 @@ import { calendarsWith, event, forecast, NOW, story } from "@/test/fakes/records
 import { mergeCalendars } from "../events/agenda";
 import type { CityEvent } from "../events/event";
 import { followEvents, type Reminder, reminderFor } from "../events/reminders";
-import { ALL_OFF, NOTICE_TYPES, type NoticeType } from "../settings";
-import { DAY, HOUR, parseDay, toIso } from "../time/days";
+import { ALL_OFF, NOTIFICATION_TYPES, type NotificationType } from "../settings/settings";
+import { DAY_MS, HOUR_MS, parseDay, toIso } from "../time/days";
 import type { DayForecast } from "../weather/snapshot";
-import type { Known } from "./content";
-import { planNotices } from "./plan";
+import type { NotificationInputs } from "./content";
+import { planNotifications } from "./plan";
 
 const zone = city.timeZone;
 const clock = { zone, phoneZone: zone, hour12: true };
-const NOTHING: Known = {
+const NOTHING: NotificationInputs = {
   city,
   clock,
   stories: [],
@@ -21,7 +21,7 @@ const NOTHING: Known = {
   forecasts: new Map(),
 };
 
-function withEvents(events: CityEvent[]): Pick<Known, "calendars" | "events"> {
+function withEvents(events: CityEvent[]): Pick<NotificationInputs, "calendars" | "events"> {
   const calendars = calendarsWith(events);
   return { calendars, events: mergeCalendars(calendars, zone) };
 }
@@ -31,13 +31,13 @@ const withWeather = (...days: DayForecast[]) => ({
 });
 
 function plan(
-  types: NoticeType[],
-  known: Partial<Known> = {},
+  types: NotificationType[],
+  known: Partial<NotificationInputs> = {},
   now = NOW,
   reminders: Reminder[] = [],
 ) {
   const toggles = { ...ALL_OFF, ...Object.fromEntries(types.map((type) => [type, true])) };
-  return planNotices(toggles, reminders, { ...NOTHING, ...known }, now);
+  return planNotifications(toggles, reminders, { ...NOTHING, ...known }, now);
 }
 
 test.each([
@@ -105,7 +105,7 @@ test("the meetings notice is about the week that it fires in", () => {
 });
 
 test("only a ranked story is called most read", () => {
-  const now = NOW + DAY;
+  const now = NOW + DAY_MS;
   const bodyOf = (trendingRank?: number) =>
     plan(["trending"], { stories: [story(1, { trendingRank })], newsCheckedAt: now }, now)[0].body;
   expect([bodyOf(1), bodyOf()]).toEqual([
@@ -135,10 +135,10 @@ test("far from the city, the briefing keeps the phone's clock and the city's day
 
 test("with 100 reminders, the week's notices come first and then the soonest reminders", () => {
   const { events } = withEvents(
-    Array.from({ length: 100 }, (_, n) => event(`e${n}`, toIso(NOW + (n + 2) * HOUR))),
+    Array.from({ length: 100 }, (_, n) => event(`e${n}`, toIso(NOW + (n + 2) * HOUR_MS))),
   );
-  const reminders = events.map((one) => reminderFor(one, one.start - HOUR)).reverse();
-  const notices = plan(NOTICE_TYPES, {}, NOW, reminders);
+  const reminders = events.map((one) => reminderFor(one, one.start - HOUR_MS)).reverse();
+  const notices = plan(NOTIFICATION_TYPES, {}, NOW, reminders);
   expect(new Set(notices.map(({ id }) => id)).size).toBe(60);
   expect(notices.filter(({ channel }) => channel === "briefing")).toHaveLength(7);
   expect(notices.filter(({ channel }) => channel === "reminder").map(({ title }) => title)).toEqual(
@@ -150,8 +150,8 @@ describe("a reminder", () => {
   const url = "https://city.test/council";
   const [start, later] = ["2027-01-07T19:00-05:00", "2027-01-07T20:00-05:00"];
   const [council] = withEvents([event("Council", start, { url })]).events;
-  const follow = ({ events, calendars }: Pick<Known, "calendars" | "events">) => {
-    const reminders = [reminderFor(council, council.start - HOUR)];
+  const follow = ({ events, calendars }: Pick<NotificationInputs, "calendars" | "events">) => {
+    const reminders = [reminderFor(council, council.start - HOUR_MS)];
     return plan([], {}, NOW, followEvents(reminders, events, calendars, NOW, zone));
   };
 

@@ -1,31 +1,32 @@
-import { noticeText } from "@/constants/strings/notifications";
+import { notificationText } from "@/constants/strings/notifications";
 
 import type { Reminder } from "../events/reminders";
-import { paths } from "../links";
-import type { Settings } from "../settings";
-import { DAY, dayToIso, HOUR, weekdayOf } from "../time/days";
+import { paths } from "../links/appLinks";
+import type { Settings } from "../settings/settings";
+import { DAY_MS, dayToIso, HOUR_MS, weekdayOf } from "../time/days";
 import { dayAt, fromWall } from "../time/zone";
-import { type Known, reminderBody, WRITERS } from "./content";
-import { type Notice, SCHEDULE, type TimedType } from "./notice";
+import { type NotificationInputs, reminderBody, WRITERS } from "./content";
+import { type PlannedNotification, SCHEDULE, type TimedType } from "./plannedNotification";
 
 /** iOS keeps 64 and drops the rest. */
 export const MAX_PENDING = 60;
 const DAYS_PLANNED = MAX_PENDING + 1;
 
-function noticesOf(type: TimedType, known: Known, now: number): Notice[] {
+function noticesOf(type: TimedType, known: NotificationInputs, now: number): PlannedNotification[] {
   const { phoneZone } = known.clock;
   const { hour, weekday } = SCHEDULE[type];
   const today = dayAt(now, phoneZone);
-  const notices: Notice[] = [];
+  const notices: PlannedNotification[] = [];
   for (let day = today; day < today + DAYS_PLANNED; day++) {
     if (weekday !== undefined && weekdayOf(day) !== weekday) continue;
-    const at = fromWall(day * DAY + hour * HOUR, phoneZone);
+    const at = fromWall(day * DAY_MS + hour * HOUR_MS, phoneZone);
     if (at <= now) continue;
     // Far from the city, a morning on the phone can be the evening before at home.
     const cityDay = weekday === undefined ? dayAt(at, known.clock.zone) : day;
     const content = WRITERS[type](known, cityDay, at);
     const id = `${type}-${dayToIso(day)}`;
-    if (content) notices.push({ ...content, id, channel: type, at, title: noticeText.names[type] });
+    if (content)
+      notices.push({ ...content, id, channel: type, at, title: notificationText.names[type] });
     // A forecast further ahead is too unsure to warn of.
     if (type === "weatherAlert") break;
   }
@@ -36,18 +37,18 @@ function noticesOf(type: TimedType, known: Known, now: number): Notice[] {
  * Everything that should be pending, soonest first. Each is a dated one-shot, since a repeating
  * trigger repeats its text. Under the cap, the coming week wins, then reminders, then the rest.
  */
-export function planNotices(
+export function planNotifications(
   toggles: Settings["notif"],
   reminders: Reminder[],
-  known: Known,
+  known: NotificationInputs,
   now: number,
-): Notice[] {
-  const soonestFirst = (a: Notice, b: Notice): number => a.at - b.at;
+): PlannedNotification[] {
+  const soonestFirst = (a: PlannedNotification, b: PlannedNotification): number => a.at - b.at;
   const notices = (Object.keys(SCHEDULE) as TimedType[])
     .flatMap((type) => (toggles[type] ? noticesOf(type, known, now) : []))
     .sort(soonestFirst);
   const reminded = reminders
-    .map((reminder): Notice => ({
+    .map((reminder): PlannedNotification => ({
       id: reminder.localNotificationId,
       channel: "reminder",
       at: Date.parse(reminder.notifyAt),
@@ -57,7 +58,7 @@ export function planNotices(
     }))
     .filter(({ at }) => at > now)
     .sort(soonestFirst);
-  const thisWeek = notices.filter(({ at }) => at <= now + 7 * DAY);
+  const thisWeek = notices.filter(({ at }) => at <= now + 7 * DAY_MS);
   return [...thisWeek, ...reminded, ...notices.slice(thisWeek.length)]
     .slice(0, MAX_PENDING)
     .sort(soonestFirst);

@@ -1,8 +1,8 @@
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
 
-export const MINUTE = millisecondsInMinute;
-export const HOUR = millisecondsInHour;
-export const DAY = millisecondsInDay;
+export const MINUTE_MS = millisecondsInMinute;
+export const HOUR_MS = millisecondsInHour;
+export const DAY_MS = millisecondsInDay;
 
 /** A calendar day with no zone, counted from 1 January 1970: the next day is always `day + 1`. */
 export type Day = number;
@@ -10,10 +10,10 @@ export type Day = number;
 export const toIso = (time: number): string => new Date(time).toISOString();
 
 /** From "2027-01-06". */
-export const parseDay = (date: string): Day => Date.parse(`${date}T00:00:00Z`) / DAY;
+export const parseDay = (date: string): Day => Date.parse(`${date}T00:00:00Z`) / DAY_MS;
 
 /** To "2027-01-06". */
-export const dayToIso = (day: Day): string => toIso(day * DAY).slice(0, 10);
+export const dayToIso = (day: Day): string => toIso(day * DAY_MS).slice(0, 10);
 
 /** 0 is Sunday. */
 export const weekdayOf = (day: Day): number => (day + 4) % 7;
@@ -29,5 +29,5 @@ export function wallTime(
 ): number {
   const midnight = Date.UTC(year, month - 1, date);
   const exists = new Date(midnight).getUTCMonth() === month - 1 && hour <= 24 && minute < 60;
-  return exists ? midnight + hour * HOUR + minute * MINUTE + second * 1000 : NaN;
+  return exists ? midnight + hour * HOUR_MS + minute * MINUTE_MS + second * 1000 : NaN;
 }

@@ -1,4 +1,4 @@
-import { HOUR, MINUTE, wallTime } from "./days";
+import { HOUR_MS, MINUTE_MS, wallTime } from "./days";
 import { fromWall } from "./zone";
 
 // Hermes parses far fewer spellings than Node does, so `new Date(text)` is never used on feeds.
@@ -22,9 +22,9 @@ function applyOffset(wall: number, suffix: string, zone: string): number | undef
   if (Number.isNaN(wall)) return undefined;
   const digits = /([+-])(\d\d?):?(\d\d)?\b/.exec(suffix);
   if (digits)
-    return wall - Number(`${digits[1]}1`) * (+digits[2] * HOUR + +(digits[3] ?? 0) * MINUTE);
+    return wall - Number(`${digits[1]}1`) * (+digits[2] * HOUR_MS + +(digits[3] ?? 0) * MINUTE_MS);
   const hours = NAMED_OFFSETS.get(suffix);
-  return hours === undefined ? fromWall(wall, zone) : wall - hours * HOUR;
+  return hours === undefined ? fromWall(wall, zone) : wall - hours * HOUR_MS;
 }
 
 /** Reads ISO 8601 and RFC 822 dates as feeds spell them. With no offset, `zone` applies. */

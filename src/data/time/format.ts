@@ -2,7 +2,7 @@ import { tzName } from "@date-fns/tz/tzName";
 
 import { timeText } from "@/constants/strings/time";
 
-import { DAY, type Day, HOUR, MINUTE, weekdayOf } from "./days";
+import { DAY_MS, type Day, HOUR_MS, MINUTE_MS, weekdayOf } from "./days";
 import { dayAt, offsetAt, toWall } from "./zone";
 
 /** Times are told on the city's clock, in the phone's 12 or 24-hour style. */
@@ -24,9 +24,9 @@ export function zoneLabel(time: number, { zone, phoneZone }: Clock): string {
 }
 
 function reading(time: number, clock: Clock, dropZeroMinutes: boolean): string {
-  const sinceMidnight = toWall(time, clock.zone) % DAY;
-  const hour = Math.floor(sinceMidnight / HOUR);
-  const minute = Math.floor((sinceMidnight % HOUR) / MINUTE);
+  const sinceMidnight = toWall(time, clock.zone) % DAY_MS;
+  const hour = Math.floor(sinceMidnight / HOUR_MS);
+  const minute = Math.floor((sinceMidnight % HOUR_MS) / MINUTE_MS);
   if (!clock.hour12) return `${twoDigits(hour)}:${twoDigits(minute)}`;
   const minutes = dropZeroMinutes && minute === 0 ? "" : `:${twoDigits(minute)}`;
   return `${hour % 12 || 12}${minutes}${NO_BREAK}${hour < 12 ? timeText.am : timeText.pm}`;
@@ -43,9 +43,9 @@ export const formatHour = (time: number, clock: Clock): string => reading(time, 
 
 export const longWeekday = (day: Day): string => timeText.weekdays[weekdayOf(day)];
 export const shortWeekday = (day: Day): string => longWeekday(day).slice(0, 3);
-export const dayOfMonth = (day: Day): number => new Date(day * DAY).getUTCDate();
-const monthName = (day: Day): string => timeText.months[new Date(day * DAY).getUTCMonth()];
-const yearOf = (day: Day): number => new Date(day * DAY).getUTCFullYear();
+export const dayOfMonth = (day: Day): number => new Date(day * DAY_MS).getUTCDate();
+const monthName = (day: Day): string => timeText.months[new Date(day * DAY_MS).getUTCMonth()];
+const yearOf = (day: Day): number => new Date(day * DAY_MS).getUTCFullYear();
 
 /** "Jan 6" */
 export const shortDate = (day: Day): string =>

@@ -1,23 +1,24 @@
 import { tzOffset } from "@date-fns/tz/tzOffset";
 
-import { DAY, type Day, MINUTE } from "./days";
+import { DAY_MS, type Day, MINUTE_MS } from "./days";
 
 /** No zone changes its clocks twice within this span. */
-const SPAN = 14 * DAY;
+const SPAN_MS = 14 * DAY_MS;
 
 type Span = { before: number; changesAt: number; after: number };
 
 const spansByZone = new Map<string, Map<number, Span>>();
 
-const askSystem = (zone: string, time: number): number => tzOffset(zone, new Date(time)) * MINUTE;
+const askSystem = (zone: string, time: number): number =>
+  tzOffset(zone, new Date(time)) * MINUTE_MS;
 
 function measureSpan(zone: string, start: number): Span {
   let low = start;
-  let high = start + SPAN;
+  let high = start + SPAN_MS;
   const before = askSystem(zone, low);
   const after = askSystem(zone, high);
-  while (before !== after && high - low > MINUTE) {
-    const middle = low + Math.floor((high - low) / 2 / MINUTE) * MINUTE;
+  while (before !== after && high - low > MINUTE_MS) {
+    const middle = low + Math.floor((high - low) / 2 / MINUTE_MS) * MINUTE_MS;
     if (askSystem(zone, middle) === before) low = middle;
     else high = middle;
   }
@@ -28,9 +29,9 @@ function measureSpan(zone: string, start: number): Span {
 export function offsetAt(time: number, zone: string): number {
   let spans = spansByZone.get(zone);
   if (!spans) spansByZone.set(zone, (spans = new Map()));
-  const index = Math.floor(time / SPAN);
+  const index = Math.floor(time / SPAN_MS);
   let span = spans.get(index);
-  if (!span) spans.set(index, (span = measureSpan(zone, index * SPAN)));
+  if (!span) spans.set(index, (span = measureSpan(zone, index * SPAN_MS)));
   return time < span.changesAt ? span.before : span.after;
 }
 
@@ -43,12 +44,12 @@ export const toWall = (time: number, zone: string): number => time + offsetAt(ti
 
 /** As in RFC 5545: a repeated reading means its first moment, and a skipped one moves forward. */
 export function fromWall(wall: number, zone: string): number {
-  const earlier = wall - offsetAt(wall - DAY, zone);
+  const earlier = wall - offsetAt(wall - DAY_MS, zone);
   if (toWall(earlier, zone) === wall) return earlier;
-  const later = wall - offsetAt(wall + DAY, zone);
+  const later = wall - offsetAt(wall + DAY_MS, zone);
   return toWall(later, zone) === wall ? later : earlier;
 }
 
-export const dayAt = (time: number, zone: string): Day => Math.floor(toWall(time, zone) / DAY);
+export const dayAt = (time: number, zone: string): Day => Math.floor(toWall(time, zone) / DAY_MS);
 
-export const startOfDay = (day: Day, zone: string): number => fromWall(day * DAY, zone);
+export const startOfDay = (day: Day, zone: string): number => fromWall(day * DAY_MS, zone);

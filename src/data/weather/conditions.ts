@@ -1,6 +1,6 @@
 import { weatherText } from "@/constants/strings/weather";
 
-import type { Units } from "../city";
+import type { Units } from "../city/city";
 import type { DayForecast } from "./snapshot";
 
 export type Sky = keyof typeof weatherText.skies;

@@ -2,10 +2,10 @@ import * as z from "zod/mini";
 
 import { problemText } from "@/constants/strings/problems";
 
-import { withQuery } from "../address";
-import type { City } from "../city";
-import { SourceError } from "../http";
-import { maybe } from "../schemas";
+import { withQuery } from "../network/address";
+import type { City } from "../city/city";
+import { SourceError } from "../network/http";
+import { maybe } from "../validation/schemas";
 import { toIso } from "../time/days";
 import type { WeatherSnapshot } from "./snapshot";
 

@@ -1,6 +1,6 @@
-import { type Day, HOUR, parseDay } from "../time/days";
+import { type Day, HOUR_MS, parseDay } from "../time/days";
 import { dayAt } from "../time/zone";
-import { type DayForecast, REFRESH_AFTER, type WeatherSnapshot } from "./snapshot";
+import { type DayForecast, REFRESH_AFTER_MS, type WeatherSnapshot } from "./snapshot";
 
 export type Hour = {
   start: number;
@@ -24,7 +24,7 @@ export function outlookOf(snapshot: WeatherSnapshot, zone: string): Outlook {
   const hours = snapshot.hourly.map(({ time, tempC, code }, row) => {
     const start = Date.parse(time);
     const { sunrise, sunset } = days.get(dayAt(start, zone)) ?? {};
-    const middle = start + HOUR / 2;
+    const middle = start + HOUR_MS / 2;
     const night =
       !!sunrise && !!sunset && (middle < Date.parse(sunrise) || middle > Date.parse(sunset));
     // The provider gives each probability for the hour before its time.
@@ -35,8 +35,8 @@ export function outlookOf(snapshot: WeatherSnapshot, zone: string): Outlook {
 
 /** The hour that is under way, then those after it. */
 export function hoursFrom({ hours }: Outlook, now: number, count: number): Hour[] {
-  const first = hours.findIndex(({ start }) => start + HOUR > now);
-  return first < 0 || hours[first].start > now + HOUR ? [] : hours.slice(first, first + count);
+  const first = hours.findIndex(({ start }) => start + HOUR_MS > now);
+  return first < 0 || hours[first].start > now + HOUR_MS ? [] : hours.slice(first, first + count);
 }
 
 export type Conditions = WeatherSnapshot["current"] & { night: boolean; observed: boolean };
@@ -45,7 +45,7 @@ export type Conditions = WeatherSnapshot["current"] & { night: boolean; observed
 export function conditionsAt(outlook: Outlook, now: number): Conditions | undefined {
   const [hour] = hoursFrom(outlook, now, 1);
   const night = hour?.night ?? false;
-  if (now < outlook.fetchedAt + REFRESH_AFTER && outlook.current.tempC !== null) {
+  if (now < outlook.fetchedAt + REFRESH_AFTER_MS && outlook.current.tempC !== null) {
     return { ...outlook.current, night, observed: true };
   }
   if (!hour) return undefined;

@@ -1,10 +1,10 @@
 import * as z from "zod/mini";
 
-import { instant } from "../schemas";
-import { HOUR } from "../time/days";
+import { instant } from "../validation/schemas";
+import { HOUR_MS } from "../time/days";
 
-export const REFRESH_AFTER = HOUR;
-export const STALE_AFTER = 6 * HOUR;
+export const REFRESH_AFTER_MS = HOUR_MS;
+export const STALE_AFTER_MS = 6 * HOUR_MS;
 
 /** The provider can leave out any value, and a missing one must never read as zero. */
 const reading = z.nullable(z.number());

@@ -5,7 +5,7 @@ import { BackgroundFetchResult } from "expo-background-fetch";
 import { defineTask } from "expo-task-manager";
 import { Platform } from "react-native";
 
-import { HOUR, MINUTE, toIso } from "@/src/data/time/days";
+import { HOUR_MS, MINUTE_MS, toIso } from "@/src/data/time/days";
 import { NATIVE_NAMES } from "@/src/widgets/kinds";
 import { system } from "@/test/fakes/notifications";
 import { NOW, story } from "@/test/fakes/records";
@@ -13,11 +13,11 @@ import { engine } from "@/test/fakes/speech";
 import { player } from "@/test/fakes/trackPlayer";
 import { launcher } from "@/test/fakes/widgets";
 
-import { clearAllData } from "../clearAll";
+import { clearAllData } from "../app/clearAllData";
 import { listenToLatest } from "../listening/listening";
 import { registerBreakingNews } from "../notifications/breaking";
-import { setNotice } from "../notifications/choices";
-import { refreshAll } from "../sync";
+import { setNotification } from "../notifications/notificationSettings";
+import { refreshAll } from "../refresh/sync";
 import { refreshInBackground } from "./backgroundRefresh";
 import { defineFetchTask } from "./fetchTask";
 import { registerWidgetTask } from "./widgetTask";
@@ -52,7 +52,7 @@ async function stallEverything(): Promise<void> {
   await saveStories([story(1, { imageUrl: "https://city.test/1.jpg" })]);
 }
 
-const old = post(1, NOW - HOUR);
+const old = post(1, NOW - HOUR_MS);
 const onWidgets = () => [...launcher.faces.values()].join();
 
 /** What the system calls when no screen is mounted. */
@@ -87,9 +87,9 @@ test.each([
 });
 
 test("Breaking News announces a new story once, and no backlog", async () => {
-  const backlog = post(2, NOW - MINUTE);
-  const fresh = post(3, NOW + MINUTE);
-  await finished(setNotice("breaking", true));
+  const backlog = post(2, NOW - MINUTE_MS);
+  const fresh = post(3, NOW + MINUTE_MS);
+  await finished(setNotification("breaking", true));
   // The story is withdrawn and comes back, which must not announce it again.
   for (const posts of [
     [old],
@@ -100,7 +100,7 @@ test("Breaking News announces a new story once, and no backlog", async () => {
   ]) {
     serve(posts);
     await finished(refreshInBackground());
-    await wait(30 * MINUTE);
+    await wait(30 * MINUTE_MS);
   }
   expect(system.shown.map(({ content }) => content.body)).toEqual(["Headline 3"]);
 });
@@ -110,7 +110,7 @@ test.each([0, 1500, 2500, 3500])(
   async (delay) => {
     serve([old]);
     await finished(refreshAll());
-    await finished(setNotice("briefing", true));
+    await finished(setNotification("briefing", true));
     await finished(listenToLatest());
     await wait();
     expect([engine.saying(), system.pending.size]).toEqual(["Headline 1", 60]);
@@ -120,7 +120,7 @@ test.each([0, 1500, 2500, 3500])(
     const refreshing = refreshAll(["news"]);
     await wait(delay);
     await finished(Promise.all([clearAllData(), refreshing]));
-    await wait(MINUTE);
+    await wait(MINUTE_MS);
     expect(await AsyncStorage.getAllKeys()).toEqual([]);
     expect([system.pending.size, engine.queue, player.tracks]).toEqual([0, [], []]);
     expect(onWidgets()).not.toContain("Headline");

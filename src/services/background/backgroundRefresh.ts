@@ -1,11 +1,11 @@
-import { newsSlot } from "@/src/storage/sources";
+import { newsSlot } from "@/src/storage/news";
 
-import { city, database } from "../environment";
+import { city, database } from "../app/environment";
 import { sendNewest } from "../notifications/breaking";
-import { inTurn, refreshAll } from "../sync";
+import { enqueue, refreshAll } from "../refresh/sync";
 
 /** Both systems allow 30 seconds, and thumbnails and publishing need some of them. */
-const PATIENCE = 20_000;
+const PATIENCE_MS = 20_000;
 
 let running: Promise<void> | undefined;
 
@@ -13,9 +13,9 @@ async function run(): Promise<void> {
   const store = database.open();
   const slot = newsSlot(city);
   const before = await store.read(slot);
-  await refreshAll([], PATIENCE);
+  await refreshAll([], PATIENCE_MS);
   const after = await store.read(slot);
-  await inTurn(store, () => sendNewest(store, before.stories, after.stories));
+  await enqueue(store, () => sendNewest(store, before.stories, after.stories));
 }
 
 /** Shared by both entry points: Android ends a cold-started runtime soon after either returns. */

@@ -3,13 +3,13 @@ import { finished, saveStories, startFreshEachTest, wait } from "@/test/fakes/ph
 import { Platform } from "react-native";
 
 import { listenText } from "@/constants/strings/listening";
-import { placeSlot } from "@/src/storage/place";
+import { playbackPositionSlot } from "@/src/storage/playbackPosition";
 import { story } from "@/test/fakes/records";
 import { engine } from "@/test/fakes/speech";
 import { player } from "@/test/fakes/trackPlayer";
 
-import { city, database } from "../environment";
-import { toast } from "../toast";
+import { city, database } from "../app/environment";
+import { toast } from "../app/toast";
 import {
   changeVoice,
   listenFrom,
@@ -18,7 +18,7 @@ import {
   playlist,
   previewVoice,
   registerListening,
-  restorePlace,
+  restorePosition,
 } from "./listening";
 import { installedAccents, loadVoices } from "./voice";
 
@@ -166,11 +166,11 @@ test("a story that cannot be read is skipped with a toast", async () => {
 
 test("Close releases the session, and a saved place comes back paused", async () => {
   await run(listen, playlist.next, engine.finish);
-  const place = await database.open().read(placeSlot(city));
+  const place = await database.open().read(playbackPositionSlot(city));
   await run(playlist.close);
   expect(player).toMatchObject({ tracks: [], playing: false, awake: false });
-  await database.open().write(placeSlot(city), place);
-  await restorePlace();
+  await database.open().write(playbackPositionSlot(city), place);
+  await restorePosition();
   expect(state()).toBe("paused");
   await run(playlist.play);
   expect([engine.saying(), player.tracks[0].title]).toEqual(["Opening of 2.", "Story 2"]);

@@ -2,14 +2,14 @@
 import { listenText } from "@/constants/strings/listening";
 import { speechChunks } from "@/src/data/news/speech";
 import { latestOf, type Story } from "@/src/data/news/story";
-import { DEFAULT_SETTINGS, type Settings } from "@/src/data/settings";
+import { DEFAULT_SETTINGS, type Settings } from "@/src/data/settings/settings";
 import { settingsSlot } from "@/src/storage/personal";
-import { placeSlot } from "@/src/storage/place";
-import { newsSlot } from "@/src/storage/sources";
+import { playbackPositionSlot } from "@/src/storage/playbackPosition";
+import { newsSlot } from "@/src/storage/news";
 
-import { city, database, library, now, refresher } from "../environment";
-import { changeSettings } from "../preferences";
-import { showToast } from "../toast";
+import { city, database, articleRepository, now, refresher } from "../app/environment";
+import { changeSettings } from "../settings/settings";
+import { showToast } from "../app/toast";
 import { connectRemote, mediaSession } from "./mediaSession";
 import { createPlaylist, isActive, type Queued } from "./playlist";
 import type { VoiceChoice } from "./ports";
@@ -29,7 +29,7 @@ const readSettings = (): Promise<Settings> =>
 function holdProse(story: Queued): Promise<string | undefined> {
   const prose =
     savedProse.get(story) ??
-    library.savedBody(story.id).then(
+    articleRepository.savedBody(story.id).then(
       (body) => body?.prose,
       () => undefined,
     );
@@ -40,7 +40,7 @@ function holdProse(story: Queued): Promise<string | undefined> {
 async function chunksOf(story: Queued): Promise<string[]> {
   let found = chunks.get(story);
   if (found) return found;
-  const prose = (await holdProse(story)) ?? (await library.article(story.id))?.body.prose;
+  const prose = (await holdProse(story)) ?? (await articleRepository.article(story.id))?.body.prose;
   if (prose === undefined) throw new Error("The story is no longer available");
   found = speechChunks(story.title, prose);
   chunks.set(story, found);
@@ -59,7 +59,7 @@ export const playlist = createPlaylist({
   chunksOf,
   savePlace(place) {
     const store = database.open();
-    const slot = placeSlot(city);
+    const slot = playbackPositionSlot(city);
     // Losing the place to a full disk is no reason to stop speaking.
     (place ? store.write(slot, place) : store.remove([slot.key])).catch(() => undefined);
   },
@@ -78,9 +78,9 @@ export function registerListening(): void {
 
 /** Plays these stories from the top, up to the playlist length. */
 export async function listenTo(stories: Story[]): Promise<void> {
-  const { abandoned } = database.open();
+  const { signal } = database.open();
   const { playlistLength } = await readSettings();
-  if (abandoned.aborted) return;
+  if (signal.aborted) return;
   if (stories.length === 0) return showToast(listenText.nothingToPlay);
   playlist.start(
     stories.slice(0, playlistLength).map(({ id, title, imageUrl }) => ({ id, title, imageUrl })),
@@ -114,16 +114,16 @@ let answering: Promise<void> | undefined;
 /** The `listen` link. A second one, while it waits or plays, changes nothing. */
 export function listenToLatest(): Promise<void> {
   answering ??= (async () => {
-    const { abandoned } = database.open();
+    const { signal } = database.open();
     if ((await savedLatest()).length === 0) await firstLoad();
-    if (abandoned.aborted) return;
+    if (signal.aborted) return;
     if (!isActive(playlist.playback.get())) await listenTo(await savedLatest());
   })().finally(() => (answering = undefined));
   return answering;
 }
 
-export async function restorePlace(): Promise<void> {
-  const place = await database.open().read(placeSlot(city));
+export async function restorePosition(): Promise<void> {
+  const place = await database.open().read(playbackPositionSlot(city));
   if (place) playlist.restore(place);
 }
 

@@ -1,20 +1,20 @@
 import { listenText } from "@/constants/strings/listening";
-import { within } from "@/src/data/pace";
-import type { Place } from "@/src/storage/place";
+import { withTimeout } from "@/src/data/time/withTimeout";
+import type { PlaybackPosition } from "@/src/storage/playbackPosition";
 
-import { type Observable, observable } from "../observable";
+import { type Observable, observable } from "../app/observable";
 import type { MediaSession, Voice, VoiceChoice } from "./ports";
 
 const RESTART_AFTER_SECONDS = 5;
-const GAP_BETWEEN_STORIES = 700;
+const GAP_BETWEEN_STORIES_MS = 700;
 const FAILURES_ALLOWED = 3;
 /** A media session that is slow to start must not keep the listener waiting. */
-const SESSION_WAIT = 1500;
+const SESSION_WAIT_MS = 1500;
 
-export type Queued = Place["queue"][number];
+export type Queued = PlaybackPosition["queue"][number];
 
 /** The spec's PlaybackState. `engineDead` is a pause that waits for Retry. */
-export type Playback = Place & {
+export type Playback = PlaybackPosition & {
   state: "idle" | "loading" | "playing" | "paused" | "ended";
   engineDead?: boolean;
 };
@@ -27,7 +27,7 @@ export type PlaylistOptions = {
   readVoice: () => Promise<VoiceChoice>;
   /** The story's chunks, of which the first is its title. */
   chunksOf: (story: Queued) => Promise<string[]>;
-  savePlace: (place: Place | null) => void;
+  savePlace: (place: PlaybackPosition | null) => void;
   onSkipped: () => void;
 };
 
@@ -35,7 +35,7 @@ export type Playlist = {
   playback: Observable<Playback>;
   start(queue: Queued[]): void;
   /** Shows a saved place, paused, unless something is playing already. */
-  restore(place: Place): void;
+  restore(place: PlaybackPosition): void;
   play(): void;
   pause(): void;
   toggle(): void;
@@ -83,7 +83,7 @@ export function createPlaylist(options: PlaylistOptions): Playlist {
   }
 
   /** Stops the voice and everything that was waiting for it. Gives the seconds spoken. */
-  function hush(): number {
+  function stopSpeech(): number {
     const elapsed = takeElapsed();
     turn++;
     speakingSince = undefined;
@@ -109,7 +109,7 @@ export function createPlaylist(options: PlaylistOptions): Playlist {
       const text = sentence === 0 ? [queue[index].title] : options.chunksOf(queue[index]);
       const [chunks, choice] = await Promise.all([text, readVoice(), ready]);
       if (mine !== turn) return;
-      if (sentence >= chunks.length) return goTo(index + 1, GAP_BETWEEN_STORIES);
+      if (sentence >= chunks.length) return goTo(index + 1, GAP_BETWEEN_STORIES_MS);
       voice.speak({
         ...choice,
         text: chunks[sentence],
@@ -139,7 +139,7 @@ export function createPlaylist(options: PlaylistOptions): Playlist {
     const { index, queue } = playback.get();
     // A list too short for three failures has a dead engine too, once all of it has failed.
     if (++failures < Math.min(FAILURES_ALLOWED, Math.max(2, queue.length))) return skipWithNotice();
-    hush();
+    stopSpeech();
     // Retry begins at the first story that failed, so that none is missed.
     const first = Math.max(0, index - failures + 1);
     change({ ...STORY_START, index: first, state: "paused", engineDead: true });
@@ -149,7 +149,7 @@ export function createPlaylist(options: PlaylistOptions): Playlist {
 
   function goTo(index: number, delay = 0): void {
     const before = playback.get();
-    hush();
+    stopSpeech();
     if (index >= before.queue.length) {
       change({ state: "ended", progress: 1, engineDead: false });
       return session.pause();
@@ -158,15 +158,15 @@ export function createPlaylist(options: PlaylistOptions): Playlist {
     if (shown) showStory();
     if (!isActive(before)) return;
     if (delay > 0) gap = setTimeout(() => void speak(), delay);
-    else void speak(within(SESSION_WAIT, session.play()));
+    else void speak(withTimeout(SESSION_WAIT_MS, session.play()));
   }
 
   function begin(changes: Partial<Playback>): void {
-    hush();
+    stopSpeech();
     failures = 0;
     change({ ...changes, state: "loading", engineDead: false });
     if (!shown || changes.index !== undefined) showStory();
-    void speak(within(SESSION_WAIT, session.play()));
+    void speak(withTimeout(SESSION_WAIT_MS, session.play()));
   }
 
   function play(): void {
@@ -176,14 +176,14 @@ export function createPlaylist(options: PlaylistOptions): Playlist {
   }
 
   function pause(): void {
-    if (endPreview) hush();
+    if (endPreview) stopSpeech();
     if (!isActive(playback.get())) return;
-    change({ positionSec: hush(), state: "paused" });
+    change({ positionSec: stopSpeech(), state: "paused" });
     session.pause();
   }
 
   function close(): void {
-    hush();
+    stopSpeech();
     change({ ...IDLE, engineDead: false });
     shown = undefined;
     session.release();
@@ -214,12 +214,12 @@ export function createPlaylist(options: PlaylistOptions): Playlist {
       const { state, index } = playback.get();
       if (state === "ended") begin({ ...STORY_START, index });
       else if (state !== "idle")
-        goTo(hush() > RESTART_AFTER_SECONDS ? index : Math.max(0, index - 1));
+        goTo(stopSpeech() > RESTART_AFTER_SECONDS ? index : Math.max(0, index - 1));
     },
 
     revoice() {
       if (!isActive(playback.get())) return;
-      change({ positionSec: hush() });
+      change({ positionSec: stopSpeech() });
       void speak();
     },
 
@@ -234,15 +234,18 @@ export function createPlaylist(options: PlaylistOptions): Playlist {
           else session.release();
           resolve();
         };
-        const onDone = (): void => void (mine === turn && hush());
+        const onDone = (): void => void (mine === turn && stopSpeech());
         const onError = (): void => {
           reject(new Error(listenText.deadEngine));
           onDone();
         };
-        Promise.all([readVoice(), within(SESSION_WAIT, session.play())]).then(([choice]) => {
-          if (mine !== turn) return;
-          voice.speak({ ...choice, text, onStart: () => undefined, onDone, onError });
-        }, onError);
+        Promise.all([readVoice(), withTimeout(SESSION_WAIT_MS, session.play())]).then(
+          ([choice]) => {
+            if (mine !== turn) return;
+            voice.speak({ ...choice, text, onStart: () => undefined, onDone, onError });
+          },
+          onError,
+        );
       });
     },
   };

@@ -1,5 +1,5 @@
 // What the playlist needs from the platform. Each side has one small adapter.
-import type { Accent, Speed } from "@/src/data/settings";
+import type { Accent, Speed } from "@/src/data/settings/settings";
 
 export type VoiceChoice = { accent: Accent; speed: Speed };
 

@@ -2,7 +2,7 @@ import { isActive, type Playlist } from "./playlist";
 import type { RemoteCommands } from "./ports";
 
 /** iOS reports a call twice, as a stopped output and as an interruption, in either order. */
-const SAME_EVENT = 1000;
+const SAME_EVENT_MS = 1000;
 
 /** Buttons and interruptions. Speech resumes only if an interruption is what paused it. */
 export function remoteCommands(playlist: Playlist, now: () => number): RemoteCommands {
@@ -31,7 +31,7 @@ export function remoteCommands(playlist: Playlist, now: () => number): RemoteCom
 
     interrupted() {
       const lastPaused = Math.max(stoppedAt, interruptedAt ?? -Infinity);
-      const isCause = isActive(playback.get()) || now() - lastPaused <= SAME_EVENT;
+      const isCause = isActive(playback.get()) || now() - lastPaused <= SAME_EVENT_MS;
       playlist.pause();
       // iOS never ends some interruptions, and a later call must not resume on their behalf.
       interruptedAt = isCause ? now() : undefined;
@@ -46,7 +46,7 @@ export function remoteCommands(playlist: Playlist, now: () => number): RemoteCom
       playlist.pause();
       if (wasActive) {
         stoppedAt = now();
-      } else if (interruptedAt !== undefined && now() - interruptedAt > SAME_EVENT) {
+      } else if (interruptedAt !== undefined && now() - interruptedAt > SAME_EVENT_MS) {
         // Unplugged during the call: resuming would speak from the loudspeaker.
         forget();
       }

@@ -1,19 +1,19 @@
 import * as Speech from "expo-speech";
 
-import { within } from "@/src/data/pace";
-import { type Accent, ACCENTS } from "@/src/data/settings";
+import { withTimeout } from "@/src/data/time/withTimeout";
+import { type Accent, ACCENTS } from "@/src/data/settings/settings";
 
-import { observable } from "../observable";
+import { observable } from "../app/observable";
 import type { Utterance, Voice } from "./ports";
 import { LIST_IS_STEADY, voiceOptions } from "./voiceOptions";
 
-const START_WITHIN = 8000;
+const START_WITHIN_MS = 8000;
 /** A browser with no voices never answers. */
-const LIST_WAIT = 5000;
-const LIST_AGAIN_AFTER = 250;
+const LIST_WAIT_MS = 5000;
+const LIST_AGAIN_AFTER_MS = 250;
 /** Several times slower than any voice, so that only a hung engine runs out of time. */
 const MS_PER_CHARACTER = 250;
-const END_GRACE = 10_000;
+const END_GRACE_MS = 10_000;
 
 /** The accents that have a voice, once the list has loaded. */
 export const installedAccents = observable<Accent[] | undefined>(undefined);
@@ -35,12 +35,12 @@ function bestVoice(voices: Speech.Voice[], accent?: Accent): Speech.Voice | unde
 async function listVoices(): Promise<Speech.Voice[]> {
   const voices = await Speech.getAvailableVoicesAsync();
   if (voices.length > 0) return voices;
-  await new Promise((resolve) => setTimeout(resolve, LIST_AGAIN_AFTER));
+  await new Promise((resolve) => setTimeout(resolve, LIST_AGAIN_AFTER_MS));
   return Speech.getAvailableVoicesAsync();
 }
 
 export async function loadVoices(): Promise<Speech.Voice[]> {
-  const voices = await within(LIST_WAIT, listVoices()).catch(() => undefined);
+  const voices = await withTimeout(LIST_WAIT_MS, listVoices()).catch(() => undefined);
   if (!voices?.length) return known;
   known = voices;
   const accents = ACCENTS.filter((accent) => bestVoice(voices, accent));
@@ -70,7 +70,7 @@ async function speak(utterance: Utterance): Promise<void> {
     clearTimeout(watchdog);
     watchdog = setTimeout(fail, milliseconds);
   };
-  expectWithin(START_WITHIN);
+  expectWithin(START_WITHIN_MS);
 
   // Waiting for the list also waits for Android's engine, whose `stop` misses what came earlier.
   const voices = LIST_IS_STEADY && known.length > 0 ? known : await loadVoices();
@@ -80,7 +80,7 @@ async function speak(utterance: Utterance): Promise<void> {
   Speech.speak(text, {
     ...voiceOptions(voice, speed),
     onStart: ifCurrent(() => {
-      expectWithin(END_GRACE + (text.length * MS_PER_CHARACTER) / speed);
+      expectWithin(END_GRACE_MS + (text.length * MS_PER_CHARACTER) / speed);
       utterance.onStart();
     }),
     onDone: ifCurrent(() => {

@@ -1,6 +1,6 @@
 import type { SpeechOptions, Voice } from "expo-speech";
 
-import type { Speed } from "@/src/data/settings";
+import type { Speed } from "@/src/data/settings/settings";
 
 /** Ids change with the engine, and asking for the list is also what restarts a failed one. */
 export const LIST_IS_STEADY = false;

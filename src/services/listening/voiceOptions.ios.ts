@@ -1,6 +1,6 @@
 import type { SpeechOptions, Voice } from "expo-speech";
 
-import type { Speed } from "@/src/data/settings";
+import type { Speed } from "@/src/data/settings/settings";
 
 /** The list is slow to get, and changes only while the resident is away in Settings. */
 export const LIST_IS_STEADY = true;

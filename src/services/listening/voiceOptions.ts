@@ -1,6 +1,6 @@
 import type { SpeechOptions, Voice } from "expo-speech";
 
-import type { Speed } from "@/src/data/settings";
+import type { Speed } from "@/src/data/settings/settings";
 
 /** A browser takes a voice's id and a plain multiplier. Its list can change at any time. */
 export const LIST_IS_STEADY = false;

@@ -1,10 +1,10 @@
-import { noticeText } from "@/constants/strings/notifications";
-import { paths } from "@/src/data/links";
+import { notificationText } from "@/constants/strings/notifications";
+import { paths } from "@/src/data/links/appLinks";
 import { latestOf, type Story } from "@/src/data/news/story";
 import type { Store } from "@/src/storage/database";
 import { settingsSlot } from "@/src/storage/personal";
 
-import { database, now } from "../environment";
+import { database, now } from "../app/environment";
 import { localPush } from "./localPush";
 import type { PushMessage, PushService } from "./ports";
 import { scheduler } from "./scheduler";
@@ -28,12 +28,12 @@ async function announce({ articleId, title }: PushMessage): Promise<void> {
       earlierBreakingIds: seen.slice(0, IDS_REMEMBERED),
     };
   });
-  if (!isNew || store.abandoned.aborted) return;
+  if (!isNew || store.signal.aborted) return;
   await scheduler.showNow({
     id: `breaking-${articleId}`,
     channel: "breaking",
     at: now(),
-    title: noticeText.names.breaking,
+    title: notificationText.names.breaking,
     body: title,
     link: paths.story(articleId),
   });

@@ -2,18 +2,24 @@ import { finished, startFreshEachTest } from "@/test/fakes/phone";
 
 import { mergeCalendars } from "@/src/data/events/agenda";
 import type { CityEvent } from "@/src/data/events/event";
-import { ALL_OFF } from "@/src/data/settings";
-import { HOUR } from "@/src/data/time/days";
+import { ALL_OFF } from "@/src/data/settings/settings";
+import { HOUR_MS } from "@/src/data/time/days";
 import { settingsSlot } from "@/src/storage/personal";
-import { calendarSlot, weatherSlot } from "@/src/storage/sources";
+import { calendarSlot } from "@/src/storage/calendars";
+import { weatherSlot } from "@/src/storage/weather";
 import { system } from "@/test/fakes/notifications";
 import { calendarsWith, event, forecast, weatherWith } from "@/test/fakes/records";
 
-import { city, database } from "../environment";
-import { openingLink } from "../incomingLinks";
-import { refreshAll, reschedule } from "../sync";
+import { city, database } from "../app/environment";
+import { openingLink } from "../links/incomingLinks";
+import { refreshAll, reschedule } from "../refresh/sync";
 import { registerBreakingNews } from "./breaking";
-import { checkPermission, permissionRefused, setNotice, setReminder } from "./choices";
+import {
+  checkPermission,
+  permissionRefused,
+  setNotification,
+  setReminder,
+} from "./notificationSettings";
 import { localPush } from "./localPush";
 import { scheduler } from "./scheduler";
 
@@ -36,9 +42,9 @@ test("a reminder is pending 60 minutes ahead, survives a failed refresh and foll
   const fair = await saveEvents(event("Fair", "2027-01-07T19:00-05:00"));
   await finished(setReminder(fair, true));
   await finished(refreshAll(["events"]));
-  expect(pendingTimes()).toEqual([fair.start - HOUR]);
+  expect(pendingTimes()).toEqual([fair.start - HOUR_MS]);
   await saveEvents(event("Fair", "2027-01-07T21:00-05:00"));
-  expect(pendingTimes()).toEqual([fair.start + HOUR]);
+  expect(pendingTimes()).toEqual([fair.start + HOUR_MS]);
   await saveEvents();
   expect(pendingTimes()).toEqual([]);
 });
@@ -53,7 +59,7 @@ test("a reminder set under an hour ahead fires at the start, unless it is turned
 
 test("denying permission leaves the toggle off and raises the banner", async () => {
   system.allows = false;
-  await finished(setNotice("briefing", true));
+  await finished(setNotification("briefing", true));
   expect([(await settings()).notif, permissionRefused.get(), pendingTimes()]).toEqual([
     ALL_OFF,
     true,
@@ -62,7 +68,7 @@ test("denying permission leaves the toggle off and raises the banner", async () 
 });
 
 test("permission revoked later turns the toggles off on return", async () => {
-  await finished(setNotice("briefing", true));
+  await finished(setNotification("briefing", true));
   expect(system.pending.size).toBe(60);
   system.granted = false;
   await finished(checkPermission().then(reschedule));
@@ -77,7 +83,7 @@ test("70% tomorrow schedules the 20:00 alert, and 10% cancels it", async () => {
   const predict = (precipProb: number) =>
     database.open().write(weatherSlot(city), weatherWith([forecast("2027-01-07", { precipProb })]));
   await predict(70);
-  await finished(setNotice("weatherAlert", true));
+  await finished(setNotification("weatherAlert", true));
   expect(pendingTimes()).toEqual([Date.parse("2027-01-06T20:00-05:00")]);
   await predict(10);
   await finished(reschedule());
@@ -85,7 +91,7 @@ test("70% tomorrow schedules the 20:00 alert, and 10% cancels it", async () => {
 });
 
 test("an unchanged plan touches nothing", async () => {
-  await finished(setNotice("briefing", true));
+  await finished(setNotification("briefing", true));
   const schedule = jest.spyOn(scheduler, "schedule");
   await finished(reschedule());
   expect(schedule).not.toHaveBeenCalled();
@@ -93,13 +99,13 @@ test("an unchanged plan touches nothing", async () => {
 
 test("Breaking News shows each story once, opens it on a tap, and erases its token when off", async () => {
   const send = (articleId: string) => localPush.emit({ articleId, title: `Story ${articleId}` });
-  await finished(setNotice("breaking", true));
+  await finished(setNotification("breaking", true));
   for (const id of ["1", "1", "2", "1"]) await send(id);
   expect(system.shown.map(({ content }) => content.body)).toEqual(["Story 1", "Story 2"]);
   system.tap(system.shown[1]);
   expect(await openingLink()).toBe("localnews://story/2");
   expect(scheduler.takeOpeningTap()).toBeUndefined();
-  await finished(setNotice("breaking", false));
+  await finished(setNotification("breaking", false));
   await send("3");
   expect([system.shown.length, (await settings()).pushToken]).toEqual([2, undefined]);
 });

@@ -1,4 +1,4 @@
-import type { Channel, Notice } from "@/src/data/notifications/notice";
+import type { Channel, PlannedNotification } from "@/src/data/notifications/plannedNotification";
 
 /** A notification that the system holds. `mark` changes whenever anything about it does. */
 export type Pending = { id: string; mark?: string; at?: number; channel?: Channel };
@@ -12,8 +12,8 @@ export type Scheduler = {
   askPermission(): Promise<boolean>;
   openSettings(): void;
   pending(): Promise<Pending[]>;
-  schedule(notice: Notice, mark: string): Promise<void>;
-  showNow(notice: Notice): Promise<void>;
+  schedule(notice: PlannedNotification, mark: string): Promise<void>;
+  showNow(notice: PlannedNotification): Promise<void>;
   cancel(id: string): Promise<void>;
   /** Cancels what is pending and dismisses what is showing. */
   clear(): Promise<void>;

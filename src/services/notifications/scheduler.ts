@@ -1,8 +1,8 @@
 import * as Notifications from "expo-notifications";
 import { Linking } from "react-native";
 
-import { noticeText } from "@/constants/strings/notifications";
-import type { Notice } from "@/src/data/notifications/notice";
+import { notificationText } from "@/constants/strings/notifications";
+import type { PlannedNotification } from "@/src/data/notifications/plannedNotification";
 
 import type { Pending, Scheduler } from "./ports";
 
@@ -20,7 +20,7 @@ let channels: Promise<unknown> | undefined;
 /** One Android channel per type. Android 13 shows its prompt only once a channel exists. */
 const ensureChannels = (): Promise<unknown> =>
   (channels ??= Promise.all(
-    Object.entries(noticeText.names).map(([id, name]) =>
+    Object.entries(notificationText.names).map(([id, name]) =>
       Notifications.setNotificationChannelAsync(id, {
         name,
         importance: Notifications.AndroidImportance.DEFAULT,
@@ -33,7 +33,7 @@ const ensureChannels = (): Promise<unknown> =>
   }));
 
 async function hand(
-  { id, title, body, link, at, channel }: Notice,
+  { id, title, body, link, at, channel }: PlannedNotification,
   trigger: Notifications.NotificationTriggerInput,
   mark?: string,
 ): Promise<void> {

@@ -1,6 +1,6 @@
-import { noticeText } from "@/constants/strings/notifications";
+import { notificationText } from "@/constants/strings/notifications";
 
-import { showToast } from "../toast";
+import { showToast } from "../app/toast";
 import type { Scheduler } from "./ports";
 
 const hasPermissions = "Notification" in window;
@@ -12,7 +12,7 @@ export const scheduler: Scheduler = {
   isAllowed: async () => !hasPermissions || Notification.permission === "granted",
   askPermission: async () =>
     !hasPermissions || (await Notification.requestPermission()) === "granted",
-  openSettings: () => showToast(noticeText.browserSettings),
+  openSettings: () => showToast(notificationText.browserSettings),
   pending: async () => [],
   schedule: nothing,
   showNow: nothing,

@@ -3,11 +3,11 @@ import { Platform } from "react-native";
 
 import { eventText } from "@/constants/strings/events";
 import type { ListedEvent } from "@/src/data/events/agenda";
-import { joinParts } from "@/src/data/text";
+import { joinParts } from "@/src/data/text/text";
 import { startOfDay } from "@/src/data/time/zone";
 
-import { readClock } from "../environment";
-import { showToast } from "../toast";
+import { readClock } from "../app/environment";
+import { showToast } from "../app/toast";
 
 /** Opens the system's own form, which needs no permission except on iOS 16. */
 export async function addToCalendar(event: ListedEvent): Promise<void> {

@@ -1,8 +1,8 @@
 import { newsText } from "@/constants/strings/news";
 import type { Story } from "@/src/data/news/story";
 
-import { copyText } from "../outside";
-import { showToast } from "../toast";
+import { copyText } from "../links/externalLinks";
+import { showToast } from "../app/toast";
 
 export async function shareStory({ title, url }: Story): Promise<void> {
   // Closing the sheet rejects.

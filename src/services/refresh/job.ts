@@ -1,5 +1,5 @@
-import type { City } from "@/src/data/city";
-import type { Get } from "@/src/data/http";
+import type { City } from "@/src/data/city/city";
+import type { Get } from "@/src/data/network/http";
 import type { Store } from "@/src/storage/database";
 
 /** What one source's refresh works with. It throws to say that the source failed. */

@@ -1,7 +1,7 @@
-import type { City } from "@/src/data/city";
-import type { Fetch } from "@/src/data/http";
+import type { City } from "@/src/data/city/city";
+import type { Fetch } from "@/src/data/network/http";
 import { type Story, trendingOf } from "@/src/data/news/story";
-import { DEFAULT_SETTINGS } from "@/src/data/settings";
+import { DEFAULT_SETTINGS } from "@/src/data/settings/settings";
 import {
   createDatabase,
   type Database,
@@ -10,17 +10,18 @@ import {
 } from "@/src/storage/database";
 import { memoryStore } from "@/src/storage/memoryStore";
 import * as personal from "@/src/storage/personal";
-import { bodySlot, newsSlot, readSaved } from "@/src/storage/sources";
+import { bodySlot, newsSlot } from "@/src/storage/news";
+import { readSaved } from "@/src/storage/saved";
 import testCity from "@/test/city";
 import { createProviders, NOW } from "@/test/fixtures/providers";
 import firstRelease from "@/test/fixtures/storage-v1.json";
 
-import { createLibrary, type Library } from "../library";
+import { createArticleRepository, type ArticleRepository } from "../news/articleRepository";
 import { createRefresher, type Failure } from "./refresher";
 
 type Phone = {
   database: Database;
-  library: Library;
+  articles: ArticleRepository;
   stories(): Promise<Story[]>;
   refresh(): Promise<Failure[]>;
 };
@@ -30,7 +31,7 @@ function launch(disk: KeyValueStore, fetch: Fetch, city: City = testCity): Phone
   const refresher = createRefresher({ city, database, fetch, now: () => NOW });
   return {
     database,
-    library: createLibrary(city, database, fetch, () => NOW),
+    articles: createArticleRepository(city, database, fetch, () => NOW),
     stories: async () => (await database.open().read(newsSlot(city))).stories,
     async refresh() {
       await refresher.refresh(["news", "events", "weather"]);
@@ -59,7 +60,7 @@ describe("a newsroom", () => {
     const stories = await phone.stories();
     expect([stories.length, stories[0].id, stories[199].id]).toEqual([201, "230", "31"]);
     expect(trendingOf(stories, NOW).stories.map(({ id }) => id)).toEqual(["3", "229"]);
-    expect(await phone.library.savedBody("3")).not.toBeNull();
+    expect(await phone.articles.savedBody("3")).not.toBeNull();
 
     providers.bytesSent = 0;
     await phone.refresh();
@@ -71,22 +72,22 @@ describe("a newsroom", () => {
     const providers = createProviders(3);
     const phone = launch(memoryStore(), providers.fetch);
     await phone.refresh();
-    expect(await phone.library.searchSaved("corrected")).toEqual([]);
+    expect(await phone.articles.searchSaved("corrected")).toEqual([]);
     providers.posts = [
       { id: 3, text: "Corrected.", revision: 1 },
       { id: 1, text: "", revision: 1, locked: true },
     ];
     await phone.refresh();
     expect(await phone.stories()).toMatchObject([{ id: "3" }]);
-    expect(await phone.library.searchSaved("corrected")).toHaveLength(1);
-    expect(await phone.library.savedBody("2")).toBeNull();
+    expect(await phone.articles.searchSaved("corrected")).toHaveLength(1);
+    expect(await phone.articles.savedBody("2")).toBeNull();
   });
 
   test("is searched by visible text, and its hits stay outside the saved stories", async () => {
     const phone = launch(memoryStore(), createProviders(1).fetch);
-    expect(await phone.library.searchNewsroom?.("lede")).toEqual([]);
-    expect(await phone.library.searchNewsroom?.("Town")).toHaveLength(1);
-    expect((await phone.library.article("1"))?.body.prose).toBe("Town news.");
+    expect(await phone.articles.searchNewsroom?.("lede")).toEqual([]);
+    expect(await phone.articles.searchNewsroom?.("Town")).toHaveLength(1);
+    expect((await phone.articles.article("1"))?.body.prose).toBe("Town news.");
     expect(await phone.stories()).toEqual([]);
   });
 });
@@ -168,7 +169,7 @@ describe("storage", () => {
       calendars: ["Council", "Fair", "Recess"].map((title) => ({ saved: { events: [{ title }] } })),
       weather: { current: { tempC: 3 } },
     });
-    expect((await phone.library.savedBody("1"))?.prose).toBe("Town news.");
+    expect((await phone.articles.savedBody("1"))?.prose).toBe("Town news.");
     expect(await store.read(personal.settingsSlot)).toMatchObject({
       accent: "ie",
       notif: { briefing: true },
@@ -213,10 +214,10 @@ describe("storage", () => {
         const phone = launch(memoryStore(records), createProviders(2).fetch);
         expect(await personalData(records)).toEqual(await personalData(savedRecords()));
         expect(await phone.stories()).toHaveLength(2);
-        await phone.library.savedBody("1");
-        await phone.library.savedBody("2");
+        await phone.articles.savedBody("1");
+        await phone.articles.savedBody("2");
         expect(await phone.refresh()).toEqual([]);
-        expect(await phone.library.searchSaved("town")).toHaveLength(2);
+        expect(await phone.articles.searchSaved("town")).toHaveLength(2);
       }
     },
   );

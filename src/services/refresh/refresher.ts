@@ -1,10 +1,11 @@
-import type { City } from "@/src/data/city";
+import type { City } from "@/src/data/city/city";
 import { remoteCalendar } from "@/src/data/events/calendarSource";
-import { createGet, type Fetch, messageOf, SourceError } from "@/src/data/http";
+import { createGet, type Fetch, messageOf, SourceError } from "@/src/data/network/http";
 import type { Database, Store } from "@/src/storage/database";
 
-import { type Observable, observable } from "../observable";
-import { type CalendarFactory, type Source, sourcesOf, type Topic } from "./sources";
+import { type Observable, observable } from "../app/observable";
+import type { CalendarFactory } from "./calendarRefresh";
+import { type Source, sourcesOf, type Topic } from "./sources";
 
 export type RefresherOptions = {
   city: City;
@@ -39,7 +40,7 @@ export function createRefresher(options: RefresherOptions): Refresher {
   database.subscribe((key) => key === undefined && status.set(untried()));
 
   function report(source: Source, store: Store, change: Partial<SourceStatus>): void {
-    if (store.abandoned.aborted) return;
+    if (store.signal.aborted) return;
     status.set(status.get().map((old) => (old.source === source ? { ...old, ...change } : old)));
   }
 
@@ -47,7 +48,7 @@ export function createRefresher(options: RefresherOptions): Refresher {
     let failure: Failure | undefined;
     report(source, store, { running: true });
     try {
-      const get = createGet(fetch, store.abandoned);
+      const get = createGet(fetch, store.signal);
       const onProblem = (message: string): void => options.onProblem?.(source, message);
       await source.refresh({
         city,
@@ -68,14 +69,14 @@ export function createRefresher(options: RefresherOptions): Refresher {
   async function isDue(source: Source, store: Store): Promise<boolean> {
     if (status.get().some((one) => one.source === source && one.failure)) return true;
     const age = now() - Date.parse((await source.fetchedAt(store).catch(() => "")) ?? "");
-    return !(age >= 0 && age < source.maxAge);
+    return !(age >= 0 && age < source.maxAgeMs);
   }
 
   async function refreshSource(source: Source, forced: boolean): Promise<void> {
     const store = database.open();
     const live = (): Promise<void> | undefined => {
       const current = runs.get(source);
-      return current?.store.abandoned.aborted ? undefined : current?.done;
+      return current?.store.signal.aborted ? undefined : current?.done;
     };
     if (!live() && !forced && !(await isDue(source, store))) {
       return report(source, store, { tried: true });

@@ -1,12 +1,12 @@
 import { problemText } from "@/constants/strings/problems";
-import { messageOf } from "@/src/data/http";
-import { toArticles } from "@/src/data/news/entry";
-import { TRENDING_SPAN } from "@/src/data/news/story";
+import { messageOf } from "@/src/data/network/http";
+import { toArticles } from "@/src/data/news/article";
+import { TRENDING_SPAN_MS } from "@/src/data/news/story";
 import { type Head, type Posts, wordPress } from "@/src/data/news/wordpress";
 import { toIso } from "@/src/data/time/days";
 
 import type { Job } from "./job";
-import { openShelf } from "./shelf";
+import { openNewsCacheWriter } from "./newsCacheWriter";
 
 const FIRST_PAGE = 10;
 const BATCH = 50;
@@ -15,13 +15,13 @@ const BATCH = 50;
 export async function refreshWordPress(job: Job): Promise<void> {
   const { city, get, now, onProblem } = job;
   const site = wordPress(city.newsroom.url, get, onProblem);
-  const shelf = await openShelf(job);
-  const { stories, before } = shelf;
+  const cache = await openNewsCacheWriter(job);
+  const { stories, before } = cache;
   const checkedAt = toIso(now);
 
   async function keep({ entries, lockedIds }: Posts): Promise<void> {
     for (const id of lockedIds) stories.delete(id);
-    await shelf.save(await toArticles(entries, shelf.reading), { checkedAt });
+    await cache.save(await toArticles(entries, cache.context), { checkedAt });
   }
 
   if (stories.size === 0) await keep(await site.newest(FIRST_PAGE));
@@ -39,7 +39,7 @@ export async function refreshWordPress(job: Job): Promise<void> {
   const isCurrent = ({ id, modified_gmt: revision }: Head): boolean => {
     if (revision && before.unshown?.[id] === revision) unshown[id] = revision;
     return (
-      id in unshown || (shelf.holds(id) && (!revision || stories.get(id)?.revision === revision))
+      id in unshown || (cache.holds(id) && (!revision || stories.get(id)?.revision === revision))
     );
   };
   // Newest first, so that a refresh which is cut short has saved what matters most.
@@ -53,7 +53,7 @@ export async function refreshWordPress(job: Job): Promise<void> {
   }
 
   // A ranking that cannot be read is kept, until it is no longer about this week.
-  const lapsed = !before.rankedAt || now - Date.parse(before.rankedAt) > TRENDING_SPAN;
+  const lapsed = !before.rankedAt || now - Date.parse(before.rankedAt) > TRENDING_SPAN_MS;
   const order = ranking?.map(({ id }) => id).filter((id) => stories.has(id));
   for (const [id, story] of stories) {
     const earlier = lapsed ? undefined : story.trendingRank;
@@ -61,5 +61,5 @@ export async function refreshWordPress(job: Job): Promise<void> {
     if (listing.complete && !heads.has(id) && !trendingRank) stories.delete(id);
     else stories.set(id, { ...story, trendingRank });
   }
-  await shelf.finish({ checkedAt, unshown, rankedAt: ranking ? checkedAt : before.rankedAt });
+  await cache.finish({ checkedAt, unshown, rankedAt: ranking ? checkedAt : before.rankedAt });
 }

@@ -26,7 +26,7 @@ import {
   sizeOf,
   whole,
   widthOfNode,
-} from "./type";
+} from "./typography";
 
 const GAP = 4;
 

@@ -3,17 +3,18 @@ import { widgetText } from "@/constants/strings/widgets";
 import type { Day } from "@/src/data/time/days";
 import { dayOfMonth, formatTime, nearDay, shortDate, shortWeekday } from "@/src/data/time/format";
 
-import type { Happening } from "../data";
+import type { WidgetEvent } from "../data";
 import type { Scene } from "./states";
 
 const WEEK = 7;
 
 /** Exhibits and the like, which would otherwise hold the first row for weeks. */
-export const isLongRun = ({ firstDay, lastDay }: Happening): boolean => lastDay - firstDay >= WEEK;
+export const isLongRun = ({ firstDay, lastDay }: WidgetEvent): boolean =>
+  lastDay - firstDay >= WEEK;
 
 /** Today's timed events, today's all-day ones, later days, and last the long runs. */
-export function inWidgetOrder(events: Happening[], today: Day): Happening[] {
-  const groups: Happening[][] = [[], [], [], []];
+export function inWidgetOrder(events: WidgetEvent[], today: Day): WidgetEvent[] {
+  const groups: WidgetEvent[][] = [[], [], [], []];
   for (const event of events) {
     groups[isLongRun(event) ? 3 : event.firstDay > today ? 2 : event.allDay ? 1 : 0].push(event);
   }
@@ -24,16 +25,16 @@ export function inWidgetOrder(events: Happening[], today: Day): Happening[] {
 export type When = { lead?: string; wordings: string[] };
 
 /** Names for a day. Where redrawing can be hours late, only a date is sure to stay true. */
-function dayNames(day: Day, today: Day, timely: boolean): string[] {
+function dayNames(day: Day, today: Day, redrawsOnTime: boolean): string[] {
   if (day - today >= WEEK) return [shortDate(day)];
-  if (!timely) return [`${shortWeekday(day)}\u00a0${dayOfMonth(day)}`];
+  if (!redrawsOnTime) return [`${shortWeekday(day)}\u00a0${dayOfMonth(day)}`];
   const near = nearDay(day, today);
   return near && day > today ? [near, shortWeekday(day)] : [near ?? shortWeekday(day)];
 }
 
-export function whenOf(event: Happening, today: Day, { now, clock, box }: Scene): When {
-  const { timely } = box;
-  const names = (day: Day): string[] => dayNames(day, today, timely);
+export function whenOf(event: WidgetEvent, today: Day, { now, clock, box }: Scene): When {
+  const { redrawsOnTime } = box;
+  const names = (day: Day): string[] => dayNames(day, today, redrawsOnTime);
   const lastName = (): string => names(event.lastDay)[names(event.lastDay).length - 1];
 
   if (event.allDay) {
@@ -48,7 +49,7 @@ export function whenOf(event: Happening, today: Day, { now, clock, box }: Scene)
     return { wordings: [`${days[0]}, ${until}`, days[0]] };
   }
 
-  if (timely && event.start <= now) {
+  if (redrawsOnTime && event.start <= now) {
     const day = event.lastDay > today ? `${lastName()} ` : "";
     const ends = [false, true].map((brief) => day + formatTime(event.over, clock, brief));
     return { lead: timeText.now, wordings: event.hasEnd ? ends.map(widgetText.until) : [] };

@@ -1,8 +1,8 @@
 import { widgetText } from "@/constants/strings/widgets";
 import type { Tone } from "@/constants/theme";
 import { overlapsDays } from "@/src/data/events/agenda";
-import { appLink, paths } from "@/src/data/links";
-import { joinParts } from "@/src/data/text";
+import { appLink, paths } from "@/src/data/links/appLinks";
+import { joinParts } from "@/src/data/text/text";
 import type { Day } from "@/src/data/time/days";
 import {
   dayOfMonth,
@@ -13,20 +13,20 @@ import {
 } from "@/src/data/time/format";
 import { dayAt } from "@/src/data/time/zone";
 
-import type { EventsData, Happening } from "../data";
+import type { EventsData, WidgetEvent } from "../data";
 import { cardLayout, listLayout, rowLimit, spread } from "./card";
 import { inWidgetOrder, plainWhen, type When, whenOf } from "./eventWords";
 import { BAR_WIDTH, column, heightOf, row, SPACER, type StackNode } from "./face";
 import {
   expiredDesign,
-  EXPIRES_AFTER,
+  EXPIRES_AFTER_MS,
   HEADINGS,
   HOME_LINKS,
   LONG_HEADINGS,
   messageDesign,
   type Scene,
   sentence,
-  STALE_AFTER,
+  STALE_AFTER_MS,
   staleNote,
   type Widget,
 } from "./states";
@@ -42,18 +42,18 @@ import {
   ROW_TITLE,
   whole,
   widthOfNode,
-} from "./type";
+} from "./typography";
 
 const DATE_WIDTH = 72;
 const MOST_ROWS = 5;
 const LEAST_GAP = 3;
 
 type Kind = "events" | "meetings";
-type Line = { event: Happening; when: When; label: string };
+type Line = { event: WidgetEvent; when: When; label: string };
 
-const linkTo = ({ id }: Happening): string => appLink(paths.event(id));
+const linkTo = ({ id }: WidgetEvent): string => appLink(paths.event(id));
 
-function lineOf(event: Happening, today: Day, scene: Scene): Line {
+function lineOf(event: WidgetEvent, today: Day, scene: Scene): Line {
   const when = whenOf(event, today, scene);
   return { event, when, label: sentence([event.title, plainWhen(when)[0], event.place]) };
 }
@@ -131,35 +131,38 @@ const agendaBody =
 function countsOf(
   kind: Kind,
   { coveredDay }: EventsData,
-  coming: Happening[],
+  coming: WidgetEvent[],
   day: Day,
   today: Day,
-  timely: boolean,
+  redrawsOnTime: boolean,
 ): { small?: string; medium?: string } {
   const during = (first: Day, last: Day): number =>
     coming.reduce((count, event) => count + (overlapsDays(event, first, last) ? 1 : 0), 0);
   if (kind === "meetings") {
     if (coveredDay < today + 6) return {};
     const count = during(today, today + 6);
-    const text = timely ? widgetText.thisWeek(count) : widgetText.by(count, shortDate(today + 6));
+    const text = redrawsOnTime
+      ? widgetText.thisWeek(count)
+      : widgetText.by(count, shortDate(today + 6));
     return { small: text, medium: text };
   }
   if (coveredDay < day) return {};
   const count = during(day, day);
-  const more = timely ? widgetText.moreToday : widgetText.moreThatDay;
+  const more = redrawsOnTime ? widgetText.moreToday : widgetText.moreThatDay;
   return {
     small: count > 1 && overlapsDays(coming[0], day, day) ? more(count - 1) : undefined,
-    medium: (timely ? widgetText.today : widgetText.thatDay)(count),
+    medium: (redrawsOnTime ? widgetText.today : widgetText.thatDay)(count),
   };
 }
 
 export const eventsWidget = (kind: Kind): Widget<EventsData> => ({
-  expiresAt: ({ fetchedAt, hasCalendars }) => (hasCalendars ? fetchedAt + EXPIRES_AFTER : Infinity),
+  expiresAt: ({ fetchedAt, hasCalendars }) =>
+    hasCalendars ? fetchedAt + EXPIRES_AFTER_MS : Infinity,
 
   moments: ({ events, fetchedAt, oldestAt }, from) => [
-    oldestAt + STALE_AFTER,
+    oldestAt + STALE_AFTER_MS,
     ...events
-      .filter(({ start, over }) => over >= from && start < fetchedAt + EXPIRES_AFTER)
+      .filter(({ start, over }) => over >= from && start < fetchedAt + EXPIRES_AFTER_MS)
       .flatMap(({ start, over }) => [start, over]),
   ],
 
@@ -185,8 +188,8 @@ export const eventsWidget = (kind: Kind): Widget<EventsData> => ({
       .map((event) => lineOf(event, today, scene));
     const [first] = lines;
     // "Today" cannot be trusted where redrawing can be late, so there the date is the first row's.
-    const day = box.timely ? today : Math.max(today, first.event.firstDay);
-    const counts = countsOf(kind, data, coming, day, today, box.timely);
+    const day = box.redrawsOnTime ? today : Math.max(today, first.event.firstDay);
+    const counts = countsOf(kind, data, coming, day, today, box.redrawsOnTime);
     const name = widgetText.names[kind];
 
     if (box.size === "small") {

@@ -6,7 +6,7 @@ import { eventsWidget } from "./events";
 import type { Face } from "./face";
 import { expiredDesign, messageDesign, type Scene, type Widget } from "./states";
 import { latestWidget, trendingWidget } from "./stories";
-import { fitDesign } from "./type";
+import { fitDesign } from "./typography";
 import { weatherWidget } from "./weather";
 
 export const WIDGETS: { [Kind in WidgetKind]: Widget<WidgetData[Kind]> } = {

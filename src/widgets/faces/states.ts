@@ -1,30 +1,30 @@
 import { widgetText } from "@/constants/strings/widgets";
-import type { Units } from "@/src/data/city";
-import { appLink, paths } from "@/src/data/links";
-import { joinParts } from "@/src/data/text";
-import { DAY } from "@/src/data/time/days";
+import type { Units } from "@/src/data/city/city";
+import { appLink, paths } from "@/src/data/links/appLinks";
+import { joinParts } from "@/src/data/text/text";
+import { DAY_MS } from "@/src/data/time/days";
 import { type Clock, formatTime, shortDate, shortWeekday } from "@/src/data/time/format";
 import { dayAt, startOfDay } from "@/src/data/time/zone";
 
 import type { Box } from "../boxes";
 import { byKind, type WidgetKind } from "../kinds";
 import { type Card, cardLayout, type Heading } from "./card";
-import type { Design } from "./type";
+import type { Design } from "./typography";
 
-export const STALE_AFTER = DAY;
-export const EXPIRES_AFTER = 7 * DAY;
+export const STALE_AFTER_MS = DAY_MS;
+export const EXPIRES_AFTER_MS = 7 * DAY_MS;
 /** Any longer, and a weekday could be taken for this week's. */
 const WEEKDAY_SPAN = 6;
 
 /** All that a face depends on besides its data, the time and its box. */
-export type Setting = { clock: Clock; units: Units; cityName: string };
-export type Scene = Setting & { now: number; box: Box };
+export type WidgetContext = { clock: Clock; units: Units; cityName: string };
+export type Scene = WidgetContext & { now: number; box: Box };
 
 /** One widget's rules. Each is a pure function of its data. */
 export type Widget<Data> = {
   design(data: Data, scene: Scene): Design;
   /** From this moment only "Open the app to update" is true. */
-  expiresAt(data: Data, setting: Setting): number;
+  expiresAt(data: Data, setting: WidgetContext): number;
   /** Every moment from `from` on at which the face may change, midnights aside. */
   moments(data: Data, from: number): number[];
 };
@@ -64,13 +64,13 @@ export function updatedNote(fetchedAt: number, { now, clock, box }: Scene): stri
   if (dayAt(now, clock.zone) - day > WEEKDAY_SPAN) return [date];
   const at = (shown: Clock): string =>
     widgetText.updated(`${shortWeekday(day)} ${formatTime(fetchedAt, shown)}`);
-  return [at(clock), box.timely ? widgetText.updated(shortWeekday(day)) : date];
+  return [at(clock), box.redrawsOnTime ? widgetText.updated(shortWeekday(day)) : date];
 }
 
 export const staleNote = (
   fetchedAt: number,
   scene: Scene,
-  after = STALE_AFTER,
+  after = STALE_AFTER_MS,
 ): string[] | undefined =>
   scene.now >= fetchedAt + after ? updatedNote(fetchedAt, scene) : undefined;
 
@@ -97,7 +97,11 @@ export function messageDesign(
 }
 
 /** Its date is true for ever, so this face can end a timeline. */
-export const expiredDesign = (kind: WidgetKind, fetchedAt: number, { clock }: Setting): Design =>
+export const expiredDesign = (
+  kind: WidgetKind,
+  fetchedAt: number,
+  { clock }: WidgetContext,
+): Design =>
   messageDesign(kind, widgetText.update, {
     notes: [[widgetText.updated(shortDate(dayAt(fetchedAt, clock.zone)))]],
   });

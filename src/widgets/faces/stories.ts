@@ -2,8 +2,8 @@ import { listenText } from "@/constants/strings/listening";
 import { newsText } from "@/constants/strings/news";
 import { timeText } from "@/constants/strings/time";
 import { widgetText } from "@/constants/strings/widgets";
-import { appLink, paths } from "@/src/data/links";
-import { TRENDING_SPAN } from "@/src/data/news/story";
+import { appLink, paths } from "@/src/data/links/appLinks";
+import { TRENDING_SPAN_MS } from "@/src/data/news/story";
 import { formatTime, shortDate } from "@/src/data/time/format";
 import { dayAt } from "@/src/data/time/zone";
 
@@ -11,13 +11,13 @@ import type { Headline, StoriesData } from "../data";
 import { cardLayout, type ListFrame, listLayout, rowLimit, spread } from "./card";
 import { column, leadingOf, row, type StackNode, textHeight } from "./face";
 import {
-  EXPIRES_AFTER,
+  EXPIRES_AFTER_MS,
   HEADINGS,
   HOME_LINKS,
   messageDesign,
   type Scene,
   sentence,
-  STALE_AFTER,
+  STALE_AFTER_MS,
   staleNote,
   type Widget,
 } from "./states";
@@ -32,7 +32,7 @@ import {
   sizeOf,
   whole,
   widthOfNode,
-} from "./type";
+} from "./typography";
 
 const THUMBNAIL = 44;
 const LEAST_GAP = 3;
@@ -46,7 +46,7 @@ function ageOf({ at }: Headline, { now, clock, box }: Scene): string[] {
   const day = dayAt(at, clock.zone);
   const daysAgo = dayAt(now, clock.zone) - day;
   if (daysAgo > 1) return [shortDate(day)];
-  if (!box.timely) return [`${shortDate(day)}, ${formatTime(at, clock)}`, shortDate(day)];
+  if (!box.redrawsOnTime) return [`${shortDate(day)}, ${formatTime(at, clock)}`, shortDate(day)];
   return [daysAgo === 1 ? timeText.yesterday : formatTime(at, clock)];
 }
 
@@ -136,7 +136,7 @@ const listenButton: ListFrame["action"] = (room) => {
 
 export const latestWidget: Widget<StoriesData> = {
   expiresAt: () => Infinity,
-  moments: ({ fetchedAt }) => [fetchedAt + STALE_AFTER],
+  moments: ({ fetchedAt }) => [fetchedAt + STALE_AFTER_MS],
   design({ stories, fetchedAt }, scene) {
     const stale = staleNote(fetchedAt, scene);
     const heading = HEADINGS.latest;
@@ -157,16 +157,16 @@ export const latestWidget: Widget<StoriesData> = {
 };
 
 export const trendingWidget: Widget<StoriesData> = {
-  expiresAt: ({ fetchedAt }) => fetchedAt + EXPIRES_AFTER,
+  expiresAt: ({ fetchedAt }) => fetchedAt + EXPIRES_AFTER_MS,
   moments: ({ fetchedAt, stories }) => [
-    fetchedAt + STALE_AFTER,
-    ...stories.map(({ at }) => at + TRENDING_SPAN),
+    fetchedAt + STALE_AFTER_MS,
+    ...stories.map(({ at }) => at + TRENDING_SPAN_MS),
   ],
   design({ stories, ranked, fetchedAt }, scene) {
     const stale = staleNote(fetchedAt, scene);
     const heading = HEADINGS.trending;
     const lines = stories
-      .filter(({ at }) => ranked || at + TRENDING_SPAN > scene.now)
+      .filter(({ at }) => ranked || at + TRENDING_SPAN_MS > scene.now)
       .map((story, index): Line => {
         const rank = ranked ? index + 1 : undefined;
         return { story, rank, label: sentence([!!rank && newsText.rank(rank), story.title]) };

@@ -1,10 +1,10 @@
 import { widgetText } from "@/constants/strings/widgets";
-import { joinParts } from "@/src/data/text";
+import { joinParts } from "@/src/data/text/text";
 import { parseDay } from "@/src/data/time/days";
 import { zoneLabel } from "@/src/data/time/format";
 import { startOfDay } from "@/src/data/time/zone";
 import { type Outlook, outlookOf } from "@/src/data/weather/outlook";
-import { REFRESH_AFTER, STALE_AFTER } from "@/src/data/weather/snapshot";
+import { REFRESH_AFTER_MS, STALE_AFTER_MS } from "@/src/data/weather/snapshot";
 
 import type { WeatherData } from "../data";
 import { header } from "./card";
@@ -29,8 +29,8 @@ import {
   type Room,
   sizeOf,
   whole,
-} from "./type";
-import { HOURLY_SPAN, type Period, type WeatherWords, weatherWords } from "./weatherWords";
+} from "./typography";
+import { HOURLY_SPAN_MS, type Period, type WeatherWords, weatherWords } from "./weatherWords";
 
 const LINE: Font = { style: "caption", weight: "semibold", tone: "ink" };
 const LEAST_FIGURE = 24;
@@ -145,20 +145,20 @@ export const weatherWidget: Widget<WeatherData> = {
     startOfDay(Math.max(-1, ...daily.map(({ date }) => parseDay(date))) + 1, clock.zone),
 
   moments: ({ fetchedAt, snapshot }) => [
-    fetchedAt + REFRESH_AFTER,
-    fetchedAt + STALE_AFTER,
-    fetchedAt + HOURLY_SPAN,
+    fetchedAt + REFRESH_AFTER_MS,
+    fetchedAt + STALE_AFTER_MS,
+    fetchedAt + HOURLY_SPAN_MS,
     ...snapshot.hourly
-      .flatMap(({ time }) => [Date.parse(time), Date.parse(time) + REFRESH_AFTER])
-      .filter((time) => time < fetchedAt + HOURLY_SPAN),
+      .flatMap(({ time }) => [Date.parse(time), Date.parse(time) + REFRESH_AFTER_MS])
+      .filter((time) => time < fetchedAt + HOURLY_SPAN_MS),
   ],
 
   design(data, scene) {
     const { now, clock, box } = scene;
     const words = weatherWords(outlookFor(data, clock.zone), scene);
     if (!words) return expiredDesign("weather", data.fetchedAt, scene);
-    const stale = staleNote(data.fetchedAt, scene, STALE_AFTER);
-    const byHour = now < data.fetchedAt + HOURLY_SPAN;
+    const stale = staleNote(data.fetchedAt, scene, STALE_AFTER_MS);
+    const byHour = now < data.fetchedAt + HOURLY_SPAN_MS;
     const zone = byHour ? zoneLabel(now, clock) : "";
     return {
       link: HOME_LINKS.weather,
@@ -166,7 +166,7 @@ export const weatherWidget: Widget<WeatherData> = {
       layout:
         box.size === "small"
           ? smallLayout(words, stale)
-          : mediumLayout(words, zone, !box.timely || !byHour, stale),
+          : mediumLayout(words, zone, !box.redrawsOnTime || !byHour, stale),
     };
   },
 };

@@ -1,8 +1,8 @@
 // What the weather widget says at a given moment, before any layout.
 import { weatherText } from "@/constants/strings/weather";
 import { widgetText } from "@/constants/strings/widgets";
-import { joinParts } from "@/src/data/text";
-import { type Day, HOUR } from "@/src/data/time/days";
+import { joinParts } from "@/src/data/text/text";
+import { type Day, HOUR_MS } from "@/src/data/time/days";
 import { dayOfMonth, formatHour, formatTime, shortWeekday } from "@/src/data/time/format";
 import { dayAt } from "@/src/data/time/zone";
 import {
@@ -20,7 +20,7 @@ import type { DayForecast } from "@/src/data/weather/snapshot";
 import type { Scene } from "./states";
 
 /** After this long, single hours are too unsure to show. */
-export const HOURLY_SPAN = 36 * HOUR;
+export const HOURLY_SPAN_MS = 36 * HOUR_MS;
 const LIKELY = 50;
 const WORTH_SHOWING = 20;
 const HOURS_SCANNED = 12;
@@ -71,7 +71,7 @@ export function weatherWords(outlook: Outlook, scene: Scene): WeatherWords | und
   const [high, low] = [forecast?.maxC ?? null, forecast?.minC ?? null].map(temperature);
   const highLow = forecast && widgetText.highLow(high, low);
   const spokenRange = forecast && range(degrees(high), degrees(low));
-  const conditions = now < outlook.fetchedAt + HOURLY_SPAN && conditionsAt(outlook, now);
+  const conditions = now < outlook.fetchedAt + HOURLY_SPAN_MS && conditionsAt(outlook, now);
 
   if (conditions) {
     const hours = hoursFrom(outlook, now, HOURS_SCANNED);
@@ -80,7 +80,7 @@ export function weatherWords(outlook: Outlook, scene: Scene): WeatherWords | und
     const current = observed
       ? [scene.cityName, widgetText.shortNames.weather]
       : [widgetText.forecast];
-    const names = box.timely ? current : [hour];
+    const names = box.redrawsOnTime ? current : [hour];
     const line = usefulLine(hours, code, scene);
     return {
       names,

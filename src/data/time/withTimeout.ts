@@ -1,0 +1,7 @@
+/** Settles as `work` does, or with `undefined` once the time is up. The work is not stopped. */
+export function withTimeout<T>(milliseconds: number, work: Promise<T>): Promise<T | undefined> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => resolve(undefined), milliseconds);
+    work.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}

@@ -1,0 +1,35 @@
+// The real city, disk, network and clock, which everything below the services takes as arguments.
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { getCalendars } from "expo-localization";
+import builtCity from "generated:city";
+
+import { servedFrom } from "@/src/data/city/city";
+import type { Fetch } from "@/src/data/network/http";
+import type { Clock } from "@/src/data/time/format";
+import { isIanaZone } from "@/src/data/time/zone";
+import { createDatabase } from "@/src/storage/database";
+
+import { createArticleRepository } from "../news/articleRepository";
+import { conditionalRequests, serverOrigin } from "../platform/network";
+import { createRefresher } from "../refresh/refresher";
+
+export const city = servedFrom(serverOrigin, builtCity);
+export const database = createDatabase(AsyncStorage);
+export const now = (): number => Date.now();
+export const request: Fetch = (url, init) => fetch(url, init);
+
+export const articleRepository = createArticleRepository(city, database, request, now);
+export const refresher = createRefresher({
+  city,
+  database,
+  fetch: request,
+  now,
+  conditional: conditionalRequests,
+});
+
+/** Asked afresh each time, since the phone can travel or change its settings. */
+export function readClock(): Clock {
+  const [{ timeZone, uses24hourClock }] = getCalendars();
+  const phoneZone = timeZone && isIanaZone(timeZone) ? timeZone : city.timeZone;
+  return { zone: city.timeZone, phoneZone, hour12: !uses24hourClock };
+}

@@ -1,0 +1,23 @@
+import { commonText } from "@/constants/strings/common";
+
+import { observable } from "./observable";
+
+const SHOWN_FOR_MS = 5000;
+
+export const toast = observable<string | undefined>(undefined);
+
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+export function showToast(message: string): void {
+  clearTimeout(timer);
+  toast.set(message);
+  timer = setTimeout(() => toast.set(undefined), SHOWN_FOR_MS);
+}
+
+/** For a resident's own change: a failed save is always shown. */
+export function reportFailure(saving: Promise<unknown>): Promise<void> {
+  return saving.then(
+    () => undefined,
+    () => showToast(commonText.notSaved),
+  );
+}

@@ -1,0 +1,82 @@
+// The one path from the city's sources to the widgets and the system's notifications.
+import PQueue from "p-queue";
+
+import type { PlannedNotification } from "@/src/data/notifications/plannedNotification";
+import { withTimeout } from "@/src/data/time/withTimeout";
+import type { Store } from "@/src/storage/database";
+import { readSaved, type Saved } from "@/src/storage/saved";
+import type { WidgetContext } from "@/src/widgets/faces/states";
+import { homeScreen } from "@/src/widgets/homeScreen";
+import type { WidgetKind } from "@/src/widgets/kinds";
+import { createPublisher } from "@/src/widgets/publisher";
+import { thumbnailStore } from "@/src/widgets/thumbnails";
+
+import { city, database, now, readClock, refresher, request } from "../app/environment";
+import { syncPushToken } from "../notifications/breaking";
+import { makePlan } from "../notifications/planning";
+import { reconcile } from "../notifications/reconcile";
+import { scheduler } from "../notifications/scheduler";
+import { observable } from "../app/observable";
+import type { Topic } from "./sources";
+
+/** What is pending, for the screens that show it. */
+export const plannedNotifications = observable<PlannedNotification[]>([]);
+
+export const widgetContext = (): WidgetContext => ({
+  clock: readClock(),
+  units: city.units,
+  cityName: city.name,
+});
+
+const publisher = createPublisher({
+  city,
+  host: homeScreen,
+  thumbnails: thumbnailStore(homeScreen.folder),
+  fetch: request,
+  now,
+  setting: widgetContext,
+});
+
+const queue = new PQueue({ concurrency: 1 });
+
+/** Publishing and rescheduling take turns. What fails is done again at the next launch or refresh. */
+export const enqueue = (store: Store, work: () => Promise<void>): Promise<void> =>
+  queue
+    .add(() => (store.signal.aborted ? Promise.resolve() : work()))
+    .catch((error: unknown) => {
+      if (!store.signal.aborted) console.warn(error);
+    });
+
+async function replan(store: Store, saved: Saved): Promise<void> {
+  const plan = await makePlan(store, saved, city, readClock(), now());
+  plannedNotifications.set(plan.notifications);
+  await reconcile(plan, scheduler, store.signal);
+  await syncPushToken(store);
+}
+
+export function reschedule(): Promise<void> {
+  const store = database.open();
+  return enqueue(store, async () => replan(store, await readSaved(store, city)));
+}
+
+export function republishWidgets(kinds?: WidgetKind[]): Promise<void> {
+  const store = database.open();
+  return enqueue(store, () => publisher.republish(store, kinds));
+}
+
+/**
+ * Refreshes the `forced` topics and whatever is due, then brings widgets and notifications up to
+ * date. After `patience` milliseconds it goes on with the sources that have answered.
+ */
+export async function refreshAll(forced?: Topic[], patience?: number): Promise<void> {
+  const store = database.open();
+  const refreshing = refresher.refresh(forced);
+  await (patience ? withTimeout(patience, refreshing) : refreshing);
+  const thumbnails = await publisher.prepareThumbnails(store).catch(() => new Map());
+  let saved: Promise<Saved> | undefined;
+  const read = (): Promise<Saved> => (saved ??= readSaved(store, city));
+  await Promise.all([
+    enqueue(store, async () => publisher.update(store, await read(), thumbnails)),
+    enqueue(store, async () => replan(store, await read())),
+  ]);
+}
