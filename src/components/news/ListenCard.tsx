@@ -11,7 +11,9 @@ import { joinParts } from "@/src/data/text/text";
 import { useSettings } from "@/src/hooks/useStored";
 import { listenTo } from "@/src/services/listening/listening";
 
-const ListenCard = ({ stories }: { stories: Story[] }): ReactElement => {
+type Props = { stories: Story[]; list?: "latest" | "trending" };
+
+const ListenCard = ({ stories }: Props): ReactElement => {
   const { accent, speed, playlistLength } = useSettings();
   const count = listenText.stories(Math.min(playlistLength, stories.length));
   const details = joinParts([count, listenText.accents[accent], listenText.times(speed)]);
