@@ -3,7 +3,7 @@ import { problemText } from "@/constants/strings/problems";
 
 import { messageOf, SourceError } from "../network/http";
 import { yieldToUI } from "../time/yieldToUI";
-import { shorten } from "../text/text";
+import { countWords, shorten } from "../text/text";
 import { cleanHtml } from "./clean";
 import type { Entry, ParseContext } from "./entry";
 import { imageGate, isTracker } from "./images";
@@ -11,7 +11,7 @@ import type { Article } from "./story";
 import { datesOf } from "./storyDates";
 
 /** Raised when the cleaning rules change, so that saved stories are cleaned again. */
-export const CLEANING_VERSION = 2;
+export const CLEANING_VERSION = 3;
 
 const EXCERPT_LENGTH = 200;
 const MADE_TITLE_LENGTH = 70;
@@ -43,6 +43,7 @@ export function toArticle(entry: Entry, context: ParseContext): Article {
     ...datesOf(entry, context),
     excerpt: opening(ownWords || !body.prose ? summary : body.prose, EXCERPT_LENGTH),
     imageUrl: imageUrl ?? firstImage,
+    wordCount: countWords(title) + countWords(body.prose),
     revision,
   };
   return { story, body };

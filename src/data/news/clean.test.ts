@@ -145,6 +145,13 @@ describe("stories", () => {
     expect(toArticle(entry("x"), later).story.publishedAt).toBe(story.publishedAt);
   });
 
+  test("count the words that are spoken, title included", () => {
+    const { story } = article(
+      "<p>The pool reopens.</p><figcaption>A pool</figcaption><p>Soon.</p>",
+    );
+    expect(story.wordCount).toBe(5);
+  });
+
   test("that cannot be read are dropped alone", async () => {
     const entries = [entry("<div>".repeat(5000)), entry("x".repeat(600_000)), entry("Fine")];
     expect((await toArticles(entries, reading)).map(({ body }) => body.prose)).toEqual(["Fine"]);

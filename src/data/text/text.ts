@@ -6,6 +6,10 @@ export function tidy(text: string): string {
   return UNEVEN_SPACE.test(trimmed) ? trimmed.replace(/\s+/g, " ") : trimmed;
 }
 
+/** Counts the words of tidy text, whose words are parted by one space or one line break. */
+export const countWords = (text: string): number =>
+  text === "" ? 0 : text.split(" ").length + text.split("\n").length - 1;
+
 /** Where to end a piece of at most `limit` characters: between words, and never inside an emoji. */
 export function cutPoint(text: string, limit: number): number {
   if (text.length <= limit) return text.length;
