@@ -1,20 +1,22 @@
-const SLICE_MS = 16;
+import { unstable_LowPriority, unstable_scheduleCallback } from "scheduler";
+
+const SLICE_MS = 8;
 
 let sliceStart = 0;
-let rest: Promise<void> | undefined;
 
 /**
- * Awaited between the steps of long work, so that taps and frames get their turn.
- * All callers share one slice: five sources together hold the thread no longer than one does.
+ * Awaited between the steps of long work, so that taps and renders get their turn.
+ *
+ * It waits in React's own queue, behind both. A timer would wait for the next frame, and on Android
+ * for the app's return to the screen. React Native's `setImmediate` lets nothing else run.
  */
 export function yieldToUI(): Promise<void> | undefined {
-  if (rest || Math.abs(Date.now() - sliceStart) < SLICE_MS) return rest;
-  rest = new Promise((resolve) => {
-    setTimeout(() => {
-      rest = undefined;
+  // The clock may have been set back.
+  if (Math.abs(Date.now() - sliceStart) < SLICE_MS) return undefined;
+  return new Promise((resolve) => {
+    unstable_scheduleCallback(unstable_LowPriority, () => {
       sliceStart = Date.now();
       resolve();
-    }, 0);
+    });
   });
-  return rest;
 }
