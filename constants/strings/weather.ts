@@ -13,6 +13,7 @@ export const weatherText = {
     thunder: "Thunderstorms",
     unknown: "Conditions unknown",
   },
+  sunnySkies: { clear: "Sunny", mainlyClear: "Mostly sunny" },
   mph: (speed: number): string => `${speed} mph`,
   kph: (speed: number): string => `${speed} km/h`,
   feelsLike: "Feels like",
@@ -25,6 +26,7 @@ export const weatherText = {
   timesIn: (zone: string): string => `Times in ${zone}`,
   lastUpdated: (when: string): string => `Last updated ${when}`,
   stale: "Stale – showing the saved forecast",
+  staleMark: "Stale",
   notLoaded: "No forecast yet – connect to load weather",
   ranOut: "The saved forecast has run out – connect to update it",
   credit: "Weather data by Open-Meteo.com",
@@ -36,6 +38,7 @@ export const weatherText = {
     chance: (percent: number | null): string =>
       percent === null ? "" : `${Math.round(percent)} percent chance of precipitation`,
     range: (high: string, low: string): string => `high ${high}, low ${low}`,
+    outOfDate: "stale forecast",
     chip: (words: string): string => `Weather: ${words}`,
   },
 };

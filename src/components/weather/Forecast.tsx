@@ -36,6 +36,7 @@ const Forecast = ({ outlook }: { outlook: Outlook }): ReactElement => {
   const { now, today, clock } = useTime();
   const color = useColors().weather;
   const current = conditionsAt(outlook, now);
+  const hours = hoursFrom(outlook, now, 24);
   const zone = zoneLabel(now, clock);
   const time = (iso?: string | null): string =>
     iso ? formatTime(Date.parse(iso), clock) : MISSING;
@@ -48,7 +49,7 @@ const Forecast = ({ outlook }: { outlook: Outlook }): ReactElement => {
             <AppText kind="figure">{shown(current.tempC)}</AppText>
             <Icon name={skyIcon(current.code, current.night)} size={64} color={color} />
           </View>
-          <AppText kind="row">{describeSky(current.code)}</AppText>
+          <AppText kind="row">{describeSky(current.code, current.night)}</AppText>
           <AppText tone="soft">
             {current.observed
               ? joinParts([
@@ -59,32 +60,36 @@ const Forecast = ({ outlook }: { outlook: Outlook }): ReactElement => {
           </AppText>
         </Card>
       )}
-      <Heading>{joinParts([weatherText.hourly, zone && weatherText.timesIn(zone)])}</Heading>
-      <Card>
-        <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.strip}>
-          {hoursFrom(outlook, now, 24).map((hour) => (
-            <View
-              key={hour.start}
-              style={styles.hour}
-              {...inWords(
-                formatHour(hour.start, clock),
-                degrees(shown(hour.tempC)),
-                describeSky(hour.code),
-                chance(hour.chance),
-              )}
-            >
-              <AppText kind="caption" tone="soft">
-                {formatHour(hour.start, clock)}
-              </AppText>
-              <Icon name={skyIcon(hour.code, hour.night)} color={color} />
-              <AppText kind="strong">{shown(hour.tempC)}</AppText>
-              <AppText kind="caption" tone="weather">
-                {formatChance(hour.chance)}
-              </AppText>
-            </View>
-          ))}
-        </ScrollView>
-      </Card>
+      {hours.length > 0 && (
+        <>
+          <Heading>{joinParts([weatherText.hourly, zone && weatherText.timesIn(zone)])}</Heading>
+          <Card>
+            <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.strip}>
+              {hours.map((hour) => (
+                <View
+                  key={hour.start}
+                  style={styles.hour}
+                  {...inWords(
+                    formatHour(hour.start, clock),
+                    degrees(shown(hour.tempC)),
+                    describeSky(hour.code, hour.night),
+                    chance(hour.chance),
+                  )}
+                >
+                  <AppText kind="caption" tone="soft">
+                    {formatHour(hour.start, clock)}
+                  </AppText>
+                  <Icon name={skyIcon(hour.code, hour.night)} color={color} />
+                  <AppText kind="strong">{shown(hour.tempC)}</AppText>
+                  <AppText kind="caption" tone="weather">
+                    {formatChance(hour.chance)}
+                  </AppText>
+                </View>
+              ))}
+            </ScrollView>
+          </Card>
+        </>
+      )}
       <Heading>{weatherText.daily}</Heading>
       <Card style={{ gap: GAP }}>
         {days.map((day) => {

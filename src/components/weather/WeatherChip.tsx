@@ -1,13 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { weatherText } from "@/constants/strings/weather";
 import AppText from "@/src/components/common/AppText";
 import Icon from "@/src/components/common/Icon";
 import Touch from "@/src/components/common/Touch";
+import { joinParts } from "@/src/data/text/text";
 import { describeSky, formatTemperature, skyIcon } from "@/src/data/weather/conditions";
-import { conditionsAt } from "@/src/data/weather/outlook";
+import { conditionsAt, isStale } from "@/src/data/weather/outlook";
 import { useColors } from "@/src/hooks/useColors";
 import { useOutlook } from "@/src/hooks/useWeather";
 import { useTime } from "@/src/hooks/useTime";
@@ -18,20 +19,39 @@ const WeatherChip = (): ReactElement | null => {
   const colors = useColors();
   const outlook = useOutlook();
   const { now } = useTime();
-  const conditions = outlook && conditionsAt(outlook, now);
-  if (!conditions) return null;
-  const temperature = formatTemperature(conditions.tempC, city.units);
-  const { chip, degrees } = weatherText.spoken;
+  if (!outlook) return null;
+  const conditions = conditionsAt(outlook, now);
+  const stale = isStale(outlook, now);
+  const temperature = conditions && formatTemperature(conditions.tempC, city.units);
+  const { chip, degrees, outOfDate } = weatherText.spoken;
+  const words = [
+    temperature && degrees(temperature),
+    conditions && describeSky(conditions.code, conditions.night),
+    stale && outOfDate,
+  ];
   return (
     <Touch
-      aria-label={chip(`${degrees(temperature)}, ${describeSky(conditions.code)}`)}
+      aria-label={chip(joinParts(words, ", "))}
       onPress={() => navigation.navigate("Tabs", { screen: "Weather" })}
       style={[styles.chip, { backgroundColor: colors.card }]}
     >
-      <Icon name={skyIcon(conditions.code, conditions.night)} size={22} color={colors.weather} />
-      <AppText kind="strong" maxScale={1.2}>
-        {temperature}
-      </AppText>
+      <Icon
+        name={skyIcon(conditions?.code ?? null, conditions?.night)}
+        size={22}
+        color={stale ? colors.soft : colors.weather}
+      />
+      <View>
+        {temperature && (
+          <AppText kind="strong" tone={stale ? "soft" : "ink"} maxScale={1.2}>
+            {temperature}
+          </AppText>
+        )}
+        {stale && (
+          <AppText kind="caption" tone="soft" maxScale={1.2}>
+            {weatherText.staleMark}
+          </AppText>
+        )}
+      </View>
     </Touch>
   );
 };

@@ -10,7 +10,7 @@ import Screen from "@/src/components/common/Screen";
 import Touch from "@/src/components/common/Touch";
 import { formatMoment } from "@/src/data/time/format";
 import { OPEN_METEO_SITE } from "@/src/data/weather/openMeteo";
-import { STALE_AFTER_MS } from "@/src/data/weather/snapshot";
+import { isStale } from "@/src/data/weather/outlook";
 import { useRefresh } from "@/src/hooks/useRefresh";
 import { useOutlook } from "@/src/hooks/useWeather";
 import { useTime } from "@/src/hooks/useTime";
@@ -29,7 +29,7 @@ const WeatherScreen = (): ReactElement => {
     <Screen title={commonText.tabs.Weather} actions={actions} refresh={refresh}>
       {outlook?.days.has(today) ? (
         <>
-          {(refresh.failed.length > 0 || now - outlook.fetchedAt > STALE_AFTER_MS) && (
+          {(refresh.failed.length > 0 || isStale(outlook, now)) && (
             <Banner message={weatherText.stale} />
           )}
           <Forecast outlook={outlook} />

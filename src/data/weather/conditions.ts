@@ -17,7 +17,14 @@ const SKIES: [number, Sky][] = [
 export const skyOf = (code: number | null): Sky =>
   (code !== null && SKIES.find(([last]) => code <= last)?.[1]) || "unknown";
 
-export const describeSky = (code: number | null): string => weatherText.skies[skyOf(code)];
+export function describeSky(code: number | null, night = false): string {
+  const sky = skyOf(code);
+  const isSunny = !night && (sky === "clear" || sky === "mainlyClear");
+  return isSunny ? weatherText.sunnySkies[sky] : weatherText.skies[sky];
+}
+
+/** Clear, cloudy or foggy: every later code is for something that falls. */
+export const isDry = (code: number): boolean => code <= 48;
 
 export function skyIcon(code: number | null, night = false): SkyIcon {
   const sky = skyOf(code);
@@ -25,8 +32,27 @@ export function skyIcon(code: number | null, night = false): SkyIcon {
   return sky === "partlyCloudy" && night ? "partlyCloudyNight" : sky;
 }
 
-export const isSnowy = ({ snowCm, code }: DayForecast): boolean =>
-  (snowCm ?? 0) > 0 || skyOf(code) === "snow";
+export type Precipitation = "rain" | "snow" | "freezing";
+type Period = { code: number | null; tempC: number | null };
+
+/** A chance of precipitation often comes with a dry code, and then the temperature decides. */
+function fallsIn({ code, tempC }: Period): Precipitation {
+  const sky = skyOf(code);
+  if (sky === "snow" || sky === "freezing") return sky;
+  if (tempC === null || tempC > 0) return "rain";
+  return code === null || isDry(code) ? "snow" : "freezing";
+}
+
+/** What falls in these hours, if anything does: the most hazardous kind among them. */
+export function precipitationOf(hours: Period[]): Precipitation {
+  const kinds = hours.map(fallsIn);
+  return (["freezing", "snow"] as const).find((kind) => kinds.includes(kind)) ?? "rain";
+}
+
+export const precipitationOfDay = ({ code, maxC, snowCm }: DayForecast): Precipitation =>
+  (snowCm ?? 0) > 0 ? "snow" : fallsIn({ code, tempC: maxC });
+
+export const isSnowy = (day: DayForecast): boolean => precipitationOfDay(day) === "snow";
 
 export const MISSING = "–";
 

@@ -1,60 +1,102 @@
 import { type Day, HOUR_MS, parseDay } from "../time/days";
 import { dayAt } from "../time/zone";
-import { type DayForecast, REFRESH_AFTER_MS, type WeatherSnapshot } from "./snapshot";
+import { isDry, skyOf } from "./conditions";
+import {
+  CURRENT_FOR_MS,
+  type DayForecast,
+  HOURLY_SPAN_MS,
+  STALE_AFTER_MS,
+  type WeatherSnapshot,
+} from "./snapshot";
 
+const LIGHT_SNOW_CODE = 71;
+
+/** The hour that begins at `start`. */
 export type Hour = {
   start: number;
   tempC: number | null;
   code: number | null;
-  /** The chance of precipitation during the hour that begins at `start`. */
+  /** Of precipitation. */
   chance: number | null;
   night: boolean;
 };
 
 /** A snapshot made ready for looking up by time and by date, never by position. */
 export type Outlook = {
+  zone: string;
   fetchedAt: number;
   current: WeatherSnapshot["current"];
   hours: Hour[];
   days: Map<Day, DayForecast>;
 };
 
-export function outlookOf(snapshot: WeatherSnapshot, zone: string): Outlook {
-  const days = new Map(snapshot.daily.map((day) => [parseDay(day.date), day]));
-  const hours = snapshot.hourly.map(({ time, tempC, code }, row) => {
-    const start = Date.parse(time);
-    const { sunrise, sunset } = days.get(dayAt(start, zone)) ?? {};
-    const middle = start + HOUR_MS / 2;
-    const night =
-      !!sunrise && !!sunset && (middle < Date.parse(sunrise) || middle > Date.parse(sunset));
-    // The provider gives each probability for the hour before its time.
-    return { start, tempC, code, night, chance: snapshot.hourly[row + 1]?.precipProb ?? null };
-  });
-  return { fetchedAt: Date.parse(snapshot.fetchedAt), current: snapshot.current, hours, days };
+function isNight(days: Outlook["days"], time: number, zone: string): boolean {
+  const { sunrise, sunset } = days.get(dayAt(time, zone)) ?? {};
+  return !!sunrise && !!sunset && (time < Date.parse(sunrise) || time >= Date.parse(sunset));
 }
 
-/** The hour that is under way, then those after it. */
-export function hoursFrom({ hours }: Outlook, now: number, count: number): Hour[] {
+/** The provider's daily code is only the highest number among the day's hours. */
+function codeOfDay({ code, snowCm }: DayForecast, hours: Hour[]): number | null {
+  if (code === null) return null;
+  if (isDry(code)) {
+    const daylight = hours.flatMap((hour) =>
+      hour.night || hour.code === null || !isDry(hour.code) ? [] : hour.code,
+    );
+    const count = (one: number): number => daylight.filter((other) => other === one).length;
+    return [...new Set(daylight)].sort((a, b) => count(b) - count(a) || b - a)[0] ?? code;
+  }
+  if (["snow", "thunder"].includes(skyOf(code))) return code;
+  const freezing = hours.find((hour) => skyOf(hour.code) === "freezing");
+  return freezing?.code ?? ((snowCm ?? 0) > 0 ? LIGHT_SNOW_CODE : code);
+}
+
+export function outlookOf(snapshot: WeatherSnapshot, zone: string): Outlook {
+  const days = new Map(snapshot.daily.map((day) => [parseDay(day.date), day]));
+  const hours = snapshot.hourly.map(({ time, tempC }, row) => {
+    const start = Date.parse(time);
+    // The provider gives each code and probability for the hour before its time.
+    const { code = null, precipProb: chance = null } = snapshot.hourly[row + 1] ?? {};
+    return { start, tempC, code, chance, night: isNight(days, start, zone) };
+  });
+  for (const [day, forecast] of days) {
+    const own = hours.filter(({ start }) => dayAt(start, zone) === day);
+    days.set(day, { ...forecast, code: codeOfDay(forecast, own) });
+  }
+  const { fetchedAt, current } = snapshot;
+  return { zone, fetchedAt: Date.parse(fetchedAt), current, hours, days };
+}
+
+/** Either way, since a forecast fetched while the clock was ahead is of unknown age. */
+const ageOf = ({ fetchedAt }: Outlook, now: number): number => Math.abs(now - fetchedAt);
+
+export const isStale = (outlook: Outlook, now: number): boolean =>
+  ageOf(outlook, now) > STALE_AFTER_MS;
+
+function forecastFrom(outlook: Outlook, now: number, count: number): Hour[] {
+  const { hours } = outlook;
   const first = hours.findIndex(({ start }) => start + HOUR_MS > now);
-  return first < 0 || hours[first].start > now + HOUR_MS ? [] : hours.slice(first, first + count);
+  const isCovered = first >= 0 && hours[first].start <= now + HOUR_MS;
+  return isCovered && ageOf(outlook, now) < HOURLY_SPAN_MS ? hours.slice(first, first + count) : [];
 }
 
 export type Conditions = WeatherSnapshot["current"] & { night: boolean; observed: boolean };
 
-/** The provider's own reading while that is under an hour old, and then its forecast for this hour. */
+/** The provider's own reading while that is current, and then its forecast for this hour. */
 export function conditionsAt(outlook: Outlook, now: number): Conditions | undefined {
-  const [hour] = hoursFrom(outlook, now, 1);
-  const night = hour?.night ?? false;
-  if (now < outlook.fetchedAt + REFRESH_AFTER_MS && outlook.current.tempC !== null) {
+  const night = isNight(outlook.days, now, outlook.zone);
+  if (ageOf(outlook, now) < CURRENT_FOR_MS && outlook.current.tempC !== null) {
     return { ...outlook.current, night, observed: true };
   }
+  const [hour] = forecastFrom(outlook, now, 1);
   if (!hour) return undefined;
-  return {
-    tempC: hour.tempC,
-    code: hour.code,
-    feelsC: null,
-    windKph: null,
-    night,
-    observed: false,
-  };
+  const { tempC, code } = hour;
+  return { tempC, code, feelsC: null, windKph: null, night, observed: false };
+}
+
+/** The hour that is under way, which agrees with `conditionsAt`, then those after it. */
+export function hoursFrom(outlook: Outlook, now: number, count: number): Hour[] {
+  const [first, ...later] = forecastFrom(outlook, now, count);
+  if (!first) return [];
+  const { tempC, code, night } = conditionsAt(outlook, now) ?? first;
+  return [{ ...first, tempC, code: code ?? first.code, night }, ...later];
 }
