@@ -1,7 +1,11 @@
 import PQueue from "p-queue";
 import type * as z from "zod/mini";
 
-/** Every key starts with its format's version, so that a later release can tell what to migrate. */
+import { withLargeValues } from "./largeValues";
+import { migrate, MIGRATED_KEY, MIGRATIONS } from "./migrations";
+import { countUnknown, keepUnknown } from "./unknownData";
+
+/** Every record's key starts with this. A change to what is stored goes in `migrations.ts`. */
 export const FORMAT = "v1";
 const CACHE = `${FORMAT}/cache/`;
 const COPY = "#copy";
@@ -15,7 +19,14 @@ export type KeyValueStore = {
 };
 
 /** A stored record, declared once. `empty` is what a missing or unreadable one reads as. */
-export type Slot<T> = { key: string; schema: z.ZodMiniType<T>; empty: T; twice?: boolean };
+export type Slot<T> = {
+  key: string;
+  schema: z.ZodMiniType<T>;
+  empty: T;
+  twice?: boolean;
+  /** For a personal list, the field that tells its entries apart. */
+  idField?: string;
+};
 
 /** Can be fetched again, so it gives way when the disk is full. */
 export const cacheSlot = <T>(name: string, schema: z.ZodMiniType<T>, empty: T): Slot<T> => ({
@@ -25,15 +36,22 @@ export const cacheSlot = <T>(name: string, schema: z.ZodMiniType<T>, empty: T): 
 });
 
 /** The resident's own, so it is written twice: damage to one record loses nothing. */
-export const personalSlot = <T>(name: string, schema: z.ZodMiniType<T>, empty: T): Slot<T> => ({
+export const personalSlot = <T>(
+  name: string,
+  schema: z.ZodMiniType<T>,
+  empty: T,
+  idField?: string,
+): Slot<T> => ({
   key: `${FORMAT}/personal/${name}`,
   schema,
   empty,
   twice: true,
+  idField,
 });
 
 /** One piece of work's access to storage. After a wipe its writes are refused. */
 export type Store = {
+  /** Aborted by a wipe. */
   signal: AbortSignal;
   read<T>(slot: Slot<T>): Promise<T>;
   readMany<T>(slots: Slot<T>[]): Promise<T[]>;
@@ -53,51 +71,87 @@ export type Database = {
   subscribe(listener: (key?: string) => void): () => void;
 };
 
-function decode<T>(slot: Slot<T>, text: string | null | undefined): T | undefined {
+type Decoded<T> = { stored: unknown; value: T };
+
+const isCache = (key: string): boolean => key.startsWith(CACHE);
+
+function decode<T>(slot: Slot<T>, text: string | null | undefined): Decoded<T> | undefined {
   try {
-    return text ? slot.schema.safeParse(JSON.parse(text)).data : undefined;
+    const stored: unknown = JSON.parse(text ?? "");
+    const parsed = slot.schema.safeParse(stored);
+    return parsed.success ? { stored, value: parsed.data } : undefined;
   } catch {
     return undefined;
   }
 }
 
-export function createDatabase(disk: KeyValueStore): Database {
+export function createDatabase(rows: KeyValueStore, migrations = MIGRATIONS): Database {
+  const disk = withLargeValues(rows);
   const writes = new PQueue({ concurrency: 1 });
   const listeners = new Set<(key?: string) => void>();
   const announce = (key?: string): void => listeners.forEach((listener) => listener(key));
   let era = new AbortController();
+  /** On an empty disk, the first write also records that there is nothing to migrate. */
+  let isEmpty = false;
+  let migrating: Promise<void> | undefined;
+
+  /** One that fails, as on a full disk, is tried again at the next launch. */
+  const migrated = (): Promise<void> =>
+    (migrating ??= migrate(disk, migrations).then((empty) => void (isEmpty = empty), console.warn));
+
+  /** The first copy is written first, so it wins unless more of it is unreadable. */
+  async function readPersonal<T>(slot: Slot<T>): Promise<Decoded<T> | undefined> {
+    const texts = new Map(await disk.multiGet([slot.key, slot.key + COPY]));
+    const first = decode(slot, texts.get(slot.key));
+    if (texts.get(slot.key) === texts.get(slot.key + COPY)) return first;
+    const copy = decode(slot, texts.get(slot.key + COPY));
+    if (!first || !copy) return first ?? copy;
+    const damageTo = ({ stored, value }: Decoded<T>): number => countUnknown(stored, value);
+    return damageTo(copy) < damageTo(first) ? copy : first;
+  }
 
   async function readMany<T>(slots: Slot<T>[]): Promise<T[]> {
-    if (slots.length === 0) return [];
-    const texts = new Map(await disk.multiGet(slots.map(({ key }) => key)));
+    await migrated();
+    const cacheKeys = slots.map(({ key }) => key).filter(isCache);
+    const texts = new Map(cacheKeys.length > 0 ? await disk.multiGet(cacheKeys) : []);
     const values: T[] = [];
     for (const slot of slots) {
-      let value = decode(slot, texts.get(slot.key));
-      if (value === undefined && slot.twice) {
-        value = decode(slot, (await disk.multiGet([slot.key + COPY]))[0]?.[1]);
+      let found = isCache(slot.key) ? decode(slot, texts.get(slot.key)) : await readPersonal(slot);
+      if (!found && slot.twice && isCache(slot.key)) {
+        found = decode(slot, (await disk.multiGet([slot.key + COPY]))[0]?.[1]);
       }
-      values.push(value ?? slot.empty);
+      values.push(found ? found.value : slot.empty);
     }
     return values;
   }
 
   const read = async <T>(slot: Slot<T>): Promise<T> => (await readMany([slot]))[0];
 
+  async function encode<T>(slot: Slot<T>, value: T): Promise<string> {
+    const before = isCache(slot.key) ? undefined : await readPersonal(slot);
+    return JSON.stringify(
+      before ? keepUnknown(before.stored, before.value, value, slot.idField) : value,
+    );
+  }
+
   async function put<T>(records: [Slot<T>, T][]): Promise<void> {
     if (records.length === 0) return;
-    const pairs = records.flatMap(([{ key, twice }, value]) => {
-      const text = JSON.stringify(value);
-      return (twice ? [key, key + COPY] : [key]).map((name): [string, string] => [name, text]);
-    });
+    const pairs: [string, string][] = isEmpty ? [[MIGRATED_KEY, String(migrations.length)]] : [];
+    for (const [slot, value] of records) {
+      const text = await encode(slot, value);
+      pairs.push([slot.key, text]);
+      if (slot.twice) pairs.push([slot.key + COPY, text]);
+    }
     try {
       await disk.multiSet(pairs);
     } catch (error) {
-      if (records[0][0].key.startsWith(CACHE)) throw error;
-      const cached = (await disk.getAllKeys()).filter((key) => key.startsWith(CACHE));
+      if (isCache(records[0][0].key)) throw error;
+      const cached = (await disk.getAllKeys()).filter(isCache);
       await disk.multiRemove(cached);
       cached.forEach(announce);
       await disk.multiSet(pairs);
     }
+    isEmpty = false;
     for (const [{ key }] of records) announce(key);
   }
 
@@ -105,7 +159,8 @@ export function createDatabase(disk: KeyValueStore): Database {
     open() {
       const signal = era.signal;
       const enqueue = <T>(work: () => Promise<T>): Promise<T> =>
-        writes.add(() => {
+        writes.add(async () => {
+          await migrated();
           if (signal.aborted) throw new Error("The data was cleared while this was under way");
           return work();
         });
@@ -124,10 +179,10 @@ export function createDatabase(disk: KeyValueStore): Database {
           }),
         remove: (keys) =>
           enqueue(async () => {
-            if (keys.length > 0) await disk.multiRemove(keys);
+            await disk.multiRemove(keys);
             keys.forEach(announce);
           }),
-        keys: () => disk.getAllKeys(),
+        keys: () => migrated().then(disk.getAllKeys),
       };
     },
 
@@ -135,8 +190,9 @@ export function createDatabase(disk: KeyValueStore): Database {
       era.abort();
       era = new AbortController();
       await writes.add(async () => {
-        const keys = await disk.getAllKeys();
-        if (keys.length > 0) await disk.multiRemove(keys);
+        await migrated();
+        await disk.multiRemove(await disk.getAllKeys());
+        isEmpty = true;
       });
       announce();
     },

@@ -7,7 +7,12 @@ import { DEFAULT_SETTINGS, settingsSchema } from "@/src/data/settings/settings";
 import { personalSlot } from "./database";
 
 export const settingsSlot = personalSlot("settings", settingsSchema, DEFAULT_SETTINGS);
-export const favouritesSlot = personalSlot("favourites", listOf(favouriteSchema), []);
-export const remindersSlot = personalSlot("reminders", listOf(reminderSchema), []);
-export const reportsSlot = personalSlot("reports", listOf(reportSchema), []);
+export const favouritesSlot = personalSlot(
+  "favourites",
+  listOf(favouriteSchema),
+  [],
+  "restaurantId",
+);
+export const remindersSlot = personalSlot("reminders", listOf(reminderSchema), [], "eventId");
+export const reportsSlot = personalSlot("reports", listOf(reportSchema), [], "id");
 export const reportFormSlot = personalSlot("report-form", formSchema, EMPTY_FORM);
