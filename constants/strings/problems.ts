@@ -2,6 +2,9 @@
 export const problemText = {
   unreachable: (cause: string): string => `Could not connect (${cause})`,
   timedOut: (seconds: number): string => `No complete answer within ${seconds} seconds`,
+  silent: (seconds: number): string => `Sent nothing for ${seconds} seconds`,
+  abandoned: "The request was abandoned",
+  askedToWait: (minutes: number): string => `Asked not to be fetched for ${minutes} more minutes`,
   status: (status: number): string => `Answered with HTTP status ${status}`,
   tooLarge: (megabytes: number): string => `The reply is larger than ${megabytes} MB`,
   notFormat: (format: string): string =>

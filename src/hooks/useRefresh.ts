@@ -13,6 +13,8 @@ export type Refresh = {
   /** The resident asked for this refresh, so a spinner is due. */
   pulled: boolean;
   failed: SourceStatus[];
+  /** Rises with each refresh that succeeds: the moment to try again whatever failed offline. */
+  successCount: number;
   refresh: () => void;
 };
 
@@ -24,6 +26,7 @@ export function useRefresh(topic: Topic): Refresh {
     waiting: running || statuses.some(({ tried }) => !tried),
     pulled: asked > 0 && running,
     failed: statuses.filter(({ failure }) => failure),
+    successCount: statuses.reduce((count, status) => count + status.successCount, 0),
     refresh() {
       setAsked((count) => count + 1);
       void refreshAll([topic]).then(() => setAsked((count) => count - 1));

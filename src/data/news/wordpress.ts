@@ -3,7 +3,7 @@ import * as z from "zod/mini";
 import { problemText } from "@/constants/strings/problems";
 
 import { webAddress, withQuery } from "../network/address";
-import { type Get, jsonOf, SourceError } from "../network/http";
+import { type Get, jsonOf, SourceError, StatusError } from "../network/http";
 import { yieldToUI } from "../time/yieldToUI";
 import { plainLine } from "../text/plainText";
 import { listOf, maybe } from "../validation/schemas";
@@ -48,7 +48,7 @@ const postSchema = z.extend(headSchema, {
 
 /** A post's id, and the time it last changed. */
 export type Head = z.infer<typeof headSchema>;
-export type Posts = { entries: Entry[]; lockedIds: string[] };
+export type Posts = { entries: Entry[]; lockedIds: string[]; more: boolean };
 
 export type WordPress = {
   newest(count: number): Promise<Posts>;
@@ -94,8 +94,9 @@ export function wordPress(
   }
 
   async function posts(query: Query): Promise<Posts> {
-    const found: Posts = { entries: [], lockedIds: [] };
-    for (const row of (await list("/wp/v2/posts", { ...query, ...WHOLE_POSTS })).rows) {
+    const { rows, total } = await list("/wp/v2/posts", { ...query, ...WHOLE_POSTS });
+    const found: Posts = { entries: [], lockedIds: [], more: total > rows.length };
+    for (const row of rows) {
       const { data: post } = postSchema.safeParse(row);
       const url = webAddress(post?.link);
       if (post?.content.protected) found.lockedIds.push(post.id);
@@ -111,7 +112,7 @@ export function wordPress(
 
   const headsOf = (rows: unknown[]): Head[] => listOf(headSchema).parse(rows);
   const hasStatus = (error: unknown, status: number): boolean =>
-    error instanceof SourceError && error.status === status;
+    error instanceof StatusError && error.status === status;
 
   return {
     newest: (count) => posts({ per_page: count }),

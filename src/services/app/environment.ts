@@ -4,28 +4,21 @@ import { getCalendars } from "expo-localization";
 import builtCity from "generated:city";
 
 import { servedFrom } from "@/src/data/city/city";
-import type { Fetch } from "@/src/data/network/http";
 import type { Clock } from "@/src/data/time/format";
 import { isIanaZone } from "@/src/data/time/zone";
 import { createDatabase } from "@/src/storage/database";
 
 import { createArticleRepository } from "../news/articleRepository";
-import { conditionalRequests, serverOrigin } from "../platform/network";
+import { request, serverOrigin } from "../platform/network";
 import { createRefresher } from "../refresh/refresher";
 
 export const city = servedFrom(serverOrigin, builtCity);
 export const database = createDatabase(AsyncStorage);
 export const now = (): number => Date.now();
-export const request: Fetch = (url, init) => fetch(url, init);
+export { request };
 
 export const articleRepository = createArticleRepository(city, database, request, now);
-export const refresher = createRefresher({
-  city,
-  database,
-  fetch: request,
-  now,
-  conditional: conditionalRequests,
-});
+export const refresher = createRefresher({ city, database, fetch: request, now });
 
 /** Asked afresh each time, since the phone can travel or change its settings. */
 export function readClock(): Clock {

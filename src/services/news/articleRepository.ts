@@ -12,6 +12,9 @@ import { bodySlot, newsSlot } from "@/src/storage/news";
 const FETCHED_LIMIT = 200;
 const BODIES_PER_READ = 25;
 
+/** `more` says that the newsroom has more hits than were asked for. */
+export type SearchHits = { stories: Story[]; more: boolean };
+
 export type ArticleRepository = {
   /** A body from this phone alone, with no wait for the network. */
   savedBody(id: string): Promise<Article["body"] | null>;
@@ -19,6 +22,7 @@ export type ArticleRepository = {
   article(id: string): Promise<Article | null>;
   searchSaved(query: string): Promise<Story[]>;
   /** The newsroom's own hits, held to the same rule as saved stories. Absent for a plain feed. */
+  searchArchive?: (query: string) => Promise<SearchHits>;
   searchNewsroom?: (query: string) => Promise<Story[]>;
 };
 
@@ -69,22 +73,29 @@ export function createArticleRepository(
   const savedStories = async (): Promise<Story[]> =>
     (await database.open().read(newsSlot(city))).stories;
 
-  async function searchNewsroom(query: string): Promise<Story[]> {
+  async function searchArchive(query: string): Promise<SearchHits> {
+    let more = false;
     const words = queryWords(query);
-    if (words.length === 0) return [];
+    if (words.length === 0) return { stories: [], more };
     // WordPress reads quotes and a leading hyphen as operators.
-    const hits = await fetchArticles((site) =>
-      site.search(query.replace(/["“”]|(^|\s)-+/g, " ").trim()),
-    );
+    const hits = await fetchArticles(async (site) => {
+      const posts = await site.search(query.replace(/["“”]|(^|\s)-+/g, " ").trim());
+      more = posts.more;
+      return posts;
+    });
     const matching = hits.filter(({ story, body }) =>
       matchesAll(searchableText(story.title, body), words),
     );
-    return newestFirst(matching.map(({ story }) => story));
+    return { stories: newestFirst(matching.map(({ story }) => story)), more };
   }
 
   return {
     savedBody,
-    searchNewsroom: newsroom.kind === "wordpress" ? searchNewsroom : undefined,
+    searchArchive: newsroom.kind === "wordpress" ? searchArchive : undefined,
+    searchNewsroom:
+      newsroom.kind === "wordpress"
+        ? async (query) => (await searchArchive(query)).stories
+        : undefined,
 
     async article(id) {
       const [stories, body] = await Promise.all([savedStories(), savedBody(id)]);

@@ -1,5 +1,7 @@
 import { TurboModuleRegistry } from "react-native";
 
+import type { Fetch } from "@/src/data/network/http";
+
 type SourceCode = { getConstants(): { scriptURL?: string } };
 
 const script = TurboModuleRegistry.get<SourceCode>("SourceCode")?.getConstants().scriptURL;
@@ -7,5 +9,9 @@ const script = TurboModuleRegistry.get<SourceCode>("SourceCode")?.getConstants()
 /** The development server that this bundle came from. A release build has none to reach. */
 export const serverOrigin = script?.match(/^https?:\/\/[^/]+/)?.[0] ?? "http://localhost:8081";
 
-/** A phone may send `If-None-Match`, which a browser's CORS check would refuse. */
-export const conditionalRequests = true;
+/**
+ * Expo's `fetch` ignores the `cache` option and keeps replies in the system's HTTP cache, where a
+ * host's `max-age` can hold last week's news. Only this header gets past it.
+ */
+export const request: Fetch = (url, init) =>
+  fetch(url, { ...init, headers: { ...init.headers, "Cache-Control": "no-cache, no-store" } });

@@ -1,3 +1,7 @@
+import type { Fetch } from "@/src/data/network/http";
+
 export const serverOrigin = window.location.origin;
 
-export const conditionalRequests = false;
+/** With no headers of our own: a browser would first ask leave to send them, and sources refuse. */
+export const request: Fetch = (url, init) =>
+  fetch(url, { ...init, headers: undefined, cache: "no-store" });

@@ -20,10 +20,7 @@ export async function refreshFeed(job: Job): Promise<void> {
 
   // "Not modified" is no help when something saved needs fetching again.
   const whole = before.stories.length > 0 && before.stories.every(({ id }) => cache.holds(id));
-  const reply = await get(
-    city.newsroom.url,
-    job.conditional && whole ? before.validators : undefined,
-  );
+  const reply = await get(city.newsroom.url, { headers: whole ? before.validators : undefined });
   if (reply.status === 304) return cache.finish({ checkedAt });
 
   const all = await readFeed(await xmlOf(reply), city.newsroom.url, city.timeZone);

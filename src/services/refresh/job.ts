@@ -8,9 +8,17 @@ export type Job = {
   store: Store;
   get: Get;
   now: number;
-  /** Whether the request may carry conditional headers, which a browser's CORS check refuses. */
-  conditional: boolean;
+  /** Nobody is looking, so data matters more than freshness. */
+  background: boolean;
   /** Told of single items that were left out. */
   onProblem?: (message: string) => void;
   onImageRefused?: (host: string) => void;
 };
+
+export type DueCheck = Pick<Job, "store" | "now" | "background">;
+
+/** A time in the future is never fresh: the phone's clock was wrong then, or is now. */
+export function isFresh(fetchedAt: string | undefined, now: number, maxAgeMs: number): boolean {
+  const ageMs = now - Date.parse(fetchedAt ?? "");
+  return ageMs >= 0 && ageMs < maxAgeMs;
+}

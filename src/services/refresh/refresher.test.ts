@@ -152,7 +152,7 @@ describe.each(["news", "feed", "government", "community", "school", "forecast"])
           (url.includes(`/sample/${name}`) ? broken : fetch)(url, init);
         const failures = launch(memoryStore(records), failing, city).refresh();
         await jest.advanceTimersByTimeAsync(11_000);
-        expect(await failures).toMatchObject([{ unsaved: false }]);
+        expect(await failures).toMatchObject([{ cause: "source" }]);
         expect(contents()).toEqual(before);
       },
     );
@@ -234,7 +234,7 @@ describe("storage", () => {
       },
     };
     const phone = launch(disk, createProviders(40).fetch);
-    expect(await phone.refresh()).toMatchObject([{ unsaved: true }]);
+    expect(await phone.refresh()).toMatchObject([{ cause: "storage" }]);
     expect(await phone.stories()).toHaveLength(2);
     expect(await personalData(records)).toEqual(await personalData(savedRecords()));
 

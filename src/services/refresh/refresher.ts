@@ -1,96 +1,123 @@
 import type { City } from "@/src/data/city/city";
 import { remoteCalendar } from "@/src/data/events/calendarSource";
-import { createGet, type Fetch, messageOf, SourceError } from "@/src/data/network/http";
+import { createGet, type Fetch } from "@/src/data/network/http";
 import type { Database, Store } from "@/src/storage/database";
 
 import { type Observable, observable } from "../app/observable";
 import type { CalendarFactory } from "./calendarRefresh";
+import { isFresh } from "./job";
+import { type Failure, runSource } from "./runSource";
 import { type Source, sourcesOf, type Topic } from "./sources";
+
+export type { Failure };
 
 export type RefresherOptions = {
   city: City;
   database: Database;
   fetch: Fetch;
   now: () => number;
-  conditional?: boolean;
   openCalendar?: CalendarFactory;
   onProblem?: (source: Source, message: string) => void;
   onImageRefused?: (host: string) => void;
 };
 
-/** `unsaved` means that the source answered, but its data could not be stored. */
-export type Failure = { message: string; unsaved: boolean };
-export type SourceStatus = { source: Source; running: boolean; tried: boolean; failure?: Failure };
+/**
+ * Why a refresh was asked for. After a `pull` or a `reconnect`, a refresh that is under way is
+ * followed by another. Only a `pull` overrides `Retry-After`. `background` spends less data.
+ */
+export type Trigger = "routine" | "pull" | "reconnect" | "background";
+
+export type SourceStatus = {
+  source: Source;
+  running: boolean;
+  tried: boolean;
+  successCount: number;
+  failure?: Failure;
+};
 
 export type Refresher = {
   status: Observable<SourceStatus[]>;
   /** Fetches the `forced` topics, and any source that is due or failed last time. Never rejects. */
-  refresh(forced?: Topic[]): Promise<void>;
+  refresh(forced?: Topic[], trigger?: Trigger): Promise<void>;
 };
+
+/** One source's refresh, and the one that is to follow it. */
+type Run = { store: Store; trigger: Trigger; next?: Trigger; done?: Promise<void> };
 
 /** The one way that data comes in. Each source runs alone, and one at a time. */
 export function createRefresher(options: RefresherOptions): Refresher {
-  const { city, database, fetch, now, conditional = true, onImageRefused } = options;
+  const { city, database, fetch, now, onImageRefused } = options;
   const sources = sourcesOf(city, options.openCalendar ?? remoteCalendar);
   const untried = (): SourceStatus[] =>
-    sources.map((source) => ({ source, running: false, tried: false }));
+    sources.map((source) => ({ source, running: false, tried: false, successCount: 0 }));
   const status = observable(untried());
-  const runs = new Map<Source, { store: Store; done: Promise<void> }>();
+  const runs = new Map<Source, Run>();
 
   database.subscribe((key) => key === undefined && status.set(untried()));
+
+  const statusOf = (source: Source): SourceStatus => status.get()[sources.indexOf(source)];
 
   function report(source: Source, store: Store, change: Partial<SourceStatus>): void {
     if (store.signal.aborted) return;
     status.set(status.get().map((old) => (old.source === source ? { ...old, ...change } : old)));
   }
 
-  async function run(source: Source, store: Store): Promise<void> {
-    let failure: Failure | undefined;
+  function liveRun(source: Source): Run | undefined {
+    const run = runs.get(source);
+    return run?.store.signal.aborted ? undefined : run;
+  }
+
+  async function perform(source: Source, run: Run): Promise<void> {
+    const { store } = run;
+    const get = createGet(fetch, store.signal);
+    const onProblem = (message: string): void => options.onProblem?.(source, message);
     report(source, store, { running: true });
-    try {
-      const get = createGet(fetch, store.signal);
-      const onProblem = (message: string): void => options.onProblem?.(source, message);
-      await source.refresh({
-        city,
-        store,
-        get,
-        now: now(),
-        conditional,
-        onProblem,
-        onImageRefused,
-      });
-    } catch (error) {
-      failure = { message: messageOf(error), unsaved: !(error instanceof SourceError) };
+    for (let running = true; running;) {
+      const background = run.trigger === "background";
+      const job = { city, store, get, now: now(), background, onProblem, onImageRefused };
+      const failure = await runSource(source, job, run.trigger === "pull");
+      running = !!run.next && !store.signal.aborted;
+      run.trigger = run.next ?? run.trigger;
+      run.next = undefined;
+      if (!running && runs.get(source) === run) runs.delete(source);
+      const successCount = statusOf(source).successCount + (failure ? 0 : 1);
+      report(source, store, { running, tried: true, failure, successCount });
     }
-    if (runs.get(source)?.store === store) runs.delete(source);
-    report(source, store, { running: false, tried: true, failure });
   }
 
-  async function isDue(source: Source, store: Store): Promise<boolean> {
-    if (status.get().some((one) => one.source === source && one.failure)) return true;
-    const age = now() - Date.parse((await source.fetchedAt(store).catch(() => "")) ?? "");
-    return !(age >= 0 && age < source.maxAgeMs);
+  async function isDue(source: Source, store: Store, trigger: Trigger): Promise<boolean> {
+    if (statusOf(source).failure) return true;
+    const check = { store, now: now(), background: trigger === "background" };
+    if (source.isDue) return source.isDue(check).catch(() => true);
+    return !isFresh(await source.fetchedAt?.(store).catch(() => ""), now(), source.maxAgeMs ?? 0);
   }
 
-  async function refreshSource(source: Source, forced: boolean): Promise<void> {
+  /** Whether the running refresh is not enough: it began too early, or is the frugal kind. */
+  const needsAnother = (run: Run, trigger: Trigger, forced: boolean): boolean =>
+    trigger === "reconnect" || (forced && (trigger === "pull" || run.trigger === "background"));
+
+  async function refreshSource(source: Source, forced: boolean, asked: Trigger): Promise<void> {
+    // A pull is for one topic. The others come along only as they would at any other time.
+    const trigger = asked === "pull" && !forced ? "routine" : asked;
     const store = database.open();
-    const live = (): Promise<void> | undefined => {
-      const current = runs.get(source);
-      return current?.store.signal.aborted ? undefined : current?.done;
-    };
-    if (!live() && !forced && !(await isDue(source, store))) {
-      return report(source, store, { tried: true });
+    const wanted = forced || !!liveRun(source) || (await isDue(source, store, trigger));
+    const running = liveRun(source);
+    if (running) {
+      if (running.next !== "pull" && needsAnother(running, trigger, forced)) running.next = trigger;
+      return running.done;
     }
-    const done = live() ?? run(source, store);
-    if (!live()) runs.set(source, { store, done });
-    return done;
+    if (!wanted || store.signal.aborted) return report(source, store, { tried: true });
+    const run: Run = { store, trigger };
+    runs.set(source, run);
+    run.done = perform(source, run);
+    return run.done;
   }
 
   return {
     status,
-    async refresh(forced = []) {
+    async refresh(forced = [], trigger = "routine") {
       await Promise.all(
-        sources.map((source) => refreshSource(source, forced.includes(source.topic))),
+        sources.map((source) => refreshSource(source, forced.includes(source.topic), trigger)),
       );
     },
   };

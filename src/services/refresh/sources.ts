@@ -9,8 +9,10 @@ import { weatherSlot } from "@/src/storage/weather";
 
 import { type CalendarFactory, calendarSource } from "./calendarRefresh";
 import { refreshFeed } from "./feedNews";
-import type { Job } from "./job";
+import { type DueCheck, isFresh, type Job } from "./job";
 import { refreshWordPress } from "./wordpressNews";
+
+const NEWS_MAX_AGE_MS = 5 * MINUTE_MS;
 
 export type Topic = "news" | "events" | "weather";
 
@@ -19,9 +21,10 @@ export type Source = {
   key: string;
   name: string;
   topic: Topic;
-  /** How old its data may get before a refresh that nobody asked for fetches it again. */
-  maxAgeMs: number;
-  fetchedAt(store: Store): Promise<string | undefined>;
+  /** Whether a refresh that nobody asked for should fetch it. */
+  isDue?(check: DueCheck): Promise<boolean>;
+  maxAgeMs?: number;
+  fetchedAt?(store: Store): Promise<string | undefined>;
   refresh(job: Job): Promise<void>;
 };
 
@@ -30,16 +33,16 @@ export function sourcesOf(city: City, openCalendar: CalendarFactory): Source[] {
     key: "news",
     name: city.newsroom.name,
     topic: "news",
-    maxAgeMs: 5 * MINUTE_MS,
-    fetchedAt: async (store) => (await store.read(newsSlot(city))).checkedAt,
+    isDue: async ({ store, now }) =>
+      !isFresh((await store.read(newsSlot(city))).checkedAt, now, NEWS_MAX_AGE_MS),
     refresh: city.newsroom.kind === "wordpress" ? refreshWordPress : refreshFeed,
   };
   const weather: Source = {
     key: "weather",
     name: "Open-Meteo",
     topic: "weather",
-    maxAgeMs: REFRESH_AFTER_MS,
-    fetchedAt: async (store) => (await store.read(weatherSlot(city)))?.fetchedAt,
+    isDue: async ({ store, now }) =>
+      !isFresh((await store.read(weatherSlot(city)))?.fetchedAt, now, REFRESH_AFTER_MS),
     async refresh({ store, get, now }) {
       await store.write(weatherSlot(city), readForecast(jsonOf(await get(forecastUrl(city))), now));
     },

@@ -1,0 +1,77 @@
+import { problemText } from "@/constants/strings/problems";
+import { type Get, messageOf, SourceError, StatusError } from "@/src/data/network/http";
+import { DAY_MS, MINUTE_MS } from "@/src/data/time/days";
+import type { Store } from "@/src/storage/database";
+import { retryAfterSlot } from "@/src/storage/retryAfter";
+
+import type { Job } from "./job";
+import type { Source } from "./sources";
+
+const MAX_RETRY_AFTER_MS = DAY_MS;
+
+/**
+ * `source`: it could not be reached or read. `storage`: it answered, but the phone would not save
+ * the answer. `app`: anything else, which only `message` can explain.
+ */
+export type Failure = { cause: "source" | "storage" | "app"; message: string; unsaved: boolean };
+
+class WriteError extends Error {}
+
+/** Marks the errors that come from writing, so that no other is blamed on a full disk. */
+function markingWriteErrors(store: Store): Store {
+  const mark = (error: unknown): never => {
+    throw new WriteError(messageOf(error));
+  };
+  return {
+    ...store,
+    write: (slot, value) => store.write(slot, value).catch(mark),
+    writeMany: (records) => store.writeMany(records).catch(mark),
+    update: (slot, change) => store.update(slot, change).catch(mark),
+  };
+}
+
+function failureOf(error: unknown): Failure {
+  const message = messageOf(error);
+  if (error instanceof SourceError) return { cause: "source", message, unsaved: false };
+  const unsaved = error instanceof WriteError;
+  return { cause: unsaved ? "storage" : "app", message, unsaved };
+}
+
+/** Refreshes one source, unless its `Retry-After` still runs and this is no pull. Never rejects. */
+export async function runSource(
+  source: Source,
+  job: Job,
+  pulled: boolean,
+): Promise<Failure | undefined> {
+  const { now } = job;
+  const store = markingWriteErrors(job.store);
+  const slot = retryAfterSlot(source.key);
+  let refusal: StatusError | undefined;
+
+  // Once the source has asked for a rest, the remaining requests of this refresh are not sent.
+  const get: Get = async (url, options) => {
+    if (refusal) throw refusal;
+    try {
+      return await job.get(url, options);
+    } catch (error) {
+      if (error instanceof StatusError && (error.retryAfterMs ?? 0) > 0) {
+        refusal = error;
+        const until = now + Math.min(error.retryAfterMs ?? 0, MAX_RETRY_AFTER_MS);
+        await store.write(slot, { since: now, until });
+      }
+      throw error;
+    }
+  };
+
+  try {
+    const wait = await store.read(slot);
+    if (wait && !pulled && wait.since <= now && now < wait.until) {
+      throw new SourceError(problemText.askedToWait(Math.ceil((wait.until - now) / MINUTE_MS)));
+    }
+    await source.refresh({ ...job, store, get });
+    if (wait && !refusal) await store.remove([slot.key]);
+    return undefined;
+  } catch (error) {
+    return failureOf(error);
+  }
+}
