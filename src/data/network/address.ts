@@ -27,6 +27,13 @@ export const domainOf = (address: string): string => hostOf(address).replace(/^w
 
 export const withoutScheme = (address: string): string => address.replace(/^https?:\/\//i, "");
 
+/** The same for every spelling of one page's address, whatever tracking was added to it. */
+export function addressKey(address: string): string {
+  const [, page, query = ""] = /^([^?#]*)(?:\?([^#]*))?/.exec(withoutScheme(address)) ?? [];
+  const parameters = query.split("&").filter((pair) => pair && !pair.startsWith("utm_"));
+  return [page.replace(/^www\.|\/$/g, "").toLowerCase(), ...parameters].join("?");
+}
+
 /** Adds parameters to an address, ahead of any fragment. Values stay text. */
 export function withQuery(address: string, parameters: Record<string, string | number>): string {
   const query = Object.entries(parameters)

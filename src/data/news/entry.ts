@@ -7,6 +7,8 @@ export type Entry = {
   /** Plain text, and empty when the story has none. */
   title: string;
   url: string;
+  /** What relative addresses in the body are resolved against, when that is not `url`. */
+  baseUrl?: string;
   author?: string;
   published?: number;
   html: string;
