@@ -1,11 +1,12 @@
 import headlineFont from "@expo-google-fonts/source-serif-4/700Bold/SourceSerif4_700Bold.ttf";
 import iconFont from "@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf";
-import { DefaultTheme } from "@react-navigation/native";
+import { DarkTheme, DefaultTheme } from "@react-navigation/native";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { type ReactElement, useEffect } from "react";
+import { useColorScheme } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { ICON_FONT } from "@/constants/icons";
@@ -26,8 +27,9 @@ const App = (): ReactElement => {
   });
   useEffect(() => startForeground(), []);
   useEffect(() => void setBackgroundColorAsync(page), [page]);
+  const theme = useColorScheme() === "dark" ? DarkTheme : DefaultTheme;
   const colors = {
-    ...DefaultTheme.colors,
+    ...theme.colors,
     background: page,
     card,
     text: ink,
@@ -41,7 +43,7 @@ const App = (): ReactElement => {
         {(fontsLoaded || fontError) && (
           <Navigation
             linking={linking}
-            theme={{ ...DefaultTheme, colors }}
+            theme={{ ...theme, colors }}
             documentTitle={{ formatter: () => city.name }}
           />
         )}

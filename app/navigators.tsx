@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { createStaticNavigation } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
+import { HEADLINE_FONT } from "@/constants/theme";
 import DiningScreen from "@/src/components/dining/DiningScreen";
 import RestaurantScreen from "@/src/components/dining/RestaurantScreen";
 import EventScreen from "@/src/components/events/EventScreen";
@@ -11,7 +12,8 @@ import MoreScreen from "@/src/components/more/MoreScreen";
 import PrivacyScreen from "@/src/components/more/PrivacyScreen";
 import WidgetsScreen from "@/src/components/more/WidgetsScreen";
 import ScreenFrame from "@/src/components/navigation/ScreenFrame";
-import TabBar from "@/src/components/navigation/TabBar";
+import { platformStackOptions } from "@/src/components/navigation/stackOptions";
+import TabBar, { tabOptions } from "@/src/components/navigation/TabBar";
 import NewsScreen from "@/src/components/news/NewsScreen";
 import NotificationsScreen from "@/src/components/notifications/NotificationsScreen";
 import ListeningScreen from "@/src/components/player/ListeningScreen";
@@ -22,8 +24,10 @@ import ReportScreen from "@/src/components/reports/ReportScreen";
 import SearchScreen from "@/src/components/search/SearchScreen";
 import WeatherScreen from "@/src/components/weather/WeatherScreen";
 
+const OWN_HEADER = { headerShown: false };
+
 const Tabs = createBottomTabNavigator({
-  screenOptions: { headerShown: false },
+  screenOptions: tabOptions,
   screenLayout: ({ children }) => <ScreenFrame>{children}</ScreenFrame>,
   tabBar: (props) => <TabBar {...props} />,
   screens: {
@@ -37,19 +41,37 @@ const Tabs = createBottomTabNavigator({
 
 const Root = createNativeStackNavigator({
   initialRouteName: "Tabs",
-  screenOptions: { headerShown: false },
+  screenOptions: ({ theme }) => ({
+    // A screen gives its own title, through `Screen`.
+    title: "",
+    headerStyle: { backgroundColor: theme.colors.background },
+    headerTintColor: theme.colors.text,
+    headerTitleStyle: { fontFamily: HEADLINE_FONT, fontSize: 22, fontWeight: "normal" },
+    headerShadowVisible: false,
+    headerBackButtonDisplayMode: "minimal",
+    ...platformStackOptions,
+  }),
   screenLayout: ({ route, children }) => (
-    <ScreenFrame footer={route.name !== "Tabs" && route.name !== "Player"}>{children}</ScreenFrame>
+    <ScreenFrame
+      footer={route.name !== "Tabs" && route.name !== "Player"}
+      keepsState={route.name === "Tabs" || route.name === "Listen" || route.name === "About"}
+    >
+      {children}
+    </ScreenFrame>
   ),
   screens: {
-    Tabs: { screen: Tabs },
-    Reader: { screen: ReaderScreen, linking: "story/:id" },
+    Tabs: { screen: Tabs, options: OWN_HEADER },
+    Reader: { screen: ReaderScreen, linking: "story/:id", options: OWN_HEADER },
     Search: { screen: SearchScreen, linking: "search" },
-    Listen: { screen: ListenLink, linking: "listen", options: { animation: "none" } },
+    Listen: {
+      screen: ListenLink,
+      linking: "listen",
+      options: { ...OWN_HEADER, animation: "none" },
+    },
     Player: {
       screen: PlayerScreen,
       linking: "player",
-      options: { animation: "slide_from_bottom" },
+      options: { ...OWN_HEADER, animation: "slide_from_bottom" },
     },
     Event: { screen: EventScreen, linking: "event/:id" },
     Restaurant: { screen: RestaurantScreen, linking: "restaurant/:id" },

@@ -4,6 +4,9 @@ const light = {
   ink: "#16181D",
   soft: "#565B66",
   line: "#DDDFE5",
+  /** A segmented control's ground, and its chosen segment, which is always the lighter. */
+  track: "#DDDFE5",
+  selected: "#FFFFFF",
   news: "#3F51A3",
   trending: "#A8420C",
   events: "#186B4A",
@@ -23,6 +26,8 @@ export const palettes: Record<Scheme, Palette> = {
     ink: "#F2F3F5",
     soft: "#AEB3BE",
     line: "#33363E",
+    track: "#1D1F25",
+    selected: "#474B57",
     news: "#A9B8F5",
     trending: "#FFB287",
     events: "#7FD8AE",

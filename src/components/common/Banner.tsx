@@ -8,18 +8,21 @@ import AppText from "./AppText";
 import Notice from "./Notice";
 import Touch from "./Touch";
 
+/** A banner does not scroll away, so at large text it must leave room for the screen under it. */
+const MAX_SCALE = 1.4;
+
 type Props = { message: string; action?: string; onPress?: () => void };
 
 const Banner = ({ message, action, onPress }: Props): ReactElement => {
   const colors = useColors();
   return (
     <View style={[styles.banner, { backgroundColor: colors.card, borderColor: colors.trending }]}>
-      <Notice kind="detail" style={styles.message}>
+      <Notice kind="detail" maxScale={MAX_SCALE} style={styles.message}>
         {message}
       </Notice>
       {action && (
         <Touch onPress={onPress}>
-          <AppText kind="strong" tone="news">
+          <AppText kind="strong" tone="news" maxScale={MAX_SCALE}>
             {action}
           </AppText>
         </Touch>
@@ -40,7 +43,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS,
     borderWidth: 1,
   },
-  message: { paddingVertical: 12 },
+  message: { paddingVertical: 8 },
 });
 
 export default Banner;

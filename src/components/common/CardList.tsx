@@ -1,30 +1,54 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { useScrollToTop } from "@react-navigation/native";
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
 
 import { GAP, GUTTER } from "@/constants/theme";
 import type { Refresh } from "@/src/hooks/useRefresh";
 
-type Props<T> = Pick<FlashListProps<T>, "data" | "renderItem" | "keyExtractor" | "getItemType"> & {
+import { useScrollAnchor } from "./useScrollAnchor";
+
+type Props<T> = Pick<FlashListProps<T>, "data" | "renderItem" | "getItemType"> & {
+  keyExtractor: (item: T) => string;
   /** Scrolls with the list, so that large text never leaves the list without room. */
   header: ReactNode;
+  footer?: ReactElement;
   refresh?: Refresh;
+  /** When this changes the list is another list, and starts at its top. */
+  scrollResetKey?: string;
 };
 
 const Gap = (): ReactElement => <View style={styles.gap} />;
 
-const CardList = <T,>({ header, refresh, ...list }: Props<T>): ReactElement => (
-  <FlashList
-    {...list}
-    ListHeaderComponent={<View style={styles.header}>{header}</View>}
-    ItemSeparatorComponent={Gap}
-    contentContainerStyle={styles.content}
-    keyboardShouldPersistTaps="handled"
-    maintainVisibleContentPosition={{ disabled: true }}
-    refreshing={refresh?.pulled}
-    onRefresh={refresh?.refresh}
-  />
-);
+const CardList = <T,>({
+  header,
+  footer,
+  refresh,
+  scrollResetKey,
+  ...props
+}: Props<T>): ReactElement => {
+  const list = useRef<FlashListRef<T>>(null);
+  const holdPlace = useScrollAnchor(list, props.keyExtractor, scrollResetKey);
+  useScrollToTop(list);
+  useEffect(() => list.current?.scrollToTop(), [scrollResetKey]);
+  return (
+    <FlashList
+      {...props}
+      ref={list}
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListFooterComponent={footer}
+      ItemSeparatorComponent={Gap}
+      contentContainerStyle={styles.content}
+      keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
+      maintainVisibleContentPosition={{ disabled: true }}
+      onScroll={holdPlace}
+      onCommitLayoutEffect={holdPlace}
+      refreshing={refresh?.pulled}
+      onRefresh={refresh?.refresh}
+    />
+  );
+};
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: GUTTER, paddingBottom: GUTTER },

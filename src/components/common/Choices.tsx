@@ -22,7 +22,7 @@ const Choices = <T,>({ label, options, value, onChange }: ChoiceProps<T>): React
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.group, { backgroundColor: colors.line }]}
+      style={[styles.group, { backgroundColor: colors.track }]}
     >
       {options.map((option) => {
         const chosen = option.value === value;
@@ -34,8 +34,8 @@ const Choices = <T,>({ label, options, value, onChange }: ChoiceProps<T>): React
             onPress={() => onChange(option.value)}
             style={[
               styles.option,
-              { borderColor: colors.line },
-              chosen && { backgroundColor: colors.card },
+              { borderColor: colors.track },
+              chosen && { backgroundColor: colors.selected },
             ]}
           >
             <AppText kind={chosen ? "strong" : "body"}>{option.label}</AppText>

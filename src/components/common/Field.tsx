@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, Ref } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 
 import { RADIUS, TOUCH_TARGET } from "@/constants/theme";
@@ -7,11 +7,9 @@ import { SYSTEM_SCALES_TEXT, useFontScale } from "@/src/hooks/useFontScale";
 
 import Notice from "./Notice";
 
-const Field = ({
-  label,
-  error,
-  ...input
-}: TextInputProps & { label: string; error?: string }): ReactElement => {
+type Props = TextInputProps & { label: string; error?: string; ref?: Ref<TextInput> };
+
+const Field = ({ label, error, ...input }: Props): ReactElement => {
   const colors = useColors();
   const fontScale = useFontScale();
   const look = {

@@ -1,20 +1,20 @@
-import { type ComponentProps, type ReactElement, useEffect } from "react";
-import { AccessibilityInfo, Platform, View } from "react-native";
+import { useIsFocused } from "@react-navigation/native";
+import type { ComponentProps, ReactElement } from "react";
+import { Platform, View } from "react-native";
+
+import { useAnnouncement } from "@/src/hooks/useAnnouncement";
 
 import AppText from "./AppText";
 
-/** Text that a screen reader says once, when it appears. */
-const Notice = ({
-  children,
-  style,
-  ...rest
-}: ComponentProps<typeof AppText> & { children: string }): ReactElement => {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(children), [children]);
+type Props = ComponentProps<typeof AppText> & { children: string };
+
+/** Text that a screen reader says once, when it first comes into view. */
+const Notice = ({ children, ...rest }: Props): ReactElement => {
+  const isFocused = useIsFocused();
+  useAnnouncement(children, isFocused);
   return (
-    <View role={Platform.OS === "web" ? "alert" : undefined} style={{ flexShrink: 1 }}>
-      <AppText style={style} {...rest}>
-        {children}
-      </AppText>
+    <View role={Platform.OS === "web" && isFocused ? "alert" : undefined} style={{ flexShrink: 1 }}>
+      <AppText {...rest}>{children}</AppText>
     </View>
   );
 };

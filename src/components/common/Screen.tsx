@@ -1,20 +1,20 @@
-import { useNavigation } from "@react-navigation/native";
-import type { ReactElement, ReactNode } from "react";
+import { useHeaderHeight } from "@react-navigation/elements";
+import { useNavigation, useScrollToTop } from "@react-navigation/native";
+import { type ReactElement, type ReactNode, useLayoutEffect, useRef } from "react";
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { commonText } from "@/constants/strings/common";
 import { COLUMN_WIDTH, GAP, GUTTER, type Tone } from "@/constants/theme";
 import { useColors } from "@/src/hooks/useColors";
 import type { Refresh } from "@/src/hooks/useRefresh";
 
-import AppText from "./AppText";
-import IconButton from "./IconButton";
+import ScreenHeader, { type HeaderProps } from "./ScreenHeader";
 
-type Props = {
-  title?: string;
+type Props = HeaderProps & {
+  /** The screen is under the system's header, which has Back and shows only `title`. */
   back?: boolean;
-  actions?: ReactNode;
+  /** Stays under the header, in view wherever the content is scrolled to. */
+  banner?: ReactNode;
   ground?: Tone;
   /** The children scroll by themselves. */
   bare?: boolean;
@@ -23,38 +23,46 @@ type Props = {
 };
 
 const Screen = ({
-  title,
   back,
-  actions,
+  banner,
   ground = "page",
   bare,
   refresh,
   children,
+  ...header
 }: Props): ReactElement => {
   const navigation = useNavigation();
   const backgroundColor = useColors()[ground];
-  const { top } = useSafeAreaInsets();
+  const { left, right } = useSafeAreaInsets();
+  const headerHeight = useHeaderHeight();
+  const scrollView = useRef<ScrollView>(null);
+  useScrollToTop(scrollView);
+  const { title = "" } = header;
+  useLayoutEffect(() => {
+    if (back) navigation.setOptions({ title });
+  }, [back, navigation, title]);
+
   const pull = refresh && (
     <RefreshControl refreshing={refresh.pulled} onRefresh={refresh.refresh} />
   );
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor }]}>
-      <View style={[styles.fill, styles.column, { paddingTop: top }]}>
-        <View style={[styles.header, back && styles.withBack]}>
-          {back && <IconButton name="back" label={commonText.back} onPress={navigation.goBack} />}
-          <View style={styles.fill}>
-            {title && (
-              <AppText kind="title" role="heading">
-                {title}
-              </AppText>
-            )}
-          </View>
-          {actions}
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={back ? headerHeight : 0}
+      style={[styles.fill, { backgroundColor, paddingLeft: left, paddingRight: right }]}
+    >
+      <View style={[styles.fill, styles.column]}>
+        {!back && <ScreenHeader {...header} />}
+        <View style={styles.banner}>
+          {banner}
+          {/* With the gap, this leaves a margin only when the banner draws something. */}
+          <View />
         </View>
         {bare ? (
           children
         ) : (
           <ScrollView
+            ref={scrollView}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             refreshControl={pull}
@@ -71,14 +79,7 @@ const Screen = ({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { width: "100%", maxWidth: COLUMN_WIDTH, alignSelf: "center" },
-  header: {
-    flexDirection: "row",
-    alignItems: "center",
-    minHeight: 64,
-    paddingLeft: GUTTER,
-    paddingRight: 6,
-  },
-  withBack: { paddingLeft: 4 },
+  banner: { paddingHorizontal: GUTTER, gap: 8 },
   content: { padding: GUTTER, paddingTop: 0, gap: GAP },
 });
 

@@ -13,10 +13,10 @@ type Props = { title: string; onClose: () => void; children: ReactNode };
 
 const Sheet = ({ title, onClose, children }: Props): ReactElement => {
   const { page } = useColors();
-  const { bottom } = useSafeAreaInsets();
+  const { bottom, left, right } = useSafeAreaInsets();
   return (
     <Modal transparent animationType="fade" aria-label={title} onRequestClose={onClose}>
-      <View style={styles.shade}>
+      <View style={[styles.shade, { paddingLeft: left, paddingRight: right }]}>
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.outside} />
         <View style={[styles.sheet, { backgroundColor: page, paddingBottom: bottom }]}>
           <View style={styles.head}>

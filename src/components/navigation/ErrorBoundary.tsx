@@ -1,8 +1,8 @@
 import { Component, type ReactNode } from "react";
+import { ScrollView, StyleSheet } from "react-native";
 
 import { commonText } from "@/constants/strings/common";
 import Empty from "@/src/components/common/Empty";
-import Screen from "@/src/components/common/Screen";
 
 type Props = { onLeave: () => void; children: ReactNode };
 type State = { failed: boolean };
@@ -22,14 +22,16 @@ export default class ErrorBoundary extends Component<Props, State> {
       this.setState({ failed: false });
     };
     return (
-      <Screen>
+      <ScrollView contentContainerStyle={styles.centred}>
         <Empty
           message={commonText.crashed}
           hint={commonText.crashedHint}
           action={commonText.backToNews}
           onPress={leave}
         />
-      </Screen>
+      </ScrollView>
     );
   }
 }
+
+const styles = StyleSheet.create({ centred: { flexGrow: 1, justifyContent: "center" } });

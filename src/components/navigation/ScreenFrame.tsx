@@ -1,26 +1,37 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import MiniBar from "@/src/components/player/MiniBar";
+import { useClearCount } from "@/src/hooks/useClearCount";
+import { useColors } from "@/src/hooks/useColors";
 
 import ErrorBoundary from "./ErrorBoundary";
+import { coveredScreenStyle } from "./stackOptions";
 import Toast from "./Toast";
 
-/** Around every screen. One without the tab bar under it gets its own `footer`. */
-const ScreenFrame = ({
-  footer,
-  children,
-}: {
+type Props = {
+  /** No tab bar is under this screen, so it needs its own toast and mini-bar. */
   footer?: boolean;
+  /** Clear all data starts every other screen afresh. */
+  keepsState?: boolean;
   children: ReactNode;
-}): ReactElement => {
+};
+
+/** Around every screen. */
+const ScreenFrame = ({ footer, keepsState, children }: Props): ReactElement => {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const clearCount = useClearCount();
+  const { page } = useColors();
   const { bottom } = useSafeAreaInsets();
   return (
-    <View style={{ flex: 1 }}>
-      <ErrorBoundary onLeave={() => navigation.navigate("Tabs", { screen: "News" }, { pop: true })}>
+    <View style={[{ flex: 1, backgroundColor: page }, !isFocused && coveredScreenStyle]}>
+      <ErrorBoundary
+        key={keepsState ? undefined : clearCount}
+        onLeave={() => navigation.navigate("Tabs", { screen: "News" }, { pop: true })}
+      >
         {children}
       </ErrorBoundary>
       {footer && <Toast />}

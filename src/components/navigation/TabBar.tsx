@@ -1,15 +1,19 @@
-import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import {
+  BottomTabBar,
+  type BottomTabBarProps,
+  type BottomTabNavigationOptions,
+} from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import { commonText } from "@/constants/strings/common";
-import AppText from "@/src/components/common/AppText";
+import { palettes } from "@/constants/theme";
 import Icon from "@/src/components/common/Icon";
-import Touch from "@/src/components/common/Touch";
 import MiniBar from "@/src/components/player/MiniBar";
-import { useColors } from "@/src/hooks/useColors";
 
 import Toast from "./Toast";
+
+const HEIGHT = 56;
 
 const ICONS = {
   News: "news",
@@ -19,52 +23,32 @@ const ICONS = {
   More: "more",
 } as const;
 
-const TabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactElement => {
-  const colors = useColors();
-  const look = {
-    backgroundColor: colors.card,
-    borderColor: colors.line,
-    paddingBottom: insets.bottom,
-  };
-  return (
-    <View>
-      <Toast />
-      <MiniBar />
-      <View role="tablist" style={[styles.bar, look]}>
-        {state.routes.map(({ key, name, params }, index) => {
-          const tab = name as keyof typeof ICONS;
-          const selected = index === state.index;
-          const tone = selected ? "news" : "soft";
-          return (
-            <Touch
-              key={key}
-              role="tab"
-              aria-label={commonText.tabs[tab]}
-              aria-selected={selected}
-              onPress={() => navigation.navigate(name, params)}
-              style={styles.tab}
-            >
-              <Icon name={ICONS[tab]} color={colors[tone]} />
-              <AppText
-                kind="caption"
-                tone={tone}
-                maxScale={1.1}
-                style={selected && styles.selected}
-              >
-                {commonText.tabs[tab]}
-              </AppText>
-            </Touch>
-          );
-        })}
-      </View>
-    </View>
-  );
+type Tab = {
+  route: { name: string };
+  navigation: { isFocused(): boolean };
+  theme: { dark: boolean };
 };
 
-const styles = StyleSheet.create({
-  bar: { flexDirection: "row", borderTopWidth: StyleSheet.hairlineWidth },
-  tab: { flex: 1, alignItems: "center", paddingVertical: 6 },
-  selected: { fontWeight: "700" },
-});
+export function tabOptions({ route, navigation, theme }: Tab): BottomTabNavigationOptions {
+  const name = route.name as keyof typeof ICONS;
+  return {
+    headerShown: false,
+    title: commonText.tabs[name],
+    tabBarIcon: ({ color, size }) => <Icon name={ICONS[name]} color={color} size={size} />,
+    tabBarInactiveTintColor: palettes[theme.dark ? "dark" : "light"].soft,
+    // Five labels any larger would be cut off on a small phone. A long press enlarges one on iOS.
+    tabBarAllowFontScaling: false,
+    tabBarLabelStyle: { fontSize: 13, fontWeight: navigation.isFocused() ? "700" : "400" },
+  };
+}
+
+/** React Navigation's tab bar, with the toast and the mini-bar above it. */
+const TabBar = (props: BottomTabBarProps): ReactElement => (
+  <View>
+    <Toast />
+    <MiniBar />
+    <BottomTabBar {...props} style={{ height: HEIGHT + props.insets.bottom }} />
+  </View>
+);
 
 export default TabBar;

@@ -1,8 +1,9 @@
 import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { GAP } from "@/constants/theme";
+import { GAP, GUTTER } from "@/constants/theme";
 import Notice from "@/src/components/common/Notice";
 import { useColors } from "@/src/hooks/useColors";
 import { useObserved } from "@/src/hooks/useStored";
@@ -12,10 +13,20 @@ const Toast = (): ReactElement | null => {
   const message = useObserved(toast);
   const focused = useIsFocused();
   const { ink } = useColors();
+  const { left, right } = useSafeAreaInsets();
   if (!message || !focused) return null;
   return (
-    <View style={{ backgroundColor: ink, padding: GAP }}>
-      <Notice tone="card">{message}</Notice>
+    <View
+      style={{
+        backgroundColor: ink,
+        padding: GAP,
+        paddingLeft: GUTTER + left,
+        paddingRight: GUTTER + right,
+      }}
+    >
+      <Notice tone="card" maxScale={1.4}>
+        {message}
+      </Notice>
     </View>
   );
 };

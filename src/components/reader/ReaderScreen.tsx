@@ -3,6 +3,7 @@ import fonts from "generated:reader-fonts";
 import type { ReactElement } from "react";
 
 import { newsText } from "@/constants/strings/news";
+import BackButton from "@/src/components/common/BackButton";
 import Empty from "@/src/components/common/Empty";
 import IconButton from "@/src/components/common/IconButton";
 import Screen from "@/src/components/common/Screen";
@@ -29,7 +30,7 @@ const ReaderScreen = ({ route }: StaticScreenProps<{ id: string }>): ReactElemen
   if (!article) {
     const hint = isError ? newsText.notLoaded : newsText.withdrawn;
     return (
-      <Screen back ground="card">
+      <Screen ground="card" leading={<BackButton />}>
         <Empty
           waiting={awaited}
           message={newsText.unavailable}
@@ -61,7 +62,7 @@ const ReaderScreen = ({ route }: StaticScreenProps<{ id: string }>): ReactElemen
     </>
   );
   return (
-    <Screen back bare ground="card" actions={actions}>
+    <Screen bare ground="card" leading={<BackButton />} actions={actions}>
       <PageView html={html} title={story.title} background={colors.card} />
     </Screen>
   );

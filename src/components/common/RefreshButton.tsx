@@ -1,0 +1,37 @@
+import { type ReactElement, useEffect, useState } from "react";
+import { ActivityIndicator, StyleSheet } from "react-native";
+
+import { commonText } from "@/constants/strings/common";
+import { useColors } from "@/src/hooks/useColors";
+import type { Refresh } from "@/src/hooks/useRefresh";
+
+import Icon from "./Icon";
+import Touch from "./Touch";
+
+/** A refresh that ends sooner than this would seem not to have happened. */
+const LEAST_SPIN_MS = 700;
+
+/** Pull to refresh, for those who cannot pull. */
+const RefreshButton = ({ refresh }: { refresh: Refresh }): ReactElement => {
+  const colors = useColors();
+  const [justPressed, setJustPressed] = useState(false);
+  useEffect(() => {
+    if (!justPressed) return;
+    const timer = setTimeout(() => setJustPressed(false), LEAST_SPIN_MS);
+    return () => clearTimeout(timer);
+  }, [justPressed]);
+  const busy = justPressed || refresh.pulled;
+  const press = (): void => {
+    setJustPressed(true);
+    refresh.refresh();
+  };
+  return (
+    <Touch aria-label={commonText.refresh} aria-busy={busy} onPress={press} style={styles.button}>
+      {busy ? <ActivityIndicator aria-hidden color={colors.news} /> : <Icon name="refresh" />}
+    </Touch>
+  );
+};
+
+const styles = StyleSheet.create({ button: { alignItems: "center" } });
+
+export default RefreshButton;
