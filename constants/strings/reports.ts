@@ -1,7 +1,8 @@
 export const reportText = {
   title: "311 Report",
   emergency: "In an emergency, call 911.",
-  intro: "Submit opens the city’s own site. Your report is only sent when you finish it there.",
+  willCarryOver: "Submit opens the city’s site. Your report is only sent when you finish it there.",
+  willCopy: "Submit copies your report and opens the city’s site. Paste it there to send it.",
   category: "Category",
   categories: { pothole: "Pothole", graffiti: "Graffiti", trash: "Missed trash", other: "Other" },
   description: "Description",
@@ -12,6 +13,11 @@ export const reportText = {
   locating: "Finding your location…",
   locationDenied: "Location access is off. Type the location instead.",
   locationFailed: "Your location could not be found. Type it instead.",
+  locationRough: "This position is only rough. Add a street or a landmark.",
+  roughly: {
+    us: (miles: number, position: string): string => `Within about ${miles} mi of ${position}`,
+    metric: (km: number, position: string): string => `Within about ${km} km of ${position}`,
+  },
   tooShort: (least: number): string => `Describe the problem in at least ${least} characters`,
   tooLong: (most: number, length: number): string =>
     `Use at most ${most} characters; this has ${length}`,
@@ -28,5 +34,5 @@ export const reportText = {
   sendAgain: "Open the city’s site",
   delete: "Delete",
   deleteReport: (category: string): string => `Delete ${category} report`,
-  confirmDelete: "Delete this report from this device?",
+  confirmDelete: "This removes it from this device only.",
 };

@@ -13,13 +13,20 @@ import Heading from "@/src/components/common/Heading";
 import Picker from "@/src/components/common/Picker";
 import Screen from "@/src/components/common/Screen";
 import ToggleRow from "@/src/components/common/ToggleRow";
-import { cuisinesOf, filterRestaurants, type Restaurant, spin } from "@/src/data/dining/restaurant";
-import { useStored } from "@/src/hooks/useStored";
+import {
+  cuisinesOf,
+  type DiningFilters,
+  filterRestaurants,
+  type Restaurant,
+  spin,
+} from "@/src/data/dining/restaurant";
+import { useFavouriteIds } from "@/src/hooks/useDining";
 import { city } from "@/src/services/app/environment";
-import { favouritesSlot } from "@/src/storage/personal";
 
 import RestaurantCard from "./RestaurantCard";
 import SpinResult from "./SpinResult";
+
+type Filters = Omit<DiningFilters, "ids"> & { onlyFavourites: boolean };
 
 const withAll = (names: string[]): Option<string | undefined>[] => [
   { value: undefined, label: commonText.all },
@@ -27,17 +34,17 @@ const withAll = (names: string[]): Option<string | undefined>[] => [
 ];
 
 const DiningScreen = (): ReactElement => {
-  const [query, setQuery] = useState("");
-  const [village, setVillage] = useState<string>();
-  const [cuisine, setCuisine] = useState<string>();
-  const [onlyFavourites, setOnlyFavourites] = useState(false);
-  const [spun, setSpun] = useState<{ pick?: Restaurant; count: number }>({ count: 0 });
-  const favourites = useStored(favouritesSlot);
-  const ids = onlyFavourites
-    ? new Set(favourites?.map(({ restaurantId }) => restaurantId))
-    : undefined;
+  const [filters, setFilters] = useState<Filters>({ query: "", onlyFavourites: false });
+  /** A pick shows only under the filters that it was spun with. */
+  const [spun, setSpun] = useState<{ pick?: Restaurant; under?: Filters; count: number }>({
+    count: 0,
+  });
+  const favouriteIds = useFavouriteIds();
+  const { query, village, cuisine, onlyFavourites } = filters;
+  const ids = onlyFavourites ? favouriteIds : undefined;
   const matches = filterRestaurants(city.restaurants, { query, village, cuisine, ids });
   const { pick, count } = spun;
+  const change = (changes: Partial<Filters>): void => setFilters({ ...filters, ...changes });
 
   const header = (
     <>
@@ -45,7 +52,7 @@ const DiningScreen = (): ReactElement => {
         label={diningText.search}
         placeholder={diningText.searchPlaceholder}
         value={query}
-        onChangeText={setQuery}
+        onChangeText={(text) => change({ query: text })}
         autoCorrect={false}
         returnKeyType="search"
       />
@@ -54,27 +61,31 @@ const DiningScreen = (): ReactElement => {
           label={diningText.village}
           options={withAll(city.villages)}
           value={village}
-          onChange={setVillage}
+          onChange={(value) => change({ village: value })}
         />
         <Picker
           label={diningText.cuisine}
           options={withAll(cuisinesOf(city.restaurants))}
           value={cuisine}
-          onChange={setCuisine}
+          onChange={(value) => change({ cuisine: value })}
         />
       </View>
       <ToggleRow
         label={diningText.favourites}
         value={onlyFavourites}
-        onChange={setOnlyFavourites}
+        onChange={(on) => change({ onlyFavourites: on })}
       />
       <ActionRow
         main
         label={diningText.spin}
         icon="dice"
-        onPress={() => setSpun({ pick: spin(matches, pick) ?? pick, count: count + 1 })}
+        onPress={() =>
+          setSpun({ pick: spin(matches, pick) ?? pick, under: filters, count: count + 1 })
+        }
       />
-      {pick && matches.includes(pick) && <SpinResult key={count} pick={pick} />}
+      {pick && spun.under === filters && matches.includes(pick) && (
+        <SpinResult key={count} pick={pick} />
+      )}
       {matches.length === 0 ? (
         <Empty key={`none-${count}`} message={diningText.noMatches} />
       ) : (

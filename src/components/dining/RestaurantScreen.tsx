@@ -8,15 +8,13 @@ import Empty from "@/src/components/common/Empty";
 import Facts from "@/src/components/common/Facts";
 import Screen from "@/src/components/common/Screen";
 import ToggleRow from "@/src/components/common/ToggleRow";
-import { useStored } from "@/src/hooks/useStored";
+import { setFavourite, useFavouriteIds } from "@/src/hooks/useDining";
 import { city } from "@/src/services/app/environment";
 import { openDirections, openLink } from "@/src/services/links/externalLinks";
-import { setFavourite } from "@/src/services/dining/favourites";
-import { favouritesSlot } from "@/src/storage/personal";
 
 const RestaurantScreen = ({ route }: StaticScreenProps<{ id: string }>): ReactElement => {
   const { id } = route.params;
-  const favourite = !!useStored(favouritesSlot)?.some(({ restaurantId }) => restaurantId === id);
+  const favourite = useFavouriteIds().has(id);
   const restaurant = city.restaurants.find((one) => one.id === id);
   if (!restaurant) {
     return (

@@ -21,6 +21,26 @@ test("a spin repeats only when there is one match", () => {
 });
 
 test("directions use the address when there are no coordinates", () => {
-  expect(destinationOf(all[0], "Test City")).toBe("1 Elm St, Test City");
+  expect(destinationOf(all[0], "Test City")).toBe("1 Elm St, Millbrook, Test City");
+  expect(destinationOf({ ...all[0], address: "1 Elm St, Millbrook" }, "Test City")).toBe(
+    "1 Elm St, Millbrook, Test City",
+  );
   expect(destinationOf({ ...all[0], lat: 0, lon: 1 }, "Test City")).toBe("0,1");
+});
+
+test.each([
+  ["millbrook diner", ["Millbrook Diner", "Millbrook Diner Two", "Old Millbrook Diner", "Lotus"]],
+  ["pf chow", ["P.F. Chow's"]],
+  ["P.F. Chow’s", ["P.F. Chow's"]],
+  ["p f chow", ["P.F. Chow's"]],
+  ["bar and grill", ["Oak Bar & Grill", "Elm Bar and Grill"]],
+  ["bar & grill", ["Oak Bar & Grill", "Elm Bar and Grill"]],
+])("a search for %s puts the closest name first", (query, found) => {
+  const diners = ["Lotus", "Old Millbrook Diner", "Millbrook Diner Two", "Millbrook Diner"];
+  const others = ["P.F. Chow's", "Oak Bar & Grill", "Elm Bar and Grill"];
+  const list = [
+    ...diners.map((name) => ({ ...all[0], name })),
+    ...others.map((name) => ({ ...all[0], name, cuisines: [] })),
+  ];
+  expect(filterRestaurants(list, { query }).map(({ name }) => name)).toEqual(found);
 });

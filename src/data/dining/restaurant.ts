@@ -26,27 +26,46 @@ export type DiningFilters = {
   ids?: Set<string>;
 };
 
-const searchTexts = new WeakMap<Restaurant, string>();
+/** As a name is typed on a phone: "P.F. Chow's Bar & Grill" is "pf chows bar and grill". */
+const asTyped = (text: string): string =>
+  queryWords(fold(text).replace(/[.']/g, "").replace(/[&+]/g, " and ")).join(" ");
 
-function searchText(restaurant: Restaurant): string {
-  const { name, village, cuisines, address } = restaurant;
+type SearchText = { name: string; all: string };
+const searchTexts = new WeakMap<Restaurant, SearchText>();
+
+function searchTextOf(restaurant: Restaurant): SearchText {
   let text = searchTexts.get(restaurant);
-  if (text === undefined) {
-    text = fold([name, name.replace(/['’]/g, ""), village, ...cuisines, address].join("\n"));
+  if (!text) {
+    const { name, village, cuisines, address } = restaurant;
+    const written = [name, village, ...cuisines, address].join(" ");
+    text = { name: asTyped(name), all: `${asTyped(written)} ${fold(written)}` };
     searchTexts.set(restaurant, text);
   }
   return text;
 }
 
+/** The exact name first, then names that start with the query, then names that hold its words. */
+function searchRestaurants(all: Restaurant[], query: string): Restaurant[] {
+  const typed = asTyped(query);
+  if (typed === "") return all;
+  const words = typed.split(" ");
+  const ranks: Restaurant[][] = [[], [], [], []];
+  for (const restaurant of all) {
+    const { name, all: text } = searchTextOf(restaurant);
+    if (!matchesAll(text, words)) continue;
+    const rank = [name === typed, name.startsWith(typed), matchesAll(name, words), true];
+    ranks[rank.indexOf(true)].push(restaurant);
+  }
+  return ranks.flat();
+}
+
 export function filterRestaurants(all: Restaurant[], filters: DiningFilters): Restaurant[] {
   const { village, cuisine, ids } = filters;
-  const words = queryWords(filters.query);
-  return all.filter(
+  return searchRestaurants(all, filters.query).filter(
     (restaurant) =>
       (!village || restaurant.village === village) &&
       (!cuisine || restaurant.cuisines.includes(cuisine)) &&
-      (!ids || ids.has(restaurant.id)) &&
-      (words.length === 0 || matchesAll(searchText(restaurant), words)),
+      (!ids || ids.has(restaurant.id)),
   );
 }
 
@@ -64,5 +83,9 @@ export function spin(
 }
 
 /** Where a maps app should go: the coordinates, or else the address. */
-export const destinationOf = ({ lat, lon, name, address }: Restaurant, cityName: string): string =>
-  lat === undefined || lon === undefined ? `${address || name}, ${cityName}` : `${lat},${lon}`;
+export function destinationOf(restaurant: Restaurant, cityName: string): string {
+  const { lat, lon, name, address, village } = restaurant;
+  if (lat !== undefined && lon !== undefined) return `${lat},${lon}`;
+  const parts = [...(address || name).split(/, */), village, cityName];
+  return [...new Set(parts)].join(", ");
+}

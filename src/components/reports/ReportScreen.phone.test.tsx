@@ -1,0 +1,146 @@
+import { finished, startFreshEachTest, wait } from "@/test/fakes/phone";
+
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { setStringAsync } from "expo-clipboard";
+import { openURL } from "expo-linking";
+import { getCurrentPositionAsync, requestForegroundPermissionsAsync } from "expo-location";
+import { Alert } from "react-native";
+
+import { reportText } from "@/constants/strings/reports";
+import { clearAllData } from "@/src/services/app/clearAllData";
+import { city, database } from "@/src/services/app/environment";
+import { toast } from "@/src/services/app/toast";
+import { reportFormSlot, reportsSlot } from "@/src/storage/personal";
+import { renderScreen } from "@/test/renderScreen";
+
+import ReportScreen from "./ReportScreen";
+
+jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
+jest.mock("expo-linking", () => ({ openURL: jest.fn(async () => true) }));
+jest.mock("expo-location", () => ({
+  Accuracy: {},
+  getCurrentPositionAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: true })),
+}));
+
+const DESCRIPTION = "A deep hole by the kerb";
+const pass = (milliseconds?: number) => act(() => wait(milliseconds));
+const type = (label: string, text: string) =>
+  fireEvent.changeText(screen.getByLabelText(label), text);
+const press = (label: string) => fireEvent.press(screen.getByLabelText(label));
+const typedLocation = () => screen.getByLabelText("Location").props.value;
+const statuses = async () => (await database.open().read(reportsSlot)).map(({ status }) => status);
+
+function askForPosition(accuracy: number, delayMs = 0) {
+  const coords = { latitude: 42.512341, longitude: -71.25, accuracy };
+  jest
+    .mocked(getCurrentPositionAsync)
+    .mockReturnValueOnce(new Promise((resolve) => setTimeout(resolve, delayMs, { coords })));
+  press(reportText.useLocation);
+}
+
+async function submitReport() {
+  await renderScreen(ReportScreen);
+  type("Description", DESCRIPTION);
+  type("Location", "Elm St");
+  press("Submit");
+}
+
+startFreshEachTest();
+
+test("a description counts its trimmed characters, from 10 to 1,000", async () => {
+  await renderScreen(ReportScreen);
+  const complaints = ["  123456789  ", "1234567890", "x".repeat(1000), "x".repeat(1001)].map(
+    (text) => {
+      type("Description", text);
+      press("Submit");
+      return screen.queryAllByText(/characters/).length;
+    },
+  );
+  expect(complaints).toEqual([1, 0, 0, 1]);
+  await pass();
+  expect(await statuses()).toEqual([]);
+});
+
+test.each([0, 250])("two taps on Submit %i ms apart make one record, and no error", async (gap) => {
+  await submitReport();
+  expect(screen.getByText(reportText.willCopy)).toBeTruthy();
+  if (gap > 0) await pass(gap);
+  press("Submit");
+  await pass();
+  expect(await statuses()).toEqual(["handed_off"]);
+  expect(setStringAsync).toHaveBeenLastCalledWith(expect.stringContaining(DESCRIPTION));
+  expect(openURL).toHaveBeenLastCalledWith(city.serviceRequests.url);
+  expect(screen.queryByText(reportText.needLocation)).toBeNull();
+  expect(typedLocation()).toBe("");
+  expect(toast.get()).toBe(reportText.copied);
+});
+
+test("a report stays a draft when the page does not open", async () => {
+  jest.mocked(openURL).mockRejectedValueOnce(new Error("No browser"));
+  await submitReport();
+  await pass();
+  expect(await statuses()).toEqual(["draft"]);
+  expect(toast.get()).toBe(reportText.notOpened);
+});
+
+test("a report is deleted only once that is confirmed", async () => {
+  const alert = jest.spyOn(Alert, "alert").mockImplementation();
+  await submitReport();
+  await pass();
+  press("Delete Pothole report");
+  await pass(1000);
+  expect(await statuses()).toHaveLength(1);
+  alert.mock.calls[0][2]?.find(({ text }) => text === "Delete")?.onPress?.();
+  await pass();
+  expect(await statuses()).toEqual([]);
+});
+
+test("a position has only the digits that it can vouch for", async () => {
+  await renderScreen(ReportScreen);
+  askForPosition(5000);
+  await pass();
+  expect(typedLocation()).toBe("Within about 3.2 mi of 42.51, -71.25");
+  expect(screen.getByText(reportText.locationRough)).toBeTruthy();
+  askForPosition(10);
+  await pass();
+  expect(typedLocation()).toBe("42.51234, -71.25000");
+  expect(screen.queryByText(reportText.locationRough)).toBeNull();
+});
+
+test("a slow or refused position falls back to typing", async () => {
+  await renderScreen(ReportScreen);
+  askForPosition(10, 60_000);
+  await pass(16_000);
+  expect(screen.getByText(reportText.locationFailed)).toBeTruthy();
+  jest.mocked(requestForegroundPermissionsAsync).mockResolvedValueOnce({ granted: false } as never);
+  press(reportText.useLocation);
+  await pass();
+  expect(screen.getByText(reportText.locationDenied)).toBeTruthy();
+});
+
+test.each(["stays", "leaves and returns"])(
+  "a late position never overwrites what is typed by a resident who %s",
+  async (visit) => {
+    await renderScreen(ReportScreen);
+    askForPosition(10, 8000);
+    if (visit !== "stays") {
+      screen.unmount();
+      await renderScreen(ReportScreen);
+    }
+    type("Location", "Oak St");
+    await pass(9000);
+    expect(typedLocation()).toBe("Oak St");
+    expect(await database.open().read(reportFormSlot)).toMatchObject({ location: "Oak St" });
+  },
+);
+
+test("a late position writes nothing after Clear all data", async () => {
+  await renderScreen(ReportScreen);
+  type("Description", DESCRIPTION);
+  askForPosition(10, 8000);
+  screen.unmount();
+  await finished(clearAllData());
+  await wait(9000);
+  expect(await database.open().keys()).not.toContain(reportFormSlot.key);
+});
