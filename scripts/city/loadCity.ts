@@ -5,8 +5,8 @@ import path from "node:path";
 import * as z from "zod";
 
 import type { City } from "@/src/data/city/city";
+import { citySchema } from "@/src/data/city/citySchema";
 
-import { citySchema } from "./citySchema";
 import { readRestaurants } from "./restaurants";
 
 const CITIES = path.resolve(__dirname, "../../cities");

@@ -72,3 +72,14 @@ test.each([
 test("names a missing column", () => {
   expect(() => read(HEADER.replace("village", "town"), CAFE)).toThrow("no column named village");
 });
+
+test("a sheet needs only the columns that it uses, and a misspelt one is named", () => {
+  const read = (text: string) => readRestaurants(text, ["Millbrook"]);
+  expect(read("Village,Name,Notes\nMillbrook,Lotus,Cash only")).toMatchObject([
+    { name: "Lotus", village: "Millbrook", cuisines: [], address: "" },
+  ]);
+  expect(() => read("name,village,Cuisine\nLotus,Millbrook,Thai")).toThrow(
+    'row 1: rename the column "Cuisine" to cuisines',
+  );
+  expect(() => read("name,address\nLotus,1 Elm St")).toThrow("no column named village");
+});

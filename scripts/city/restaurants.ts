@@ -4,11 +4,11 @@ import { fingerprint } from "@/src/data/text/text";
 
 import { readTable } from "./table";
 
-// prettier-ignore
-const COLUMNS = ["name", "village", "cuisines", "address", "lat", "lon", "website", "orderUrl"] as const;
+const REQUIRED = ["name", "village"] as const;
+const OPTIONAL = ["cuisines", "address", "lat", "lon", "website", "orderUrl", "id"] as const;
 const ACRONYMS = /\bBbq\b/g;
 
-type Cells = Record<(typeof COLUMNS)[number] | "id", string>;
+type Cells = Record<(typeof REQUIRED | typeof OPTIONAL)[number], string>;
 
 function coordinate(column: string, cell: string, limit: number): number | undefined {
   if (cell === "") return undefined;
@@ -69,7 +69,7 @@ export function readRestaurants(text: string, villages: string[]): Restaurant[] 
   const restaurants: Restaurant[] = [];
   const rowOfId = new Map<string, number>();
   const faults: string[] = [];
-  for (const { number, cells, surplus } of readTable<keyof Cells>(text, COLUMNS, ["id"])) {
+  for (const { number, cells, surplus } of readTable<keyof Cells>(text, REQUIRED, OPTIONAL)) {
     try {
       if (surplus) throw new Error("has more cells than the header. Quote any that hold a comma");
       const restaurant = toRestaurant(cells, villages);

@@ -16,6 +16,11 @@ const clean = (cell = ""): string =>
     .trim();
 const columnKey = (heading: string): string => heading.toLowerCase().replace(/[^a-z]/g, "");
 
+/** "cuisine" for "cuisines", "latitude" for "lat", "websiteurl" for "website". */
+const isNear = (written: string, column: string): boolean =>
+  Math.min(written.length, column.length) >= 3 &&
+  (written.startsWith(column) || column.startsWith(written));
+
 /** The rows under the header, wherever a spreadsheet put it and whatever it separated cells with. */
 export function readTable<Column extends string>(
   text: string,
@@ -40,6 +45,13 @@ export function readTable<Column extends string>(
   const header = table.data[top].map(columnKey);
   const missing = required.filter((column) => !header.includes(columnKey(column)));
   if (missing.length > 0) throw new Error(`row ${top + 1}: no column named ${missing.join(", ")}`);
+  // A misspelt optional column would otherwise be dropped in silence.
+  for (const column of optional.filter((one) => !header.includes(columnKey(one)))) {
+    const near = header.findIndex((key) => isNear(key, columnKey(column)));
+    if (near >= 0) {
+      throw new Error(`row ${top + 1}: rename the column "${table.data[top][near]}" to ${column}`);
+    }
+  }
   const twice = columns.find((one) => header.filter((key) => key === columnKey(one)).length > 1);
   if (twice) throw new Error(`row ${top + 1}: two columns are named ${twice}`);
 

@@ -1,7 +1,8 @@
+// Checked when the app is built. The app imports only its types, so full zod stays out of the bundle.
 import * as z from "zod";
 
-import { EVENT_SOURCES } from "@/src/data/events/event";
-import { isIanaZone } from "@/src/data/time/zone";
+import { EVENT_SOURCES } from "../events/event";
+import { isIanaZone } from "../time/zone";
 
 const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 
@@ -27,6 +28,11 @@ const host = text
   .toLowerCase()
   .regex(/^[a-z0-9-]+(\.[a-z0-9-]+)+$/, "must be a host name alone, such as cdn.example.org");
 
+const contact = text.refine(
+  (written) => z.email().safeParse(written).success || /^https:\/\/\S+$/i.test(written),
+  "must be an e-mail address, or a page that starts with https://",
+);
+
 const distinct = (names: string[]): boolean =>
   new Set(names.map((name) => name.toLowerCase())).size === names.length;
 
@@ -37,6 +43,8 @@ export const citySchema = z.strictObject({
     .regex(/^[a-z][a-z0-9]*(\.[a-z][a-z0-9]*)+$/i, "must look like org.example.news")
     .optional(),
   fictional: z.boolean().default(false),
+  contact: contact.optional(),
+  privacyUrl: address.optional(),
   timeZone: text.refine(isIanaZone, "must be an IANA zone, such as America/New_York"),
   units: z.enum(["us", "metric"]),
   position: z.strictObject({
@@ -68,6 +76,7 @@ export const citySchema = z.strictObject({
   weatherUrl: address.default("https://api.open-meteo.com/v1/forecast"),
   serviceRequests: z.strictObject({
     url: address,
+    /** The page's own names for the parameters that it can be given. */
     prefill: z
       .strictObject({ category: text, description: text, location: text })
       .partial()
