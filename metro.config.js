@@ -3,13 +3,16 @@ require("tsx/cjs");
 const { getDefaultConfig } = require("expo/metro-config");
 
 const { sampleMiddleware } = require("./sample/server");
+const { relayMiddleware } = require("./scripts/city/relay");
 const { cityOrExit } = require("./scripts/cityOrExit");
 const fonts = require("./scripts/fonts");
 const { generateJson } = require("./scripts/generatedFiles");
 
+const city = cityOrExit();
+
 /** What a bundle gets in place of these imports. */
 const generated = new Map([
-  ["generated:city", generateJson("city", cityOrExit())],
+  ["generated:city", generateJson("city", city)],
   ["generated:reader-fonts", generateJson("reader-fonts", fonts.readerFonts())],
   [fonts.GLYPH_MAP, generateJson("glyph-map", fonts.usedGlyphs())],
   [fonts.FULL_ICON_FONT, fonts.iconFontFile()],
@@ -30,8 +33,9 @@ config.resolver.resolveRequest = (context, name, platform) => {
 
 config.server.enhanceMiddleware = (metro) => {
   const sample = sampleMiddleware();
+  const relay = relayMiddleware(city);
   return (request, response, next) =>
-    sample(request, response, () => metro(request, response, next));
+    sample(request, response, () => relay(request, response, () => metro(request, response, next)));
 };
 
 module.exports = config;

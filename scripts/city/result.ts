@@ -6,7 +6,7 @@ import { type Story, trendingOf } from "@/src/data/news/story";
 import type { WeatherSnapshot } from "@/src/data/weather/snapshot";
 import { bodySlot } from "@/src/storage/news";
 
-import type { CityReading, Problem } from "./readCity";
+import type { Advice, CityReading, Problem } from "./readCity";
 
 export type CityResult = {
   articles: (Story & { bodyHtml: string; speech: string[] })[];
@@ -15,12 +15,13 @@ export type CityResult = {
   weather: WeatherSnapshot | null;
   restaurants: Restaurant[];
   problems: Problem[];
+  advice: Advice[];
   refusedHosts: string[];
 };
 
 /** What `npm run city -- --json` prints. */
 export async function resultOf(reading: CityReading, now: number): Promise<CityResult> {
-  const { city, database, saved, problems, refusedHosts } = reading;
+  const { city, database, saved, problems, advice, refusedHosts } = reading;
   const { stories } = saved.news;
   const bodies = await database.open().readMany(stories.map(({ id }) => bodySlot(city, id)));
   return {
@@ -46,6 +47,7 @@ export async function resultOf(reading: CityReading, now: number): Promise<CityR
     weather: saved.weather,
     restaurants: city.restaurants,
     problems,
+    advice,
     refusedHosts,
   };
 }

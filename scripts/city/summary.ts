@@ -5,7 +5,7 @@ import { toIso } from "@/src/data/time/days";
 import { toWall } from "@/src/data/time/zone";
 import { describeSky, formatTemperature } from "@/src/data/weather/conditions";
 
-import type { CityReading } from "./readCity";
+import { type CityReading, RELEASE } from "./readCity";
 
 const count = (things: unknown[], one: string, many = `${one}s`): string =>
   `${things.length} ${things.length === 1 ? one : many}`;
@@ -23,7 +23,7 @@ function newsLines({ city, saved, refusedHosts }: CityReading, now: number): str
     `Newest: ${title} (${cityTime(Date.parse(publishedAt), city.timeZone)})`,
     trending.ranked
       ? `Trending: ${trending.stories.length} ranked by the newsroom`
-      : `Trending: the newsroom has no ranking, so the past week's newest ${trending.stories.length} are shown`,
+      : `Trending: the past week's newest ${trending.stories.length}`,
     ...refusedHosts.map(
       (host) =>
         `Pictures from ${host} are turned away. To show them, add it to newsroom.imageHosts.`,
@@ -35,7 +35,7 @@ function calendarLines(state: CalendarState, zone: string, now: number): string[
   if (!state.saved) return [];
   const events = mergeCalendars([state], zone);
   const next = events.find(({ over }) => over > now);
-  if (!next) return [count(events, "event"), "Nothing is coming up"];
+  if (!next) return [count(events, "event")];
   const when = next.allDay ? `${next.startAt}, all day` : cityTime(next.start, zone);
   return [count(events, "event"), `Next: ${next.title} (${when})`];
 }
@@ -49,16 +49,26 @@ function weatherLines({ city, saved: { weather } }: CityReading): string[] {
   ];
 }
 
+function verdictOf({ problems, advice }: CityReading): string {
+  const failures = problems.filter(({ failed }) => failed);
+  if (failures.length > 0) {
+    return `${count(failures, "source")} failed. docs/city.md says how to find each address.`;
+  }
+  return advice.length > 0
+    ? "No source failed, but see the advice above."
+    : "Every source answered.";
+}
+
 /** Source by source, what residents would get and what to fix. */
 export function summaryOf(reading: CityReading, now: number): string {
-  const { city, saved, problems } = reading;
+  const { city, saved, problems, advice } = reading;
   const { restaurants, timeZone } = city;
   const section = (name: string, address: string, lines: string[]): string => {
     const own = problems.filter(({ source }) => source === name);
     const notes = own.map(({ failed, message }) => `${failed ? "FAILED" : "Note"}: ${message}`);
-    return [`${name} (${address})`, ...lines, ...notes].join("\n  ");
+    const fixes = advice.filter(({ source }) => source === name).map(({ message }) => message);
+    return [`${name} (${address})`, ...lines, ...notes, ...fixes].join("\n  ");
   };
-  const failures = problems.filter(({ failed }) => failed);
   return [
     `${city.name}${city.fictional ? " (fictional)" : ""} at ${cityTime(now, timeZone)}, ${timeZone}`,
     section(city.newsroom.name, city.newsroom.url, newsLines(reading, now)),
@@ -69,8 +79,7 @@ export function summaryOf(reading: CityReading, now: number): string {
     section("Dining", "restaurants.csv", [
       `${count(restaurants, "restaurant")}, ${count(cuisinesOf(restaurants), "cuisine")}`,
     ]),
-    failures.length > 0
-      ? `${count(failures, "source")} failed. Check the address and kind in city.json.`
-      : "Every source answered.",
+    ...advice.filter(({ source }) => source === RELEASE).map(({ message }) => message),
+    verdictOf(reading),
   ].join("\n\n");
 }
