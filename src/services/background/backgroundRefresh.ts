@@ -13,7 +13,7 @@ async function run(): Promise<void> {
   const store = database.open();
   const slot = newsSlot(city);
   const before = await store.read(slot);
-  await refreshAll([], PATIENCE_MS);
+  await refreshAll([], { trigger: "background", patienceMs: PATIENCE_MS });
   const after = await store.read(slot);
   await enqueue(store, () => sendNewest(store, before.stories, after.stories));
 }

@@ -17,6 +17,7 @@ import { makePlan } from "../notifications/planning";
 import { reconcile } from "../notifications/reconcile";
 import { scheduler } from "../notifications/scheduler";
 import { observable } from "../app/observable";
+import type { Trigger } from "./refresher";
 import type { Topic } from "./sources";
 
 /** What is pending, for the screens that show it. */
@@ -66,12 +67,15 @@ export function republishWidgets(kinds?: WidgetKind[]): Promise<void> {
 
 /**
  * Refreshes the `forced` topics and whatever is due, then brings widgets and notifications up to
- * date. After `patience` milliseconds it goes on with the sources that have answered.
+ * date. After `patienceMs` it goes on with the sources that have answered.
  */
-export async function refreshAll(forced?: Topic[], patience?: number): Promise<void> {
+export async function refreshAll(
+  forced?: Topic[],
+  { trigger, patienceMs }: { trigger?: Trigger; patienceMs?: number } = {},
+): Promise<void> {
   const store = database.open();
-  const refreshing = refresher.refresh(forced);
-  await (patience ? withTimeout(patience, refreshing) : refreshing);
+  const refreshing = refresher.refresh(forced, trigger);
+  await (patienceMs ? withTimeout(patienceMs, refreshing) : refreshing);
   const thumbnails = await publisher.prepareThumbnails(store).catch(() => new Map());
   let saved: Promise<Saved> | undefined;
   const read = (): Promise<Saved> => (saved ??= readSaved(store, city));
