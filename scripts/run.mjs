@@ -92,33 +92,40 @@ function ensureChromium() {
 const expo = (...args) => run(binOf("expo"), args);
 const script = (name, args) => run(binOf("tsx"), [`scripts/${name}.ts`, ...args]);
 
-function exportAll(args) {
-  // Hermes's compiler is not published for Linux on Arm.
-  const bytecode =
-    process.platform === "linux" && process.arch.startsWith("arm") ? ["--no-bytecode"] : [];
-  expo("export", "--platform", "all", ...bytecode, ...args);
-}
+const exportAll = (...args) => expo("export", "--platform", "all", ...args);
+const playwright = (args, env) =>
+  run(binOf("@playwright/test", "playwright"), ["test", ...args], env);
 
 const commands = {
   start(args) {
     const chosen = args.join(" ").match(/(?:^| )(?:--port|-p)[ =](\d+)/)?.[1];
     const port = chosen ?? process.env.RCT_METRO_PORT ?? "8081";
     console.log(`Open http://localhost:${port} in a browser once Metro is waiting.`);
+    // Otherwise Expo downloads a desktop debugger, and warns when it cannot. `j` opens the browser's.
+    process.env.EXPO_UNSTABLE_HEADLESS ??= "1";
     expo("start", ...(chosen ? [] : ["--port", port]), ...args);
   },
 
   test(args) {
     ensureChromium();
+    process.env.CITY = "sample";
     const build = path.join(ROOT, ".generated", "test-build");
     run(binOf("prettier"), ["--check", "."]);
     run(binOf("eslint"), ["."]);
     run(binOf("typescript", "tsc"), ["--noEmit"]);
     run(binOf("jest"), args);
-    exportAll(["--output-dir", build]);
-    run(binOf("@playwright/test", "playwright"), ["test"], { WEB_BUILD: build });
+    // As text, which is what Hermes's compiler is given and what Node can run.
+    exportAll("--no-bytecode", "--no-minify", "--output-dir", build);
+    playwright(["--config", "e2e-phone"], { PHONE_BUILD: build });
+    playwright([], { WEB_BUILD: build });
   },
 
-  build: exportAll,
+  build(args) {
+    // Hermes's compiler is not published for Linux on Arm.
+    const hasCompiler = process.platform !== "linux" || !process.arch.startsWith("arm");
+    exportAll(...(hasCompiler ? [] : ["--no-bytecode"]), ...args);
+  },
+
   ios: (args) => expo("run:ios", ...args),
   android: (args) => expo("run:android", ...args),
   city: (args) => script("city", args),

@@ -6,6 +6,7 @@ import { city, database } from "@/src/services/app/environment";
 import { toast } from "@/src/services/app/toast";
 import { bodySlot, newsSlot } from "@/src/storage/news";
 
+import { disk } from "./files";
 import { system } from "./notifications";
 import { NOW } from "./records";
 import { engine } from "./speech";
@@ -17,21 +18,10 @@ jest.mock("react-native-android-widget", () => ({
 }));
 jest.mock("@expo/ui/swift-ui", () => ({}));
 jest.mock("@expo/ui/swift-ui/modifiers", () => ({}));
-jest.mock("expo-file-system", () => ({
-  Paths: {},
-  Directory: class {
-    uri = "file:///widgets";
-  },
-}));
-jest.mock("@/src/widgets/thumbnails", () => ({
-  thumbnailStore: () => ({
-    prepare: (address: string, get: (url: string) => Promise<unknown>) =>
-      get(address).then(() => "a.jpg"),
-    keepOnly: () => undefined,
-  }),
-}));
+jest.mock("expo-file-system", () => jest.requireActual("./files"));
+jest.mock("expo-image-manipulator", () => jest.requireActual("./images"));
 jest.mock("expo-image", () => ({
-  Image: { clearMemoryCache: jest.fn(), clearDiskCache: jest.fn() },
+  Image: Object.assign(() => null, { clearMemoryCache: jest.fn(), clearDiskCache: jest.fn() }),
 }));
 jest.mock("expo-crypto", () => ({
   randomUUID: () => jest.requireActual("node:crypto").randomUUID(),
@@ -65,6 +55,7 @@ export function startFreshEachTest(): void {
     jest.setSystemTime(NOW);
     engine.reset();
     system.reset();
+    disk.reset();
     toast.set(undefined);
   });
 }

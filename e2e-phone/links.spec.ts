@@ -1,0 +1,71 @@
+import { loadCity } from "@/scripts/city/loadCity";
+import { NATIVE_NAMES } from "@/src/widgets/kinds";
+
+import { expect, test } from "./fixtures";
+import type { Phone } from "./phone/phone";
+import { STORIES } from "./sampleNews";
+
+const [restaurant] = loadCity("sample").restaurants;
+const MEETING = "School Committee";
+const COMMUNITY_EVENT = "Toddler Story Time";
+const TAB_BAR = /^Dining$/;
+
+type Destination = { path: string; shows: string | RegExp; hides?: string | RegExp };
+
+const TABS: Destination[] = [
+  { path: "news?list=trending", shows: "Most read this week" },
+  { path: "events", shows: COMMUNITY_EVENT },
+  { path: "news", shows: STORIES[0].title, hides: "Most read this week" },
+  { path: "events?source=government", shows: MEETING, hides: COMMUNITY_EVENT },
+  { path: "events?source=community", shows: COMMUNITY_EVENT, hides: MEETING },
+  { path: "weather", shows: "Feels like" },
+  { path: "dining", shows: /^Spin$/ },
+  { path: "more", shows: "311 Report" },
+];
+
+const SCREENS: Destination[] = [
+  { path: `story/${STORIES[20].id}`, shows: STORIES[20].opening },
+  { path: "search", shows: "at least 2 characters" },
+  { path: "player", shows: "Skip forward" },
+  { path: `restaurant/${restaurant.id}`, shows: restaurant.address },
+  { path: "report", shows: "Pothole" },
+  { path: "notifications", shows: "Morning Briefing" },
+  { path: "listening", shows: "Australian" },
+  { path: "widgets", shows: "Latest Stories" },
+  { path: "about", shows: "Clear all data" },
+  { path: "privacy", shows: "no account" },
+].map((screen) => ({ ...screen, hides: TAB_BAR }));
+
+async function arrive(phone: Phone, { path, shows, hides }: Destination): Promise<void> {
+  phone.open(`localnews://${path}`);
+  const hasArrived = (): boolean => phone.shows(shows) && !(hides && phone.shows(hides));
+  await phone.waitFor(`${path} to show “${shows}”`, hasArrived);
+}
+
+test("every link works while the app is open", async ({ phone }) => {
+  phone.open();
+  await phone.see(STORIES[0].title);
+  for (const destination of [...SCREENS, ...TABS]) await arrive(phone, destination);
+  phone.open("localnews://listen");
+  await phone.hear(STORIES[0].title);
+});
+
+test("every link works from a cold start, and Back leads to a tab", async ({ phone }) => {
+  await phone.loadOnce();
+  for (const destination of [...SCREENS, ...TABS]) {
+    await arrive(phone, destination);
+    if (SCREENS.includes(destination)) await phone.goBack();
+    await phone.see(TAB_BAR);
+    phone.kill();
+  }
+});
+
+test("a widget's link to an event opens that event", async ({ phone }) => {
+  const { widgets } = phone.device;
+  widgets.set(NATIVE_NAMES.meetings, "");
+  await phone.loadOnce();
+  const link = widgets.get(NATIVE_NAMES.meetings)?.match(/localnews:\/\/event\/[^"\\]+/)?.[0];
+  phone.open(link);
+  await phone.see("Remind Me");
+  expect(phone.shows(MEETING)).toBe(true);
+});
