@@ -20,6 +20,7 @@ export const ICONS = {
   skipBack: "skip-previous",
   skipForward: "skip-next",
   playCircle: "play-circle",
+  dot: "circle",
   headphones: "headphones",
   share: "share-variant-outline",
   external: "open-in-new",

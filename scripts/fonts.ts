@@ -57,5 +57,6 @@ function readerFont(style: string): string {
 /** The reader's page can load no file, so its faces are written into it. */
 export const readerFonts = (): Record<string, string> => ({
   regular: readerFont("400-normal"),
+  italic: readerFont("400-italic"),
   bold: readerFont("700-normal"),
 });

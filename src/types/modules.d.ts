@@ -5,7 +5,7 @@ declare module "generated:city" {
 }
 
 declare module "generated:reader-fonts" {
-  const fonts: { regular: string; bold: string };
+  const fonts: { regular: string; italic: string; bold: string };
   export default fonts;
 }
 

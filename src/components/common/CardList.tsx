@@ -12,7 +12,6 @@ type Props<T> = Pick<FlashListProps<T>, "data" | "renderItem" | "getItemType"> &
   keyExtractor: (item: T) => string;
   /** Scrolls with the list, so that large text never leaves the list without room. */
   header: ReactNode;
-  footer?: ReactElement;
   refresh?: Refresh;
   /** When this changes the list is another list, and starts at its top. */
   scrollResetKey?: string;
@@ -20,13 +19,7 @@ type Props<T> = Pick<FlashListProps<T>, "data" | "renderItem" | "getItemType"> &
 
 const Gap = (): ReactElement => <View style={styles.gap} />;
 
-const CardList = <T,>({
-  header,
-  footer,
-  refresh,
-  scrollResetKey,
-  ...props
-}: Props<T>): ReactElement => {
+const CardList = <T,>({ header, refresh, scrollResetKey, ...props }: Props<T>): ReactElement => {
   const list = useRef<FlashListRef<T>>(null);
   const holdPlace = useScrollAnchor(list, props.keyExtractor, scrollResetKey);
   useScrollToTop(list);
@@ -36,7 +29,6 @@ const CardList = <T,>({
       {...props}
       ref={list}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
-      ListFooterComponent={footer}
       ItemSeparatorComponent={Gap}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"

@@ -4,13 +4,13 @@ import { StyleSheet, View } from "react-native";
 
 import { commonText } from "@/constants/strings/common";
 import { newsText } from "@/constants/strings/news";
-import AppText from "@/src/components/common/AppText";
 import Banner from "@/src/components/common/Banner";
 import CardList from "@/src/components/common/CardList";
-import Choices from "@/src/components/common/Choices";
+import Choices, { type Option } from "@/src/components/common/Choices";
 import Empty from "@/src/components/common/Empty";
 import Heading from "@/src/components/common/Heading";
 import IconButton from "@/src/components/common/IconButton";
+import RefreshButton from "@/src/components/common/RefreshButton";
 import Screen from "@/src/components/common/Screen";
 import WeatherChip from "@/src/components/weather/WeatherChip";
 import { latestOf, trendingOf } from "@/src/data/news/story";
@@ -18,62 +18,76 @@ import { useNews } from "@/src/hooks/useNews";
 import { useRefresh } from "@/src/hooks/useRefresh";
 import { useTime } from "@/src/hooks/useTime";
 import { city } from "@/src/services/app/environment";
+import type { Failure } from "@/src/services/refresh/refresher";
 
 import ListenCard from "./ListenCard";
 import StoryCard from "./StoryCard";
 
-const LISTS = [
-  { value: false, label: newsText.latest },
-  { value: true, label: newsText.trending },
+type List = "latest" | "trending";
+
+const LISTS: Option<List>[] = [
+  { value: "latest", label: newsText.latest },
+  { value: "trending", label: newsText.trending },
 ];
+
+const NEWSROOM = city.fictional
+  ? newsText.fictionalNewsroom(city.newsroom.name)
+  : city.newsroom.name;
+
+/** Why the refresh failed, unless it is only that the newsroom was out of reach. */
+function unusualCause(failure?: Failure): string | undefined {
+  if (failure?.cause === "storage") return newsText.storageFull;
+  return failure?.cause === "app" ? newsText.notUpdated(failure.message) : undefined;
+}
 
 const NewsScreen = ({ route }: StaticScreenProps<{ list?: string } | undefined>): ReactElement => {
   const navigation = useNavigation();
   const news = useNews();
   const refresh = useRefresh("news");
   const { now } = useTime();
-  const all = news?.stories ?? [];
-  const trending = route.params?.list === "trending" ? trendingOf(all, now) : undefined;
-  const stories = trending?.stories ?? latestOf(all);
+  const saved = news?.stories ?? [];
+  const list: List = route.params?.list === "trending" ? "trending" : "latest";
+  const trending = list === "trending" ? trendingOf(saved, now) : undefined;
+  const stories = trending?.stories ?? latestOf(saved);
   const failure = refresh.failed[0]?.failure;
 
+  const showList = (chosen: List): void =>
+    navigation.navigate("Tabs", {
+      screen: "News",
+      params: { list: chosen === "trending" ? chosen : undefined },
+    });
+
   const header =
-    all.length === 0 ? (
+    saved.length === 0 ? (
       <Empty
         waiting={!news || refresh.waiting}
-        message={failure?.unsaved ? newsText.storageFull : newsText.noStories}
+        message={unusualCause(failure) ?? newsText.noStories}
         onPress={refresh.refresh}
       />
     ) : (
       <>
-        {failure && <Banner message={failure.unsaved ? newsText.storageFull : newsText.offline} />}
-        <ListenCard stories={stories} />
+        {stories.length > 0 && <ListenCard stories={stories} list={list} />}
         <View style={styles.row}>
           <View style={styles.lists}>
             <Choices
               label={commonText.tabs.News}
               options={LISTS}
-              value={!!trending}
-              onChange={(on) =>
-                navigation.navigate("Tabs", {
-                  screen: "News",
-                  params: { list: on ? "trending" : undefined },
-                })
-              }
+              value={list}
+              onChange={showList}
             />
           </View>
-          <IconButton name="refresh" label={commonText.refresh} onPress={refresh.refresh} />
+          <RefreshButton refresh={refresh} />
         </View>
-        {city.fictional && (
-          <AppText kind="caption" tone="soft">
-            {commonText.fictional}
-          </AppText>
+        {stories.length === 0 ? (
+          <Empty message={newsText.nothingThisWeek} />
+        ) : (
+          trending && <Heading>{trending.ranked ? newsText.mostRead : newsText.recent}</Heading>
         )}
-        {trending && <Heading>{trending.ranked ? newsText.mostRead : newsText.recent}</Heading>}
-        {stories.length === 0 && <Empty message={newsText.nothingThisWeek} />}
       </>
     );
-
+  const banner = failure && saved.length > 0 && (
+    <Banner message={unusualCause(failure) ?? newsText.offline} />
+  );
   const actions = (
     <>
       <WeatherChip />
@@ -86,10 +100,11 @@ const NewsScreen = ({ route }: StaticScreenProps<{ list?: string } | undefined>)
     </>
   );
   return (
-    <Screen bare title={city.name} actions={actions}>
+    <Screen bare title={city.name} subtitle={NEWSROOM} actions={actions} banner={banner}>
       <CardList
         header={header}
         refresh={refresh}
+        scrollResetKey={list}
         data={stories}
         keyExtractor={({ id }) => id}
         getItemType={(_, index) => (index === 0 ? "lead" : "story")}
@@ -107,7 +122,7 @@ const NewsScreen = ({ route }: StaticScreenProps<{ list?: string } | undefined>)
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center" },
+  row: { flexDirection: "row", alignItems: "center", gap: 4, marginRight: -10 },
   lists: { flex: 1 },
 });
 

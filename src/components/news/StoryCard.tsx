@@ -1,44 +1,59 @@
 import { useNavigation } from "@react-navigation/native";
 import { Image } from "expo-image";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 
-import { newsText } from "@/constants/strings/news";
 import { GAP, GUTTER, RADIUS } from "@/constants/theme";
 import AppText from "@/src/components/common/AppText";
 import Touch from "@/src/components/common/Touch";
 import type { Story } from "@/src/data/news/story";
+import { storyStatus } from "@/src/data/news/storyMarks";
 import { joinParts } from "@/src/data/text/text";
 import { formatAge } from "@/src/data/time/format";
 import { useColors } from "@/src/hooks/useColors";
 import { useFontScale } from "@/src/hooks/useFontScale";
-import { useTime } from "@/src/hooks/useTime";
 import { openedFrom } from "@/src/hooks/useOpenedList";
+import { usePicture } from "@/src/hooks/usePicture";
+import { useStoryMarks } from "@/src/hooks/useStoryMarks";
+import { useTime } from "@/src/hooks/useTime";
+
+import StoryLabels, { labelsOf } from "./StoryLabels";
 
 // On iOS the image loader would send stored cookies unless the header is given.
 const HEADERS = Platform.select({ ios: { Cookie: "" } });
+
+/** Past this text size a headline needs the card's whole width. */
+const LARGE_TEXT_SCALE = 1.4;
 
 type Props = { story: Story; list: Story[]; lead?: boolean; rank?: number };
 
 const StoryCard = ({ story, list, lead, rank }: Props): ReactElement => {
   const navigation = useNavigation();
   const colors = useColors();
+  const marks = useStoryMarks();
   const { now, clock } = useTime();
-  const largeText = useFontScale() > 1.4;
-  const [broken, setBroken] = useState<string>();
-  const { id, title, excerpt, imageUrl } = story;
-  const date = joinParts([
-    !!rank && newsText.rank(rank),
-    formatAge(Date.parse(story.publishedAt), now, clock),
-  ]);
-  const onTop = lead || largeText;
-  const picture = imageUrl && imageUrl !== broken && (
+  const isLargeText = useFontScale() > LARGE_TEXT_SCALE;
+  const { id, title, excerpt, imageUrl, thumbnailUrl } = story;
+  const picture = usePicture(lead ? [imageUrl] : [thumbnailUrl, imageUrl]);
+
+  const status = marks ? storyStatus(story, marks, now) : "unmarked";
+  const labels = labelsOf(story, status, rank);
+  const date = formatAge(Date.parse(story.publishedAt), now, clock);
+  const headline = (
+    <AppText
+      kind={lead ? "lead" : "headline"}
+      tone={status === "heard" || status === "opened" ? "soft" : "ink"}
+    >
+      {title}
+    </AppText>
+  );
+  const image = picture && (
     <Image
-      source={{ uri: imageUrl, headers: HEADERS }}
+      source={{ uri: picture.uri, headers: HEADERS }}
       recyclingKey={id}
       accessibilityLabel=""
-      onError={() => setBroken(imageUrl)}
-      style={[onTop ? styles.wide : styles.thumbnail, { backgroundColor: colors.line }]}
+      onError={picture.onError}
+      style={[lead ? styles.wide : styles.thumbnail, { backgroundColor: colors.line }]}
     />
   );
   const open = (): void => {
@@ -47,24 +62,28 @@ const StoryCard = ({ story, list, lead, rank }: Props): ReactElement => {
   };
   return (
     <Touch
-      aria-label={joinParts([title, excerpt, date], ". ")}
+      aria-label={joinParts([title, ...labels.map(({ text }) => text), date], ". ")}
+      // Said last and after a pause, so that a listener can move on before it.
+      accessibilityHint={excerpt}
       onPress={open}
       style={[styles.card, { backgroundColor: colors.card }]}
     >
-      {onTop && picture}
+      {lead && image}
       <View style={styles.body}>
-        <View style={styles.words}>
-          <AppText kind={lead ? "lead" : "headline"}>{title}</AppText>
-          {excerpt !== "" && (
-            <AppText kind="detail" tone="soft" numberOfLines={2}>
-              {excerpt}
-            </AppText>
-          )}
-          <AppText kind="caption" tone={rank ? "trending" : "soft"}>
-            {date}
-          </AppText>
+        {isLargeText && headline}
+        <View style={styles.row}>
+          <View style={styles.words}>
+            {!isLargeText && headline}
+            {excerpt !== "" && (
+              <AppText kind="detail" tone="soft" numberOfLines={2}>
+                {excerpt}
+              </AppText>
+            )}
+            {!isLargeText && <StoryLabels labels={labels} date={date} />}
+          </View>
+          {!lead && image}
         </View>
-        {!onTop && picture}
+        {isLargeText && <StoryLabels labels={labels} date={date} />}
       </View>
     </Touch>
   );
@@ -72,10 +91,11 @@ const StoryCard = ({ story, list, lead, rank }: Props): ReactElement => {
 
 const styles = StyleSheet.create({
   card: { borderRadius: RADIUS, overflow: "hidden" },
-  body: { flexDirection: "row", gap: GAP, padding: GUTTER, paddingVertical: 14 },
+  body: { gap: 4, paddingHorizontal: GUTTER, paddingVertical: 12 },
+  row: { flexDirection: "row", gap: GAP },
   words: { flex: 1, gap: 4 },
   wide: { width: "100%", aspectRatio: 2.25 },
-  thumbnail: { width: 84, height: 84, borderRadius: 8 },
+  thumbnail: { width: 84, height: 84, marginTop: 2, borderRadius: 8 },
 });
 
 export default StoryCard;

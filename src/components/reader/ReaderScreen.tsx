@@ -11,10 +11,11 @@ import { readerPage } from "@/src/data/news/readerPage";
 import { joinParts } from "@/src/data/text/text";
 import { longDate } from "@/src/data/time/format";
 import { dayAt } from "@/src/data/time/zone";
+import { useArticle } from "@/src/hooks/useArticle";
 import { useColors } from "@/src/hooks/useColors";
 import { useFontScale } from "@/src/hooks/useFontScale";
 import { useOpenedList } from "@/src/hooks/useOpenedList";
-import { useArticle } from "@/src/hooks/useStories";
+import { useStoryLink } from "@/src/hooks/useStoryLink";
 import { city } from "@/src/services/app/environment";
 import { listenFrom } from "@/src/services/listening/listening";
 import { openLink } from "@/src/services/links/externalLinks";
@@ -23,19 +24,20 @@ import { shareStory } from "@/src/services/platform/share";
 import PageView from "./PageView";
 
 const ReaderScreen = ({ route }: StaticScreenProps<{ id: string }>): ReactElement => {
-  const { data: article, isError, awaited, refetch } = useArticle(route.params.id);
-  const list = useOpenedList(route.params.id);
+  const { id } = route.params;
+  const { article, waiting, retry } = useArticle(id);
+  const list = useOpenedList(id);
+  const openStoryLink = useStoryLink(id);
   const colors = useColors();
   const fontScale = useFontScale();
   if (!article) {
-    const hint = isError ? newsText.notLoaded : newsText.withdrawn;
     return (
       <Screen ground="card" leading={<BackButton />}>
         <Empty
-          waiting={awaited}
+          waiting={waiting}
           message={newsText.unavailable}
-          hint={hint}
-          onPress={isError ? refetch : undefined}
+          hint={retry ? newsText.notLoaded : newsText.withdrawn}
+          onPress={retry}
         />
       </Screen>
     );
@@ -63,7 +65,7 @@ const ReaderScreen = ({ route }: StaticScreenProps<{ id: string }>): ReactElemen
   );
   return (
     <Screen bare ground="card" leading={<BackButton />} actions={actions}>
-      <PageView html={html} title={story.title} background={colors.card} />
+      <PageView html={html} title={story.title} background={colors.card} onLink={openStoryLink} />
     </Screen>
   );
 };

@@ -7,25 +7,33 @@ import AppText from "@/src/components/common/AppText";
 import CardList from "@/src/components/common/CardList";
 import Empty from "@/src/components/common/Empty";
 import Field from "@/src/components/common/Field";
+import Notice from "@/src/components/common/Notice";
 import Screen from "@/src/components/common/Screen";
 import StoryCard from "@/src/components/news/StoryCard";
 import { QUERY_LENGTH } from "@/src/data/search/search";
-import { useSearch } from "@/src/hooks/useStories";
+import { useSearch } from "@/src/hooks/useSearch";
+
+const NOTES = {
+  tooShort: newsText.searchHint(QUERY_LENGTH.min),
+  searching: newsText.searching,
+  savedOnly: newsText.savedOnly,
+  partial: newsText.moreMatches,
+};
 
 const SearchScreen = (): ReactElement => {
   const [typed, setTyped] = useState("");
   const query = typed.trim();
-  const { stories, searching, savedOnly } = useSearch(query);
-  const short = query.length < QUERY_LENGTH.min;
-  const note = short
-    ? newsText.searchHint(QUERY_LENGTH.min)
-    : savedOnly
-      ? newsText.savedOnly
-      : searching && newsText.searching;
+  const { state, stories, askAgain } = useSearch(query);
+  const hasAnswer = state !== "tooShort" && state !== "searching";
+  const note =
+    state === "complete" ? stories.length > 0 && newsText.matches(stories.length) : NOTES[state];
+  const Note = hasAnswer ? Notice : AppText;
   const header = (
     <>
-      {note && <AppText tone="soft">{note}</AppText>}
-      {!short && stories.length === 0 && <Empty waiting={searching} message={newsText.noMatches} />}
+      {note && <Note tone="soft">{note}</Note>}
+      {state !== "tooShort" && stories.length === 0 && (
+        <Empty waiting={!hasAnswer} message={newsText.noMatches} />
+      )}
     </>
   );
   return (
@@ -36,14 +44,18 @@ const SearchScreen = (): ReactElement => {
           placeholder={newsText.searchPlaceholder}
           value={typed}
           onChangeText={setTyped}
+          onSubmitEditing={askAgain}
           maxLength={QUERY_LENGTH.max}
           returnKeyType="search"
           autoCorrect={false}
+          autoCapitalize="none"
+          clearButtonMode="while-editing"
           autoFocus
         />
       </View>
       <CardList
         header={header}
+        scrollResetKey={query}
         data={stories}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <StoryCard story={item} list={stories} />}

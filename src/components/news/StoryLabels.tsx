@@ -1,0 +1,66 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { IconName } from "@/constants/icons";
+import { newsText } from "@/constants/strings/news";
+import type { Tone } from "@/constants/theme";
+import AppText from "@/src/components/common/AppText";
+import Icon from "@/src/components/common/Icon";
+import type { Story } from "@/src/data/news/story";
+import type { StoryStatus } from "@/src/data/news/storyMarks";
+import { useColors } from "@/src/hooks/useColors";
+import { useFontScale } from "@/src/hooks/useFontScale";
+
+type Label = { text: string; tone: Tone; icon?: IconName };
+
+const STATUS_LABELS: Partial<Record<StoryStatus, Label>> = {
+  new: { text: newsText.new, tone: "news", icon: "dot" },
+  heard: { text: newsText.heard, tone: "soft", icon: "headphones" },
+};
+
+/** What a card says of its story before the date, on screen and in its spoken name. */
+export function labelsOf(story: Story, status: StoryStatus, rank?: number): Label[] {
+  const labels: (Label | undefined)[] = [
+    STATUS_LABELS[status],
+    story.sponsored ? { text: newsText.cardSponsored, tone: "trending" } : undefined,
+    rank ? { text: newsText.rank(rank), tone: "trending" } : undefined,
+  ];
+  return labels.filter((label) => label !== undefined);
+}
+
+const StoryLabels = ({ labels, date }: { labels: Label[]; date: string }): ReactElement => {
+  const colors = useColors();
+  const iconSize = 14 * useFontScale();
+  return (
+    <View style={[styles.row, styles.wrapping]}>
+      {labels.map(({ text, tone, icon }) => (
+        <View key={text} style={styles.row}>
+          {icon && (
+            <Icon
+              name={icon}
+              size={icon === "dot" ? iconSize * 0.7 : iconSize}
+              color={colors[tone]}
+            />
+          )}
+          <AppText kind="caption" tone={tone} style={tone !== "soft" && styles.strong}>
+            {text}
+          </AppText>
+          <AppText kind="caption" tone="soft">
+            ·
+          </AppText>
+        </View>
+      ))}
+      <AppText kind="caption" tone="soft">
+        {date}
+      </AppText>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", columnGap: 4 },
+  wrapping: { flexWrap: "wrap" },
+  strong: { fontWeight: "700" },
+});
+
+export default StoryLabels;
