@@ -101,8 +101,6 @@ const commands = {
     const chosen = args.join(" ").match(/(?:^| )(?:--port|-p)[ =](\d+)/)?.[1];
     const port = chosen ?? process.env.RCT_METRO_PORT ?? "8081";
     console.log(`Open http://localhost:${port} in a browser once Metro is waiting.`);
-    // Otherwise Expo downloads a desktop debugger, and warns when it cannot. `j` opens the browser's.
-    process.env.EXPO_UNSTABLE_HEADLESS ??= "1";
     expo("start", ...(chosen ? [] : ["--port", port]), ...args);
   },
 
