@@ -3,12 +3,14 @@ import "tsx/cjs";
 
 import type { ExpoConfig } from "expo/config";
 
-import { permissionText } from "./constants/strings/more";
+import { PRIVACY_MANIFEST, PURPOSE_STRINGS } from "./plugins/iosPrivacy";
 import { widgetPlugins } from "./plugins/widgetPlugins";
 import { UNUSED_PERMISSIONS } from "./plugins/unusedPermissions";
 import { cityOrExit } from "./scripts/cityOrExit";
 
 const BRAND = "#3F51A3";
+/** Both stores want a higher one with each upload. */
+const BUILD_NUMBER = 1;
 
 const city = cityOrExit();
 const appId = city.appId ?? "org.example.localnews";
@@ -24,7 +26,12 @@ const config: ExpoConfig = {
   experiments: { reactCompiler: true },
   ios: {
     bundleIdentifier: appId,
+    buildNumber: String(BUILD_NUMBER),
+    privacyManifests: PRIVACY_MANIFEST,
     infoPlist: {
+      ...PURPOSE_STRINGS,
+      // Only the system's HTTPS, so no upload asks about export rules.
+      ITSAppUsesNonExemptEncryption: false,
       UIBackgroundModes: ["audio", "fetch"],
       // The sample city is served over plain HTTP from the development machine.
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
@@ -32,6 +39,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: appId,
+    versionCode: BUILD_NUMBER,
     // Reports and favourites stay on the device, as the privacy statement says.
     allowBackup: false,
     adaptiveIcon: {
@@ -39,24 +47,27 @@ const config: ExpoConfig = {
       monochromeImage: "./assets/adaptive-icon.png",
       backgroundColor: BRAND,
     },
+    // Without it, a reminder can come an hour late.
+    permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
     blockedPermissions: UNUSED_PERMISSIONS,
   },
   web: { output: "single", favicon: "./assets/favicon.png" },
   plugins: [
     // Plugins change a file in reverse order, so this one must be first to have the last word.
     "./plugins/withoutUnusedCapabilities.ts",
+    "./plugins/withBackgroundLaunch.ts",
+    "./plugins/withCityRecord.ts",
     "./plugins/withListenShortcut.ts",
+    "./plugins/withNewestIntent.ts",
     "./plugins/withStorageSize.ts",
     ...widgetPlugins(appId),
     "expo-background-fetch",
-    ["expo-calendar", { calendarPermission: permissionText.calendar, remindersPermission: false }],
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     [
       "expo-location",
       {
-        locationWhenInUsePermission: permissionText.location,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
       },
     ],
     ["expo-notifications", { icon: "./assets/notification-icon.png", color: BRAND }],

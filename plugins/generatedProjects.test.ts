@@ -1,4 +1,4 @@
-import { execFileSync } from "node:child_process";
+import { execFileSync, spawnSync } from "node:child_process";
 import fs from "node:fs";
 import os from "node:os";
 import path from "node:path";
@@ -23,6 +23,9 @@ const INPUTS = [
   "assets",
   "cities",
   "constants",
+  "index.ts",
+  "metro.config.js",
+  "modules",
   "plugins",
   "sample",
   "scripts",
@@ -31,6 +34,24 @@ const INPUTS = [
 const MAIN = "android/app/src/main";
 const EXTENSION = "ios/ExpoWidgetsTarget";
 const LANGUAGES: Record<string, string> = { ".swift": "swift", ".kt": "kotlin", ".java": "java" };
+/** App Store Connect refuses an upload that links one of these without its purpose string. */
+const GUARDED_APIS = {
+  BluetoothAlways: /CBCentralManager/,
+  Calendars: /EKEventStore/,
+  CalendarsFullAccess: /requestFullAccessToEvents/,
+  CalendarsWriteOnlyAccess: /requestWriteOnlyAccessToEvents/,
+  Camera: /AVCaptureDevice/,
+  Contacts: /CNContactStore/,
+  FaceID: /LAContext/,
+  LocationAlwaysAndWhenInUse: /requestAlwaysAuthorization/,
+  LocationWhenInUse: /CLLocationManager/,
+  Microphone: /requestRecordPermission/,
+  Motion: /CMMotionActivityManager|CMPedometer/,
+  PhotoLibrary: /PHPhotoLibrary|PHAsset/,
+  Reminders: /EKReminder/,
+  RemindersFullAccess: /requestFullAccessToReminders/,
+  SpeechRecognition: /SFSpeechRecognizer/,
+};
 
 let project: string;
 let app: string;
@@ -44,6 +65,17 @@ const syntaxErrors = (file: string, source = read(file)) =>
     .findAll({ rule: { kind: "ERROR" } })
     .map((node) => node.text());
 
+const ENV = { ...process.env, CITY: undefined, CI: "1", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
+const EXPO = require.resolve("expo/bin/cli");
+
+/** The Expo modules that a platform's build links. */
+function linkedModules(
+  platform: "apple" | "android",
+): { packageName: string; pods?: { podspecDir: string }[] }[] {
+  const args = [require.resolve("expo/bin/autolinking"), "resolve", "-p", platform, "--json"];
+  return JSON.parse(execFileSync(process.execPath, args, { cwd: ROOT, encoding: "utf8" })).modules;
+}
+
 beforeAll(async () => {
   registerDynamicLanguage({ java, kotlin, swift });
   project = fs.mkdtempSync(path.join(os.tmpdir(), "prebuild-"));
@@ -51,9 +83,9 @@ beforeAll(async () => {
     fs.cpSync(path.join(ROOT, input), path.join(project, input), { recursive: true });
   }
   fs.symlinkSync(path.join(ROOT, "node_modules"), path.join(project, "node_modules"), "junction");
-  execFileSync(process.execPath, [require.resolve("expo/bin/cli"), "prebuild", "--no-install"], {
+  execFileSync(process.execPath, [EXPO, "prebuild", "--no-install"], {
     cwd: project,
-    env: { ...process.env, CITY: undefined, CI: "1", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+    env: ENV,
     stdio: "pipe",
   });
   app = IOSConfig.Paths.getSourceRoot(project);
@@ -80,12 +112,44 @@ describe("the iOS project", () => {
     expect(info()).toContain("<key>NSAllowsLocalNetworking</key><true/>");
   });
 
-  test("asks only for the calendar and for location while in use", () => {
-    const asked = [...info().matchAll(/<key>(\w+UsageDescription)<\/key><string>(.*?)</g)];
-    expect(Object.fromEntries(asked.map(([, key, text]) => [key, text]))).toEqual({
-      NSCalendarsUsageDescription: permissionText.calendar,
-      NSLocationWhenInUseUsageDescription: permissionText.location,
-    });
+  test("has scenes, and starts JavaScript on a launch that connects none", () => {
+    const file = path.join(app, "AppDelegate.swift");
+    expect(info()).toContain("<string>EXExpoAppSceneDelegate</string>");
+    expect(read(file)).not.toContain("startReactNative");
+    expect(read(file)).toMatch(
+      /reactNativeFactory = factory.*== \.background \{\s+factory\.rootViewFactory\.initializeReactHost\(.*return super\.application\(application, didFinish/s,
+    );
+    expect(syntaxErrors(file)).toEqual([]);
+  });
+
+  test("explains exactly the guarded frameworks that its modules link", () => {
+    const modules = linkedModules("apple");
+    const source = modules
+      .flatMap(({ pods = [] }) => pods)
+      .flatMap(({ podspecDir }) =>
+        (fs.readdirSync(podspecDir, { recursive: true }) as string[])
+          .filter((file) => /\.(swift|mm?)$/.test(file))
+          .map((file) => read(path.join(podspecDir, file))),
+      )
+      .join();
+    const needed = Object.entries(GUARDED_APIS).filter(([, api]) => api.test(source));
+    const explained = [...info().matchAll(/<key>NS(\w+)UsageDescription<\/key><string>(.*?)</g)];
+    expect(explained.map(([, key]) => key).sort()).toEqual(needed.map(([key]) => key).sort());
+    for (const [, , text] of explained) expect(Object.values(permissionText)).toContain(text);
+    // It would register a processing task that Info.plist does not permit.
+    expect(modules.map(({ packageName }) => packageName)).not.toContain("expo-background-task");
+  });
+
+  test("bundles a privacy manifest for the app group with the app and with the widgets", () => {
+    const xcode = IOSConfig.XcodeUtils.getPbxproj(project);
+    const resources = xcode.hash.project.objects.PBXResourcesBuildPhase;
+    for (const folder of [app, EXTENSION]) {
+      expect(read(`${folder}/PrivacyInfo.xcprivacy`)).toContain("<string>1C8F.1</string>");
+      const [, target] = IOSConfig.Target.findNativeTargetByName(xcode, path.basename(folder));
+      const bundled = target.buildPhases.flatMap(({ value }) => resources[value]?.files ?? []);
+      expect(bundled.filter(({ comment }) => comment.includes("PrivacyInfo"))).toHaveLength(1);
+      expect(JSON.stringify(xcode.pbxGroupByName(path.basename(folder)))).toContain("PrivacyInfo");
+    }
   });
 
   test("declares neither Live Activities nor push", () => {
@@ -134,11 +198,40 @@ describe("the Android project", () => {
       "ACCESS_FINE_LOCATION",
       "INTERNET",
       "RECEIVE_BOOT_COMPLETED",
+      "SCHEDULE_EXACT_ALARM",
       "VIBRATE",
       "WAKE_LOCK",
     ];
     expect(permissions(false)).toEqual(used.map((name) => `android.permission.${name}`));
     expect(permissions(true)).toEqual([...UNUSED_PERMISSIONS].sort());
+  });
+
+  test("refreshes through WorkManager, and can ask about exact alarms", () => {
+    const linked = linkedModules("android").map(({ packageName }) => packageName);
+    expect(linked).toEqual(expect.arrayContaining(["expo-background-task", "exact-alarms"]));
+    expect(linked).not.toContain("expo-background-fetch");
+    const module = "modules/exact-alarms/android/src/main/java/expo/modules/exactalarms";
+    expect(syntaxErrors(`${module}/ExactAlarmsModule.kt`)).toEqual([]);
+  });
+
+  test("opens the newest link, and never one that the system replays", () => {
+    const file = `${MAIN}/java/org/example/localnews/MainActivity.kt`;
+    expect(read(file)).toMatch(/onNewIntent\(intent: Intent\) \{\s+setIntent\(intent\)\s+super\./);
+    expect(read(file)).toMatch(
+      /fun onCreate.*savedInstanceState != null.*LAUNCHED_FROM_HISTORY.*intent\.data = null.*super\.onCreate/s,
+    );
+    expect(read(file)).toContain("import android.content.Intent\n");
+    expect(syntaxErrors(file)).toEqual([]);
+  });
+
+  test.each(WIDGET_KINDS)("shows a prompt on the %s widget until it is first drawn", (kind) => {
+    const provider = read(`${MAIN}/res/xml/widgetprovider_${NATIVE_NAMES[kind].toLowerCase()}.xml`);
+    const [, layout] = provider.match(/initialLayout="@layout\/(\w+)"/)!;
+    const [, text] = read(`${MAIN}/res/layout/${layout}.xml`).match(/text="@string\/(\w+)"/)!;
+    expect(read(`${MAIN}/res/values/strings.xml`)).toContain(
+      `name="${text}">${widgetText.names[kind]}\\n${widgetText.load}<`,
+    );
+    expect(read(`${MAIN}/res/values/colors.xml`)).toContain('name="colorPrimary"');
   });
 
   test("has room for the stories, and no backup", () => {
@@ -187,6 +280,29 @@ describe("the Android project", () => {
   });
 });
 
+describe.each(["ios", "android"])("a release bundle for %s", (platform) => {
+  /** The command that Xcode and Gradle run. */
+  function bundle(CITY?: string) {
+    const options = ["--platform", platform, "--dev", "false", "--entry-file", "index.ts"];
+    const args = [EXPO, "export:embed", ...options, "--bundle-output", "main.jsbundle"];
+    return spawnSync(process.execPath, args, {
+      cwd: project,
+      env: { ...ENV, CITY },
+      encoding: "utf8",
+    });
+  }
+
+  test("stops with one line when the project was generated for the sample city", () => {
+    const { status, stderr } = bundle();
+    expect(stderr).toMatch(/^error: Sample City needs the development server.*\n$/);
+    expect(status).toBe(1);
+  });
+
+  test("stops when CITY names another city than the project's", () => {
+    expect(bundle("newton").stderr).toMatch(/^error: .* was generated for cities.sample, .*\n$/);
+  });
+});
+
 describe("patched native code", () => {
   const patched = fs
     .readdirSync(path.join(ROOT, "patches"))
@@ -196,6 +312,20 @@ describe("patched native code", () => {
 
   test.each(patched)("%s parses", (file) => {
     expect(syntaxErrors(file)).toEqual([]);
+  });
+
+  // Nothing here can run this code. These keep a fix from being lost when a patch is redone.
+  test.each([
+    ["MusicService.kt", /\.setId\(java\.util\.UUID/],
+    ["MusicService.kt", /fun onDestroy\(\) \{[^{]*mediaSession\.release\(\)/],
+    ["BaseAudioPlayer.kt", /updateOnAudioFocusChanged\(true, !hasAudioFocus\)/],
+    ["TrackPlayer.swift", /oldDeviceUnavailable[^}]*RemoteDuck[^}]*"permanent": true/],
+    ["SpeechModule.kt", /if \(voice == appliedVoice\) return/],
+    ["TimelineProvider.swift", /entries\.isEmpty[^}]*placeholder/],
+    ["RNWidget.java", /\.setPackage\([^}]*PendingIntent\.getActivity/],
+    ["RNWidgetUtil.java", /smallestScreenWidthDp < 600/],
+  ])("%s holds %s", (name, fix) => {
+    expect(read(patched.find((file) => path.basename(file) === name)!)).toMatch(fix);
   });
 
   test.each(Object.keys(LANGUAGES))("broken %s code would be noticed", (extension) => {

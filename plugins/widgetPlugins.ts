@@ -2,11 +2,9 @@ import type { ExpoConfig } from "expo/config";
 import type { WithAndroidWidgetsParams } from "react-native-android-widget";
 
 import { widgetText } from "../constants/strings/widgets";
+import { headlineFontFile, iconFontFile } from "../scripts/fonts";
 import { ANDROID_LIMITS } from "../src/widgets/boxes";
 import { NATIVE_NAMES, WIDGET_KINDS } from "../src/widgets/kinds";
-
-const ICON_FONT =
-  "./node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf";
 
 /** Declares the five widgets to each platform's library. */
 export function widgetPlugins(appId: string): NonNullable<ExpoConfig["plugins"]> {
@@ -23,7 +21,7 @@ export function widgetPlugins(appId: string): NonNullable<ExpoConfig["plugins"]>
     })),
   };
   const android: WithAndroidWidgetsParams = {
-    fonts: [ICON_FONT],
+    fonts: [iconFontFile(), headlineFontFile()],
     widgets: WIDGET_KINDS.map((kind) => ({
       name: NATIVE_NAMES[kind],
       label: widgetText.names[kind],
@@ -39,7 +37,10 @@ export function widgetPlugins(appId: string): NonNullable<ExpoConfig["plugins"]>
       updatePeriodMillis: 30 * 60_000,
     })),
   };
+  // Plugins run in reverse order, and ours build on what the libraries write.
   return [
+    "./plugins/withWidgetPrivacyManifest.ts",
+    "./plugins/withWidgetPrompts.ts",
     ["expo-widgets", ios],
     ["react-native-android-widget", android],
   ];

@@ -1,11 +1,6 @@
 import { type ConfigPlugin, withEntitlementsPlist, withInfoPlist } from "expo/config-plugins";
 
-const UNUSED_KEYS = [
-  "NSSupportsLiveActivities",
-  "NSSupportsLiveActivitiesFrequentUpdates",
-  // From iOS 17 the system's event form needs no permission.
-  "NSCalendarsFullAccessUsageDescription",
-];
+const UNUSED_KEYS = ["NSSupportsLiveActivities", "NSSupportsLiveActivitiesFrequentUpdates"];
 
 /** Removes what other plugins always declare, and a store review would ask about. */
 const withoutUnusedCapabilities: ConfigPlugin = (config) => {

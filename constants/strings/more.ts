@@ -60,4 +60,6 @@ export const moreText = {
 export const permissionText = {
   location: "Your position fills in the location of a 311 report, when you ask for it.",
   calendar: "Events are added to your calendar when you ask for it.",
+  neverAsked:
+    "This app never asks for this and does not use it. The access is listed only because a software library in the app is able to request it.",
 };
