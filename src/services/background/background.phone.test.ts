@@ -1,7 +1,8 @@
 import { finished, saveStories, stalledFetch, startFreshEachTest, wait } from "@/test/fakes/phone";
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { BackgroundFetchResult } from "expo-background-fetch";
+import * as BackgroundFetch from "expo-background-fetch";
+import * as BackgroundTask from "expo-background-task";
 import { defineTask } from "expo-task-manager";
 import { Platform } from "react-native";
 
@@ -19,11 +20,21 @@ import { registerBreakingNews } from "../notifications/breaking";
 import { setNotification } from "../notifications/notificationSettings";
 import { refreshAll } from "../refresh/sync";
 import { refreshInBackground } from "./backgroundRefresh";
-import { defineFetchTask } from "./fetchTask";
+import { defineFetchTask, scheduleFetchTask } from "./fetchTask";
 import { registerWidgetTask } from "./widgetTask";
 
-jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
-jest.mock("expo-background-fetch", () => ({ BackgroundFetchResult: { NewData: 2, Failed: 3 } }));
+jest.mock("expo-task-manager", () => ({
+  defineTask: jest.fn(),
+  isTaskRegisteredAsync: async () => false,
+}));
+jest.mock("expo-background-fetch", () => ({
+  BackgroundFetchResult: { NewData: 2, Failed: 3 },
+  registerTaskAsync: jest.fn(),
+}));
+jest.mock("expo-background-task", () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: jest.fn(),
+}));
 
 const post = (id: number, at: number) => ({
   id,
@@ -55,10 +66,12 @@ async function stallEverything(): Promise<void> {
 const old = post(1, NOW - HOUR_MS);
 const onWidgets = () => [...launcher.faces.values()].join();
 
+const runTask = (): Promise<unknown> => jest.mocked(defineTask).mock.calls[0][1]({} as never);
+
 /** What the system calls when no screen is mounted. */
 const wake = (): Promise<unknown> =>
   Platform.OS === "ios"
-    ? jest.mocked(defineTask).mock.calls[0][1]({} as never)
+    ? runTask()
     : launcher.handler!({
         widgetAction: "WIDGET_UPDATE",
         widgetInfo: { widgetName: NATIVE_NAMES.latest },
@@ -69,10 +82,29 @@ beforeAll(() =>
   [defineFetchTask, registerWidgetTask, registerBreakingNews].forEach((start) => start()),
 );
 
+test("the task runs every 30 minutes: by background fetch on iOS, by WorkManager on Android", async () => {
+  await scheduleFetchTask();
+  const [name] = jest.mocked(defineTask).mock.calls[0];
+  const registered = [BackgroundFetch, BackgroundTask].map(
+    ({ registerTaskAsync }) => jest.mocked(registerTaskAsync).mock.calls,
+  );
+  expect(registered).toEqual(
+    Platform.OS === "ios"
+      ? [[[name, { minimumInterval: 1800 }]], []]
+      : [[], [[name, { minimumInterval: 30 }]]],
+  );
+  serve([old]);
+  expect(await finished(runTask())).toBe(
+    Platform.OS === "ios"
+      ? BackgroundFetch.BackgroundFetchResult.NewData
+      : BackgroundTask.BackgroundTaskResult.Success,
+  );
+  expect(onWidgets()).toContain("Headline 1");
+});
+
 test("a wake with no screen fetches the news and publishes the widgets", async () => {
   serve([old]);
-  const result = await finished(wake());
-  expect(result).toBe(Platform.OS === "ios" ? BackgroundFetchResult.NewData : undefined);
+  await finished(wake());
   expect(launcher.faces.get(NATIVE_NAMES.latest)).toContain("Headline 1");
 });
 

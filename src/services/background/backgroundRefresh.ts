@@ -4,6 +4,9 @@ import { city, database } from "../app/environment";
 import { sendNewest } from "../notifications/breaking";
 import { enqueue, refreshAll } from "../refresh/sync";
 
+export const TASK_NAME = "refresh-city";
+export const TASK_INTERVAL_MINUTES = 30;
+
 /** Both systems allow 30 seconds, and thumbnails and publishing need some of them. */
 const PATIENCE_MS = 20_000;
 
