@@ -4,6 +4,13 @@ export const moreText = {
   version: (version: string): string => `Version ${version}`,
   summary: (city: string): string =>
     `Local news, events and services for the residents of ${city}. Free, with no account and no ads.`,
+  contactTitle: "Contact us",
+  publisher: (newsroom: string, site: string): string =>
+    `The stories are published by ${newsroom} (${site}).`,
+  contactAddress: (address: string): string => `For questions and corrections: ${address}`,
+  writeToUs: "Send an email",
+  contactPage: "Open the contact page",
+  privacyPolicy: "Read the privacy policy online",
   creditsTitle: "Credits",
   stories: (newsroom: string): string => `Stories by ${newsroom}`,
   calendars: (names: string[]): string => `Events from ${names.join(", ")}`,
@@ -13,8 +20,9 @@ export const moreText = {
     "Material Design Icons by Pictogrammers, under the Apache License 2.0",
   ],
   clear: "Clear all data",
+  confirmClearTitle: "Clear all data?",
   confirmClear:
-    "Remove all saved stories, settings, favourites, reminders and 311 reports from this device? This cannot be undone.",
+    "This removes all saved stories, settings, favourites, reminders and 311 reports from this device. It cannot be undone.",
   cleared: "All data was cleared",
   notCleared: "Not everything could be cleared. Try again.",
   shortcut: { short: "Listen", long: "Listen to the news" },
@@ -27,11 +35,15 @@ export const moreText = {
   }): { heading: string; text: string }[] => [
     {
       heading: "Nothing is collected",
-      text: "There is no account, no advertising and no analytics. Settings, favourites, reminders and reports are stored on this device.",
+      text: "There is no account and no analytics, and the app adds no advertising.",
+    },
+    {
+      heading: "What stays on this device",
+      text: "Settings, favourites, reminders, reports and which stories you have opened or heard. They are left out of backups, so they do not move to a new phone. Clear all data, under About, removes them.",
     },
     {
       heading: "Stories and events",
-      text: `The app asks ${[...new Set([hosts.news, ...hosts.calendars])].join(", ")} for stories and calendars, and loads pictures from the newsroom and its image hosts. Like any website, they see your internet address. They are sent no identifier.`,
+      text: `The app asks ${[...new Set([hosts.news, ...hosts.calendars])].join(", ")} for stories and calendars, and loads pictures from the newsroom and its image hosts. Like any website, they see your internet address. They are sent no identifier and no cookies.`,
     },
     {
       heading: "Search",
@@ -47,13 +59,18 @@ export const moreText = {
     },
     {
       heading: "Listening and notifications",
-      text: "Stories are spoken by a voice installed on this device. Notifications are made on this device too, so no push token leaves it.",
+      text: "Stories are spoken by a voice installed on this device. Notifications are made on this device too, so no push token leaves it. On Android the app contains Google’s library for push messages, which is not set up and sends nothing.",
     },
     {
       heading: "Links",
       text: "Links, sharing and directions open other apps, which have privacy rules of their own.",
     },
   ],
+};
+
+export const onTimeText = {
+  message: "Android may deliver reminders up to an hour late.",
+  action: "Allow on-time reminders",
 };
 
 /** What the system shows when it asks on the app's behalf. */

@@ -1,4 +1,4 @@
-// expo-notifications: permission, the pending list, what is showing, and taps.
+// expo-notifications: permission, the pending list and its alarms, what is showing, and taps.
 import { Platform } from "react-native";
 
 type Request = {
@@ -18,13 +18,38 @@ export const system = {
   /** What the resident answers to the prompt. */
   allows: true,
   pending: new Map<string, Request>(),
+  /** What will really fire, by identifier. On Android the list above can outlive its alarms. */
+  alarms: new Map<string, "exact" | "inexact">(),
+  /** Android 14 installs an app without this permission. */
+  allowsExactAlarms: false,
+  alarmSettingsOpened: 0,
   shown: [] as Request[],
+  forceStop(): void {
+    if (Platform.OS === "android") system.alarms.clear();
+  },
   tap(request: Request): void {
     const tap = (lastTap = { notification: { request } });
     listeners.forEach((listener) => listener(tap));
   },
-  reset: (): void => void Object.assign(system, { granted: false, allows: true }),
+  reset(): void {
+    Object.assign(system, {
+      granted: false,
+      allows: true,
+      allowsExactAlarms: false,
+      alarmSettingsOpened: 0,
+    });
+  },
 };
+
+// The app's own module, in modules/exact-alarms.
+if (Platform.OS === "android") {
+  Object.assign(globalThis.expo.modules, {
+    ExactAlarms: {
+      isAllowed: () => system.allowsExactAlarms,
+      openSettings: async () => void system.alarmSettingsOpened++,
+    },
+  });
+}
 
 export const AndroidImportance = { DEFAULT: 5 };
 export const SchedulableTriggerInputTypes = { DATE: "date" };
@@ -32,11 +57,19 @@ export const setNotificationHandler = (): void => undefined;
 export const setNotificationChannelAsync = async (id: string) => channels.add(id);
 export const getPermissionsAsync = async () => ({ granted: system.granted });
 export const getAllScheduledNotificationsAsync = async () => [...system.pending.values()];
-export const cancelScheduledNotificationAsync = async (id: string) => system.pending.delete(id);
-export const cancelAllScheduledNotificationsAsync = async () => system.pending.clear();
 export const dismissAllNotificationsAsync = async () => (system.shown = []);
 export const getLastNotificationResponse = () => lastTap;
 export const clearLastNotificationResponse = () => (lastTap = null);
+
+export async function cancelScheduledNotificationAsync(id: string): Promise<void> {
+  system.pending.delete(id);
+  system.alarms.delete(id);
+}
+
+export async function cancelAllScheduledNotificationsAsync(): Promise<void> {
+  system.pending.clear();
+  system.alarms.clear();
+}
 
 export async function requestPermissionsAsync(): Promise<{ granted: boolean }> {
   // Android 13 shows no prompt until a channel exists.
@@ -47,9 +80,17 @@ export async function requestPermissionsAsync(): Promise<{ granted: boolean }> {
 export async function scheduleNotificationAsync(request: Request): Promise<void> {
   const { date, channelId } = request.trigger;
   if (Platform.OS === "android" && !channels.has(channelId)) throw new Error("No such channel");
-  if (date === undefined) system.shown.push(request);
-  else if (date <= Date.now()) throw new Error("The date has passed");
-  else if (system.pending.size < IOS_LIMIT) system.pending.set(request.identifier, request);
+  if (date === undefined) return void system.shown.push(request);
+  const { identifier } = request;
+  const isIos = Platform.OS === "ios";
+  if (date <= Date.now()) {
+    if (isIos) throw new Error("The date has passed");
+    // Android says nothing, and drops whatever had this identifier.
+    return cancelScheduledNotificationAsync(identifier);
+  }
+  if (isIos && system.pending.size >= IOS_LIMIT && !system.pending.has(identifier)) return;
+  system.pending.set(identifier, request);
+  system.alarms.set(identifier, isIos || system.allowsExactAlarms ? "exact" : "inexact");
 }
 
 export function addNotificationResponseReceivedListener(listener: (tap: Tap) => void) {

@@ -18,6 +18,7 @@ import { setNotification } from "@/src/services/notifications/notificationSettin
 import { scheduler } from "@/src/services/notifications/scheduler";
 import { plannedNotifications } from "@/src/services/refresh/sync";
 
+import OnTimeBanner from "./OnTimeBanner";
 import PermissionBanner from "./PermissionBanner";
 
 const NotificationsScreen = (): ReactElement => {
@@ -41,8 +42,16 @@ const NotificationsScreen = (): ReactElement => {
   }
 
   return (
-    <Screen back title={notificationText.title}>
-      <PermissionBanner />
+    <Screen
+      back
+      title={notificationText.title}
+      banner={
+        <>
+          <PermissionBanner />
+          <OnTimeBanner />
+        </>
+      }
+    >
       {!scheduler.delivers && <AppText tone="soft">{notificationText.phonesOnly}</AppText>}
       {NOTIFICATION_TYPES.map((type) => (
         <ToggleRow

@@ -51,10 +51,10 @@ export async function syncPushToken(store: Store): Promise<void> {
   await store.update(settingsSlot, (settings) => ({ ...settings, pushToken: token }));
 }
 
-/** Plays the sender: tells of the newest story that a background refresh has brought. */
+/** Plays the sender: tells of the newest story that a background refresh has brought, unless paid for. */
 export async function sendNewest(store: Store, before: Story[], after: Story[]): Promise<void> {
   const { breakingSince = Infinity } = await store.read(settingsSlot);
-  const [newest] = latestOf(after);
+  const newest = latestOf(after).find(({ sponsored }) => !sponsored);
   const found = newest && before.length > 0 && !before.some(({ id }) => id === newest.id);
   if (found && Date.parse(newest.publishedAt) >= breakingSince) {
     await localPush.emit({ articleId: newest.id, title: newest.title });

@@ -1,19 +1,21 @@
 import { finished, startFreshEachTest } from "@/test/fakes/phone";
 
+import { Platform } from "react-native";
+
 import { mergeCalendars } from "@/src/data/events/agenda";
 import type { CityEvent } from "@/src/data/events/event";
 import { ALL_OFF } from "@/src/data/settings/settings";
-import { HOUR_MS } from "@/src/data/time/days";
+import { HOUR_MS, toIso } from "@/src/data/time/days";
 import { settingsSlot } from "@/src/storage/personal";
 import { calendarSlot } from "@/src/storage/calendars";
 import { weatherSlot } from "@/src/storage/weather";
 import { system } from "@/test/fakes/notifications";
-import { calendarsWith, event, forecast, weatherWith } from "@/test/fakes/records";
+import { calendarsWith, event, forecast, NOW, story, weatherWith } from "@/test/fakes/records";
 
 import { city, database } from "../app/environment";
 import { openingLink } from "../links/incomingLinks";
-import { refreshAll, reschedule } from "../refresh/sync";
-import { registerBreakingNews } from "./breaking";
+import { plannedNotifications, refreshAll, reschedule } from "../refresh/sync";
+import { registerBreakingNews, sendNewest } from "./breaking";
 import {
   checkPermission,
   permissionRefused,
@@ -21,10 +23,14 @@ import {
   setReminder,
 } from "./notificationSettings";
 import { localPush } from "./localPush";
+import { reconcile } from "./reconcile";
 import { scheduler } from "./scheduler";
 
 const settings = () => database.open().read(settingsSlot);
 const pendingTimes = () => [...system.pending.values()].map(({ trigger }) => trigger.date);
+
+const planOf = (notifications) => ({ notifications, isStillWanted: () => false });
+const { signal } = new AbortController();
 
 async function saveEvents(...events: CityEvent[]) {
   const calendars = calendarsWith(events);
@@ -95,6 +101,53 @@ test("an unchanged plan touches nothing", async () => {
   const schedule = jest.spyOn(scheduler, "schedule");
   await finished(reschedule());
   expect(schedule).not.toHaveBeenCalled();
+});
+
+test("alarms that a force-stop cancelled are set again by the next process", async () => {
+  await finished(setNotification("briefing", true));
+  system.forceStop();
+  let restarted;
+  jest.isolateModules(() => (restarted = jest.requireActual("./reconcile")));
+  await restarted.reconcile(planOf(plannedNotifications.get()), scheduler, signal);
+  expect(system.alarms.size).toBe(60);
+});
+
+test("a notification that the system no longer lists is scheduled again", async () => {
+  await finished(setNotification("briefing", true));
+  await scheduler.clear();
+  await finished(reschedule());
+  expect(system.alarms.size).toBe(60);
+});
+
+test("allowing exact alarms makes the pending ones exact on return", async () => {
+  const kinds = () => [...new Set(system.alarms.values())];
+  await finished(setNotification("briefing", true));
+  expect(kinds()).toEqual([Platform.OS === "android" ? "inexact" : "exact"]);
+  system.allowsExactAlarms = true;
+  await finished(reschedule());
+  expect([kinds(), system.alarms.size]).toEqual([["exact"], 60]);
+});
+
+test("one that has moved into the past leaves no alarm behind, and costs the others nothing", async () => {
+  const notice = (id, at) => ({ id, at, channel: "reminder", title: id, body: "", link: "events" });
+  await reconcile(planOf([notice("a", NOW + HOUR_MS)]), scheduler, signal);
+  await reconcile(planOf([notice("a", NOW - 1), notice("b", NOW + HOUR_MS)]), scheduler, signal);
+  expect([...system.alarms.keys()]).toEqual(["b"]);
+});
+
+test("Breaking News passes over a sponsored story, and tells of the news that came with it", async () => {
+  const published = (id, hours, more = {}) =>
+    story(id, { publishedAt: toIso(NOW + hours * HOUR_MS), ...more });
+  const [advert, news, old] = [
+    published(3, 2, { sponsored: true }),
+    published(2, 1),
+    published(1, -1),
+  ];
+  await finished(setNotification("breaking", true));
+  await sendNewest(database.open(), [old], [advert, old]);
+  expect(system.shown).toEqual([]);
+  await sendNewest(database.open(), [old], [advert, news, old]);
+  expect(system.shown.map(({ content }) => content.body)).toEqual([news.title]);
 });
 
 test("Breaking News shows each story once, opens it on a tap, and erases its token when off", async () => {

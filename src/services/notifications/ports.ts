@@ -1,7 +1,7 @@
 import type { Channel, PlannedNotification } from "@/src/data/notifications/plannedNotification";
 
-/** A notification that the system holds. `mark` changes whenever anything about it does. */
-export type Pending = { id: string; mark?: string; at?: number; channel?: Channel };
+/** A notification that the system holds. */
+export type Pending = { id: string; at?: number; channel?: Channel };
 
 /** The system's notifications. */
 export type Scheduler = {
@@ -11,8 +11,12 @@ export type Scheduler = {
   /** Shows the system's prompt, if it still will. */
   askPermission(): Promise<boolean>;
   openSettings(): void;
+  /** False while Android lacks the permission for exact alarms, and may be an hour late. */
+  isOnTime(): boolean;
+  openAlarmSettings(): void;
   pending(): Promise<Pending[]>;
-  schedule(notice: PlannedNotification, mark: string): Promise<void>;
+  /** Replaces a pending one with the same id. */
+  schedule(notice: PlannedNotification): Promise<void>;
   showNow(notice: PlannedNotification): Promise<void>;
   cancel(id: string): Promise<void>;
   /** Cancels what is pending and dismisses what is showing. */

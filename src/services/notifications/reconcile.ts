@@ -1,7 +1,11 @@
-import { fingerprint } from "@/src/data/text/text";
-
 import type { Plan } from "./planning";
 import type { Scheduler } from "./ports";
+
+/**
+ * What this process has scheduled, by id. The system's own list proves nothing: after a force-stop
+ * Android still lists notifications whose alarms it has cancelled.
+ */
+const scheduled = new Map<string, string>();
 
 /** Makes the system's pending notifications equal to the plan, touching only what differs. */
 export async function reconcile(
@@ -9,18 +13,22 @@ export async function reconcile(
   scheduler: Scheduler,
   signal: AbortSignal,
 ): Promise<void> {
-  const marked = plan.notifications.map((notice) => ({
-    notice,
-    mark: fingerprint(JSON.stringify(notice)),
-  }));
-  const wanted = new Map(marked.map((one) => [one.notice.id, one]));
-  for (const pending of await scheduler.pending()) {
-    const planned = wanted.get(pending.id);
-    if (planned && planned.mark === pending.mark) wanted.delete(pending.id);
-    else if (planned || !plan.isStillWanted(pending)) await scheduler.cancel(pending.id);
+  const pending = await scheduler.pending();
+  const pendingIds = new Set(pending.map(({ id }) => id));
+  const plannedIds = new Set(plan.notifications.map(({ id }) => id));
+  for (const one of pending) {
+    if (!plannedIds.has(one.id) && !plan.isStillWanted(one)) await scheduler.cancel(one.id);
   }
-  for (const { notice, mark } of wanted.values()) {
-    // One whose moment passed just now is refused, and must not cost the others theirs.
-    if (!signal.aborted) await scheduler.schedule(notice, mark).catch(() => undefined);
+  // An alarm stays as inexact as it was set, so a new permission changes every one.
+  const isOnTime = scheduler.isOnTime();
+  for (const notice of plan.notifications) {
+    if (signal.aborted) return;
+    const version = JSON.stringify([notice, isOnTime]);
+    if (pendingIds.has(notice.id) && scheduled.get(notice.id) === version) continue;
+    await scheduler.schedule(notice).then(
+      () => scheduled.set(notice.id, version),
+      // iOS refuses a moment that has just passed, and keeps the older version.
+      () => scheduler.cancel(notice.id),
+    );
   }
 }

@@ -1,3 +1,4 @@
+import { requireOptionalNativeModule } from "expo";
 import * as Notifications from "expo-notifications";
 import { Linking } from "react-native";
 
@@ -14,6 +15,12 @@ Notifications.setNotificationHandler({
     shouldSetBadge: false,
   }),
 });
+
+/** The app's own module, in modules/exact-alarms. Only Android has it. */
+const exactAlarms = requireOptionalNativeModule<{
+  isAllowed(): boolean;
+  openSettings(): Promise<void>;
+}>("ExactAlarms");
 
 let channels: Promise<unknown> | undefined;
 
@@ -32,13 +39,12 @@ const ensureChannels = (): Promise<unknown> =>
     throw error;
   }));
 
-async function hand(
+async function scheduleWith(
   { id, title, body, link, at, channel }: PlannedNotification,
   trigger: Notifications.NotificationTriggerInput,
-  mark?: string,
 ): Promise<void> {
   await ensureChannels();
-  const content = { title, body, sound: true, data: { link, at, channel, mark: mark ?? "" } };
+  const content = { title, body, sound: true, data: { link, at, channel } };
   await Notifications.scheduleNotificationAsync({ identifier: id, content, trigger });
 }
 
@@ -61,6 +67,9 @@ export const scheduler: Scheduler = {
   },
 
   openSettings: () => void Linking.openSettings(),
+  isOnTime: () => exactAlarms?.isAllowed() ?? true,
+  // Some phones lack the page, and have the switch in the app's own settings.
+  openAlarmSettings: () => void exactAlarms?.openSettings().catch(scheduler.openSettings),
 
   pending: async () =>
     (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier, content }) => ({
@@ -68,12 +77,12 @@ export const scheduler: Scheduler = {
       id: identifier,
     })),
 
-  schedule(notice, mark) {
+  schedule(notice) {
     const type = Notifications.SchedulableTriggerInputTypes.DATE;
-    return hand(notice, { type, date: notice.at, channelId: notice.channel }, mark);
+    return scheduleWith(notice, { type, date: notice.at, channelId: notice.channel });
   },
 
-  showNow: (notice) => hand(notice, { channelId: notice.channel }),
+  showNow: (notice) => scheduleWith(notice, { channelId: notice.channel }),
   cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
 
   async clear() {

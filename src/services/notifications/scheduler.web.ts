@@ -13,6 +13,8 @@ export const scheduler: Scheduler = {
   askPermission: async () =>
     !hasPermissions || (await Notification.requestPermission()) === "granted",
   openSettings: () => showToast(notificationText.browserSettings),
+  isOnTime: () => true,
+  openAlarmSettings: () => undefined,
   pending: async () => [],
   schedule: nothing,
   showNow: nothing,

@@ -1,0 +1,31 @@
+import { type ReactElement, useSyncExternalStore } from "react";
+import { AppState } from "react-native";
+
+import { onTimeText } from "@/constants/strings/more";
+import Banner from "@/src/components/common/Banner";
+import { useObserved } from "@/src/hooks/useStored";
+import { permissionRefused } from "@/src/services/notifications/notificationSettings";
+import { scheduler } from "@/src/services/notifications/scheduler";
+import { plannedNotifications } from "@/src/services/refresh/sync";
+
+function onAppStateChange(listener: () => void): () => void {
+  const subscription = AppState.addEventListener("change", listener);
+  return () => subscription.remove();
+}
+
+/** Shows only while something is due and Android may deliver it late. */
+const OnTimeBanner = (): ReactElement | null => {
+  const isOnTime = useSyncExternalStore(onAppStateChange, scheduler.isOnTime);
+  const planned = useObserved(plannedNotifications);
+  const isRefused = useObserved(permissionRefused);
+  if (isOnTime || isRefused || planned.length === 0) return null;
+  return (
+    <Banner
+      message={onTimeText.message}
+      action={onTimeText.action}
+      onPress={scheduler.openAlarmSettings}
+    />
+  );
+};
+
+export default OnTimeBanner;
