@@ -8,6 +8,8 @@ import Screen from "@/src/components/common/Screen";
 import { domainOf } from "@/src/data/network/address";
 import { city } from "@/src/services/app/environment";
 
+import PrivacyPolicyLink from "./PrivacyPolicyLink";
+
 const PrivacyScreen = (): ReactElement => {
   const sections = moreText.statement({
     news: domainOf(city.newsroom.url),
@@ -23,6 +25,7 @@ const PrivacyScreen = (): ReactElement => {
           <AppText>{text}</AppText>
         </Card>
       ))}
+      <PrivacyPolicyLink />
     </Screen>
   );
 };
