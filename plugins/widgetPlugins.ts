@@ -1,3 +1,5 @@
+import path from "node:path";
+
 import type { ExpoConfig } from "expo/config";
 import type { WithAndroidWidgetsParams } from "react-native-android-widget";
 
@@ -5,6 +7,8 @@ import { widgetText } from "../constants/strings/widgets";
 import { headlineFontFile, iconFontFile } from "../scripts/fonts";
 import { ANDROID_LIMITS } from "../src/widgets/boxes";
 import { NATIVE_NAMES, WIDGET_KINDS } from "../src/widgets/kinds";
+
+const ROOT = path.join(__dirname, "..");
 
 /** Declares the five widgets to each platform's library. */
 export function widgetPlugins(appId: string): NonNullable<ExpoConfig["plugins"]> {
@@ -21,7 +25,9 @@ export function widgetPlugins(appId: string): NonNullable<ExpoConfig["plugins"]>
     })),
   };
   const android: WithAndroidWidgetsParams = {
-    fonts: [iconFontFile(), headlineFontFile()],
+    fonts: [iconFontFile(), headlineFontFile()].map(
+      (file) => `./${path.relative(ROOT, file)}` as const,
+    ),
     widgets: WIDGET_KINDS.map((kind) => ({
       name: NATIVE_NAMES[kind],
       label: widgetText.names[kind],
