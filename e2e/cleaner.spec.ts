@@ -1,13 +1,13 @@
 import { expect, test } from "@playwright/test";
 import fc from "fast-check";
 
-import { cleanHtml } from "../src/data/news/clean";
+import { cleanHtml } from "../src/data/news/cleaning/clean";
 
 const TAGS = (
   "a strong em b i u s sub sup code mark small cite q abbr del p blockquote ul ol dl figure thead " +
-  "tbody tfoot tr h2 h3 h4 h5 h6 li dt dd figcaption caption table pre td th div img br hr"
+  "tbody tfoot tr h2 h3 h4 h5 h6 li dt dd figcaption caption table pre td th div span img br hr"
 ).split(" ");
-const ATTRIBUTES = ["href", "src", "alt", "class", "colspan", "rowspan", "start"];
+const ATTRIBUTES = ["href", "src", "alt", "class", "colspan", "rowspan", "start", "id"];
 
 const name = fc.constantFrom(
   ...TAGS,
@@ -26,6 +26,8 @@ const attribute = fc.constantFrom(
   "",
   ' href="javascript:run()"',
   ' href="/story"',
+  ` href='#"note'`,
+  ` id='"note'`,
   ' onerror="run()"',
   ' style="color:red"',
   ` src='https://news.test/a.png" onload="run()'`,
@@ -42,10 +44,21 @@ test("parsed again by a browser, the cleaner's output holds nothing outside the 
   page,
 }) => {
   const gate = (address) => (address.startsWith("https://news.test/") ? address : undefined);
-  const options = { url: "https://news.test/one", title: "One", gate, removeClasses: [] };
-  const bodies = fc
-    .sample(fc.array(piece, { maxLength: 30, size: "max" }), { seed: 7, numRuns: 3000 })
-    .map((pieces) => cleanHtml(pieces.join(""), options).html);
+  const url = "https://news.test/one";
+  const options = {
+    url,
+    baseUrl: url,
+    title: "One",
+    newsroomName: "News",
+    gate,
+    removeClasses: [],
+  };
+  const samples = fc.sample(fc.array(piece, { maxLength: 30, size: "max" }), {
+    seed: 7,
+    numRuns: 3000,
+  });
+  const bodies = [];
+  for (const pieces of samples) bodies.push((await cleanHtml(pieces.join(""), options)).html);
   const elements = await page.evaluate(
     (all) =>
       all.flatMap((html) =>
@@ -66,7 +79,7 @@ test("parsed again by a browser, the cleaner's output holds nothing outside the 
     ({ tag, names, address }) =>
       !TAGS.includes(tag) ||
       names.some((one) => !ATTRIBUTES.includes(one)) ||
-      (address !== null && !address.startsWith("https://")),
+      (address !== null && !/^(?:https:\/\/|#)/.test(address)),
   );
   expect(strays).toEqual([]);
 });

@@ -1,52 +1,142 @@
+// Turns what a newsroom gave into the story that is saved. See docs/cleaning.md.
+import { cleaningText } from "@/constants/strings/cleaning";
 import { newsText } from "@/constants/strings/news";
 import { problemText } from "@/constants/strings/problems";
 
 import { messageOf, SourceError } from "../network/http";
+import { plainLine } from "../text/plainText";
+import { sentencesOf } from "../text/sentences";
+import { countWords, escapeHtml, hasWords, joinParts, shorten, tidy } from "../text/text";
 import { yieldToUI } from "../time/yieldToUI";
-import { countWords, shorten } from "../text/text";
-import { cleanHtml } from "./clean";
+import { endsInCutMark } from "./cleaning/boilerplate";
+import { type Cleaned, cleanHtml, type CleanOptions } from "./cleaning/clean";
 import type { Entry, ParseContext } from "./entry";
-import { imageGate, isTracker } from "./images";
-import type { Article } from "./story";
+import { imageGate } from "./images";
+import { leadPicture } from "./leadPicture";
+import { proseAfterTitle } from "./speech";
+import type { Article, Body } from "./story";
 import { datesOf } from "./storyDates";
 
 /** Raised when the cleaning rules change, so that saved stories are cleaned again. */
-export const CLEANING_VERSION = 3;
+export const CLEANING_VERSION = 4;
 
 const EXCERPT_LENGTH = 200;
-const MADE_TITLE_LENGTH = 70;
+const MADE_TITLE_LENGTH = 120;
 const TITLE_LENGTH = 500;
+/** A longer text that trails off in a bare ellipsis was written that way. */
+const LONGEST_SUMMARY = 800;
+const LABELLED_CORRECTION = /^\W*(?:correction|clarification|update|editor)/i;
 
-export function toArticle(entry: Entry, context: ParseContext): Article {
-  const { newsroom } = context;
-  const { id, url, author, revision } = entry;
-  const gate = imageGate(newsroom, url, context.onImageRefused);
-  const options = { url, title: entry.title, gate, removeClasses: newsroom.removeClasses };
-  const { firstImage, ...body } = cleanHtml(entry.html, options);
-  if (!entry.title && !body.html) throw new SourceError(problemText.emptyStory);
+type Text = Pick<Body, "html" | "prose" | "aside">;
 
-  const opening = (prose: string, length: number): string =>
-    shorten(prose.slice(0, length + 1).replace(/\n/g, " "), length);
-  const summary = entry.summaryHtml ? cleanHtml(entry.summaryHtml, options).prose : "";
-  // An excerpt that the site cut from the body may hold what the cleaning took out.
-  const ownWords = summary !== "" && !/(?:…|\.\.\.)\]?$/.test(summary);
+function optionsFor(
+  { url, title, baseUrl = url }: Pick<Entry, "url" | "title" | "baseUrl">,
+  { newsroom, onImageRefused }: ParseContext,
+): CleanOptions {
+  const { name: newsroomName, removeClasses } = newsroom;
+  const gate = imageGate(newsroom, url, onImageRefused);
+  return { url, title, baseUrl, newsroomName, removeClasses, gate };
+}
 
-  let imageUrl: string | undefined;
-  for (const image of entry.images) imageUrl ??= isTracker(image) ? undefined : gate(image);
+const opening = (prose: string, length: number): string =>
+  shorten(prose.slice(0, length + 1).replace(/\n/g, " "), length);
 
-  const title = shorten(entry.title, TITLE_LENGTH) || opening(body.prose, MADE_TITLE_LENGTH);
+function madeTitle(prose: string): string {
+  const firstLine = prose.slice(0, 2 * MADE_TITLE_LENGTH).split("\n", 1)[0];
+  return shorten(sentencesOf(firstLine)[0], MADE_TITLE_LENGTH) || newsText.untitled;
+}
+
+const spokenWords = (title: string, prose: string): number =>
+  countWords(title) + countWords(proseAfterTitle(title, prose));
+
+const isCutShort = ({ prose, leadsOn }: Cleaned): boolean =>
+  leadsOn || (endsInCutMark(prose) && (prose.endsWith("]") || prose.length <= LONGEST_SUMMARY));
+
+/** An excerpt that the site made from the body may hold what is not the story, or is not spoken. */
+function excerptOf(body: Cleaned, summary: Cleaned | undefined): string {
+  if (!summary?.prose) return opening(body.prose, EXCERPT_LENGTH);
+  const excerpt = opening(summary.prose, EXCERPT_LENGTH);
+  if (!body.prose) return excerpt;
+  const holdsExtras = [...body.removed, ...body.aside.split("\n")].some((piece) => {
+    const words = tidy(piece.slice(0, 30));
+    return words.length > 3 && excerpt.includes(words);
+  });
+  return holdsExtras || isCutShort(summary) ? opening(body.prose, EXCERPT_LENGTH) : excerpt;
+}
+
+function withSummaryAsText(body: Text, summary: Text): Text {
+  if (body.html === "") return summary;
+  // The summary's own HTML could repeat a picture that the body shows.
+  const lines = summary.prose.split("\n").filter(Boolean);
+  const html = body.html + lines.map((line) => `<p>${escapeHtml(line)}</p>`).join("");
+  return { html, prose: summary.prose, aside: "" };
+}
+
+/** The lead picture's caption is visible, and so is searched. */
+const withCaption = (aside: string, caption = ""): string =>
+  aside.includes(caption) ? aside : joinParts([caption, aside], "\n");
+
+const note = (kind: string, text: string): Text => ({
+  html: `<p class="${kind}">${escapeHtml(text)}</p>`,
+  prose: text,
+  aside: "",
+});
+
+/** The body, with what the newsroom keeps outside it: sponsors and subtitle, then corrections. */
+async function wholeText(entry: Entry, body: Text, options: CleanOptions): Promise<Text> {
+  const texts: Text[] = [];
+  if (entry.sponsors) texts.push(note("sponsored", cleaningText.sponsored(entry.sponsors)));
+  if (entry.subtitle) texts.push(note("subtitle", tidy(entry.subtitle)));
+  texts.push(body);
+  for (const written of entry.correctionsHtml ?? []) {
+    const { html, prose, aside } = await cleanHtml(written, options);
+    if (html === "") continue;
+    const label = LABELLED_CORRECTION.test(plainLine(written)) ? "" : `${cleaningText.correction} `;
+    const labelled = html.replace(/^(?:<p>)?/, (tag) => tag + (label && `<b>${label}</b>`));
+    texts.push({ html: `<div class="correction">${labelled}</div>`, prose: label + prose, aside });
+  }
+  const joined = (field: keyof Text, separator: string): string =>
+    joinParts(
+      texts.map((text) => text[field]),
+      separator,
+    );
+  return { html: joined("html", ""), prose: joined("prose", "\n"), aside: joined("aside", "\n") };
+}
+
+function reportLostWords(title: string, body: Cleaned, { onProblem }: ParseContext): void {
+  if (!onProblem || body.removed.length === 0) return;
+  const lost = body.removed.join(" ").split(/\s+/).filter(hasWords).length;
+  const kept = countWords(body.prose) + countWords(body.aside);
+  if (lost > kept) onProblem(cleaningText.lostWords(title, lost, lost + kept));
+}
+
+export async function toArticle(entry: Entry, context: ParseContext): Promise<Article> {
+  const options = optionsFor(entry, context);
+  const body = await cleanHtml(entry.html, options);
+  const summary = entry.summaryHtml ? await cleanHtml(entry.summaryHtml, options) : undefined;
+  const hasText = body.prose !== "" || body.aside !== "";
+  const main = hasText || !summary ? body : withSummaryAsText(body, summary);
+  reportLostWords(entry.title || entry.url, body, context);
+  if (!entry.title && !main.html) throw new SourceError(problemText.emptyStory);
+
+  const { html, prose, aside } = await wholeText(entry, main, options);
+  const { imageCaption, imageAlt, ...pictureUrls } = leadPicture(entry, body.pictures, options);
+  const title = shorten(entry.title, TITLE_LENGTH) || madeTitle(prose);
   const story = {
-    id,
-    title: title || newsText.untitled,
-    url,
-    author,
+    id: entry.id,
+    title,
+    url: entry.url,
+    author: entry.author,
     ...datesOf(entry, context),
-    excerpt: opening(ownWords || !body.prose ? summary : body.prose, EXCERPT_LENGTH),
-    imageUrl: imageUrl ?? firstImage,
-    wordCount: countWords(title) + countWords(body.prose),
-    revision,
+    excerpt: excerptOf(body, summary),
+    ...pictureUrls,
+    sponsored: entry.sponsors && true,
+    summaryOnly: entry.summaryOnly || !hasText || isCutShort(body) || undefined,
+    wordCount: spokenWords(title, prose),
+    revision: entry.revision,
   };
-  return { story, body };
+  const searched = withCaption(aside, imageCaption);
+  return { story, body: { html, prose, aside: searched, imageCaption, imageAlt } };
 }
 
 /** Cleans each entry in turn. One that cannot be read is reported and left out, alone. */
@@ -54,11 +144,38 @@ export async function toArticles(entries: Entry[], context: ParseContext): Promi
   const articles: Article[] = [];
   for (const entry of entries) {
     try {
-      articles.push(toArticle(entry, context));
+      articles.push(await toArticle(entry, context));
     } catch (error) {
       context.onProblem?.(problemText.skipped(entry.title || entry.url, messageOf(error)));
     }
     await yieldToUI();
   }
   return articles;
+}
+
+/** The links that stand in for pictures and embeds, in HTML that was saved without their class. */
+const STAND_IN = new RegExp(
+  `(<a href="[^"]*")(?=>(?:${newsText.pictureLink("")}|${newsText.embedLink("")}))`,
+  "g",
+);
+
+/** Cleans a saved story again from its own HTML, for when its source no longer lists it. */
+export async function recleanArticle(saved: Article, context: ParseContext): Promise<Article> {
+  const { story, body } = saved;
+  const marked = body.html.replace(STAND_IN, '$1 class="unspoken"');
+  const cleaned = await cleanHtml(marked, optionsFor(story, context));
+  // The classes that kept a line from being spoken may not have been saved with it.
+  const unspoken = new Set(body.aside.split("\n"));
+  for (const line of body.prose.split("\n")) unspoken.delete(line);
+  const lines = cleaned.prose.split("\n");
+  const prose = lines.filter((line) => !unspoken.has(line)).join("\n");
+  const aside = joinParts([cleaned.aside, ...lines.filter((line) => unspoken.has(line))], "\n");
+  return {
+    story: {
+      ...story,
+      summaryOnly: story.summaryOnly || isCutShort({ ...cleaned, prose }) || undefined,
+      wordCount: spokenWords(story.title, prose),
+    },
+    body: { ...body, html: cleaned.html, prose, aside: withCaption(aside, body.imageCaption) },
+  };
 }

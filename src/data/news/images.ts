@@ -1,11 +1,13 @@
-import { domainOf, hostOf, withoutScheme } from "../network/address";
+import { domainOf, hostOf, webAddress, withoutScheme } from "../network/address";
 import type { Newsroom } from "../city/city";
+import type { Attributes } from "./cleaning/readHtml";
 
 const WORDPRESS_HOSTS = ["i0.wp.com", "i1.wp.com", "i2.wp.com", "files.wordpress.com"];
 const COUNTER =
   /^https?:\/\/(?:(?:pixel|stats|feeds|feedads|ads?|analytics|counter)\.|[^/]*\.doubleclick\.net\/)|\/(?:pixel|spacer|blank|beacon|1x1)\.(?:gif|png)\b|facebook\.com\/tr\b|\/avatar\//;
 
-export type Attributes = Record<string, string | undefined>;
+/** A card's thumbnail is 84 points square, at three pixels to the point. */
+export const THUMBNAIL_PIXELS = 252;
 
 /** The domains that a story's pictures may come from, subdomains included. */
 export const imageDomains = (newsroom: Newsroom, storyUrl: string): string[] =>
@@ -28,16 +30,32 @@ export function isTracker(address: string, { width, height, style }: Attributes 
   );
 }
 
+const srcsetOf = (attributes: Attributes): string =>
+  (attributes["data-lazy-srcset"] ?? attributes["data-srcset"] ?? attributes.srcset ?? "").trim();
+
 /** The picture behind an `img`, looking past the placeholders of lazy loaders. */
-export function pictureSource(
-  attributes: Attributes,
-  resolve: (value?: string) => string | undefined,
-): string | undefined {
+export function pictureSource(attributes: Attributes, base: string): string | undefined {
+  const lazy = attributes["data-lazy-src"] ?? attributes["data-src"] ?? attributes["data-original"];
   return (
-    resolve(attributes["data-lazy-src"] ?? attributes["data-src"] ?? attributes["data-original"]) ??
-    resolve(attributes.src) ??
-    resolve((attributes["data-srcset"] ?? attributes.srcset)?.trim().split(/\s/, 1)[0])
+    webAddress(lazy, base) ??
+    webAddress(attributes.src, base) ??
+    webAddress(srcsetOf(attributes).split(/\s/, 1)[0], base)
   );
+}
+
+/** The smallest copy in an `img`'s `srcset` that covers a card's thumbnail. */
+export function thumbnailSource(attributes: Attributes, base: string): string | undefined {
+  const usualAspect = Number(attributes.width) / Number(attributes.height) || 16 / 9;
+  // An address can hold commas, so the list is split at its widths.
+  const pieces = srcsetOf(attributes).split(/\s(\d{1,5})w(?:\s?,|$)/);
+  let best: { address: string; width: number } | undefined;
+  for (let index = 1; index < pieces.length; index += 2) {
+    const [address, width] = [pieces[index - 1], Number(pieces[index])];
+    const height = Number(/-\d+x(\d+)\.\w+$/.exec(address.slice(-20))?.[1] ?? width / usualAspect);
+    const covers = Math.min(width, height) >= THUMBNAIL_PIXELS;
+    if (covers && (!best || width < best.width)) best = { address, width };
+  }
+  return webAddress(best?.address, base);
 }
 
 /** Gives the address to load a picture from, or nothing when its host is not the newsroom's. */
@@ -61,10 +79,17 @@ export function imageGate(
   };
 }
 
-/** Whether the HTML shows this picture already, at any of the sizes that WordPress makes. */
+/** The same for every size that WordPress makes of a picture, and for its copies on other hosts. */
+function stemOf(address: string): string {
+  const path = address.split("?", 1)[0];
+  const upload = path.slice(Math.max(path.indexOf("/wp-content/"), 0));
+  return upload.replace(/(?:-\d{1,5}x\d{1,5}|-scaled)(?=\.\w+$)/, "");
+}
+
+export const isSamePicture = (one: string, other: string): boolean => stemOf(one) === stemOf(other);
+
+/** Whether the HTML shows this picture already, at any size. */
 export function showsPicture(html: string, address: string): boolean {
-  const stem = (source: string): string =>
-    source.replace(/\?.*|^(?:.*\/(?=wp-content\/))|(?:-\d+x\d+|-scaled)(?=\.\w+(?:\?|$))/g, "");
-  const sources = html.match(/<img src="[^"]+/g) ?? [];
-  return sources.some((tag) => stem(tag.slice('<img src="'.length)) === stem(address));
+  const tags = html.match(/<img src="[^"]+/g) ?? [];
+  return tags.some((tag) => isSamePicture(tag.slice('<img src="'.length), address));
 }

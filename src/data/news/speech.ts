@@ -1,54 +1,71 @@
-import { cutPoint, tidy } from "../text/text";
+import { sentencesOf } from "../text/sentences";
+import { cutPoint, hasWords, tidy } from "../text/text";
 
 export const MAX_CHUNK_LENGTH = 3000;
 
-const BARE_ADDRESS = /\(?\b(?:https?:\/\/|www\.|pic\.twitter\.com\/)\S*[^\s.,;:!?]/g;
-/** WordPress ends a summary with this, and some voices read it out. */
-const CUT_MARK = / ?\[(?:…|\.\.\.)\]$/;
-const SAYS_SOMETHING = /[0-9a-z\u00c0-\u1fff\u3040-\ud7ff]/i;
-const STOP = /[.!?…]["”’')\]]* (?=["“‘'([]?[A-Z0-9À-Þ])/g;
-const ABBREVIATIONS = new Set(
-  (
-    "mr mrs ms mx dr prof rev fr sr jr st mt ft ave blvd rd ln ct pl sq rte hwy apt ste no nos " +
-    "gov sen rep gen col capt lt sgt det supt hon pres asst dept inc corp co ltd bros assn univ " +
-    "jan feb mar apr jun jul aug sep sept oct nov dec mon tue tues wed thu thurs fri sat sun " +
-    "mass conn calif fla ill mich penn vs etc approx est vol fig ch sec ext"
-  ).split(" "),
-);
+const PICTOGRAPH =
+  "[\\u2194-\\u2199\\u21a9\\u21aa\\u231a-\\u23ff\\u25a0-\\u266c\\u2670-\\u27bf\\u2934\\u2935\\u2b00-\\u2bff]|" +
+  "[\\ud83c-\\ud83e\\udb40][\\udc00-\\udfff]";
+/** With the marks that join, colour or frame them. */
+const EMOJI = new RegExp(`(?:${PICTOGRAPH})\\u200d?|[\\ufe0e\\ufe0f\\u20e3]`, "g");
+/** The mark that ends a summary, which some voices read out, and a footnote's empty brackets. */
+const STRAY_BRACKETS = /\[(?:…|\.\.\.)?\]/g;
 
-/** When in doubt the sentence runs on: the voice still pauses, whereas a wrong split is heard. */
-function endsSentence(line: string, stop: number): boolean {
-  if (line[stop] !== ".") return true;
-  const word = line.slice(line.lastIndexOf(" ", stop) + 1, stop).replace(/^["“‘'([]+/, "");
-  const initials = /^(?:[a-z]{1,2}\.)*[a-z]$/i.test(word);
-  return !initials && !ABBREVIATIONS.has(word.toLowerCase());
+const DOMAIN_ENDINGS = "com|org|net|gov|edu|info|news|app|us|uk|ca|io|ly|co|me|tv|fm|be|gl|gle|to";
+const ADDRESS = new RegExp(
+  `^(?:https?://(?:[^/@]*@)?(?:www\\.)?([\\w.-]+)|www\\.([\\w.-]+)|([\\w.-]+\\.(?:${DOMAIN_ENDINGS}))/)`,
+  "i",
+);
+const FILE_NAME = /^[\w.%+-]*\w\.(pdf|docx?|xlsx?|pptx?|csv|jpe?g|png|mp[34]|zip)$/i;
+/** A word with a dot inside it, which is all that can be an address or a file's name. */
+const DOTTED_WORD = /(^|[\s([“‘"<—])([^\s([“‘"<—.]+\.[^\s—]*[^\s—.,;:!?)\]”’">…])/g;
+
+/** An address is said as its bare host, and a file's name as its kind. */
+function sayDottedWord(word: string): string {
+  const scheme = Math.max(word.search(/https?:\/\//), 0);
+  const address = ADDRESS.exec(word.slice(scheme));
+  if (!address) return FILE_NAME.exec(word)?.[1].toUpperCase() ?? word;
+  const host = address[1] ?? address[2] ?? address[3];
+  // This one stands for a picture in a quoted post.
+  return word.slice(0, scheme) + (host === "pic.twitter.com" ? "" : host);
 }
 
-function addSentence(chunks: string[], sentence: string): void {
-  let rest = sentence;
-  while (rest !== "") {
-    const end = cutPoint(rest, MAX_CHUNK_LENGTH);
-    chunks.push(rest.slice(0, end));
-    rest = rest.slice(end).trimStart();
+function sayable(written: string): string {
+  const said = written
+    .replace(EMOJI, " ")
+    .replace(STRAY_BRACKETS, "")
+    .replace(DOTTED_WORD, (_whole, before: string, word: string) => before + sayDottedWord(word));
+  return said === written ? said : tidy(said).replace(/ (?=[.,;:!?]+(?: |$))/g, "");
+}
+
+function addChunks(chunks: string[], sentence: string): void {
+  for (let start = 0; start < sentence.length;) {
+    // The two characters past the limit show whether a cut would part a word or a symbol.
+    const piece = sentence.slice(start, start + MAX_CHUNK_LENGTH + 2);
+    const end = cutPoint(piece, MAX_CHUNK_LENGTH);
+    chunks.push(piece.slice(0, end));
+    start += piece[end] === " " ? end + 1 : end;
   }
+}
+
+/** The prose without its opening words, when they are the title too and so are spoken already. */
+export function proseAfterTitle(title: string, prose: string): string {
+  const isCut = title.endsWith("…");
+  const words = isCut ? title.slice(0, -1) : title;
+  if (words === "" || prose.slice(0, words.length).replace(/\n/g, " ") !== words) return prose;
+  const rest = prose.slice(words.length);
+  const endsThere =
+    isCut || /^\.?(?:\n|$)/.test(rest) || (/[.!?]\W?$/.test(words) && rest[0] === " ");
+  return endsThere ? rest.replace(/^[.…]?\s?/, "") : prose;
 }
 
 /** The title, then the prose a sentence at a time: Android can only resume from a chunk's start. */
 export function speechChunks(title: string, prose: string): string[] {
   const chunks: string[] = [];
-  addSentence(chunks, title);
-  for (const written of prose.split("\n")) {
-    const hasAddress = ["http", "www.", ".com/"].some((sign) => written.includes(sign));
-    const uncut = written.endsWith("]") ? written.replace(CUT_MARK, "") : written;
-    const line = hasAddress ? tidy(uncut.replace(BARE_ADDRESS, "")) : uncut;
-    if (!SAYS_SOMETHING.test(line)) continue;
-    let start = 0;
-    for (let stop = STOP.exec(line); stop; stop = STOP.exec(line)) {
-      if (!endsSentence(line, stop.index)) continue;
-      addSentence(chunks, line.slice(start, STOP.lastIndex - 1));
-      start = STOP.lastIndex;
-    }
-    addSentence(chunks, line.slice(start));
+  addChunks(chunks, sayable(title) || title);
+  for (const written of proseAfterTitle(title, prose).split("\n")) {
+    const line = sayable(written);
+    if (hasWords(line)) for (const sentence of sentencesOf(line)) addChunks(chunks, sentence);
   }
   return chunks;
 }

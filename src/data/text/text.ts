@@ -6,6 +6,10 @@ export function tidy(text: string): string {
   return UNEVEN_SPACE.test(trimmed) ? trimmed.replace(/\s+/g, " ") : trimmed;
 }
 
+/** Whether it holds a letter or a digit, of any script, and not only marks and symbols. */
+export const hasWords = (text: string): boolean =>
+  /[0-9A-Za-z\u00c0-\u1fff\u3040-\ud7ff]/.test(text);
+
 /** Counts the words of tidy text, whose words are parted by one space or one line break. */
 export const countWords = (text: string): number =>
   text === "" ? 0 : text.split(" ").length + text.split("\n").length - 1;

@@ -1,0 +1,192 @@
+import { articleOf, context, entryOf, seenAndHeard } from "@/test/fixtures/stories";
+
+import { recleanArticle, toArticles } from "./article";
+import { speechChunks } from "./speech";
+
+const at = (file: string) => `https://city.test/${file}`;
+
+describe("pictures", () => {
+  test.each(["city.test", "img.city.test", "i1.wp.com", "a.files.wordpress.com", "cdn.test"])(
+    "load over HTTPS from %s",
+    async (host) => {
+      const { story } = await articleOf(`<img src="http://${host}/a.jpg">`);
+      expect(story.imageUrl).toBe(`https://${host}/a.jpg`);
+    },
+  );
+
+  test.each(["other.test", "notcity.test", "city.test.other.test", "city.test@other.test"])(
+    "are not loaded from %s",
+    async (host) => {
+      const address = `https://${host}/a.jpg`;
+      const { story, body } = await articleOf(`<img src="${address}">`, { images: [address] });
+      expect(story.imageUrl).toBeUndefined();
+      expect(body.html).not.toContain("<img");
+      const small = await articleOf("Text", { images: [at("a.jpg")], thumbnail: address });
+      expect(small.story.thumbnailUrl).toBeUndefined();
+    },
+  );
+
+  const described = {
+    thumbnail: at("a-300x300.jpg"),
+    imageCaptionHtml: "<p>The mill &amp; pond</p>",
+    imageAlt: "A mill",
+  };
+  const figure = `<figure><img src="/b.jpg" alt="A barn" width="900" height="600"
+    srcset="/b.jpg 900w, /b-300x200.jpg 300w,/w,400/b.jpg 400w, /b-150x150.jpg 150w">
+    <figcaption>The barn</figcaption></figure><p>Photo by Ann Lee</p>
+    <p>Text</p><figure><figcaption>Another</figcaption></figure>`;
+
+  test("lead with the entry's caption, which is searched but not spoken", async () => {
+    const { story, body } = await articleOf("Text", { images: [at("a.jpg")], ...described });
+    expect(story).toMatchObject({ imageUrl: at("a.jpg"), thumbnailUrl: at("a-300x300.jpg") });
+    expect(body).toEqual({
+      html: "Text",
+      prose: "Text",
+      aside: "The mill & pond",
+      imageCaption: "The mill & pond",
+      imageAlt: "A mill",
+    });
+  });
+
+  test.each([
+    ["the entry has none", { images: [] }],
+    ["the entry's is turned away", { images: ["https://other.test/a.jpg"], ...described }],
+    ["it is the entry's at another size", { images: [at("b-1024x683.jpg")] }],
+  ])("take their caption and thumbnail from the body's figure when %s", async (_when, more) => {
+    const { story, body } = await articleOf(figure, more);
+    expect(story.thumbnailUrl).toBe(at("w,400/b.jpg"));
+    expect(body).toMatchObject({ imageCaption: "The barn Photo by Ann Lee", imageAlt: "A barn" });
+  });
+
+  test("never borrow another picture's caption", async () => {
+    const { story, body } = await articleOf(figure, { images: [at("a.jpg")] });
+    expect([story.thumbnailUrl, body.imageCaption, body.imageAlt].filter(Boolean)).toEqual([]);
+  });
+});
+
+describe("what the newsroom keeps outside the body", () => {
+  test.each([
+    [[], "Sponsored"],
+    [["A & B"], "Sponsored by A & B"],
+    [["A", "B", "C"], "Sponsored by A, B and C"],
+  ])("sponsors %j come first", async (sponsors, words) => {
+    const more = { sponsors, subtitle: "<Fresh> daily" };
+    const { shown, heard, excerpt } = await seenAndHeard("<p>Buy bread.</p>", more);
+    expect(shown).toBe(`${words} <Fresh> daily Buy bread.`);
+    expect(heard).toEqual([words, "<Fresh> daily", "Buy bread."]);
+    expect(excerpt).toBe("Buy bread.");
+    expect((await articleOf("Buy bread.", more)).story.sponsored).toBe(true);
+  });
+
+  test("corrections come last, labelled once", async () => {
+    const correctionsHtml = ["<p>It was 5 to 4.</p><script>x</script>", "", "Correction: In May."];
+    const { shown, heard } = await seenAndHeard("<p>It passed.</p>", { correctionsHtml });
+    expect(heard).toEqual(["It passed.", "Correction: It was 5 to 4.", "Correction: In May."]);
+    expect(shown).toBe(heard.join(" "));
+  });
+});
+
+describe("a summary", () => {
+  test.each([
+    ["It passed.", { summaryOnly: true }, true],
+    ["<p>It passed and [&hellip;]</p><p>© 2027 The Courier</p>", {}, true],
+    ["It passed and...", {}, true],
+    ['It passed. <a href="/budget/">Read more</a>', {}, true],
+    ['<img src="/a.jpg">', {}, true],
+    ["It passed.", {}, undefined],
+    ["<table><tr><td>9</td></tr></table>", {}, undefined],
+    ['<p>It passed. <a href="/budget/">Read more</a></p><p>Then it failed.</p>', {}, undefined],
+    [`${"It went on. ".repeat(80)}And on…`, {}, undefined],
+  ])("is told from a whole story: %#", async (html, more, summaryOnly) => {
+    expect((await articleOf(html, more)).story.summaryOnly).toBe(summaryOnly);
+  });
+
+  test.each(["", '<img src="/a.jpg">'])("is the text of a story with none: %j", async (html) => {
+    expect(await seenAndHeard(html, { summaryHtml: "<p>It passed.</p>" })).toEqual({
+      shown: "It passed.",
+      heard: ["It passed."],
+      excerpt: "It passed.",
+    });
+  });
+
+  test.each([
+    ["What the vote means.", "What the vote means."],
+    ["Reading time: 2 minutes It passed.", "It passed."],
+    ["The hall It passed.", "It passed."],
+    ["Menu It pa [&hellip;]", "It passed."],
+  ])("makes the excerpt only in the newsroom's own words: %s", async (summaryHtml, excerpt) => {
+    const html =
+      '<b class="rt-reading-time">Reading time: <i>2</i> minutes</b><figcaption>The hall</figcaption>It passed.';
+    expect((await articleOf(html, { summaryHtml })).story.excerpt).toBe(excerpt);
+  });
+});
+
+describe("a story", () => {
+  test.each([
+    "The pool reopens on St. Anne’s day. Bring a towel.",
+    `The pool ${"and the rink ".repeat(20)}reopen. Bring a towel.`,
+  ])("with no title is titled from its opening words, spoken once", async (text) => {
+    const { story, body } = await articleOf(`<p>${text}</p>`, { title: "" });
+    const chunks = speechChunks(story.title, body.prose);
+    expect(story.title).toMatch(/^The pool .{0,110}(?:day\.|…)$/);
+    expect(chunks[0]).toBe(story.title);
+    expect(chunks.join(" ").replace("…", "")).toBe(text);
+    expect(story.wordCount).toBe(text.split(" ").length);
+  });
+
+  test("counts the words that are spoken, title included", async () => {
+    const { story } = await articleOf("<p>It reopens.</p><figcaption>A pool</figcaption><p>Soon.");
+    expect(story.wordCount).toBe(4);
+  });
+
+  test("that cannot be read is dropped alone", async () => {
+    const onProblem = jest.fn();
+    const entries = ["<div>".repeat(201), "x".repeat(500_001), "Fine"].map((html) => entryOf(html));
+    const articles = await toArticles([entryOf("<p> </p>", { title: "" }), ...entries], {
+      ...context,
+      onProblem,
+    });
+    expect(articles.map(({ body }) => body.prose)).toEqual(["Fine"]);
+    expect(onProblem).toHaveBeenCalledTimes(3);
+  });
+
+  test.each([
+    ['One two<div class="house">a b c</div>', [[expect.stringMatching(/3 of the 5 .*"Budget"/)]]],
+    ['One two<div class="house">a b<script>c d</script></div>', []],
+    ["One<p>The post Budget appeared first on Courier.</p>", []],
+  ])("is named when it lost over half its words: %s", async (html, calls) => {
+    const onProblem = jest.fn();
+    expect(await toArticles([entryOf(html)], { ...context, onProblem })).toHaveLength(1);
+    expect(onProblem.mock.calls).toEqual(calls);
+  });
+});
+
+describe("a saved story that is cleaned again", () => {
+  test("is unchanged when the rules are", async () => {
+    const saved = await articleOf(
+      `<p>It passed<sup class="fn"><a href="#n">1</a></sup>.</p><iframe src="/map"></iframe>
+      <div class="pullquote">It passed</div><ol class="footnotes"><li id="n">By one vote</li></ol>`,
+      { sponsors: ["A"], subtitle: "Narrowly", correctionsHtml: ["<p>By two.</p>"] },
+    );
+    const again = await recleanArticle(saved, context);
+    expect(again.story).toEqual(saved.story);
+    expect(again.body.prose).toBe(saved.body.prose);
+    expect(again.body.html.match(/Sponsored|Narrowly|Correction|id="n"/g)).toHaveLength(4);
+  });
+
+  test("gets the present rules, and speaks nothing that was unspoken", async () => {
+    const { story } = await articleOf("Text");
+    const body = {
+      html: '<p>[vc_row]On <s>Monday</s> Friday […]</p><div>Ann</div> <a href="https://v.test/">Open: v.test</a>',
+      prose: "[vc_row]On Monday Friday […]",
+      aside: "Ann",
+    };
+    const again = await recleanArticle(
+      { story: { ...story, wordCount: undefined }, body },
+      context,
+    );
+    expect(again.body.prose).toBe("On Friday […]");
+    expect(again.body.aside).toContain("Ann");
+    expect(again.story).toMatchObject({ wordCount: 4, summaryOnly: true });
+  });
+});

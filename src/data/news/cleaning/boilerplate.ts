@@ -1,0 +1,132 @@
+// What a newsroom's site adds to a story, told by its wording and shape. Each rule asks for several
+// signs at once, since losing the newsroom's words is worse than keeping a stray line.
+import { addressKey, domainOf } from "../../network/address";
+import { hasWords } from "../../text/text";
+import { endsInStop, type Line, type Link } from "./line";
+
+export type StoryIdentity = { url: string; title: string; newsroomName: string };
+
+/** Nothing that a site adds is longer, which also bounds the time that the patterns take. */
+const LONGEST_ADDED = 600;
+
+export const leadsToStory = (href: string, story: StoryIdentity): boolean =>
+  addressKey(href) === addressKey(story.url);
+
+const leadsToOtherStory = ({ href }: Link, story: StoryIdentity): boolean =>
+  domainOf(href) === domainOf(story.url) &&
+  !/\.(?:pdf|docx?|xlsx?|csv)(?:\?|$)/i.test(addressKey(href));
+
+const READ_MORE =
+  /^\W*(?:(?:continue|keep) reading|read (?:more|on|the (?:full|rest|whole))|(?:more|permalink)\W*$)/i;
+
+export const endsInCutMark = (text: string): boolean =>
+  /(?:…|\.\.\.)[\])]?$/.test(text.trimEnd().slice(-4));
+
+/** The link that ends a line with "Continue reading", when it leads only to the story itself. */
+export function readMoreLink({ text, links }: Line, story: StoryIdentity): Link | undefined {
+  const link = links[links.length - 1];
+  const after = text.slice(link.offset + link.text.length);
+  if (after.length > 5 || hasWords(after) || !leadsToStory(link.href, story)) return undefined;
+  const before = text.slice(0, link.offset).trim();
+  if (endsInCutMark(before)) return link;
+  // Inside a sentence, the link's words are part of the story.
+  if (before !== "" && !endsInStop(before)) return undefined;
+  const label = link.text.trim().slice(0, 200);
+  const pointsOn =
+    link.role === "readMore" || READ_MORE.test(label) || /(?:[→»›…]|\.\.\.)$/.test(label);
+  return pointsOn ? link : undefined;
+}
+
+const FOOTER_WORDS = /^The (?:post|article) .+ (?:appeared first|first appeared) on /;
+
+/** "The post … appeared first on …" */
+export function isFeedFooter({ text, links }: Line, story: StoryIdentity): boolean {
+  if (text.length > LONGEST_ADDED) return false;
+  if (text.startsWith("The ") && FOOTER_WORDS.test(text)) {
+    const named = story.title !== "" && text.includes(story.title);
+    return named || links.some((link) => leadsToStory(link.href, story) || isHomePage(link));
+  }
+  // It has this shape in every language: the story's title and link, then the home page's.
+  if (links.length !== 2 || links[0].text !== story.title) return false;
+  const [title, home] = links;
+  return isHomePage(home) && text.length < title.text.length + home.text.length + 50;
+}
+
+const isHomePage = ({ href }: Link): boolean => !/[/?]/.test(addressKey(href));
+
+const POINTER =
+  /^\W*(?:related(?: (?:story|stories|coverage))?|read (?:also|next)|also read)\s*:\W*$/i;
+
+/** "Related: <a link to another of the newsroom's stories>" */
+const isPointer = ({ ownText, links }: Line, story: StoryIdentity): boolean =>
+  ownText.length < 30 &&
+  POINTER.test(ownText) &&
+  links.every((link) => leadsToOtherStory(link, story));
+
+const JOURNALISM = "(?:journalism|newsroom|reporting|news)";
+const OURS = "(?:our|local|independent|nonprofit|community)";
+const APPEAL = new RegExp(
+  `\\b(?:support(?:ing|s)?|fund|sustain|keep|(?:donat|contribut|gift)\\w* to) (?:${OURS},? )+${JOURNALISM}\\b|` +
+    `\\b${OURS} ${JOURNALISM} (?:depends|relies|needs|is (?:funded|supported|made possible))|` +
+    "\\b(?:readers|listeners) like you\\b",
+  "i",
+);
+const TO_THE_READER = /\b(?:please|consider|you|your|today|now)\b|^(?:support|donate|help|keep)\b/i;
+const REPORTED = /["“]|\b(?:said|says|told|wrote|asked|urged|according)\b/;
+const GIVING_PAGE = /donat|support|member|give|contribut/;
+
+/** The newsroom asking its readers for money, and not a story that reports such a request. */
+function asksForSupport(text: string, { newsroomName }: StoryIdentity): boolean {
+  const named = text.indexOf(newsroomName.replace(/^The /, ""));
+  const byName = named > 0 && /\b(?:support|donat\w+ to)(?: the)? $/i.test(text.slice(0, named));
+  return (byName || APPEAL.test(text)) && TO_THE_READER.test(text) && !REPORTED.test(text);
+}
+
+function isAppeal({ text, links, style }: Line, story: StoryIdentity): boolean {
+  if (style.nested || text.length > LONGEST_ADDED) return false;
+  return links.some(({ href }) => GIVING_PAGE.test(href)) && asksForSupport(text, story);
+}
+
+const LONE_LABEL =
+  /^\W*(?:advertisement|story continues below(?: advertisement)?|(?:share|like) this:)\W*$/i;
+
+/** A line between the story's own: a pointer to another story, an appeal or an ad's label. */
+export const isAddedLine = (line: Line, story: StoryIdentity): boolean =>
+  line.links.length > 0
+    ? isPointer(line, story) || isAppeal(line, story)
+    : line.text.length < 40 && !line.style.nested && LONE_LABEL.test(line.text);
+
+const STORIES_TITLE =
+  /^(?:related(?: (?:posts|stories|articles|coverage))?|more (?:stories|news)|you (?:may|might) also like)\W*$/i;
+
+/** A title such as "Related stories", then nothing but links to the newsroom's other stories. */
+export function isStoryList(lines: Line[], titleIndex: number, story: StoryIdentity): boolean {
+  const { text, hasMedia } = lines[titleIndex];
+  if (hasMedia || text.length > 40 || !STORIES_TITLE.test(text)) return false;
+  return lines
+    .slice(titleIndex + 1)
+    .every(
+      ({ ownText, links }) =>
+        !hasWords(ownText) && links.every((link) => leadsToOtherStory(link, story)),
+    );
+}
+
+const BOX_LABEL =
+  /^\W*(?:related|more|recommended|you (?:may|might)|read (?:more|next|also)|see also|share|like this|follow us|advertisement|donate|support us|become a member|subscribe|sign up)\b[a-z ]{0,25}\W*$/i;
+
+/** Whether a line says anything beyond its links and the label of a box, such as "Share this". */
+export function hasOwnProse({ ownText }: Line): boolean {
+  const text = ownText.trim();
+  const isLabel = text.length < 50 && !text.endsWith(".") && BOX_LABEL.test(text);
+  return !isLabel && hasWords(text);
+}
+
+const SIGN_UP =
+  /\b(?:sign up for|subscribe to|get|join) our (?:\w+ ){0,2}(?:newsletter|mailing list)\b/i;
+
+/** A short box in which the newsroom asks for money or an e-mail address. */
+export function isAppealBox(lines: Line[], story: StoryIdentity): boolean {
+  if (lines.length > 6) return false;
+  const text = lines.map((line) => line.text).join(" ");
+  return text.length <= LONGEST_ADDED && (asksForSupport(text, story) || SIGN_UP.test(text));
+}

@@ -1,0 +1,272 @@
+// Turns a story's HTML into the reader's body, the spoken text and the rest of the visible text.
+import { newsText } from "@/constants/strings/news";
+import { problemText } from "@/constants/strings/problems";
+
+import { domainOf, safeAddress, webAddress } from "../../network/address";
+import { SourceError } from "../../network/http";
+import { escapeAttribute, escapeHtml, tidy } from "../../text/text";
+import { type ImageGate, isTracker, pictureSource } from "../images";
+import {
+  hasOwnProse,
+  isAppealBox,
+  isStoryList,
+  leadsToStory,
+  type StoryIdentity,
+} from "./boilerplate";
+import { Draft, type Mark, type Picture } from "./draft";
+import { type Link, readsAsProse, silence, textOf } from "./line";
+import { type Attributes, type HtmlHandler, readHtml } from "./readHtml";
+import { type Role, roleOf } from "./roles";
+import { withoutShortcodes } from "./shortcodes";
+import { PLAIN_STYLE, type Style, styleInside } from "./style";
+import { ruleFor, type TagRule } from "./tags";
+import { keptAttributes, SPACE, type Tag, writeHtml } from "./writeHtml";
+
+export const MAX_HTML_LENGTH = 500_000;
+
+export type CleanOptions = StoryIdentity & {
+  /** What relative addresses are resolved against. */
+  baseUrl: string;
+  gate: ImageGate;
+  removeClasses: string[];
+};
+
+export type Cleaned = {
+  html: string;
+  prose: string;
+  aside: string;
+  pictures: Picture[];
+  /** The pieces of text that were taken out, apart from a feed's footer. */
+  removed: string[];
+  /** It ended with a "read more" link to the story itself. */
+  leadsOn: boolean;
+};
+
+type OpenElement = Tag & Mark & { rule: TagRule; role: Role; style: Style; link: Link | undefined };
+
+const TABLE_PARTS = new Set(["caption", "thead", "tbody", "tfoot", "tr", "td", "th"]);
+/** A loose word in a name says nothing about a heading, a cell or a part of a sentence. */
+const BOXES = new Set(["div", "p", "ul", "ol", "li", "figure"]);
+const FOOTNOTE_MARK = /^\s*(?:\[?(?:\d{1,3}|[ivx]{1,4}|[*†‡]{1,3})\]?|↩.?)\s*$/;
+const PICTURE_FILE = /\.(?:jpe?g|png|gif|webp)(?:\?|$)/i;
+
+class Cleaner implements HtmlHandler {
+  readonly draft: Draft;
+  hasJumps = false;
+  private readonly elements: OpenElement[] = [];
+  /** The tags of each open table. */
+  private readonly tables: Tag[][] = [];
+  /** For each open element that is being left out, whether it holds words and not code. */
+  private readonly skipped: boolean[] = [];
+  private style = PLAIN_STYLE;
+  private link: Link | undefined;
+  /** A player whose address is still to come, in a `source` inside it. */
+  private awaitsSource = false;
+
+  constructor(private readonly options: CleanOptions) {
+    this.draft = new Draft(options);
+  }
+
+  open(rule: TagRule, attributes: Attributes): void {
+    const { skipped, draft } = this;
+    const holdsWords = rule.block || !(rule.removed || rule.embed);
+    if (skipped.length > 0) {
+      if (this.awaitsSource && rule.name === "source") this.addEmbed(attributes);
+      skipped.push(holdsWords && skipped[skipped.length - 1]);
+      return;
+    }
+    const { inHeading } = this.style;
+    const role = rule.removed
+      ? "removed"
+      : roleOf(rule, attributes, inHeading, this.options.removeClasses);
+    if (role === "removed" || rule.embed) {
+      this.awaitsSource = false;
+      if (role !== "removed") this.addEmbed(attributes);
+      else if (rule.block) draft.addBreak();
+      skipped.push(holdsWords);
+    } else {
+      this.enter(
+        rule.name === "button" && !inHeading ? ruleFor("summary") : rule,
+        role,
+        attributes,
+      );
+    }
+  }
+
+  text(text: string): void {
+    const { skipped, draft, link, style } = this;
+    if (skipped.length > 0) {
+      if (skipped[skipped.length - 1]) draft.removed.push(text);
+    } else if (link?.isJump && text.length < 12 && FOOTNOTE_MARK.test(text)) {
+      draft.addText(text, { ...style, unspoken: true });
+    } else {
+      if (link && !style.unspoken) link.text += text;
+      draft.addText(text, style);
+    }
+  }
+
+  close(): void {
+    if (this.skipped.pop() !== undefined) return;
+    const { draft, elements } = this;
+    const element = elements.pop();
+    if (!element) return;
+    const { rule } = element;
+    this.style = elements.length > 0 ? elements[elements.length - 1].style : PLAIN_STYLE;
+    if (element.link) this.link = undefined;
+    if (element.name || element.id) draft.parts.push(element);
+    if (!rule.block) return;
+    draft.endLine(rule.stop, element);
+    if (rule.name === "table") this.endTable(element);
+    else if (BOXES.has(rule.as)) this.endBox(element);
+  }
+
+  private enter(rule: TagRule, role: Role, attributes: Attributes): void {
+    const { draft, elements } = this;
+    const parent: OpenElement | undefined = elements[elements.length - 1];
+    if (rule.block) draft.endLine(parent?.rule.stop, parent);
+    const element: OpenElement = {
+      name: rule.empty ? "" : rule.as,
+      attributes: keptAttributes(rule.as, attributes),
+      block: rule.block,
+      id: attributes.id ?? (rule.name === "a" ? attributes.name : undefined),
+      jump: undefined,
+      firstPart: draft.parts.length,
+      firstLine: draft.lines.length,
+      firstPicture: draft.pictures.length,
+      rule,
+      role,
+      style: this.style,
+      link: undefined,
+    };
+    if (rule.name === "a") this.startLink(element, attributes.href, parent);
+    else if (rule.name === "table") this.startTable(element, attributes);
+    else if (TABLE_PARTS.has(rule.name)) this.joinTable(element);
+    if (role === "caption" || role === "unspoken" || role === "verse") markTreatment(element);
+
+    element.style = styleInside(this.style, rule, role, element.link !== undefined);
+    if (element.style.unspoken && !this.style.unspoken) draft.partAsides();
+    this.style = element.style;
+    elements.push(element);
+    if (element.name || element.id) draft.parts.push(element);
+
+    if (rule.name === "img") this.addPicture(attributes);
+    else if (rule.name === "br") draft.addBreak();
+    else if (rule.name === "hr") draft.addRule();
+  }
+
+  private startLink(element: OpenElement, raw = "", parent?: OpenElement): void {
+    const { draft, options } = this;
+    const written = raw.trim();
+    const base = written.startsWith("#") ? options.url : options.baseUrl;
+    const href = this.link || written === "#" ? undefined : safeAddress(written, base);
+    if (!href) {
+      element.name = "";
+      return;
+    }
+    if (element.role === "button") draft.addText(SPACE, this.style);
+    const hash = href.indexOf("#");
+    const link: Link = {
+      href,
+      text: "",
+      role: parent?.role === "readMore" ? parent.role : element.role,
+      isJump: hash >= 0 && leadsToStory(href, options),
+      offset: draft.line.text.length,
+      firstPart: draft.parts.length,
+    };
+    if (link.isJump) element.jump = { fragment: href.slice(hash + 1), href };
+    else element.attributes = ` href="${escapeAttribute(href)}"`;
+    this.hasJumps ||= link.isJump;
+    this.link = element.link = link;
+    draft.line.links.push(link);
+  }
+
+  private startTable(table: OpenElement, { role }: Attributes): void {
+    if (role === "presentation" || role === "none") table.name = "div";
+    this.tables.push([table]);
+  }
+
+  private joinTable(element: OpenElement): void {
+    if (this.tables.length > 0) this.tables[this.tables.length - 1].push(element);
+    else flatten(element);
+  }
+
+  /** A table of data is shown but not spoken. One that only lays out a page becomes plain blocks. */
+  private endTable(table: OpenElement): void {
+    const tags = this.tables.pop() ?? [];
+    const lines = this.draft.lines.slice(table.firstLine);
+    const hasHeaders = tags.some(({ name }) => name === "th");
+    const isLayout =
+      table.name === "div" || (!table.style.unspoken && readsAsProse(lines, hasHeaders));
+    if (isLayout) tags.forEach(flatten);
+    else lines.forEach(silence);
+  }
+
+  private endBox(box: OpenElement): void {
+    const { draft, options } = this;
+    const { role, rule, firstLine, firstPicture } = box;
+    if (role === "furniture" || role === "appeal") {
+      const lines = draft.lines.slice(firstLine);
+      const hasOwnPicture = draft.pictures.slice(firstPicture).some(({ isBanner }) => !isBanner);
+      const isEmpty = !hasOwnPicture && !lines.some(hasOwnProse);
+      if (isEmpty || (role === "appeal" && isAppealBox(lines, options))) draft.takeBack(box);
+    } else if (rule.name === "ul" && firstLine > 0 && draft.lines.length > firstLine) {
+      if (!isStoryList(draft.lines, firstLine - 1, options)) return;
+      draft.takeBack(box);
+      draft.takeBackLine();
+    }
+  }
+
+  private addPicture(attributes: Attributes): void {
+    const { draft, options, link } = this;
+    const alt = tidy(attributes.alt ?? "");
+    if (/\b(?:wp-smiley|emoji)\b/.test(attributes.class ?? "")) return this.text(alt);
+    const address = pictureSource(attributes, options.baseUrl);
+    if (!address || isTracker(address, attributes)) return;
+    const source = options.gate(address);
+    if (!source) return this.addStandIn(address, newsText.pictureLink(alt || domainOf(address)));
+    const isBanner = link !== undefined && !PICTURE_FILE.test(link.href);
+    const html = `<img src="${escapeAttribute(source)}" alt="${escapeAttribute(alt)}">`;
+    draft.addMedia(source, html, { source, alt, attributes, isBanner, caption: "" });
+  }
+
+  private addEmbed(attributes: Attributes): void {
+    const written = attributes["data-src"] ?? attributes.src ?? attributes.data;
+    const address = webAddress(written, this.options.baseUrl);
+    this.awaitsSource = !written;
+    // WordPress puts a plain link to the same page just before each of its own embeds.
+    const linkedAlready = attributes.class?.includes("wp-embedded-content");
+    if (!address || linkedAlready || isTracker(address, attributes)) return;
+    this.addStandIn(address, newsText.embedLink(tidy(attributes.title ?? "") || domainOf(address)));
+  }
+
+  /** A link to something that the reader will not load. It is neither spoken nor searched. */
+  private addStandIn(address: string, label: string): void {
+    const text = escapeHtml(label);
+    const html = this.link
+      ? ` <span class="unspoken">${text}</span> `
+      : ` <a href="${escapeAttribute(address)}" class="unspoken">${text}</a> `;
+    this.draft.addMedia(address, html);
+  }
+}
+
+function flatten(tag: Tag): void {
+  tag.name = "div";
+  tag.attributes = "";
+}
+
+/** The class styles the element, and gives it the same treatment if it is cleaned again. */
+function markTreatment(element: OpenElement): void {
+  if (element.rule.empty || element.name === "figcaption" || element.name === "caption") return;
+  element.name ||= "span";
+  element.attributes += ` class="${element.role}"`;
+}
+
+export async function cleanHtml(html: string, options: CleanOptions): Promise<Cleaned> {
+  if (html.length > MAX_HTML_LENGTH) throw new SourceError(problemText.longStory(MAX_HTML_LENGTH));
+  const cleaner = new Cleaner(options);
+  await readHtml(withoutShortcodes(html), cleaner);
+  const { draft, hasJumps } = cleaner;
+  draft.endLine();
+  const { parts, lines, pictures, removed, leadsOn } = draft;
+  return { html: await writeHtml(parts, hasJumps), ...textOf(lines), pictures, removed, leadsOn };
+}

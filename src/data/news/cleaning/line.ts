@@ -1,0 +1,94 @@
+import type { Role } from "./roles";
+import { PLAIN_STYLE, type Style } from "./style";
+
+export type Link = {
+  href: string;
+  text: string;
+  role: Role;
+  /** It leads to a place in the story itself. */
+  isJump: boolean;
+  /** Where it starts in its line's text, and among the parts of the reader's HTML. */
+  offset: number;
+  firstPart: number;
+};
+
+/** The text between two breaks or block tags. */
+export type Line = {
+  /** What is spoken. */
+  text: string;
+  /** What is only shown. */
+  aside: string;
+  /** All that is neither a link nor a date. */
+  ownText: string;
+  links: Link[];
+  firstPart: number;
+  /** It holds a picture, or the link that stands in for an embed. */
+  hasMedia: boolean;
+  /** That of its last words. */
+  style: Style;
+  /** All of its words are bold. */
+  isBold: boolean;
+  /** It ends a heading or a list item. */
+  needsStop: boolean;
+  /** Only a line break parts it from the line before. */
+  afterBreak: boolean;
+};
+
+export const emptyLine = (firstPart: number): Line => ({
+  text: "",
+  aside: "",
+  ownText: "",
+  links: [],
+  firstPart,
+  hasMedia: false,
+  style: PLAIN_STYLE,
+  isBold: true,
+  needsStop: false,
+  afterBreak: false,
+});
+
+/** Keeps a line shown and searched, but no longer spoken. */
+export function silence(line: Line): void {
+  if (line.text !== "") line.aside = line.aside ? `${line.text} ${line.aside}` : line.text;
+  line.text = "";
+}
+
+export const endsInStop = (text: string): boolean => /[.!?:;,…]["”’)\]]*$/.test(text.slice(-4));
+
+/** A bullet or a label, as in "When: Friday". */
+const ITEM_START = /^(?:[•·*–-] |\d{1,2}[.)] |[A-Z][\w ]{0,20}: )/;
+
+/** A break parts two lines only where the writer plainly meant it: most fall inside a sentence. */
+function runsOn(before: Line, line: Line): boolean {
+  if (!line.afterBreak || before.text === "" || ITEM_START.test(line.text.slice(0, 24))) {
+    return false;
+  }
+  return !before.isBold || line.isBold || /^[a-z]/.test(line.text[0]);
+}
+
+/** The spoken and the unspoken text, each a paragraph to a line. */
+export function textOf(lines: Line[]): { prose: string; aside: string } {
+  const prose: string[] = [];
+  const aside: string[] = [];
+  lines.forEach((line, index) => {
+    if (line.aside !== "") aside.push(line.aside);
+    if (line.text === "") return;
+    if (prose.length > 0) prose.push(runsOn(lines[index - 1], line) ? " " : "\n");
+    prose.push(line.needsStop && !endsInStop(line.text) ? `${line.text}.` : line.text);
+  });
+  return { prose: prose.join(""), aside: aside.join("\n") };
+}
+
+const PARAGRAPH_LENGTH = 150;
+
+/** Whether a table lays out headings and sentences, as a newsletter does, and is not data. */
+export function readsAsProse(lines: Line[], hasHeaders: boolean): boolean {
+  let balance = 0;
+  for (const { text, style } of lines) {
+    // Under column headers a sentence is still data, and only whole paragraphs are not.
+    const isSentence = !hasHeaders && endsInStop(text) && text.split(" ", 4).length > 3;
+    balance +=
+      style.inHeading || isSentence || text.length > PARAGRAPH_LENGTH ? text.length : -text.length;
+  }
+  return balance >= 0;
+}

@@ -1,0 +1,81 @@
+// The reader's allow-list. A tag that is not named here is dropped and its content kept.
+
+export type TagRule = {
+  name: string;
+  /** What is written in its place; nothing for a wrapper. */
+  as: string;
+  /** It ends a line of text. */
+  block: boolean;
+  /** It has no content and no end tag. */
+  empty: boolean;
+  /** Its text needs a spoken full stop. */
+  stop: boolean;
+  /** Its text is shown and searched, but not spoken. */
+  unspoken: boolean;
+  /** It goes with all that it holds, none of which is a story's words. */
+  removed: boolean;
+  /** A player or frame, which becomes a link to what it would have shown. */
+  embed: boolean;
+  /** The elements that it ends, when their end tags were left out. */
+  ends: string[];
+};
+
+const wrapper = (name: string): TagRule => ({
+  name,
+  as: "",
+  block: false,
+  empty: false,
+  stop: false,
+  unspoken: false,
+  removed: false,
+  embed: false,
+  ends: [],
+});
+
+const rules = new Map<string, TagRule>();
+
+function know(names: string, rule: Partial<TagRule> = {}): void {
+  for (const name of names.split(" ")) rules.set(name, { ...wrapper(name), ...rule });
+}
+
+function allow(names: string, rule: Partial<TagRule> = {}): void {
+  for (const name of names.split(" ")) know(name, { as: name, ...rule });
+}
+
+const BLOCK = { block: true, ends: ["p"] };
+const HEADING = { block: true, stop: true, ends: "p h1 h2 h3 h4 h5 h6".split(" ") };
+const IN_CELL = ["p", "td", "th"];
+
+allow("strong em b i u sub sup code mark small cite q abbr");
+allow("a", { ends: ["a"] });
+allow("s del", { unspoken: true });
+allow("strike", { as: "s", unspoken: true });
+allow("p blockquote ul ol dl figure pre table figcaption caption", BLOCK);
+allow("h2 h3 h4 h5 h6", HEADING);
+// The story's title is the page's only first-level heading.
+allow("h1", { ...HEADING, as: "h2" });
+allow("summary legend", { ...HEADING, as: "h4" });
+allow("li", { block: true, stop: true, ends: ["p", "li"] });
+allow("dt dd", { block: true, stop: true, ends: ["p", "dt", "dd"] });
+allow("td th", { block: true, ends: IN_CELL });
+allow("tr", { block: true, ends: [...IN_CELL, "tr"] });
+allow("thead tbody tfoot", { block: true, ends: [...IN_CELL, "tr", "thead", "tbody", "tfoot"] });
+allow("div section article aside header footer main center address details fieldset", {
+  ...BLOCK,
+  as: "div",
+});
+allow("br", { empty: true });
+allow("hr", { ...BLOCK, empty: true });
+know("span font ins time button");
+know("noscript rt", { unspoken: true });
+know("img area base col input link meta param source track wbr", { empty: true });
+know("iframe video audio object", { embed: true });
+know("embed", { embed: true, empty: true });
+know("form nav dialog", { ...BLOCK, removed: true });
+know("script style select textarea svg template canvas head title map noembed noframes", {
+  removed: true,
+});
+
+export function ruleFor(name: string): TagRule {
+  return rules.get(name) ?? rules.get(name.toLowerCase()) ?? wrapper(name.toLowerCase());
+}

@@ -1,0 +1,149 @@
+// Writes the reader's HTML from what the cleaner kept. Elements that ended up empty are left out.
+import { escapeAttribute } from "../../text/text";
+import { yieldToUI } from "../../time/yieldToUI";
+import type { Attributes } from "./readHtml";
+
+export type Tag = {
+  /** Empty for a wrapper, which is written only when a link jumps to it. */
+  name: string;
+  /** Ready to write, each with its leading space. */
+  attributes: string;
+  block: boolean;
+  id: string | undefined;
+  /** For a link within the story: its fragment, and where it leads when the story has no such id. */
+  jump: { fragment: string; href: string } | undefined;
+};
+
+/** A string is ready to write. A tag comes twice: where it opens, and where it closes. */
+export type Part = string | Tag;
+
+/** These are written only between two things that are shown. */
+export const SPACE = " ";
+export const BREAK = "<br>";
+export const RULE = "<hr>";
+
+const LIST_TYPES: Partial<Record<string, string>> = {
+  "lower-alpha": "a",
+  "upper-alpha": "A",
+  "lower-latin": "a",
+  "upper-latin": "A",
+  "lower-roman": "i",
+  "upper-roman": "I",
+};
+
+const kept = (name: string, value: string | undefined, form = /^-?\d{1,6}$/): string =>
+  value && form.test(value) ? ` ${name}="${value}"` : "";
+
+/** The allow-list of attributes, apart from addresses, ids and the app's own classes. */
+export function keptAttributes(name: string, attributes: Attributes): string {
+  if (name === "li") return kept("value", attributes.value);
+  if (name === "td" || name === "th") {
+    return kept("colspan", attributes.colspan) + kept("rowspan", attributes.rowspan);
+  }
+  if (name !== "ol") return "";
+  const style = /list-style(?:-type)?:\s*(\w+-\w+)/.exec(attributes.style ?? "")?.[1] ?? "";
+  const type = kept("type", LIST_TYPES[style] ?? attributes.type, /^[aAiI]$/);
+  return type + kept("start", attributes.start) + ("reversed" in attributes ? " reversed" : "");
+}
+
+function idOf(fragment: string): string {
+  try {
+    return decodeURIComponent(fragment);
+  } catch {
+    return fragment;
+  }
+}
+
+/** Gives each link its address and each target its id. No other id is written. */
+function connectJumps(parts: Part[]): void {
+  const tags = new Set(parts.filter((part) => typeof part !== "string"));
+  const targets = new Map<string, Tag>();
+  for (const tag of tags) if (tag.id && !targets.has(tag.id)) targets.set(tag.id, tag);
+  const reached = new Map<string, Tag>();
+  for (const tag of tags) {
+    if (!tag.jump) continue;
+    const id = idOf(tag.jump.fragment);
+    const target = targets.get(id);
+    if (target) reached.set(id, target);
+    const href = target ? `#${tag.jump.fragment}` : tag.jump.href;
+    tag.attributes = ` href="${escapeAttribute(href)}"${tag.attributes}`;
+  }
+  for (const [id, target] of reached) {
+    target.name ||= "span";
+    target.attributes += ` id="${escapeAttribute(id)}"`;
+  }
+}
+
+/** An empty cell keeps a table's columns in line, and an empty target keeps its link working. */
+const staysWhenEmpty = ({ name, attributes, id }: Tag): boolean =>
+  name === "td" || name === "th" || (id !== undefined && attributes.includes(' id="'));
+
+class HtmlWriter {
+  private readonly html: string[] = [];
+  private readonly open: Tag[] = [];
+  /** How many of the open tags are written. The rest wait for something to show. */
+  private written = 0;
+  /** What parts the next thing shown from the last. */
+  private gap = "";
+  private inLine = false;
+
+  add(part: Part): void {
+    if (typeof part !== "string") {
+      if (part === this.open[this.open.length - 1]) this.close(part);
+      else this.open.push(part);
+    } else if (part === SPACE) {
+      if (this.inLine) this.gap ||= SPACE;
+    } else if (part === BREAK) {
+      if (this.inLine) this.gap = this.gap.startsWith(BREAK) ? BREAK + BREAK : BREAK;
+    } else if (part === RULE) {
+      if (this.html.length > 0) this.gap = RULE;
+      this.inLine = false;
+    } else if (part !== "") {
+      this.show(part);
+    }
+  }
+
+  finish(): string {
+    return this.html.join("").trim();
+  }
+
+  private show(content: string): void {
+    let opening = "";
+    while (this.written < this.open.length) {
+      const { name, attributes, block } = this.open[this.written++];
+      if (block && this.gap !== RULE) this.gap = "";
+      if (name === "table") opening += '<div class="scroll">';
+      if (name) opening += `<${name}${attributes}>`;
+    }
+    this.html.push(this.gap + opening, content);
+    this.gap = "";
+    this.inLine = true;
+  }
+
+  private close(tag: Tag): void {
+    if (this.written < this.open.length && staysWhenEmpty(tag)) this.show("");
+    this.open.pop();
+    if (this.written <= this.open.length) {
+      // An empty block may have been all that parted two lines.
+      if (tag.block) this.add(BREAK);
+      return;
+    }
+    this.written--;
+    if (tag.name) this.html.push(tag.name === "table" ? "</table></div>" : `</${tag.name}>`);
+    if (!tag.block) return;
+    this.gap = "";
+    this.inLine = false;
+  }
+}
+
+const PARTS_AT_A_TIME = 4000;
+
+export async function writeHtml(parts: Part[], hasJumps: boolean): Promise<string> {
+  if (hasJumps) connectJumps(parts);
+  const writer = new HtmlWriter();
+  for (let start = 0; start < parts.length; start += PARTS_AT_A_TIME) {
+    if (start > 0) await yieldToUI();
+    parts.slice(start, start + PARTS_AT_A_TIME).forEach(writer.add, writer);
+  }
+  return writer.finish();
+}
