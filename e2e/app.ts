@@ -16,7 +16,10 @@ export function serveBuild(request, response) {
   response.end(readFileSync(file));
 }
 
-/** Headless Chromium has no voices, so this one records what it is asked to say. */
+/**
+ * Headless Chromium has no voices, so this one records what it is asked to say. As in Chrome, a
+ * cancelled utterance reports an error. `window.voice` lets a test end a sentence or break it.
+ */
 function fakeSpeech() {
   const voices = ["en-US", "en-GB"].map((lang) => ({
     lang,
@@ -26,10 +29,16 @@ function fakeSpeech() {
   }));
   window.spoken = [];
   window.SpeechSynthesisUtterance = class {};
+  const queue = [];
+  window.voice = { error: undefined, finish: () => queue.shift()?.onend({}) };
   const synthesis = {
     getVoices: () => voices,
-    cancel() {},
+    cancel: () =>
+      queue.splice(0).forEach((utterance) => utterance.onerror({ error: "interrupted" })),
     speak(utterance) {
+      const { error } = window.voice;
+      if (error) return void setTimeout(() => utterance.onerror({ error }), 10);
+      queue.push(utterance);
       window.spoken.push({
         text: utterance.text,
         voice: utterance.voice?.lang,

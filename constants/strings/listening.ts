@@ -7,6 +7,15 @@ const accents = {
   za: "South African",
 };
 
+/** What the voice says around the stories. */
+export const cueText = {
+  next: "Next.",
+  nextFrom: (day: string): string => `Next, from ${day}.`,
+  moreOnWebsite: "There is more on the website.",
+  end: "That's all the news.",
+  nothingNew: "Nothing new. Here is the latest again.",
+};
+
 export const listenText = {
   listen: "Listen",
   play: "Play",
@@ -18,11 +27,26 @@ export const listenText = {
   position: (place: number, count: number): string => `${place}/${count}`,
   spokenPosition: (place: number, count: number): string => `story ${place} of ${count}`,
   stories: (count: number): string => (count === 1 ? "1 story" : `${count} stories`),
+  unheard: (count: number): string => `${count} unheard`,
+  allHeard: "All heard · play again",
+  resume: "Resume",
+  start: "Start",
+  storiesLeft: (count: number): string => `${count} left`,
+  minutes: (count: number): string => `${count} min`,
+  minutesLeft: (count: number): string => `${count} min left`,
+  nextStory: (title: string): string => `Next: ${title}`,
+  lastStory: "Last story",
+  readStory: "Read this story",
+  checking: "Checking for new stories…",
   finished: "Finished",
   nothingPlaying: "Nothing is playing",
   nothingToPlay: "There are no stories to play yet",
   skipped: "That story could not be read aloud, so it was skipped",
-  deadEngine: "The voice is not working. Check that text-to-speech has an English voice.",
+  problems: {
+    voice: "The voice is not working. Check that text-to-speech has an English voice.",
+    text: "This story is not saved, and could not be loaded.",
+    tap: "Your browser needs a tap before it can speak.",
+  },
 
   settings: "Listening",
   accent: "Accent",

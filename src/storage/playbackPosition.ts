@@ -1,21 +1,19 @@
 import * as z from "zod/mini";
 
 import type { City } from "@/src/data/city/city";
+import {
+  type PlaybackPosition,
+  playbackPositionSchema,
+} from "@/src/data/listening/playbackPosition";
 
 import { cacheSlot, type Slot } from "./database";
 import { cityKey } from "./sourceKeys";
 
-const playbackPositionSchema = z.object({
-  queue: z.array(z.object({ id: z.string(), title: z.string(), imageUrl: z.optional(z.string()) })),
-  index: z.number(),
-  sentence: z.number(),
-  positionSec: z.number(),
-  /** How much of the story has been heard, from 0 to 1. */
-  progress: z.number(),
-});
-
-/** Where the listener is, saved at each sentence since the process can end without warning. */
-export type PlaybackPosition = z.infer<typeof playbackPositionSchema>;
+const queueProseSchema = z.array(z.object({ id: z.string(), prose: z.string() }));
 
 export const playbackPositionSlot = (city: City): Slot<PlaybackPosition | null> =>
   cacheSlot<PlaybackPosition | null>(`place/${cityKey(city)}`, playbackPositionSchema, null);
+
+/** The queue's own copy of its text, for stories that came from Search or are trimmed later. */
+export const queueProseSlot = (city: City): Slot<z.infer<typeof queueProseSchema>> =>
+  cacheSlot(`queue-prose/${cityKey(city)}`, queueProseSchema, []);

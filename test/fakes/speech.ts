@@ -14,17 +14,24 @@ export const engine = {
   dead: false,
   /** When false the next list is empty, as Android's first can be. */
   started: true,
+  /** Android's engine stays failed after an error, until the voices are listed again. */
+  failed: false,
+  listings: 0,
   said: [] as Said[],
   /** A real engine queues, so more than one entry means that two would be heard in a row. */
   queue: [] as Said[],
   saying: (): string | undefined => engine.queue[0]?.text,
   finish: (): void => void engine.queue.shift()?.options.onDone?.(),
-  reset: (): void => void Object.assign(engine, { dead: false, said: [], queue: [] }),
+  /** As a screen reader does when it has something to say: `onStopped` is the only report. */
+  stopFromOutside: (): void =>
+    engine.queue.splice(0).forEach(({ options }) => options.onStopped?.()),
+  reset: (): void =>
+    void Object.assign(engine, { dead: false, failed: false, listings: 0, said: [], queue: [] }),
 };
 
 export async function getAvailableVoicesAsync(): Promise<Voice[]> {
   const voices = engine.started ? VOICES : [];
-  engine.started = true;
+  Object.assign(engine, { started: true, failed: false, listings: engine.listings + 1 });
   return voices;
 }
 
@@ -32,7 +39,8 @@ export function speak(text: string, options: SpeechOptions): void {
   const voice = VOICES.find(({ identifier }) => identifier === options.voice);
   // iOS gives no callback for a failure, or for a voice that it does not know.
   if (isIos && (engine.dead || (options.voice && !voice))) return;
-  if (engine.dead) return void setTimeout(() => options.onError?.(new Error("No engine")), 10);
+  engine.failed ||= engine.dead;
+  if (engine.failed) return void setTimeout(() => options.onError?.(new Error("No engine")), 10);
   // On Android the language selects no accent.
   const said = {
     text,
@@ -44,8 +52,10 @@ export function speak(text: string, options: SpeechOptions): void {
   setTimeout(() => options.onStart?.(), 10);
 }
 
+/** The report comes late, and iOS gives either of two. */
 export async function stop(): Promise<void> {
   for (const { options } of engine.queue.splice(0)) {
-    setTimeout(() => (isIos ? options.onDone : options.onStopped)?.(), 20);
+    const report = isIos && engine.said.length % 2 === 1 ? options.onDone : options.onStopped;
+    setTimeout(() => report?.(), 20);
   }
 }

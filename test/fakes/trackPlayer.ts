@@ -1,5 +1,8 @@
-// react-native-track-player: it refuses calls before setup, and echoes its own pauses late.
-type Metadata = { title?: string; artist?: string; artwork?: string };
+// react-native-track-player as patched: it refuses calls before setup, echoes its own pauses late,
+// and reports calls and unplugging differently on each platform.
+import { Platform } from "react-native";
+
+type Metadata = { title?: string; artist?: string; artwork?: string; isLiveStream?: boolean };
 
 const names = new Proxy({}, { get: (_, name) => name });
 export const AndroidAudioContentType = names;
@@ -10,18 +13,43 @@ export const IOSCategory = names;
 export const IOSCategoryMode = names;
 export const RepeatMode = names;
 
+const isIos = Platform.OS === "ios";
 const listeners = new Map<string, (event: object) => void>();
+let playbackService: () => () => Promise<void>;
+let hasFocus = false;
 
 export const player = {
   setUp: false,
   tracks: [] as Metadata[],
   playing: false,
   awake: false,
+  inCall: false,
+  /** Android's headless task. Off screen there are no timers without it, and no rest with it. */
+  taskRunning: false,
   emit: (event: string, details = {}): void => listeners.get(event)?.(details),
-  /** The system pauses the player, as it does for unplugged headphones and for a call on iOS. */
+
+  /** The system pauses the player. If it was paused already, only Android's reports the new reason. */
   stopOutput(): void {
+    if (isIos && !player.playing) return;
     player.playing = false;
     player.emit("PlaybackPlayWhenReadyChanged", { playWhenReady: false });
+  },
+
+  unplug(): void {
+    player.stopOutput();
+    if (isIos) player.emit("RemoteDuck", { paused: true, permanent: true });
+  },
+
+  startCall(): void {
+    player.inCall = true;
+    if (isIos) player.stopOutput();
+    if (hasFocus)
+      player.emit("RemoteDuck", isIos ? { paused: true } : { paused: true, permanent: false });
+  },
+
+  endCall(): void {
+    player.inCall = false;
+    if (hasFocus) player.emit("RemoteDuck", { paused: false, permanent: false });
   },
 };
 
@@ -38,8 +66,21 @@ function setPlaying(playWhenReady: boolean): void {
   setTimeout(() => player.emit("PlaybackPlayWhenReadyChanged", { playWhenReady }), 30);
 }
 
+/** Android starts the task with its notification, and tells of refused focus only afterwards. */
+function play(): void {
+  setPlaying(true);
+  hasFocus ||= !player.inCall;
+  if (isIos) return;
+  if (player.inCall) {
+    setTimeout(() => player.emit("RemoteDuck", { paused: true, permanent: !hasFocus }), 40);
+  }
+  if (player.taskRunning || !playbackService) return;
+  player.taskRunning = true;
+  void playbackService()().then(() => (player.taskRunning = false));
+}
+
 const TrackPlayer = {
-  registerPlaybackService: (): void => undefined,
+  registerPlaybackService: (factory: typeof playbackService) => void (playbackService = factory),
   addEventListener: (event: string, listener: (event: object) => void) =>
     listeners.set(event, listener),
   setupPlayer: async () => (player.setUp = true),
@@ -51,9 +92,12 @@ const TrackPlayer = {
     if (!player.tracks[index]) throw new Error("The track index is out of bounds");
     player.tracks[index] = metadata;
   }),
-  play: call(() => setPlaying(true)),
+  play: call(play),
   pause: call(() => setPlaying(false)),
-  reset: call(() => (player.tracks = [])),
+  reset: call(() => {
+    player.tracks = [];
+    hasFocus = false;
+  }),
   getPlayWhenReady: call(() => player.playing),
   acquireWakeLock: call(() => (player.awake = true)),
   abandonWakeLock: call(() => (player.awake = false)),

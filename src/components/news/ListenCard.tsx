@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useId } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { listenText } from "@/constants/strings/listening";
@@ -6,32 +6,34 @@ import { brand, RADIUS } from "@/constants/theme";
 import AppText from "@/src/components/common/AppText";
 import Icon from "@/src/components/common/Icon";
 import Touch from "@/src/components/common/Touch";
+import { useListenCard } from "@/src/components/player/useListenCard";
+import type { ListName } from "@/src/data/listening/playbackPosition";
 import type { Story } from "@/src/data/news/story";
-import { joinParts } from "@/src/data/text/text";
-import { useSettings } from "@/src/hooks/useStored";
-import { listenTo } from "@/src/services/listening/listening";
 
-type Props = { stories: Story[]; list?: "latest" | "trending" };
+type Props = { stories: Story[]; list: ListName };
 
-const ListenCard = ({ stories }: Props): ReactElement => {
-  const { accent, speed, playlistLength } = useSettings();
-  const count = listenText.stories(Math.min(playlistLength, stories.length));
-  const details = joinParts([count, listenText.accents[accent], listenText.times(speed)]);
-  const listen = (): void => void listenTo(stories);
+const ListenCard = ({ stories, list }: Props): ReactElement | null => {
+  const { details, pauses, onPress } = useListenCard(list, stories);
+  const detailsId = useId();
+  if (stories.length === 0) return null;
   return (
-    // The whole card can be tapped, but the control is named by its one word.
-    <Touch role={undefined} accessible={false} tabIndex={-1} onPress={listen} style={styles.card}>
+    // One stop, always named Listen. A phone reads the details as its value, a browser as its description.
+    <Touch
+      aria-label={listenText.listen}
+      accessibilityValue={{ text: details }}
+      aria-describedby={detailsId}
+      onPress={() => onPress()}
+      style={styles.card}
+    >
       <View style={styles.words}>
-        <Touch onPress={listen} style={styles.name}>
-          <AppText kind="action" color={brand.ink}>
-            {listenText.listen}
-          </AppText>
-        </Touch>
-        <AppText kind="detail" color={brand.ink}>
+        <AppText kind="action" color={brand.ink}>
+          {listenText.listen}
+        </AppText>
+        <AppText id={detailsId} kind="detail" color={brand.ink}>
           {details}
         </AppText>
       </View>
-      <Icon name="play" size={44} color={brand.ink} />
+      <Icon name={pauses ? "pause" : "play"} size={44} color={brand.ink} />
     </Touch>
   );
 };
@@ -46,7 +48,6 @@ const styles = StyleSheet.create({
     backgroundColor: brand.fill,
   },
   words: { flex: 1 },
-  name: { marginVertical: -9 },
 });
 
 export default ListenCard;

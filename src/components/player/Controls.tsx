@@ -1,36 +1,57 @@
-import type { ReactElement } from "react";
+import type { ComponentProps, ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
 import { listenText } from "@/constants/strings/listening";
 import { brand } from "@/constants/theme";
-import IconButton from "@/src/components/common/IconButton";
-import { playlist } from "@/src/services/listening/listening";
+import Icon from "@/src/components/common/Icon";
+import Touch from "@/src/components/common/Touch";
+import { commands, listen } from "@/src/services/listening/listening";
+import { hasPosition, isPausable } from "@/src/services/listening/playback";
 
-type Props = { active: boolean; skipSize: number; playSize: number };
+import { usePlayback } from "./usePlayback";
 
-const Controls = ({ active, skipSize, playSize }: Props): ReactElement => (
-  <>
-    <IconButton
-      name="skipBack"
-      label={listenText.skipBack}
-      onPress={playlist.previous}
-      size={skipSize}
-      color={brand.ink}
-    />
-    <IconButton
-      name={active ? "pause" : "play"}
-      label={active ? listenText.pause : listenText.play}
-      onPress={playlist.toggle}
-      size={playSize}
-      color={brand.ink}
-    />
-    <IconButton
-      name="skipForward"
-      label={listenText.skipForward}
-      onPress={playlist.next}
-      size={skipSize}
-      color={brand.ink}
-    />
-  </>
+type ControlProps = Omit<ComponentProps<typeof Icon>, "color"> & {
+  label: string;
+  onPress: () => void;
+  disabled?: boolean;
+};
+
+const Control = ({ label, onPress, disabled, ...icon }: ControlProps): ReactElement => (
+  <Touch aria-label={label} disabled={disabled} onPress={() => onPress()} style={styles.control}>
+    <Icon {...icon} color={disabled ? brand.faint : brand.ink} />
+  </Touch>
 );
+
+const Controls = ({ skipSize, playSize }: { skipSize: number; playSize: number }): ReactElement => {
+  const playback = usePlayback();
+  const pauses = isPausable(playback);
+  const isIdle = playback.state === "idle";
+  return (
+    <>
+      <Control
+        name="skipBack"
+        label={listenText.skipBack}
+        onPress={commands.previous}
+        disabled={isIdle}
+        size={skipSize}
+      />
+      <Control
+        name={pauses ? "pause" : "play"}
+        label={pauses ? listenText.pause : listenText.play}
+        onPress={isIdle && !pauses ? () => void listen("latest") : commands.toggle}
+        size={playSize}
+      />
+      <Control
+        name="skipForward"
+        label={listenText.skipForward}
+        onPress={commands.next}
+        disabled={!hasPosition(playback)}
+        size={skipSize}
+      />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({ control: { alignItems: "center" } });
 
 export default Controls;

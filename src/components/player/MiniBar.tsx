@@ -1,37 +1,36 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { commonText } from "@/constants/strings/common";
 import { listenText } from "@/constants/strings/listening";
 import { brand, GUTTER } from "@/constants/theme";
 import AppText from "@/src/components/common/AppText";
-import Banner from "@/src/components/common/Banner";
 import Touch from "@/src/components/common/Touch";
-import { useObserved } from "@/src/hooks/useStored";
-import { playlist } from "@/src/services/listening/listening";
-import { isActive } from "@/src/services/listening/playlist";
+import { positionLabel, spokenPositionLabel } from "@/src/services/listening/playback";
 
 import Controls from "./Controls";
+import ProblemBanner from "./ProblemBanner";
+import { usePlayback } from "./usePlayback";
 
 const MiniBar = ({ inset = 0 }: { inset?: number }): ReactElement => {
   const navigation = useNavigation();
-  const playback = useObserved(playlist.playback);
-  const { state, queue, index, engineDead } = playback;
+  const { left, right } = useSafeAreaInsets();
+  const playback = usePlayback();
+  const { state, queue, index, problem } = playback;
   if (state === "idle") return <View style={{ height: inset }} />;
   const { title } = queue[index];
   return (
-    <View style={[styles.bar, { paddingBottom: inset }]}>
-      {engineDead && (
-        <Banner message={listenText.deadEngine} action={commonText.retry} onPress={playlist.play} />
+    <View style={[styles.bar, { paddingBottom: inset, paddingLeft: left, paddingRight: right }]}>
+      {problem && (
+        <View style={styles.problem}>
+          <ProblemBanner problem={problem} />
+        </View>
       )}
       <View style={styles.row}>
         <View style={styles.words}>
           <Touch
-            aria-label={listenText.openPlayer(
-              title,
-              listenText.spokenPosition(index + 1, queue.length),
-            )}
+            aria-label={listenText.openPlayer(title, spokenPositionLabel(playback))}
             onPress={() => navigation.navigate("Player")}
             style={styles.story}
           >
@@ -47,10 +46,10 @@ const MiniBar = ({ inset = 0 }: { inset?: number }): ReactElement => {
             color={brand.ink}
             maxScale={1.3}
           >
-            {state === "ended" ? listenText.finished : listenText.position(index + 1, queue.length)}
+            {positionLabel(playback)}
           </AppText>
         </View>
-        <Controls active={isActive(playback)} skipSize={28} playSize={34} />
+        <Controls skipSize={28} playSize={34} />
       </View>
     </View>
   );
@@ -58,6 +57,7 @@ const MiniBar = ({ inset = 0 }: { inset?: number }): ReactElement => {
 
 const styles = StyleSheet.create({
   bar: { backgroundColor: brand.fill },
+  problem: { paddingTop: 8, paddingHorizontal: 8 },
   row: { flexDirection: "row", alignItems: "center", paddingRight: 4 },
   words: { flex: 1 },
   story: { paddingLeft: GUTTER, paddingTop: 8, paddingBottom: 28 },

@@ -1,36 +1,59 @@
 import { useNavigation } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
-import type { ReactElement } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { type ReactElement, useEffect, useRef } from "react";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { commonText } from "@/constants/strings/common";
 import { listenText } from "@/constants/strings/listening";
 import { brand, COLUMN_WIDTH, GAP } from "@/constants/theme";
-import AppText from "@/src/components/common/AppText";
-import Banner from "@/src/components/common/Banner";
 import IconButton from "@/src/components/common/IconButton";
 import Picker from "@/src/components/common/Picker";
 import Toast from "@/src/components/navigation/Toast";
-import { useObserved } from "@/src/hooks/useStored";
+import { useFontScale } from "@/src/hooks/useFontScale";
 import { playlist } from "@/src/services/listening/listening";
-import { isActive } from "@/src/services/listening/playlist";
 
 import Controls from "./Controls";
+import CurrentStory from "./CurrentStory";
+import ProblemBanner from "./ProblemBanner";
+import QueueProgress from "./QueueProgress";
+import { usePlayback } from "./usePlayback";
 import { useVoiceChoices } from "./useVoiceChoices";
 
+/** Past this text size the pickers scroll with the story, to leave it room. */
+const LARGE_TEXT_SCALE = 1.3;
+const TALL_SCREEN_HEIGHT = 700;
+
+const VoicePickers = (): ReactElement => {
+  const { accent, speed } = useVoiceChoices();
+  return (
+    <View style={styles.pickers}>
+      <Picker onBrand {...accent} />
+      <Picker onBrand {...speed} />
+    </View>
+  );
+};
+
+/** Only the story scrolls, so the buttons stay put whatever its title's length. */
 const PlayerScreen = (): ReactElement => {
   const navigation = useNavigation();
-  const { top, bottom } = useSafeAreaInsets();
-  const playback = useObserved(playlist.playback);
-  const { accent, speed } = useVoiceChoices();
-  const { state, queue, index, progress, engineDead } = playback;
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const hasLargeText = useFontScale() > LARGE_TEXT_SCALE;
+  const { problem, queue, index } = usePlayback();
+  const storyView = useRef<ScrollView>(null);
+  const storyId = queue.at(index)?.id;
+  // Each story, and each problem, is shown from the top.
+  useEffect(() => void storyView.current?.scrollTo({ y: 0, animated: false }), [storyId, problem]);
+  const isTall = height >= TALL_SCREEN_HEIGHT;
+  const isSideways = width > height && !isTall;
+  const insets = { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right };
   const close = (): void => {
     navigation.goBack();
     playlist.close();
   };
   return (
-    <View style={[styles.page, { paddingTop: top, paddingBottom: bottom }]}>
+    <View style={[styles.page, insets]}>
       <StatusBar style="light" />
       <View style={styles.header}>
         <IconButton
@@ -42,43 +65,20 @@ const PlayerScreen = (): ReactElement => {
         />
         <IconButton name="close" label={commonText.close} onPress={close} color={brand.ink} />
       </View>
-      <ScrollView contentContainerStyle={styles.content}>
-        <View style={styles.story}>
-          {state !== "idle" && (
-            <View
-              accessible
-              role="img"
-              aria-label={listenText.spokenPosition(index + 1, queue.length)}
-            >
-              <AppText kind="row" color={brand.ink}>
-                {state === "ended"
-                  ? listenText.finished
-                  : listenText.position(index + 1, queue.length)}
-              </AppText>
-            </View>
-          )}
-          <AppText kind="title" role="heading" color={brand.ink} style={styles.title}>
-            {queue[index]?.title ?? listenText.nothingPlaying}
-          </AppText>
+      <View style={isSideways ? styles.sideways : styles.upright}>
+        <ScrollView ref={storyView} style={styles.fill} contentContainerStyle={styles.story}>
+          {problem && <ProblemBanner problem={problem} />}
+          <CurrentStory />
+          {hasLargeText && <VoicePickers />}
+        </ScrollView>
+        <View style={[styles.panel, isSideways && styles.fill, isTall && styles.tallPanel]}>
+          <View style={[styles.controls, isTall && styles.tallControls]}>
+            <Controls skipSize={isTall ? 60 : 52} playSize={isTall ? 116 : 88} />
+          </View>
+          <QueueProgress />
+          {!hasLargeText && <VoicePickers />}
         </View>
-        {engineDead && (
-          <Banner
-            message={listenText.deadEngine}
-            action={commonText.retry}
-            onPress={playlist.play}
-          />
-        )}
-        <View style={styles.controls}>
-          <Controls active={isActive(playback)} skipSize={60} playSize={116} />
-        </View>
-        <View style={styles.track}>
-          <View style={[styles.heard, { width: `${progress * 100}%` }]} />
-        </View>
-        <View style={styles.pickers}>
-          <Picker onBrand {...accent} />
-          <Picker onBrand {...speed} />
-        </View>
-      </ScrollView>
+      </View>
       <Toast />
     </View>
   );
@@ -86,25 +86,20 @@ const PlayerScreen = (): ReactElement => {
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: brand.fill },
-  header: { flexDirection: "row", justifyContent: "space-between", padding: 10 },
-  content: {
-    flexGrow: 1,
-    padding: 24,
-    gap: 28,
-    width: "100%",
-    maxWidth: COLUMN_WIDTH,
-    alignSelf: "center",
-  },
-  story: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: 8 },
-  title: { textAlign: "center" },
-  controls: {
+  fill: { flex: 1 },
+  header: {
     flexDirection: "row",
-    alignItems: "center",
     justifyContent: "space-between",
-    marginBottom: 40,
+    paddingHorizontal: 10,
+    paddingTop: 10,
   },
-  track: { height: 4, borderRadius: 2, backgroundColor: brand.faint },
-  heard: { height: 4, borderRadius: 2, backgroundColor: brand.ink },
+  upright: { flex: 1, width: "100%", maxWidth: COLUMN_WIDTH, alignSelf: "center" },
+  sideways: { flex: 1, flexDirection: "row" },
+  story: { flexGrow: 1, paddingHorizontal: 24, paddingBottom: 8, gap: GAP },
+  panel: { justifyContent: "center", paddingHorizontal: 24, paddingBottom: 16, gap: GAP },
+  tallPanel: { paddingBottom: 24, gap: 20 },
+  controls: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
+  tallControls: { marginBottom: 16 },
   pickers: { flexDirection: "row", flexWrap: "wrap", gap: GAP },
 });
 

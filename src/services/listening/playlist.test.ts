@@ -1,14 +1,18 @@
 import fc from "fast-check";
 
-import { createPlaylist, isActive } from "./playlist";
+import { cueText } from "@/constants/strings/listening";
+import { STORY_START } from "@/src/data/listening/playbackPosition";
+
+import { isActive } from "./playback";
+import { createPlaylist } from "./playlist";
 import type { Utterance } from "./ports";
 import { remoteCommands } from "./remote";
 
 const QUEUE = ["a", "b", "c", "d"].map((id) => ({ id, title: id }));
-const REMOTE = ["play", "pause", "toggle", "next", "previous", "close"] as const;
+const REMOTE = ["play", "pause", "next", "previous", "stop"] as const;
 const SYSTEM = ["interrupted", "interruptionEnded", "outputStopped"] as const;
-const CALLBACKS = ["onStart", "onDone", "onError"] as const;
-const OTHERS = ["start", "revoice", "preview"] as const;
+const CALLBACKS = ["onStart", "onDone", "onDone", "onError", "onStopped"] as const;
+const OTHERS = ["start", "close", "restartSentence", "preview"] as const;
 
 const step = fc.record({
   action: fc.constantFrom(...REMOTE, ...SYSTEM, ...CALLBACKS, ...CALLBACKS, ...OTHERS),
@@ -22,6 +26,7 @@ function rig() {
   const phone = { speaking: undefined as Utterance | undefined, playing: false };
   const playlist = createPlaylist({
     voice: {
+      prepare: () => undefined,
       speak: (utterance) => heard.unshift((phone.speaking = utterance)),
       stop: () => (phone.speaking = undefined),
     },
@@ -31,12 +36,12 @@ function rig() {
       pause: () => (phone.playing = false),
       release: () => (phone.playing = false),
     },
-    source: "Courier",
+    timeZone: "UTC",
     now: () => Date.now(),
     readVoice: async () => ({ accent: "us", speed: 1 }),
-    chunksOf: async ({ id }) =>
-      id === "c" ? Promise.reject(new Error("Gone")) : [id, `${id} body`],
-    savePlace: () => undefined,
+    readProse: async ({ id }) => (id === "c" ? Promise.reject(new Error("Gone")) : `${id} body`),
+    onHeard: () => undefined,
+    onStopped: () => playlist.pause(),
     onSkipped: () => undefined,
   });
   return { heard, phone, playlist };
@@ -49,18 +54,21 @@ test("any order of commands and late callbacks leaves voice, session and state a
     async (steps) => {
       const { heard, phone, playlist } = rig();
       const commands = {
-        ...remoteCommands(playlist, () => Date.now()),
-        start: () => playlist.start(QUEUE),
-        revoice: playlist.revoice,
-        preview: () => playlist.preview("sample").catch(() => undefined),
+        ...remoteCommands(playlist, { play: playlist.resume, toggle: playlist.pause }, () =>
+          Date.now(),
+        ),
+        start: () => playlist.start({ ...STORY_START, queue: QUEUE, index: 0 }),
+        close: playlist.close,
+        restartSentence: playlist.restartSentence,
+        preview: () => playlist.preview("sample", () => undefined),
       };
       commands.start();
       for (const { action, age, rest } of steps) {
-        if (action === "onStart" || action === "onDone" || action === "onError") {
+        if (action.startsWith("on")) {
           const before = playlist.playback.get();
           const isLate = heard[age] !== phone.speaking;
           if (!isLate && action !== "onStart") phone.speaking = undefined;
-          heard[age]?.[action]();
+          heard[age]?.[action]("voice");
           if (isLate) expect(playlist.playback.get()).toBe(before);
         } else void commands[action]();
         if (rest !== undefined) await jest.advanceTimersByTimeAsync(rest);
@@ -71,8 +79,11 @@ test("any order of commands and late callbacks leaves voice, session and state a
       const { state, queue, index } = playback;
       expect(state === "idle" || index in queue).toBe(true);
       expect(phone.playing).toBe(!!phone.speaking);
-      if (isActive(playback)) expect(phone.speaking?.text[0]).toBe(queue[index].id);
-      else expect([undefined, "sample"]).toContain(phone.speaking?.text);
+      const id = queue[index]?.id;
+      const fitting = isActive(playback)
+        ? [id, `${id} body`, cueText.next, cueText.end]
+        : [undefined, "sample"];
+      expect(fitting).toContain(phone.speaking?.text);
     },
   );
   await fc.assert(property, { seed: 57, numRuns: 200 });

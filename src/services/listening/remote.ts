@@ -1,32 +1,44 @@
-import { isActive, type Playlist } from "./playlist";
+import { isActive } from "./playback";
+import type { Playlist } from "./playlist";
 import type { RemoteCommands } from "./ports";
 
 /** iOS reports a call twice, as a stopped output and as an interruption, in either order. */
 const SAME_EVENT_MS = 1000;
 
+type Buttons = Pick<RemoteCommands, "play" | "toggle">;
+
 /** Buttons and interruptions. Speech resumes only if an interruption is what paused it. */
-export function remoteCommands(playlist: Playlist, now: () => number): RemoteCommands {
-  const { playback, play, next, previous, toggle, close } = playlist;
+export function remoteCommands(
+  playlist: Playlist,
+  buttons: Buttons,
+  now: () => number,
+): RemoteCommands {
+  const { playback, next, previous } = playlist;
   let stoppedAt = -Infinity;
   let interruptedAt: number | undefined;
 
-  function forget(): void {
+  function forgetInterruption(): void {
     stoppedAt = -Infinity;
     interruptedAt = undefined;
   }
 
-  playback.subscribe(() => playback.get().state !== "paused" && forget());
+  playback.subscribe(() => {
+    if (playback.get().state !== "paused") forgetInterruption();
+  });
 
   return {
-    play,
+    ...buttons,
     next,
     previous,
-    toggle,
-    close,
 
     pause() {
       playlist.pause();
-      forget();
+      forgetInterruption();
+    },
+
+    stop() {
+      playlist.stop();
+      forgetInterruption();
     },
 
     interrupted() {
@@ -38,7 +50,7 @@ export function remoteCommands(playlist: Playlist, now: () => number): RemoteCom
     },
 
     interruptionEnded() {
-      if (interruptedAt !== undefined) play();
+      if (interruptedAt !== undefined) playlist.resume();
     },
 
     outputStopped() {
@@ -48,7 +60,7 @@ export function remoteCommands(playlist: Playlist, now: () => number): RemoteCom
         stoppedAt = now();
       } else if (interruptedAt !== undefined && now() - interruptedAt > SAME_EVENT_MS) {
         // Unplugged during the call: resuming would speak from the loudspeaker.
-        forget();
+        forgetInterruption();
       }
     },
   };

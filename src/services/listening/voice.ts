@@ -4,6 +4,7 @@ import { withTimeout } from "@/src/data/time/withTimeout";
 import { type Accent, ACCENTS } from "@/src/data/settings/settings";
 
 import { observable } from "../app/observable";
+import { needsTap } from "./needsTap";
 import type { Utterance, Voice } from "./ports";
 import { LIST_IS_STEADY, voiceOptions } from "./voiceOptions";
 
@@ -19,6 +20,8 @@ const END_GRACE_MS = 10_000;
 export const installedAccents = observable<Accent[] | undefined>(undefined);
 
 let known: Speech.Voice[] = [];
+/** Settles once `known` is fit to use. Absent when the voices must be listed again. */
+let listing: Promise<void> | undefined;
 let speaking: Utterance | undefined;
 let watchdog: ReturnType<typeof setTimeout> | undefined;
 
@@ -39,13 +42,16 @@ async function listVoices(): Promise<Speech.Voice[]> {
   return Speech.getAvailableVoicesAsync();
 }
 
-export async function loadVoices(): Promise<Speech.Voice[]> {
+export async function loadVoices(): Promise<void> {
   const voices = await withTimeout(LIST_WAIT_MS, listVoices()).catch(() => undefined);
-  if (!voices?.length) return known;
+  if (!voices?.length) return;
   known = voices;
   const accents = ACCENTS.filter((accent) => bestVoice(voices, accent));
   if (accents.join() !== installedAccents.get()?.join()) installedAccents.set(accents);
-  return voices;
+}
+
+function prepare(): void {
+  listing = LIST_IS_STEADY && known.length > 0 ? Promise.resolve() : loadVoices();
 }
 
 function stop(): void {
@@ -63,7 +69,8 @@ async function speak(utterance: Utterance): Promise<void> {
   const ifCurrent = (action: () => void) => (): void => void (speaking === utterance && action());
   const fail = ifCurrent(() => {
     stop();
-    utterance.onError();
+    listing = undefined;
+    utterance.onError(needsTap() ? "tap" : "voice");
   });
   // iOS reports no errors at all, so silence has to count as one.
   const expectWithin = (milliseconds: number): void => {
@@ -73,10 +80,10 @@ async function speak(utterance: Utterance): Promise<void> {
   expectWithin(START_WITHIN_MS);
 
   // Waiting for the list also waits for Android's engine, whose `stop` misses what came earlier.
-  const voices = LIST_IS_STEADY && known.length > 0 ? known : await loadVoices();
+  await (listing ??= loadVoices());
   if (speaking !== utterance) return;
-  const voice = bestVoice(voices, accent) ?? bestVoice(voices, "us") ?? bestVoice(voices);
-  if (!voice && voices.length > 0) return fail();
+  const voice = bestVoice(known, accent) ?? bestVoice(known, "us") ?? bestVoice(known);
+  if (!voice && known.length > 0) return fail();
   Speech.speak(text, {
     ...voiceOptions(voice, speed),
     onStart: ifCurrent(() => {
@@ -88,8 +95,12 @@ async function speak(utterance: Utterance): Promise<void> {
       speaking = undefined;
       utterance.onDone();
     }),
+    onStopped: ifCurrent(() => {
+      stop();
+      utterance.onStopped();
+    }),
     onError: fail,
   });
 }
 
-export const deviceVoice: Voice = { speak: (utterance) => void speak(utterance), stop };
+export const deviceVoice: Voice = { prepare, speak: (utterance) => void speak(utterance), stop };

@@ -1,0 +1,138 @@
+import { NOW, story } from "@/test/fakes/records";
+
+import { DAY_MS, HOUR_MS, toIso } from "../time/days";
+import { chooseQueue, queueFrom } from "./chooseQueue";
+import { minutesLeft } from "./minutesLeft";
+import { nextCue } from "./nextCue";
+import { findSentence, STORY_START, toQueuedStory } from "./playbackPosition";
+import { updateQueue } from "./updateQueue";
+
+const range = (from: number, to: number) =>
+  Array.from({ length: to - from + 1 }, (_, place) => from + place);
+const stories = (ids: number[]) => ids.map((id) => story(id));
+const at = (ids: number[], index: number, changes = {}) => ({
+  ...STORY_START,
+  queue: stories(ids).map(toQueuedStory),
+  list: "latest",
+  index,
+  sentence: 2,
+  playedAt: NOW,
+  ...changes,
+});
+
+/** The queue's ids, with the current one in brackets. */
+const drawn = ({ queue, index }) =>
+  queue.map(({ id }, place) => (place === index ? `[${id}]` : id)).join(" ");
+
+describe("Listen", () => {
+  const playedAgo = (milliseconds: number) => ({ playedAt: NOW - milliseconds });
+
+  test.each([
+    ["nothing heard", [], undefined, "all", "[1] 2 3 4"],
+    ["some heard", [1, 3], undefined, "unheard", "[2] 4"],
+    ["the first stories all heard", [1, 2, 3, 4], undefined, "again", "[1] 2 3 4"],
+    ["a pause", [1], at([1, 2, 3], 1, playedAgo(12 * HOUR_MS - 1)), "resume", "1 [2] 3"],
+    ["a pause of 12 hours", [1], at([1, 2, 3], 1, playedAgo(12 * HOUR_MS)), "unheard", "[2] 3 4"],
+    ["a pause dated far ahead", [1], at([1, 2], 1, playedAgo(-DAY_MS)), "unheard", "[2] 3 4"],
+    ["a pause in Trending", [], at([3, 2], 0, { list: "trending" }), "all", "[1] 2 3 4"],
+    ["a pause in a second hearing", [1, 2, 3, 4], at([1, 2, 3], 1), "resume", "1 [2] 3"],
+    ["news since that second hearing", [2, 3, 4], at([2, 1, 3], 0), "unheard", "[1]"],
+    ["a pause in news that broke into one", [2, 3, 4], at([2, 1, 3], 1), "resume", "2 [1]"],
+  ])("with %s", (_, heard, paused, kind, queue) => {
+    const choice = chooseQueue({
+      list: "latest",
+      stories: stories(range(1, 6)),
+      heard: heard.map(String),
+      playlistLength: 4,
+      paused,
+      now: NOW,
+    });
+    expect([choice.kind, drawn(choice.position)]).toEqual([kind, queue]);
+  });
+});
+
+test.each([
+  ["its own list", 5, [7, 5, 2], "[5] 2"],
+  ["Latest", 2, [], "[2] 3 4"],
+  ["Latest from the top, for a story in neither", 9, [], "[9] 1 2"],
+])("Listen from here goes on with %s", (_, id, list, queue) => {
+  expect(drawn(queueFrom(story(id), stories(list), stories(range(1, 6)), 3))).toBe(queue);
+});
+
+describe("a refresh", () => {
+  const update = (position, saved: number[], heard: number[] = [], isSpeaking = true) =>
+    updateQueue(
+      position,
+      { saved: stories(saved), heard: heard.map(String), playlistLength: 5 },
+      isSpeaking,
+    );
+
+  test.each([
+    ["puts arrivals next", at([3, 4, 5], 1), range(1, 5), [3], "3 [4] 1 2 5"],
+    ["lets the end give way", at(range(3, 7), 0), range(1, 7), [], "[3] 1 2 4 5"],
+    ["makes room on the last story", at(range(3, 7), 4), range(1, 7), range(3, 6), "5 6 [7] 1 2"],
+    ["grows a first load", at([1, 2], 0), range(1, 9), [], "[1] 2 3 4 5"],
+    ["keeps batches in order", at([9, 1, 2], 0), range(1, 4).concat(9), [], "[9] 1 2 3 4"],
+    ["adds nothing heard", at([2], 0), range(1, 3), [1, 3], "[2]"],
+    ["puts news before a second hearing", at([1, 2], 0), range(1, 3), [1, 2], "[1] 3 2"],
+    ["drops what was withdrawn", at(range(1, 4), 2), [2, 3], [], "2 [3]"],
+    ["lets a withdrawn story finish", at([1, 2], 0), [2], [], "[1] 2"],
+    [
+      "keeps what was trimmed",
+      at([201, 202], 0, { list: undefined }),
+      range(1, 200),
+      [],
+      "[201] 202",
+    ],
+    [
+      "tells withdrawn from trimmed",
+      at([1, 7], 0, { list: undefined }),
+      range(1, 201).filter((id) => id !== 7),
+      [],
+      "[1]",
+    ],
+    ["ignores an emptied cache", at([1, 2], 0), [], [], "[1] 2"],
+  ])("%s", (_, position, saved, heard, queue) => {
+    expect(drawn(update(position, saved, heard))).toBe(queue);
+  });
+
+  test("moves a pause on from a withdrawn story, to the start of the next", () => {
+    const position = update(at(range(1, 5), 0), range(2, 6), [], false);
+    expect([drawn(position), position.sentence]).toEqual(["[2] 3 4 5 6", 0]);
+  });
+});
+
+test.each([
+  ["moved", ["Title", "New.", "One.", "The pool opens in May."], 3],
+  ["reworded", ["Title", "The pool opens in June.", "One.", "Two."], 1],
+  ["repeated", ["Title", "The pool opens in May.", "A.", "B.", "C.", "The pool opens in May."], 1],
+  ["cut", ["Title", "One.", "Two.", "Three."], 2],
+  ["cut with all after it", ["Title", "One."], 1],
+  ["made the title", ["The pool opens in May.", "One.", "Two."], 2],
+])("the listener's sentence is found when it was %s", (_, chunks, sentence) => {
+  const position = at([1], 0, { sentence: 2, sentenceText: "The pool opens in May." });
+  expect(findSentence(chunks, position)).toBe(sentence);
+});
+
+test.each([
+  ["the whole list", [1650, 1650], {}, 1, 20],
+  ["a faster voice", [1650, 1650], {}, 1.25, 16],
+  ["what is left", [1650, 1650, 1650], { index: 1, progress: 0.5 }, 1, 15],
+  ["a story with no count", [1650, undefined], {}, 1, 20],
+  ["a few words", [5], {}, 1, 1],
+  ["no counts", [undefined], {}, 1, undefined],
+])("the minutes for %s", (_, counts, changes, speed, minutes) => {
+  const queue = counts.map((wordCount) => ({ id: "1", title: "", wordCount }));
+  expect(minutesLeft({ ...at([], 0), queue, ...changes }, speed)).toBe(minutes);
+});
+
+test.each([
+  ["2027-01-20T00:00:00-05:00", "Next."],
+  ["2027-01-19T23:59:00-05:00", "Next, from Tuesday."],
+  ["2027-01-14T09:00:00-05:00", "Next, from Thursday."],
+  ["2027-01-13T09:00:00-05:00", "Next, from January 13."],
+  ["2026-12-30T09:00:00-05:00", "Next, from December 30, 2026."],
+])("on Wednesday, January 20, a story of %s is cued as %j", (date, cue) => {
+  const queued = { id: "1", title: "", publishedAt: toIso(Date.parse(date)) };
+  expect(nextCue(queued, NOW + 14 * DAY_MS, "America/New_York")).toBe(cue);
+});

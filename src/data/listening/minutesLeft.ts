@@ -1,0 +1,22 @@
+import type { Speed } from "../settings/settings";
+import type { PlaybackPosition } from "./playbackPosition";
+
+const WORDS_PER_MINUTE = 165;
+/** The cue and the silences around a story. */
+const BETWEEN_STORIES_MINUTES = 3 / 60;
+
+/**
+ * From word counts alone, so that no body is read. A story without a count is taken to be as long
+ * as the others; when none has one there is no estimate.
+ */
+export function minutesLeft(position: PlaybackPosition, speed: Speed): number | undefined {
+  const { queue, index, progress } = position;
+  const counts = queue.flatMap(({ wordCount }) => wordCount ?? []);
+  if (counts.length === 0) return undefined;
+  const usualCount = counts.reduce((sum, count) => sum + count) / counts.length;
+  const minutes = queue.slice(index).reduce((sum, { wordCount = usualCount }, place) => {
+    const words = wordCount * (place === 0 ? 1 - progress : 1);
+    return sum + words / (WORDS_PER_MINUTE * speed) + BETWEEN_STORIES_MINUTES;
+  }, 0);
+  return Math.max(1, Math.round(minutes));
+}

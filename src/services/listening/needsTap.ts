@@ -1,0 +1,2 @@
+// Only a browser refuses to speak unasked.
+export const needsTap = (): boolean => false;

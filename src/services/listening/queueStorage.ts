@@ -1,0 +1,76 @@
+import type { City } from "@/src/data/city/city";
+import type { PlaybackPosition, QueuedStory } from "@/src/data/listening/playbackPosition";
+import type { Database } from "@/src/storage/database";
+import { playbackPositionSlot, queueProseSlot } from "@/src/storage/playbackPosition";
+
+import type { ArticleRepository } from "../news/articleRepository";
+import { type Playback, positionToSave } from "./playback";
+
+export type QueueStorage = {
+  /** From the phone if it can be, else from the newsroom. Rejects when neither has it. */
+  readProse(story: QueuedStory): Promise<string>;
+  /** Called at every change. It writes only what differs from the last time. */
+  save(playback: Playback): void;
+};
+
+/** Losing the place to a full disk is no reason to stop speaking. */
+const ignoreFailure = (): void => undefined;
+
+/** All that lets a queue outlive the process: the place, and a copy of the stories' text. */
+export function createQueueStorage(
+  city: City,
+  database: Database,
+  articleRepository: ArticleRepository,
+): QueueStorage {
+  const positionSlot = playbackPositionSlot(city);
+  const proseSlot = queueProseSlot(city);
+  let savedPosition = JSON.stringify(null);
+  let copiedIds = "";
+
+  /** The saved body comes first, since it has the corrections. */
+  async function proseOnPhone(queue: QueuedStory[]): Promise<{ id: string; prose: string }[]> {
+    const bodies = await Promise.all(queue.map(({ id }) => articleRepository.savedBody(id)));
+    const copies = bodies.every(Boolean) ? [] : await database.open().read(proseSlot);
+    return queue.flatMap(({ id }, place) => {
+      const prose = (bodies[place] ?? copies.find((copy) => copy.id === id))?.prose;
+      return prose === undefined ? [] : [{ id, prose }];
+    });
+  }
+
+  function savePosition(position: PlaybackPosition | null): void {
+    const text = JSON.stringify(position);
+    if (text === savedPosition) return;
+    savedPosition = text;
+    const store = database.open();
+    (position ? store.write(positionSlot, position) : store.remove([positionSlot.key])).catch(
+      ignoreFailure,
+    );
+  }
+
+  async function copyProse(queue: QueuedStory[]): Promise<void> {
+    const ids = queue.map(({ id }) => id).join();
+    if (ids === copiedIds) return;
+    copiedIds = ids;
+    const store = database.open();
+    const copies = await proseOnPhone(queue);
+    if (ids === copiedIds) await store.write(proseSlot, copies);
+  }
+
+  return {
+    async readProse(story) {
+      const [found] = await proseOnPhone([story]);
+      const prose = found?.prose ?? (await articleRepository.article(story.id))?.body.prose;
+      if (prose === undefined) throw new Error("The story is no longer available");
+      return prose;
+    },
+
+    save(playback) {
+      savePosition(positionToSave(playback));
+      // Only once the voice has begun: neither launch nor the first words wait for bodies.
+      if (playback.state === "playing") copyProse(playback.queue).catch(ignoreFailure);
+      if (playback.state !== "idle" || playback.heldFor) return;
+      copiedIds = "";
+      database.open().remove([proseSlot.key]).catch(ignoreFailure);
+    },
+  };
+}

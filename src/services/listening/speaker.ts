@@ -1,0 +1,82 @@
+import { withTimeout } from "@/src/data/time/withTimeout";
+
+import type { MediaSession, Utterance, Voice, VoiceChoice } from "./ports";
+
+/** A media session that is slow to start must not keep the listener waiting. */
+const SESSION_WAIT_MS = 1500;
+
+export type SpeakerOptions = {
+  voice: Voice;
+  session: MediaSession;
+  /** Never rejects. */
+  readVoice: () => Promise<VoiceChoice>;
+  onStopped: () => void;
+};
+
+type Callbacks = Pick<Utterance, "onStart" | "onDone" | "onError">;
+
+/** Does one thing at a time. Whatever is begun, and `stop`, make all earlier callbacks void. */
+export type Speaker = {
+  /** Takes the session and reads the chosen voice, after which it can `say`. */
+  start(then: () => void): void;
+  say(text: string, callbacks: Callbacks): void;
+  wait(milliseconds: number, then: () => void): void;
+  after<T>(work: Promise<T>, then: (value: T) => void, onError: () => void): void;
+  stop(): void;
+};
+
+export function createSpeaker({ voice, session, readVoice, onStopped }: SpeakerOptions): Speaker {
+  let turn = 0;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let choice: VoiceChoice;
+
+  /** Begins a turn. Gives a wrapper for callbacks that must do nothing once the turn is over. */
+  function beginTurn() {
+    const mine = ++turn;
+    clearTimeout(timer);
+    return <Args extends unknown[]>(callback: (...args: Args) => void) =>
+      (...args: Args): void => {
+        if (mine === turn) callback(...args);
+      };
+  }
+
+  return {
+    start(then) {
+      const inTurn = beginTurn();
+      voice.prepare();
+      void Promise.all([readVoice(), withTimeout(SESSION_WAIT_MS, session.play())]).then(
+        inTurn(([chosen]) => {
+          choice = chosen;
+          then();
+        }),
+      );
+    },
+
+    say(text, { onStart, onDone, onError }) {
+      const inTurn = beginTurn();
+      voice.speak({
+        ...choice,
+        text,
+        onStart: inTurn(onStart),
+        onDone: inTurn(onDone),
+        onStopped: inTurn(onStopped),
+        onError: inTurn(onError),
+      });
+    },
+
+    wait(milliseconds, then) {
+      beginTurn();
+      timer = setTimeout(then, milliseconds);
+    },
+
+    after(work, then, onError) {
+      const inTurn = beginTurn();
+      work.then(inTurn(then), inTurn(onError));
+    },
+
+    stop() {
+      beginTurn();
+      voice.stop();
+    },
+  };
+}
