@@ -5,7 +5,7 @@ import { weatherText } from "@/constants/strings/weather";
 import AppText from "@/src/components/common/AppText";
 import Banner from "@/src/components/common/Banner";
 import Empty from "@/src/components/common/Empty";
-import IconButton from "@/src/components/common/IconButton";
+import RefreshButton from "@/src/components/common/RefreshButton";
 import Screen from "@/src/components/common/Screen";
 import Touch from "@/src/components/common/Touch";
 import { formatMoment } from "@/src/data/time/format";
@@ -22,16 +22,17 @@ const WeatherScreen = (): ReactElement => {
   const outlook = useOutlook();
   const refresh = useRefresh("weather");
   const { now, today, clock } = useTime();
-  const actions = (
-    <IconButton name="refresh" label={commonText.refresh} onPress={refresh.refresh} />
-  );
+  const hasToday = outlook?.days.has(today);
+  const stale = outlook && hasToday && (refresh.failed.length > 0 || isStale(outlook, now));
   return (
-    <Screen title={commonText.tabs.Weather} actions={actions} refresh={refresh}>
-      {outlook?.days.has(today) ? (
+    <Screen
+      title={commonText.tabs.Weather}
+      actions={<RefreshButton refresh={refresh} />}
+      banner={stale && <Banner message={weatherText.stale} />}
+      refresh={refresh}
+    >
+      {outlook && hasToday ? (
         <>
-          {(refresh.failed.length > 0 || isStale(outlook, now)) && (
-            <Banner message={weatherText.stale} />
-          )}
           <Forecast outlook={outlook} />
           <AppText kind="caption" tone="soft">
             {weatherText.lastUpdated(formatMoment(outlook.fetchedAt, now, clock))}
