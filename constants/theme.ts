@@ -43,6 +43,8 @@ export const RADIUS = 12;
 export const GUTTER = 16;
 export const GAP = 12;
 export const TOUCH_TARGET = 48;
+/** Past this text size, words take the whole width and whatever was beside them moves under. */
+export const LARGE_TEXT_SCALE = 1.4;
 /** Lines stay readable on a tablet or in a browser window. */
 export const COLUMN_WIDTH = 680;
 

@@ -14,6 +14,7 @@ const MAX_SCALES: Partial<Record<Kind, number>> = {
   figure: 1.2,
   action: 1.5,
   lead: 1.6,
+  headline: 1.7,
 };
 
 const AppText = ({

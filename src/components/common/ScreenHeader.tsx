@@ -2,7 +2,8 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { GUTTER } from "@/constants/theme";
+import { GUTTER, LARGE_TEXT_SCALE, TOUCH_TARGET } from "@/constants/theme";
+import { useFontScale } from "@/src/hooks/useFontScale";
 
 import AppText from "./AppText";
 
@@ -16,36 +17,36 @@ export type HeaderProps = {
 /** For the tabs and the reader, whose large titles and controls the system's header cannot hold. */
 const ScreenHeader = ({ title, subtitle, leading, actions }: HeaderProps): ReactElement => {
   const { top } = useSafeAreaInsets();
+  const isLargeText = useFontScale() > LARGE_TEXT_SCALE;
+  const subtitleText = subtitle && (
+    <AppText kind="caption" tone="soft" maxScale={1.3} style={styles.subtitle}>
+      {subtitle}
+    </AppText>
+  );
   return (
     <View style={[styles.header, { marginTop: top }, !!leading && styles.withLeading]}>
-      {leading}
-      <View style={styles.titles}>
-        {title && (
-          <AppText kind="title" role="heading">
-            {title}
-          </AppText>
-        )}
-        {subtitle && (
-          <AppText kind="caption" tone="soft" maxScale={1.3} style={styles.subtitle}>
-            {subtitle}
-          </AppText>
-        )}
+      <View style={styles.row}>
+        {leading}
+        <View style={styles.titles}>
+          {title && (
+            // It is large already, and every line of it is taken from the content for good.
+            <AppText kind="title" role="heading" maxScale={1}>
+              {title}
+            </AppText>
+          )}
+          {!isLargeText && subtitleText}
+        </View>
+        {actions}
       </View>
-      {actions}
+      {isLargeText && subtitleText}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: "row",
-    alignItems: "center",
-    minHeight: 64,
-    paddingVertical: 8,
-    paddingLeft: GUTTER,
-    paddingRight: 6,
-  },
+  header: { paddingVertical: 8, paddingLeft: GUTTER, paddingRight: 6 },
   withLeading: { paddingLeft: 4 },
+  row: { flexDirection: "row", alignItems: "center", minHeight: TOUCH_TARGET },
   titles: { flex: 1 },
   subtitle: { marginTop: -3, marginBottom: 2 },
 });

@@ -4,7 +4,7 @@ import {
   type BottomTabNavigationOptions,
 } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { commonText } from "@/constants/strings/common";
 import { palettes } from "@/constants/theme";
@@ -38,7 +38,7 @@ export function tabOptions({ route, navigation, theme }: Tab): BottomTabNavigati
     tabBarInactiveTintColor: palettes[theme.dark ? "dark" : "light"].soft,
     // Five labels any larger would be cut off on a small phone. A long press enlarges one on iOS.
     tabBarAllowFontScaling: false,
-    tabBarLabelStyle: { fontSize: 13, fontWeight: navigation.isFocused() ? "700" : "400" },
+    tabBarLabelStyle: [styles.label, navigation.isFocused() && styles.selected],
   };
 }
 
@@ -50,5 +50,11 @@ const TabBar = (props: BottomTabBarProps): ReactElement => (
     <BottomTabBar {...props} style={{ height: HEIGHT + props.insets.bottom }} />
   </View>
 );
+
+const styles = StyleSheet.create({
+  // It may use the tab's padding.
+  label: { fontSize: 13, fontWeight: "400", maxWidth: "120%" },
+  selected: { fontWeight: "700" },
+});
 
 export default TabBar;

@@ -3,7 +3,7 @@ import { Image } from "expo-image";
 import type { ReactElement } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 
-import { GAP, GUTTER, RADIUS } from "@/constants/theme";
+import { GAP, GUTTER, LARGE_TEXT_SCALE, RADIUS } from "@/constants/theme";
 import AppText from "@/src/components/common/AppText";
 import Touch from "@/src/components/common/Touch";
 import type { Story } from "@/src/data/news/story";
@@ -22,9 +22,6 @@ import StoryLabels, { labelsOf } from "./StoryLabels";
 // On iOS the image loader would send stored cookies unless the header is given.
 const HEADERS = Platform.select({ ios: { Cookie: "" } });
 
-/** Past this text size a headline needs the card's whole width. */
-const LARGE_TEXT_SCALE = 1.4;
-
 type Props = { story: Story; list: Story[]; lead?: boolean; rank?: number };
 
 const StoryCard = ({ story, list, lead, rank }: Props): ReactElement => {
@@ -39,13 +36,20 @@ const StoryCard = ({ story, list, lead, rank }: Props): ReactElement => {
   const status = marks ? storyStatus(story, marks, now) : "unmarked";
   const labels = labelsOf(story, status, rank);
   const date = formatAge(Date.parse(story.publishedAt), now, clock);
-  const headline = (
-    <AppText
-      kind={lead ? "lead" : "headline"}
-      tone={status === "heard" || status === "opened" ? "soft" : "ink"}
-    >
-      {title}
-    </AppText>
+  const words = (
+    <>
+      <AppText
+        kind={lead ? "lead" : "headline"}
+        tone={status === "heard" || status === "opened" ? "soft" : "ink"}
+      >
+        {title}
+      </AppText>
+      {excerpt !== "" && (
+        <AppText kind="detail" tone="soft" numberOfLines={lead ? 2 : 1}>
+          {excerpt}
+        </AppText>
+      )}
+    </>
   );
   const image = picture && (
     <Image
@@ -70,20 +74,14 @@ const StoryCard = ({ story, list, lead, rank }: Props): ReactElement => {
     >
       {lead && image}
       <View style={styles.body}>
-        {isLargeText && headline}
-        <View style={styles.row}>
+        {isLargeText && words}
+        <View style={[styles.row, isLargeText && styles.centred]}>
           <View style={styles.words}>
-            {!isLargeText && headline}
-            {excerpt !== "" && (
-              <AppText kind="detail" tone="soft" numberOfLines={2}>
-                {excerpt}
-              </AppText>
-            )}
-            {!isLargeText && <StoryLabels labels={labels} date={date} />}
+            {!isLargeText && words}
+            <StoryLabels labels={labels} date={date} />
           </View>
           {!lead && image}
         </View>
-        {isLargeText && <StoryLabels labels={labels} date={date} />}
       </View>
     </Touch>
   );
@@ -93,6 +91,7 @@ const styles = StyleSheet.create({
   card: { borderRadius: RADIUS, overflow: "hidden" },
   body: { gap: 4, paddingHorizontal: GUTTER, paddingVertical: 12 },
   row: { flexDirection: "row", gap: GAP },
+  centred: { alignItems: "center" },
   words: { flex: 1, gap: 4 },
   wide: { width: "100%", aspectRatio: 2.25 },
   thumbnail: { width: 84, height: 84, marginTop: 2, borderRadius: 8 },

@@ -38,7 +38,7 @@ const SearchScreen = (): ReactElement => {
   );
   return (
     <Screen back bare title={newsText.search}>
-      <View style={{ paddingHorizontal: GUTTER, paddingBottom: 8 }}>
+      <View style={{ paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 8 }}>
         <Field
           label={newsText.search}
           placeholder={newsText.searchPlaceholder}
