@@ -1,0 +1,143 @@
+import { expect } from "@playwright/test";
+
+import { postsAt } from "../sample/posts";
+import { button, firstLoad, test } from "./app";
+import { editNewsroom, reconnect, withContent } from "./newsroom";
+
+const POSTS = postsAt(Date.now());
+const reader = (page) => page.locator("iframe:visible").contentFrame();
+const card = (page, title) => page.getByRole("button", { name: title });
+
+/** The cards that begin in view, from the top down, once the list has come to rest. */
+async function cardsInView(page) {
+  const read = () =>
+    page.getByRole("button", { name: /\. / }).evaluateAll((cards) =>
+      cards
+        .map((one) => ({ name: one.ariaLabel, top: Math.round(one.getBoundingClientRect().top) }))
+        .filter(({ top }) => top > 150 && top < innerHeight - 150)
+        .sort((a, b) => a.top - b.top)
+        .map(({ name, top }) => ({ title: name.split(". ")[0], top })),
+    );
+  let cards;
+  await expect(async () => {
+    cards = await read();
+    await page.waitForTimeout(300);
+    expect(cards).not.toEqual([]);
+    expect(await read()).toEqual(cards);
+  }).toPass();
+  return cards;
+}
+
+async function scrollDown(page, distance = 2000) {
+  await page.mouse.move(180, 500);
+  await page.mouse.wheel(0, distance);
+  return cardsInView(page);
+}
+
+const savedIds = (page) =>
+  page.evaluate(() => {
+    const index = Object.keys(localStorage).find((key) => key.includes("/cache/news/"));
+    return JSON.parse(localStorage[index]).stories.map(({ id }) => Number(id));
+  });
+
+test("News holds its place on Back and as stories arrive, and its tab returns to the top", async ({
+  page,
+}) => {
+  const newsroom = await editNewsroom(page);
+  for (const { id } of POSTS.slice(0, 12)) newsroom.hidden.add(id);
+  await firstLoad(page);
+  const before = await scrollDown(page);
+  await card(page, before[1].title).click();
+  await expect(reader(page).locator("h1")).toContainText(before[1].title);
+  await button(page, "Back").click();
+  expect(await cardsInView(page)).toEqual(before);
+
+  for (const { id } of POSTS.slice(1, 12)) newsroom.hidden.delete(id);
+  await reconnect(page);
+  await expect.poll(() => savedIds(page)).toContain(POSTS[11].id);
+  expect(await cardsInView(page)).toEqual(before);
+
+  await page.getByRole("tab", { name: "News" }).click();
+  await expect(button(page, "Listen")).toBeInViewport();
+  await cardsInView(page);
+
+  // At the top, a new story is shown rather than scrolled past.
+  newsroom.hidden.clear();
+  await button(page, "Refresh").click();
+  await expect(card(page, POSTS[0].title)).toHaveAccessibleName(/\. New\. /);
+  await expect(card(page, POSTS[0].title)).toBeInViewport();
+  await expect(button(page, "Listen")).toBeInViewport();
+});
+
+test("Search holds its place on Back, and a new search starts at the top", async ({ page }) => {
+  await firstLoad(page);
+  await button(page, "Search").click();
+  await page.getByRole("textbox").fill("fictional");
+  await expect(page.getByText("Searching the newsroom…")).toBeHidden();
+  const top = await cardsInView(page);
+  const before = await scrollDown(page, 1500);
+  await card(page, before[1].title).click();
+  await expect(reader(page).locator("h1")).toBeVisible();
+  await button(page, "Back").click();
+  expect(await cardsInView(page)).toEqual(before);
+  await page.getByRole("textbox").fill("fictiona");
+  await expect(card(page, top[0].title)).toBeInViewport();
+});
+
+test("pictures and a search that failed offline return with the connection", async ({ page }) => {
+  const newsroom = await editNewsroom(page);
+  await firstLoad(page);
+  newsroom.isOffline = true;
+  await page.reload();
+  await expect(page.getByText("Offline – showing saved stories")).toBeVisible();
+  const picture = card(page, POSTS[0].title).locator("img");
+  await expect(picture).toHaveCount(0);
+  await button(page, "Search").click();
+  await page.getByRole("textbox").fill("library");
+  await expect(page.getByText("Only saved stories were searched")).toBeVisible();
+
+  newsroom.isOffline = false;
+  await reconnect(page);
+  await expect(page.getByText(/^\d+ stor(y|ies)$/)).toBeVisible();
+  await button(page, "Back").click();
+  await expect.poll(() => picture.evaluate((image) => image.naturalWidth)).toBeGreaterThan(0);
+});
+
+test("the reader's links move within the story, open saved stories, or leave", async ({
+  page,
+  baseURL,
+}) => {
+  const newsroom = await editNewsroom(page);
+  const [post, other] = POSTS;
+  newsroom.edits.set(
+    post.id,
+    withContent(`
+      <p>The vote<sup><a href="#note">1</a></sup> follows
+      <a href="${baseURL}/sample/news/${other.slug}/?utm_source=site">last week's report</a> and
+      <a href="${baseURL}/sample/311">the city's page</a>.</p>
+      <p><img src="${baseURL}/sample/gone.png" alt="A map of the route" width="900" height="600"></p>
+      ${"<p>The council went on talking for some time about the route.</p>".repeat(30)}
+      <ol><li id="note">The vote was not unanimous.</li></ol>`),
+  );
+  await firstLoad(page);
+  await card(page, post.title).click();
+
+  const missing = reader(page).getByAltText("A map of the route");
+  await expect.poll(async () => (await missing.boundingBox())?.height).toBeLessThan(25);
+  const shown = await missing.screenshot();
+  await missing.evaluate((image) => (image.style.opacity = "0"));
+  expect(shown.equals(await missing.screenshot()), "no broken icon is drawn").toBe(true);
+
+  const opened = page.context().waitForEvent("page");
+  await reader(page).getByRole("link", { name: "the city's page" }).click();
+  await expect(await opened).toHaveURL(`${baseURL}/sample/311`);
+
+  await reader(page).getByRole("link", { name: "last week's report" }).click();
+  await expect(page).toHaveURL(`${baseURL}/story/${other.id}`);
+  await button(page, "Back").click();
+
+  await reader(page).getByRole("link", { name: "1", exact: true }).click();
+  await expect(reader(page).getByText("The vote was not unanimous.")).toBeInViewport();
+  await button(page, "Back").click();
+  await expect(page).toHaveURL(`${baseURL}/news`);
+});
