@@ -1,5 +1,6 @@
 // Real feeds, calendars and forecasts. They are their publishers' and so are kept out of the
-// repository: set CORPUS to a folder that holds them with their expected.json.
+// repository: set CORPUS to a folder that holds them with their expected.json, and more of
+// the same in `more/`.
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 
@@ -44,15 +45,24 @@ const reply = (path: string): Reply => ({
   headers: new Headers(),
   bytes: new Uint8Array(readFileSync(join(folder ?? "", path))),
 });
-const entriesOf = async (name: string): Promise<Entry[]> =>
-  readFeed(await xmlOf(reply(`feeds/${name}`)), ADDRESS, zone);
+const entriesOf = async (path: string): Promise<Entry[]> =>
+  readFeed(await xmlOf(reply(path)), ADDRESS, zone);
 
 if (!folder) {
   test.skip("the corpus, when CORPUS names its folder", () => undefined);
 } else {
-  const expected: Expected = JSON.parse(textOf(reply("expected.json")));
+  const answersFor = <Kind extends keyof Expected>(
+    kind: Kind,
+  ): [string, Expected[Kind][string]][] =>
+    ["", "more/"].flatMap((part) => {
+      const expected = JSON.parse(textOf(reply(`${part}expected.json`)));
+      return Object.keys(expected[kind]).map((name): [string, Expected[Kind][string]] => [
+        `${part}${kind}/${name}`,
+        expected[kind][name],
+      ]);
+    });
 
-  describe.each(Object.entries(expected.feeds))("%s", (name, answer) => {
+  describe.each(answersFor("feeds"))("%s", (name, answer) => {
     test("gives the expected items", async () => {
       const entries = await entriesOf(name);
       expect([answer.itemCount, answer.itemCountAlso].flat()).toContain(entries.length);
@@ -77,29 +87,26 @@ if (!folder) {
     });
   });
 
-  test.each(Object.entries(expected.calendars))(
-    "%s gives the expected occurrences",
-    async (name, answer) => {
-      // The answers keep a title's "&amp;", which the app shows as plain text.
-      const line = ({ start, allDay, title }: Listed): string =>
-        `${start} ${allDay} ${title.replace(/&amp;/g, "&")}`;
-      const window = {
-        from: Date.parse(answer.window.from),
-        to: Date.parse(answer.window.to),
-        zone,
-      };
-      const found = await readIcal(textOf(reply(`calendars/${name}`)), ADDRESS, window);
-      const optional = new Set(answer.optionalOccurrences?.map(line));
-      const required = (all: Listed[]): string[] =>
-        all
-          .map(line)
-          .filter((one) => !optional.has(one))
-          .sort();
-      expect(required(found.map((one) => ({ ...one, start: one.startAt })))).toEqual(
-        required(answer.occurrences),
-      );
-    },
-  );
+  test.each(answersFor("calendars"))("%s gives the expected occurrences", async (name, answer) => {
+    // The answers keep a title's "&amp;", which the app shows as plain text.
+    const line = ({ start, allDay, title }: Listed): string =>
+      `${start} ${allDay} ${title.replace(/&amp;/g, "&")}`;
+    const window = {
+      from: Date.parse(answer.window.from),
+      to: Date.parse(answer.window.to),
+      zone,
+    };
+    const found = await readIcal(textOf(reply(name)), ADDRESS, window);
+    const optional = new Set(answer.optionalOccurrences?.map(line));
+    const required = (all: Listed[]): string[] =>
+      all
+        .map(line)
+        .filter((one) => !optional.has(one))
+        .sort();
+    expect(required(found.map((one) => ({ ...one, start: one.startAt })))).toEqual(
+      required(answer.occurrences),
+    );
+  });
 
   test("the Toronto sunrise is an hour later on the clock after its change", () => {
     const json = JSON.parse(textOf(reply("weather/open-meteo-toronto-dst-imperial.json")));

@@ -1,4 +1,5 @@
-import { useState } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useState } from "react";
 
 import { refresher } from "@/src/services/app/environment";
 import type { SourceStatus } from "@/src/services/refresh/refresher";
@@ -18,18 +19,23 @@ export type Refresh = {
   refresh: () => void;
 };
 
+/** A topic's refresh, for a screen that shows it. After Clear all data, showing it loads it. */
 export function useRefresh(topic: Topic): Refresh {
   const statuses = useObserved(refresher.status).filter(({ source }) => source.topic === topic);
-  const [asked, setAsked] = useState(0);
+  const [pulls, setPulls] = useState(0);
   const running = statuses.some((status) => status.running);
+
+  const needsLoading = useIsFocused() && statuses.some(({ cleared }) => cleared);
+  useEffect(() => void (needsLoading && refreshAll()), [needsLoading]);
+
   return {
     waiting: running || statuses.some(({ tried }) => !tried),
-    pulled: asked > 0 && running,
+    pulled: pulls > 0 && running,
     failed: statuses.filter(({ failure }) => failure),
     successCount: statuses.reduce((count, status) => count + status.successCount, 0),
     refresh() {
-      setAsked((count) => count + 1);
-      void refreshAll([topic]).then(() => setAsked((count) => count - 1));
+      setPulls((count) => count + 1);
+      void refreshAll([topic], { trigger: "pull" }).then(() => setPulls((count) => count - 1));
     },
   };
 }

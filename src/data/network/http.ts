@@ -27,6 +27,13 @@ export type Get = (url: string, options?: GetOptions) => Promise<Reply>;
 /** A source, or one item of it, could not be read. The message says why in plain words. */
 export class SourceError extends Error {}
 
+/** The source answered, but not in the format that was expected. */
+export class FormatError extends SourceError {
+  constructor(expected: string) {
+    super(problemText.notFormat(expected));
+  }
+}
+
 /** The source answered with an error status. `retryAfterMs` is how long it asked to be left alone. */
 export class StatusError extends SourceError {
   constructor(
@@ -167,6 +174,6 @@ export function jsonOf(reply: Reply): unknown {
   try {
     return JSON.parse(textOf(reply));
   } catch {
-    throw new SourceError(problemText.notFormat("JSON"));
+    throw new FormatError("JSON");
   }
 }

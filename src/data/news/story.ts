@@ -1,5 +1,6 @@
 import * as z from "zod/mini";
 
+import { escapeHtml } from "../text/text";
 import { instant } from "../validation/schemas";
 import { DAY_MS } from "../time/days";
 
@@ -14,6 +15,8 @@ export const storySchema = z.object({
   url: z.string(),
   author: z.optional(z.string()),
   publishedAt: instant,
+  /** The story's own date, while the phone's clock has not reached it. */
+  pendingDate: z.optional(instant),
   excerpt: z.string(),
   imageUrl: z.optional(z.string()),
   /** A small copy of the picture, when the newsroom has one. */
@@ -28,8 +31,12 @@ export const storySchema = z.object({
   /** When it reached this phone. Absent for the stories of the first load. */
   arrivedAt: z.optional(instant),
   fetchedAt: instant,
-  /** When the newsroom last changed it, if it says. */
+  /** Differs whenever the newsroom has changed the story. */
   revision: z.optional(z.string()),
+  /** Stands for the cleaning rules that made its body. */
+  cleanedWith: z.optional(z.string()),
+  /** WordPress's id for a story that was first saved from the site's feed, under another. */
+  postId: z.optional(z.string()),
 });
 
 export const bodySchema = z.object({
@@ -47,10 +54,16 @@ export type Story = z.infer<typeof storySchema>;
 export type Body = z.infer<typeof bodySchema>;
 export type Article = { story: Story; body: Body };
 
+/** Stands in for a story whose body is lost. */
+export const excerptAsArticle = (story: Story): Article => ({
+  story: { ...story, summaryOnly: true },
+  body: { html: `<p>${escapeHtml(story.excerpt)}</p>`, prose: story.excerpt, aside: "" },
+});
+
 /** Stable, so stories of the same moment keep the newsroom's order. ISO times sort as text. */
 export const newestFirst = (stories: Story[]): Story[] =>
   stories
-    .map((story, place) => ({ story, place, at: story.publishedAt }))
+    .map((story, place) => ({ story, place, at: story.publishedAt + (story.pendingDate ?? "") }))
     .sort((a, b) => (a.at === b.at ? a.place - b.place : a.at < b.at ? 1 : -1))
     .map(({ story }) => story);
 

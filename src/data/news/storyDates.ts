@@ -1,17 +1,35 @@
+// No story is dated in the future. One whose date has not come is dated when it was first seen,
+// and its own date waits in `pendingDate`: the mistake may be the phone's clock's.
 import { toIso } from "../time/days";
 import type { Entry, ParseContext } from "./entry";
 import type { Story } from "./story";
 
-export function publishedTime({ id, published }: Entry, { now, known }: ParseContext): number {
-  if (published !== undefined && published <= now) return published;
+/** The story's own date, whether or not it has come. */
+export const ownTimeOf = ({ pendingDate, publishedAt }: Story): number =>
+  Date.parse(pendingDate ?? publishedAt);
+
+export function datesOf(
+  { id, published }: Entry,
+  { now, known }: ParseContext,
+): Pick<Story, "publishedAt" | "pendingDate" | "fetchedAt"> {
+  const fetchedAt = toIso(now);
+  if (published !== undefined && published <= now) {
+    return { publishedAt: toIso(published), fetchedAt };
+  }
   const saved = known?.get(id);
-  return saved ? Date.parse(saved.publishedAt) : now;
+  return {
+    publishedAt: saved?.publishedAt ?? fetchedAt,
+    pendingDate: published === undefined ? saved?.pendingDate : toIso(published),
+    fetchedAt,
+  };
 }
 
-export const datesOf = (
-  entry: Entry,
-  context: ParseContext,
-): Pick<Story, "publishedAt" | "fetchedAt"> => ({
-  publishedAt: toIso(publishedTime(entry, context)),
-  fetchedAt: toIso(context.now),
-});
+/** Applies the rule above to a saved story. One that needs no change is returned as it is. */
+export function redate(story: Story, now: number): Story {
+  const { pendingDate, publishedAt } = story;
+  if (pendingDate && Date.parse(pendingDate) <= now) {
+    return { ...story, publishedAt: pendingDate, pendingDate: undefined };
+  }
+  if (Date.parse(publishedAt) <= now) return story;
+  return { ...story, publishedAt: toIso(now), pendingDate: pendingDate ?? publishedAt };
+}

@@ -1,80 +1,80 @@
-import * as z from "zod/mini";
-
 import { problemText } from "@/constants/strings/problems";
 
 import { webAddress, withQuery } from "../network/address";
-import { type Get, jsonOf, SourceError, StatusError } from "../network/http";
+import { FormatError, type Get, jsonOf, StatusError } from "../network/http";
 import { yieldToUI } from "../time/yieldToUI";
-import { plainLine } from "../text/plainText";
-import { listOf, maybe } from "../validation/schemas";
-import { parseFeedDate } from "../time/feedDates";
+import { listOf } from "../validation/schemas";
 import type { Entry } from "./entry";
-import { RANKING_LIMIT, STORY_LIMIT } from "./story";
+import { type Correction, readCorrections, readSponsors, type Sponsor } from "./newspack";
+import { RANKING_LIMIT } from "./story";
+import {
+  entryOfPost,
+  type Head,
+  HEAD_QUERY,
+  headSchema,
+  postSchema,
+  WHOLE_POST_QUERY,
+} from "./wordpressPost";
 
-const PAGE_SIZE = 100;
+export const MAX_PAGE_SIZE = 100;
 /** Matches in markup crowd the reply, so a search asks for more than it will show. */
 const SEARCH_SIZE = 50;
-// Without the two `_links` fields, WordPress leaves out what was to be embedded.
-const WHOLE_POSTS = {
-  _embed: "author,wp:featuredmedia",
-  _fields:
-    "id,date_gmt,modified_gmt,link,title,excerpt,content,_links.author,_links.wp:featuredmedia,_embedded",
+/** More than one, since a post with a mistaken future date would always come first. */
+const CHANGE_MARK_SIZE = 5;
+
+type Query = Record<string, string | number>;
+/** `total` counts the matches on every page, and is NaN when the site does not say. */
+type Rows = { rows: unknown[]; total: number };
+
+export type Heads = { heads: Head[]; total: number };
+export type Posts = {
+  entries: Entry[];
+  lockedIds: string[];
+  malformedIds: string[];
+  /** The site has more matches than were asked for. */
+  more: boolean;
 };
-
-const rendered = z.object({ rendered: z.string(), protected: maybe(z.boolean()) });
-const size = maybe(z.object({ source_url: z.string() }));
-const mediaSchema = z.object({
-  source_url: z.string(),
-  media_details: maybe(z.object({ sizes: z.object({ large: size, medium_large: size }) })),
-});
-const headSchema = z.object({
-  id: z.pipe(z.union([z.number(), z.string()]), z.transform(String)),
-  modified_gmt: maybe(z.string()),
-});
-const postSchema = z.extend(headSchema, {
-  link: z.string(),
-  date_gmt: maybe(z.string()),
-  title: maybe(rendered),
-  excerpt: maybe(rendered),
-  content: rendered,
-  // An embed can be absent, or an error object.
-  _embedded: maybe(
-    z.object({
-      author: maybe(listOf(z.object({ name: z.string() }))),
-      "wp:featuredmedia": maybe(listOf(mediaSchema)),
-    }),
-  ),
-});
-
-/** A post's id, and the time it last changed. */
-export type Head = z.infer<typeof headSchema>;
-export type Posts = { entries: Entry[]; lockedIds: string[]; more: boolean };
 
 export type WordPress = {
-  newest(count: number): Promise<Posts>;
-  byIds(ids: string[]): Promise<Posts>;
-  search(query: string): Promise<Posts>;
-  /** The newest 200. Only a `complete` listing can show that a story was withdrawn. */
-  listing(): Promise<{ heads: Head[]; complete: boolean }>;
-  /** Most read first; empty when the site has no ranking. */
+  /** A few hundred bytes that differ whenever a post was published, edited or withdrawn. */
+  changeMark(): Promise<string>;
+  /** One page of the published posts, newest first. Pages count from 1. */
+  heads(size: number, page?: number): Promise<Heads>;
+  headsByIds(ids: string[]): Promise<Heads>;
+  headsBySlug(slug: string): Promise<Heads>;
+  postsByIds(ids: string[], sponsors: Sponsor[]): Promise<Posts>;
+  search(query: string, sponsors: Sponsor[]): Promise<Posts>;
+  /** Most read first. This and the next two are empty on a site without their plugin. */
   ranking(): Promise<Head[]>;
+  sponsors(): Promise<Sponsor[]>;
+  corrections(): Promise<Correction[]>;
 };
 
-function toEntry(post: z.infer<typeof postSchema>, url: string): Entry {
-  const media = post._embedded?.["wp:featuredmedia"]?.[0];
-  const sizes = media?.media_details?.sizes;
-  const picture = webAddress((sizes?.large ?? sizes?.medium_large ?? media)?.source_url, url);
-  return {
-    id: post.id,
-    title: plainLine(post.title?.rendered ?? ""),
-    url,
-    author: plainLine(post._embedded?.author?.[0]?.name ?? "") || undefined,
-    published: parseFeedDate(post.date_gmt ?? "", "UTC"),
-    html: post.content.rendered,
-    summaryHtml: post.excerpt?.rendered,
-    images: picture ? [picture] : [],
-    revision: post.modified_gmt,
-  };
+export const hasStatus = (error: unknown, ...statuses: number[]): boolean =>
+  error instanceof StatusError && statuses.includes(error.status);
+
+/** Whether the site answered, but not as an open API does. */
+export const isApiClosed = (error: unknown): boolean =>
+  error instanceof FormatError || hasStatus(error, 400, 401, 403, 404, 405, 406, 410);
+
+const siteRoot = (site: string): string => site.replace(/\/+$/, "");
+
+/** The one form of the feed's address that works whatever the site's permalinks. */
+export const siteFeedUrl = (site: string, page: number): string =>
+  withQuery(`${siteRoot(site)}/`, page === 1 ? { feed: "rss2" } : { feed: "rss2", paged: page });
+
+/**
+ * WordPress matches the punctuation that was stored, which is not the punctuation shown, and reads
+ * quotes and hyphens as operators. So it is sent bare words, and of "O’Brien’s" only "Brien".
+ */
+function searchTermsOf(query: string): string {
+  const longestPart = (word: string): string =>
+    word.split(/['‘’ʼ]/).reduce((best, part) => (part.length > best.length ? part : best));
+  return query
+    .split(/[\0-&(-/:-@[-`{-\xbf\u2010-\u2017\u201a-\u2026]+/)
+    .map(longestPart)
+    .filter(Boolean)
+    .join(" ");
 }
 
 export function wordPress(
@@ -82,73 +82,85 @@ export function wordPress(
   get: Get,
   onProblem?: (message: string) => void,
 ): WordPress {
-  const api = `${site.replace(/\/+$/, "")}/wp-json`;
-  type Query = Record<string, string | number>;
-
-  async function list(route: string, query: Query): Promise<{ rows: unknown[]; total: number }> {
-    const reply = await get(withQuery(api + route, query));
+  async function list(route: string, query: Query): Promise<Rows> {
+    const reply = await get(withQuery(`${siteRoot(site)}/wp-json${route}`, query));
     await yieldToUI();
     const rows = jsonOf(reply);
-    if (!Array.isArray(rows)) throw new SourceError(problemText.notFormat("a list of posts"));
+    if (!Array.isArray(rows)) throw new FormatError("a list of posts");
     return { rows, total: Number(reply.headers.get("x-wp-total") ?? NaN) };
   }
 
-  async function posts(query: Query): Promise<Posts> {
-    const { rows, total } = await list("/wp/v2/posts", { ...query, ...WHOLE_POSTS });
-    const found: Posts = { entries: [], lockedIds: [], more: total > rows.length };
+  const listPosts = (query: Query): Promise<Rows> =>
+    list("/wp/v2/posts", { ...query, ignore_sticky: "true" });
+
+  async function listOfPlugin(route: string, query: Query): Promise<unknown[]> {
+    try {
+      return (await list(route, query)).rows;
+    } catch (error) {
+      if (hasStatus(error, 401, 403, 404)) return [];
+      throw error;
+    }
+  }
+
+  async function heads(query: Query): Promise<Heads> {
+    const { rows, total } = await listPosts({ ...query, ...HEAD_QUERY });
+    return { heads: listOf(headSchema).parse(rows), total };
+  }
+
+  async function posts(query: Query, sponsors: Sponsor[]): Promise<Posts> {
+    const { rows, total } = await listPosts({ ...query, ...WHOLE_POST_QUERY });
+    const more = Number.isNaN(total) ? rows.length === query.per_page : total > rows.length;
+    const found: Posts = { entries: [], lockedIds: [], malformedIds: [], more };
     for (const row of rows) {
       const { data: post } = postSchema.safeParse(row);
       const url = webAddress(post?.link);
       if (post?.content.protected) found.lockedIds.push(post.id);
-      else if (post && url) found.entries.push(toEntry(post, url));
+      else if (post && url) found.entries.push(entryOfPost(post, url, sponsors));
       else {
-        const name = headSchema.safeParse(row).data?.id ?? problemText.unnamed;
-        onProblem?.(problemText.skipped(name, problemText.brokenPost));
+        const id = headSchema.safeParse(row).data?.id;
+        if (id) found.malformedIds.push(id);
+        onProblem?.(problemText.skipped(id ?? problemText.unnamed, problemText.brokenPost));
       }
       await yieldToUI();
     }
     return found;
   }
 
-  const headsOf = (rows: unknown[]): Head[] => listOf(headSchema).parse(rows);
-  const hasStatus = (error: unknown, status: number): boolean =>
-    error instanceof StatusError && error.status === status;
+  const byIds = (ids: string[]): Query => ({ include: ids.join(","), per_page: ids.length });
 
   return {
-    newest: (count) => posts({ per_page: count }),
-    byIds: (ids) => posts({ include: ids.join(","), per_page: ids.length }),
-    search: (query) => posts({ search: query, orderby: "relevance", per_page: SEARCH_SIZE }),
+    changeMark: async () =>
+      JSON.stringify(await heads({ orderby: "modified", per_page: CHANGE_MARK_SIZE })),
+    heads: (size, page = 1) => heads({ per_page: size, page }),
+    headsByIds: (ids) => heads(byIds(ids)),
+    headsBySlug: (slug) => heads({ slug }),
+    postsByIds: (ids, sponsors) => posts(byIds(ids), sponsors),
 
-    async listing() {
-      const query = { per_page: PAGE_SIZE, _fields: "id,modified_gmt" };
-      const first = await list("/wp/v2/posts", query);
-      const pages = [first];
-      if (first.rows.length === PAGE_SIZE && first.total !== PAGE_SIZE) {
-        try {
-          pages.push(await list("/wp/v2/posts", { ...query, page: 2 }));
-        } catch (error) {
-          // WordPress answers 400 past the last page.
-          if (!hasStatus(error, 400)) throw error;
-        }
-      }
-      const rows = pages.flatMap((page) => page.rows);
-      const heads = headsOf(rows);
-      if (heads.length === 0) throw new SourceError(problemText.noStories);
-      // A post published or withdrawn between the two pages shifts the second one.
-      const steady = pages.every(({ total }) => Object.is(total, first.total));
-      const expected = Math.min(first.total || rows.length, STORY_LIMIT);
-      return { heads, complete: steady && heads.length >= expected };
+    async search(query, sponsors) {
+      const search = searchTermsOf(query);
+      if (!search) return { entries: [], lockedIds: [], malformedIds: [], more: false };
+      return posts({ search, orderby: "relevance", per_page: SEARCH_SIZE }, sponsors);
     },
 
     async ranking() {
-      const query = { range: "last7days", limit: RANKING_LIMIT, _fields: "id,modified_gmt" };
-      try {
-        const { rows } = await list("/wordpress-popular-posts/v1/popular-posts", query);
-        return headsOf(rows).slice(0, RANKING_LIMIT);
-      } catch (error) {
-        if (hasStatus(error, 404)) return [];
-        throw error;
-      }
+      const query = { range: "last7days", limit: RANKING_LIMIT, ...HEAD_QUERY };
+      const rows = await listOfPlugin("/wordpress-popular-posts/v1/popular-posts", query);
+      return listOf(headSchema).parse(rows).slice(0, RANKING_LIMIT);
+    },
+
+    async sponsors() {
+      const rows = await listOfPlugin("/wp/v2/newspack_spnsrs_cpt", {
+        per_page: MAX_PAGE_SIZE,
+        _fields: "title,categories,tags,meta.newspack_sponsor_only_direct",
+      });
+      if (rows.length === 0) return [];
+      const termQuery = { per_page: MAX_PAGE_SIZE, _fields: "id,name" };
+      return readSponsors(rows, await listOfPlugin("/wp/v2/newspack_spnsrs_tax", termQuery));
+    },
+
+    async corrections() {
+      const query = { per_page: MAX_PAGE_SIZE, _fields: "title,content,date_gmt" };
+      return readCorrections(await listOfPlugin("/wp/v2/newspack_correction", query));
     },
   };
 }

@@ -1,3 +1,4 @@
+import { tidy } from "../text/text";
 import { HOUR_MS, MINUTE_MS, wallTime } from "./days";
 import { fromWall } from "./zone";
 
@@ -6,6 +7,8 @@ const ISO = /^(\d{4})-(\d\d)-(\d\d)(?:[t ](\d\d):(\d\d)(?::(\d\d))?(?:[.,]\d+)?)
 const DAY_FIRST = /^(?:[a-z]+[,.\s]+)?(\d\d?)[\s-]+([a-z]{3})[a-z.]*[,\s-]+(\d{4}|\d\d)\b(.*)$/;
 const MONTH_FIRST = /^(?:[a-z]+[,.\s]+)?([a-z]{3})[a-z.]*\s+(\d\d?)[,\s]+(\d{4})\b(.*)$/;
 const TIME = /^[,\s-]*(?:(\d\d?):(\d\d)(?::(\d\d))?\s*(?:([ap])m\b)?)?\s*(.*)$/;
+/** No spelling is longer, and on longer text the patterns would be slow to give up. */
+const MAX_LENGTH = 100;
 const MONTHS = "jan feb mar apr may jun jul aug sep oct nov dec".split(" ");
 
 // prettier-ignore
@@ -29,7 +32,8 @@ function applyOffset(wall: number, suffix: string, zone: string): number | undef
 
 /** Reads ISO 8601 and RFC 822 dates as feeds spell them. With no offset, `zone` applies. */
 export function parseFeedDate(text: string, zone: string): number | undefined {
-  const value = text.trim().toLowerCase();
+  const value = tidy(text).toLowerCase();
+  if (value.length > MAX_LENGTH) return undefined;
   const iso = ISO.exec(value);
   if (iso) {
     const [year, month, date, hour, minute, second] = iso.slice(1, 7).map((part) => +(part ?? 0));

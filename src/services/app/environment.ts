@@ -4,18 +4,20 @@ import { getCalendars } from "expo-localization";
 import builtCity from "generated:city";
 
 import { servedFrom } from "@/src/data/city/city";
+import type { Fetch } from "@/src/data/network/http";
 import type { Clock } from "@/src/data/time/format";
 import { isIanaZone } from "@/src/data/time/zone";
 import { createDatabase } from "@/src/storage/database";
 
 import { createArticleRepository } from "../news/articleRepository";
-import { request, serverOrigin } from "../platform/network";
+import { fetchUncached, serverOrigin } from "../platform/network";
+import { requestAddress } from "../platform/relay";
 import { createRefresher } from "../refresh/refresher";
 
 export const city = servedFrom(serverOrigin, builtCity);
 export const database = createDatabase(AsyncStorage);
 export const now = (): number => Date.now();
-export { request };
+export const request: Fetch = (url, init) => fetchUncached(requestAddress(city, url), init);
 
 export const articleRepository = createArticleRepository(city, database, request, now);
 export const refresher = createRefresher({ city, database, fetch: request, now });

@@ -8,6 +8,7 @@ import { listenToLatest, restorePosition } from "../listening/listening";
 import { installedAccents, loadVoices } from "../listening/voice";
 import { checkPermission } from "../notifications/notificationSettings";
 import { onShortcut } from "../platform/shortcut";
+import type { Topic } from "../refresh/sources";
 import { refreshAll, republishWidgets, reschedule } from "../refresh/sync";
 
 /** While the app stays open, this is how often it looks for data that has grown old. */
@@ -51,9 +52,14 @@ export function startForeground(): () => void {
     // iOS is "inactive" under its own prompts, which is not leaving.
     if (state !== "inactive") away = state !== "active";
   });
-  const lookAgain = (): void => void (isOnScreen() && refreshAll());
-  const network = addNetworkStateListener(({ isConnected }) => isConnected && lookAgain());
-  const timer = setInterval(lookAgain, LOOK_EVERY_MS);
+  let wasDisconnected = false;
+  const network = addNetworkStateListener(({ isConnected }) => {
+    // News is fetched even if fresh, because its success is what retries pictures and searches.
+    const forced: Topic[] = wasDisconnected ? ["news"] : [];
+    wasDisconnected = !isConnected;
+    if (isConnected && isOnScreen()) void refreshAll(forced, { trigger: "reconnect" });
+  });
+  const timer = setInterval(() => void (isOnScreen() && refreshAll()), LOOK_EVERY_MS);
   // Not by way of a link, which a navigator that is still starting would drop.
   const stopShortcut = onShortcut(() => void listenToLatest().catch(console.warn));
   return () => {

@@ -13,5 +13,5 @@ export const serverOrigin = script?.match(/^https?:\/\/[^/]+/)?.[0] ?? "http://l
  * Expo's `fetch` ignores the `cache` option and keeps replies in the system's HTTP cache, where a
  * host's `max-age` can hold last week's news. Only this header gets past it.
  */
-export const request: Fetch = (url, init) =>
+export const fetchUncached: Fetch = (url, init) =>
   fetch(url, { ...init, headers: { ...init.headers, "Cache-Control": "no-cache, no-store" } });

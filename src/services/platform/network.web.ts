@@ -3,5 +3,5 @@ import type { Fetch } from "@/src/data/network/http";
 export const serverOrigin = window.location.origin;
 
 /** With no headers of our own: a browser would first ask leave to send them, and sources refuse. */
-export const request: Fetch = (url, init) =>
+export const fetchUncached: Fetch = (url, init) =>
   fetch(url, { ...init, headers: undefined, cache: "no-store" });

@@ -31,6 +31,8 @@ export type SourceStatus = {
   source: Source;
   running: boolean;
   tried: boolean;
+  /** Its data was wiped, and nothing has asked for it since. */
+  cleared: boolean;
   successCount: number;
   failure?: Failure;
 };
@@ -48,12 +50,12 @@ type Run = { store: Store; trigger: Trigger; next?: Trigger; done?: Promise<void
 export function createRefresher(options: RefresherOptions): Refresher {
   const { city, database, fetch, now, onImageRefused } = options;
   const sources = sourcesOf(city, options.openCalendar ?? remoteCalendar);
-  const untried = (): SourceStatus[] =>
-    sources.map((source) => ({ source, running: false, tried: false, successCount: 0 }));
-  const status = observable(untried());
+  const untried = (cleared: boolean): SourceStatus[] =>
+    sources.map((source) => ({ source, running: false, tried: false, cleared, successCount: 0 }));
+  const status = observable(untried(false));
   const runs = new Map<Source, Run>();
 
-  database.subscribe((key) => key === undefined && status.set(untried()));
+  database.subscribe((key) => key === undefined && status.set(untried(true)));
 
   const statusOf = (source: Source): SourceStatus => status.get()[sources.indexOf(source)];
 
@@ -71,7 +73,7 @@ export function createRefresher(options: RefresherOptions): Refresher {
     const { store } = run;
     const get = createGet(fetch, store.signal);
     const onProblem = (message: string): void => options.onProblem?.(source, message);
-    report(source, store, { running: true });
+    report(source, store, { running: true, cleared: false });
     for (let running = true; running;) {
       const background = run.trigger === "background";
       const job = { city, store, get, now: now(), background, onProblem, onImageRefused };
@@ -106,7 +108,8 @@ export function createRefresher(options: RefresherOptions): Refresher {
       if (running.next !== "pull" && needsAnother(running, trigger, forced)) running.next = trigger;
       return running.done;
     }
-    if (!wanted || store.signal.aborted) return report(source, store, { tried: true });
+    if (!wanted || store.signal.aborted)
+      return report(source, store, { tried: true, cleared: false });
     const run: Run = { store, trigger };
     runs.set(source, run);
     run.done = perform(source, run);

@@ -13,7 +13,7 @@ const MAX_RETRY_AFTER_MS = DAY_MS;
  * `source`: it could not be reached or read. `storage`: it answered, but the phone would not save
  * the answer. `app`: anything else, which only `message` can explain.
  */
-export type Failure = { cause: "source" | "storage" | "app"; message: string; unsaved: boolean };
+export type Failure = { cause: "source" | "storage" | "app"; message: string };
 
 class WriteError extends Error {}
 
@@ -32,9 +32,8 @@ function markingWriteErrors(store: Store): Store {
 
 function failureOf(error: unknown): Failure {
   const message = messageOf(error);
-  if (error instanceof SourceError) return { cause: "source", message, unsaved: false };
-  const unsaved = error instanceof WriteError;
-  return { cause: unsaved ? "storage" : "app", message, unsaved };
+  if (error instanceof SourceError) return { cause: "source", message };
+  return { cause: error instanceof WriteError ? "storage" : "app", message };
 }
 
 /** Refreshes one source, unless its `Retry-After` still runs and this is no pull. Never rejects. */

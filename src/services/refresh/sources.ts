@@ -8,9 +8,8 @@ import { newsSlot } from "@/src/storage/news";
 import { weatherSlot } from "@/src/storage/weather";
 
 import { type CalendarFactory, calendarSource } from "./calendarRefresh";
-import { refreshFeed } from "./feedNews";
 import { type DueCheck, isFresh, type Job } from "./job";
-import { refreshWordPress } from "./wordpressNews";
+import { NEWSROOM_KINDS } from "./newsrooms";
 
 const NEWS_MAX_AGE_MS = 5 * MINUTE_MS;
 
@@ -35,7 +34,7 @@ export function sourcesOf(city: City, openCalendar: CalendarFactory): Source[] {
     topic: "news",
     isDue: async ({ store, now }) =>
       !isFresh((await store.read(newsSlot(city))).checkedAt, now, NEWS_MAX_AGE_MS),
-    refresh: city.newsroom.kind === "wordpress" ? refreshWordPress : refreshFeed,
+    refresh: NEWSROOM_KINDS[city.newsroom.kind].refresh,
   };
   const weather: Source = {
     key: "weather",

@@ -1,65 +1,129 @@
 import { problemText } from "@/constants/strings/problems";
-import { messageOf } from "@/src/data/network/http";
-import { toArticles } from "@/src/data/news/article";
-import { TRENDING_SPAN_MS } from "@/src/data/news/story";
-import { type Head, type Posts, wordPress } from "@/src/data/news/wordpress";
-import { toIso } from "@/src/data/time/days";
+import { FormatError, SourceError } from "@/src/data/network/http";
+import { type Newspack, NO_NEWSPACK } from "@/src/data/news/newspack";
+import { postIdOf } from "@/src/data/news/storyIdentity";
+import { type Heads, isApiClosed, type WordPress, wordPress } from "@/src/data/news/wordpress";
+import type { Head } from "@/src/data/news/wordpressPost";
+import { HOUR_MS, toIso } from "@/src/data/time/days";
 
-import type { Job } from "./job";
-import { openNewsCacheWriter } from "./newsCacheWriter";
+import { isFresh, type Job } from "./job";
+import { type NewsCacheWriter, openNewsCacheWriter } from "./newsCacheWriter";
+import { addFromSiteFeed, refreshFromSiteFeed } from "./siteFeedNews";
+import { findWithdrawn, listPosts } from "./wordpressListing";
+import { createPostUpdater, type PostUpdater } from "./wordpressPosts";
 
-const FIRST_PAGE = 10;
-const BATCH = 50;
+const NEWEST_COUNT = 10;
+/** The change mark misses a new ranking, sponsor or correction, so it is trusted only this long. */
+const CHANGE_MARK_TRUST_MS = 6 * HOUR_MS;
+
+type Refresh = { job: Job; site: WordPress; cache: NewsCacheWriter };
+
+/** For a part that the news can do without: its failure is reported, and gives nothing. */
+async function optional<T>(job: Job, name: string, work: Promise<T>): Promise<T | undefined> {
+  try {
+    return await work;
+  } catch (error) {
+    if (!(error instanceof SourceError)) throw error;
+    job.onProblem?.(problemText.partFailed(name, error.message));
+    return undefined;
+  }
+}
+
+/** The newest heads, with what must be known before any story is cleaned. */
+async function fetchOpening({ job, site, cache }: Refresh): Promise<[Heads, Newspack]> {
+  const saved = cache.state.newspack ?? NO_NEWSPACK;
+  const [sponsors, corrections] = [site.sponsors(), site.corrections()];
+  // When the site is down these fail too, unread: one error says it all.
+  void Promise.allSettled([sponsors, corrections]);
+  const newest = await site.heads(NEWEST_COUNT);
+  if (newest.heads.length === 0) throw new SourceError(problemText.noStories);
+  return [
+    newest,
+    {
+      sponsors: (await optional(job, problemText.sponsors, sponsors)) ?? saved.sponsors,
+      corrections: (await optional(job, problemText.corrections, corrections)) ?? saved.corrections,
+    },
+  ];
+}
+
+/** All that follows the newest stories. Says whether the whole listing is now saved. */
+async function fetchRest(
+  { job, site, cache }: Refresh,
+  posts: PostUpdater,
+  newest: Heads,
+): Promise<boolean> {
+  const [listing, ranking] = await Promise.all([
+    listPosts(site, newest),
+    optional(job, problemText.ranking, site.ranking()),
+  ]);
+  const listed = new Set(listing.heads.map(({ id }) => id));
+  const heads: Head[] = [...listing.heads, ...(ranking ?? []).filter(({ id }) => !listed.has(id))];
+  function applyRanking(): void {
+    const ids = new Map(cache.stories().map((story) => [postIdOf(story), story.id]));
+    if (ranking) cache.rank(ranking.map(({ id }) => ids.get(id) ?? id));
+  }
+
+  try {
+    await posts.update(heads);
+    if (listing.error) throw listing.error;
+    applyRanking();
+    const unlisted = cache.stories().filter((story) => !listed.has(postIdOf(story) ?? ""));
+    const { heads: stillPublished, withdrawn } = await findWithdrawn(site, unlisted);
+    for (const { id } of withdrawn) cache.remove(id);
+    await posts.update(stillPublished);
+    await posts.retryFailed([...heads, ...stillPublished]);
+  } finally {
+    applyRanking();
+  }
+  return (
+    listing.complete && posts.outdated(listing.heads).every(({ id }) => posts.failures.has(id))
+  );
+}
 
 /** Lists ids and revisions, then fetches only the differences, saving each batch as it comes. */
+async function refreshFromApi(refresh: Refresh): Promise<void> {
+  const { job, site, cache } = refresh;
+  const { state } = cache;
+  const changeMark = job.background ? await site.changeMark() : state.changeMark;
+  const isTrusted = cache.wasUpToDate && isFresh(state.listedAt, job.now, CHANGE_MARK_TRUST_MS);
+  if (job.background && isTrusted && changeMark === state.changeMark) return cache.finish({});
+
+  const [newest, newspack] = await fetchOpening(refresh);
+  const posts = createPostUpdater(job, site, cache, newspack);
+  const failedIds = (): string[] => [...posts.failures.keys()];
+  let complete = false;
+  try {
+    await posts.update(newest.heads);
+    complete = await fetchRest(refresh, posts, newest);
+  } catch (error) {
+    if (!(error instanceof SourceError)) throw error;
+    // With the newest stories in hand the refresh has succeeded, and the rest comes next time.
+    if (!posts.savedAny() && posts.outdated(newest.heads.slice(0, 1)).length > 0) {
+      await cache.remember({ failedIds: failedIds() });
+      throw error;
+    }
+    job.onProblem?.(problemText.incomplete(error.message));
+  }
+  // A PHP notice that spoils the JSON of one post leaves the feed readable.
+  if (newest.heads.some(({ id }) => posts.failures.get(id) instanceof FormatError)) {
+    await optional(job, problemText.feed, addFromSiteFeed(job, cache));
+  }
+  if (cache.stories().length === 0) throw new SourceError(problemText.noReadableStories);
+  if (complete) await cache.recleanRest();
+  const listedAt = toIso(job.now);
+  await cache.finish({ complete, changeMark, listedAt, newspack, failedIds: failedIds() });
+}
+
 export async function refreshWordPress(job: Job): Promise<void> {
-  const { city, get, now, onProblem } = job;
-  const site = wordPress(city.newsroom.url, get, onProblem);
+  const site = wordPress(job.city.newsroom.url, job.get, job.onProblem);
   const cache = await openNewsCacheWriter(job);
-  const { stories, before } = cache;
-  const checkedAt = toIso(now);
-
-  async function keep({ entries, lockedIds }: Posts): Promise<void> {
-    for (const id of lockedIds) stories.delete(id);
-    await cache.save(await toArticles(entries, cache.context), { checkedAt });
+  try {
+    await refreshFromApi({ job, site, cache });
+  } catch (apiError) {
+    if (!(apiError instanceof SourceError) || !isApiClosed(apiError)) throw apiError;
+    await refreshFromSiteFeed(job, cache).catch((error: unknown) => {
+      throw error instanceof SourceError ? apiError : error;
+    });
+    job.onProblem?.(problemText.feedStandsIn(apiError.message));
   }
-
-  if (stories.size === 0) await keep(await site.newest(FIRST_PAGE));
-
-  const [listing, ranking] = await Promise.all([
-    site.listing(),
-    site.ranking().catch((error: unknown) => {
-      onProblem?.(problemText.ranking(messageOf(error)));
-      return undefined;
-    }),
-  ]);
-
-  const heads = new Map([...(ranking ?? []), ...listing.heads].map((head) => [head.id, head]));
-  const unshown: Record<string, string> = {};
-  const isCurrent = ({ id, modified_gmt: revision }: Head): boolean => {
-    if (revision && before.unshown?.[id] === revision) unshown[id] = revision;
-    return (
-      id in unshown || (cache.holds(id) && (!revision || stories.get(id)?.revision === revision))
-    );
-  };
-  // Newest first, so that a refresh which is cut short has saved what matters most.
-  const wanted = [...new Set([...listing.heads, ...(ranking ?? [])].map(({ id }) => id))].filter(
-    (id) => !isCurrent(heads.get(id) ?? { id }),
-  );
-  for (let start = 0; start < wanted.length; start += BATCH) {
-    const posts = await site.byIds(wanted.slice(start, start + BATCH));
-    for (const id of posts.lockedIds) unshown[id] = heads.get(id)?.modified_gmt ?? "";
-    await keep(posts);
-  }
-
-  // A ranking that cannot be read is kept, until it is no longer about this week.
-  const lapsed = !before.rankedAt || now - Date.parse(before.rankedAt) > TRENDING_SPAN_MS;
-  const order = ranking?.map(({ id }) => id).filter((id) => stories.has(id));
-  for (const [id, story] of stories) {
-    const earlier = lapsed ? undefined : story.trendingRank;
-    const trendingRank = order ? order.indexOf(id) + 1 || undefined : earlier;
-    if (listing.complete && !heads.has(id) && !trendingRank) stories.delete(id);
-    else stories.set(id, { ...story, trendingRank });
-  }
-  await cache.finish({ checkedAt, unshown, rankedAt: ranking ? checkedAt : before.rankedAt });
 }

@@ -1,0 +1,149 @@
+import type { Fetch } from "@/src/data/network/http";
+import { DAY_MS, HOUR_MS, toIso } from "@/src/data/time/days";
+import { memoryStore } from "@/src/storage/memoryStore";
+import { BODY_PREFIX } from "@/src/storage/news";
+import { feedCity, launch, type Phone, runClock } from "@/test/fixtures/launch";
+import { NOW } from "@/test/fixtures/providers";
+
+const city = { ...feedCity, calendars: [] };
+
+const item = (name: string, day?: number, text = "Town news.", guid = name): string =>
+  `<item><title>${name}</title><link>/${name}</link><guid>${guid}</guid>${day ? `<pubDate>${day} Jan 2027</pubDate>` : ""}` +
+  `<content:encoded><![CDATA[<p>${text}</p>]]></content:encoded></item>`;
+
+type Feed = { items: string; hasEtag: boolean; stalls: boolean; statuses: number[]; fetch: Fetch };
+
+function createFeed(items: string): Feed {
+  const feed: Feed = {
+    items,
+    hasEtag: true,
+    stalls: false,
+    statuses: [],
+    async fetch(url, { headers }) {
+      if (url !== city.newsroom.url) return new Response(null, { status: 404 });
+      const etag = `"${encodeURIComponent(feed.items)}"`;
+      const status = new Headers(headers).get("If-None-Match") === etag ? 304 : 200;
+      feed.statuses.push(status);
+      const bytes = new TextEncoder().encode(`<rss><channel>${feed.items}</channel></rss>`);
+      const body = feed.stalls
+        ? new ReadableStream({ start: (stream) => stream.enqueue(bytes.subarray(0, -40)) })
+        : bytes;
+      const date = new Date(NOW).toUTCString();
+      return new Response(status === 304 ? null : body, {
+        status,
+        headers: { date, ...(feed.hasEtag && { etag }) },
+      });
+    },
+  };
+  return feed;
+}
+
+const titles = async (phone: Phone): Promise<string[]> =>
+  (await phone.stories()).map(({ title }) => title);
+
+/** Refreshes, and gives the number of bodies written. */
+async function refresh(phone: Phone): Promise<number> {
+  phone.writes.length = 0;
+  await phone.refresher.refresh(["news"]);
+  expect(phone.refresher.status.get()[0].failure).toBeUndefined();
+  return phone.writes.filter((key) => key.startsWith(BODY_PREFIX)).length;
+}
+
+test("merges: absence deletes nothing, a repeat counts once, and 304 changes nothing", async () => {
+  const feed = createFeed(item("a", 1));
+  const phone = launch(memoryStore(), feed.fetch, city);
+  await refresh(phone);
+  feed.items = item("b", 2, "Older.") + item("b", 3, "Newer.");
+  expect([await refresh(phone), await refresh(phone)]).toEqual([1, 0]);
+  expect(feed.statuses).toEqual([200, 200, 304]);
+  const stories = await phone.stories();
+  expect(stories).toMatchObject([{ excerpt: "Newer.", arrivedAt: toIso(NOW) }, { title: "a" }]);
+  expect(stories[1].arrivedAt).toBeUndefined();
+});
+
+test("with no validator, writes only the stories that changed", async () => {
+  const feed = createFeed(item("b", 2) + item("a", 1));
+  feed.hasEtag = false;
+  const phone = launch(memoryStore(), feed.fetch, city);
+  expect([await refresh(phone), await refresh(phone)]).toEqual([2, 0]);
+  feed.items = item("b", 2) + item("a", 1, "Corrected.");
+  expect(await refresh(phone)).toBe(1);
+  expect(await phone.stories()).toMatchObject([{ title: "b" }, { excerpt: "Corrected." }]);
+});
+
+test("keeps the whole items of a feed that stalls, and gets the rest next time as no news", async () => {
+  const feed = createFeed(item("c", 3) + item("b", 2) + item("a", 1));
+  const phone = launch(memoryStore(), feed.fetch, city);
+  feed.stalls = true;
+  await runClock(() => refresh(phone));
+  expect(await titles(phone)).toEqual(["c", "b"]);
+  feed.stalls = false;
+  await refresh(phone);
+  expect(await titles(phone)).toEqual(["c", "b", "a"]);
+  expect((await phone.stories()).filter(({ arrivedAt }) => arrivedAt)).toEqual([]);
+});
+
+test("cleans again a story that has left the feed, or lost its body, and then asks conditionally", async () => {
+  const records = new Map<string, string>();
+  const feed = createFeed(item("b", 2) + item("a", 1));
+  await refresh(launch(memoryStore(records), feed.fetch, city));
+  feed.items = item("c", 3);
+  await refresh(launch(memoryStore(records), feed.fetch, city));
+
+  const newRules = { ...city, newsroom: { ...city.newsroom, removeClasses: ["promo"] } };
+  const phone = launch(memoryStore(records), feed.fetch, newRules);
+  const [, b, a] = await phone.ids();
+  const keyOf = (id: string): string =>
+    [...records.keys()].find((key) => key.endsWith(`/${id}`)) ?? "";
+  records.set(
+    keyOf(b),
+    JSON.stringify({ html: "<p>Kept.</p><script>old()</script>", prose: "Kept.", aside: "" }),
+  );
+  records.delete(keyOf(a));
+  feed.statuses = [];
+  expect([await refresh(phone), await refresh(phone), feed.statuses]).toEqual([3, 0, [200, 304]]);
+  expect((await phone.articles.savedBody(b))?.html).toBe("<p>Kept.</p>");
+  expect(await phone.articles.article(a)).toMatchObject({
+    story: { summaryOnly: true },
+    body: { prose: "Town news." },
+  });
+});
+
+test("keeps a story's id when its guid changes or a later story takes the same one", async () => {
+  const feed = createFeed(item("a", 1, "Text.", "same"));
+  const phone = launch(memoryStore(), feed.fetch, city);
+  await refresh(phone);
+  const [id] = await phone.ids();
+  for (const guid of ["same", "other"]) {
+    feed.items = item("b", 2, "Text.", "same") + item("a", 1, "Text.", guid);
+    await refresh(phone);
+    expect(await phone.stories()).toMatchObject([{ title: "b" }, { title: "a", id }]);
+  }
+});
+
+describe("a story with no usable date", () => {
+  const dates = async (phone: Phone): Promise<string[]> =>
+    (await phone.stories()).map(({ publishedAt }) => publishedAt);
+
+  test("is dated when first seen, through corrections, until its own date comes", async () => {
+    const feed = createFeed(item("future", 9) + item("undated"));
+    const phone = launch(memoryStore(), feed.fetch, city);
+    await refresh(phone);
+    phone.now += HOUR_MS;
+    feed.items = item("future", 9, "Edited.") + item("undated", undefined, "Edited.");
+    await refresh(phone);
+    expect(await dates(phone)).toEqual([toIso(NOW), toIso(NOW)]);
+    phone.now += 4 * DAY_MS;
+    await refresh(phone);
+    expect(await dates(phone)).toEqual(["2027-01-09T05:00:00.000Z", toIso(NOW)]);
+  });
+
+  test.each([-365, 365])("is not left misdated by a clock %i days out", async (days) => {
+    const phone = launch(memoryStore(), createFeed(item("undated")).fetch, city);
+    phone.now += days * DAY_MS;
+    await refresh(phone);
+    phone.now = NOW;
+    await refresh(phone);
+    expect(await dates(phone)).toEqual([toIso(NOW)]);
+  });
+});

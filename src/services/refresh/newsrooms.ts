@@ -1,0 +1,22 @@
+import type { Newsroom } from "@/src/data/city/city";
+import type { Get } from "@/src/data/network/http";
+import { type WordPress, wordPress } from "@/src/data/news/wordpress";
+
+import { refreshFeed } from "./feedNews";
+import type { Job } from "./job";
+import { refreshWordPress } from "./wordpressNews";
+
+/** The stories beyond the saved ones. */
+export type Archive = Pick<WordPress, "postsByIds" | "search">;
+
+type NewsroomKind = {
+  refresh(job: Job): Promise<void>;
+  /** `null` for a kind that cannot be searched or asked for one story. */
+  openArchive: ((url: string, get: Get) => Archive) | null;
+};
+
+/** Every kind of newsroom. A new kind in the city's schema is a type error until it is here. */
+export const NEWSROOM_KINDS: Record<Newsroom["kind"], NewsroomKind> = {
+  wordpress: { refresh: refreshWordPress, openArchive: wordPress },
+  feed: { refresh: refreshFeed, openArchive: null },
+};

@@ -1,0 +1,515 @@
+import { trendingOf } from "@/src/data/news/story";
+import { DAY_MS, HOUR_MS, MINUTE_MS, toIso } from "@/src/data/time/days";
+import { memoryStore } from "@/src/storage/memoryStore";
+import { BODY_PREFIX } from "@/src/storage/news";
+import { launch, type Phone, runClock } from "@/test/fixtures/launch";
+import {
+  asksWholePosts,
+  createProviders,
+  idsAskedFor,
+  NOW,
+  type Providers,
+  publishedOf,
+} from "@/test/fixtures/providers";
+import firstRelease from "@/test/fixtures/storage-v1.json";
+
+const status = (code: number): Response => new Response("{}", { status: code });
+const disconnected = (): Promise<Response> =>
+  Promise.reject(new TypeError("Network request failed"));
+const newestIds = (top: number, count: number): string[] =>
+  Array.from({ length: count }, (_, place) => `${top - place}`);
+const isListing = (url: URL): boolean => url.searchParams.has("page");
+const wholePostsAsked = (site: Providers): number[] =>
+  site.requests.filter(asksWholePosts).flatMap(idsAskedFor);
+const proseOf = async (phone: Phone, id: string): Promise<string | undefined> =>
+  (await phone.articles.savedBody(id))?.prose;
+const publish = (site: Providers, id: number): number =>
+  site.posts.unshift({ id, text: "Just in.", revision: 0 });
+const withdraw = (site: Providers, id: number): unknown =>
+  (site.posts = site.posts.filter((post) => post.id !== id));
+const arrivals = async (phone: Phone): Promise<string[]> =>
+  (await phone.stories()).filter(({ arrivedAt }) => arrivedAt).map(({ id }) => id);
+
+function setUp(count: number): { site: Providers; phone: Phone } {
+  const site = createProviders(count);
+  return { site, phone: launch(memoryStore(), site.fetch) };
+}
+
+/** After a first load, with the request log emptied. */
+async function loaded(
+  count: number,
+  prepare?: (site: Providers) => unknown,
+): Promise<ReturnType<typeof setUp>> {
+  const { site, phone } = setUp(count);
+  prepare?.(site);
+  expect(await phone.refresh()).toEqual([]);
+  Object.assign(site, { requests: [], bytesSent: 0 });
+  phone.writes.length = 0;
+  return { site, phone };
+}
+
+test("keeps the newest 200 and the ranking, and fetches no post again when nothing is new", async () => {
+  const { site, phone } = await loaded(230, (site) => (site.ranking = [3, 229]));
+  const stories = await phone.stories();
+  expect(stories.map(({ id }) => id)).toEqual([...newestIds(230, 200), "3"]);
+  expect(trendingOf(stories, NOW).stories.map(({ id }) => id)).toEqual(["3", "229"]);
+  expect(await proseOf(phone, "3")).toBe("Town news.");
+
+  await phone.refresh();
+  expect(wholePostsAsked(site)).toEqual([]);
+  expect(await phone.stories()).toEqual(stories);
+  const postRequests = site.requests.filter(({ pathname }) => pathname.endsWith("/posts"));
+  expect(
+    postRequests.filter(({ searchParams }) => searchParams.get("ignore_sticky") !== "true"),
+  ).toEqual([]);
+});
+
+test("corrects, withdraws and locks stories", async () => {
+  const { site, phone } = await loaded(3);
+  site.posts = [
+    { id: 3, text: "Corrected.", revision: 1 },
+    { id: 1, text: "", revision: 1, locked: true },
+  ];
+  await phone.refresh();
+  expect(await phone.ids()).toEqual(["3"]);
+  expect(await proseOf(phone, "3")).toBe("Corrected.");
+  expect(await phone.articles.savedBody("2")).toBeNull();
+});
+
+describe("a slow or stumbling host", () => {
+  test("that takes 250 ms a row gives every story, newest first, and the first in seconds", async () => {
+    const { site, phone } = setUp(200);
+    site.intercept = async (_url, usual) => {
+      const rows: unknown[] = await usual().json();
+      await new Promise((resolve) => setTimeout(resolve, 250 * (rows.length ?? 0)));
+      return usual();
+    };
+    const saves: [number, string[]][] = [];
+    phone.database.subscribe(
+      (key) =>
+        key?.includes("/news/") && void phone.ids().then((ids) => saves.push([Date.now(), ids])),
+    );
+    expect((await runClock(() => phone.refresh())).result).toEqual([]);
+    expect(await phone.ids()).toEqual(newestIds(200, 200));
+    expect(saves[0][0]).toBeLessThan(5000);
+    for (const [, ids] of saves) expect(ids).toEqual(newestIds(200, ids.length));
+  });
+
+  test.each([60, 43, 1])(
+    "whose post %i answers 500 gives the rest, and that one later",
+    async (bad) => {
+      const { site, phone } = setUp(60);
+      site.intercept = (url) =>
+        asksWholePosts(url) && idsAskedFor(url).includes(bad) && status(500);
+      expect(await phone.refresh()).toEqual([]);
+      expect(await phone.ids()).toEqual(newestIds(60, 60).filter((id) => id !== `${bad}`));
+      expect(site.requests.length).toBeLessThan(45);
+
+      site.requests = [];
+      publish(site, 61);
+      expect(await phone.refresh()).toEqual([]);
+      expect(site.requests.filter(asksWholePosts).map(idsAskedFor)).toEqual([[61], [bad]]);
+      site.intercept = undefined;
+      await phone.refresh();
+      expect(await phone.ids()).toEqual(newestIds(61, 61));
+    },
+  );
+
+  test("that renders no post is a failure after a few requests, and recovers", async () => {
+    const { site, phone } = setUp(60);
+    site.intercept = (url) => asksWholePosts(url) && status(500);
+    expect(await phone.refresh()).toMatchObject([{ cause: "source" }]);
+    expect(site.requests.length).toBeLessThan(25);
+    site.intercept = undefined;
+    expect(await phone.refresh()).toEqual([]);
+    expect(await phone.ids()).toEqual(newestIds(60, 60));
+  });
+
+  test("that goes away once the newest are saved is not called offline, nor asked on and on", async () => {
+    const { site, phone } = setUp(60);
+    site.intercept = () => wholePostsAsked(site).length > 5 && disconnected();
+    expect(await phone.refresh()).toEqual([]);
+    expect(await phone.ids()).toEqual(newestIds(60, 5));
+    expect(site.requests.filter(asksWholePosts)).toHaveLength(2);
+  });
+
+  test("whose listing fails is not called offline when nothing is new, but is when something is", async () => {
+    const { site, phone } = await loaded(30);
+    site.intercept = (url) => url.searchParams.get("per_page") !== "10" && disconnected();
+    expect(await phone.refresh()).toEqual([]);
+    publish(site, 31);
+    expect(await phone.refresh()).toMatchObject([{ cause: "source" }]);
+  });
+});
+
+describe("a story that is missing from the listing", () => {
+  const rows = async (
+    reply: Response,
+    pick: (all: unknown[]) => unknown[],
+    total?: number,
+  ): Promise<Response> =>
+    new Response(JSON.stringify(pick(await reply.json())), {
+      headers: total ? { "x-wp-total": `${total}` } : {},
+    });
+  const withPage = (url: URL, page: number): URL =>
+    new URL(url.href.replace(/([?&]page=)\d+/, `$1${page}`));
+  const isHeads = (url: URL): boolean => url.pathname.endsWith("/posts") && !asksWholePosts(url);
+
+  test.each<[string, Providers["intercept"]]>([
+    [
+      "has three rows",
+      (url, usual) => isListing(url) && rows(usual(), (all) => all.slice(0, 3), 3),
+    ],
+    [
+      "and every other reply has three rows",
+      (url, usual) => isHeads(url) && rows(usual(), (all) => all.slice(0, 3)),
+    ],
+    ["gives page 1 for page 2", (url, usual) => isListing(url) && usual(withPage(url, 1))],
+    [
+      "is the answer to every question",
+      (url, usual) => isHeads(url) && usual(new URL(`${url.origin}${url.pathname}?per_page=100`)),
+    ],
+    [
+      "is five posts stale",
+      (url, usual) =>
+        isListing(url) &&
+        rows(usual(), (all) => all.slice(withPage(url, 1).href === url.href ? 5 : 0)),
+    ],
+    [
+      "fails on its second page",
+      (url) => isListing(url) && withPage(url, 1).href !== url.href && status(500),
+    ],
+    [
+      "is short, and asking by id fails",
+      (url, usual) =>
+        isHeads(url) && (isListing(url) ? rows(usual(), (all) => all.slice(0, 3)) : status(500)),
+    ],
+    [
+      "is short, and asking by id gives a total but no rows",
+      (url, usual) =>
+        isHeads(url) && rows(usual(), (all) => all.slice(0, isListing(url) ? 3 : 0), 100),
+    ],
+  ])("stays when the listing %s", async (_name, intercept) => {
+    const { site, phone } = await loaded(120);
+    site.intercept = intercept;
+    expect(await phone.refresh()).toEqual([]);
+    expect(await phone.ids()).toEqual(newestIds(120, 120));
+  });
+
+  test.each([3, 203])(
+    "goes from Trending once withdrawn, though the ranking fails (post %i)",
+    async (id) => {
+      const { site, phone } = await loaded(205, (site) => (site.ranking = [id, 2, 100]));
+      withdraw(site, id);
+      site.intercept = (url) => url.pathname.endsWith("popular-posts") && status(500);
+      expect(await phone.refresh()).toEqual([]);
+      expect(trendingOf(await phone.stories(), NOW).stories.map((story) => story.id)).toEqual([
+        "2",
+        "100",
+      ]);
+      expect(await phone.articles.article(`${id}`)).toBeNull();
+
+      phone.now += 8 * DAY_MS;
+      await phone.refresh();
+      expect(trendingOf(await phone.stories(), phone.now).ranked).toBe(false);
+    },
+  );
+});
+
+test("a post that is too long, locked or malformed is not fetched again until it changes", async () => {
+  const { site, phone } = await loaded(4, (site) => {
+    site.posts[0].text = "word ".repeat(500_000);
+    site.posts[1].locked = true;
+    site.posts[2].fields = { content: null };
+  });
+  await phone.refresh();
+  expect([await phone.ids(), wholePostsAsked(site)]).toEqual([["1"], []]);
+  site.posts[0] = { id: 4, text: "Cut down.", revision: 1 };
+  await phone.refresh();
+  expect([await phone.ids(), wholePostsAsked(site)]).toEqual([["4", "1"], [4]]);
+});
+
+describe("a story's arrival", () => {
+  test("is not recorded for the rest of a first load, but is for news that comes meanwhile", async () => {
+    const { site, phone } = setUp(40);
+    site.intercept = (url) =>
+      idsAskedFor(url).includes(38)
+        ? status(500)
+        : wholePostsAsked(site).includes(25) && disconnected();
+    await phone.refresh();
+    site.intercept = undefined;
+    publish(site, 41);
+    await phone.refresh();
+    expect([(await phone.ids()).length, await arrivals(phone)]).toEqual([41, ["41"]]);
+  });
+
+  test("is recorded for a backdated story, not for backfill or an old trending one, and survives a correction", async () => {
+    const { site, phone } = await loaded(210, (site) => withdraw(site, 205));
+    site.posts.splice(5, 0, { id: 205, text: "Dated yesterday.", revision: 0 });
+    withdraw(site, 100);
+    withdraw(site, 101);
+    site.ranking = [2];
+    await phone.refresh();
+    expect(await phone.ids()).toEqual(expect.arrayContaining(["9", "2"]));
+    site.posts[5].revision = site.posts[0].revision = 1;
+    phone.now += HOUR_MS;
+    await phone.refresh();
+    expect((await phone.stories()).filter(({ arrivedAt }) => arrivedAt)).toMatchObject([
+      { id: "205", arrivedAt: toIso(NOW) },
+    ]);
+  });
+});
+
+describe("the phone's clock", () => {
+  const dates = async (phone: Phone): Promise<number[]> =>
+    (await phone.stories()).map(({ publishedAt }) => Date.parse(publishedAt));
+
+  test("a year back on the first load leaves true dates once it is corrected, even offline", async () => {
+    const { site, phone } = setUp(12);
+    phone.now -= 365 * DAY_MS;
+    await phone.refresh();
+    expect([await phone.ids(), new Set(await dates(phone))]).toEqual([
+      newestIds(12, 12),
+      new Set([phone.now]),
+    ]);
+    phone.now = NOW;
+    site.intercept = disconnected;
+    await phone.refresh();
+    expect(await dates(phone)).toEqual(newestIds(12, 12).map(Number).map(publishedOf));
+  });
+
+  test("set back does not sort a new story out of a full cache", async () => {
+    const { site, phone } = await loaded(200);
+    publish(site, 201);
+    phone.now -= 365 * DAY_MS;
+    await phone.refresh();
+    expect((await phone.ids())[0]).toBe("201");
+    phone.now = NOW;
+    await phone.refresh();
+    expect(await dates(phone)).toEqual(newestIds(201, 200).map(Number).map(publishedOf));
+  });
+});
+
+describe("in the background", () => {
+  async function halfHourLater(phone: Phone): Promise<void> {
+    phone.now += 30 * MINUTE_MS;
+    expect(await phone.refresh("background")).toEqual([]);
+  }
+
+  test("an idle refresh is one small request, with the ranking read every six hours", async () => {
+    const { site, phone } = await loaded(30);
+    await halfHourLater(phone);
+    site.ranking = [7];
+    Object.assign(site, { requests: [], bytesSent: 0 });
+    for (let round = 0; round < 11; round++) await halfHourLater(phone);
+    expect(site.requests).toHaveLength(11);
+    expect(site.bytesSent / 11).toBeLessThan(400);
+    await halfHourLater(phone);
+    expect(trendingOf(await phone.stories(), NOW).stories).toMatchObject([{ id: "7" }]);
+  });
+
+  test("a new, corrected or withdrawn story is still found at once", async () => {
+    const { site, phone } = await loaded(30);
+    await halfHourLater(phone);
+    publish(site, 31);
+    await halfHourLater(phone);
+    expect(await phone.ids()).toContain("31");
+    site.posts[20] = { id: 11, text: "Corrected.", revision: 1 };
+    await halfHourLater(phone);
+    expect(await proseOf(phone, "11")).toBe("Corrected.");
+    withdraw(site, 2);
+    await halfHourLater(phone);
+    expect(await phone.ids()).not.toContain("2");
+  });
+
+  test("a load that was cut short goes on, though the site has not changed", async () => {
+    const { site, phone } = setUp(30);
+    site.intercept = (url) =>
+      isListing(url) && url.searchParams.get("per_page") !== "10" && status(500);
+    await halfHourLater(phone);
+    site.intercept = undefined;
+    await halfHourLater(phone);
+    expect(await phone.ids()).toHaveLength(30);
+  });
+});
+
+describe("Newspack", () => {
+  const sponsor = (name: string, fields: object): Record<string, unknown> => ({
+    title: { rendered: name },
+    categories: [],
+    tags: [],
+    meta: [],
+    ...fields,
+  });
+  const correction = (headline: string, text: string, after: number): Record<string, unknown> => ({
+    title: { rendered: `Correction for ${headline}` },
+    content: { rendered: `<p>${text}</p>` },
+    date_gmt: toIso(publishedOf(after) + MINUTE_MS).slice(0, 19),
+  });
+  const sponsored = async (phone: Phone): Promise<string[]> =>
+    (await phone.stories()).filter((story) => story.sponsored).map(({ id }) => id);
+
+  test("marks paid stories, by name, also when a section's sponsor comes later or its list fails", async () => {
+    const { site, phone } = await loaded(4, (site) => {
+      site.posts[0].fields = { newspack_spnsrs_tax: [50] };
+      site.posts[1].fields = { categories: [7] };
+      site.posts[2].fields = { tags: [8] };
+      site.lists.newspack_spnsrs_tax = [{ id: 50, name: "Mill &amp; Co" }];
+      site.lists.newspack_spnsrs_cpt = [
+        sponsor("Mill &#038; Co", {
+          categories: [7],
+          meta: { newspack_sponsor_only_direct: true },
+        }),
+      ];
+    });
+    expect(await sponsored(phone)).toEqual(["4"]);
+    expect(await proseOf(phone, "4")).toMatch(/^Sponsored.*Mill & Co/);
+
+    site.lists.newspack_spnsrs_cpt.push(sponsor("River Bank", { tags: [8] }));
+    await phone.refresh();
+    expect(await sponsored(phone)).toEqual(["4", "2"]);
+
+    site.intercept = (url) => url.pathname.includes("spnsrs") && status(500);
+    site.posts.unshift({ id: 5, text: "Rates fall.", revision: 0, fields: { tags: [8] } });
+    expect(await phone.refresh()).toEqual([]);
+    expect(await sponsored(phone)).toEqual(["5", "4", "2"]);
+  });
+
+  test("adds a correction to the one story that it is for, and fetches no other", async () => {
+    const { site, phone } = await loaded(4, (site) => {
+      site.posts[0].title = "Mayor&#8217;s plan &#8211; at last";
+      for (const post of site.posts.slice(1)) post.title = "Police log";
+    });
+    site.lists.newspack_correction = [
+      correction("Mayor's plan - at last", "It costs less.", 4),
+      correction("Police log", "It was Elm Street.", 2),
+    ];
+    await phone.refresh();
+    await phone.refresh();
+    expect(wholePostsAsked(site)).toEqual([4, 2]);
+    expect(await proseOf(phone, "4")).toContain("It costs less.");
+    expect(await proseOf(phone, "2")).toContain("It was Elm Street.");
+  });
+});
+
+describe("the site's feed", () => {
+  const isApi = (url: URL): boolean => url.pathname.includes("wp-json");
+  const closeApi = (site: Providers): unknown =>
+    (site.intercept = (url) => isApi(url) && status(401));
+  const titles = async (phone: Phone): Promise<string[]> =>
+    (await phone.stories()).map(({ title }) => title.slice("Story ".length));
+  const spoilt = async (reply: Response): Promise<Response> =>
+    new Response(`<b>Notice</b>: ${await reply.text()}`);
+
+  test.each<[string, NonNullable<Providers["intercept"]>]>([
+    ["closed", () => status(403)],
+    ["missing", () => new Response("<html>Not found</html>", { status: 404 })],
+    ["spoilt by a PHP notice", (_url, usual) => spoilt(usual())],
+    ["spoilt only in whole posts", (url, usual) => asksWholePosts(url) && spoilt(usual())],
+  ])("stands in for an API that is %s", async (_name, broken) => {
+    const { phone } = await loaded(
+      25,
+      (site) => (site.intercept = (url, usual) => isApi(url) && broken(url, usual)),
+    );
+    expect(await titles(phone)).toEqual(newestIds(25, 25));
+  });
+
+  test("does not stand in for a site that is down or busy", async () => {
+    for (const code of [429, 500]) {
+      const { site, phone } = setUp(3);
+      site.intercept = (url) => isApi(url) && status(code);
+      expect([await phone.refresh(), await phone.ids()]).toMatchObject([[{ cause: "source" }], []]);
+    }
+  });
+
+  test("supplies a new post whose JSON alone is spoilt", async () => {
+    const { site, phone } = await loaded(12);
+    publish(site, 13);
+    site.intercept = (url, usual) =>
+      asksWholePosts(url) && idsAskedFor(url).includes(13) && spoilt(usual());
+    await phone.refresh();
+    expect(await titles(phone)).toEqual(newestIds(13, 13));
+    expect(phone.writes.filter((key) => key.startsWith(BODY_PREFIX))).toHaveLength(1);
+  });
+
+  test("is read to 200 stories, goes on after a break, and then only as far as what is saved", async () => {
+    const { site, phone } = setUp(230);
+    site.intercept = (url) =>
+      isApi(url) ? status(401) : url.searchParams.get("paged") === "3" && disconnected();
+    expect([await phone.refresh(), await titles(phone)]).toEqual([[], newestIds(230, 20)]);
+    closeApi(site);
+    await phone.refresh();
+    expect([await titles(phone), await arrivals(phone)]).toEqual([newestIds(230, 200), []]);
+    for (let id = 231; id <= 242; id++) publish(site, id);
+    site.requests = [];
+    await phone.refresh();
+    expect(await titles(phone)).toEqual(newestIds(242, 200));
+    expect(site.requests.filter((url) => !isApi(url))).toHaveLength(2);
+  });
+
+  test("and the API take turns without doubling a story or changing an id", async () => {
+    const { site, phone } = await loaded(3, (site) => {
+      const picture = {
+        source_url: "https://city.test/a.jpg",
+        caption: { rendered: "<p>The dam.</p>" },
+      };
+      site.posts[0].fields = {
+        newspack_spnsrs_tax: [1],
+        _embedded: { "wp:featuredmedia": [picture] },
+      };
+    });
+    closeApi(site);
+    site.posts[0].text = "Corrected.";
+    for (const id of [4, 5, 6]) publish(site, id);
+    await phone.refresh();
+    const ids = await phone.ids();
+    expect([await titles(phone), ids.slice(3)]).toEqual([newestIds(6, 6), ["3", "2", "1"]]);
+    expect(await phone.articles.article("3")).toMatchObject({
+      story: { sponsored: true, imageUrl: "https://city.test/a.jpg" },
+      body: { imageCaption: "The dam.", prose: expect.stringContaining("Corrected.") },
+    });
+
+    site.intercept = undefined;
+    site.posts[0].title = "Story 6, retitled";
+    site.posts[1].fields = { link: "https://city.test/moved/" };
+    withdraw(site, 4);
+    site.ranking = [6];
+    await phone.refresh();
+    expect(await phone.ids()).toEqual(ids.filter((id) => id !== ids[2]));
+    expect(trendingOf(await phone.stories(), NOW).stories).toMatchObject([
+      { id: ids[0], title: "Story 6, retitled" },
+    ]);
+    expect(await arrivals(phone)).toEqual(ids.slice(0, 2));
+    expect((await phone.articles.article("6"))?.story.id).toBe(ids[0]);
+    expect((await phone.articles.searchArchive?.("retitled"))?.stories).toMatchObject([
+      { id: ids[0] },
+    ]);
+
+    site.requests = [];
+    withdraw(site, 6);
+    await phone.refresh();
+    expect([await phone.ids(), wholePostsAsked(site)]).toEqual([[ids[1], "3", "2", "1"], []]);
+  });
+
+  test("keeps a story that it gave when the API returns with a stale listing", async () => {
+    const { site, phone } = await loaded(3, closeApi);
+    const ids = await phone.ids();
+    site.intercept = async (url, usual) =>
+      isListing(url) ? new Response(JSON.stringify((await usual().json()).slice(1))) : usual();
+    await phone.refresh();
+    expect(await phone.ids()).toEqual(ids);
+  });
+});
+
+test("stories cleaned by the last release stay readable, and are cleaned again at the next refresh", async () => {
+  const site = createProviders(2);
+  const phone = launch(memoryStore(new Map(Object.entries(firstRelease))), site.fetch);
+  site.intercept = disconnected;
+  await phone.refresh();
+  expect(await proseOf(phone, "1")).toBe("Town news.");
+  site.intercept = undefined;
+  await phone.refresh();
+  expect(wholePostsAsked(site)).toEqual([2, 1]);
+  expect(await phone.stories()).toMatchObject([{ wordCount: 4 }, { wordCount: 4 }]);
+  expect(await arrivals(phone)).toEqual([]);
+});
