@@ -1,49 +1,25 @@
-import { saveStories, startFreshEachTest, wait } from "@/test/fakes/phone";
+import { launch, settle, startAppFreshEachTest, webView } from "@/test/fakes/app";
+import { saveStories } from "@/test/fakes/phone";
 
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { AppState, Linking, Platform, Settings, Share } from "react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { Platform, Settings, Share, StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { queryClient } from "@/src/hooks/queryClient";
 import { story } from "@/test/fakes/records";
 import { engine } from "@/test/fakes/speech";
 
-import App from "./App";
-
-jest.mock("react-native/Libraries/Settings/Settings", () => {
-  const values = {};
-  const get = (key) => values[key];
-  const set = (changes) => Object.assign(values, changes);
-  return { default: { get, set, watchKeys: jest.fn(), clearWatch: jest.fn() } };
-});
-jest.mock("expo-font", () => ({ useFonts: () => [true] }));
-jest.mock("expo-network", () => ({ addNetworkStateListener: () => ({ remove: jest.fn() }) }));
-jest.mock("expo-system-ui", () => ({ setBackgroundColorAsync: jest.fn() }));
-jest.mock("expo-task-manager", () => ({ isTaskRegisteredAsync: async () => true }));
-jest.mock("expo-background-fetch", () => ({}));
-jest.mock("react-native-webview", () => ({ WebView: "WebView" }));
-jest.mock(
-  "react-native-safe-area-context",
-  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
-);
 jest.mock("@/src/components/more/PrivacyScreen", () => () => {
   throw new Error("A fault in one screen");
 });
 
 const FIRST = story(1);
-const settle = async () => {
-  for (let round = 0; round < 4; round++) await act(() => wait(200));
-};
 
 async function coldStart(path: string): Promise<void> {
   await saveStories([FIRST, story(2)]);
-  AppState.currentState = "active";
-  jest.spyOn(Linking, "getInitialURL").mockResolvedValue(`localnews://${path}`);
-  render(<App />);
-  await settle();
+  await launch(path);
 }
 
-startFreshEachTest();
-afterEach(() => queryClient.clear());
+startAppFreshEachTest();
 
 test.each([
   ["news", "Latest"],
@@ -60,9 +36,9 @@ test.each([
 test("the reader runs no scripts, shares once, and Back leads to a tab", async () => {
   const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
   await coldStart(`story/${FIRST.id}`);
-  const { props } = screen.UNSAFE_getByType("WebView");
+  const { props, page } = webView();
   expect(props.javaScriptEnabled).toBe(false);
-  expect(props.source.html).toContain(FIRST.title);
+  expect(page).toContain(FIRST.title);
   expect(props.onShouldStartLoadWithRequest({ url: "intent://elsewhere" })).toBe(false);
   fireEvent.press(screen.getByLabelText("Share"));
   expect(share).toHaveBeenCalledWith({ message: `${FIRST.title}\n${FIRST.url}` });
@@ -93,4 +69,27 @@ test("an error in one screen shows a way back", async () => {
   fireEvent.press(screen.getByLabelText("Back to News"));
   await settle();
   expect(screen.getByText("Latest")).toBeTruthy();
+});
+
+describe("held sideways", () => {
+  const INSETS = { top: 0, bottom: 0, left: 47, right: 59 };
+  const upright = jest.mocked(useSafeAreaInsets).getMockImplementation();
+  beforeAll(() => jest.mocked(useSafeAreaInsets).mockImplementation(() => INSETS));
+  afterAll(() => jest.mocked(useSafeAreaInsets).mockImplementation(upright));
+
+  function isInset(element): boolean {
+    if (!element) return false;
+    const { paddingLeft, paddingRight } = StyleSheet.flatten(element.props.style) ?? {};
+    return (paddingLeft >= INSETS.left && paddingRight >= INSETS.right) || isInset(element.parent);
+  }
+
+  test.each([
+    ["news", "Search"],
+    ["story/1", "Open original"],
+    ["report", "Submit"],
+    ["listen", "Skip forward"],
+  ])("on %s, %s is clear of the notch and the system's buttons", async (path, control) => {
+    await coldStart(path);
+    expect(isInset(screen.getByLabelText(control))).toBe(true);
+  });
 });

@@ -1,0 +1,230 @@
+import { launch, settle, startAppFreshEachTest, webView } from "@/test/fakes/app";
+import { finished, saveStories } from "@/test/fakes/phone";
+
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Image } from "expo-image";
+import { AccessibilityInfo } from "react-native";
+
+import { palettes } from "@/constants/theme";
+import { sampleFetch } from "@/sample/server";
+import { toIso } from "@/src/data/time/days";
+import { clearAllData } from "@/src/services/app/clearAllData";
+import { articleRepository, city, database, refresher } from "@/src/services/app/environment";
+import { markStory } from "@/src/services/news/storyMarks";
+import { openURL } from "@/src/services/platform/openUrl";
+import { bodySlot } from "@/src/storage/news";
+import { storyMarksSlot } from "@/src/storage/storyMarks";
+import { NOW, story } from "@/test/fakes/records";
+
+jest.mock("@/src/services/platform/openUrl", () => ({ openURL: jest.fn(async () => true) }));
+
+const OFFLINE = "Offline – showing saved stories";
+const arrivedAt = toIso(NOW);
+
+async function press(control): Promise<void> {
+  fireEvent.press(control);
+  await settle();
+}
+
+/** Changes what the refresher says of the newsroom, as the end of a refresh does. */
+async function reportNews(change): Promise<void> {
+  const report = (status) => (status.source.topic === "news" ? { ...status, ...change } : status);
+  act(() => refresher.status.set(refresher.status.get().map(report)));
+  await settle();
+}
+
+startAppFreshEachTest();
+beforeEach(() => jest.mocked(openURL).mockClear());
+
+describe("cards", () => {
+  const card = (id) => screen.getByLabelText(new RegExp(`^Story ${id}\\.`));
+  const nameOf = (id) => card(id).props.accessibilityLabel.replace(/\s/g, " ");
+  const pictures = () => screen.UNSAFE_queryAllByType(Image);
+  const addresses = () => pictures().map(({ props }) => props.source.uri);
+
+  test("say New, Sponsored and Heard, headline first and with no excerpt", async () => {
+    await saveStories([
+      story(1, { arrivedAt, excerpt: "A long excerpt" }),
+      story(2, { arrivedAt, sponsored: true }),
+      story(3, { arrivedAt }),
+      story(4),
+    ]);
+    await markStory("3", "heard");
+    await launch("news");
+    expect([1, 2, 3, 4].map(nameOf)).toEqual([
+      "Story 1. New. Today 9:59 AM",
+      "Story 2. New. Sponsored. Today 9:58 AM",
+      "Story 3. Heard. Today 9:57 AM",
+      "Story 4. Today 9:56 AM",
+    ]);
+    expect(screen.getByText("Sponsored")).toBeTruthy();
+    expect(screen.getByText("Story 3")).toHaveStyle({ color: palettes.light.soft });
+    expect(screen.getByText("Story 4")).toHaveStyle({ color: palettes.light.ink });
+    expect(screen.getByText("The Test Courier (fictional)")).toBeTruthy();
+  });
+
+  test("an opened story is softer and no longer New, until all data is cleared", async () => {
+    await saveStories([story(1, { arrivedAt })]);
+    await launch("news");
+    await press(card(1));
+    await press(screen.getByLabelText("Back"));
+    expect(nameOf(1)).toBe("Story 1. Today 9:59 AM");
+    expect(screen.getByText("Story 1")).toHaveStyle({ color: palettes.light.soft });
+
+    const { key } = storyMarksSlot(city);
+    expect(await AsyncStorage.getAllKeys()).toContain(key);
+    await act(() => finished(clearAllData()));
+    expect((await AsyncStorage.getAllKeys()).filter((one) => one.includes("marks"))).toEqual([]);
+  });
+
+  test("fetch the smallest picture that covers them, and retry after a refresh", async () => {
+    const pictured = (id) => story(id, { imageUrl: `${id}.jpg`, thumbnailUrl: `${id}-small.jpg` });
+    await saveStories([pictured(1), pictured(2)]);
+    await launch("news");
+    expect(addresses()).toEqual(["1.jpg", "2-small.jpg"]);
+    act(() => pictures().forEach(({ props }) => props.onError()));
+    expect(addresses()).toEqual(["2.jpg"]);
+    await reportNews({ running: true });
+    expect(addresses()).toEqual(["2.jpg"]);
+    await reportNews({ running: false, successCount: 1 });
+    expect(addresses()).toEqual(["1.jpg", "2-small.jpg"]);
+  });
+});
+
+describe("News", () => {
+  test("an empty Trending offers nothing to listen to", async () => {
+    await saveStories([story(1, { publishedAt: "2026-12-01T12:00:00.000Z" })]);
+    await launch("news?list=trending");
+    expect(screen.getByText("No stories from the past seven days")).toBeTruthy();
+    expect(screen.queryByText("Listen")).toBeNull();
+  });
+
+  test("the banner gives the true cause, and goes when it no longer holds", async () => {
+    await saveStories([story(1)]);
+    await launch("news");
+    expect(screen.getByText(OFFLINE)).toBeTruthy();
+    await reportNews({ failure: { cause: "storage", message: "Disk full" } });
+    expect(screen.getByText(/Free some storage/)).toBeTruthy();
+    await reportNews({ failure: { cause: "app", message: "No memory" } });
+    expect(screen.getByText("News could not be updated: No memory")).toBeTruthy();
+    await reportNews({ failure: undefined });
+    expect(screen.queryByText(/could not be|Offline/)).toBeNull();
+  });
+
+  test("a banner is announced once, and not before its screen is in view", async () => {
+    const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+    const count = () => announce.mock.calls.filter(([text]) => text === OFFLINE).length;
+    await saveStories([story(1)]);
+    await launch("story/1");
+    expect(count()).toBe(0);
+    await press(screen.getByLabelText("Back"));
+    await press(screen.getByText("Story 1"));
+    await press(screen.getByLabelText("Back"));
+    expect(count()).toBe(1);
+  });
+
+  test("Refresh shows its work even when the answer is instant", async () => {
+    await saveStories([story(1)]);
+    await launch("news");
+    fireEvent.press(screen.getByLabelText("Refresh"));
+    await act(() => jest.advanceTimersByTimeAsync(300));
+    expect(screen.getByLabelText("Refresh")).toBeBusy();
+    await settle();
+    expect(screen.getByLabelText("Refresh")).not.toBeBusy();
+  });
+});
+
+describe("Search", () => {
+  test("says when only saved stories were searched, retries, and says when there are more", async () => {
+    const searchArchive = jest.spyOn(articleRepository, "searchArchive");
+    await saveStories([story(1)]);
+    await launch("search");
+    fireEvent.changeText(screen.getByPlaceholderText("Search stories"), "story");
+    await settle();
+    expect(screen.getByText("Only saved stories were searched")).toBeTruthy();
+    expect(screen.getByText("Story 1")).toBeTruthy();
+
+    searchArchive.mockResolvedValueOnce({ stories: [story(1), story(900)], more: true });
+    await reportNews({ successCount: 1 });
+    expect(screen.getByText("Story 900")).toBeTruthy();
+    expect(screen.getByText(/^The newsroom has more matches/)).toBeTruthy();
+
+    searchArchive.mockResolvedValueOnce({ stories: [], more: false });
+    await reportNews({ successCount: 2 });
+    expect(screen.queryByText("Story 900")).toBeNull();
+    expect(screen.getByText("1 story")).toBeTruthy();
+  });
+
+  test("No articles match waits for the newsroom's reply", async () => {
+    let reply;
+    const pending = new Promise((resolve) => (reply = resolve));
+    jest.spyOn(articleRepository, "searchArchive").mockReturnValueOnce(pending);
+    await saveStories([story(1)]);
+    await launch("search");
+    fireEvent.changeText(screen.getByPlaceholderText("Search stories"), "zzqx");
+    await settle();
+    expect(screen.queryByText("No articles match")).toBeNull();
+    reply({ stories: [], more: false });
+    await settle();
+    expect(screen.getByText("No articles match")).toBeTruthy();
+  });
+});
+
+describe("the reader", () => {
+  async function read(html, changes = {}): Promise<void> {
+    await saveStories([story(1, changes), story(2)]);
+    await database.open().write(bodySlot(city, "1"), { html, prose: "", aside: "" });
+    await launch("story/1");
+  }
+
+  async function tap(text): Promise<void> {
+    act(() => webView().tapLink(text));
+    await settle();
+  }
+
+  test("comes back when the system ends its process", async () => {
+    await read("<p>The text</p>");
+    for (let round = 0; round < 2; round++) {
+      act(() => webView().endProcess());
+      expect(webView().page).toContain("The text");
+    }
+  });
+
+  test("a footnote stays, other sites open outside, and other schemes do nothing", async () => {
+    await read(
+      '<a href="#note">Note</a><a href="https://else.test/?a&amp;b">Site</a><a href="intent://x">App</a>',
+    );
+    await tap("Note");
+    expect(webView().url).toMatch(/^http.*#note$/);
+    await tap("Site");
+    await tap("App");
+    expect(jest.mocked(openURL).mock.calls).toEqual([["https://else.test/?a&b"]]);
+    expect(webView().page).toContain("Story 1");
+  });
+
+  test("a saved story opens in the app, and the full story outside it", async () => {
+    await read('<a href="http://www.city.test/2/">Earlier</a>', { summaryOnly: true });
+    await tap("Earlier");
+    expect(webView().page).toContain("Story 2");
+    await press(screen.getByLabelText("Back"));
+    await tap("Read the full story at The Test Courier");
+    expect(jest.mocked(openURL).mock.calls).toEqual([[story(1).url]]);
+  });
+
+  test("a story that could not be fetched loads once the newsroom answers", async () => {
+    await launch("story/1000");
+    expect(screen.getByText(/Connect and try again/)).toBeTruthy();
+    globalThis.fetch = sampleFetch(() => NOW);
+    await reportNews({ failure: undefined, successCount: 1 });
+    await settle();
+    expect(webView().page).toContain("greenway");
+  });
+
+  test("a story is not called withdrawn while the newsroom is out of reach", async () => {
+    await launch("story/from-a-feed");
+    expect(screen.getByText(/Connect and try again/)).toBeTruthy();
+    await reportNews({ failure: undefined });
+    expect(screen.getByText("The newsroom no longer lists it.")).toBeTruthy();
+  });
+});

@@ -1,0 +1,17 @@
+import { story } from "@/test/fakes/records";
+
+import { linkedStory } from "./storyLinks";
+
+const SAVED = [story(1), story(12, { url: "https://city.test/2027/bridge/" })];
+
+test.each([
+  ["https://city.test/2027/bridge/", "12"],
+  ["http://www.city.test/2027/bridge?utm_source=mail#comments", "12"],
+  ["https://city.test/?p=12", "12"],
+  ["https://city.test/?p=123", undefined],
+  ["https://elsewhere.test/?p=12", undefined],
+  ["https://city.test/2027/bridge/pictures/", undefined],
+  ["mailto:desk@city.test", undefined],
+])("%s leads to story %s", (address, id) => {
+  expect(linkedStory(address, SAVED)?.id).toBe(id);
+});
