@@ -1,5 +1,5 @@
 export const eventText = {
-  ranges: { today: "Today", tomorrow: "Tomorrow", week: "This Week" },
+  ranges: { today: "Today", tomorrow: "Tomorrow", week: "This Week", upcoming: "Upcoming" },
   sources: { government: "Government", community: "Community", school: "School" },
   when: "When",
   source: "Source",
@@ -7,22 +7,45 @@ export const eventText = {
   details: "Details",
   untitled: "Untitled event",
   allDay: "All day",
+  ended: "Ended",
   until: (time: string): string => `Until ${time}`,
+  night: (weekday: string): string => `${weekday} night`,
+  through: (start: string, end: string): string => `${start} through ${end}`,
+  throughNightOf: (weekday: string, date: string): string => `Through ${weekday} night, ${date}`,
   none: "No events in this range",
   notLoaded: "Events could not be loaded",
-  failed: (names: string[]): string =>
+  notUpdated: (names: string[]): string =>
     `Could not update ${names.join(", ")} – showing saved events`,
+  neverLoaded: (names: string[]): string =>
+    `Could not load ${names.join(", ")} – ${names.length > 1 ? "their" : "its"} events are missing`,
   unavailable: "This event is no longer listed",
   seeEvents: "See all events",
   website: "Event page",
 
   remindMe: "Remind Me",
-  remindsAt: (when: string): string => `Reminder: ${when}`,
-  remindsAtStart: "It starts within the hour, so the reminder comes at the start",
+  reminderOff: (when: string): string => `Off. Turn on to be reminded ${when}`,
+  reminderOn: (when: string): string => `On. You will be reminded ${when}`,
+  reminderSent: (when: string): string => `Already sent ${when}`,
+  reminderRefused: "No reminder can be sent until notifications are allowed",
+  atStart: (time: string): string => `when it starts, at ${time}`,
+  onDayAt: (day: string, time: string): string => `${day} at ${time}`,
+  onDate: (date: string): string => `on ${date}`,
+  cancelled: "This event is cancelled or postponed",
   started: "This event has already started",
   over: "This event is over",
   allDayTooLate: "Reminders for all-day events come at 8:00, which has passed",
   addToCalendar: "Add to calendar",
   noCalendar: "No calendar app could take this event. Use Remind Me instead.",
   calendarDenied: "Allow calendar access in Settings, or use Remind Me instead.",
+};
+
+/** Why a calendar, or one event of it, could not be read. `npm run city` prints these. */
+export const calendarProblemText = {
+  noStart: "it has no readable start",
+  manyOccurrences: (limit: number): string => `it repeats more than ${limit} times in five weeks`,
+  endlessRule: "its repeat rule takes too long to follow",
+  manyEvents: (limit: number): string => `It has more than ${limit} events in five weeks`,
+  noEvents: "The reply has no readable event",
+  notGranicus:
+    "No title in this feed ends with a date, as a Granicus calendar’s do. Look for the site’s iCalendar link",
 };

@@ -1,3 +1,6 @@
+const PRECIPITATION = { rain: "Rain", snow: "Snow", freezing: "Freezing rain" };
+type Precipitation = keyof typeof PRECIPITATION;
+
 const counted = (count: number, thing: string): string =>
   `${count === 0 ? "No" : count} ${thing}${count === 1 ? "" : "s"}`;
 
@@ -37,11 +40,11 @@ export const notificationText = {
 
   goodMorning: "Good morning",
   today: (weather: string): string => `Today: ${weather}`,
-  rain: (chance: string): string => `${chance} rain`,
-  snow: (chance: string): string => `${chance} snow`,
+  chance: (chance: string, kind: Precipitation): string =>
+    `${chance} ${PRECIPITATION[kind].toLowerCase()}`,
   eventsToday: (count: number): string => `${counted(count, "event")} today`,
-  tomorrow: (snow: boolean, weather: string): string =>
-    `${snow ? "Snow" : "Rain"} is expected tomorrow${weather && `: ${weather}`}`,
+  tomorrow: (kind: Precipitation, weather: string): string =>
+    `${PRECIPITATION[kind]} is expected tomorrow${weather && `: ${weather}`}`,
   meetings: (count: number, titles: string[]): string =>
     listed(`${counted(count, "meeting")} this week`, titles),
   meetingsInGeneral: "See this week’s city meetings",

@@ -1,89 +1,46 @@
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
 import { eventText } from "@/constants/strings/events";
+import { GAP } from "@/constants/theme";
 import ActionRow from "@/src/components/common/ActionRow";
 import AppText from "@/src/components/common/AppText";
+import Card from "@/src/components/common/Card";
 import Empty from "@/src/components/common/Empty";
-import Facts from "@/src/components/common/Facts";
 import Screen from "@/src/components/common/Screen";
-import ToggleRow from "@/src/components/common/ToggleRow";
 import PermissionBanner from "@/src/components/notifications/PermissionBanner";
 import type { ListedEvent } from "@/src/data/events/agenda";
-import { reminderTime } from "@/src/data/events/reminders";
+import { descriptionOf, placeOf } from "@/src/data/events/event";
 import { fullWhen } from "@/src/data/events/when";
 import { joinParts } from "@/src/data/text/text";
-import { formatMoment } from "@/src/data/time/format";
-import { useEvents } from "@/src/hooks/useEvents";
-import { useRefresh } from "@/src/hooks/useRefresh";
-import { useStored } from "@/src/hooks/useStored";
+import { useEvent } from "@/src/hooks/useEvents";
 import { useTime } from "@/src/hooks/useTime";
-import { setReminder } from "@/src/services/notifications/notificationSettings";
 import { openLink } from "@/src/services/links/externalLinks";
 import { addToCalendar } from "@/src/services/platform/calendar";
-import { remindersSlot } from "@/src/storage/personal";
 
-const RemindMe = ({ event }: { event: ListedEvent }): ReactElement => {
-  const { now, clock } = useTime();
-  const reminder = useStored(remindersSlot)?.find(({ eventId }) => event.ids.includes(eventId));
-  const possible = reminderTime(event, now, clock.phoneZone);
-  const time = reminder ? Date.parse(reminder.notifyAt) : possible;
-  let detail =
-    event.over <= now ? eventText.over : event.allDay ? eventText.allDayTooLate : eventText.started;
-  if (possible && time) {
-    const when = formatMoment(time, now, { ...clock, zone: clock.phoneZone });
-    detail = time === event.start ? eventText.remindsAtStart : eventText.remindsAt(when);
-  }
-  return (
-    <ToggleRow
-      label={eventText.remindMe}
-      details={[detail]}
-      value={!!reminder}
-      disabled={!possible}
-      onChange={(on) => setReminder(event, on)}
-    />
-  );
-};
+import LinkedFact from "./LinkedFact";
+import RemindMe from "./RemindMe";
 
-const EventScreen = ({ route }: StaticScreenProps<{ id: string }>): ReactElement => {
-  const navigation = useNavigation();
-  const saved = useEvents();
-  const { waiting, failed } = useRefresh("events");
+const EventDetail = ({ event }: { event: ListedEvent }): ReactElement => {
   const { clock } = useTime();
-  const event = saved?.events.find(({ ids }) => ids.includes(route.params.id));
-  if (!event) {
-    return (
-      <Screen back>
-        <Empty
-          waiting={!saved || waiting}
-          message={failed.length > 0 ? eventText.notLoaded : eventText.unavailable}
-          action={eventText.seeEvents}
-          onPress={() => navigation.navigate("Tabs", { screen: "Events" }, { pop: true })}
-        />
-      </Screen>
-    );
-  }
   const { url } = event;
+  const sources = event.sources.map((source) => eventText.sources[source]);
+  // A calendar may be named after its kind.
+  const names = event.calendarNames.filter((name) => !sources.includes(name));
   return (
-    <Screen back>
+    <Screen back banner={<PermissionBanner />}>
       <AppText kind="title" role="heading">
         {event.title}
       </AppText>
-      <Facts
-        facts={[
-          [eventText.when, fullWhen(event, clock)],
-          [eventText.where, event.location],
-          [
-            eventText.source,
-            joinParts([
-              ...event.sources.map((source) => eventText.sources[source]),
-              event.calendarName,
-            ]),
-          ],
-          [eventText.details, event.description],
-        ]}
-      />
-      <PermissionBanner />
+      <Card style={styles.facts}>
+        <LinkedFact name={eventText.when} value={{ text: fullWhen(event, clock) }} />
+        <LinkedFact name={eventText.where} value={placeOf(event)} />
+        <LinkedFact
+          name={eventText.source}
+          value={{ text: joinParts([sources.join(", "), names.join(", ")]) }}
+        />
+      </Card>
       <RemindMe event={event} />
       <ActionRow
         label={eventText.addToCalendar}
@@ -91,8 +48,35 @@ const EventScreen = ({ route }: StaticScreenProps<{ id: string }>): ReactElement
         onPress={() => addToCalendar(event)}
       />
       {url && <ActionRow label={eventText.website} icon="external" onPress={() => openLink(url)} />}
+      {event.description !== "" && (
+        <Card>
+          <LinkedFact name={eventText.details} value={descriptionOf(event)} />
+        </Card>
+      )}
     </Screen>
   );
 };
+
+const EventScreen = ({ route }: StaticScreenProps<{ id: string }>): ReactElement => {
+  const navigation = useNavigation();
+  const lookup = useEvent(route.params.id);
+  if (lookup.status === "found") return <EventDetail event={lookup.event} />;
+  return (
+    <Screen back>
+      {lookup.status === "failed" ? (
+        <Empty message={eventText.notLoaded} onPress={lookup.refresh.refresh} />
+      ) : (
+        <Empty
+          waiting={lookup.status === "loading"}
+          message={eventText.unavailable}
+          action={eventText.seeEvents}
+          onPress={() => navigation.navigate("Tabs", { screen: "Events" }, { pop: true })}
+        />
+      )}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({ facts: { gap: GAP } });
 
 export default EventScreen;

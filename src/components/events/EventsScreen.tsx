@@ -1,5 +1,5 @@
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 
 import { commonText } from "@/constants/strings/common";
 import { eventText } from "@/constants/strings/events";
@@ -8,23 +8,21 @@ import CardList from "@/src/components/common/CardList";
 import Choices from "@/src/components/common/Choices";
 import Empty from "@/src/components/common/Empty";
 import Heading from "@/src/components/common/Heading";
-import IconButton from "@/src/components/common/IconButton";
 import ListCard from "@/src/components/common/ListCard";
+import RefreshButton from "@/src/components/common/RefreshButton";
 import Screen from "@/src/components/common/Screen";
 import {
-  calendarsOf,
   type EventGroup,
-  groupByDay,
-  inGroup,
-  lastCoveredDay,
+  hasEnded,
+  type ListedEvent,
   type Range,
   RANGES,
 } from "@/src/data/events/agenda";
 import { hoursOn } from "@/src/data/events/when";
 import { joinParts } from "@/src/data/text/text";
+import type { Day } from "@/src/data/time/days";
 import { spokenDate } from "@/src/data/time/format";
 import { useEvents } from "@/src/hooks/useEvents";
-import { useRefresh } from "@/src/hooks/useRefresh";
 import { useTime } from "@/src/hooks/useTime";
 
 const RANGE_OPTIONS = (Object.keys(RANGES) as Range[]).map((value) => ({
@@ -37,70 +35,86 @@ const GROUP_OPTIONS: { value: EventGroup | undefined; label: string }[] = [
   { value: "community", label: eventText.sources.community },
 ];
 
-const EventsScreen = ({
-  route,
-}: StaticScreenProps<{ source?: string } | undefined>): ReactElement => {
-  const navigation = useNavigation();
-  const [range, setRange] = useState<Range>("week");
-  const group = GROUP_OPTIONS.find(({ value }) => value === route.params?.source)?.value;
-  const saved = useEvents();
-  const refresh = useRefresh("events");
-  const { today, clock } = useTime();
+/** The filters are the route's, so that a link sets both, whatever the tab was left on. */
+type Filters = { source?: string; range?: string };
 
-  const calendars = calendarsOf(saved?.calendars ?? [], group);
-  const failed = refresh.failed
-    .map(({ source }) => source.name)
-    .filter((name) => calendars.some(({ calendar }) => calendar.name === name));
-  const covered = lastCoveredDay(calendars, clock.zone) >= today + RANGES[range][1];
-  const matching = saved?.events.filter((event) => inGroup(event, group)) ?? [];
-  const rows = groupByDay(matching, today, range).flatMap(({ day, events }) =>
+const EventCard = ({ event, day }: { event: ListedEvent; day: Day }): ReactElement => {
+  const navigation = useNavigation();
+  const { now, clock } = useTime();
+  const ended = hasEnded(event, now);
+  const accent = event.source === "government" ? "meetings" : "events";
+  const sources = event.sources.map((source) => eventText.sources[source]).join(", ");
+  return (
+    <ListCard
+      title={event.title}
+      lead={joinParts([ended && eventText.ended, hoursOn(event, day, clock)])}
+      tone={ended ? "soft" : accent}
+      detail={joinParts([sources, event.location])}
+      onPress={() => navigation.navigate("Event", { id: event.id })}
+    />
+  );
+};
+
+const EventsScreen = ({ route }: StaticScreenProps<Filters | undefined>): ReactElement => {
+  const navigation = useNavigation();
+  const range = RANGE_OPTIONS.find(({ value }) => value === route.params?.range)?.value ?? "week";
+  const group = GROUP_OPTIONS.find(({ value }) => value === route.params?.source)?.value;
+  const filter = (change: Filters): void =>
+    navigation.navigate("Tabs", { screen: "Events", params: { ...route.params, ...change } });
+
+  const { days, isComplete, isLoading, notUpdated, neverLoaded, refresh } = useEvents(range, group);
+  const rows = days.flatMap(({ day, events }) =>
     [undefined, ...events].map((event) => ({ day, event })),
   );
+  const failure = joinParts(
+    [
+      neverLoaded.length > 0 && eventText.neverLoaded(neverLoaded),
+      notUpdated.length > 0 && eventText.notUpdated(notUpdated),
+    ],
+    "\n",
+  );
+  const showsEvents = rows.length > 0 || isComplete;
 
   const header = (
     <>
-      <Choices label={eventText.when} options={RANGE_OPTIONS} value={range} onChange={setRange} />
+      <Choices
+        label={eventText.when}
+        // Only a widget that shows events beyond this week leads to Upcoming.
+        options={RANGE_OPTIONS.filter(({ value }) => value !== "upcoming" || value === range)}
+        value={range}
+        onChange={(value) => filter({ range: value })}
+      />
       <Choices
         label={eventText.source}
         options={GROUP_OPTIONS}
         value={group}
-        onChange={(source) => navigation.navigate("Tabs", { screen: "Events", params: { source } })}
+        onChange={(source) => filter({ source })}
       />
-      {failed.length > 0 && (rows.length > 0 || covered) && (
-        <Banner message={eventText.failed(failed)} />
-      )}
       {rows.length === 0 && (
         <Empty
-          waiting={!saved || (!covered && refresh.waiting)}
-          message={covered ? eventText.none : eventText.notLoaded}
-          onPress={covered ? undefined : refresh.refresh}
+          waiting={isLoading}
+          message={isComplete ? eventText.none : eventText.notLoaded}
+          onPress={isComplete ? undefined : refresh.refresh}
         />
       )}
     </>
   );
-  const actions = (
-    <IconButton name="refresh" label={commonText.refresh} onPress={refresh.refresh} />
-  );
   return (
-    <Screen bare title={commonText.tabs.Events} actions={actions}>
+    <Screen
+      bare
+      title={commonText.tabs.Events}
+      actions={<RefreshButton refresh={refresh} />}
+      banner={failure !== "" && showsEvents && <Banner message={failure} />}
+    >
       <CardList
         header={header}
         refresh={refresh}
+        scrollResetKey={`${range} ${group}`}
         data={rows}
         keyExtractor={({ day, event }) => `${day} ${event?.id}`}
         getItemType={({ event }) => (event ? "event" : "day")}
         renderItem={({ item: { day, event } }) =>
-          event ? (
-            <ListCard
-              title={event.title}
-              lead={hoursOn(event, day, clock)}
-              tone={event.source === "government" ? "meetings" : "events"}
-              detail={joinParts([eventText.sources[event.source], event.location])}
-              onPress={() => navigation.navigate("Event", { id: event.id })}
-            />
-          ) : (
-            <Heading>{spokenDate(day)}</Heading>
-          )
+          event ? <EventCard event={event} day={day} /> : <Heading>{spokenDate(day)}</Heading>
         }
       />
     </Screen>

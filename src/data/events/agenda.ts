@@ -1,44 +1,62 @@
 import type { Calendar } from "../city/city";
-import { tidy } from "../text/text";
 import type { Day } from "../time/days";
 import { dayAt } from "../time/zone";
-import { DAYS_COVERED } from "./calendarSource";
-import { type CityEvent, type EventSource, type Span, spanOf } from "./event";
+import { CALENDAR_KINDS, DAYS_KEPT } from "./calendarSource";
+import {
+  type CityEvent,
+  type EventSource,
+  idsOf,
+  type Span,
+  spanOf,
+  titleKey,
+  withoutPlaceholders,
+} from "./event";
+import type { CalendarEvents } from "./movedEvents";
 
 /** School events are listed under Community. */
 export type EventGroup = "government" | "community";
 export const groupOf = (source: EventSource): EventGroup =>
   source === "government" ? "government" : "community";
 
-export type SavedCalendar = { fetchedAt: string; events: CityEvent[] };
+export type SavedCalendar = CalendarEvents & { fetchedAt: string };
 export type CalendarState = { calendar: Calendar; saved: SavedCalendar | null };
 
-/** One event, with every id and source that it was found under. */
+/** One event, with every id, source and calendar that it was found under. */
 export type ListedEvent = CityEvent &
-  Span & { ids: string[]; sources: EventSource[]; calendarName: string };
+  Span & { ids: string[]; sources: EventSource[]; calendarNames: string[] };
 
-export const titleKey = (title: string): string => tidy(title).toLowerCase();
+/** Events with the same key are duplicates. */
+export const duplicateKey = ({ startAt, title }: Pick<CityEvent, "startAt" | "title">): string =>
+  `${startAt} ${titleKey(title)}`;
+
+/** The first calendar's event, with what it lacks taken from its duplicate. */
+function combine(first: CityEvent, second: CityEvent): CityEvent {
+  const { location, locationLinks } = first.location ? first : second;
+  const { description, descriptionLinks } = first.description ? first : second;
+  const [endAt, url] = [first.endAt ?? second.endAt, first.url ?? second.url];
+  return { ...first, endAt, url, location, locationLinks, description, descriptionLinks };
+}
+
+const including = <T>(list: T[] = [], item: T): T[] =>
+  list.includes(item) ? list : [...list, item];
 
 /** All calendars as one list in order of start, deduplicated on title and start. */
 export function mergeCalendars(states: CalendarState[], zone: string): ListedEvent[] {
   const merged = new Map<string, ListedEvent>();
   for (const { calendar, saved } of states) {
-    for (const event of saved?.events ?? []) {
-      const key = `${event.startAt} ${event.title.replace(/\s/g, "").toLowerCase()}`;
+    for (const given of saved?.events ?? []) {
+      const event = withoutPlaceholders(given, zone);
+      const key = duplicateKey(event);
       const twin = merged.get(key);
-      const best = twin && {
-        ...twin,
-        endAt: twin.endAt ?? event.endAt,
-        location: twin.location ?? event.location,
-        description: twin.description || event.description,
-        url: twin.url ?? event.url,
-      };
+      const best = twin ? combine(twin, event) : event;
+      const ids = twin?.ids ?? [];
+      ids.push(...idsOf(event));
       merged.set(key, {
-        calendarName: calendar.name,
-        ...(best ?? event),
-        ...spanOf(best ?? event, zone),
-        ids: [...(twin?.ids ?? []), event.id],
-        sources: [...new Set([...(twin?.sources ?? []), event.source])],
+        ...best,
+        ...spanOf(best, zone),
+        ids,
+        sources: including(twin?.sources, event.source),
+        calendarNames: including(twin?.calendarNames, calendar.name),
       });
     }
   }
@@ -54,29 +72,47 @@ export const calendarsOf = (states: CalendarState[], group?: EventGroup): Calend
 export const overlapsDays = (span: Span, first: Day, last: Day): boolean =>
   span.firstDay <= last && span.lastDay >= first;
 
+const fetchedDay = ({ fetchedAt }: SavedCalendar, zone: string): Day =>
+  dayAt(Date.parse(fetchedAt), zone);
+
 /** The last day for which every one of these calendars is known; -1 if one was never loaded. */
 export const lastCoveredDay = (states: CalendarState[], zone: string): Day =>
   Math.min(
     Number.MAX_SAFE_INTEGER,
     ...states.map(({ calendar, saved }) =>
-      saved ? dayAt(Date.parse(saved.fetchedAt), zone) + DAYS_COVERED[calendar.kind] : -1,
+      saved ? fetchedDay(saved, zone) + CALENDAR_KINDS[calendar.kind].daysCovered : -1,
     ),
   );
 
-export const RANGES = { today: [0, 0], tomorrow: [1, 1], week: [0, 6] } as const;
+/** Whether all these days are known. A fetch says nothing of the days before it. */
+export const coversDays = (states: CalendarState[], first: Day, last: Day, zone: string): boolean =>
+  states.every(({ saved }) => saved && fetchedDay(saved, zone) <= first) &&
+  lastCoveredDay(states, zone) >= last;
+
+/** Each range's first and last day, counted from today. */
+export const RANGES = {
+  today: [0, 0],
+  tomorrow: [1, 1],
+  week: [0, 6],
+  upcoming: [0, DAYS_KEPT],
+} as const;
 export type Range = keyof typeof RANGES;
 
-/** Each day of the range that has events, with its all-day ones first. */
+export const hasEnded = ({ over }: Span, now: number): boolean => over <= now;
+
+/** Each day of the range that has events: all-day ones first, and those that have ended last. */
 export function groupByDay(
   events: ListedEvent[],
-  today: Day,
   range: Range,
+  now: number,
+  zone: string,
 ): { day: Day; events: ListedEvent[] }[] {
+  const rank = (event: ListedEvent): number => (hasEnded(event, now) ? 2 : event.allDay ? 0 : 1);
+  const today = dayAt(now, zone);
   const days = [];
   for (let day = today + RANGES[range][0]; day <= today + RANGES[range][1]; day++) {
     const those = events.filter((event) => overlapsDays(event, day, day));
-    const ordered = [...those.filter((e) => e.allDay), ...those.filter((e) => !e.allDay)];
-    if (ordered.length > 0) days.push({ day, events: ordered });
+    if (those.length > 0) days.push({ day, events: those.sort((a, b) => rank(a) - rank(b)) });
   }
   return days;
 }

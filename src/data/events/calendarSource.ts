@@ -1,54 +1,96 @@
-import { problemText } from "@/constants/strings/problems";
-
 import type { Calendar } from "../city/city";
-import { type Get, SourceError, textOf, xmlOf } from "../network/http";
+import { getIfChanged, type ReplyVersion } from "../network/conditional";
+import { CALENDAR_TIME_LIMIT, type Get, type Reply, textOf, xmlOf } from "../network/http";
 import { fingerprint, shorten } from "../text/text";
-import { type CityEvent, type Window } from "./event";
+import { yieldToUI } from "../time/yieldToUI";
+import { type CityEvent, descriptionOf, placeOf, type Window } from "./event";
 import { readGranicus } from "./granicus";
-import { type Occurrence, readIcal } from "./ical";
+import { readIcal } from "./ical";
+import { shortenLinkedText } from "./linkedText";
+import type { Occurrence } from "./occurrence";
 
 export const DAYS_KEPT = 35;
-/** How many days after a fetch the provider is sure to have listed. */
-export const DAYS_COVERED = { ical: DAYS_KEPT, granicus: 14 };
-export const MAX_EVENTS = 5000;
+const LINE_LENGTH = 500;
+const ADDRESS_LENGTH = 2000;
 const DESCRIPTION_LENGTH = 4000;
-/** Shared by a calendar's descriptions, since Android cannot read back a record of over 2 MB. */
+/** Shared by a calendar's descriptions, since all of it is read whenever an event is shown. */
 const DESCRIPTION_BUDGET = 400_000;
 
+type OnProblem = (message: string) => void;
+
+type CalendarKind = {
+  /** How many days after a fetch the provider is sure to have listed. */
+  daysCovered: number;
+  decode(reply: Reply): string | Promise<string>;
+  read(text: string, url: string, window: Window, onProblem?: OnProblem): Promise<Occurrence[]>;
+};
+
+export const CALENDAR_KINDS: Record<Calendar["kind"], CalendarKind> = {
+  ical: { daysCovered: DAYS_KEPT, decode: textOf, read: readIcal },
+  granicus: { daysCovered: 14, decode: xmlOf, read: readGranicus },
+};
+
+/** There are no `events` when the calendar is still the `known` version. */
+export type CalendarReply = { events?: CityEvent[]; version?: ReplyVersion };
+
 export type CalendarSource = {
-  /** The events that touch the window, or `null` for a reply with nothing in it at all. */
-  load(window: Window, onProblem?: (message: string) => void): Promise<CityEvent[] | null>;
+  /** The events that touch the window. Throws `NoEventsError` when there are none on any date. */
+  load(window: Window, known?: ReplyVersion, onProblem?: OnProblem): Promise<CalendarReply>;
 };
 
 /** The spec's local version: it gives these events, or fails with this error. */
 export const fixtureCalendar = (outcome: CityEvent[] | Error): CalendarSource => ({
-  load: () => (outcome instanceof Error ? Promise.reject(outcome) : Promise.resolve(outcome)),
+  load: () =>
+    outcome instanceof Error ? Promise.reject(outcome) : Promise.resolve({ events: outcome }),
 });
 
-function toEvents(occurrences: Occurrence[], calendar: Calendar): CityEvent[] {
-  if (occurrences.length > MAX_EVENTS) throw new SourceError(problemText.manyEvents(MAX_EVENTS));
+function descriptionLimit(occurrences: Occurrence[]): number {
+  const total = occurrences.reduce(
+    (sum, { description }) => sum + Math.min(description.length, DESCRIPTION_LENGTH),
+    0,
+  );
+  const share = Math.floor(DESCRIPTION_BUDGET / occurrences.length);
+  return total <= DESCRIPTION_BUDGET ? DESCRIPTION_LENGTH : share;
+}
+
+function shortened(event: CityEvent, limit: number): CityEvent {
+  const { title, url } = event;
+  const place = shortenLinkedText(placeOf(event), LINE_LENGTH);
+  const about = shortenLinkedText(descriptionOf(event), limit);
+  return {
+    ...event,
+    title: shorten(title, LINE_LENGTH),
+    url: url && url.length <= ADDRESS_LENGTH ? url : undefined,
+    location: place.text || undefined,
+    locationLinks: place.links,
+    description: about.text,
+    descriptionLinks: about.links,
+  };
+}
+
+async function toEvents(occurrences: Occurrence[], calendar: Calendar): Promise<CityEvent[]> {
   const uses = new Map<string, number>();
   for (const { key } of occurrences) uses.set(key, (uses.get(key) ?? 0) + 1);
-  const length = Math.min(DESCRIPTION_LENGTH, Math.floor(DESCRIPTION_BUDGET / occurrences.length));
-  const scope = `${calendar.source} ${calendar.name}`;
-  return occurrences.map(({ key, description, ...event }) => ({
-    ...event,
+  const limit = descriptionLimit(occurrences);
+  const { source, name } = calendar;
+  const events: CityEvent[] = [];
+  for (const { key, ...event } of occurrences) {
     // Some calendars give several events the same id.
-    id: fingerprint(`${scope} ${key}${uses.get(key) === 1 ? "" : event.startAt + event.title}`),
-    description: shorten(description, length),
-    source: calendar.source,
-  }));
+    const distinction = uses.get(key) === 1 ? "" : event.startAt + event.title;
+    const id = fingerprint(`${source} ${name} ${key}${distinction}`);
+    events.push(shortened({ ...event, id, source }, limit));
+    const rest = yieldToUI();
+    if (rest) await rest;
+  }
+  return events;
 }
 
 export const remoteCalendar = (calendar: Calendar, get: Get): CalendarSource => ({
-  async load(window, onProblem) {
-    const { kind, url } = calendar;
-    const reply = await get(url);
-    if (kind === "granicus") {
-      return toEvents(await readGranicus(await xmlOf(reply), url, window, onProblem), calendar);
-    }
-    const text = textOf(reply);
-    if (text.trim() === "") return null;
-    return toEvents(await readIcal(text, url, window, onProblem), calendar);
+  async load(window, known, onProblem) {
+    const { decode, read } = CALENDAR_KINDS[calendar.kind];
+    const { reply, version } = await getIfChanged(get, calendar.url, known, CALENDAR_TIME_LIMIT);
+    if (!reply) return { version };
+    const occurrences = await read(await decode(reply), calendar.url, window, onProblem);
+    return { version, events: await toEvents(occurrences, calendar) };
   },
 });

@@ -1,8 +1,9 @@
 import * as z from "zod/mini";
 
 import { instant } from "../validation/schemas";
-import { type Day, HOUR_MS, parseDay } from "../time/days";
-import { dayAt, startOfDay } from "../time/zone";
+import { DAY_MS, type Day, dayToIso, HOUR_MS, MINUTE_MS, parseDay } from "../time/days";
+import { dayAt, startOfDay, toWall } from "../time/zone";
+import { type LinkedText, linkSchema, withAddresses } from "./linkedText";
 
 export const EVENT_SOURCES = ["government", "community", "school"] as const;
 export type EventSource = (typeof EVENT_SOURCES)[number];
@@ -18,6 +19,12 @@ export const eventSchema = z.object({
   description: z.string(),
   source: z.enum(EVENT_SOURCES),
   url: z.optional(z.string()),
+  locationLinks: z.optional(z.array(linkSchema)),
+  descriptionLinks: z.optional(z.array(linkSchema)),
+  /** One occurrence of a series. */
+  recurring: z.optional(z.boolean()),
+  /** The ids that it had before its calendar gave it a new one, latest first. */
+  formerIds: z.optional(z.array(z.string())),
 });
 
 export type CityEvent = z.infer<typeof eventSchema>;
@@ -56,3 +63,37 @@ export function spanOf({ startAt, endAt, allDay }: EventTimes, zone: string): Sp
     lastDay: dayAt(end ? end - 1 : start, zone),
   };
 }
+
+/** Midnight to 23:59 stands for all day, and 23:59 on the day of the start for no end. */
+export function withoutPlaceholders<T extends EventTimes>(event: T, zone: string): T {
+  if (event.allDay || !event.endAt) return event;
+  const end = toWall(Date.parse(event.endAt), zone);
+  if (end % DAY_MS < DAY_MS - MINUTE_MS) return event;
+  const start = toWall(Date.parse(event.startAt), zone);
+  const [firstDay, lastDay] = [Math.floor(start / DAY_MS), Math.floor(end / DAY_MS)];
+  if (start === firstDay * DAY_MS) {
+    return { ...event, allDay: true, startAt: dayToIso(firstDay), endAt: dayToIso(lastDay + 1) };
+  }
+  return firstDay === lastDay ? { ...event, endAt: undefined } : event;
+}
+
+export const idsOf = ({ id, formerIds = [] }: CityEvent): string[] => [id, ...formerIds];
+
+/** Titles are compared without regard to case or spacing. */
+export const titleKey = (title: string): string => title.replace(/\s/g, "").toLowerCase();
+
+export const placeOf = ({ location = "", locationLinks }: CityEvent): LinkedText => ({
+  text: location,
+  links: locationLinks,
+});
+
+export const descriptionOf = ({ description, descriptionLinks }: CityEvent): LinkedText => ({
+  text: description,
+  links: descriptionLinks,
+});
+
+/** For a calendar app, which takes plain text. */
+export const plainDetails = (event: CityEvent): { location: string; description: string } => ({
+  location: withAddresses(placeOf(event)),
+  description: withAddresses(descriptionOf(event)),
+});

@@ -1,3 +1,4 @@
+import { calendarProblemText, eventText } from "@/constants/strings/events";
 import { problemText } from "@/constants/strings/problems";
 
 import { webAddress } from "../network/address";
@@ -9,9 +10,9 @@ import { hourOfDay } from "../time/feedDates";
 import { fromWall } from "../time/zone";
 import { fieldText, readXmlItems } from "../text/xmlItems";
 import { type EventTimes, spanOf, touches, type Window } from "./event";
-import type { Occurrence } from "./ical";
+import { readLinkedText } from "./linkedText";
+import { checkEventCount, NoEventsError, type Occurrence } from "./occurrence";
 
-const TITLE = /^(.*)\((\d[^()]*)\)$/;
 const SIDE = /^(?:(\d\d?)\/(\d\d?)\/(\d{4}))?\s*(?:(\d\d?)(?::(\d\d))?\s*([ap])\.?m\.?)?$/i;
 
 function readSide(text: string): { date?: number; time?: number } {
@@ -52,27 +53,35 @@ export async function readGranicus(
 ): Promise<Occurrence[]> {
   const { items, complete } = await readXmlItems(xml);
   if (!complete) throw new SourceError(problemText.cutOff);
+  if (items.length === 0) throw new NoEventsError();
   const occurrences: Occurrence[] = [];
+  let readable = 0;
   for (const item of items) {
     await yieldToUI();
     const heading = plainLine(fieldText(item, "title"));
-    const [, name = "", when = ""] = TITLE.exec(heading) ?? [];
-    const times = readTimes(when, window.zone);
+    const bracket = heading.endsWith(")") ? heading.lastIndexOf("(") : -1;
+    const name = heading.slice(0, bracket);
+    const times = bracket < 0 ? undefined : readTimes(heading.slice(bracket + 1, -1), window.zone);
     if (!times) {
-      onProblem?.(problemText.skipped(heading || problemText.unnamed, problemText.noStart));
+      onProblem?.(problemText.skipped(heading || problemText.unnamed, calendarProblemText.noStart));
       continue;
     }
+    readable++;
     const { start, over } = spanOf(times, window.zone);
     if (!touches(start, times.endAt ? over : start, window)) continue;
     const url = webAddress(fieldText(item, "link"), feedUrl);
+    const description = readLinkedText(fieldText(item, "description"), feedUrl, plainParagraphs);
     occurrences.push({
       ...times,
       // The guid changes whenever the event is edited.
       key: url?.match(/\/Event\/(\d+)/i)?.[1] ?? url ?? name,
-      title: name.trim(),
-      description: plainParagraphs(fieldText(item, "description")),
+      title: name.trim() || eventText.untitled,
+      description: description.text,
+      descriptionLinks: description.links,
       url,
     });
+    checkEventCount(occurrences.length);
   }
+  if (readable === 0) throw new SourceError(calendarProblemText.notGranicus);
   return occurrences;
 }

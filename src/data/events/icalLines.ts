@@ -1,143 +1,101 @@
 // Reads single lines of an iCalendar file on demand. Parsing a whole file costs several times as
 // much, since most of its events are far from today, and one sloppy line would fail all of it.
-import ICAL from "ical.js";
-
-import { MINUTE_MS, wallTime } from "../time/days";
-import { fromWall, toWall } from "../time/zone";
-import { ianaZoneFor } from "./zoneNames";
+import { wallTime } from "../time/days";
 
 export type Line = { parameters: string; value: string };
 
-/** Turns a clock reading into a moment and back. */
-export type Zone = { fromWall: (wall: number) => number; toWall: (time: number) => number };
-
-/** A clock reading and where it was taken. A plain date has `allDay` set. */
-export type Stamp = { wall: number; zone: Zone; allDay: boolean };
-
-const PARTS = /^((?:[^:"]|"[^"]*")*):(.*)/;
+const ESCAPE = /\\([\\;,nN])/g;
 const DATE =
   /^(\d{4})-?(\d\d)-?(\d\d)(?:[T ](\d\d):?(\d\d):?(\d\d)?(?:\.\d+)?(Z|[+-]\d\d:?\d\d)?|T?Z?)$/i;
+const OFFSET = /^[+-]\d\d:\d\d\D/;
 
-/** Every line of one property in a block, unfolded. */
-export function linesOf(block: string, name: string, limit = Infinity): Line[] {
-  const lines: Line[] = [];
-  const start = `\n${name}`;
-  let at = block.indexOf(start);
-  for (; at >= 0 && lines.length < limit; at = block.indexOf(start, at + 1)) {
-    const from = at + start.length;
-    if (block[from] !== ":" && block[from] !== ";") continue;
-    let text = "";
-    for (let piece = from; ;) {
-      const found = block.indexOf("\n", piece);
-      const end = found < 0 ? block.length : found;
-      text += block.slice(piece, block[end - 1] === "\r" ? end - 1 : end);
-      if (block[end + 1] !== " " && block[end + 1] !== "\t") break;
-      piece = end + 2;
-    }
-    const parts = text[0] === ":" ? ["", "", text.slice(1)] : PARTS.exec(text);
-    if (parts) lines.push({ parameters: parts[1], value: parts[2].trim() });
+/** The first colon that is not inside a quoted parameter. */
+function colonOf(text: string): number {
+  let colon = text.indexOf(":");
+  if (colon <= 0) return colon;
+  // Outlook leaves a zone such as "(UTC-05:00) Eastern Time" unquoted.
+  if (OFFSET.test(text.slice(colon - 3, colon + 4))) colon = text.indexOf(":", colon + 1);
+  let quote = text.indexOf('"');
+  while (quote >= 0 && quote < colon) {
+    const closing = text.indexOf('"', quote + 1);
+    if (closing < 0) break;
+    if (closing > colon) colon = text.indexOf(":", closing);
+    quote = text.indexOf('"', closing + 1);
   }
-  return lines;
+  return colon;
 }
 
-export const lineOf = (block: string, name: string): Line | undefined => linesOf(block, name, 1)[0];
+/** The rest of the line whose name ends at `from`, unfolded. */
+function lineAt(block: string, from: number): Line {
+  let text = "";
+  for (let piece = from; ;) {
+    const found = block.indexOf("\n", piece);
+    const end = found < 0 ? block.length : found;
+    text += block.slice(piece, block[end - 1] === "\r" ? end - 1 : end);
+    if (block[end + 1] !== " " && block[end + 1] !== "\t") break;
+    piece = end + 2;
+  }
+  const colon = colonOf(text);
+  if (colon < 0) return { parameters: text, value: "" };
+  return { parameters: text.slice(0, colon), value: text.slice(colon + 1).trim() };
+}
 
-export function textOfLine(block: string, name: string): string {
-  const value = lineOf(block, name)?.value ?? "";
-  return value.includes("\\") ? value.replace(/\\([\\;,nN])/g, unescape) : value;
+/** Where the property's name next ends, or -1. */
+function findName(block: string, name: string, from: number): number {
+  const start = `\n${name}`;
+  for (let at = block.indexOf(start, from); at >= 0; at = block.indexOf(start, at + 1)) {
+    const next = block[at + start.length];
+    if (next === ":" || next === ";") return at + start.length;
+  }
+  return -1;
+}
+
+export function lineOf(block: string, name: string): Line | undefined {
+  const at = findName(block, name, 0);
+  return at < 0 ? undefined : lineAt(block, at);
+}
+
+export function linesOf(block: string, name: string): Line[] {
+  const lines: Line[] = [];
+  for (let at = findName(block, name, 0); at >= 0; at = findName(block, name, at)) {
+    lines.push(lineAt(block, at));
+  }
+  return lines;
 }
 
 const unescape = (_pair: string, character: string): string =>
   character === "n" || character === "N" ? "\n" : character;
 
-/** The text of each `BEGIN:<name>` to `END:<name>`, up to any alarm inside it. */
-export function* blocksOf(text: string, name: string): Generator<string> {
-  const [begin, end] = [`\nBEGIN:${name}`, `\nEND:${name}`];
-  for (let at = text.indexOf(begin); at >= 0;) {
-    const next = text.indexOf(begin, at + 1);
-    const piece = text.slice(at, next < 0 ? undefined : next);
-    const close = piece.indexOf(end);
-    const block = close < 0 ? piece : piece.slice(0, close);
-    yield block.includes("\nBEGIN:VALARM")
-      ? block.replace(/\nBEGIN:VALARM[^]*?\nEND:VALARM[^\n]*/g, "")
-      : block;
-    at = next;
-  }
+export function textOfLine(block: string, name: string): string {
+  const value = lineOf(block, name)?.value ?? "";
+  return value.includes("\\") ? value.replace(ESCAPE, unescape) : value;
 }
 
-export const namedZone = (name: string): Zone => ({
-  fromWall: (wall) => fromWall(wall, name),
-  toWall: (time) => toWall(time, name),
-});
-
-const fixedZone = (offset: number): Zone => ({
-  fromWall: (wall) => wall - offset,
-  toWall: (time) => time + offset,
-});
-
-const UTC = fixedZone(0);
-
-function zoneOfOffset(text: string): Zone | undefined {
-  const [, sign, hours, minutes] = /([+-])(\d\d):?(\d\d)/.exec(text) ?? [];
-  return sign ? fixedZone(Number(`${sign}1`) * (+hours * 60 + +minutes) * MINUTE_MS) : undefined;
+/** The text from each `BEGIN:<name>` to its end, or to the next one if the end is missing. */
+export function blocksOf(text: string, name: string): string[] {
+  const end = `\nEND:${name}`;
+  return text
+    .split(`\nBEGIN:${name}`)
+    .slice(1)
+    .map((piece) => {
+      const close = piece.lastIndexOf(end);
+      return close < 0 ? piece : piece.slice(0, close);
+    });
 }
 
-/** A wall time as ical.js holds one: with no zone. */
-export function toFloating(wall: number): InstanceType<typeof ICAL.Time> {
-  const date = new Date(wall);
-  return ICAL.Time.fromData({
-    year: date.getUTCFullYear(),
-    month: date.getUTCMonth() + 1,
-    day: date.getUTCDate(),
-    hour: date.getUTCHours(),
-    minute: date.getUTCMinutes(),
-    second: date.getUTCSeconds(),
-  });
+/** An alarm has a description, a summary and a duration of its own. */
+export function withoutAlarms(block: string): string {
+  const [head, ...alarms] = block.split("\nBEGIN:VALARM");
+  return head + alarms.map((alarm) => alarm.split("\nEND:VALARM")[1] ?? "").join("");
 }
 
-function embeddedZone(calendar: string, id: string): Zone | undefined {
-  for (const block of blocksOf(calendar, "VTIMEZONE")) {
-    if (textOfLine(block, "TZID") !== id) continue;
-    try {
-      const rules = new ICAL.Timezone(ICAL.Component.fromString(`${block.trim()}\nEND:VTIMEZONE`));
-      const offset = (wall: number): number => rules.utcOffset(toFloating(wall)) * 1000;
-      return {
-        fromWall: (wall) => wall - offset(wall),
-        toWall: (time) => time + offset(time + offset(time)),
-      };
-    } catch {
-      return undefined;
-    }
-  }
-  return undefined;
-}
-
-export type StampReader = (line: Line | undefined, floating?: Zone) => Stamp | undefined;
-
-/** Reads a file's dates. Embedded zone rules are often incomplete, so a known name comes first. */
-export function stampReader(calendar: string, cityZone: string): StampReader {
-  const declared = ianaZoneFor(textOfLine(calendar, "X-WR-TIMEZONE"));
-  const fileZone = namedZone(declared ?? cityZone);
-  const zones = new Map<string, Zone | undefined>();
-
-  function zoneOf(parameters: string): Zone | undefined {
-    if (!zones.has(parameters)) {
-      const id = /TZID=(?:"([^"]*)"|([^;]*))/i.exec(parameters)?.slice(1).join("");
-      const iana = id && ianaZoneFor(id);
-      const other = (name: string): Zone | undefined =>
-        embeddedZone(calendar, name) ?? zoneOfOffset(name);
-      zones.set(parameters, iana ? namedZone(iana) : id ? other(id) : undefined);
-    }
-    return zones.get(parameters);
-  }
-
-  return (line, floating = fileZone) => {
-    const parts = line && DATE.exec(line.value);
-    if (!parts) return undefined;
-    const [, year, month, date, hour, minute = 0, second = 0, suffix] = parts;
-    const wall = wallTime(+year, +month, +date, +(hour ?? 0), +minute, +second);
-    if (Number.isNaN(wall)) return undefined;
-    const zone = suffix ? (zoneOfOffset(suffix) ?? UTC) : (zoneOf(line.parameters) ?? floating);
-    return { wall, zone, allDay: hour === undefined };
-  };
+/** A date or a date and time, as a clock reading. `suffix` is its "Z" or its offset. */
+export function parseWall(
+  value: string,
+): { wall: number; allDay: boolean; suffix?: string } | undefined {
+  const parts = DATE.exec(value);
+  if (!parts) return undefined;
+  const [hour, minute, second] = [+(parts[4] ?? 0), +(parts[5] ?? 0), +(parts[6] ?? 0)];
+  const wall = wallTime(+parts[1], +parts[2], +parts[3], hour, minute, second);
+  return Number.isNaN(wall) ? undefined : { wall, allDay: !parts[4], suffix: parts[7] };
 }

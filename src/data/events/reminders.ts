@@ -1,14 +1,18 @@
 import * as z from "zod/mini";
 
-import { instant } from "../validation/schemas";
 import { DAY_MS, HOUR_MS, toIso } from "../time/days";
-import { fromWall } from "../time/zone";
-import { type CalendarState, type ListedEvent, titleKey } from "./agenda";
+import type { Clock } from "../time/format";
+import { dayAt, fromWall } from "../time/zone";
+import { instant } from "../validation/schemas";
+import { type CalendarState, coversDays, duplicateKey, type ListedEvent } from "./agenda";
+import { isCancelled } from "./cancelled";
 
 const LEAD_MS = HOUR_MS;
-const ALL_DAY_HOUR = 8;
+export const ALL_DAY_HOUR = 8;
+/** Old reminders go by number, never by date: the phone's clock may be wrong. */
+const PAST_REMINDERS_KEPT = 100;
 
-/** The spec's EventReminder, with enough of its event to find that again if its id changes. */
+/** The spec's EventReminder, with enough of its event to notify while the calendar is not at hand. */
 export const reminderSchema = z.object({
   eventId: z.string(),
   notifyAt: instant,
@@ -16,67 +20,129 @@ export const reminderSchema = z.object({
   title: z.string(),
   startAt: instant,
   day: z.number(),
-  url: z.optional(z.string()),
   location: z.optional(z.string()),
   allDay: z.boolean(),
   calendarName: z.string(),
+  /** Its event is cancelled or no longer listed. It does not fire unless the event returns. */
+  suspended: z.optional(z.boolean()),
 });
 
 export type Reminder = z.infer<typeof reminderSchema>;
 
-/** When a reminder set now would fire, on the phone's clock; nothing if it is too late. */
+/** All that a reminder's event is looked for in. */
+export type Agenda = { calendars: CalendarState[]; events: ListedEvent[] };
+
+/** An hour before the start, or on an all-day event's first morning by the phone's clock. */
+const usualTime = (event: ListedEvent, phoneZone: string): number =>
+  event.allDay
+    ? fromWall(event.firstDay * DAY_MS + ALL_DAY_HOUR * HOUR_MS, phoneZone)
+    : event.start - LEAD_MS;
+
+/** When a reminder set now would fire; nothing if it is too late, or the event is cancelled. */
 export function reminderTime(
   event: ListedEvent,
   now: number,
   phoneZone: string,
 ): number | undefined {
-  const early = event.allDay
-    ? fromWall(event.firstDay * DAY_MS + ALL_DAY_HOUR * HOUR_MS, phoneZone)
-    : event.start - LEAD_MS;
-  if (early > now) return early;
+  if (isCancelled(event)) return undefined;
+  const usual = usualTime(event, phoneZone);
+  if (usual > now) return usual;
   return !event.allDay && event.start > now ? event.start : undefined;
 }
 
 export function reminderFor(event: ListedEvent, notifyAt: number): Reminder {
-  const { id, title, startAt, firstDay, url, location, allDay, calendarName } = event;
-  const kept = { title, startAt, day: firstDay, url, location, allDay, calendarName };
-  return { ...kept, eventId: id, notifyAt: toIso(notifyAt), localNotificationId: `reminder-${id}` };
+  const { id, title, startAt, firstDay, location, allDay, calendarNames } = event;
+  return {
+    eventId: id,
+    notifyAt: toIso(notifyAt),
+    localNotificationId: `reminder-${id}`,
+    title,
+    startAt,
+    day: firstDay,
+    location,
+    allDay,
+    calendarName: calendarNames[0],
+    suspended: false,
+  };
 }
 
-/** By id, else by a link that is this event's alone, else by title and day. */
-function findAgain(reminder: Reminder, events: ListedEvent[]): ListedEvent | undefined {
-  const byId = events.find(({ ids }) => ids.includes(reminder.eventId));
-  if (byId) return byId;
-  const byLink = events.filter(({ url }) => url && url === reminder.url);
-  if (byLink.length === 1) return byLink[0];
-  const key = titleKey(reminder.title);
-  return events.find(({ title, firstDay }) => firstDay === reminder.day && titleKey(title) === key);
+export const isPending = ({ suspended, notifyAt }: Reminder, now: number): boolean =>
+  !suspended && Date.parse(notifyAt) > now;
+
+const wasSent = (reminder: Reminder, now: number): boolean =>
+  !reminder.suspended && !isPending(reminder, now);
+
+/** The event's time has come, so the reminder no longer follows it. */
+const isPast = ({ allDay, day, startAt }: Reminder, now: number, zone: string): boolean =>
+  allDay ? day < dayAt(now, zone) : Date.parse(startAt) <= now;
+
+/** By its id, present or former, else a duplicate of it that another calendar still lists. */
+function findEvent(reminder: Reminder, events: ListedEvent[]): ListedEvent | undefined {
+  const { eventId, startAt } = reminder;
+  return (
+    events.find(({ ids }) => ids.includes(eventId)) ??
+    events.find((one) => one.startAt === startAt && duplicateKey(one) === duplicateKey(reminder))
+  );
 }
 
-/** Reminders move with their events, and go when their own calendar no longer lists them. */
+function followEvent(reminder: Reminder, agenda: Agenda, now: number, clock: Clock): Reminder {
+  const { zone, phoneZone } = clock;
+  if (isPast(reminder, now, zone)) return reminder;
+  const event = findEvent(reminder, agenda.events);
+  if (!event) {
+    const own = agenda.calendars.filter(({ calendar }) => calendar.name === reminder.calendarName);
+    const isGone = coversDays(own, reminder.day, reminder.day, zone);
+    return isGone ? { ...reminder, suspended: true } : reminder;
+  }
+  if (isCancelled(event)) return { ...reminder, suspended: true };
+
+  const hasMoved = event.startAt !== reminder.startAt;
+  // A match by title is a guess, and no guess is worth a second notification.
+  const isGuess = event.formerIds?.includes(reminder.eventId);
+  if (hasMoved && isGuess && wasSent(reminder, now)) return reminder;
+  // An all-day reminder is worked out again in case the phone has changed zone.
+  const needsTime = hasMoved || reminder.suspended || (event.allDay && isPending(reminder, now));
+  const notifyAt = needsTime
+    ? (reminderTime(event, now, phoneZone) ?? usualTime(event, phoneZone))
+    : Date.parse(reminder.notifyAt);
+  return reminderFor(event, notifyAt);
+}
+
+/** Reminders move with their events, and are suspended while their calendars do not list them. */
 export function followEvents(
   reminders: Reminder[],
-  events: ListedEvent[],
-  calendars: CalendarState[],
+  agenda: Agenda,
+  now: number,
+  clock: Clock,
+): Reminder[] {
+  const followed = reminders.map((reminder) => followEvent(reminder, agenda, now, clock));
+  const past = followed
+    .filter((reminder) => isPast(reminder, now, clock.zone))
+    .sort((a, b) => b.day - a.day);
+  const forgotten = new Set(past.slice(PAST_REMINDERS_KEPT));
+  // Two events can become one, when a calendar is corrected to agree with another.
+  const byEvent = new Map(followed.map((reminder) => [reminder.eventId, reminder]));
+  return [...byEvent.values()].filter((reminder) => !forgotten.has(reminder));
+}
+
+export type ReminderState =
+  { status: "off" | "on" | "sent"; at: number } | { status: "cancelled" | "tooLate" };
+
+/** What Remind Me shows, given reminders that have followed their events. */
+export function reminderState(
+  event: ListedEvent,
+  reminders: Reminder[],
   now: number,
   phoneZone: string,
-): Reminder[] {
-  const followed = new Map<string, Reminder>();
-  for (const reminder of reminders) {
-    const event = findAgain(reminder, events);
-    const fired = Date.parse(reminder.notifyAt) <= now;
-    if (event) {
-      const moved = event.startAt !== reminder.startAt;
-      // An all-day reminder is worked out again in case the phone has changed zone.
-      const again = moved || (event.allDay && !fired);
-      const notifyAt = again ? reminderTime(event, now, phoneZone) : Date.parse(reminder.notifyAt);
-      if (notifyAt && event.over > now) followed.set(event.id, reminderFor(event, notifyAt));
-    } else if (!fired) {
-      const unread = calendars.some(
-        ({ calendar, saved }) => calendar.name === reminder.calendarName && !saved,
-      );
-      if (unread) followed.set(reminder.eventId, reminder);
-    }
+): ReminderState {
+  if (isCancelled(event)) return { status: "cancelled" };
+  const reminder = reminders.find(
+    ({ eventId, startAt, suspended }) =>
+      !suspended && startAt === event.startAt && event.ids.includes(eventId),
+  );
+  if (reminder) {
+    return { status: wasSent(reminder, now) ? "sent" : "on", at: Date.parse(reminder.notifyAt) };
   }
-  return [...followed.values()];
+  const at = reminderTime(event, now, phoneZone);
+  return at === undefined ? { status: "tooLate" } : { status: "off", at };
 }

@@ -1,25 +1,55 @@
 import { eventText } from "@/constants/strings/events";
 
-import type { Day } from "../time/days";
-import { type Clock, formatTime, spokenDate, weekdayAndDate } from "../time/format";
+import { DAY_MS, type Day } from "../time/days";
+import {
+  type Clock,
+  formatTime,
+  longWeekday,
+  shortDate,
+  shortWeekday,
+  spokenDate,
+  weekdayAndDate,
+} from "../time/format";
+import { startOfDay } from "../time/zone";
+import type { Span } from "./event";
 import type { ListedEvent } from "./agenda";
+
+/** Such an end is told as "through Sunday night": "Sun 12:00 AM" would be a day early. */
+export const endsAtMidnight = (span: Pick<Span, "over" | "lastDay">, zone: string): boolean =>
+  span.over === startOfDay(span.lastDay + 1, zone);
 
 /** The event's hours on one of its days: "6:00 PM – 8:00 PM", "All day" or "Until 1:00 AM". */
 export function hoursOn(event: ListedEvent, day: Day, clock: Clock): string {
   const { allDay, start, over, firstDay, lastDay } = event;
-  if (allDay || (day > firstDay && day < lastDay)) return eventText.allDay;
+  if (!event.endAt && !allDay) return formatTime(start, clock);
+  const { zone } = clock;
+  const fillsDay = start <= startOfDay(day, zone) && over >= startOfDay(day + 1, zone);
+  if (allDay || fillsDay) return eventText.allDay;
   if (day > firstDay) return eventText.until(formatTime(over, clock));
-  if (!event.endAt || day < lastDay) return formatTime(start, clock);
-  return `${formatTime(start, { ...clock, phoneZone: clock.zone })} – ${formatTime(over, clock)}`;
+
+  const isThisWeek = lastDay - firstDay < 7;
+  if (lastDay > firstDay && endsAtMidnight(event, zone)) {
+    const night = isThisWeek ? eventText.night(longWeekday(lastDay)) : shortDate(lastDay);
+    return eventText.through(formatTime(start, clock), night);
+  }
+  // The zone, if it is named at all, is named once.
+  const from = formatTime(start, { ...clock, phoneZone: zone });
+  if (over - start < DAY_MS) return `${from} – ${formatTime(over, clock)}`;
+  const endDay = isThisWeek ? shortWeekday(lastDay) : `${shortDate(lastDay)},`;
+  return `${from} – ${endDay} ${formatTime(over, clock)}`;
 }
 
 /** The whole of when an event is, a line for each part. */
 export function fullWhen(event: ListedEvent, clock: Clock): string {
   const { allDay, start, over, firstDay, lastDay } = event;
   if (firstDay === lastDay) return `${spokenDate(firstDay)}\n${hoursOn(event, firstDay, clock)}`;
-  if (allDay)
+  if (allDay) {
     return `${weekdayAndDate(firstDay)} – ${weekdayAndDate(lastDay)}\n${eventText.allDay}`;
+  }
   const side = (day: Day, time: number): string =>
     `${weekdayAndDate(day)}, ${formatTime(time, clock)}`;
-  return `${side(firstDay, start)} –\n${side(lastDay, over)}`;
+  const end = endsAtMidnight(event, clock.zone)
+    ? eventText.throughNightOf(longWeekday(lastDay), shortDate(lastDay))
+    : eventText.until(side(lastDay, over));
+  return `${side(firstDay, start)}\n${end}`;
 }

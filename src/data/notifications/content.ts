@@ -5,12 +5,13 @@ import type { City } from "../city/city";
 import {
   type CalendarState,
   calendarsOf,
+  coversDays,
   type EventGroup,
   inGroup,
-  lastCoveredDay,
   type ListedEvent,
   overlapsDays,
 } from "../events/agenda";
+import { isCancelled } from "../events/cancelled";
 import type { Reminder } from "../events/reminders";
 import { paths } from "../links/appLinks";
 import { type Story, trendingOf } from "../news/story";
@@ -18,7 +19,7 @@ import { joinParts } from "../text/text";
 import { DAY_MS, type Day, HOUR_MS } from "../time/days";
 import { type Clock, formatTime } from "../time/format";
 import { fromWall } from "../time/zone";
-import { formatChance, formatTemperature, isSnowy } from "../weather/conditions";
+import { formatChance, formatTemperature, precipitationOfDay } from "../weather/conditions";
 import type { DayForecast } from "../weather/snapshot";
 import type { PlannedNotification, TimedType } from "./plannedNotification";
 
@@ -37,22 +38,29 @@ export type NotificationInputs = {
 };
 
 export type Content = Pick<PlannedNotification, "body" | "link">;
-type Writer = (known: NotificationInputs, day: Day, at: number) => Content | undefined;
+type Writer = (inputs: NotificationInputs, day: Day, at: number) => Content | undefined;
 
-function covers({ calendars, clock }: NotificationInputs, day: Day, group?: EventGroup): boolean {
-  const concerned = calendarsOf(calendars, group);
-  return concerned.length > 0 && lastCoveredDay(concerned, clock.zone) >= day;
+function covers(inputs: NotificationInputs, first: Day, last: Day, group?: EventGroup): boolean {
+  const concerned = calendarsOf(inputs.calendars, group);
+  return concerned.length > 0 && coversDays(concerned, first, last, inputs.clock.zone);
 }
 
+/** No notification names or counts a paid story or a cancelled event. */
+export const announceable = (inputs: NotificationInputs): NotificationInputs => ({
+  ...inputs,
+  stories: inputs.stories.filter(({ sponsored }) => !sponsored),
+  events: inputs.events.filter((event) => !isCancelled(event)),
+});
+
 const newsIsFresh = ({ newsCheckedAt }: NotificationInputs, at: number): boolean =>
-  newsCheckedAt !== undefined && at - newsCheckedAt <= DAY_MS;
+  newsCheckedAt !== undefined && newsCheckedAt <= at && at - newsCheckedAt <= DAY_MS;
 
 const titlesOf = (items: { title: string }[]): string[] =>
   [...new Set(items.map(({ title }) => title))].slice(0, TITLES_NAMED);
 
 function chanceOf(forecast: DayForecast): string | undefined {
   if (forecast.precipProb === null) return undefined;
-  return (isSnowy(forecast) ? text.snow : text.rain)(formatChance(forecast.precipProb));
+  return text.chance(formatChance(forecast.precipProb), precipitationOfDay(forecast));
 }
 
 function summaryOf(forecast: DayForecast | undefined, { units }: City): string {
@@ -63,13 +71,13 @@ function summaryOf(forecast: DayForecast | undefined, { units }: City): string {
 }
 
 export const WRITERS: Record<TimedType, Writer> = {
-  briefing(known, day, at) {
-    const weather = summaryOf(known.forecasts.get(day), known.city);
-    const count = known.events.filter((event) => overlapsDays(event, day, day)).length;
+  briefing(inputs, day, at) {
+    const weather = summaryOf(inputs.forecasts.get(day), inputs.city);
+    const count = inputs.events.filter((event) => overlapsDays(event, day, day)).length;
     const body = joinParts([
       weather && text.today(weather),
-      newsIsFresh(known, at) && known.stories[0]?.title,
-      covers(known, day) && text.eventsToday(count),
+      newsIsFresh(inputs, at) && inputs.stories[0]?.title,
+      covers(inputs, day, day) && text.eventsToday(count),
     ]);
     return { body: body || text.goodMorning, link: paths.news };
   },
@@ -79,16 +87,16 @@ export const WRITERS: Record<TimedType, Writer> = {
     if (!forecast) return undefined;
     const snowfall = (forecast.snowCm ?? 0) > 0;
     if (!snowfall && (forecast.precipProb ?? 0) < ALERT_CHANCE) return undefined;
-    const body = text.tomorrow(isSnowy(forecast), summaryOf(forecast, city));
+    const body = text.tomorrow(precipitationOfDay(forecast), summaryOf(forecast, city));
     return { body, link: paths.weather };
   },
 
-  meetings(known, day, at) {
-    const meetings = known.events.filter(
+  meetings(inputs, day, at) {
+    const meetings = inputs.events.filter(
       (event) =>
         inGroup(event, "government") && overlapsDays(event, day, day + 6) && event.over > at,
     );
-    const body = covers(known, day + 6, "government")
+    const body = covers(inputs, day, day + 6, "government")
       ? text.meetings(meetings.length, titlesOf(meetings))
       : text.meetingsInGeneral;
     return { body, link: paths.events("government") };
@@ -99,20 +107,20 @@ export const WRITERS: Record<TimedType, Writer> = {
     link: newsroom.newsletterUrl ?? paths.news,
   }),
 
-  events(known, day) {
-    const from = fromWall((day + 1) * DAY_MS + WEEKEND_STARTS_MS, known.clock.zone);
-    const events = known.events.filter(
+  events(inputs, day) {
+    const from = fromWall((day + 1) * DAY_MS + WEEKEND_STARTS_MS, inputs.clock.zone);
+    const events = inputs.events.filter(
       (event) => inGroup(event, "community") && event.over > from && event.firstDay <= day + 3,
     );
-    const body = covers(known, day + 3, "community")
+    const body = covers(inputs, day + 1, day + 3, "community")
       ? text.weekend(events.length, titlesOf(events))
       : text.weekendInGeneral;
     return { body, link: paths.events("community") };
   },
 
-  trending(known, _day, at) {
-    const { ranked, stories } = trendingOf(known.stories, at);
-    const [top] = newsIsFresh(known, at) ? stories : [];
+  trending(inputs, _day, at) {
+    const { ranked, stories } = trendingOf(inputs.stories, at);
+    const [top] = newsIsFresh(inputs, at) ? stories : [];
     const body = top ? (ranked ? text.mostRead : text.recent)(top.title) : text.trendingInGeneral;
     return { body, link: paths.trending };
   },

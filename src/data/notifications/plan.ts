@@ -1,19 +1,23 @@
 import { notificationText } from "@/constants/strings/notifications";
 
-import type { Reminder } from "../events/reminders";
+import { isPending, type Reminder } from "../events/reminders";
 import { paths } from "../links/appLinks";
 import type { Settings } from "../settings/settings";
 import { DAY_MS, dayToIso, HOUR_MS, weekdayOf } from "../time/days";
 import { dayAt, fromWall } from "../time/zone";
-import { type NotificationInputs, reminderBody, WRITERS } from "./content";
+import { announceable, type NotificationInputs, reminderBody, WRITERS } from "./content";
 import { type PlannedNotification, SCHEDULE, type TimedType } from "./plannedNotification";
 
 /** iOS keeps 64 and drops the rest. */
 export const MAX_PENDING = 60;
 const DAYS_PLANNED = MAX_PENDING + 1;
 
-function noticesOf(type: TimedType, known: NotificationInputs, now: number): PlannedNotification[] {
-  const { phoneZone } = known.clock;
+function noticesOf(
+  type: TimedType,
+  inputs: NotificationInputs,
+  now: number,
+): PlannedNotification[] {
+  const { phoneZone } = inputs.clock;
   const { hour, weekday } = SCHEDULE[type];
   const today = dayAt(now, phoneZone);
   const notices: PlannedNotification[] = [];
@@ -22,8 +26,8 @@ function noticesOf(type: TimedType, known: NotificationInputs, now: number): Pla
     const at = fromWall(day * DAY_MS + hour * HOUR_MS, phoneZone);
     if (at <= now) continue;
     // Far from the city, a morning on the phone can be the evening before at home.
-    const cityDay = weekday === undefined ? dayAt(at, known.clock.zone) : day;
-    const content = WRITERS[type](known, cityDay, at);
+    const cityDay = weekday === undefined ? dayAt(at, inputs.clock.zone) : day;
+    const content = WRITERS[type](inputs, cityDay, at);
     const id = `${type}-${dayToIso(day)}`;
     if (content)
       notices.push({ ...content, id, channel: type, at, title: notificationText.names[type] });
@@ -40,23 +44,24 @@ function noticesOf(type: TimedType, known: NotificationInputs, now: number): Pla
 export function planNotifications(
   toggles: Settings["notif"],
   reminders: Reminder[],
-  known: NotificationInputs,
+  inputs: NotificationInputs,
   now: number,
 ): PlannedNotification[] {
   const soonestFirst = (a: PlannedNotification, b: PlannedNotification): number => a.at - b.at;
+  const told = announceable(inputs);
   const notices = (Object.keys(SCHEDULE) as TimedType[])
-    .flatMap((type) => (toggles[type] ? noticesOf(type, known, now) : []))
+    .flatMap((type) => (toggles[type] ? noticesOf(type, told, now) : []))
     .sort(soonestFirst);
   const reminded = reminders
+    .filter((reminder) => isPending(reminder, now))
     .map((reminder): PlannedNotification => ({
       id: reminder.localNotificationId,
       channel: "reminder",
       at: Date.parse(reminder.notifyAt),
       title: reminder.title,
-      body: reminderBody(reminder, known.clock),
+      body: reminderBody(reminder, inputs.clock),
       link: paths.event(reminder.eventId),
     }))
-    .filter(({ at }) => at > now)
     .sort(soonestFirst);
   const thisWeek = notices.filter(({ at }) => at <= now + 7 * DAY_MS);
   return [...thisWeek, ...reminded, ...notices.slice(thisWeek.length)]

@@ -16,7 +16,7 @@ export const parseDay = (date: string): Day => Date.parse(`${date}T00:00:00Z`) /
 export const dayToIso = (day: Day): string => toIso(day * DAY_MS).slice(0, 10);
 
 /** 0 is Sunday. */
-export const weekdayOf = (day: Day): number => (day + 4) % 7;
+export const weekdayOf = (day: Day): number => (((day + 4) % 7) + 7) % 7;
 
 /** A clock reading as if it were UTC, or NaN when no such date or time exists. */
 export function wallTime(

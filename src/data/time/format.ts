@@ -2,7 +2,7 @@ import { tzName } from "@date-fns/tz/tzName";
 
 import { timeText } from "@/constants/strings/time";
 
-import { DAY_MS, type Day, HOUR_MS, MINUTE_MS, weekdayOf } from "./days";
+import { DAY_MS, type Day, weekdayOf } from "./days";
 import { dayAt, offsetAt, toWall } from "./zone";
 
 /** Times are told on the city's clock, in the phone's 12 or 24-hour style. */
@@ -24,9 +24,8 @@ export function zoneLabel(time: number, { zone, phoneZone }: Clock): string {
 }
 
 function reading(time: number, clock: Clock, dropZeroMinutes: boolean): string {
-  const sinceMidnight = toWall(time, clock.zone) % DAY_MS;
-  const hour = Math.floor(sinceMidnight / HOUR_MS);
-  const minute = Math.floor((sinceMidnight % HOUR_MS) / MINUTE_MS);
+  const wall = new Date(toWall(time, clock.zone));
+  const [hour, minute] = [wall.getUTCHours(), wall.getUTCMinutes()];
   if (!clock.hour12) return `${twoDigits(hour)}:${twoDigits(minute)}`;
   const minutes = dropZeroMinutes && minute === 0 ? "" : `:${twoDigits(minute)}`;
   return `${hour % 12 || 12}${minutes}${NO_BREAK}${hour < 12 ? timeText.am : timeText.pm}`;

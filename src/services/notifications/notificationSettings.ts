@@ -1,6 +1,6 @@
 // What the resident asks for: toggles and reminders, both behind the system's permission.
 import type { ListedEvent } from "@/src/data/events/agenda";
-import { reminderFor, reminderTime } from "@/src/data/events/reminders";
+import { isPending, reminderFor, reminderTime } from "@/src/data/events/reminders";
 import { ALL_OFF, type NotificationType } from "@/src/data/settings/settings";
 import { remindersSlot, settingsSlot } from "@/src/storage/personal";
 
@@ -36,7 +36,9 @@ export async function checkPermission(): Promise<void> {
     store.read(settingsSlot),
     store.read(remindersSlot),
   ]);
-  if (!Object.values(notif).includes(true) && reminders.length === 0) return;
+  const isWanted =
+    Object.values(notif).includes(true) || reminders.some((reminder) => isPending(reminder, now()));
+  if (!isWanted) return;
   permissionRefused.set(true);
   await turnAllOff();
 }

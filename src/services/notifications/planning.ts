@@ -5,8 +5,9 @@ import type { NotificationInputs } from "@/src/data/notifications/content";
 import type { PlannedNotification } from "@/src/data/notifications/plannedNotification";
 import { planNotifications } from "@/src/data/notifications/plan";
 import { yieldToUI } from "@/src/data/time/yieldToUI";
-import { HOUR_MS, parseDay } from "@/src/data/time/days";
+import { HOUR_MS } from "@/src/data/time/days";
 import type { Clock } from "@/src/data/time/format";
+import { outlookOf } from "@/src/data/weather/outlook";
 import type { Store } from "@/src/storage/database";
 import { remindersSlot, settingsSlot } from "@/src/storage/personal";
 import type { Saved } from "@/src/storage/saved";
@@ -33,33 +34,25 @@ export async function makePlan(
   await yieldToUI();
   const { notif } = await store.read(settingsSlot);
   const reminders = await store.update(remindersSlot, (before) => {
-    const after = followEvents(before, events, calendars, now, clock.phoneZone);
-    const mark = (list: typeof before): string =>
-      JSON.stringify(
-        list.map((reminder) =>
-          Object.entries(reminder)
-            .filter(([, v]) => v)
-            .sort(),
-        ),
-      );
-    return mark(after) === mark(before) ? before : after;
+    const after = followEvents(before, { calendars, events }, now, clock);
+    return JSON.stringify(after) === JSON.stringify(before) ? before : after;
   });
-  const known: NotificationInputs = {
+  const inputs: NotificationInputs = {
     city,
     clock,
     calendars,
     events,
     stories: news.stories,
     newsCheckedAt: news.checkedAt ? Date.parse(news.checkedAt) : undefined,
-    forecasts: new Map(weather?.daily.map((day) => [parseDay(day.date), day])),
+    forecasts: weather ? outlookOf(weather, clock.zone).days : new Map(),
   };
   return {
-    notifications: planNotifications(notif, reminders, known, now),
+    notifications: planNotifications(notif, reminders, inputs, now),
     isStillWanted: ({ id, at = 0, channel }) =>
       at <= now &&
       at > now - LATE_DELIVERY_MS &&
       (channel === "reminder"
-        ? reminders.some(({ localNotificationId }) => localNotificationId === id)
+        ? reminders.some((reminder) => reminder.localNotificationId === id && !reminder.suspended)
         : !!channel && notif[channel]),
   };
 }

@@ -3,6 +3,7 @@ import { Platform } from "react-native";
 
 import { eventText } from "@/constants/strings/events";
 import type { ListedEvent } from "@/src/data/events/agenda";
+import { plainDetails } from "@/src/data/events/event";
 import { joinParts } from "@/src/data/text/text";
 import { startOfDay } from "@/src/data/time/zone";
 
@@ -11,7 +12,8 @@ import { showToast } from "../app/toast";
 
 /** Opens the system's own form, which needs no permission except on iOS 16. */
 export async function addToCalendar(event: ListedEvent): Promise<void> {
-  const { title, allDay, location, description, url } = event;
+  const { title, allDay, url } = event;
+  const { location, description } = plainDetails(event);
   const { zone, phoneZone } = readClock();
   const isIos = Platform.OS === "ios";
   // The form takes an all-day event's dates on the phone's clock. iOS includes the end's day.
@@ -25,7 +27,7 @@ export async function addToCalendar(event: ListedEvent): Promise<void> {
     await createEventInCalendarAsync({
       title,
       allDay,
-      location: location ?? "",
+      location,
       notes: joinParts([description, url], "\n\n"),
       startDate: new Date(start),
       endDate: new Date(end),

@@ -1,6 +1,7 @@
 import ICAL from "ical.js";
 
 import type { ListedEvent } from "@/src/data/events/agenda";
+import { plainDetails } from "@/src/data/events/event";
 import { dayToIso } from "@/src/data/time/days";
 
 /** A browser has no calendar form, so it saves the event as a file that calendar apps open. */
@@ -14,8 +15,7 @@ export async function addToCalendar(event: ListedEvent): Promise<void> {
     dtstart: event.allDay ? date(event.firstDay) : moment(event.start),
     dtend: event.allDay ? date(event.lastDay + 1) : moment(event.over),
     summary: event.title,
-    location: event.location,
-    description: event.description,
+    ...plainDetails(event),
     url: event.url,
   };
   for (const [name, value] of Object.entries(properties)) {

@@ -1,31 +1,101 @@
-import { problemText } from "@/constants/strings/problems";
 import type { Calendar } from "@/src/data/city/city";
-import { type CalendarSource, DAYS_KEPT } from "@/src/data/events/calendarSource";
-import { spanOf, windowAt } from "@/src/data/events/event";
-import { type Get, SourceError } from "@/src/data/network/http";
-import { MINUTE_MS, toIso } from "@/src/data/time/days";
-import { calendarSlot } from "@/src/storage/calendars";
+import { coversDays, type SavedCalendar } from "@/src/data/events/agenda";
+import {
+  type CalendarReply,
+  type CalendarSource,
+  DAYS_KEPT,
+} from "@/src/data/events/calendarSource";
+import { type CityEvent, eventSchema, spanOf, windowAt } from "@/src/data/events/event";
+import { carryOverIds } from "@/src/data/events/movedEvents";
+import { NoEventsError } from "@/src/data/events/occurrence";
+import { hasValidator } from "@/src/data/network/conditional";
+import type { Get } from "@/src/data/network/http";
+import { DAY_MS, type Day, HOUR_MS, MINUTE_MS, toIso } from "@/src/data/time/days";
+import { dayAt } from "@/src/data/time/zone";
+import { type CalendarCheck, calendarCheckSlot, calendarSlot } from "@/src/storage/calendars";
 
+import { type DueCheck, isFresh, type Job } from "./job";
 import type { Source } from "./sources";
+
+/** Under the half hour between background runs, so that each of them finds it due. */
+const MAX_AGE_MS = 25 * MINUTE_MS;
+/** With no validator, every fetch is of the whole file. */
+const BACKGROUND_MAX_AGE_MS = 3 * HOUR_MS;
+const EMPTY_BELIEVED_AFTER_MS = DAY_MS;
 
 export type CalendarFactory = (calendar: Calendar, get: Get) => CalendarSource;
 
-export function calendarSource(calendar: Calendar, open: CalendarFactory): Source {
-  const slot = calendarSlot(calendar);
-  return {
-    key: slot.key,
-    name: calendar.name,
-    topic: "events",
-    maxAgeMs: 25 * MINUTE_MS,
-    fetchedAt: async (store) => (await store.read(slot))?.fetchedAt,
-    async refresh({ city: { timeZone }, store, get, now, onProblem }) {
-      const events = await open(calendar, get).load(windowAt(now, timeZone, DAYS_KEPT), onProblem);
-      // The Events Calendar answers with nothing when it has no events, and so does a broken site.
-      const saved = events ? undefined : await store.read(slot);
-      if (saved?.events.some((event) => spanOf(event, timeZone).over > now)) {
-        throw new SourceError(problemText.emptyCalendar);
-      }
-      await store.write(slot, { fetchedAt: toIso(now), events: events ?? [] });
-    },
-  };
+type Stored = { saved: SavedCalendar | null; check: CalendarCheck };
+
+async function readStored(calendar: Calendar, store: Job["store"]): Promise<Stored> {
+  const [saved, check] = await Promise.all([
+    store.read(calendarSlot(calendar)),
+    store.read(calendarCheckSlot(calendar)),
+  ]);
+  return { saved, check };
 }
+
+async function isDue(calendar: Calendar, { store, now, background }: DueCheck): Promise<boolean> {
+  const { saved, check } = await readStored(calendar, store);
+  const maxAgeMs = background && !hasValidator(check.version) ? BACKGROUND_MAX_AGE_MS : MAX_AGE_MS;
+  return !saved || !isFresh(check.checkedAt, now, maxAgeMs);
+}
+
+/** An empty calendar and a broken site answer alike, so coming events are not given up at once. */
+async function believeEmpty(
+  calendar: Calendar,
+  { saved, check }: Stored,
+  { store, now, city }: Job,
+): Promise<boolean> {
+  if (!saved?.events.some((event) => spanOf(event, city.timeZone).over > now)) return true;
+  const emptyForMs = now - Date.parse(check.emptySince ?? "");
+  if (emptyForMs >= 0) return emptyForMs >= EMPTY_BELIEVED_AFTER_MS;
+  await store.write(calendarCheckSlot(calendar), { ...check, emptySince: toIso(now) });
+  return false;
+}
+
+/** Compared as they would be read back, which puts their fields in one order. */
+const areSame = (a: CityEvent[], b: CityEvent[]): boolean =>
+  a.length === b.length &&
+  a.every((event, index) => JSON.stringify(event) === JSON.stringify(eventSchema.parse(b[index])));
+
+async function refreshCalendar(
+  calendar: Calendar,
+  source: CalendarSource,
+  job: Job,
+): Promise<void> {
+  const { store, now, onProblem } = job;
+  const zone = job.city.timeZone;
+  const stored = await readStored(calendar, store);
+  const { saved, check } = stored;
+  // The window moves at midnight, so even an unchanged file is read again each day.
+  const wasReadToday = !!saved && dayAt(Date.parse(saved.fetchedAt), zone) === dayAt(now, zone);
+
+  const { events, version } = await source
+    .load(windowAt(now, zone, DAYS_KEPT), wasReadToday ? check.version : undefined, onProblem)
+    .catch(async (error: unknown): Promise<CalendarReply> => {
+      if (!(error instanceof NoEventsError)) throw error;
+      const isEmpty = await believeEmpty(calendar, stored, job);
+      if (!isEmpty) throw error;
+      return { events: [] };
+    });
+
+  if (events) {
+    const fetched = { fetchedAt: toIso(now), events };
+    const both = [saved, fetched].map((one) => ({ calendar, saved: one }));
+    const isKnownDay = (day: Day): boolean => coversDays(both, day, day, zone);
+    const next = carryOverIds(saved ?? { events: [] }, events, { isKnownDay, now, zone });
+    if (!wasReadToday || !areSame(saved.events, next.events)) {
+      await store.write(calendarSlot(calendar), { ...fetched, ...next });
+    }
+  }
+  await store.write(calendarCheckSlot(calendar), { checkedAt: toIso(now), version });
+}
+
+export const calendarSource = (calendar: Calendar, open: CalendarFactory): Source => ({
+  key: calendarSlot(calendar).key,
+  name: calendar.name,
+  topic: "events",
+  isDue: (check) => isDue(calendar, check),
+  refresh: (job) => refreshCalendar(calendar, open(calendar, job.get), job),
+});

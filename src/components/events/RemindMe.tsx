@@ -1,0 +1,58 @@
+import type { ReactElement } from "react";
+
+import { eventText } from "@/constants/strings/events";
+import ToggleRow from "@/src/components/common/ToggleRow";
+import OnTimeBanner from "@/src/components/notifications/OnTimeBanner";
+import { hasEnded, type ListedEvent } from "@/src/data/events/agenda";
+import { formatTime, nearDay, weekdayAndDate } from "@/src/data/time/format";
+import { dayAt } from "@/src/data/time/zone";
+import { type EventReminder, useReminder } from "@/src/hooks/useEvents";
+import { type Time, useTime } from "@/src/hooks/useTime";
+
+/** "tomorrow at 4:00 PM", on the city's clock like the event's own time. */
+function whenOf(at: number, event: ListedEvent, { now, clock }: Time): string {
+  // An all-day event's reminder keeps the phone's morning.
+  const zone = event.allDay ? clock.phoneZone : clock.zone;
+  const time = formatTime(at, { ...clock, zone });
+  if (at === event.start && at > now) return eventText.atStart(time);
+  const day = dayAt(at, zone);
+  const near = nearDay(day, dayAt(now, zone))?.toLowerCase();
+  return eventText.onDayAt(near ?? eventText.onDate(weekdayAndDate(day)), time);
+}
+
+function describe({ state, isRefused }: EventReminder, event: ListedEvent, time: Time): string {
+  switch (state.status) {
+    case "cancelled":
+      return eventText.cancelled;
+    case "tooLate":
+      if (hasEnded(event, time.now)) return eventText.over;
+      return event.allDay ? eventText.allDayTooLate : eventText.started;
+    case "sent":
+      return eventText.reminderSent(whenOf(state.at, event, time));
+    case "on":
+    case "off": {
+      const words = state.status === "on" ? eventText.reminderOn : eventText.reminderOff;
+      return isRefused ? eventText.reminderRefused : words(whenOf(state.at, event, time));
+    }
+  }
+}
+
+const RemindMe = ({ event }: { event: ListedEvent }): ReactElement => {
+  const reminder = useReminder(event);
+  const time = useTime();
+  const { status } = reminder.state;
+  return (
+    <>
+      <ToggleRow
+        label={eventText.remindMe}
+        details={[describe(reminder, event, time)]}
+        value={status === "on" || status === "sent"}
+        disabled={status !== "on" && status !== "off"}
+        onChange={reminder.set}
+      />
+      {status === "on" && <OnTimeBanner />}
+    </>
+  );
+};
+
+export default RemindMe;

@@ -1,0 +1,124 @@
+// When an entry happens: its length, and for a series its rule, added dates and exceptions.
+import { calendarProblemText } from "@/constants/strings/events";
+
+import { SourceError } from "../network/http";
+import { DAY_MS } from "../time/days";
+import { lineOf, linesOf, textOfLine } from "./icalLines";
+import { dateOf, momentOf, type Stamp, stampMatcher, type StampReader } from "./icalStamps";
+import { expandRule, MAX_OCCURRENCES, type WallRange } from "./recurrence";
+import { parseRepeatRule } from "./repeatRule";
+
+/** More than any difference between two zones' clocks. */
+export const SLACK_MS = 2 * DAY_MS;
+const LAST_WALL = Date.UTC(9999, 11, 30);
+const DURATION = /^\+?P(?:(\d+)W)?(?:(\d+)D)?T?(?:(\d+)H)?(?:(\d+)M)?(?:(\d+)S)?$/i;
+
+/** One `VEVENT` that has a start. */
+export type Entry = { block: string; start: Stamp };
+
+/** One time that an entry happens. `original` is its place in a series, wherever it has moved. */
+export type Instance = { entry: Entry; start: Stamp; lengthMs: number; original?: Stamp };
+
+/** An entry that takes the place of an occurrence, or with `onward` of all later ones too. */
+export type Override = { entry: Entry; replaces: Stamp; onward: boolean };
+
+export const isCancelledEntry = (block: string): boolean =>
+  /^cancel/i.test(textOfLine(block, "STATUS"));
+
+/** Days follow the clock across a change of it, and hours do not. An impossible length is none. */
+function durationOf({ block, start }: Entry): number {
+  const parts = DURATION.exec(lineOf(block, "DURATION")?.value ?? "");
+  if (!parts) return 0;
+  const [weeks, days, hours, minutes, seconds] = parts.slice(1).map((part) => +(part ?? 0));
+  const wall = start.wall + (weeks * 7 + days) * DAY_MS;
+  const restMs = ((hours * 60 + minutes) * 60 + seconds) * 1000;
+  return wall + restMs > LAST_WALL ? 0 : distance(start, { ...start, wall }) + restMs;
+}
+
+/** For an all-day start it is measured on the clock, so that every day has 24 hours. */
+const distance = (start: Stamp, end: Stamp): number =>
+  start.allDay ? end.wall - start.wall : momentOf(end) - momentOf(start);
+
+export function lengthOf(entry: Entry, read: StampReader): number {
+  const { block, start } = entry;
+  const end = read(lineOf(block, "DTEND"), start.zone);
+  const lengthMs = end
+    ? distance(start, { ...end, wall: Math.min(end.wall, LAST_WALL) })
+    : durationOf(entry);
+  return start.allDay ? Math.max(1, Math.ceil(lengthMs / DAY_MS)) * DAY_MS : Math.max(0, lengthMs);
+}
+
+/** A stamp as a reading of the series' own clock. A plain date takes the series' time of day. */
+function wallInSeries(stamp: Stamp, start: Stamp): number {
+  if (!stamp.allDay && !start.allDay) return start.zone.toWall(momentOf(stamp));
+  return start.wall + (dateOf(stamp, start.zone) - Math.floor(start.wall / DAY_MS)) * DAY_MS;
+}
+
+function ruleWalls({ block, start }: Entry, read: StampReader, range: WallRange): number[] {
+  const rule = parseRepeatRule(lineOf(block, "RRULE")?.value ?? "");
+  if (!rule) return [];
+  const until = read({ parameters: "", value: rule.until ?? "" }, start.zone);
+  if (!until || until.wall > range.to + SLACK_MS) return expandRule(rule, start.wall, range);
+  const last = until.allDay ? until.wall + DAY_MS - 1 : wallInSeries(until, start);
+  return expandRule(rule, start.wall, { ...range, to: Math.min(range.to, last) });
+}
+
+/** The starts of a series within the range, less those that its `EXDATE`s take out. */
+function startsOf(series: Entry, read: StampReader, range: WallRange): Stamp[] {
+  const { block, start } = series;
+  const stampsNear = (name: string): Stamp[] =>
+    linesOf(block, name)
+      .flatMap(({ parameters, value }) =>
+        value
+          .split(",")
+          .flatMap(
+            (one) => read({ parameters, value: one.split("/")[0].trim() }, start.zone) ?? [],
+          ),
+      )
+      .filter(({ wall }) => wall >= range.from - SLACK_MS && wall <= range.to + SLACK_MS);
+
+  const added = stampsNear("RDATE").map((stamp) => wallInSeries(stamp, start));
+  const walls = [...new Set([start.wall, ...added, ...ruleWalls(series, read, range)])].filter(
+    (wall) => wall >= range.from && wall <= range.to,
+  );
+  if (walls.length === 0) return [];
+  if (walls.length > MAX_OCCURRENCES) {
+    throw new SourceError(calendarProblemText.manyOccurrences(MAX_OCCURRENCES));
+  }
+  const isExcluded = stampMatcher(stampsNear("EXDATE"), start);
+  return walls.map((wall) => ({ ...start, wall })).filter((stamp) => !isExcluded(stamp));
+}
+
+/** A series' instances near the range. Each change "to this and all later" begins a new stretch. */
+export function seriesInstances(
+  series: Entry,
+  onward: Override[],
+  read: StampReader,
+  near: WallRange,
+): Instance[] {
+  const stretches = [
+    { entry: series, from: -Infinity, shift: 0 },
+    ...onward.map(({ entry, replaces }) => {
+      const from = wallInSeries(replaces, series.start);
+      const isSameKind = entry.start.allDay === series.start.allDay;
+      const moved = isSameKind ? wallInSeries(entry.start, series.start) : entry.start.wall;
+      return { entry, from, shift: moved - from };
+    }),
+  ].sort((a, b) => a.from - b.from);
+
+  return stretches.flatMap(({ entry, from, shift }, index) => {
+    if (isCancelledEntry(entry.block)) return [];
+    const lengthMs = lengthOf(entry, read);
+    const range = {
+      from: Math.max(from, near.from - lengthMs - shift),
+      to: Math.min((stretches[index + 1]?.from ?? Infinity) - 1, near.to - shift, LAST_WALL),
+    };
+    if (range.from > range.to) return [];
+    const { allDay } = entry.start;
+    const { zone } = series.start.allDay ? entry.start : series.start;
+    return startsOf(series, read, range).map((original) => {
+      const start = { wall: original.wall + shift, zone, allDay };
+      return { entry, start, lengthMs, original };
+    });
+  });
+}

@@ -1,0 +1,57 @@
+import { DAY_MS, type Day, MINUTE_MS } from "../time/days";
+import { type Line, parseWall, textOfLine } from "./icalLines";
+import { fixedZone, namedZone, parseOffset, type Zone, zoneFinder } from "./icalZones";
+import { ianaZoneFor } from "./zoneNames";
+
+const UTC = fixedZone(0);
+
+/** A clock reading and where it was taken. A plain date has `allDay` set. */
+export type Stamp = { wall: number; zone: Zone; allDay: boolean };
+
+/** `floating` is the zone of a time that names none. */
+export type StampReader = (line: Line | undefined, floating?: Zone) => Stamp | undefined;
+
+export const momentOf = ({ wall, zone }: Stamp): number => zone.fromWall(wall);
+
+/** The date that a stamp stands for in an all-day series kept in `seriesZone`. */
+export function dateOf(stamp: Stamp, seriesZone = stamp.zone): Day {
+  const day = Math.floor(stamp.wall / DAY_MS);
+  const time = stamp.wall - day * DAY_MS;
+  // A UTC time at either edge of its day means that date; any other is a local time, converted.
+  const isConverted = stamp.zone === UTC && time > 0 && time < DAY_MS - MINUTE_MS;
+  return isConverted ? Math.floor(seriesZone.toWall(stamp.wall) / DAY_MS) : day;
+}
+
+export function stampReader(calendar: string, cityZone: string): StampReader {
+  const fileZone = namedZone(ianaZoneFor(textOfLine(calendar, "X-WR-TIMEZONE")) ?? cityZone);
+  const findZone = zoneFinder(calendar);
+  const zones = new Map<string, Zone | undefined>();
+
+  function zoneOf(parameters: string): Zone | undefined {
+    if (!zones.has(parameters)) {
+      const id = /TZID=(?:"([^"]*)"|([^;]*))/i.exec(parameters)?.slice(1).join("");
+      zones.set(parameters, id ? findZone(id) : undefined);
+    }
+    return zones.get(parameters);
+  }
+
+  return (line, floating = fileZone) => {
+    const parsed = line && parseWall(line.value);
+    if (!parsed) return undefined;
+    const { wall, allDay, suffix } = parsed;
+    if (!suffix) return { wall, allDay, zone: zoneOf(line.parameters) ?? floating };
+    const offset = suffix === "Z" ? 0 : parseOffset(suffix);
+    return { wall, allDay, zone: offset ? fixedZone(offset) : UTC };
+  };
+}
+
+/** Whether any of the stamps names an occurrence of the series that begins at `start`. */
+export function stampMatcher(stamps: Stamp[], start: Stamp): (occurrence: Stamp) => boolean {
+  // Exchange names an all-day occurrence by a midnight; others name a timed one by its date.
+  const isDate = ({ allDay }: Stamp): boolean => allDay || start.allDay;
+  const dates = new Set(stamps.filter(isDate).map((stamp) => dateOf(stamp, start.zone)));
+  const moments = new Set(stamps.filter((stamp) => !isDate(stamp)).map(momentOf));
+  return (occurrence) =>
+    dates.has(Math.floor(occurrence.wall / DAY_MS)) ||
+    (moments.size > 0 && moments.has(momentOf(occurrence)));
+}

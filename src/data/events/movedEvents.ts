@@ -1,0 +1,118 @@
+// Some calendars give an event a new id when it is edited. Its old id is carried over here, when
+// both lists are in hand, so that reminders and links find it again.
+import * as z from "zod/mini";
+
+import { DAY_MS, type Day } from "../time/days";
+import { dayAt } from "../time/zone";
+import { type CityEvent, idsOf, spanOf, titleKey } from "./event";
+import { MAX_EVENTS } from "./occurrence";
+
+const FORMER_IDS_KEPT = 10;
+/** As long as a widget can go on showing an event. */
+const UNLISTED_KEPT_MS = 8 * DAY_MS;
+
+/** What is remembered of an event that has passed or left its calendar. */
+export const unlistedSchema = z.object({
+  ids: z.array(z.string()),
+  title: z.string(),
+  url: z.optional(z.string()),
+  day: z.number(),
+  over: z.number(),
+});
+export type UnlistedEvent = z.infer<typeof unlistedSchema>;
+
+export type CalendarEvents = { events: CityEvent[]; unlisted?: UnlistedEvent[] };
+
+function toUnlisted(event: CityEvent, zone: string): UnlistedEvent {
+  const { firstDay, over } = spanOf(event, zone);
+  return { ids: idsOf(event), title: event.title, url: event.url, day: firstDay, over };
+}
+
+function groupBy<T>(items: T[], keyOf: (item: T) => string): Map<string, T[]> {
+  const groups = new Map<string, T[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    const group = groups.get(key) ?? [];
+    group.push(item);
+    groups.set(key, group);
+  }
+  return groups;
+}
+
+const linkKey = ({ title, url }: { title: string; url?: string }): string =>
+  `${url} ${titleKey(title)}`;
+const dayKey = (title: string, day: Day): string => `${day} ${titleKey(title)}`;
+
+/** Pairs each newcomer with the missing event that it replaces: by link, and then by day. */
+function matchNewcomers(
+  newcomers: CityEvent[],
+  missing: UnlistedEvent[],
+  listed: CityEvent[],
+  zone: string,
+): Map<CityEvent, UnlistedEvent> {
+  const matches = new Map<CityEvent, UnlistedEvent>();
+  if (newcomers.length === 0 || missing.length === 0) return matches;
+
+  const [missingByLink, listedByLink] = [groupBy(missing, linkKey), groupBy(listed, linkKey)];
+  for (const event of newcomers) {
+    const [old, ...others] = missingByLink.get(linkKey(event)) ?? [];
+    // The dates of a series share their link, so it cannot tell one from another.
+    const isShared =
+      event.recurring || others.length > 0 || listedByLink.get(linkKey(event))?.length !== 1;
+    if (old && event.url && !isShared) matches.set(event, old);
+  }
+
+  const taken = new Set(matches.values());
+  const rest = missing.filter((old) => !taken.has(old));
+  const missingByDay = groupBy(rest, ({ title, day }) => dayKey(title, day));
+  for (const event of newcomers.filter((one) => !matches.has(one))) {
+    const old = missingByDay.get(dayKey(event.title, spanOf(event, zone).firstDay))?.shift();
+    if (old) matches.set(event, old);
+  }
+  return matches;
+}
+
+/**
+ * A calendar's new events with their former ids, and those that it no longer lists.
+ * `isKnownDay` says whether both lists cover a day: on any other, events only come into view or leave it.
+ */
+export function carryOverIds(
+  before: CalendarEvents,
+  fetched: CityEvent[],
+  { isKnownDay, now, zone }: { isKnownDay: (day: Day) => boolean; now: number; zone: string },
+): Required<CalendarEvents> {
+  // In order, so that a calendar which shuffles its events is not taken to have changed.
+  const listed = [...fetched].sort((a, b) => (a.startAt + a.id < b.startAt + b.id ? -1 : 1));
+  const listedIds = new Set(listed.map(({ id }) => id));
+  const left = before.events.filter(({ id }) => !listedIds.has(id));
+  const gone = [
+    ...left.map((event) => toUnlisted(event, zone)),
+    ...(before.unlisted ?? []).filter(({ ids }) => !listedIds.has(ids[0])),
+  ];
+  const knownIds = new Map(
+    [...before.events.map(idsOf), ...(before.unlisted ?? []).map(({ ids }) => ids)].map((ids) => [
+      ids[0],
+      ids,
+    ]),
+  );
+
+  const isComparable = ({ day, over }: UnlistedEvent): boolean =>
+    over > now && isKnownDay(Math.max(day, dayAt(now, zone)));
+  const newcomers = listed.filter(
+    (event) => !knownIds.has(event.id) && isComparable(toUnlisted(event, zone)),
+  );
+  const missing = gone.filter(isComparable);
+  const matches = matchNewcomers(newcomers, missing, listed, zone);
+  const matched = new Set(matches.values());
+  return {
+    events: listed.map((event) => {
+      const formerIds = (matches.get(event)?.ids ?? knownIds.get(event.id) ?? [])
+        .filter((id) => !listedIds.has(id))
+        .slice(0, FORMER_IDS_KEPT);
+      return formerIds.length > 0 ? { ...event, formerIds } : event;
+    }),
+    unlisted: gone
+      .filter((old) => !matched.has(old) && old.over > now - UNLISTED_KEPT_MS)
+      .slice(0, MAX_EVENTS),
+  };
+}
