@@ -52,7 +52,7 @@ export type NewsCacheWriter = {
   rank(ids: string[]): void;
   /** Cleans the saved text of each story that is not held, when its source is not to be had. */
   recleanRest(): Promise<void>;
-  /** Keeps something for the next refresh from one that failed. */
+  /** Keeps something for the next refresh, even if this one does not finish. */
   remember(changes: NewsroomState): Promise<void>;
   /** The last save of a successful refresh. It also removes the bodies that nothing lists. */
   finish(changes: NewsroomState): Promise<void>;

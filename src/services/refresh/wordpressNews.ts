@@ -84,11 +84,16 @@ async function fetchRest(
 async function refreshFromApi(refresh: Refresh): Promise<void> {
   const { job, site, cache } = refresh;
   const { state } = cache;
-  const changeMark = job.background ? await site.changeMark() : state.changeMark;
+  // Only a background refresh makes do with the mark, so only it needs one.
+  const marking = job.background ? site.changeMark() : Promise.resolve(state.changeMark);
   const isTrusted = cache.wasUpToDate && isFresh(state.listedAt, job.now, CHANGE_MARK_TRUST_MS);
-  if (job.background && isTrusted && changeMark === state.changeMark) return cache.finish({});
+  if (job.background && isTrusted) {
+    if ((await marking) === state.changeMark) return cache.finish({});
+    // If the system ends this wake early, the next one need not wait for the mark.
+    await cache.remember({ complete: false });
+  }
 
-  const [newest, newspack] = await fetchOpening(refresh);
+  const [changeMark, [newest, newspack]] = await Promise.all([marking, fetchOpening(refresh)]);
   const posts = createPostUpdater(job, site, cache, newspack);
   const failedIds = (): string[] => [...posts.failures.keys()];
   let complete = false;
