@@ -1,5 +1,16 @@
 /** Each part of `body` is a paragraph, unless it is markup already. The first is the excerpt. */
-export type Draft = { title: string; desk: string; body: string[] };
+export type Draft = {
+  title: string;
+  desk: string;
+  body: string[];
+  /** Shares the byline with `desk`. */
+  coAuthor?: string;
+  subtitle?: string;
+  sponsor?: string;
+  correction?: string;
+  /** The rest is on the website, so the API gives its opening and a link there. */
+  isSummary?: boolean;
+};
 
 const quote = (words: string): string =>
   `<blockquote class="wp-block-quote"><p>&#8220;${words}&#8221;</p></blockquote>`;
@@ -9,6 +20,7 @@ export const FEATURES: Draft[] = [
   {
     title: "Council approves $4.2 million plan for a riverside greenway",
     desk: "City Desk",
+    coAuthor: "Transport Desk",
     body: [
       "A three-mile path will link Millbrook to Heron Point after the City Council voted 9 to 2 to build on the old freight line.",
       "The vote ends six years of debate over a strip of land that has carried nothing but weeds since the last train ran. A state grant covers two thirds of the cost. The rest comes from the parks fund, so taxes will not rise.",
@@ -46,7 +58,9 @@ export const FEATURES: Draft[] = [
   },
   {
     title: "Otters are back in Heron Pond after 40 years",
+    subtitle: "A class project has found what state surveys missed",
     desk: "Environment Desk",
+    coAuthor: "Schools Desk",
     body: [
       "A trail camera set up by seventh graders has caught a mother and two pups sliding down the north bank.",
       "The class had hoped for a fox. They played the clip eleven times before sending it to the state wildlife office, which confirmed the sighting that afternoon.",
@@ -75,7 +89,8 @@ export const FEATURES: Draft[] = [
   },
   {
     title: "The bakery that runs on an honor box turns 50",
-    desk: "Food Desk",
+    desk: "Partner Studio",
+    sponsor: "Fable Bakery",
     body: [
       "There has never been a cash register at Fable Bakery. The owners say the box has come up short only twice.",
       "It began as a necessity: one baker could not mind both the oven and the counter. Customers took a loaf, left their coins and, in lean weeks, left a note.",
@@ -86,6 +101,7 @@ export const FEATURES: Draft[] = [
   {
     title: "What the new water rates mean for your bill",
     desk: "City Desk",
+    correction: "An earlier version said that the discount starts at 60. It starts at 65.",
     body: [
       "Most households will pay about $4 more a month, and the lightest users will pay less.",
       "The city is replacing its flat rate with three steps. The money goes to the last 600 lead service lines, which should all be gone in three years.",
@@ -105,6 +121,7 @@ export const FEATURES: Draft[] = [
       "Their own had been cracked by a falling branch. A rival school lent its spare, and then lost to it by six hundredths of a second.",
       "The judges studied the photograph for ten minutes. The winners returned the boat washed, with a cake in the bow seat.",
     ],
+    isSummary: true,
   },
   {
     title: "A thousand new trees are headed for the hottest streets",

@@ -4,6 +4,8 @@ import { encodePng } from "./png";
 type Colour = number[];
 
 export const PICTURE = { width: 960, height: 540 };
+/** WordPress's "medium" copy. */
+export const SMALL_PICTURE = { width: 300, height: 169 };
 
 /** Top of the sky, horizon, nearest hill. */
 const PALETTES = [
@@ -18,7 +20,7 @@ const PALETTES = [
 const SUN = [255, 250, 228];
 const RIDGES = 4;
 
-const drawn = new Map<number, Buffer>();
+const drawn = new Map<number, { whole: Buffer; small: Buffer }>();
 
 /** Moves `colour` towards `to`. In place, because the server waits while a picture is drawn. */
 function blend(colour: Colour, to: Colour, amount: number): Colour {
@@ -75,11 +77,30 @@ function draw(seed: number): Buffer {
       for (let at = 0; at < 3; at++) pixels[to + at] = pixels[from + at] * 0.65 + sky[at] * 0.35;
     }
   }
-  return encodePng(pixels, width, height);
+  return pixels;
 }
 
-export function landscape(seed: number): Buffer {
-  const picture = drawn.get(seed) ?? draw(seed);
-  drawn.set(seed, picture);
-  return picture;
+/** By the nearest pixel, which is enough for hills. */
+function shrink(pixels: Buffer): Buffer {
+  const { width, height } = SMALL_PICTURE;
+  const scale = PICTURE.width / width;
+  const small = Buffer.alloc(width * height * 3);
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) {
+      const from = (Math.floor(y * scale) * PICTURE.width + Math.floor(x * scale)) * 3;
+      pixels.copy(small, (y * width + x) * 3, from, from + 3);
+    }
+  }
+  return small;
+}
+
+const encodeCopies = (pixels: Buffer): { whole: Buffer; small: Buffer } => ({
+  whole: encodePng(pixels, PICTURE.width, PICTURE.height),
+  small: encodePng(shrink(pixels), SMALL_PICTURE.width, SMALL_PICTURE.height),
+});
+
+export function landscape(seed: number, copy: "whole" | "small" = "whole"): Buffer {
+  const copies = drawn.get(seed) ?? encodeCopies(draw(seed));
+  drawn.set(seed, copies);
+  return copies[copy];
 }

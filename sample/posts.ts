@@ -3,11 +3,9 @@ import { HOUR_MS, MINUTE_MS } from "@/src/data/time/days";
 import { BRIEFS } from "./briefs";
 import { type Draft, FEATURES } from "./features";
 
-export type Post = {
+export type Post = Omit<Draft, "body"> & {
   id: number;
   slug: string;
-  title: string;
-  desk: string;
   lead: string;
   html: string;
   picture?: number;
@@ -20,7 +18,7 @@ const NOTICE = "<p><em>This story is fictional, as is Sample City.</em></p>";
 /** Places in the list of posts, most read first. */
 export const MOST_READ = [3, 1, 6, 0, 8, 4, 10, 2, 7, 11];
 
-const toPost = ({ title, desk, body }: Draft, place: number): Omit<Post, "published"> => ({
+const toPost = ({ title, body, ...draft }: Draft, place: number): Omit<Post, "published"> => ({
   id: 1000 - place,
   slug: title
     .toLowerCase()
@@ -28,7 +26,7 @@ const toPost = ({ title, desk, body }: Draft, place: number): Omit<Post, "publis
     .replace(/[^a-z0-9]+/g, "-")
     .replace(/-$/, ""),
   title,
-  desk,
+  ...draft,
   lead: body[0],
   html: [...body.map((part) => (part.startsWith("<") ? part : `<p>${part}</p>`)), NOTICE].join(
     "\n",

@@ -34,8 +34,9 @@ function route(url: URL, now: number): Reply {
   if (path.startsWith("/news/wp-json/")) {
     return restApi(path.slice("/news/wp-json".length), url, `${base}/news`, now);
   }
-  const picture = /^\/news\/wp-content\/uploads\/landscape-(\d\d?)\.png$/.exec(path);
-  if (picture) return reply("image/png", landscape(Number(picture[1])));
+  const picture = /^\/news\/wp-content\/uploads\/landscape-(\d\d?)(-300x169)?\.png$/.exec(path);
+  if (picture)
+    return reply("image/png", landscape(Number(picture[1]), picture[2] ? "small" : "whole"));
   const post = postsAt(now).find(({ slug }) => path === `/news/${slug}`);
   return post ? storyPage(post) : notFoundPage();
 }

@@ -1,8 +1,8 @@
-// The part of WordPress's REST API that the app uses, and WP Popular Posts' ranking.
-import { toIso } from "@/src/data/time/days";
+// The part of WordPress's REST API that the app uses, with WP Popular Posts and Newspack.
+import { HOUR_MS, toIso } from "@/src/data/time/days";
 import { toWall } from "@/src/data/time/zone";
 
-import { PICTURE } from "./landscape";
+import { PICTURE, SMALL_PICTURE } from "./landscape";
 import { MOST_READ, type Post, postsAt } from "./posts";
 import { json, type Reply, ZONE } from "./reply";
 
@@ -13,13 +13,62 @@ const stamp = (time: number): string => toIso(time).slice(0, 19);
 const refusal = (code: string, message: string, status = 400): Reply =>
   json({ code, message, data: { status } }, status);
 
-function embedsOf({ desk, picture }: Post, site: string): Record<string, Resource[]> {
-  const author = [{ id: 1, name: desk }];
+function embedsOf({ picture }: Post, site: string): Record<string, Resource[]> {
+  // The embed names whoever uploaded the post. The byline is in `authors`.
+  const author = [{ id: 1, name: "Web Editor" }];
   if (picture === undefined) return { author };
   const source_url = `${site}/wp-content/uploads/landscape-${picture}.png`;
-  const media_details = { ...PICTURE, sizes: { full: { ...PICTURE, source_url } } };
-  return { author, "wp:featuredmedia": [{ id: picture, source_url, media_details }] };
+  const sizes = {
+    medium: { ...SMALL_PICTURE, source_url: source_url.replace(/\.png$/, "-300x169.png") },
+    full: { ...PICTURE, source_url },
+  };
+  const media = {
+    id: picture,
+    caption: { rendered: "<p>The hills above Heron Pond. (Sample Courier illustration)</p>\n" },
+    alt_text: "Pines and hills, mirrored in a lake",
+    media_details: { ...PICTURE, sizes },
+    source_url,
+  };
+  return { author, "wp:featuredmedia": [media] };
 }
+
+/** As in WordPress, `meta.name` keeps that one key, and an empty `meta` is a list. */
+function withFields(resource: Resource, query: URLSearchParams): Resource {
+  const fields = query.get("_fields")?.split(",");
+  if (!fields) return resource;
+  const kept = Object.entries(resource).filter(([key]) => fields.includes(key));
+  const meta = Object.entries(resource.meta ?? {}).filter(([key]) =>
+    fields.includes(`meta.${key}`),
+  );
+  if (fields.some((name) => name.startsWith("meta."))) {
+    kept.push(["meta", meta.length > 0 ? Object.fromEntries(meta) : []]);
+  }
+  return Object.fromEntries(kept);
+}
+
+/** What a paywall leaves of a post. */
+const teaserOf = ({ lead }: Post, link: string): string =>
+  `<p>${lead}</p>\n<p><a href="${link}">Continue reading</a></p>`;
+
+/** A sponsor's or a correction's id is made from its post's. */
+const NEWSPACK_LISTS: Partial<Record<string, (post: Post) => Resource | "" | undefined>> = {
+  "/wp/v2/newspack_spnsrs_cpt": ({ id, sponsor }) =>
+    sponsor && {
+      id: id + 1000,
+      title: { rendered: sponsor },
+      categories: [],
+      tags: [],
+      meta: { newspack_sponsor_only_direct: false },
+    },
+  "/wp/v2/newspack_spnsrs_tax": ({ id, sponsor }) => sponsor && { id, name: sponsor },
+  "/wp/v2/newspack_correction": ({ id, title, correction, published }) =>
+    correction && {
+      id: id + 2000,
+      date_gmt: stamp(published + HOUR_MS),
+      title: { rendered: `Correction for ${title}` },
+      content: { rendered: `<p>${correction}</p>\n`, protected: false },
+    },
+};
 
 function resourceOf(post: Post, site: string, query: URLSearchParams): Resource {
   const fields = query.get("_fields")?.split(",");
@@ -36,6 +85,7 @@ function resourceOf(post: Post, site: string, query: URLSearchParams): Resource 
     const href = `${site}/wp-json/wp/v2/${name === "author" ? "users" : "media"}/${id}`;
     return [name, [{ embeddable: true, href }]];
   });
+  const link = `${site}/${post.slug}/`;
   const whole = {
     id: post.id,
     date: stamp(toWall(post.published, ZONE)),
@@ -43,13 +93,18 @@ function resourceOf(post: Post, site: string, query: URLSearchParams): Resource 
     modified_gmt: stamp(post.published),
     slug: post.slug,
     status: "publish",
-    link: `${site}/${post.slug}/`,
+    link,
     title: { rendered: post.title },
-    content: { rendered: post.html, protected: false },
+    content: { rendered: post.isSummary ? teaserOf(post, link) : post.html, protected: false },
     excerpt: { rendered: `<p>${post.lead}</p>\n`, protected: false },
+    categories: [1],
+    tags: [],
+    meta: { newspack_post_subtitle: post.subtitle ?? "" },
+    newspack_spnsrs_tax: post.sponsor ? [post.id] : [],
+    authors: [post.desk, post.coAuthor].filter(Boolean).map((display_name) => ({ display_name })),
   };
   return {
-    ...Object.fromEntries(Object.entries(whole).filter(([key]) => !fields || fields.includes(key))),
+    ...withFields(whole, query),
     ...(links.length > 0 && { _links: Object.fromEntries(links) }),
     ...(embedded.length > 0 && { _embedded: Object.fromEntries(embedded) }),
   };
@@ -60,9 +115,10 @@ function matching(posts: Post[], query: URLSearchParams): Post[] {
   const ids = query.get("include")?.split(",").filter(Boolean).map(Number) ?? [];
   const words = (query.get("search") ?? "").toLowerCase().split(/[\s,+]+/);
   const holds = (text: string): boolean => words.every((word) => text.toLowerCase().includes(word));
-  const found = posts.filter(
-    ({ id, title, html }) => (ids.length === 0 || ids.includes(id)) && holds(`${title} ${html}`),
-  );
+  const found = posts
+    .filter(({ id }) => ids.length === 0 || ids.includes(id))
+    .filter(({ slug }) => slug === (query.get("slug") ?? slug))
+    .filter(({ title, html }) => holds(`${title} ${html}`));
   if (query.get("orderby") !== "relevance") return found;
   return found.sort((a, b) => Number(holds(b.title)) - Number(holds(a.title)));
 }
@@ -117,6 +173,12 @@ export function restApi(route: string, url: URL, site: string, now: number): Rep
   if (route === "/wordpress-popular-posts/v1/popular-posts") {
     const ranked = MOST_READ.slice(0, Number(query.get("limit") ?? 10));
     return json(ranked.map((place) => resourceOf(posts[place], site, query)));
+  }
+  const rowOf = NEWSPACK_LISTS[route];
+  if (rowOf) {
+    return json(
+      posts.flatMap<Resource>((post) => rowOf(post) || []).map((row) => withFields(row, query)),
+    );
   }
   return refusal("rest_no_route", "No route was found matching the URL and request method.", 404);
 }
