@@ -30,7 +30,11 @@ function fakeSpeech() {
   window.spoken = [];
   window.SpeechSynthesisUtterance = class {};
   const queue = [];
-  window.voice = { error: undefined, finish: () => queue.shift()?.onend({}) };
+  window.voice = {
+    error: undefined,
+    isSpeaking: () => queue.length > 0,
+    finish: () => queue.shift()?.onend({}),
+  };
   const synthesis = {
     getVoices: () => voices,
     cancel: () =>

@@ -43,7 +43,7 @@ export const listenText = {
   nothingToPlay: "There are no stories to play yet",
   skipped: "That story could not be read aloud, so it was skipped",
   problems: {
-    voice: "The voice is not working. Check that text-to-speech has an English voice.",
+    voice: "The voice is not working. Check your text-to-speech settings.",
     text: "This story is not saved, and could not be loaded.",
     tap: "Your browser needs a tap before it can speak.",
   },

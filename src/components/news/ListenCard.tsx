@@ -17,7 +17,7 @@ const ListenCard = ({ stories, list }: Props): ReactElement | null => {
   const detailsId = useId();
   if (stories.length === 0) return null;
   return (
-    // One stop, always named Listen. A phone reads the details as its value, a browser as its description.
+    // One stop, named Listen. The details are its value on a phone, its description in a browser.
     <Touch
       aria-label={listenText.listen}
       accessibilityValue={{ text: details }}
@@ -29,7 +29,7 @@ const ListenCard = ({ stories, list }: Props): ReactElement | null => {
         <AppText kind="action" color={brand.ink}>
           {listenText.listen}
         </AppText>
-        <AppText id={detailsId} kind="detail" color={brand.ink}>
+        <AppText id={detailsId} kind="detail" color={brand.ink} maxScale={1.5}>
           {details}
         </AppText>
       </View>

@@ -11,11 +11,13 @@ import { formatAge } from "@/src/data/time/format";
 import { useTime } from "@/src/hooks/useTime";
 import { positionLabel, spokenPositionLabel } from "@/src/services/listening/playback";
 
+import { useHasLargeText } from "./useHasLargeText";
 import { usePlayback } from "./usePlayback";
 
 const Dateline = ({ story: { id, publishedAt } }: { story: QueuedStory }): ReactElement => {
   const navigation = useNavigation();
   const { now, clock } = useTime();
+  const isStacked = useHasLargeText();
 
   /** The reader takes the player's place, unless the player was opened from that very story. */
   function openReader(): void {
@@ -25,10 +27,10 @@ const Dateline = ({ story: { id, publishedAt } }: { story: QueuedStory }): React
   }
 
   return (
-    <View style={styles.dateline}>
+    <View style={isStacked ? styles.stacked : styles.dateline}>
       {publishedAt && (
         <AppText kind="detail" color={brand.ink} maxScale={1.5}>
-          {`${formatAge(Date.parse(publishedAt), now, clock)} ·`}
+          {formatAge(Date.parse(publishedAt), now, clock) + (isStacked ? "" : " ·")}
         </AppText>
       )}
       <Touch role="link" onPress={openReader}>
@@ -70,6 +72,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     columnGap: 4,
   },
+  stacked: { alignItems: "center", marginTop: 8 },
   link: { textDecorationLine: "underline" },
 });
 

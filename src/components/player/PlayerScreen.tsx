@@ -10,36 +10,42 @@ import { brand, COLUMN_WIDTH, GAP } from "@/constants/theme";
 import IconButton from "@/src/components/common/IconButton";
 import Picker from "@/src/components/common/Picker";
 import Toast from "@/src/components/navigation/Toast";
-import { useFontScale } from "@/src/hooks/useFontScale";
 import { playlist } from "@/src/services/listening/listening";
 
 import Controls from "./Controls";
 import CurrentStory from "./CurrentStory";
 import ProblemBanner from "./ProblemBanner";
 import QueueProgress from "./QueueProgress";
+import { useHasLargeText } from "./useHasLargeText";
 import { usePlayback } from "./usePlayback";
 import { useVoiceChoices } from "./useVoiceChoices";
 
-/** Past this text size the pickers scroll with the story, to leave it room. */
-const LARGE_TEXT_SCALE = 1.3;
 const TALL_SCREEN_HEIGHT = 700;
 
 const VoicePickers = (): ReactElement => {
   const { accent, speed } = useVoiceChoices();
+  const cell = useHasLargeText() ? styles.wholeRow : styles.halfRow;
   return (
     <View style={styles.pickers}>
-      <Picker onBrand {...accent} />
-      <Picker onBrand {...speed} />
+      <View style={cell}>
+        <Picker onBrand {...accent} />
+      </View>
+      <View style={cell}>
+        <Picker onBrand {...speed} />
+      </View>
     </View>
   );
 };
 
-/** Only the story scrolls, so the buttons stay put whatever its title's length. */
+/**
+ * Only the story scrolls, so the buttons stay put whatever its title's length. At large
+ * text the pickers scroll with it, to leave it room.
+ */
 const PlayerScreen = (): ReactElement => {
   const navigation = useNavigation();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  const hasLargeText = useFontScale() > LARGE_TEXT_SCALE;
+  const hasLargeText = useHasLargeText();
   const { problem, queue, index } = usePlayback();
   const storyView = useRef<ScrollView>(null);
   const storyId = queue.at(index)?.id;
@@ -66,12 +72,15 @@ const PlayerScreen = (): ReactElement => {
         <IconButton name="close" label={commonText.close} onPress={close} color={brand.ink} />
       </View>
       <View style={isSideways ? styles.sideways : styles.upright}>
-        <ScrollView ref={storyView} style={styles.fill} contentContainerStyle={styles.story}>
-          {problem && <ProblemBanner problem={problem} />}
-          <CurrentStory />
-          {hasLargeText && <VoicePickers />}
-        </ScrollView>
-        <View style={[styles.panel, isSideways && styles.fill, isTall && styles.tallPanel]}>
+        <View style={isSideways ? styles.half : styles.fill}>
+          <Toast />
+          <ScrollView ref={storyView} contentContainerStyle={styles.story}>
+            {problem && <ProblemBanner problem={problem} />}
+            <CurrentStory />
+            {hasLargeText && <VoicePickers />}
+          </ScrollView>
+        </View>
+        <View style={[styles.panel, isSideways && styles.half, isTall && styles.tallPanel]}>
           <View style={[styles.controls, isTall && styles.tallControls]}>
             <Controls skipSize={isTall ? 60 : 52} playSize={isTall ? 116 : 88} />
           </View>
@@ -79,7 +88,6 @@ const PlayerScreen = (): ReactElement => {
           {!hasLargeText && <VoicePickers />}
         </View>
       </View>
-      <Toast />
     </View>
   );
 };
@@ -87,6 +95,7 @@ const PlayerScreen = (): ReactElement => {
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: brand.fill },
   fill: { flex: 1 },
+  half: { width: "50%" },
   header: {
     flexDirection: "row",
     justifyContent: "space-between",
@@ -100,6 +109,8 @@ const styles = StyleSheet.create({
   tallPanel: { paddingBottom: 24, gap: 20 },
   controls: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
   tallControls: { marginBottom: 16 },
+  wholeRow: { width: "100%" },
+  halfRow: { flexGrow: 1, flexBasis: 130 },
   pickers: { flexDirection: "row", flexWrap: "wrap", gap: GAP },
 });
 

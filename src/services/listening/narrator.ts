@@ -74,7 +74,7 @@ export function createNarrator(options: NarratorOptions): Narrator {
   /** The title needs no body, so the first words wait for neither the disk nor the network. */
   function sayTitle(): void {
     const { title } = storyAt(0);
-    sayStoryText(speechChunks(title, "")[0] ?? title, () => {
+    sayStoryText(speechChunks(title, "")[0], () => {
       if (getPlayback().sentence === 0) change({ sentence: 1 });
       speaker.wait(AFTER_TITLE_MS, sayBody);
     });
