@@ -126,6 +126,11 @@ test.each([
   expect(minutesLeft({ ...at([], 0), queue, ...changes }, speed)).toBe(minutes);
 });
 
+test("the minutes count the cues, which are most of a list of headlines", () => {
+  const queue = Array(30).fill({ id: "1", title: "", wordCount: 11, summaryOnly: true });
+  expect(minutesLeft({ ...at([], 0), queue }, 1)).toBe(5);
+});
+
 test.each([
   ["2027-01-20T00:00:00-05:00", "Next."],
   ["2027-01-19T23:59:00-05:00", "Next, from Tuesday."],

@@ -132,8 +132,9 @@ export function createPlaylist(options: PlaylistOptions): Playlist {
 
     update(position) {
       if (position.queue[position.index]) return change(position);
-      const { heldFor } = playback.get();
-      enter({ ...IDLE, heldFor });
+      // All that was left has been withdrawn.
+      if (playback.get().heldFor) change(IDLE);
+      else enter(IDLE);
     },
 
     resume() {
