@@ -3,12 +3,12 @@ import "tsx/cjs";
 
 import type { ExpoConfig } from "expo/config";
 
+import { brand } from "./constants/theme";
 import { PRIVACY_MANIFEST, PURPOSE_STRINGS } from "./plugins/iosPrivacy";
 import { widgetPlugins } from "./plugins/widgetPlugins";
 import { UNUSED_PERMISSIONS } from "./plugins/unusedPermissions";
 import { cityOrExit } from "./scripts/cityOrExit";
 
-const BRAND = "#3F51A3";
 /** Both stores want a higher one with each upload. */
 const BUILD_NUMBER = 1;
 
@@ -22,7 +22,7 @@ const config: ExpoConfig = {
   scheme: "localnews",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
-  primaryColor: BRAND,
+  primaryColor: brand.fill,
   experiments: { reactCompiler: true },
   ios: {
     bundleIdentifier: appId,
@@ -45,7 +45,7 @@ const config: ExpoConfig = {
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
       monochromeImage: "./assets/adaptive-icon.png",
-      backgroundColor: BRAND,
+      backgroundColor: brand.fill,
     },
     // Without it, a reminder can come an hour late.
     permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
@@ -70,10 +70,10 @@ const config: ExpoConfig = {
         locationAlwaysPermission: false,
       },
     ],
-    ["expo-notifications", { icon: "./assets/notification-icon.png", color: BRAND }],
+    ["expo-notifications", { icon: "./assets/notification-icon.png", color: brand.fill }],
     [
       "expo-splash-screen",
-      { image: "./assets/splash.png", imageWidth: 180, backgroundColor: BRAND },
+      { image: "./assets/splash.png", imageWidth: 180, backgroundColor: brand.fill },
     ],
   ],
 };

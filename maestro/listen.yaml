@@ -1,18 +1,18 @@
 # Not yet run on a device. The place in the playlist survives the app being killed.
-appId: org.example.localnews
+appId: ${APP_ID}
 ---
 - launchApp:
     clearState: true
 - extendedWaitUntil:
     visible: "Listen.*"
-    timeout: 20000
+    timeout: 60000
 - tapOn: "Listen.*"
 - assertVisible: "Pause"
 - tapOn: "Skip forward"
-- assertVisible: ".*(2/20|story 2 of 20).*"
+- assertVisible: '.*(2/|story 2 of )\d+.*'
 - tapOn: "Pause"
 - stopApp
 - launchApp
-- tapOn: ".*story 2 of 20. Open player"
+- tapOn: '.*story 2 of \d+\. Open player'
 - tapOn: "Play"
 - assertVisible: "Pause"

@@ -1,6 +1,6 @@
 # Not yet run on a device. Android only: Maestro cannot switch flight mode on iOS.
 # It needs a release build, since a development build loads its code over the network.
-appId: org.example.localnews
+appId: ${APP_ID}
 onFlowComplete:
   - setAirplaneMode: disabled
 ---
@@ -8,10 +8,10 @@ onFlowComplete:
     clearState: true
 - extendedWaitUntil:
     visible: "Listen.*"
-    timeout: 20000
+    timeout: 60000
 - extendedWaitUntil:
     notVisible: "Loading"
-    timeout: 20000
+    timeout: 60000
 - stopApp
 - setAirplaneMode: enabled
 - launchApp

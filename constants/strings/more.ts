@@ -39,7 +39,7 @@ export const moreText = {
     },
     {
       heading: "What stays on this device",
-      text: "Settings, favourites, reminders, reports and which stories you have opened or heard. They are left out of backups, so they do not move to a new phone. Clear all data, under About, removes them.",
+      text: "Settings, favourites, reminders, reports and which stories you have opened or heard. They are left out of the phone’s backups. Clear all data, under About, removes them.",
     },
     {
       heading: "Stories and events",
