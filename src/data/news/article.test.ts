@@ -32,7 +32,7 @@ describe("pictures", () => {
     imageAlt: "A mill",
   };
   const figure = `<figure><img src="/b.jpg" alt="A barn" width="900" height="600"
-    srcset="/b.jpg 900w, /b-300x200.jpg 300w,/w,400/b.jpg 400w, /b-150x150.jpg 150w">
+    srcset="/b.jpg 900w, /b-240x160.jpg 240w,/w,270/b.jpg 270w, /b-150x150.jpg 150w">
     <figcaption>The barn</figcaption></figure><p>Photo by Ann Lee</p>
     <p>Text</p><figure><figcaption>Another</figcaption></figure>`;
 
@@ -54,7 +54,7 @@ describe("pictures", () => {
     ["it is the entry's at another size", { images: [at("b-1024x683.jpg")] }],
   ])("take their caption and thumbnail from the body's figure when %s", async (_when, more) => {
     const { story, body } = await articleOf(figure, more);
-    expect(story.thumbnailUrl).toBe(at("w,400/b.jpg"));
+    expect(story.thumbnailUrl).toBe(at("w,270/b.jpg"));
     expect(body).toMatchObject({ imageCaption: "The barn Photo by Ann Lee", imageAlt: "A barn" });
   });
 
@@ -94,7 +94,7 @@ describe("a summary", () => {
     ['It passed. <a href="/budget/">Read more</a>', {}, true],
     ['<img src="/a.jpg">', {}, true],
     ["It passed.", {}, undefined],
-    ["<table><tr><td>9</td></tr></table>", {}, undefined],
+    ["<table><tr><td>9</td><td>8</td></tr></table>", {}, undefined],
     ['<p>It passed. <a href="/budget/">Read more</a></p><p>Then it failed.</p>', {}, undefined],
     [`${"It went on. ".repeat(80)}And on…`, {}, undefined],
   ])("is told from a whole story: %#", async (html, more, summaryOnly) => {
@@ -171,7 +171,9 @@ describe("a saved story that is cleaned again", () => {
     const again = await recleanArticle(saved, context);
     expect(again.story).toEqual(saved.story);
     expect(again.body.prose).toBe(saved.body.prose);
-    expect(again.body.html.match(/Sponsored|Narrowly|Correction|id="n"/g)).toHaveLength(4);
+    expect(again.body.html.match(/class="(?:sponsored|subtitle|correction)"|id="n"/g)).toHaveLength(
+      4,
+    );
   });
 
   test("gets the present rules, and speaks nothing that was unspoken", async () => {

@@ -25,6 +25,8 @@ const MADE_TITLE_LENGTH = 120;
 const TITLE_LENGTH = 500;
 /** A longer text that trails off in a bare ellipsis was written that way. */
 const LONGEST_SUMMARY = 800;
+/** Such an excerpt is only the body's opening words. */
+const CUT_BY_WORDPRESS = /\[&(?:hellip|#8230);\]/;
 const LABELLED_CORRECTION = /^\W*(?:correction|clarification|update|editor)/i;
 
 type Text = Pick<Body, "html" | "prose" | "aside">;
@@ -58,7 +60,7 @@ function excerptOf(body: Cleaned, summary: Cleaned | undefined): string {
   const excerpt = opening(summary.prose, EXCERPT_LENGTH);
   if (!body.prose) return excerpt;
   const holdsExtras = [...body.removed, ...body.aside.split("\n")].some((piece) => {
-    const words = tidy(piece.slice(0, 30));
+    const words = tidy(piece.trim().slice(0, 30));
     return words.length > 3 && excerpt.includes(words);
   });
   return holdsExtras || isCutShort(summary) ? opening(body.prose, EXCERPT_LENGTH) : excerpt;
@@ -113,7 +115,9 @@ function reportLostWords(title: string, body: Cleaned, { onProblem }: ParseConte
 export async function toArticle(entry: Entry, context: ParseContext): Promise<Article> {
   const options = optionsFor(entry, context);
   const body = await cleanHtml(entry.html, options);
-  const summary = entry.summaryHtml ? await cleanHtml(entry.summaryHtml, options) : undefined;
+  const { summaryHtml } = entry;
+  const isNeeded = summaryHtml && !(body.prose && CUT_BY_WORDPRESS.test(summaryHtml.slice(-20)));
+  const summary = isNeeded ? await cleanHtml(summaryHtml, options) : undefined;
   const hasText = body.prose !== "" || body.aside !== "";
   const main = hasText || !summary ? body : withSummaryAsText(body, summary);
   reportLostWords(entry.title || entry.url, body, context);

@@ -1,13 +1,11 @@
 import { domainOf, hostOf, webAddress, withoutScheme } from "../network/address";
 import type { Newsroom } from "../city/city";
 import type { Attributes } from "./cleaning/readHtml";
+import { choosePictures, type PictureSize } from "./pictureSizes";
 
 const WORDPRESS_HOSTS = ["i0.wp.com", "i1.wp.com", "i2.wp.com", "files.wordpress.com"];
 const COUNTER =
   /^https?:\/\/(?:(?:pixel|stats|feeds|feedads|ads?|analytics|counter)\.|[^/]*\.doubleclick\.net\/)|\/(?:pixel|spacer|blank|beacon|1x1)\.(?:gif|png)\b|facebook\.com\/tr\b|\/avatar\//;
-
-/** A card's thumbnail is 84 points square, at three pixels to the point. */
-export const THUMBNAIL_PIXELS = 252;
 
 /** The domains that a story's pictures may come from, subdomains included. */
 export const imageDomains = (newsroom: Newsroom, storyUrl: string): string[] =>
@@ -45,17 +43,16 @@ export function pictureSource(attributes: Attributes, base: string): string | un
 
 /** The smallest copy in an `img`'s `srcset` that covers a card's thumbnail. */
 export function thumbnailSource(attributes: Attributes, base: string): string | undefined {
-  const usualAspect = Number(attributes.width) / Number(attributes.height) || 16 / 9;
+  const heightPerWidth = Number(attributes.height) / Number(attributes.width) || 0;
   // An address can hold commas, so the list is split at its widths.
   const pieces = srcsetOf(attributes).split(/\s(\d{1,5})w(?:\s?,|$)/);
-  let best: { address: string; width: number } | undefined;
+  const sizes: PictureSize[] = [];
   for (let index = 1; index < pieces.length; index += 2) {
-    const [address, width] = [pieces[index - 1], Number(pieces[index])];
-    const height = Number(/-\d+x(\d+)\.\w+$/.exec(address.slice(-20))?.[1] ?? width / usualAspect);
-    const covers = Math.min(width, height) >= THUMBNAIL_PIXELS;
-    if (covers && (!best || width < best.width)) best = { address, width };
+    const width = Number(pieces[index]);
+    sizes.push({ url: pieces[index - 1], width, height: width * heightPerWidth });
   }
-  return webAddress(best?.address, base);
+  const { thumbnail, images } = choosePictures(sizes);
+  return webAddress(thumbnail ?? images[0], base);
 }
 
 /** Gives the address to load a picture from, or nothing when its host is not the newsroom's. */
@@ -79,9 +76,14 @@ export function imageGate(
   };
 }
 
+export const isPictureFile = (address: string): boolean =>
+  /\.(?:jpe?g|png|gif|webp|avif)(?:\?|$)/i.test(address);
+
 /** The same for every size that WordPress makes of a picture, and for its copies on other hosts. */
 function stemOf(address: string): string {
   const path = address.split("?", 1)[0];
+  // Where a script serves the pictures, only the query tells them apart.
+  if (!isPictureFile(path)) return address;
   const upload = path.slice(Math.max(path.indexOf("/wp-content/"), 0));
   return upload.replace(/(?:-\d{1,5}x\d{1,5}|-scaled)(?=\.\w+$)/, "");
 }

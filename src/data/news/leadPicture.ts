@@ -1,9 +1,11 @@
 import { plainLine } from "../text/plainText";
-import { tidy } from "../text/text";
+import { shorten, tidy } from "../text/text";
 import type { CleanOptions } from "./cleaning/clean";
 import type { Picture } from "./cleaning/draft";
 import type { Entry } from "./entry";
 import { isSamePicture, isTracker, thumbnailSource } from "./images";
+
+const CAPTION_LENGTH = 1000;
 
 export type LeadPicture = {
   imageUrl?: string;
@@ -26,12 +28,13 @@ export function leadPicture(entry: Entry, pictures: Picture[], options: CleanOpt
     ? pictures.find(({ source }) => isSamePicture(source, imageUrl))
     : pictures[0];
   // The entry's caption and thumbnail are its best picture's, and no other's.
-  const { thumbnail, imageCaptionHtml = "", imageAlt = "" } = best ? entry : ({} as Partial<Entry>);
+  const { thumbnail, imageCaptionHtml = "", imageAlt = "" }: Partial<Entry> = best ? entry : {};
+  const caption = plainLine(imageCaptionHtml) || tidy(inBody?.caption ?? "");
   return {
     imageUrl,
     thumbnailUrl:
       allowed(thumbnail) ?? allowed(inBody && thumbnailSource(inBody.attributes, options.baseUrl)),
-    imageCaption: plainLine(imageCaptionHtml) || tidy(inBody?.caption ?? "") || undefined,
+    imageCaption: shorten(caption, CAPTION_LENGTH) || undefined,
     imageAlt: tidy(imageAlt) || inBody?.alt || undefined,
   };
 }

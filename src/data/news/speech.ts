@@ -13,7 +13,7 @@ const STRAY_BRACKETS = /\[(?:…|\.\.\.)?\]/g;
 
 const DOMAIN_ENDINGS = "com|org|net|gov|edu|info|news|app|us|uk|ca|io|ly|co|me|tv|fm|be|gl|gle|to";
 const ADDRESS = new RegExp(
-  `^(?:https?://(?:[^/@]*@)?(?:www\\.)?([\\w.-]+)|www\\.([\\w.-]+)|([\\w.-]+\\.(?:${DOMAIN_ENDINGS}))/)`,
+  `^(?:(?:https?|webcal)://(?:[^/@]*@)?(?:www\\.)?([\\w.-]+)|www\\.([\\w.-]+)|([\\w.-]+\\.(?:${DOMAIN_ENDINGS}))/)`,
   "i",
 );
 const FILE_NAME = /^[\w.%+-]*\w\.(pdf|docx?|xlsx?|pptx?|csv|jpe?g|png|mp[34]|zip)$/i;

@@ -1,10 +1,7 @@
-const UNEVEN_SPACE = /\s\s|[^\S ]/;
+const UNEVEN_SPACE = /\s{2,}|[^\S ]/g;
 
 /** Trims, and turns each run of white space into one space. */
-export function tidy(text: string): string {
-  const trimmed = text.trim();
-  return UNEVEN_SPACE.test(trimmed) ? trimmed.replace(/\s+/g, " ") : trimmed;
-}
+export const tidy = (text: string): string => text.trim().replace(UNEVEN_SPACE, " ");
 
 /** Whether it holds a letter or a digit, of any script, and not only marks and symbols. */
 export const hasWords = (text: string): boolean =>

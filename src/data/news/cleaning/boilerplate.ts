@@ -1,8 +1,9 @@
 // What a newsroom's site adds to a story, told by its wording and shape. Each rule asks for several
 // signs at once, since losing the newsroom's words is worse than keeping a stray line.
 import { addressKey, domainOf } from "../../network/address";
-import { hasWords } from "../../text/text";
+import { hasWords, tidy } from "../../text/text";
 import { endsInStop, type Line, type Link } from "./line";
+import { NESTED } from "./style";
 
 export type StoryIdentity = { url: string; title: string; newsroomName: string };
 
@@ -26,15 +27,17 @@ export const endsInCutMark = (text: string): boolean =>
 export function readMoreLink({ text, links }: Line, story: StoryIdentity): Link | undefined {
   const link = links[links.length - 1];
   const after = text.slice(link.offset + link.text.length);
-  if (after.length > 5 || hasWords(after) || !leadsToStory(link.href, story)) return undefined;
+  if (after.length > 5 || hasWords(after)) return undefined;
   const before = text.slice(0, link.offset).trim();
-  if (endsInCutMark(before)) return link;
   // Inside a sentence, the link's words are part of the story.
   if (before !== "" && !endsInStop(before)) return undefined;
   const label = link.text.trim().slice(0, 200);
   const pointsOn =
-    link.role === "readMore" || READ_MORE.test(label) || /(?:[→»›…]|\.\.\.)$/.test(label);
-  return pointsOn ? link : undefined;
+    endsInCutMark(before) ||
+    link.role === "readMore" ||
+    READ_MORE.test(label) ||
+    /(?:[→»›…]|\.\.\.)$/.test(label);
+  return pointsOn && leadsToStory(link.href, story) ? link : undefined;
 }
 
 const FOOTER_WORDS = /^The (?:post|article) .+ (?:appeared first|first appeared) on /;
@@ -47,7 +50,7 @@ export function isFeedFooter({ text, links }: Line, story: StoryIdentity): boole
     return named || links.some((link) => leadsToStory(link.href, story) || isHomePage(link));
   }
   // It has this shape in every language: the story's title and link, then the home page's.
-  if (links.length !== 2 || links[0].text !== story.title) return false;
+  if (links.length !== 2 || tidy(links[0].text) !== story.title) return false;
   const [title, home] = links;
   return isHomePage(home) && text.length < title.text.length + home.text.length + 50;
 }
@@ -83,7 +86,7 @@ function asksForSupport(text: string, { newsroomName }: StoryIdentity): boolean 
 }
 
 function isAppeal({ text, links, style }: Line, story: StoryIdentity): boolean {
-  if (style.nested || text.length > LONGEST_ADDED) return false;
+  if (style & NESTED || text.length > LONGEST_ADDED) return false;
   return links.some(({ href }) => GIVING_PAGE.test(href)) && asksForSupport(text, story);
 }
 
@@ -94,7 +97,7 @@ const LONE_LABEL =
 export const isAddedLine = (line: Line, story: StoryIdentity): boolean =>
   line.links.length > 0
     ? isPointer(line, story) || isAppeal(line, story)
-    : line.text.length < 40 && !line.style.nested && LONE_LABEL.test(line.text);
+    : line.text.length < 40 && !(line.style & NESTED) && LONE_LABEL.test(line.text);
 
 const STORIES_TITLE =
   /^(?:related(?: (?:posts|stories|articles|coverage))?|more (?:stories|news)|you (?:may|might) also like)\W*$/i;
@@ -111,14 +114,18 @@ export function isStoryList(lines: Line[], titleIndex: number, story: StoryIdent
     );
 }
 
-const BOX_LABEL =
-  /^\W*(?:related|more|recommended|you (?:may|might)|read (?:more|next|also)|see also|share|like this|follow us|advertisement|donate|support us|become a member|subscribe|sign up)\b[a-z ]{0,25}\W*$/i;
+const LABEL_START =
+  "related|more|recommended|you (?:may|might)|read|see|share|like|follow|advertisement|donate|" +
+  "support|become|subscribe|sign up";
+const LABEL_REST =
+  "this|story|stories|posts?|articles?|news|coverage|content|links|also|like|more|next|us|now|" +
+  "today|for you|a member";
+const BOX_LABEL = new RegExp(`^\\W*(?:${LABEL_START})(?: (?:${LABEL_REST}))*\\W*$`, "i");
 
 /** Whether a line says anything beyond its links and the label of a box, such as "Share this". */
 export function hasOwnProse({ ownText }: Line): boolean {
   const text = ownText.trim();
-  const isLabel = text.length < 50 && !text.endsWith(".") && BOX_LABEL.test(text);
-  return !isLabel && hasWords(text);
+  return hasWords(text) && !(text.length < 50 && BOX_LABEL.test(text));
 }
 
 const SIGN_UP =

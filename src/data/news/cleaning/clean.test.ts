@@ -29,6 +29,7 @@ describe("removes", () => {
     "<p>The post Budget first appeared on Courier.</p>",
     '<p>Artikeln <a href="/budget/">Budget</a> kom först på <a href="/">Courier</a>.</p>',
     '<p><em><a href="http://www.city.test/budget?utm_source=rss">Continue reading</a>.</em></p>',
+    '<p>Artikeln <a href="/budget/">&nbsp;Budget</a> kom först på <a href="/">Courier</a>.</p>',
     '<a class="more-link" href="/budget/#more-4">Weiterlesen</a>',
     '<a href="/budget/">Läs vidare →</a>',
     '<img src="https://city.test/a.gif" width="1" height="1"><img src="https://pixel.wp.com/b.gif">',
@@ -61,6 +62,9 @@ describe("shows and speaks", () => {
     ['<div id="car-share"><h2>Car share.</h2><p>Six cars come in June.</p></div>'],
     ['<div class="storm-related"><ul><li>Oak Lane.</li></ul></div>'],
     ['<div class="donations"><p>Please bring your tins today.</p></div>'],
+    ['<div class="donations"><p>Donate coats at the library</p></div>'],
+    ["<table><tr><td>Dear neighbors</td></tr><tr><td>See you soon</td></tr></table>"],
+    ["<p>Doubles went to the twins (Ann Lee/Bo Lee)</p>"],
     ['<div class="post-content has-ads"><a href="/a">The minutes.</a></div>'],
     ['<h2 class="share"><a href="/a">A fair share.</a></h2>'],
     ['<p>Ask at <a class="share-link btn" href="/a">the desk</a>.</p>'],
@@ -100,9 +104,9 @@ describe("shows and speaks", () => {
   test("the words in a page builder's codes", async () => {
     const { body } = await articleOf(
       "[et_pb_toggle title=&#8221;Is it free?&#8221;][fusion_dropcap]Y[/fusion_dropcap]es[/et_pb_toggle]" +
-        "[et_pb_text]Come early[/et_pb_text][et_pb_image src=”/a.jpg”]",
+        "[av_heading heading=’Ann’s tips’ tag=’h3′][et_pb_text]Come early[/et_pb_text][et_pb_image src=”/a.jpg”]",
     );
-    expect(body.prose).toBe("Is it free?\nYes\nCome early");
+    expect(body.prose).toBe("Is it free?\nYes\nAnn’s tips.\nCome early");
     expect(body.html).toContain('<img src="https://city.test/a.jpg"');
   });
 
@@ -142,6 +146,7 @@ describe("shows but does not speak", () => {
       "Every vote counts.",
     ],
     ['<p><a class="btn-blue" href="/t">Book</a><a class="btn" href="/m">Map</a></p>', "Book Map"],
+    ['<p><a class="donate-link" href="https://pantry.test/">Give</a></p>', "Give"],
     ['<p><a href="/a.pdf">minutes_v2.pdf</a></p>', "minutes_v2.pdf"],
     ["<p>https://video.test/watch?v=1</p>", "https://video.test/watch?v=1"],
     ["<pre><code>list[i j=2]</code></pre>", "list[i j=2]"],
@@ -155,6 +160,9 @@ describe("shows but does not speak", () => {
   test.each([
     ["At <del>six</del><s>seven</s> eight.", "At eight.", "six seven"],
     ['It cost $4<sup><a href="#n">2</a></sup> a day.', "It cost $4 a day.", "2"],
+    ['At <span style="text-decoration: line-through">six</span> eight.', "At eight.", "six"],
+    ["The mill at dawn. Photo by Ann Lee", "The mill at dawn.", "Photo by Ann Lee"],
+    ['<img src="/a.jpg">The mill (Ann Lee/Courier)', "The mill", "(Ann Lee/Courier)"],
     ["The mill at dawn. (AP Photo/Ann Lee)", "The mill at dawn.", "(AP Photo/Ann Lee)"],
   ])("a part of %s, which is still searched", async (html, prose, aside) => {
     expect((await articleOf(html)).body).toMatchObject({ prose, aside });
@@ -203,8 +211,8 @@ describe("the reader's HTML", () => {
     ],
     ["https://video.test/1", '<a href="https://video.test/1">https://video.test/1</a>'],
     [
-      '<img src="data:," data-src="/a.jpg" alt="Hall"><noscript><img src="/a.jpg"></noscript>',
-      '<img src="https://city.test/a.jpg" alt="Hall">',
+      'See <img src="data:," data-src="/a.jpg" alt="Hall"><noscript><img src="/a.jpg"></noscript>',
+      'See <img src="https://city.test/a.jpg" alt="Hall">',
     ],
     [
       '<div class="promo"><img src="/a.jpg"></div>',

@@ -5,7 +5,7 @@ import { problemText } from "@/constants/strings/problems";
 import { domainOf, safeAddress, webAddress } from "../../network/address";
 import { SourceError } from "../../network/http";
 import { escapeAttribute, escapeHtml, tidy } from "../../text/text";
-import { type ImageGate, isTracker, pictureSource } from "../images";
+import { type ImageGate, isPictureFile, isTracker, pictureSource } from "../images";
 import {
   hasOwnProse,
   isAppealBox,
@@ -18,7 +18,7 @@ import { type Link, readsAsProse, silence, textOf } from "./line";
 import { type Attributes, type HtmlHandler, readHtml } from "./readHtml";
 import { type Role, roleOf } from "./roles";
 import { withoutShortcodes } from "./shortcodes";
-import { PLAIN_STYLE, type Style, styleInside } from "./style";
+import { BORROWED, CAPTION, HEADING, PLAIN, PREFORMATTED, type Style, UNSPOKEN } from "./style";
 import { ruleFor, type TagRule } from "./tags";
 import { keptAttributes, SPACE, type Tag, writeHtml } from "./writeHtml";
 
@@ -48,7 +48,6 @@ const TABLE_PARTS = new Set(["caption", "thead", "tbody", "tfoot", "tr", "td", "
 /** A loose word in a name says nothing about a heading, a cell or a part of a sentence. */
 const BOXES = new Set(["div", "p", "ul", "ol", "li", "figure"]);
 const FOOTNOTE_MARK = /^\s*(?:\[?(?:\d{1,3}|[ivx]{1,4}|[*†‡]{1,3})\]?|↩.?)\s*$/;
-const PICTURE_FILE = /\.(?:jpe?g|png|gif|webp)(?:\?|$)/i;
 
 class Cleaner implements HtmlHandler {
   readonly draft: Draft;
@@ -58,7 +57,7 @@ class Cleaner implements HtmlHandler {
   private readonly tables: Tag[][] = [];
   /** For each open element that is being left out, whether it holds words and not code. */
   private readonly skipped: boolean[] = [];
-  private style = PLAIN_STYLE;
+  private style: Style = PLAIN;
   private link: Link | undefined;
   /** A player whose address is still to come, in a `source` inside it. */
   private awaitsSource = false;
@@ -75,7 +74,7 @@ class Cleaner implements HtmlHandler {
       skipped.push(holdsWords && skipped[skipped.length - 1]);
       return;
     }
-    const { inHeading } = this.style;
+    const inHeading = (this.style & HEADING) !== 0;
     const role = rule.removed
       ? "removed"
       : roleOf(rule, attributes, inHeading, this.options.removeClasses);
@@ -85,22 +84,19 @@ class Cleaner implements HtmlHandler {
       else if (rule.block) draft.addBreak();
       skipped.push(holdsWords);
     } else {
-      this.enter(
-        rule.name === "button" && !inHeading ? ruleFor("summary") : rule,
-        role,
-        attributes,
-      );
+      this.enter(meaningOf(rule, attributes, inHeading), role, attributes);
     }
   }
 
   text(text: string): void {
     const { skipped, draft, link, style } = this;
     if (skipped.length > 0) {
-      if (skipped[skipped.length - 1]) draft.removed.push(text);
+      // What is hidden inside a link is its label for screen readers.
+      if (skipped[skipped.length - 1] && !link) draft.removed.push(text);
     } else if (link?.isJump && text.length < 12 && FOOTNOTE_MARK.test(text)) {
-      draft.addText(text, { ...style, unspoken: true });
+      draft.addText(text, style | UNSPOKEN);
     } else {
-      if (link && !style.unspoken) link.text += text;
+      if (link && !(style & UNSPOKEN)) link.text += text;
       draft.addText(text, style);
     }
   }
@@ -111,7 +107,7 @@ class Cleaner implements HtmlHandler {
     const element = elements.pop();
     if (!element) return;
     const { rule } = element;
-    this.style = elements.length > 0 ? elements[elements.length - 1].style : PLAIN_STYLE;
+    this.style = elements.length > 0 ? elements[elements.length - 1].style : PLAIN;
     if (element.link) this.link = undefined;
     if (element.name || element.id) draft.parts.push(element);
     if (!rule.block) return;
@@ -135,16 +131,16 @@ class Cleaner implements HtmlHandler {
       firstPicture: draft.pictures.length,
       rule,
       role,
-      style: this.style,
+      style: this.style | rule.style,
       link: undefined,
     };
     if (rule.name === "a") this.startLink(element, attributes.href, parent);
     else if (rule.name === "table") this.startTable(element, attributes);
     else if (TABLE_PARTS.has(rule.name)) this.joinTable(element);
-    if (role === "caption" || role === "unspoken" || role === "verse") markTreatment(element);
+    if (role === "caption" || role === "unspoken" || role === "verse") applyTreatment(element);
 
-    element.style = styleInside(this.style, rule, role, element.link !== undefined);
-    if (element.style.unspoken && !this.style.unspoken) draft.partAsides();
+    if (rule.name === "code" && this.style & PREFORMATTED) element.style |= UNSPOKEN;
+    if (element.style & ~this.style & UNSPOKEN) draft.partAsides();
     this.style = element.style;
     elements.push(element);
     if (element.name || element.id) draft.parts.push(element);
@@ -157,8 +153,8 @@ class Cleaner implements HtmlHandler {
   private startLink(element: OpenElement, raw = "", parent?: OpenElement): void {
     const { draft, options } = this;
     const written = raw.trim();
-    const base = written.startsWith("#") ? options.url : options.baseUrl;
-    const href = this.link || written === "#" ? undefined : safeAddress(written, base);
+    const address = written[0] === "#" ? options.url.split("#", 1)[0] + written : written;
+    const href = this.link || written === "#" ? undefined : safeAddress(address, options.baseUrl);
     if (!href) {
       element.name = "";
       return;
@@ -177,6 +173,7 @@ class Cleaner implements HtmlHandler {
     else element.attributes = ` href="${escapeAttribute(href)}"`;
     this.hasJumps ||= link.isJump;
     this.link = element.link = link;
+    element.style |= BORROWED;
     draft.line.links.push(link);
   }
 
@@ -194,9 +191,13 @@ class Cleaner implements HtmlHandler {
   private endTable(table: OpenElement): void {
     const tags = this.tables.pop() ?? [];
     const lines = this.draft.lines.slice(table.firstLine);
-    const hasHeaders = tags.some(({ name }) => name === "th");
+    const count = (name: string): number => tags.filter((tag) => tag.name === name).length;
+    const hasHeaders = count("th") > 0;
+    const isOneColumn = !hasHeaders && count("td") <= count("tr");
     const isLayout =
-      table.name === "div" || (!table.style.unspoken && readsAsProse(lines, hasHeaders));
+      table.name === "div" ||
+      isOneColumn ||
+      (!(table.style & UNSPOKEN) && readsAsProse(lines, hasHeaders));
     if (isLayout) tags.forEach(flatten);
     else lines.forEach(silence);
   }
@@ -224,7 +225,7 @@ class Cleaner implements HtmlHandler {
     if (!address || isTracker(address, attributes)) return;
     const source = options.gate(address);
     if (!source) return this.addStandIn(address, newsText.pictureLink(alt || domainOf(address)));
-    const isBanner = link !== undefined && !PICTURE_FILE.test(link.href);
+    const isBanner = link !== undefined && !isPictureFile(link.href);
     const html = `<img src="${escapeAttribute(source)}" alt="${escapeAttribute(alt)}">`;
     draft.addMedia(source, html, { source, alt, attributes, isBanner, caption: "" });
   }
@@ -249,14 +250,22 @@ class Cleaner implements HtmlHandler {
   }
 }
 
+/** Two tags are used for what they are not: a button as a tab's heading, a span to strike out. */
+function meaningOf(rule: TagRule, { style }: Attributes, inHeading: boolean): TagRule {
+  if (rule.name === "button" && !inHeading) return ruleFor("summary");
+  return rule.name === "span" && style?.includes("line-through") ? ruleFor("s") : rule;
+}
+
 function flatten(tag: Tag): void {
   tag.name = "div";
   tag.attributes = "";
 }
 
-/** The class styles the element, and gives it the same treatment if it is cleaned again. */
-function markTreatment(element: OpenElement): void {
+function applyTreatment(element: OpenElement): void {
+  if (element.role !== "verse") element.style |= UNSPOKEN;
+  if (element.role === "caption") element.style |= CAPTION;
   if (element.rule.empty || element.name === "figcaption" || element.name === "caption") return;
+  // The class styles the element, and gives it the same treatment if it is cleaned again.
   element.name ||= "span";
   element.attributes += ` class="${element.role}"`;
 }

@@ -11,12 +11,13 @@ const WHOLE = new RegExp(
   `^(?:(?:file|staff|courtesy|contributed|submitted) ${PICTURE}\\.?$|${PICTURE} credits?:|© ?\\d{4})`,
   "i",
 );
-const NAME_AND_OUTLET = /^[^\s/]+(?: [^\s/]+){1,4} ?\/ ?[^/]+$/;
+const NAME_AND_OUTLET = /^[A-ZÀ-Þ][^\s/\d]*(?: [^\s/\d]+){1,4} ?\/ ?[^/\d][^/]*$/;
 /** The only words that a credit writes in lower case. */
 const LINKING_WORDS = new Set(
-  "of the and for via by from on de la van von staff file photo courtesy used with permission".split(
-    " ",
-  ),
+  (
+    "of the and for via by from on de la van von staff file photo courtesy used with permission " +
+    "family author artist city town"
+  ).split(" "),
 );
 
 const namesOnly = (text: string): boolean =>
@@ -25,13 +26,13 @@ const namesOnly = (text: string): boolean =>
     return !ordinary || LINKING_WORDS.has(ordinary[1]);
   });
 
-function isCredit(text: string, slashIsEnough: boolean): boolean {
+/** "Ann Lee/The Courier" is a credit only where one is `expected`: in brackets, or under a picture. */
+function isCredit(text: string, expected: boolean): boolean {
+  if (text.length > LONGEST_CREDIT || (text[0] >= "a" && text[0] <= "z" && !expected)) return false;
   if (WHOLE.test(text)) return true;
   const leadIn = LEAD_IN.exec(text);
   if (leadIn) return namesOnly(text.slice(leadIn[0].length));
-  return (
-    slashIsEnough && /^[A-ZÀ-Þ]\D+$/.test(text) && NAME_AND_OUTLET.test(text) && namesOnly(text)
-  );
+  return expected && NAME_AND_OUTLET.test(text) && namesOnly(text);
 }
 
 /**
@@ -40,14 +41,16 @@ function isCredit(text: string, slashIsEnough: boolean): boolean {
  */
 export function creditStart(text: string, afterPicture: boolean): number {
   const closer = text[text.length - 1];
-  if (closer === ")" || closer === "]") {
-    const start = text.lastIndexOf(closer === ")" ? "(" : "[");
+  const bracket =
+    closer === ")" || closer === "]" ? text.lastIndexOf(closer === ")" ? "(" : "[") : -1;
+  if (bracket >= 0) {
     const standsApart =
-      start === 0 || /[.!?]["”’]? $/.test(text.slice(Math.max(start - 3, 0), start));
-    const fits = start >= 0 && standsApart && text.length - start < LONGEST_CREDIT;
-    if (fits && isCredit(text.slice(start + 1, -1), true)) return start;
+      bracket === 0 ||
+      afterPicture ||
+      /[.!?]["”’]? $/.test(text.slice(Math.max(bracket - 3, 0), bracket));
+    if (standsApart && isCredit(text.slice(bracket + 1, -1), true)) return bracket;
   }
-  // A line that starts in lower case carries a sentence on.
-  const mayBe = text.length < LONGEST_CREDIT && !(text[0] >= "a" && text[0] <= "z");
-  return mayBe && isCredit(text, afterPicture) ? 0 : -1;
+  if (isCredit(text, afterPicture)) return 0;
+  const stop = text.lastIndexOf(". Photo");
+  return stop >= 0 && isCredit(text.slice(stop + 2), false) ? stop + 2 : -1;
 }

@@ -1,12 +1,13 @@
 // A story as it is being cleaned: the parts of its HTML, its lines and its pictures, in order.
 // What turns out to be furniture is taken back from the end.
 import { webAddress } from "../../network/address";
-import { escapeAttribute, escapeHtml, hasWords, tidy } from "../../text/text";
+import { escapeAttribute, escapeHtml, hasWords } from "../../text/text";
 import { isAddedLine, isFeedFooter, readMoreLink, type StoryIdentity } from "./boilerplate";
 import { creditStart } from "./credits";
-import { emptyLine, type Line, silence } from "./line";
+import { collapseSpaces, emptyLine, type Line, silence } from "./line";
 import type { Attributes } from "./readHtml";
-import type { Style } from "./style";
+import type { Role } from "./roles";
+import { BOLD, BORROWED, CAPTION, PREFORMATTED, type Style, UNSPOKEN } from "./style";
 import { BREAK, type Part, RULE, SPACE } from "./writeHtml";
 
 export type Picture = {
@@ -24,6 +25,8 @@ export type Mark = { firstPart: number; firstLine: number; firstPicture: number 
 
 const ADDRESS_OR_FILE = /^(?:https?:\/\/\S+|\S+\.(?:pdf|docx?|xlsx?|pptx?|jpe?g|png|mp[34]|zip))$/i;
 
+const BUTTON_ROLES = new Set<Role>(["button", "appeal", "furniture"]);
+
 export class Draft {
   readonly parts: Part[] = [];
   readonly lines: Line[] = [];
@@ -34,6 +37,7 @@ export class Draft {
   leadsOn = false;
   /** The last picture or embed, while nothing but its caption has followed it. */
   private media?: { address: string; picture?: Picture };
+  private wordsSinceMedia = false;
 
   constructor(private readonly story: StoryIdentity) {}
 
@@ -41,18 +45,19 @@ export class Draft {
     const { line, parts } = this;
     const words = text.trim();
     if (words === "") {
-      if (style.preformatted) parts.push(text);
+      if (style & PREFORMATTED) parts.push(text);
       if (this.isLineEmpty()) return;
-      if (!style.preformatted) parts.push(SPACE);
+      if (!(style & PREFORMATTED)) parts.push(SPACE);
     } else {
-      const isAddress = !style.borrowed && words.startsWith("http") && !/\s/.test(words);
+      const isAddress = !(style & BORROWED) && words.startsWith("http") && !/\s/.test(words);
       parts.push(isAddress ? linkedAddress(text) : escapeHtml(text));
-      line.isBold &&= style.bold;
+      line.isBold &&= (style & BOLD) !== 0;
       line.style = style;
+      this.wordsSinceMedia = true;
     }
-    if (style.unspoken) line.aside += text;
+    if (style & UNSPOKEN) line.aside += text;
     else line.text += text;
-    if (!style.borrowed) line.ownText += text;
+    if (!(style & BORROWED)) line.ownText += text;
   }
 
   /** Keeps two unspoken pieces of one line from running together. */
@@ -62,7 +67,8 @@ export class Draft {
 
   addMedia(address: string, html: string, picture?: Picture): void {
     // A lazy loader repeats its picture for browsers that run no scripts.
-    if (address === this.media?.address && this.line.text.trim() === "") return;
+    if (address === this.media?.address && !this.wordsSinceMedia) return;
+    this.wordsSinceMedia = false;
     this.media = { address, picture };
     if (picture) this.pictures.push(picture);
     this.parts.push(html);
@@ -107,7 +113,7 @@ export class Draft {
   takeBackLine(): void {
     const [line] = this.lines.splice(-1);
     this.removed.push(line.text);
-    this.blank(line.firstPart);
+    this.blank(line.firstPart, line.endPart);
   }
 
   private isLineEmpty(): boolean {
@@ -115,8 +121,8 @@ export class Draft {
     return text === "" && aside === "" && !hasMedia;
   }
 
-  private blank(firstPart: number): void {
-    for (let index = firstPart; index < this.parts.length; index++) {
+  private blank(firstPart: number, endPart = this.parts.length): void {
+    for (let index = firstPart; index < endPart; index++) {
       if (typeof this.parts[index] === "string") this.parts[index] = "";
     }
   }
@@ -130,8 +136,8 @@ export class Draft {
       this.blank(onward.firstPart);
       this.leadsOn = true;
     }
-    line.text = tidy(line.text);
-    if (line.aside !== "") line.aside = tidy(line.aside);
+    line.text = collapseSpaces(line.text);
+    if (line.aside !== "") line.aside = collapseSpaces(line.aside);
     if (line.text === "") return line.aside !== "" || line.hasMedia;
     if (!line.hasMedia && isFeedFooter(line, this.story)) return false;
     if (!line.hasMedia && isAddedLine(line, this.story)) {
@@ -151,13 +157,14 @@ export class Draft {
     line.text = text.slice(start);
     silence(line);
     line.text = text.slice(0, start).trimEnd();
-    line.style = { ...line.style, inCaption: start === 0 };
+    if (start === 0) line.style |= CAPTION;
   }
 
   private keep(line: Line): void {
+    line.endPart = this.parts.length;
     this.lines.push(line);
     const picture = this.media?.picture;
-    if (line.text !== "" || (line.aside !== "" && !line.style.inCaption)) this.media = undefined;
+    if (line.text !== "" || (line.aside !== "" && !(line.style & CAPTION))) this.media = undefined;
     else if (picture && line.aside !== "") picture.caption += ` ${line.aside}`;
   }
 }
@@ -175,5 +182,5 @@ function isUnspoken({ text, ownText, links }: Line): boolean {
   const first = links[0];
   // Such a footnote starts with its number, which links back to the reference.
   if (first.isJump && first.offset === 0 && first.text === "") return /#[\w-]*ref/.test(first.href);
-  return links.every(({ role }) => role === "button") && !hasWords(ownText);
+  return links.every(({ role }) => BUTTON_ROLES.has(role)) && !hasWords(ownText);
 }

@@ -1,5 +1,5 @@
 import type { Role } from "./roles";
-import { PLAIN_STYLE, type Style } from "./style";
+import { HEADING, PLAIN, type Style } from "./style";
 
 export type Link = {
   href: string;
@@ -22,6 +22,7 @@ export type Line = {
   ownText: string;
   links: Link[];
   firstPart: number;
+  endPart: number;
   /** It holds a picture, or the link that stands in for an embed. */
   hasMedia: boolean;
   /** That of its last words. */
@@ -40,12 +41,24 @@ export const emptyLine = (firstPart: number): Line => ({
   ownText: "",
   links: [],
   firstPart,
+  endPart: firstPart,
   hasMedia: false,
-  style: PLAIN_STYLE,
+  style: PLAIN,
   isBold: true,
   needsStop: false,
   afterBreak: false,
 });
+
+const OTHER_SPACES = ["\n", "\u00a0", "\t", "\r"];
+
+/** `tidy` for the white space of HTML alone. On Hermes it takes a fifth of the time. */
+export function collapseSpaces(text: string): string {
+  let even = text.trim();
+  for (let index = 0; index < OTHER_SPACES.length; index++) {
+    if (even.includes(OTHER_SPACES[index])) even = even.split(OTHER_SPACES[index]).join(" ");
+  }
+  return even.includes("  ") ? even.replace(/ {2,}/g, " ") : even;
+}
 
 /** Keeps a line shown and searched, but no longer spoken. */
 export function silence(line: Line): void {
@@ -88,7 +101,7 @@ export function readsAsProse(lines: Line[], hasHeaders: boolean): boolean {
     // Under column headers a sentence is still data, and only whole paragraphs are not.
     const isSentence = !hasHeaders && endsInStop(text) && text.split(" ", 4).length > 3;
     balance +=
-      style.inHeading || isSentence || text.length > PARAGRAPH_LENGTH ? text.length : -text.length;
+      style & HEADING || isSentence || text.length > PARAGRAPH_LENGTH ? text.length : -text.length;
   }
   return balance >= 0;
 }

@@ -4,29 +4,34 @@
 const BUILDER = /^(?:et_pb|vc|fusion|av|ux|tdc?|su)_/;
 const INSIDE_A_SENTENCE = /dropcap|highlight|tooltip/;
 const HOLDS_CODE = /^(?:vc_raw_(?:html|js)|fusion_code)$/;
-/** A code, or a code sample, in which brackets are the text. */
-const CODE = /\[(\/?)([a-z][\w-]*)(\s[^[\]]*)?\]|<(pre|code)\b[^]*?(?:<\/\4>|$)/g;
-/** WordPress curls the quotes around a setting. */
-const QUOTE = /&#82(?:20|21|43);|&quot;|[“”″]/g;
-
-const setting = (settings: string, names: string): string | undefined =>
-  new RegExp(`\\s(?:${names})="([^"]+)"`).exec(settings)?.[1];
+/** A code, or either end of a code sample, in which brackets are the text. */
+const CODE = /\[(\/?)([a-z][\w-]*)(\s[^[\]]*)?\]|<\/?(?:pre|code)\b/g;
+/** WordPress curls the quotes around a setting, so one ends only where the next begins. */
+const QUOTE = `(?:&#82(?:1[67]|2[01]|4[23]);|&quot;|["'“”‘’″′])`;
+const setting = (names: string): RegExp =>
+  new RegExp(`\\s(?:${names})=${QUOTE}(.{0,500}?)${QUOTE}(?=\\s[\\w-]+=|\\s?/?$)`);
+const HEADING = setting("title|heading|text");
+const SOURCE = setting("src|link|mp3|mp4");
 
 /** The heading, picture or player that a code holds in its settings. */
-function contentOf(name: string, curled: string): string {
-  const settings = curled.replace(QUOTE, '"');
-  const heading = BUILDER.test(name) && setting(settings, "title|heading|text");
-  if (heading) return `<h3>${heading}</h3>`;
-  const source = setting(settings, "src|link|mp3|mp4");
-  if (source && /audio|video/.test(name)) return `<embed src="${source}">`;
-  return source && name.endsWith("image") ? `<img src="${source}">` : "";
+function contentOf(name: string, settings: string): string {
+  if (/audio|video|image$/.test(name)) {
+    const source = SOURCE.exec(settings)?.[1];
+    const tag = name.endsWith("image") ? "img" : "embed";
+    return source ? `<${tag} src="${source.replace(/"/g, "%22")}">` : "";
+  }
+  const heading =
+    BUILDER.test(name) && !INSIDE_A_SENTENCE.test(name) && HEADING.exec(settings)?.[1];
+  return heading ? `<h3>${heading}</h3>` : "";
 }
 
 export function withoutShortcodes(html: string): string {
   if (!html.includes("[")) return html;
   const opened = new Set(["embed"]);
+  let inSample = false;
   return html.replace(CODE, (whole, slash: string, name?: string, settings = "") => {
-    if (!name) return whole;
+    if (!name) inSample = whole[1] !== "/";
+    if (!name || inSample) return whole;
     if (HOLDS_CODE.test(name)) return `<${slash}template>`;
     const fromBuilder = BUILDER.test(name);
     if (/^\s+[\w-]+=\S/.test(settings)) opened.add(name);

@@ -1,4 +1,14 @@
 // The reader's allow-list. A tag that is not named here is dropped and its content kept.
+import {
+  BOLD,
+  BORROWED,
+  HEADING,
+  NESTED,
+  PLAIN,
+  PREFORMATTED,
+  type Style,
+  UNSPOKEN,
+} from "./style";
 
 export type TagRule = {
   name: string;
@@ -10,14 +20,15 @@ export type TagRule = {
   empty: boolean;
   /** Its text needs a spoken full stop. */
   stop: boolean;
-  /** Its text is shown and searched, but not spoken. */
-  unspoken: boolean;
+  style: Style;
   /** It goes with all that it holds, none of which is a story's words. */
   removed: boolean;
   /** A player or frame, which becomes a link to what it would have shown. */
   embed: boolean;
   /** The elements that it ends, when their end tags were left out. */
   ends: string[];
+  /** Finds where its content ends, when that is not HTML. */
+  rawText: RegExp | undefined;
 };
 
 const wrapper = (name: string): TagRule => ({
@@ -26,10 +37,11 @@ const wrapper = (name: string): TagRule => ({
   block: false,
   empty: false,
   stop: false,
-  unspoken: false,
+  style: PLAIN,
   removed: false,
   embed: false,
   ends: [],
+  rawText: undefined,
 });
 
 const rules = new Map<string, TagRule>();
@@ -42,20 +54,25 @@ function allow(names: string, rule: Partial<TagRule> = {}): void {
   for (const name of names.split(" ")) know(name, { as: name, ...rule });
 }
 
+const upToEndTag = (name: string): RegExp => new RegExp(`(?=</${name}[\\s/>])`, "gi");
+
 const BLOCK = { block: true, ends: ["p"] };
-const HEADING = { block: true, stop: true, ends: "p h1 h2 h3 h4 h5 h6".split(" ") };
+const TITLE = { block: true, stop: true, style: HEADING, ends: "p h1 h2 h3 h4 h5 h6".split(" ") };
 const IN_CELL = ["p", "td", "th"];
 
-allow("strong em b i u sub sup code mark small cite q abbr");
+allow("strong b", { style: BOLD });
+allow("em i u sub sup code mark small cite q abbr");
 allow("a", { ends: ["a"] });
-allow("s del", { unspoken: true });
-allow("strike", { as: "s", unspoken: true });
-allow("p blockquote ul ol dl figure pre table figcaption caption", BLOCK);
-allow("h2 h3 h4 h5 h6", HEADING);
+allow("s del", { style: UNSPOKEN });
+allow("strike", { as: "s", style: UNSPOKEN });
+allow("p ul ol dl figure figcaption caption", BLOCK);
+allow("blockquote table", { ...BLOCK, style: NESTED });
+allow("pre", { ...BLOCK, style: PREFORMATTED });
+allow("h2 h3 h4 h5 h6", TITLE);
 // The story's title is the page's only first-level heading.
-allow("h1", { ...HEADING, as: "h2" });
-allow("summary legend", { ...HEADING, as: "h4" });
-allow("li", { block: true, stop: true, ends: ["p", "li"] });
+allow("h1", { ...TITLE, as: "h2" });
+allow("summary legend", { ...TITLE, as: "h4" });
+allow("li", { block: true, stop: true, style: NESTED, ends: ["p", "li"] });
 allow("dt dd", { block: true, stop: true, ends: ["p", "dt", "dd"] });
 allow("td th", { block: true, ends: IN_CELL });
 allow("tr", { block: true, ends: [...IN_CELL, "tr"] });
@@ -66,15 +83,18 @@ allow("div section article aside header footer main center address details field
 });
 allow("br", { empty: true });
 allow("hr", { ...BLOCK, empty: true });
-know("span font ins time button");
-know("noscript rt", { unspoken: true });
+know("span font ins button");
+know("time", { style: BORROWED });
+know("noscript rt", { style: UNSPOKEN });
 know("img area base col input link meta param source track wbr", { empty: true });
-know("iframe video audio object", { embed: true });
+know("video audio object", { embed: true });
+know("iframe", { embed: true, rawText: upToEndTag("iframe") });
 know("embed", { embed: true, empty: true });
 know("form nav dialog", { ...BLOCK, removed: true });
-know("script style select textarea svg template canvas head title map noembed noframes", {
-  removed: true,
-});
+know("select svg template canvas head map", { removed: true });
+for (const name of ["script", "style", "textarea", "title", "noembed", "noframes"]) {
+  know(name, { removed: true, rawText: upToEndTag(name) });
+}
 
 export function ruleFor(name: string): TagRule {
   return rules.get(name) ?? rules.get(name.toLowerCase()) ?? wrapper(name.toLowerCase());
