@@ -101,6 +101,8 @@ const commands = {
     const chosen = args.join(" ").match(/(?:^| )(?:--port|-p)[ =](\d+)/)?.[1];
     const port = chosen ?? process.env.RCT_METRO_PORT ?? "8081";
     console.log(`Open http://localhost:${port} in a browser once Metro is waiting.`);
+    // With no terminal there is no menu to open Expo's desktop debugger from, so skip its download.
+    if (!process.stdout.isTTY) process.env.EXPO_UNSTABLE_HEADLESS ??= "1";
     expo("start", ...(chosen ? [] : ["--port", port]), ...args);
   },
 
