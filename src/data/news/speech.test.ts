@@ -31,6 +31,7 @@ test.each([
   ["See https://www.city.test:8443/a?b=1&c=2, then call.", "See city.test, then call."],
   ["Go to bit.ly/3xYz.", "Go to bit.ly."],
   ["Tickets (www.hall.test/buy) cost $5.", "Tickets (hall.test) cost $5."],
+  ["Open http://localhost/admin first.", "Open localhost first."],
   ["Info:http://hall.test/a", "Info:hall.test"],
   ["Snow! pic.twitter.com/Ab1", "Snow!"],
   ["Read 2027-plan_v2.pdf first.", "Read PDF first."],

@@ -17,8 +17,8 @@ const ADDRESS = new RegExp(
   "i",
 );
 const FILE_NAME = /^[\w.%+-]*\w\.(pdf|docx?|xlsx?|pptx?|csv|jpe?g|png|mp[34]|zip)$/i;
-/** A word with a dot inside it, which is all that can be an address or a file's name. */
-const DOTTED_WORD = /(^|[\s([“‘"<—])([^\s([“‘"<—.]+\.[^\s—]*[^\s—.,;:!?)\]”’">…])/g;
+/** A word with a dot or "://" inside it, which is all that can be an address or a file's name. */
+const DOTTED_WORD = /(^|[\s([“‘"<—])([^\s([“‘"<—.]+(?:\.|:\/\/)[^\s—]*[^\s—.,;:!?)\]”’">…])/g;
 
 /** An address is said as its bare host, and a file's name as its kind. */
 function sayDottedWord(word: string): string {
