@@ -52,8 +52,6 @@ export function precipitationOf(hours: Period[]): Precipitation {
 export const precipitationOfDay = ({ code, maxC, snowCm }: DayForecast): Precipitation =>
   (snowCm ?? 0) > 0 ? "snow" : fallsIn({ code, tempC: maxC });
 
-export const isSnowy = (day: DayForecast): boolean => precipitationOfDay(day) === "snow";
-
 export const MISSING = "–";
 
 export function formatTemperature(celsius: number | null, units: Units): string {
