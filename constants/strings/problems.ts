@@ -26,9 +26,4 @@ export const problemText = {
   emptyStory: "it has no title and no text",
   longStory: (limit: number): string => `its HTML is longer than ${limit} characters`,
   deepStory: (limit: number): string => `its HTML is nested more than ${limit} deep`,
-  noStart: "it has no readable start",
-  manyOccurrences: (limit: number): string => `it repeats more than ${limit} times in five weeks`,
-  endlessRule: "its repeat rule takes too long to follow",
-  manyEvents: (limit: number): string => `It has more than ${limit} events in five weeks`,
-  emptyCalendar: "The reply is empty, though coming events are saved",
 };

@@ -5,7 +5,6 @@ import type { Database, Store } from "@/src/storage/database";
 
 import { type Observable, observable } from "../app/observable";
 import type { CalendarFactory } from "./calendarRefresh";
-import { isFresh } from "./job";
 import { type Failure, runSource } from "./runSource";
 import { type Source, sourcesOf, type Topic } from "./sources";
 
@@ -90,8 +89,7 @@ export function createRefresher(options: RefresherOptions): Refresher {
   async function isDue(source: Source, store: Store, trigger: Trigger): Promise<boolean> {
     if (statusOf(source).failure) return true;
     const check = { store, now: now(), background: trigger === "background" };
-    if (source.isDue) return source.isDue(check).catch(() => true);
-    return !isFresh(await source.fetchedAt?.(store).catch(() => ""), now(), source.maxAgeMs ?? 0);
+    return source.isDue(check).catch(() => true);
   }
 
   /** Whether the running refresh is not enough: it began too early, or is the frugal kind. */

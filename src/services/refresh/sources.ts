@@ -3,7 +3,6 @@ import { jsonOf } from "@/src/data/network/http";
 import { MINUTE_MS } from "@/src/data/time/days";
 import { forecastUrl, readForecast } from "@/src/data/weather/openMeteo";
 import { REFRESH_AFTER_MS } from "@/src/data/weather/snapshot";
-import type { Store } from "@/src/storage/database";
 import { newsSlot } from "@/src/storage/news";
 import { weatherSlot } from "@/src/storage/weather";
 
@@ -21,9 +20,7 @@ export type Source = {
   name: string;
   topic: Topic;
   /** Whether a refresh that nobody asked for should fetch it. */
-  isDue?(check: DueCheck): Promise<boolean>;
-  maxAgeMs?: number;
-  fetchedAt?(store: Store): Promise<string | undefined>;
+  isDue(check: DueCheck): Promise<boolean>;
   refresh(job: Job): Promise<void>;
 };
 
