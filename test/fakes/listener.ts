@@ -43,7 +43,7 @@ export const offline: Fetch = () => Promise.reject(new Error("Offline"));
 export const stalled: Fetch = () => new Promise(() => undefined);
 
 /** Starts a process. `kill` ends it without warning: nothing more is written or said. */
-export function launch(phone: Phone) {
+export function launch(phone: Phone, { restores = true } = {}) {
   const { city = testCity } = phone;
   let isAlive = true;
   const keysRead: string[] = [];
@@ -99,7 +99,7 @@ export function launch(phone: Phone) {
     },
   });
   const playback = service.playlist.playback.get;
-  void service.restorePosition();
+  if (restores) void service.restorePosition();
 
   /** Lets the voice end what it is saying, and waits for its next words or for the end. */
   async function hearOne(milliseconds?: number): Promise<void> {

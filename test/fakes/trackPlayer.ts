@@ -76,7 +76,7 @@ function play(): void {
   }
   if (player.taskRunning || !playbackService) return;
   player.taskRunning = true;
-  void playbackService()().then(() => (player.taskRunning = false));
+  void playbackService()().then(() => setTimeout(() => (player.taskRunning = false), 5));
 }
 
 const TrackPlayer = {

@@ -96,6 +96,16 @@ describe("a refresh", () => {
     expect(drawn(update(position, saved, heard))).toBe(queue);
   });
 
+  test("keeps a trimmed story even when a later withdrawal makes the index short", () => {
+    const trimmed = update(at([201], 0, { list: undefined }), range(1, 200), [], false);
+    expect(drawn(update(trimmed, range(2, 200), [], false))).toBe("[201]");
+  });
+
+  test("keeps an undated story of the first release's, which may have come from Search", () => {
+    const position = { ...STORY_START, queue: [{ id: "9", title: "Found" }], index: 0 };
+    expect(drawn(update(position, [1], [], false))).toBe("[9]");
+  });
+
   test("moves a pause on from a withdrawn story, to the start of the next", () => {
     const position = update(at(range(1, 5), 0), range(2, 6), [], false);
     expect([drawn(position), position.sentence]).toEqual(["[2] 3 4 5 6", 0]);
@@ -106,7 +116,7 @@ test.each([
   ["moved", ["Title", "New.", "One.", "The pool opens in May."], 3],
   ["reworded", ["Title", "The pool opens in June.", "One.", "Two."], 1],
   ["repeated", ["Title", "The pool opens in May.", "A.", "B.", "C.", "The pool opens in May."], 1],
-  ["cut", ["Title", "One.", "Two.", "Three."], 2],
+  ["cut", ["Title", "The end is near.", "Two.", "Three."], 2],
   ["cut with all after it", ["Title", "One."], 1],
   ["made the title", ["The pool opens in May.", "One.", "Two."], 2],
 ])("the listener's sentence is found when it was %s", (_, chunks, sentence) => {

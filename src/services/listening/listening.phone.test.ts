@@ -172,6 +172,11 @@ describe("a call", () => {
     expect([state(), engine.saying()]).toEqual(["paused", undefined]);
   });
 
+  test("that ends does not undo a permanent loss of the audio", async () => {
+    await run(listenToAll, () => duck(true, true), player.endCall);
+    expect([state(), engine.saying()]).toEqual(["paused", undefined]);
+  });
+
   testOnAndroid("is not spoken over by Play, and resumes if it was the cause", async () => {
     await run(listenToAll, player.startCall, commands.play);
     expect([state(), engine.saying(), player.playing]).toEqual(["paused", undefined, false]);
@@ -194,7 +199,7 @@ describe("the media session", () => {
     silence();
     await wait(minutes * MINUTE_MS - 1);
     expect([player.tracks.length, player.taskRunning]).toEqual([1, !isIos]);
-    await wait(1);
+    await wait(10);
     expect([player.tracks.length, player.taskRunning]).toEqual([isIos ? 1 : 0, false]);
     expect(state()).toBe(kept);
     await run(commands.play);

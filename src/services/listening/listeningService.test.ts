@@ -126,6 +126,20 @@ describe("like radio", () => {
     expect(["ended", "idle"]).toContain(app.playback().state);
   });
 
+  test("a change of voice during the cues does not go back into the story", async () => {
+    await save([story(1, { summaryOnly: true })]);
+    await listenUntil("There is more on the website.");
+    await run(app.playlist.restartSentence);
+    expect(app.saying()).toBe("There is more on the website.");
+  });
+
+  test("skip back after the end plays the last story again", async () => {
+    await save(stories(2));
+    await listenUntil();
+    await run(app.commands.previous);
+    expect(app.saying()).toBe("Story 2");
+  });
+
   test("the cue is not counted in the five seconds", async () => {
     await save(stories(2));
     await listenUntil("Next.");
@@ -220,6 +234,23 @@ describe("what is played", () => {
     await app.listenFrom(story(2));
     await run(app.commands.pause, () => save(stories(1)));
     expect(app.playback().state).toBe("idle");
+  });
+
+  test("a preview outlasts the withdrawal of the paused story", async () => {
+    await save(stories(2));
+    await app.listenFrom(story(2));
+    await run(
+      () => app.playlist.preview("A sample", jest.fn()),
+      () => save(stories(1)),
+    );
+    expect([app.playback().state, app.saying()]).toEqual(["idle", "A sample"]);
+  });
+
+  test("nothing starts if the data is cleared while Listen is reading it", async () => {
+    await save(stories(2));
+    await Promise.all([app.listenFrom(story(1)), app.database.wipe()]);
+    await pass();
+    expect([app.voice.said, phone.disk.size]).toEqual([[], 0]);
   });
 });
 
@@ -349,6 +380,15 @@ describe("a failure", () => {
     expect(app.saying()).toBe("Story 4");
   });
 
+  test("is forgotten after a story that is only a title", async () => {
+    await save(stories(3), { 2: "" });
+    await listenUntil("Story 1");
+    await run(() => app.voice.current.onError("voice"));
+    await app.hearUntil("Story 3");
+    await run(() => app.voice.current.onError("voice"));
+    expect([app.playback().problem, count()]).toEqual(["voice", "3/3"]);
+  });
+
   test("to load the last story says so, and keeps the place", async () => {
     await app.listenFrom(unloadable, [unloadable]);
     await app.hearUntil();
@@ -405,7 +445,7 @@ describe("the listen link", () => {
     await listenUntil("Ending of 2.");
     app.kill();
     phone.fetch = stalled;
-    app = launch(phone);
+    app = launch(phone, { restores: false });
     await run(app.listenToLatest);
     expect([app.voice.said, count()]).toEqual([["Ending of 2."], "2/3"]);
   });
@@ -416,6 +456,22 @@ describe("the listen link", () => {
     await app.listenToLatest();
     await pass();
     expect([app.voice.said, count()]).toEqual([["Story 3"], "1/1"]);
+  });
+
+  test("starts with the first news, while the refresh goes on", async () => {
+    phone.fetch = stalled;
+    await run(app.listenToLatest, () => save(stories(1)));
+    expect(app.voice.said).toEqual(["Story 1"]);
+  });
+
+  test("names the story of a paused second hearing after saying that nothing is new", async () => {
+    await save(stories(1));
+    await listenUntil();
+    await listenUntil("Ending of 1.");
+    await relaunch();
+    await app.listenToLatest();
+    await app.hearUntil("Ending of 1.");
+    expect(app.voice.said.slice(1)).toEqual(["Story 1", "Ending of 1."]);
   });
 
   test("holds the session for five seconds at most, then says that nothing is new", async () => {
