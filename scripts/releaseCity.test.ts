@@ -33,6 +33,13 @@ test.each(["", "newton"])("with CITY=%s, a release holds the recorded city", (na
   expect(loadReleaseCity(root, "ios", named)).toEqual(loadCity("newton"));
 });
 
+test("a CITY that differs from the recorded one is refused", () => {
+  recordCity(root, "ios", cityFolder("newton"));
+  expect(() => loadReleaseCity(root, "ios", "sample")).toThrow(
+    /generated for .*newton, but CITY is sample/,
+  );
+});
+
 test("before a project is generated, CITY decides", () => {
   expect(loadReleaseCity(root, "ios", "newton")).toEqual(loadCity("newton"));
   expect(() => loadReleaseCity(root, "ios", "sample")).toThrow("development server");
@@ -43,6 +50,7 @@ test.each([
   { serviceRequests: { url: "/sample/311" } },
   { calendars: [{ name: "Parks", kind: "ical", source: "community", url: "/parks.ics" }] },
   { newsroom: { name: "Courier", kind: "feed", url: "http://127.0.0.1/feed" } },
+  { newsroom: { name: "Courier", kind: "feed", url: "https://a.test/feed", newsletterUrl: "/n" } },
 ])("one local address is enough to refuse a city: %j", (change) => {
   const real = JSON.parse(fs.readFileSync(path.join(cityFolder("newton"), "city.json"), "utf8"));
   const folder = path.join(root, "our town");

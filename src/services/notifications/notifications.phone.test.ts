@@ -29,6 +29,7 @@ import { scheduler } from "./scheduler";
 const settings = () => database.open().read(settingsSlot);
 const pendingTimes = () => [...system.pending.values()].map(({ trigger }) => trigger.date);
 
+const notice = (id, at) => ({ id, at, channel: "reminder", title: id, body: "", link: "events" });
 const planOf = (notifications) => ({ notifications, isStillWanted: () => false });
 const { signal } = new AbortController();
 
@@ -129,10 +130,35 @@ test("allowing exact alarms makes the pending ones exact on return", async () =>
 });
 
 test("one that has moved into the past leaves no alarm behind, and costs the others nothing", async () => {
-  const notice = (id, at) => ({ id, at, channel: "reminder", title: id, body: "", link: "events" });
   await reconcile(planOf([notice("a", NOW + HOUR_MS)]), scheduler, signal);
   await reconcile(planOf([notice("a", NOW - 1), notice("b", NOW + HOUR_MS)]), scheduler, signal);
   expect([...system.alarms.keys()]).toEqual(["b"]);
+});
+
+test("new words replace the old, at the same time", async () => {
+  const first = notice("a", NOW + HOUR_MS);
+  await reconcile(planOf([first]), scheduler, signal);
+  await reconcile(planOf([{ ...first, body: "Moved to Room 2" }]), scheduler, signal);
+  expect(system.pending.get("a").content.body).toBe("Moved to Room 2");
+});
+
+test("one that is overdue but still wanted keeps its alarm", async () => {
+  await reconcile(planOf([notice("a", NOW + 1), notice("b", NOW + 1)]), scheduler, signal);
+  await reconcile({ notifications: [], isStillWanted: ({ id }) => id === "a" }, scheduler, signal);
+  expect([...system.alarms.keys()]).toEqual(["a"]);
+});
+
+test("nothing is scheduled once Clear all data has begun", async () => {
+  const clearing = new AbortController();
+  clearing.abort();
+  await reconcile(planOf([notice("a", NOW + HOUR_MS)]), scheduler, clearing.signal);
+  expect(system.alarms.size).toBe(0);
+});
+
+test("Breaking News announces nothing from a first load", async () => {
+  await finished(setNotification("breaking", true));
+  await sendNewest(database.open(), [], [story(1, { publishedAt: toIso(NOW + HOUR_MS) })]);
+  expect(system.shown).toEqual([]);
 });
 
 test("Breaking News passes over a sponsored story, and tells of the news that came with it", async () => {
