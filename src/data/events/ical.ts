@@ -72,9 +72,9 @@ function toOccurrence(uid: string, instance: Instance, details: Details): Occurr
 }
 
 function checkIsWhole(text: string): void {
-  // The Events Calendar answers with nothing at all when it has no events.
-  if (text.trim() === "") throw new NoEventsError();
   if (!/^\s*BEGIN:VCALENDAR/.test(text.slice(0, 1000))) {
+    // The Events Calendar answers with nothing at all when it has no events.
+    if (text.trim() === "") throw new NoEventsError();
     throw new SourceError(problemText.notFormat("iCalendar"));
   }
   // Taken for whole, a file that was cut off would delete the events that it lacks.

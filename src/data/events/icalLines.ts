@@ -7,14 +7,14 @@ export type Line = { parameters: string; value: string };
 const ESCAPE = /\\([\\;,nN])/g;
 const DATE =
   /^(\d{4})-?(\d\d)-?(\d\d)(?:[T ](\d\d):?(\d\d):?(\d\d)?(?:\.\d+)?(Z|[+-]\d\d:?\d\d)?|T?Z?)$/i;
-const OFFSET = /^[+-]\d\d:\d\d\D/;
 
 /** The first colon that is not inside a quoted parameter. */
 function colonOf(text: string): number {
   let colon = text.indexOf(":");
   if (colon <= 0) return colon;
   // Outlook leaves a zone such as "(UTC-05:00) Eastern Time" unquoted.
-  if (OFFSET.test(text.slice(colon - 3, colon + 4))) colon = text.indexOf(":", colon + 1);
+  const isInOffset = text[colon - 3] === "-" || text[colon - 3] === "+";
+  if (isInOffset && /^:\d\d\D/.test(text.slice(colon))) colon = text.indexOf(":", colon + 1);
   let quote = text.indexOf('"');
   while (quote >= 0 && quote < colon) {
     const closing = text.indexOf('"', quote + 1);
@@ -90,12 +90,37 @@ export function withoutAlarms(block: string): string {
 }
 
 /** A date or a date and time, as a clock reading. `suffix` is its "Z" or its offset. */
-export function parseWall(
-  value: string,
-): { wall: number; allDay: boolean; suffix?: string } | undefined {
+type Reading = { wall: number; allDay: boolean; suffix?: string };
+
+/** The number made by two digits, or NaN. */
+function pairAt(text: string, at: number): number {
+  const tens = text.charCodeAt(at) - 48;
+  const ones = text.charCodeAt(at + 1) - 48;
+  return tens >= 0 && tens <= 9 && ones >= 0 && ones <= 9 ? tens * 10 + ones : NaN;
+}
+
+/** "20270110T093000", with or without "Z". Nearly every time is one, and on Hermes patterns are slow. */
+function parseUsualTime(value: string): Reading | undefined {
+  const suffix = value.length === 16 ? value[15] : undefined;
+  if (value[8] !== "T" || (value.length !== 15 && suffix !== "Z")) return undefined;
+  const wall = wallTime(
+    pairAt(value, 0) * 100 + pairAt(value, 2),
+    pairAt(value, 4),
+    pairAt(value, 6),
+    pairAt(value, 9),
+    pairAt(value, 11),
+    pairAt(value, 13),
+  );
+  return Number.isNaN(wall) ? undefined : { wall, allDay: false, suffix };
+}
+
+function parseAnyTime(value: string): Reading | undefined {
   const parts = DATE.exec(value);
   if (!parts) return undefined;
   const [hour, minute, second] = [+(parts[4] ?? 0), +(parts[5] ?? 0), +(parts[6] ?? 0)];
   const wall = wallTime(+parts[1], +parts[2], +parts[3], hour, minute, second);
   return Number.isNaN(wall) ? undefined : { wall, allDay: !parts[4], suffix: parts[7] };
 }
+
+export const parseWall = (value: string): Reading | undefined =>
+  parseUsualTime(value) ?? parseAnyTime(value);

@@ -6,7 +6,7 @@ import { DAY_MS } from "../time/days";
 import { lineOf, linesOf, textOfLine } from "./icalLines";
 import { dateOf, momentOf, type Stamp, stampMatcher, type StampReader } from "./icalStamps";
 import { expandRule, MAX_OCCURRENCES, type WallRange } from "./recurrence";
-import { parseRepeatRule } from "./repeatRule";
+import { parseRepeatRule, untilOf } from "./repeatRule";
 
 /** More than any difference between two zones' clocks. */
 export const SLACK_MS = 2 * DAY_MS;
@@ -55,9 +55,11 @@ function wallInSeries(stamp: Stamp, start: Stamp): number {
 }
 
 function ruleWalls({ block, start }: Entry, read: StampReader, range: WallRange): number[] {
-  const rule = parseRepeatRule(lineOf(block, "RRULE")?.value ?? "");
+  const text = lineOf(block, "RRULE")?.value ?? "";
+  const until = read({ parameters: "", value: untilOf(text) }, start.zone);
+  // Most series in a file ended long ago, and the rest of their rules need not be read.
+  const rule = until && until.wall < range.from - SLACK_MS ? undefined : parseRepeatRule(text);
   if (!rule) return [];
-  const until = read({ parameters: "", value: rule.until ?? "" }, start.zone);
   if (!until || until.wall > range.to + SLACK_MS) return expandRule(rule, start.wall, range);
   const last = until.allDay ? until.wall + DAY_MS - 1 : wallInSeries(until, start);
   return expandRule(rule, start.wall, { ...range, to: Math.min(range.to, last) });

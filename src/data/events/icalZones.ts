@@ -2,7 +2,7 @@ import { DAY_MS, MINUTE_MS } from "../time/days";
 import { fromWall, toWall } from "../time/zone";
 import { blocksOf, linesOf, parseWall, textOfLine } from "./icalLines";
 import { expandRule } from "./recurrence";
-import { parseRepeatRule, type RepeatRule } from "./repeatRule";
+import { parseRepeatRule, type RepeatRule, untilOf } from "./repeatRule";
 import { ianaZoneFor } from "./zoneNames";
 
 const YEAR_MS = 366 * DAY_MS;
@@ -14,7 +14,7 @@ const CHANGES_KEPT = 12;
 export type Zone = { fromWall: (wall: number) => number; toWall: (time: number) => number };
 
 /** One `STANDARD` or `DAYLIGHT` block: when the clocks change to an offset. */
-type Observance = { offset: number; onsets: number[]; rule?: RepeatRule };
+type Observance = { offset: number; onsets: number[]; rule?: RepeatRule; until: number };
 type Change = { wall: number; offset: number };
 
 export const namedZone = (name: string): Zone => ({
@@ -39,14 +39,16 @@ function readObservance(block: string): Observance[] {
     value.split(",").flatMap((date) => parseWall(date)?.wall ?? []),
   );
   if (offset === undefined || onsets.length === 0) return [];
-  return [{ offset, onsets, rule: parseRepeatRule(textOfLine(block, "RRULE")) }];
+  const rule = textOfLine(block, "RRULE");
+  const until = parseWall(untilOf(rule))?.wall ?? Infinity;
+  return [{ offset, onsets, rule: parseRepeatRule(rule), until }];
 }
 
 /** What the rule gives in the last two years that it runs before `end`. */
-function repeatedOnsets({ onsets, rule }: Observance, end: number): number[] {
+function repeatedOnsets({ onsets, rule, until }: Observance, end: number): number[] {
   if (rule?.frequency !== "YEARLY") return [];
   // `UNTIL` is in UTC, which is less than a day from any clock.
-  const to = Math.min(end, (parseWall(rule.until ?? "")?.wall ?? Infinity) + DAY_MS);
+  const to = Math.min(end, until + DAY_MS);
   try {
     return expandRule(rule, onsets[0], { from: to - 2 * YEAR_MS, to });
   } catch {

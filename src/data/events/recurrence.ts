@@ -7,8 +7,10 @@ import { DAY_MS, type Day, HOUR_MS, MINUTE_MS, weekdayOf } from "../time/days";
 import { type NthWeekday, PERIODS, type RepeatRule } from "./repeatRule";
 
 export const MAX_OCCURRENCES = 500;
-/** Days and times tried for one rule: enough to count a daily series through 25 years. */
+/** Days and times tried for one rule: enough to count a daily series through 50 years. */
 const MAX_STEPS = 20_000;
+/** Working out the times in an hour, a minute or a second costs as much as trying so many days. */
+const SHORT_PERIOD_STEPS = 10;
 
 /** Wall times, from `from` to `to` inclusive. */
 export type WallRange = { from: number; to: number };
@@ -25,19 +27,30 @@ const firstDayOfMonth = (month: number): Day =>
 const firstDayOfWeek = (day: Day, weekStart: number): Day =>
   day - ((weekdayOf(day) - weekStart + 7) % 7);
 
-/** A day's place in its month or year, from 1 at the start and from -1 at the end. */
-function placesOf(day: Day, months: 1 | 12): [fromStart: number, fromEnd: number] {
-  const first = Math.floor(monthAt(day * DAY_MS) / months) * months;
-  return [day - firstDayOfMonth(first) + 1, day - firstDayOfMonth(first + months)];
+/** A month or a year: from the day `first` up to, but not including, `end`. */
+type DaySpan = { first: Day; end: Day };
+type Month = DaySpan & { number: number; year: DaySpan };
+
+let lastMonth: Month | undefined;
+
+/** Days are tried in order, so the month is nearly always the one that was last asked for. */
+function monthOf(day: Day): Month {
+  if (lastMonth && day >= lastMonth.first && day < lastMonth.end) return lastMonth;
+  const month = monthAt(day * DAY_MS);
+  const january = month - (month % 12);
+  lastMonth = {
+    first: firstDayOfMonth(month),
+    end: firstDayOfMonth(month + 1),
+    number: month - january + 1,
+    year: { first: firstDayOfMonth(january), end: firstDayOfMonth(january + 12) },
+  };
+  return lastMonth;
 }
 
-const weeksOf = ([fromStart, fromEnd]: number[]): number[] => [
-  Math.ceil(fromStart / 7),
-  Math.floor(fromEnd / 7),
-];
-
-const hasAny = (wanted: number[], places: number[]): boolean =>
-  places.some((place) => wanted.includes(place));
+/** Whether the day is in one of the `wanted` days or weeks of a span: 1 is its first, -1 its last. */
+const isAt = (wanted: number[], day: Day, { first, end }: DaySpan, unitDays = 1): boolean =>
+  wanted.includes(Math.floor((day - first) / unitDays) + 1) ||
+  wanted.includes(Math.floor((day - end) / unitDays));
 
 /** What a rule leaves unsaid comes from its start: "monthly" means on that day of the month. */
 function withDefaults(rule: RepeatRule, start: number): RepeatRule {
@@ -55,20 +68,20 @@ function withDefaults(rule: RepeatRule, start: number): RepeatRule {
 function isNthWeekday(day: Day, { weekday, nth }: NthWeekday, rule: RepeatRule): boolean {
   if (weekday !== weekdayOf(day)) return false;
   if (nth === 0 || "ms" in PERIODS[rule.frequency]) return true;
-  const months = rule.frequency === "YEARLY" && !rule.byMonth ? 12 : 1;
-  return weeksOf(placesOf(day, months)).includes(nth);
+  const isOfYear = rule.frequency === "YEARLY" && !rule.byMonth;
+  return isAt([nth], day, isOfYear ? monthOf(day).year : monthOf(day), 7);
 }
 
 function matchesDay(day: Day, rule: RepeatRule): boolean {
-  const { byDay, byMonth, byMonthDay, byYearDay, byWeekNo, weekStart } = rule;
-  return (
-    (!byDay || byDay.some((wanted) => isNthWeekday(day, wanted, rule))) &&
-    (!byMonth || byMonth.includes((monthAt(day * DAY_MS) % 12) + 1)) &&
-    (!byMonthDay || hasAny(byMonthDay, placesOf(day, 1))) &&
-    (!byYearDay || hasAny(byYearDay, placesOf(day, 12))) &&
-    // A week belongs to the year that holds its fourth day.
-    (!byWeekNo || hasAny(byWeekNo, weeksOf(placesOf(firstDayOfWeek(day, weekStart) + 3, 12))))
-  );
+  const { byDay, byMonth, byMonthDay, byYearDay, byWeekNo } = rule;
+  if (byMonth && !byMonth.includes(monthOf(day).number)) return false;
+  if (byMonthDay && !isAt(byMonthDay, day, monthOf(day))) return false;
+  if (byYearDay && !isAt(byYearDay, day, monthOf(day).year)) return false;
+  if (byDay && !byDay.some((wanted) => isNthWeekday(day, wanted, rule))) return false;
+  if (!byWeekNo) return true;
+  // A week belongs to the year that holds its fourth day.
+  const fourth = firstDayOfWeek(day, rule.weekStart) + 3;
+  return isAt(byWeekNo, fourth, monthOf(fourth).year, 7);
 }
 
 /** The times of day in the period that begins at `wall`, as milliseconds after midnight. */
@@ -117,32 +130,34 @@ export function expandRule(given: RepeatRule, start: number, { from, to }: WallR
   // Only a series that ends after so many times has to be counted from its beginning.
   const earliest = rule.count ? start : Math.max(start, from);
   if (earliest > to) return [];
+  const isShort = periods.beginningOf(1) - periods.beginningOf(0) < DAY_MS;
+  const everyDay = isShort ? undefined : timesOfDay(rule, start, start);
   let steps = 0;
 
   function wallsIn(index: number): number[] {
     const [begins, ends] = [periods.beginningOf(index), periods.beginningOf(index + 1) - 1];
     const firstDay = Math.floor((bySetPos ? begins : Math.max(begins, earliest)) / DAY_MS);
     const lastDay = Math.floor((bySetPos ? ends : Math.min(ends, to)) / DAY_MS);
-    const times = timesOfDay(rule, start, begins);
+    const times = everyDay ?? timesOfDay(rule, start, begins);
     const walls: number[] = [];
     for (let day = firstDay; day <= lastDay; day++) {
-      steps += Math.max(1, times.length);
+      steps += Math.max(isShort ? SHORT_PERIOD_STEPS : 1, times.length);
       if (steps > MAX_STEPS) throw new SourceError(calendarProblemText.endlessRule);
       if (matchesDay(day, rule)) for (const time of times) walls.push(day * DAY_MS + time);
     }
     if (!bySetPos) return walls;
-    return walls.filter((_, place) => hasAny(bySetPos, [place + 1, place - walls.length]));
+    return walls.filter((_, place) => isAt(bySetPos, place, { first: 0, end: walls.length }));
   }
 
   const found: number[] = [];
   const lastIndex = periods.indexAt(to);
   let index = Math.ceil(periods.indexAt(earliest) / interval) * interval;
   for (let left = count; left > 0 && index <= lastIndex; index += interval) {
-    const walls = wallsIn(index)
-      .filter((wall) => wall >= start)
-      .slice(0, left);
-    left -= walls.length;
-    for (const wall of walls) if (wall >= from && wall <= to) found.push(wall);
+    for (const wall of wallsIn(index)) {
+      if (wall < start || left === 0) continue;
+      left--;
+      if (wall >= from && wall <= to) found.push(wall);
+    }
     if (found.length > MAX_OCCURRENCES) {
       throw new SourceError(calendarProblemText.manyOccurrences(MAX_OCCURRENCES));
     }

@@ -16,13 +16,11 @@ const WEEKDAYS = ["SU", "MO", "TU", "WE", "TH", "FR", "SA"];
 /** "2TU" is the second Tuesday, "-1FR" the last Friday; with an `nth` of 0, every one. */
 export type NthWeekday = { weekday: number; nth: number };
 
-/** An `RRULE` of RFC 5545. A negative number counts from the end. */
+/** An `RRULE` of RFC 5545, but for its `UNTIL`. A negative number counts from the end. */
 export type RepeatRule = {
   frequency: keyof typeof PERIODS;
   interval: number;
   count?: number;
-  /** As written, since its meaning depends on the series' zone. */
-  until?: string;
   weekStart: number;
   byMonth?: number[];
   byWeekNo?: number[];
@@ -68,7 +66,6 @@ export function parseRepeatRule(text: string): RepeatRule | undefined {
     frequency,
     interval: numbers("INTERVAL", 1, Infinity)?.[0] ?? 1,
     count: numbers("COUNT", 1, Infinity)?.[0],
-    until: parts.get("UNTIL"),
     weekStart: parseWeekdays(parts.get("WKST") ?? "")[0]?.weekday ?? 1,
     byMonth: numbers("BYMONTH", 1, 12),
     byWeekNo: numbers("BYWEEKNO", -53, 53),
@@ -81,3 +78,6 @@ export function parseRepeatRule(text: string): RepeatRule | undefined {
     bySetPos: numbers("BYSETPOS", -366, 366),
   };
 }
+
+/** A rule's last date as written, since its meaning depends on the series' zone; or "". */
+export const untilOf = (text: string): string => /UNTIL=([^;]*)/i.exec(text)?.[1].trim() ?? "";

@@ -1,5 +1,7 @@
 import { isIanaZone } from "../time/zone";
 
+const MAX_NAME_LENGTH = 200;
+
 // Each IANA zone, then how Windows and Outlook begin their names for it.
 const ALIASES: Record<string, string[]> = {
   UTC: ["utc", "gmt", "z", "coordinated universal time", "tzone://microsoft/utc"],
@@ -49,6 +51,7 @@ const zonesByAlias = new Map(
 
 /** The IANA zone that a calendar means by a `TZID`, if it can be told. */
 export function ianaZoneFor(name: string): string | undefined {
+  if (name.length > MAX_NAME_LENGTH) return undefined;
   // "(UTC-05:00) Eastern Time (US & Canada)" and "Eastern Standard Time" are both "eastern".
   const bare = name.toLowerCase().replace(/^\((?:utc|gmt)[^)]*\)\s*|,.*$/g, "");
   const stem = bare.replace(/ (?:standard |daylight )?time| \((?!mexico).*| \d+$/g, "");

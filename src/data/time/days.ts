@@ -28,6 +28,8 @@ export function wallTime(
   second = 0,
 ): number {
   const midnight = Date.UTC(year, month - 1, date);
-  const exists = new Date(midnight).getUTCMonth() === month - 1 && hour <= 24 && minute < 60;
-  return exists ? midnight + hour * HOUR_MS + minute * MINUTE_MS + second * 1000 : NaN;
+  const isDate = month >= 1 && month <= 12 && date >= 1 && midnight < Date.UTC(year, month);
+  return isDate && hour <= 24 && minute < 60
+    ? midnight + hour * HOUR_MS + minute * MINUTE_MS + second * 1000
+    : NaN;
 }
