@@ -1,6 +1,7 @@
 // What a newsroom's site adds to a story, told by its wording and shape. Each rule asks for several
 // signs at once, since losing the newsroom's words is worse than keeping a stray line.
 import { addressKey, domainOf } from "../../network/address";
+import { sentencesOf } from "../../text/sentences";
 import { hasWords, tidy } from "../../text/text";
 import { endsInStop, type Line, type Link } from "./line";
 import { NESTED } from "./style";
@@ -18,7 +19,7 @@ const leadsToOtherStory = ({ href }: Link, story: StoryIdentity): boolean =>
   !/\.(?:pdf|docx?|xlsx?|csv)(?:\?|$)/i.test(addressKey(href));
 
 const READ_MORE =
-  /^\W*(?:(?:continue|keep) reading|read (?:more|on|the (?:full|rest|whole))|(?:more|permalink)\W*$)/i;
+  /^\W*(?:(?:continue|keep) reading|read (?:more|on|the (?:full|rest|whole))|more\W*$)/i;
 
 export const endsInCutMark = (text: string): boolean =>
   /(?:…|\.\.\.)[\])]?$/.test(text.trimEnd().slice(-4));
@@ -58,13 +59,15 @@ export function isFeedFooter({ text, links }: Line, story: StoryIdentity): boole
 const isHomePage = ({ href }: Link): boolean => !/[/?]/.test(addressKey(href));
 
 const POINTER =
-  /^\W*(?:related(?: (?:story|stories|coverage))?|read (?:also|next)|also read)\s*:\W*$/i;
+  /^\W*(?:related(?: (?:story|stories|posts?|articles?|coverage))?|read (?:also|next)|also read)\s*:\W*$/i;
 
 /** "Related: <a link to another of the newsroom's stories>" */
 const isPointer = ({ ownText, links }: Line, story: StoryIdentity): boolean =>
   ownText.length < 30 &&
   POINTER.test(ownText) &&
   links.every((link) => leadsToOtherStory(link, story));
+
+const isPermalink = ({ text }: Line): boolean => text.length < 15 && /^\W*permalink$/i.test(text);
 
 const JOURNALISM = "(?:journalism|newsroom|reporting|news)";
 const OURS = "(?:our|local|independent|nonprofit|community)";
@@ -76,27 +79,38 @@ const APPEAL = new RegExp(
 );
 const TO_THE_READER = /\b(?:please|consider|you|your|today|now)\b|^(?:support|donate|help|keep)\b/i;
 const REPORTED = /["“]|\b(?:said|says|told|wrote|asked|urged|according)\b/;
+/** One sentence on another subject keeps its whole paragraph. */
+const ABOUT_THE_APPEAL =
+  /\b(?:we|our|us|your?|please|support|donat\w+|give|gifts?|member|journalism|news)\b/i;
 const GIVING_PAGE = /donat|support|member|give|contribut/;
 
+const shortName = ({ newsroomName }: StoryIdentity): string => newsroomName.replace(/^The /, "");
+
 /** The newsroom asking its readers for money, and not a story that reports such a request. */
-function asksForSupport(text: string, { newsroomName }: StoryIdentity): boolean {
-  const named = text.indexOf(newsroomName.replace(/^The /, ""));
+function asksForSupport(text: string, story: StoryIdentity): boolean {
+  const named = text.indexOf(shortName(story));
   const byName = named > 0 && /\b(?:support|donat\w+ to)(?: the)? $/i.test(text.slice(0, named));
   return (byName || APPEAL.test(text)) && TO_THE_READER.test(text) && !REPORTED.test(text);
 }
 
 function isAppeal({ text, links, style }: Line, story: StoryIdentity): boolean {
   if (style & NESTED || text.length > LONGEST_ADDED) return false;
-  return links.some(({ href }) => GIVING_PAGE.test(href)) && asksForSupport(text, story);
+  const giving = links.find(({ href }) => GIVING_PAGE.test(href));
+  if (!giving || !asksForSupport(text, story)) return false;
+  const isOwn =
+    domainOf(giving.href) === domainOf(story.url) ||
+    /\b(?:our|we|us)\b/i.test(text) ||
+    text.includes(shortName(story));
+  return isOwn && sentencesOf(text).every((sentence) => ABOUT_THE_APPEAL.test(sentence));
 }
 
 const LONE_LABEL =
   /^\W*(?:advertisement|story continues below(?: advertisement)?|(?:share|like) this:)\W*$/i;
 
-/** A line between the story's own: a pointer to another story, an appeal or an ad's label. */
+/** A line between the story's own: a permalink, a pointer to another story, an appeal or an ad's label. */
 export const isAddedLine = (line: Line, story: StoryIdentity): boolean =>
   line.links.length > 0
-    ? isPointer(line, story) || isAppeal(line, story)
+    ? isPermalink(line) || isPointer(line, story) || isAppeal(line, story)
     : line.text.length < 40 && !(line.style & NESTED) && LONE_LABEL.test(line.text);
 
 const STORIES_TITLE =
