@@ -90,6 +90,7 @@ describe("a summary", () => {
   test.each([
     ["It passed.", { summaryOnly: true }, true],
     ["<p>It passed and [&hellip;]</p><p>© 2027 The Courier</p>", {}, true],
+    [`${"It went on. ".repeat(80)}And […]`, {}, true],
     ["It passed and...", {}, true],
     ['It passed. <a href="/budget/">Read more</a>', {}, true],
     ['<img src="/a.jpg">', {}, true],

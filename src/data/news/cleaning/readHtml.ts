@@ -9,8 +9,8 @@ import { SourceError } from "../../network/http";
 import { yieldToUI } from "../../time/yieldToUI";
 import { ruleFor, type TagRule } from "./tags";
 
-export const MAX_DEPTH = 200;
-const PIECE_LENGTH = 16_384;
+const MAX_DEPTH = 200;
+const PIECE_LENGTH = 4096;
 /** Old editors leave these open, and a browser looks past them for the paragraph to end. */
 const FORMATTING = new Set(["b", "em", "font", "i", "span", "strong", "u"]);
 

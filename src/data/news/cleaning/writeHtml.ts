@@ -140,7 +140,7 @@ class HtmlWriter {
   }
 }
 
-const PARTS_AT_A_TIME = 4000;
+const PARTS_AT_A_TIME = 2000;
 
 export async function writeHtml(parts: Part[], hasJumps: boolean): Promise<string> {
   if (hasJumps) connectJumps(parts);
