@@ -33,12 +33,13 @@ const SCREENS: Destination[] = [
   { path: "listening", shows: "Australian" },
   { path: "widgets", shows: "Latest Stories" },
   { path: "about", shows: "Clear all data" },
-  { path: "privacy", shows: "no account" },
+  { path: "privacy", shows: "Nothing is collected" },
 ].map((screen) => ({ ...screen, hides: TAB_BAR }));
 
 async function arrive(phone: Phone, { path, shows, hides }: Destination): Promise<void> {
-  phone.open(`localnews://${path}`);
   const hasArrived = (): boolean => phone.shows(shows) && !(hides && phone.shows(hides));
+  expect(hasArrived(), `${path} cannot be told from the screen before it`).toBe(false);
+  phone.open(`localnews://${path}`);
   await phone.waitFor(`${path} to show “${shows}”`, hasArrived);
 }
 
@@ -60,12 +61,22 @@ test("every link works from a cold start, and Back leads to a tab", async ({ pho
   }
 });
 
-test("a widget's link to an event opens that event", async ({ phone }) => {
-  const { widgets } = phone.device;
-  widgets.set(NATIVE_NAMES.meetings, "");
+test("a widget opens its meeting, and so does the reminder that is set there", async ({
+  phone,
+}) => {
+  const { device } = phone;
+  device.widgets.set(NATIVE_NAMES.meetings, "");
   await phone.loadOnce();
-  const link = widgets.get(NATIVE_NAMES.meetings)?.match(/localnews:\/\/event\/[^"\\]+/)?.[0];
-  phone.open(link);
+  phone.open(device.widgets.get(NATIVE_NAMES.meetings)?.match(/localnews:\/\/event\/[^"\\]+/)?.[0]);
+  await phone.tap("Remind Me");
+  expect(phone.shows(MEETING)).toBe(true);
+  await phone.waitFor("a reminder", () => device.notifications.size > 0);
+  const [reminder] = device.notifications.values();
+  expect(reminder.trigger?.timestamp).toBe(Date.parse("2027-01-06T18:00-05:00"));
+
+  phone.kill();
+  device.tappedNotification = reminder;
+  phone.open();
   await phone.see("Remind Me");
   expect(phone.shows(MEETING)).toBe(true);
 });

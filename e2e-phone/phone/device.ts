@@ -1,5 +1,6 @@
 // What outlives the app's process.
 import { type Internet, createInternet } from "./internet";
+import type { PendingNotification } from "./modules/notifications";
 
 export type Platform = "ios" | "android";
 
@@ -14,6 +15,10 @@ export type Device = {
   tasks: Set<string>;
   /** What each widget was last given to draw, as JSON, by its native name. */
   widgets: Map<string, string>;
+  allowsNotifications: boolean;
+  notifications: Map<string, PendingNotification>;
+  /** The notification that started the app, until the app clears it. */
+  tappedNotification?: PendingNotification;
   /** The utterances that the voice has begun, in order. */
   spoken: string[];
   /** What the lock screen shows. */
@@ -31,6 +36,8 @@ export function createDevice(platform: Platform): Device {
     files: new Map(),
     tasks: new Set(),
     widgets: new Map(),
+    allowsNotifications: false,
+    notifications: new Map(),
     spoken: [],
     reports: [],
   };

@@ -28,7 +28,6 @@ export function backgroundTasks(native: NativeSide): {
     modules: {
       ExpoTaskManager: manager,
       [platform === "ios" ? "ExpoBackgroundFetch" : "ExpoBackgroundTask"]: scheduler,
-      ExpoBackgroundFetch: scheduler,
     },
     run(taskName) {
       const run = { finished: false };

@@ -6,6 +6,7 @@ import { backgroundTasks, type TaskRun } from "./backgroundTasks";
 import { ExpoEmitter } from "./expoEmitter";
 import { fetchModule } from "./fetch";
 import { fileSystem, imageManipulator } from "./files";
+import { notificationModules } from "./notifications";
 import { speech } from "./speech";
 import { iosWidgets } from "./widgets";
 
@@ -32,10 +33,10 @@ const INERT = [
 
 export function createExpo(native: NativeSide): Expo & Record<string, unknown> {
   const tasks = backgroundTasks(native);
-  const notAsked = { status: "undetermined", granted: false, canAskAgain: true };
   const modules: Modules = {
     ...Object.fromEntries(INERT.map((name) => [name, {}])),
     ...tasks.modules,
+    ...notificationModules(native),
     ...(native.device.platform === "ios"
       ? { ExpoWidgets: iosWidgets(native), ExpoUI: {} }
       : { ExactAlarms: { isAllowed: () => false } }),
@@ -55,9 +56,6 @@ export function createExpo(native: NativeSide): Expo & Record<string, unknown> {
       getLocales: () => [{ languageTag: "en-US", languageCode: "en" }],
     },
     ExponentConstants: { manifest: { scheme: "localnews" }, executionEnvironment: "bare" },
-    ExpoNotificationPermissionsModule: { getPermissionsAsync: () => native.answer(notAsked) },
-    ExpoNotificationScheduler: { getAllScheduledNotificationsAsync: () => native.answer([]) },
-    ExpoNotificationsEmitter: { getLastNotificationResponse: () => null },
     ExpoSpeech: speech(native),
     FileSystem: fileSystem(native),
   };
