@@ -1,5 +1,6 @@
 import { expect } from "@playwright/test";
 
+import { postsAt } from "../sample/posts";
 import { button, firstLoad, test } from "./app";
 
 const lastSpoken = (page) => expect.poll(() => page.evaluate(() => window.spoken.at(-1)));
@@ -76,13 +77,23 @@ test("with saved stories, launch reads no body and Listen needs no answer", asyn
 });
 
 test("5: search lists only matches", async ({ page }) => {
+  // Tall enough for the list to draw every hit.
+  await page.setViewportSize({ width: 375, height: 4000 });
   const stories = await firstLoad(page);
-  const hit = stories.find(({ title }) => /library/i.test(title));
-  await page.goto("/search");
+  const matching = postsAt(Date.now()).filter(({ title, html }) =>
+    /\blibrary/i.test(`${title} ${html.replace(/<[^>]*>/g, " ")}`),
+  );
+  const titles = matching.map((post) => stories.find(({ id }) => id === `${post.id}`).title);
+  expect(titles.length).toBeLessThan(stories.length / 2);
+  await button(page, "Search").click();
   await page.getByRole("textbox").fill("library");
-  await expect(page.getByRole("button", { name: hit.title })).toBeVisible();
+  await expect(page.getByText(`${titles.length} stories`, { exact: true })).toBeVisible();
+  const cards = page.getByRole("button", { name: /\. / });
+  await expect(cards).toHaveCount(titles.length);
+  for (const title of titles) await expect(cards.filter({ hasText: title })).toHaveCount(1);
   await page.getByRole("textbox").fill("zzqx");
   await expect(page.getByText("No articles match")).toBeVisible();
+  await expect(cards).toHaveCount(0);
 });
 
 test("6: Tomorrow lists one day, and a reminder is set an hour ahead", async ({ page }) => {
@@ -108,7 +119,22 @@ test("7: a denied permission turns the toggle back off", async ({ page }) => {
   await expect(page.getByRole("switch", { checked: false })).toHaveCount(7);
 });
 
-test("9, 10: Spin with no match, and favourites across a relaunch", async ({ page }) => {
+test("9: Spin with a village and a cuisine that match nothing", async ({ page }) => {
+  const filter = async (name, value) => {
+    await page.getByRole("button", { name: `${name}: ` }).click();
+    await choose(page, value);
+  };
+  await page.goto("/dining");
+  await filter("Village", "Millbrook");
+  await filter("Cuisine", "Italian");
+  await expect(page.getByText("2 restaurants", { exact: true })).toBeVisible();
+  await filter("Cuisine", "Thai");
+  await button(page, "Spin").click();
+  await expect(page.getByText("No restaurants match these filters")).toBeVisible();
+  await expect(page.getByText(/^Spin picked/)).toHaveCount(0);
+});
+
+test("10: a favourite is kept across a relaunch, and can be removed", async ({ page }) => {
   await page.goto("/dining");
   await button(page, "Spin").click();
   const name = (await page.getByText(/^Spin picked/).textContent()).replace("Spin picked ", "");
@@ -121,7 +147,6 @@ test("9, 10: Spin with no match, and favourites across a relaunch", async ({ pag
   await page.getByRole("button", { name }).click();
   await page.getByRole("switch", { name: "Favourite", exact: true }).click();
   await button(page, "Back").click();
-  await button(page, "Spin").click();
   await expect(page.getByText("No restaurants match these filters")).toBeVisible();
 });
 
@@ -140,9 +165,28 @@ test("11: a report is checked, handed off and saved, then all data is cleared", 
   await expect.poll(() => stored(page, "reports")).toMatchObject([{ status: "handed_off" }]);
   await page.goto("/about");
   await button(page, "Clear all data").click();
-  await page.getByRole("dialog").getByRole("button", { name: "Clear all data" }).click();
+  await page.getByRole("alertdialog").getByRole("button", { name: "Clear all data" }).click();
   await expect(page.getByText("All data was cleared")).toBeVisible();
   expect(await page.evaluate(() => Object.keys(localStorage))).toEqual([]);
+});
+
+test("a double tap never passes a confirmation, even where it lands on the answer", async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  await firstLoad(page);
+  await page.goto("/about");
+  const question = page.getByRole("alertdialog");
+  await button(page, "Clear all data").evaluate(async (control) => {
+    control.click();
+    await new Promise((resolve) => setTimeout(resolve));
+    control.click();
+    document.querySelector("dialog button:last-child").click();
+  });
+  await expect(question).toHaveCount(1);
+  await question.getByRole("button", { name: "Cancel" }).click();
+  await expect(question).toHaveCount(0);
+  expect(await page.evaluate(() => Object.keys(localStorage).join())).toContain("/cache/news/");
 });
 
 test("links to what is gone say so, and Back leads to a tab", async ({ page }) => {

@@ -77,9 +77,8 @@ export async function firstLoad(page) {
   const saved = await page.waitForFunction(() => {
     const keys = Object.keys(localStorage);
     const index = keys.find((key) => key.includes("/cache/news/"));
-    return (
-      keys.some((key) => key.includes("/cache/widgets/")) && JSON.parse(localStorage[index]).stories
-    );
+    const { stories, checkedAt } = JSON.parse(localStorage[index] ?? "{}");
+    return keys.some((key) => key.includes("/cache/widgets/")) && checkedAt && stories;
   });
   return saved.jsonValue();
 }

@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 import axe from "axe-core";
 
-import { firstLoad, test } from "./app";
+import { button, firstLoad, test } from "./app";
 
 // prettier-ignore
 const SCREENS = [
@@ -9,6 +9,40 @@ const SCREENS = [
   "listening", "widgets", "about", "privacy",
 ];
 const GROUNDS = { light: "rgb(238, 239, 242)", dark: "rgb(17, 18, 22)" };
+
+async function seriousViolations(page) {
+  await page.evaluate(axe.source);
+  const { violations } = await page.evaluate(() => window.axe.run({ iframes: false }));
+  return violations
+    .filter(({ impact }) => impact === "serious" || impact === "critical")
+    .map(({ id, nodes }) => `${id} ${nodes[0].html}`);
+}
+
+/** Loads the city and starts Listen, so that the mini-bar is on every screen. Gives their paths. */
+async function everyScreen(page) {
+  const [story] = await firstLoad(page);
+  await button(page, "Listen").click();
+  await expect(page.getByText("1/20")).toBeVisible();
+  const paths = [...SCREENS, `story/${story.id}`];
+  for (const [tab, card, detail] of [
+    ["Events", /\d\s[AP]M/, /\/event\//],
+    ["Dining", /^Daydream/, /\/restaurant\//],
+  ]) {
+    await page.getByRole("tab", { name: tab }).click();
+    await page.getByRole("button", { name: card }).first().click();
+    await expect(page).toHaveURL(detail);
+    paths.push(new URL(page.url()).pathname.slice(1));
+    await button(page, "Back").click();
+  }
+  return paths;
+}
+
+async function visit(page, path, look) {
+  await page.goto(`/${path}`);
+  await expect(button(page, "Play")).toBeVisible();
+  await page.waitForTimeout(300);
+  await page.screenshot({ path: `test-results/screens/${look}-${path.split("/")[0]}.png` });
+}
 
 for (const colorScheme of ["light", "dark"]) {
   test(`12: every screen is accessible and private, ${colorScheme}`, async ({ page, baseURL }) => {
@@ -18,25 +52,28 @@ for (const colorScheme of ["light", "dark"]) {
       (request) => request.url().startsWith("http") && origins.add(new URL(request.url()).origin),
     );
     await page.emulateMedia({ colorScheme });
-    const [story] = await firstLoad(page);
-    await page.getByRole("button", { name: "Listen", exact: true }).click();
-    await expect(page.getByText("1/20")).toBeVisible();
-    for (const screen of [...SCREENS, `story/${story.id}`]) {
-      await page.goto(`/${screen}`);
-      await expect(page.getByRole("button", { name: "Play", exact: true })).toBeVisible();
+    for (const screen of await everyScreen(page)) {
+      await visit(page, screen, colorScheme);
       await expect(page.locator("body")).toHaveCSS("background-color", GROUNDS[colorScheme]);
-      await page.waitForTimeout(300);
-      await page.screenshot({
-        path: `test-results/screens/${colorScheme}-${screen.split("/")[0]}.png`,
-      });
-      await page.evaluate(axe.source);
-      const { violations } = await page.evaluate(() => window.axe.run({ iframes: false }));
-      const serious = violations.filter(
-        ({ impact }) => impact === "serious" || impact === "critical",
-      );
-      expect.soft(serious.map(({ id, nodes }) => `${screen}: ${id} ${nodes[0].html}`)).toEqual([]);
+      expect.soft(await seriousViolations(page), screen).toEqual([]);
     }
     expect([...origins]).toEqual([baseURL]);
+  });
+
+  test(`the reader's own page is accessible, ${colorScheme}`, async ({ page }) => {
+    await page.emulateMedia({ colorScheme });
+    const stories = await firstLoad(page);
+    const paid = stories.find(({ sponsored }) => sponsored);
+    const summary = stories.find(({ summaryOnly }) => summaryOnly);
+    // The reader's frame runs no scripts, so its page is scanned in a window of its own.
+    const copy = await page.context().newPage();
+    for (const { id, title } of [...stories.slice(0, 3), paid, summary]) {
+      await page.goto(`/story/${id}`);
+      await copy.goto("about:blank");
+      await copy.setContent(await page.locator("iframe").getAttribute("srcdoc"));
+      await expect(copy.locator("h1")).toHaveText(title);
+      expect.soft(await seriousViolations(copy), title).toEqual([]);
+    }
   });
 }
 
@@ -44,14 +81,8 @@ test("at 200% text on a 320-point screen, no text runs off the side", async ({ p
   await page.setViewportSize({ width: 320, height: 640 });
   const browser = await page.context().newCDPSession(page);
   await browser.send("Page.setFontSizes", { fontSizes: { standard: 32 } });
-  await firstLoad(page);
-  await page.getByRole("button", { name: "Listen", exact: true }).click();
-  await expect(page.getByText("1/20")).toBeVisible();
-  for (const screen of SCREENS) {
-    await page.goto(`/${screen}`);
-    await expect(page.getByRole("button", { name: "Play", exact: true })).toBeVisible();
-    await page.waitForTimeout(300);
-    await page.screenshot({ path: `test-results/screens/large-${screen}.png` });
+  for (const screen of await everyScreen(page)) {
+    await visit(page, screen, "large");
     const cut = await page.evaluate(() => {
       const scrollsSideways = (node) =>
         !!node &&
@@ -63,5 +94,10 @@ test("at 200% text on a 320-point screen, no text runs off the side", async ({ p
         .map((text) => text.textContent);
     });
     expect.soft(cut, screen).toEqual([]);
+  }
+  await page.goto("/weather");
+  for (const name of ["News", "Events", "Weather", "Dining", "More"]) {
+    const label = page.getByRole("tab", { name }).getByText(name);
+    expect(await label.evaluate((text) => text.scrollWidth - text.clientWidth), name).toBe(0);
   }
 });
