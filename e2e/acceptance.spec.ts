@@ -1,4 +1,5 @@
 import { expect } from "@playwright/test";
+import { decodeHTML } from "entities";
 
 import { postsAt } from "../sample/posts";
 import { button, firstLoad, test } from "./app";
@@ -83,14 +84,15 @@ test("5: search lists only matches", async ({ page }) => {
   const matching = postsAt(Date.now()).filter(({ title, html }) =>
     /\blibrary/i.test(`${title} ${html.replace(/<[^>]*>/g, " ")}`),
   );
-  const titles = matching.map((post) => stories.find(({ id }) => id === `${post.id}`).title);
+  const titles = matching.map(({ title }) => decodeHTML(title));
   expect(titles.length).toBeLessThan(stories.length / 2);
   await button(page, "Search").click();
   await page.getByRole("textbox").fill("library");
   await expect(page.getByText(`${titles.length} stories`, { exact: true })).toBeVisible();
-  const cards = page.getByRole("button", { name: /\. / });
+  const cards = page.getByTestId("story-card").filter({ visible: true });
   await expect(cards).toHaveCount(titles.length);
-  for (const title of titles) await expect(cards.filter({ hasText: title })).toHaveCount(1);
+  const names = await cards.allInnerTexts();
+  expect(names.filter((name) => !titles.some((title) => name.startsWith(title)))).toEqual([]);
   await page.getByRole("textbox").fill("zzqx");
   await expect(page.getByText("No articles match")).toBeVisible();
   await expect(cards).toHaveCount(0);

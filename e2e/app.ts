@@ -75,10 +75,11 @@ export const button = (page, name) => page.getByRole("button", { name, exact: tr
 export async function firstLoad(page) {
   await page.goto("/");
   const saved = await page.waitForFunction(() => {
-    const keys = Object.keys(localStorage);
-    const index = keys.find((key) => key.includes("/cache/news/"));
-    const { stories, checkedAt } = JSON.parse(localStorage[index] ?? "{}");
-    return keys.some((key) => key.includes("/cache/widgets/")) && checkedAt && stories;
+    const read = (name) => {
+      const key = Object.keys(localStorage).find((one) => one.includes(`/cache/${name}/`));
+      return key && JSON.parse(localStorage[key]);
+    };
+    return read("widgets") && read("newsroom")?.loaded && read("news").stories;
   });
   return saved.jsonValue();
 }

@@ -11,13 +11,16 @@ const card = (page, title) => page.getByRole("button", { name: title });
 /** The cards that begin in view, from the top down, once the list has come to rest. */
 async function cardsInView(page) {
   const read = () =>
-    page.getByRole("button", { name: /\. / }).evaluateAll((cards) =>
-      cards
-        .map((one) => ({ name: one.ariaLabel, top: Math.round(one.getBoundingClientRect().top) }))
-        .filter(({ top }) => top > 150 && top < innerHeight - 150)
-        .sort((a, b) => a.top - b.top)
-        .map(({ name, top }) => ({ title: name.split(". ")[0], top })),
-    );
+    page
+      .getByTestId("story-card")
+      .filter({ visible: true })
+      .evaluateAll((cards) =>
+        cards
+          .map((one) => ({ name: one.innerText, top: Math.round(one.getBoundingClientRect().top) }))
+          .filter(({ top }) => top > 150 && top < innerHeight - 150)
+          .sort((a, b) => a.top - b.top)
+          .map(({ name, top }) => ({ title: name.split("\n")[0], top })),
+      );
   let cards;
   await expect(async () => {
     cards = await read();
@@ -64,7 +67,7 @@ test("News holds its place on Back and as stories arrive, and its tab returns to
   // At the top, a new story is shown rather than scrolled past.
   newsroom.hidden.clear();
   await button(page, "Refresh").click();
-  await expect(card(page, POSTS[0].title)).toHaveAccessibleName(/\. New\. /);
+  await expect(card(page, POSTS[0].title)).toHaveAccessibleName(/greenway New /);
   await expect(card(page, POSTS[0].title)).toBeInViewport();
   await expect(button(page, "Listen")).toBeInViewport();
 });

@@ -15,7 +15,7 @@ async function seriousViolations(page) {
   const { violations } = await page.evaluate(() => window.axe.run({ iframes: false }));
   return violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")
-    .map(({ id, nodes }) => `${id} ${nodes[0].html}`);
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id} ${html.slice(0, 120)}`));
 }
 
 /** Loads the city and starts Listen, so that the mini-bar is on every screen. Gives their paths. */

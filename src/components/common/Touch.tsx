@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import {
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -9,12 +10,20 @@ import {
 
 import { TOUCH_TARGET } from "@/constants/theme";
 
-type Props = Omit<PressableProps, "style"> & { style?: StyleProp<ViewStyle> };
+type Props = Omit<PressableProps, "style"> & {
+  style?: StyleProp<ViewStyle>;
+  /**
+   * For a control that shows more than its name. Mark the rest `aria-hidden`: a browser names it
+   * from its text, since voice control there expects a label to hold all that is visible.
+   */
+  shortName?: string;
+};
 
 /** Every control: large enough for a thumb, and it shows that it was pressed. */
-const Touch = ({ style, ...rest }: Props): ReactElement => (
+const Touch = ({ style, shortName, ...rest }: Props): ReactElement => (
   <Pressable
     role="button"
+    aria-label={Platform.OS === "web" ? undefined : shortName}
     style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     {...rest}
   />

@@ -45,7 +45,7 @@ const StoryCard = ({ story, list, lead, rank }: Props): ReactElement => {
         {title}
       </AppText>
       {excerpt !== "" && (
-        <AppText kind="detail" tone="soft" numberOfLines={lead ? 2 : 1}>
+        <AppText aria-hidden kind="detail" tone="soft" numberOfLines={lead ? 2 : 1}>
           {excerpt}
         </AppText>
       )}
@@ -66,7 +66,8 @@ const StoryCard = ({ story, list, lead, rank }: Props): ReactElement => {
   };
   return (
     <Touch
-      aria-label={joinParts([title, ...labels.map(({ text }) => text), date], ". ")}
+      testID="story-card"
+      shortName={joinParts([title, ...labels.map(({ text }) => text), date], ". ")}
       // Said last and after a pause, so that a listener can move on before it.
       accessibilityHint={excerpt}
       onPress={open}

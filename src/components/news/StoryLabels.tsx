@@ -45,7 +45,7 @@ const StoryLabels = ({ labels, date }: { labels: Label[]; date: string }): React
           <AppText kind="caption" tone={tone} style={tone !== "soft" && styles.strong}>
             {text}
           </AppText>
-          <AppText kind="caption" tone="soft">
+          <AppText aria-hidden kind="caption" tone="soft">
             ·
           </AppText>
         </View>
