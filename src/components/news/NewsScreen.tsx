@@ -1,6 +1,6 @@
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { commonText } from "@/constants/strings/common";
 import { newsText } from "@/constants/strings/news";
@@ -30,6 +30,9 @@ const LISTS: Option<List>[] = [
   { value: "trending", label: newsText.trending },
 ];
 
+/** On a phone held sideways, a lead picture would fill the screen. */
+const LEAD_MIN_HEIGHT = 500;
+
 const NEWSROOM = city.fictional
   ? newsText.fictionalNewsroom(city.newsroom.name)
   : city.newsroom.name;
@@ -45,6 +48,7 @@ const NewsScreen = ({ route }: StaticScreenProps<{ list?: string } | undefined>)
   const news = useNews();
   const refresh = useRefresh("news");
   const { now } = useTime();
+  const hasLead = useWindowDimensions().height >= LEAD_MIN_HEIGHT;
   const saved = news?.stories ?? [];
   const list: List = route.params?.list === "trending" ? "trending" : "latest";
   const trending = list === "trending" ? trendingOf(saved, now) : undefined;
@@ -107,12 +111,12 @@ const NewsScreen = ({ route }: StaticScreenProps<{ list?: string } | undefined>)
         scrollResetKey={list}
         data={stories}
         keyExtractor={({ id }) => id}
-        getItemType={(_, index) => (index === 0 ? "lead" : "story")}
+        getItemType={(_, index) => (hasLead && index === 0 ? "lead" : "story")}
         renderItem={({ item, index }) => (
           <StoryCard
             story={item}
             list={stories}
-            lead={index === 0}
+            lead={hasLead && index === 0}
             rank={trending?.ranked ? index + 1 : undefined}
           />
         )}
