@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Text, type TextProps } from "react-native";
 
-import { textStyles, type Tone } from "@/constants/theme";
+import { HEADLINE_MAX_SCALE, textStyles, type Tone } from "@/constants/theme";
 import { useColors } from "@/src/hooks/useColors";
 import { SYSTEM_SCALES_TEXT, useFontScale } from "@/src/hooks/useFontScale";
 
@@ -14,7 +14,7 @@ const MAX_SCALES: Partial<Record<Kind, number>> = {
   figure: 1.2,
   action: 1.5,
   lead: 1.6,
-  headline: 1.7,
+  headline: HEADLINE_MAX_SCALE,
 };
 
 const AppText = ({

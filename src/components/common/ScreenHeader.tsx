@@ -1,11 +1,14 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { GUTTER, LARGE_TEXT_SCALE, TOUCH_TARGET } from "@/constants/theme";
 import { useFontScale } from "@/src/hooks/useFontScale";
 
 import AppText from "./AppText";
+
+/** Below this, a city's name at full size does not fit beside the weather and Search. */
+const NARROW_WIDTH = 360;
 
 export type HeaderProps = {
   title?: string;
@@ -17,6 +20,7 @@ export type HeaderProps = {
 /** For the tabs and the reader, whose large titles and controls the system's header cannot hold. */
 const ScreenHeader = ({ title, subtitle, leading, actions }: HeaderProps): ReactElement => {
   const { top } = useSafeAreaInsets();
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
   const isLargeText = useFontScale() > LARGE_TEXT_SCALE;
   const subtitleText = subtitle && (
     <AppText kind="caption" tone="soft" maxScale={1.3} style={styles.subtitle}>
@@ -30,7 +34,11 @@ const ScreenHeader = ({ title, subtitle, leading, actions }: HeaderProps): React
         <View style={styles.titles}>
           {title && (
             // It is large already, and every line of it is taken from the content for good.
-            <AppText kind="title" role="heading" maxScale={1}>
+            <AppText
+              kind={isNarrow ? "lead" : "title"}
+              role="heading"
+              maxScale={isNarrow ? 1.15 : 1}
+            >
               {title}
             </AppText>
           )}

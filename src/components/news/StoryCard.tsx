@@ -3,7 +3,7 @@ import { Image } from "expo-image";
 import type { ReactElement } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 
-import { GAP, GUTTER, LARGE_TEXT_SCALE, RADIUS } from "@/constants/theme";
+import { GAP, GUTTER, HEADLINE_MAX_SCALE, LARGE_TEXT_SCALE, RADIUS } from "@/constants/theme";
 import AppText from "@/src/components/common/AppText";
 import Touch from "@/src/components/common/Touch";
 import type { Story } from "@/src/data/news/story";
@@ -45,7 +45,13 @@ const StoryCard = ({ story, list, lead, rank }: Props): ReactElement => {
         {title}
       </AppText>
       {excerpt !== "" && (
-        <AppText aria-hidden kind="detail" tone="soft" numberOfLines={lead ? 2 : 1}>
+        <AppText
+          aria-hidden
+          kind="detail"
+          tone="soft"
+          maxScale={HEADLINE_MAX_SCALE}
+          numberOfLines={lead ? 2 : 1}
+        >
           {excerpt}
         </AppText>
       )}

@@ -58,7 +58,7 @@ const StoryLabels = ({ labels, date }: { labels: Label[]; date: string }): React
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", columnGap: 4 },
+  row: { flexDirection: "row", alignItems: "center", columnGap: 5 },
   wrapping: { flexWrap: "wrap" },
   strong: { fontWeight: "700" },
 });

@@ -43,10 +43,8 @@ const ReaderScreen = ({ route }: StaticScreenProps<{ id: string }>): ReactElemen
     );
   }
   const { story } = article;
-  const byline = joinParts([
-    story.author,
-    longDate(dayAt(Date.parse(story.publishedAt), city.timeZone)),
-  ]);
+  const date = longDate(dayAt(Date.parse(story.publishedAt), city.timeZone));
+  const byline = joinParts([story.author, date.replaceAll(" ", "\u00a0")]);
   const html = readerPage(article, byline, city.newsroom, { colors, fontScale, fonts });
   const actions = (
     <>

@@ -28,8 +28,8 @@ export function showAlert({ title, message, action }: Question): Promise<boolean
   const buttons = [button(commonText.cancel, colors.news), button(action, colors.trending)];
   const dialog = element(
     "dialog",
-    `max-width:min(20rem,100vw - 72px);padding:20px 20px 8px;border:1px solid ${colors.line};border-radius:${RADIUS}px;font:1rem/1.4 system-ui,sans-serif;background:${colors.card};color:${colors.ink}`,
-    element("h2", "margin:0;font-size:1.2rem", title),
+    `max-width:min(20rem,100vw - 72px);padding:20px 20px 8px;border:1px solid ${colors.line};border-radius:${RADIUS}px;box-shadow:0 0 0 100vmax #0007;font:min(1rem,7vw)/1.4 system-ui,sans-serif;background:${colors.card};color:${colors.ink}`,
+    element("h2", "margin:0;font-size:1.2em", title),
     element("p", "margin:8px 0", message),
     element("div", "display:flex;flex-wrap:wrap;justify-content:flex-end", ...buttons),
   );
