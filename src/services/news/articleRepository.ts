@@ -11,7 +11,7 @@ import {
 } from "@/src/data/news/story";
 import { identifyPosts, isPostId, postIdOf } from "@/src/data/news/storyIdentity";
 import type { Posts } from "@/src/data/news/wordpress";
-import { fold, matchesAll, queryWords, searchTextOf } from "@/src/data/search/search";
+import { matchesAll, queryWords, searchTextOf } from "@/src/data/search/search";
 import { yieldToUI } from "@/src/data/time/yieldToUI";
 import type { Database } from "@/src/storage/database";
 import { bodySlot, newsroomStateSlot, newsSlot } from "@/src/storage/news";
@@ -33,9 +33,6 @@ export type ArticleRepository = {
   /** The newsroom's own hits, held to the same rule as saved stories. Absent for a plain feed. */
   searchArchive?: (query: string) => Promise<SearchHits>;
 };
-
-export const searchableText = (title: string, body: Body | null): string =>
-  fold(`${title}\n${body?.prose ?? ""}\n${body?.aside ?? ""}`);
 
 /** Stories for the reader, the playlist and search. */
 export function createArticleRepository(
