@@ -43,6 +43,8 @@ const newsroomStateSchema = z.object({
   /** WordPress's change mark, and when its whole listing was last read. */
   changeMark: maybe(z.string()),
   listedAt: maybe(instant),
+  /** When the API was last found closed, until it next answers. */
+  apiClosedAt: maybe(instant),
   newspack: maybe(newspackSchema),
 });
 export type NewsroomState = z.infer<typeof newsroomStateSchema>;

@@ -97,7 +97,7 @@ export function wordPress(
     try {
       return (await list(route, query)).rows;
     } catch (error) {
-      if (hasStatus(error, 401, 403, 404)) return [];
+      if (hasStatus(error, 404)) return [];
       throw error;
     }
   }

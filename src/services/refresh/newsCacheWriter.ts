@@ -24,7 +24,7 @@ import {
   newsSlot,
 } from "@/src/storage/news";
 
-import type { Job } from "./job";
+import { isFresh, type Job } from "./job";
 
 const BODIES_PER_WRITE = 25;
 const UNSHOWABLE_LIMIT = STORY_LIMIT + RANKING_LIMIT;
@@ -192,7 +192,7 @@ export async function openNewsCacheWriter(job: Job): Promise<NewsCacheWriter> {
 
     async finish(changes) {
       // A ranking that cannot be read is kept, until it is no longer about this week.
-      if (now - Date.parse(rankedAt ?? "") > TRENDING_SPAN_MS) rank([]);
+      if (!isFresh(rankedAt, now, TRENDING_SPAN_MS)) rank([]);
       checkedAt = toIso(now);
       await writeIndex();
       await writeState({

@@ -22,7 +22,7 @@ export type RefresherOptions = {
 
 /**
  * Why a refresh was asked for. After a `pull` or a `reconnect`, a refresh that is under way is
- * followed by another. Only a `pull` overrides `Retry-After`. `background` spends less data.
+ * followed by another, if it is forced or fails. Only a `pull` overrides `Retry-After`. `background` spends less data.
  */
 export type Trigger = "routine" | "pull" | "reconnect" | "background";
 
@@ -42,8 +42,21 @@ export type Refresher = {
   refresh(forced?: Topic[], trigger?: Trigger): Promise<void>;
 };
 
-/** One source's refresh, and the one that is to follow it. */
-type Run = { store: Store; trigger: Trigger; next?: Trigger; done?: Promise<void> };
+/** One source's refresh, the one that is to follow it, and the one that follows only if it fails. */
+type Run = {
+  store: Store;
+  trigger: Trigger;
+  next?: Trigger;
+  retry?: Trigger;
+  done?: Promise<void>;
+};
+
+/** Notes what follows a refresh that began too early for this request, or is the frugal kind. */
+function joinRun(run: Run, trigger: Trigger, forced: boolean): void {
+  if (trigger === "reconnect") run.retry = trigger;
+  const isEnough = trigger === "routine" ? run.trigger !== "background" : trigger === "background";
+  if (forced && !isEnough && run.next !== "pull") run.next = trigger;
+}
 
 /** The one way that data comes in. Each source runs alone, and one at a time. */
 export function createRefresher(options: RefresherOptions): Refresher {
@@ -76,10 +89,11 @@ export function createRefresher(options: RefresherOptions): Refresher {
     for (let running = true; running;) {
       const background = run.trigger === "background";
       const job = { city, store, get, now: now(), background, onProblem, onImageRefused };
-      const failure = await runSource(source, job, run.trigger === "pull");
-      running = !!run.next && !store.signal.aborted;
-      run.trigger = run.next ?? run.trigger;
-      run.next = undefined;
+      const failure = await runSource(source, job, { pulled: run.trigger === "pull", clock: now });
+      const next = run.next ?? (failure && run.retry);
+      running = !!next && !store.signal.aborted;
+      run.trigger = next ?? run.trigger;
+      run.next = run.retry = undefined;
       if (!running && runs.get(source) === run) runs.delete(source);
       const successCount = statusOf(source).successCount + (failure ? 0 : 1);
       report(source, store, { running, tried: true, failure, successCount });
@@ -92,10 +106,6 @@ export function createRefresher(options: RefresherOptions): Refresher {
     return source.isDue(check).catch(() => true);
   }
 
-  /** Whether the running refresh is not enough: it began too early, or is the frugal kind. */
-  const needsAnother = (run: Run, trigger: Trigger, forced: boolean): boolean =>
-    trigger === "reconnect" || (forced && (trigger === "pull" || run.trigger === "background"));
-
   async function refreshSource(source: Source, forced: boolean, asked: Trigger): Promise<void> {
     // A pull is for one topic. The others come along only as they would at any other time.
     const trigger = asked === "pull" && !forced ? "routine" : asked;
@@ -103,7 +113,7 @@ export function createRefresher(options: RefresherOptions): Refresher {
     const wanted = forced || !!liveRun(source) || (await isDue(source, store, trigger));
     const running = liveRun(source);
     if (running) {
-      if (running.next !== "pull" && needsAnother(running, trigger, forced)) running.next = trigger;
+      joinRun(running, trigger, forced);
       return running.done;
     }
     if (!wanted || store.signal.aborted)

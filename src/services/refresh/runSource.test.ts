@@ -136,3 +136,21 @@ test("news is due after five minutes, or when the clock has gone back", async ()
     true,
   ]);
 });
+
+test("a network event, which phones also send at launch, repeats only the refreshes that fail", async () => {
+  const site = createProviders(3);
+  const asked: string[] = [];
+  const { refresher } = launch(memoryStore(), async (url, init) => {
+    const isFirst = !asked.includes(url);
+    asked.push(url);
+    await new Promise((resolve) => setTimeout(resolve, 1000));
+    if (isFirst && url.includes("school")) throw new TypeError("Network request failed");
+    return site.fetch(url, init);
+  });
+  await runClock(() =>
+    Promise.all([refresher.refresh(["events"]), refresher.refresh([], "reconnect")]),
+  );
+  const count = (name: string): number => asked.filter((url) => url.includes(name)).length;
+  expect([count("community"), count("school")]).toEqual([1, 2]);
+  expect(refresher.status.get().filter(({ failure }) => failure)).toEqual([]);
+});

@@ -40,7 +40,7 @@ function failureOf(error: unknown): Failure {
 export async function runSource(
   source: Source,
   job: Job,
-  pulled: boolean,
+  { pulled, clock }: { pulled: boolean; clock: () => number },
 ): Promise<Failure | undefined> {
   const { now } = job;
   const store = markingWriteErrors(job.store);
@@ -55,8 +55,9 @@ export async function runSource(
     } catch (error) {
       if (error instanceof StatusError && (error.retryAfterMs ?? 0) > 0) {
         refusal = error;
-        const until = now + Math.min(error.retryAfterMs ?? 0, MAX_RETRY_AFTER_MS);
-        await store.write(slot, { since: now, until });
+        const since = clock();
+        const until = since + Math.min(error.retryAfterMs ?? 0, MAX_RETRY_AFTER_MS);
+        await store.write(slot, { since, until });
       }
       throw error;
     }

@@ -369,7 +369,7 @@ describe("Newspack", () => {
     await phone.refresh();
     expect(await sponsored(phone)).toEqual(["4", "2"]);
 
-    site.intercept = (url) => url.pathname.includes("spnsrs") && status(500);
+    site.intercept = (url) => url.pathname.includes("spnsrs") && status(403);
     site.posts.unshift({ id: 5, text: "Rates fall.", revision: 0, fields: { tags: [8] } });
     expect(await phone.refresh()).toEqual([]);
     expect(await sponsored(phone)).toEqual(["5", "4", "2"]);
@@ -412,6 +412,16 @@ describe("the site's feed", () => {
       (site) => (site.intercept = (url, usual) => isApi(url) && broken(url, usual)),
     );
     expect(await titles(phone)).toEqual(newestIds(25, 25));
+  });
+
+  test("is all that a background refresh asks for, until the API is due another try", async () => {
+    const { site, phone } = await loaded(3, closeApi);
+    phone.now += 5 * HOUR_MS;
+    await phone.refresh("background");
+    expect(site.requests.map(isApi)).toEqual([false]);
+    phone.now += HOUR_MS;
+    await phone.refresh("background");
+    expect(site.requests.some(isApi)).toBe(true);
   });
 
   test("does not stand in for a site that is down or busy", async () => {

@@ -15,6 +15,8 @@ import { createPostUpdater, type PostUpdater } from "./wordpressPosts";
 const NEWEST_COUNT = 10;
 /** The change mark misses a new ranking, sponsor or correction, so it is trusted only this long. */
 const CHANGE_MARK_TRUST_MS = 6 * HOUR_MS;
+/** How long background refreshes go straight to the feed. Each refusal can be a whole web page. */
+const CLOSED_API_REST_MS = 6 * HOUR_MS;
 
 type Refresh = { job: Job; site: WordPress; cache: NewsCacheWriter };
 
@@ -94,6 +96,7 @@ async function refreshFromApi(refresh: Refresh): Promise<void> {
   }
 
   const [changeMark, [newest, newspack]] = await Promise.all([marking, fetchOpening(refresh)]);
+  await cache.remember({ newspack, apiClosedAt: undefined });
   const posts = createPostUpdater(job, site, cache, newspack);
   const failedIds = (): string[] => [...posts.failures.keys()];
   let complete = false;
@@ -116,12 +119,15 @@ async function refreshFromApi(refresh: Refresh): Promise<void> {
   if (cache.stories().length === 0) throw new SourceError(problemText.noReadableStories);
   if (complete) await cache.recleanRest();
   const listedAt = toIso(job.now);
-  await cache.finish({ complete, changeMark, listedAt, newspack, failedIds: failedIds() });
+  await cache.finish({ complete, changeMark, listedAt, failedIds: failedIds() });
 }
 
 export async function refreshWordPress(job: Job): Promise<void> {
   const site = wordPress(job.city.newsroom.url, job.get, job.onProblem);
   const cache = await openNewsCacheWriter(job);
+  if (job.background && isFresh(cache.state.apiClosedAt, job.now, CLOSED_API_REST_MS)) {
+    return refreshFromSiteFeed(job, cache);
+  }
   try {
     await refreshFromApi({ job, site, cache });
   } catch (apiError) {
@@ -129,6 +135,7 @@ export async function refreshWordPress(job: Job): Promise<void> {
     await refreshFromSiteFeed(job, cache).catch((error: unknown) => {
       throw error instanceof SourceError ? apiError : error;
     });
+    await cache.remember({ apiClosedAt: toIso(job.now) });
     job.onProblem?.(problemText.feedStandsIn(apiError.message));
   }
 }
