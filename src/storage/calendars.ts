@@ -21,6 +21,8 @@ const calendarSchema = z.object({
 const checkSchema = z.object({
   checkedAt: maybe(instant),
   version: maybe(replyVersionSchema),
+  /** How long after `checkedAt` the background leaves it alone, if longer than usual. */
+  backgroundMaxAgeMs: maybe(z.number()),
   /** When the calendar began to answer with no events. */
   emptySince: maybe(instant),
 });

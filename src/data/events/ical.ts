@@ -9,7 +9,7 @@ import { yieldToUI } from "../time/yieldToUI";
 import { fromWall } from "../time/zone";
 import { touches, type Window } from "./event";
 import { instancesOf, type OnSkip, readFamilies } from "./icalEntries";
-import { textOfLine } from "./icalLines";
+import { lineOf, textOfLine, unescapeText } from "./icalLines";
 import { type Entry, type Instance, SLACK_MS } from "./icalSeries";
 import { dateOf, momentOf, stampReader } from "./icalStamps";
 import { readLinkedText } from "./linkedText";
@@ -20,27 +20,45 @@ const ESCAPED_PUNCTUATION = /\\([-,.:;!?'"()[\]{}*_+#|&~`>])/g;
 
 type Details = Omit<Occurrence, "key" | "startAt" | "endAt" | "allDay">;
 
-function proseOf(block: string, name: string): string {
-  const text = textOfLine(block, name);
+function proseOf(value = ""): string {
+  const text = unescapeText(value);
   return text.includes("\\") ? text.replace(ESCAPED_PUNCTUATION, "$1") : text;
 }
+
+const titleOf = (block: string): string => plainLine(proseOf(lineOf(block, "SUMMARY")?.value));
 
 /** CivicPlus writes " - 1 Main Street" for a place with no name. */
 const plainPlace = (markup: string): string => plainLine(markup).replace(/^[-,\s]+/, "");
 
-function detailsOf({ block }: Entry, base: string): Details {
-  const location = readLinkedText(proseOf(block, "LOCATION"), base, plainPlace);
-  const description = readLinkedText(proseOf(block, "DESCRIPTION"), base, plainParagraphs);
-  // CivicPlus gives the event's page as its description, and the whole feed as its address.
-  const isBareLink = /^https?:\/\/\S+$/.test(description.text);
-  return {
-    title: plainLine(proseOf(block, "SUMMARY")) || eventText.untitled,
-    location: location.text || undefined,
-    locationLinks: location.links,
-    description: isBareLink ? "" : description.text,
-    descriptionLinks: isBareLink ? undefined : description.links,
-    url: webAddress(isBareLink ? description.text : textOfLine(block, "URL"), base),
+function memoize<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
+  const values = new Map<Key, Value>();
+  return (key) => {
+    const value = values.get(key) ?? compute(key);
+    values.set(key, value);
+    return value;
   };
+}
+
+/** Many calendars write out each date of a series in full, so the same text is cleaned only once. */
+function detailsReader(base: string): (entry: Entry) => Details {
+  const readPlace = memoize((value?: string) => readLinkedText(proseOf(value), base, plainPlace));
+  const readDescription = memoize((value?: string) =>
+    readLinkedText(proseOf(value), base, plainParagraphs),
+  );
+  return memoize(({ block }: Entry): Details => {
+    const location = readPlace(lineOf(block, "LOCATION")?.value);
+    const description = readDescription(lineOf(block, "DESCRIPTION")?.value);
+    // CivicPlus gives the event's page as its description, and the whole feed as its address.
+    const isBareLink = /^https?:\/\/\S+$/.test(description.text);
+    return {
+      title: titleOf(block) || eventText.untitled,
+      location: location.text || undefined,
+      locationLinks: location.links,
+      description: isBareLink ? "" : description.text,
+      descriptionLinks: isBareLink ? undefined : description.links,
+      url: webAddress(isBareLink ? description.text : textOfLine(block, "URL"), base),
+    };
+  });
 }
 
 /** An all-day instance runs between the city's midnights. */
@@ -94,18 +112,14 @@ export async function readIcal(
   const read = stampReader(text, window.zone);
   const near = { from: window.from - SLACK_MS, to: window.to + SLACK_MS };
   const onSkip: OnSkip = (block, cause) =>
-    onProblem?.(
-      problemText.skipped(plainLine(proseOf(block, "SUMMARY")) || problemText.unnamed, cause),
-    );
+    onProblem?.(problemText.skipped(titleOf(block) || problemText.unnamed, cause));
 
   const occurrences: Occurrence[] = [];
-  const details = new Map<Entry, Details>();
+  const detailsOf = detailsReader(url);
   for (const [uid, family] of await readFamilies(text, read, near, onSkip)) {
     for (const instances of instancesOf(family, read, near, onSkip)) {
       for (const instance of instances.filter((one) => isInWindow(one, window))) {
-        const shared = details.get(instance.entry) ?? detailsOf(instance.entry, url);
-        details.set(instance.entry, shared);
-        occurrences.push(toOccurrence(uid, instance, shared));
+        occurrences.push(toOccurrence(uid, instance, detailsOf(instance.entry)));
       }
       checkEventCount(occurrences.length);
       const rest = yieldToUI();

@@ -66,10 +66,11 @@ export function linesOf(block: string, name: string): Line[] {
 const unescape = (_pair: string, character: string): string =>
   character === "n" || character === "N" ? "\n" : character;
 
-export function textOfLine(block: string, name: string): string {
-  const value = lineOf(block, name)?.value ?? "";
-  return value.includes("\\") ? value.replace(ESCAPE, unescape) : value;
-}
+export const unescapeText = (value: string): string =>
+  value.includes("\\") ? value.replace(ESCAPE, unescape) : value;
+
+export const textOfLine = (block: string, name: string): string =>
+  unescapeText(lineOf(block, name)?.value ?? "");
 
 /** The text from each `BEGIN:<name>` to its end, or to the next one if the end is missing. */
 export function blocksOf(text: string, name: string): string[] {

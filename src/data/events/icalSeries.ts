@@ -65,21 +65,27 @@ function ruleWalls({ block, start }: Entry, read: StampReader, range: WallRange)
   return expandRule(rule, start.wall, { ...range, to: Math.min(range.to, last) });
 }
 
+/** The dates in a series' `RDATE` or `EXDATE` lines that are near the range. */
+function listedStamps(series: Entry, name: string, read: StampReader, range: WallRange): Stamp[] {
+  const [from, to] = [range.from - SLACK_MS, range.to + SLACK_MS];
+  const [firstYear, lastYear] = [from, to].map((wall) => new Date(wall).getUTCFullYear());
+  const stamps: Stamp[] = [];
+  for (const { parameters, value } of linesOf(series.block, name)) {
+    for (const item of value.split(",")) {
+      // A list can run to thousands, and most of it is ruled out by its year.
+      const year = parseInt(item.trim().slice(0, 4), 10);
+      if (year < firstYear || year > lastYear) continue;
+      const stamp = read({ parameters, value: item.split("/")[0].trim() }, series.start.zone);
+      if (stamp && stamp.wall >= from && stamp.wall <= to) stamps.push(stamp);
+    }
+  }
+  return stamps;
+}
+
 /** The starts of a series within the range, less those that its `EXDATE`s take out. */
 function startsOf(series: Entry, read: StampReader, range: WallRange): Stamp[] {
-  const { block, start } = series;
-  const stampsNear = (name: string): Stamp[] =>
-    linesOf(block, name)
-      .flatMap(({ parameters, value }) =>
-        value
-          .split(",")
-          .flatMap(
-            (one) => read({ parameters, value: one.split("/")[0].trim() }, start.zone) ?? [],
-          ),
-      )
-      .filter(({ wall }) => wall >= range.from - SLACK_MS && wall <= range.to + SLACK_MS);
-
-  const added = stampsNear("RDATE").map((stamp) => wallInSeries(stamp, start));
+  const { start } = series;
+  const added = listedStamps(series, "RDATE", read, range).map((one) => wallInSeries(one, start));
   const walls = [...new Set([start.wall, ...added, ...ruleWalls(series, read, range)])].filter(
     (wall) => wall >= range.from && wall <= range.to,
   );
@@ -87,7 +93,7 @@ function startsOf(series: Entry, read: StampReader, range: WallRange): Stamp[] {
   if (walls.length > MAX_OCCURRENCES) {
     throw new SourceError(calendarProblemText.manyOccurrences(MAX_OCCURRENCES));
   }
-  const isExcluded = stampMatcher(stampsNear("EXDATE"), start);
+  const isExcluded = stampMatcher(listedStamps(series, "EXDATE", read, range), start);
   return walls.map((wall) => ({ ...start, wall })).filter((stamp) => !isExcluded(stamp));
 }
 

@@ -156,6 +156,17 @@ describe("fetching", () => {
     },
   );
 
+  test("with no validator, the background fetches every three hours by day and not at night", async () => {
+    const phone = setUp();
+    const fetches = [];
+    for (; phone.now < at("01-07T08:30"); phone.now += 30 * MINUTE_MS) {
+      if (!(await phone.isDue(true))) continue;
+      await phone.refresh([BOARD]);
+      fetches.push(toIso(phone.now - 5 * HOUR_MS).slice(11, 16));
+    }
+    expect(fetches).toEqual(["10:00", "13:00", "16:00", "19:00", "05:00", "08:00"]);
+  });
+
   test("a failure leaves the saved events in place", async () => {
     const phone = setUp();
     const refresh = (outcome) =>

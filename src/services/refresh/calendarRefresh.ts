@@ -11,7 +11,7 @@ import { NoEventsError } from "@/src/data/events/occurrence";
 import { hasValidator } from "@/src/data/network/conditional";
 import type { Get } from "@/src/data/network/http";
 import { DAY_MS, type Day, HOUR_MS, MINUTE_MS, toIso } from "@/src/data/time/days";
-import { dayAt } from "@/src/data/time/zone";
+import { dayAt, toWall } from "@/src/data/time/zone";
 import { type CalendarCheck, calendarCheckSlot, calendarSlot } from "@/src/storage/calendars";
 
 import { type DueCheck, isFresh, type Job } from "./job";
@@ -19,8 +19,9 @@ import type { Source } from "./sources";
 
 /** Under the half hour between background runs, so that each of them finds it due. */
 const MAX_AGE_MS = 25 * MINUTE_MS;
-/** With no validator, every fetch is of the whole file. */
-const BACKGROUND_MAX_AGE_MS = 3 * HOUR_MS;
+/** With no validator every fetch is of the whole file, so the background makes about six a day. */
+const UNVALIDATED_MAX_AGE_MS = 3 * HOUR_MS;
+const NIGHT = { fromHour: 22, toHour: 5 };
 const EMPTY_BELIEVED_AFTER_MS = DAY_MS;
 
 export type CalendarFactory = (calendar: Calendar, get: Get) => CalendarSource;
@@ -37,8 +38,16 @@ async function readStored(calendar: Calendar, store: Job["store"]): Promise<Stor
 
 async function isDue(calendar: Calendar, { store, now, background }: DueCheck): Promise<boolean> {
   const { saved, check } = await readStored(calendar, store);
-  const maxAgeMs = background && !hasValidator(check.version) ? BACKGROUND_MAX_AGE_MS : MAX_AGE_MS;
+  const maxAgeMs = (background && check.backgroundMaxAgeMs) || MAX_AGE_MS;
   return !saved || !isFresh(check.checkedAt, now, maxAgeMs);
+}
+
+/** A fetch that would fall in the city's night waits for the morning. */
+function unvalidatedMaxAgeMs(now: number, zone: string): number {
+  const wall = toWall(now + UNVALIDATED_MAX_AGE_MS, zone);
+  const untilMorningMs = DAY_MS - ((wall - NIGHT.toHour * HOUR_MS) % DAY_MS);
+  const isNight = untilMorningMs <= (24 - NIGHT.fromHour + NIGHT.toHour) * HOUR_MS;
+  return UNVALIDATED_MAX_AGE_MS + (isNight ? untilMorningMs : 0);
 }
 
 /** An empty calendar and a broken site answer alike, so coming events are not given up at once. */
@@ -89,7 +98,11 @@ async function refreshCalendar(
       await store.write(calendarSlot(calendar), { ...fetched, ...next });
     }
   }
-  await store.write(calendarCheckSlot(calendar), { checkedAt: toIso(now), version });
+  await store.write(calendarCheckSlot(calendar), {
+    checkedAt: toIso(now),
+    version,
+    backgroundMaxAgeMs: hasValidator(version) ? undefined : unvalidatedMaxAgeMs(now, zone),
+  });
 }
 
 export const calendarSource = (calendar: Calendar, open: CalendarFactory): Source => ({
