@@ -192,6 +192,7 @@ describe("the reader's HTML", () => {
     ['<a href="javascript:x()">A</a> <a href="#">B</a>', "A B"],
     ['<ol style="list-style-type:upper-roman"><li>A', '<ol type="I"><li>A</li></ol>'],
     ['<ol type="x" start="&quot;"><li>A', "<ol><li>A</li></ol>"],
+    ['<p>One <a href="/tw', "<p>One </p>"],
     ["<p><font>A<p><font>B</p>C</p>D", "<p>A</p><p>B</p>C<br>D"],
     ["<p><br>&nbsp;</p><h1>A<b> </b>B<br></h1>", "<h2>A B</h2>"],
     [

@@ -15,7 +15,7 @@ import {
 } from "./boilerplate";
 import { Draft, type Mark, type Picture } from "./draft";
 import { type Link, readsAsProse, silence, textOf } from "./line";
-import { type Attributes, type HtmlHandler, readHtml } from "./readHtml";
+import { type Attributes, type HtmlHandler, NO_ATTRIBUTES, readHtml } from "./readHtml";
 import { type Role, roleOf } from "./roles";
 import { withoutShortcodes } from "./shortcodes";
 import { BORROWED, CAPTION, HEADING, PLAIN, PREFORMATTED, type Style, UNSPOKEN } from "./style";
@@ -122,7 +122,7 @@ class Cleaner implements HtmlHandler {
     if (rule.block) draft.endLine(parent?.rule.stop, parent);
     const element: OpenElement = {
       name: rule.empty ? "" : rule.as,
-      attributes: keptAttributes(rule.as, attributes),
+      attributes: attributes === NO_ATTRIBUTES ? "" : keptAttributes(rule.as, attributes),
       block: rule.block,
       id: attributes.id ?? (rule.name === "a" ? attributes.name : undefined),
       jump: undefined,

@@ -1,7 +1,7 @@
-// Reads a story's tags and text in order, with the little nesting that stories need. htmlparser2
-// steps through every tag a character at a time, which on Hermes took longer than all the cleaning.
-// Safety does not rest on this file: the reader's HTML is written afresh from an allow-list.
+// htmlparser2's tokenizer, with the little nesting that stories need. Its parser, which also
+// follows SVG, MathML and templates, takes twice as long on a phone.
 import { decodeHTML, decodeHTMLAttribute } from "entities/decode";
+import { Tokenizer, type TokenizerCallbacks } from "htmlparser2";
 
 import { problemText } from "@/constants/strings/problems";
 
@@ -10,16 +10,14 @@ import { yieldToUI } from "../../time/yieldToUI";
 import { ruleFor, type TagRule } from "./tags";
 
 const MAX_DEPTH = 200;
-const PIECE_LENGTH = 4096;
+const PIECE_LENGTH = 8192;
 /** Old editors leave these open, and a browser looks past them for the paragraph to end. */
 const FORMATTING = new Set(["b", "em", "font", "i", "span", "strong", "u"]);
 
-/** The next attribute, if there is one. It matches wherever it is put, so it never backtracks. */
-const ATTRIBUTE = /[\s/]*(?:([^\s/>][^\s/>=]*)(?:\s*=\s*(?:"([^"]*)"?|'([^']*)'?|([^\s>]*)))?)?/y;
-const COMMENT_END = /--!?>/g;
-const DECLARATION_END = />/g;
-
 export type Attributes = Record<string, string | undefined>;
+
+/** Shared by the many tags that have none, so that a handler can pass over them at a glance. */
+export const NO_ATTRIBUTES: Attributes = Object.freeze({});
 
 /** Each element that is opened is closed, innermost first. Entities are decoded. */
 export type HtmlHandler = {
@@ -28,114 +26,88 @@ export type HtmlHandler = {
   close(): void;
 };
 
-const isLetter = (character: string): boolean =>
-  (character >= "a" && character <= "z") || (character >= "A" && character <= "Z");
+const ignore = (): void => undefined;
 
-class HtmlReader {
-  position = 0;
-  private readonly open: string[] = [];
+function callbacksFor(html: string, handler: HtmlHandler): TokenizerCallbacks {
+  const open: string[] = [];
+  let rule: TagRule;
+  let attributes: Attributes;
+  let name = "";
+  let value = "";
 
-  constructor(
-    private readonly html: string,
-    private readonly handler: HtmlHandler,
-  ) {}
-
-  /** Reads whole tags and runs of text, until it has passed `limit`. */
-  readTo(limit: number): void {
-    const { html } = this;
-    while (this.position < limit) {
-      const at = this.position;
-      const next = html[at] === "<" ? html[at + 1] : "";
-      if (isLetter(next)) this.readStartTag(at + 1);
-      else if (next === "/" && isLetter(html[at + 2])) this.readEndTag(at + 2);
-      else if (next === "!" && html.startsWith("<!--", at)) this.skipTo(COMMENT_END, at + 2);
-      else if (next === "/" || next === "!" || next === "?") this.skipTo(DECLARATION_END, at);
-      else this.readText(at);
+  function closeDownTo(depth: number): void {
+    while (open.length > depth) {
+      open.pop();
+      handler.close();
     }
   }
 
-  closeDownTo(depth: number): void {
-    while (this.open.length > depth) {
-      this.open.pop();
-      this.handler.close();
-    }
-  }
-
-  private skipTo(pattern: RegExp, from: number): void {
-    pattern.lastIndex = from;
-    this.position = pattern.test(this.html) ? pattern.lastIndex : this.html.length;
-  }
-
-  private readText(from: number): void {
-    const end = this.html.indexOf("<", from + 1);
-    this.position = end < 0 ? this.html.length : end;
-    const text = this.html.slice(from, this.position);
-    this.handler.text(text.includes("&") ? decodeHTML(text) : text);
-  }
-
-  private readName(from: number): TagRule {
-    const { html } = this;
-    let end = from + 1;
-    while (html[end] > " " && html[end] !== ">" && html[end] !== "/") end++;
-    this.position = end;
-    return ruleFor(html.slice(from, end));
-  }
-
-  /** Reads to the end of the tag, and says whether it closed itself. */
-  private readAttributes(attributes: Attributes): boolean {
-    const { html } = this;
-    while (this.position < html.length && html[this.position] !== ">") {
-      ATTRIBUTE.lastIndex = this.position;
-      const found = ATTRIBUTE.exec(html) ?? [];
-      this.position = ATTRIBUTE.lastIndex;
-      const name = found[1];
-      if (!name) return html[this.position++ - 1] === "/";
-      const value = found[2] ?? found[3] ?? found[4] ?? "";
-      attributes[name < "a" ? name.toLowerCase() : name] ??= value.includes("&")
-        ? decodeHTMLAttribute(value)
-        : value;
-    }
-    this.position++;
-    return false;
-  }
-
-  private readStartTag(from: number): void {
-    const { open, handler } = this;
-    const rule = this.readName(from);
-    const attributes: Attributes = {};
-    const selfClosing = this.readAttributes(attributes);
-    // The input was cut off inside the tag.
-    if (this.position > this.html.length) return;
-
+  function startElement(selfClosing: boolean): void {
     const { ends } = rule;
     for (let depth = open.length - 1; depth >= 0 && ends.length > 0; depth--) {
-      if (ends.includes(open[depth])) this.closeDownTo(depth);
+      if (ends.includes(open[depth])) closeDownTo(depth);
       else if (!FORMATTING.has(open[depth])) break;
     }
     if (open.length >= MAX_DEPTH) throw new SourceError(problemText.deepStory(MAX_DEPTH));
     handler.open(rule, attributes);
-    if (selfClosing || rule.empty) return handler.close();
-    open.push(rule.name);
-    if (rule.rawText) this.skipTo(rule.rawText, this.position);
+    if (selfClosing || rule.empty) handler.close();
+    else open.push(rule.name);
   }
 
-  private readEndTag(from: number): void {
-    const rule = this.readName(from);
-    this.readAttributes({});
-    const depth = this.open.lastIndexOf(rule.name);
-    if (depth >= 0) return this.closeDownTo(depth);
-    // As in a browser, these two part the text even when nothing was open.
-    if (rule.name !== "p" && rule.name !== "br") return;
-    this.handler.open(rule, {});
-    this.handler.close();
-  }
+  return {
+    onopentagname(start, end) {
+      rule = ruleFor(html.slice(start, end));
+      attributes = NO_ATTRIBUTES;
+    },
+    onattribname(start, end) {
+      name = html.slice(start, end);
+      if (name < "a") name = name.toLowerCase();
+      value = "";
+    },
+    onattribdata(start, end) {
+      value += html.slice(start, end);
+    },
+    onattribend() {
+      if (attributes === NO_ATTRIBUTES) attributes = {};
+      attributes[name] ??= value.includes("&") ? decodeHTMLAttribute(value) : value;
+    },
+    onopentagend: () => startElement(false),
+    onselfclosingtag: () => startElement(true),
+    onclosetag(start, end) {
+      const written = html.slice(start, end);
+      if (written === open[open.length - 1]) return closeDownTo(open.length - 1);
+      const ended = ruleFor(written);
+      const depth = open.lastIndexOf(ended.name);
+      if (depth >= 0) return closeDownTo(depth);
+      // As in a browser, these two part the text even when nothing was open.
+      if (ended.name !== "p" && ended.name !== "br") return;
+      handler.open(ended, NO_ATTRIBUTES);
+      handler.close();
+    },
+    ontext(start, end) {
+      const text = html.slice(start, end);
+      handler.text(text.includes("&") ? decodeHTML(text) : text);
+    },
+    onend: () => closeDownTo(0),
+    onattribentity: ignore,
+    ontextentity: ignore,
+    oncdata: ignore,
+    oncomment: ignore,
+    ondeclaration: ignore,
+    onprocessinginstruction: ignore,
+  };
 }
 
 export async function readHtml(html: string, handler: HtmlHandler): Promise<void> {
-  const reader = new HtmlReader(html, handler);
-  while (reader.position < html.length) {
-    if (reader.position > 0) await yieldToUI();
-    reader.readTo(Math.min(reader.position + PIECE_LENGTH, html.length));
+  // The tokenizer jumps from tag to tag when it need not look for entities on the way.
+  const options = { decodeEntities: false, recognizeSelfClosing: true };
+  const tokenizer = new Tokenizer(options, callbacksFor(html, handler));
+  let start = 0;
+  // A piece ends before a tag, so that no entity is cut in two.
+  for (let end; (end = html.indexOf("<", start + PIECE_LENGTH)) >= 0; start = end) {
+    tokenizer.write(html.slice(start, end));
+    await yieldToUI();
   }
-  reader.closeDownTo(0);
+  tokenizer.write(html.slice(start));
+  tokenizer.end();
 }

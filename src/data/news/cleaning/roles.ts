@@ -1,6 +1,6 @@
 // What an element's class, id and visibility say about it.
 import { KNOWN_BLOCKS, type Treatment } from "./knownBlocks";
-import type { Attributes } from "./readHtml";
+import { type Attributes, NO_ATTRIBUTES } from "./readHtml";
 import type { TagRule } from "./tags";
 
 /** A loose word in a name is only a hint: what the element holds decides. */
@@ -75,13 +75,16 @@ export function roleOf(
   inHeading: boolean,
   removeClasses: string[],
 ): Role {
+  const isCaption = rule.name === "figcaption" || rule.name === "caption";
+  if (attributes === NO_ATTRIBUTES && rule.name !== "button")
+    return isCaption ? "caption" : "content";
   const { class: classes, id } = attributes;
   if (isHidden(attributes)) return "removed";
   if (classes && removeClasses.length > 0) {
     if (classes.split(/\s+/).some((name) => removeClasses.includes(name))) return "removed";
   }
   if (rule.name === "button" && !inHeading && !isHeadingButton(attributes)) return "removed";
-  if (rule.name === "figcaption" || rule.name === "caption") return "caption";
+  if (isCaption) return "caption";
   const byClass = classes ? roleOfNames(classes) : "content";
   // On other tags an id is an anchor, usually made from a heading's own words.
   if (!id || rule.as !== "div") return byClass;

@@ -25,8 +25,16 @@ function contentOf(name: string, settings: string): string {
   return heading ? `<h3>${heading}</h3>` : "";
 }
 
+/** Most brackets hold a time or a capital, and on Hermes `indexOf` is far cheaper than a pattern. */
+function mayHoldCode(html: string): boolean {
+  for (let at = html.indexOf("["); at >= 0; at = html.indexOf("[", at + 1)) {
+    if (/^[a-z/]/.test(html.charAt(at + 1))) return true;
+  }
+  return false;
+}
+
 export function withoutShortcodes(html: string): string {
-  if (!html.includes("[")) return html;
+  if (!mayHoldCode(html)) return html;
   const opened = new Set(["embed"]);
   let inSample = false;
   return html.replace(CODE, (whole, slash: string, name?: string, settings = "") => {

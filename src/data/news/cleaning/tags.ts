@@ -27,8 +27,6 @@ export type TagRule = {
   embed: boolean;
   /** The elements that it ends, when their end tags were left out. */
   ends: string[];
-  /** Finds where its content ends, when that is not HTML. */
-  rawText: RegExp | undefined;
 };
 
 const wrapper = (name: string): TagRule => ({
@@ -41,7 +39,6 @@ const wrapper = (name: string): TagRule => ({
   removed: false,
   embed: false,
   ends: [],
-  rawText: undefined,
 });
 
 const rules = new Map<string, TagRule>();
@@ -53,8 +50,6 @@ function know(names: string, rule: Partial<TagRule> = {}): void {
 function allow(names: string, rule: Partial<TagRule> = {}): void {
   for (const name of names.split(" ")) know(name, { as: name, ...rule });
 }
-
-const upToEndTag = (name: string): RegExp => new RegExp(`(?=</${name}[\\s/>])`, "gi");
 
 const BLOCK = { block: true, ends: ["p"] };
 const TITLE = { block: true, stop: true, style: HEADING, ends: "p h1 h2 h3 h4 h5 h6".split(" ") };
@@ -87,14 +82,12 @@ know("span font ins button");
 know("time", { style: BORROWED });
 know("noscript rt", { style: UNSPOKEN });
 know("img area base col input link meta param source track wbr", { empty: true });
-know("video audio object", { embed: true });
-know("iframe", { embed: true, rawText: upToEndTag("iframe") });
+know("iframe video audio object", { embed: true });
 know("embed", { embed: true, empty: true });
 know("form nav dialog", { ...BLOCK, removed: true });
-know("select svg template canvas head map", { removed: true });
-for (const name of ["script", "style", "textarea", "title", "noembed", "noframes"]) {
-  know(name, { removed: true, rawText: upToEndTag(name) });
-}
+know("script style select textarea svg template canvas head title map noembed noframes", {
+  removed: true,
+});
 
 export function ruleFor(name: string): TagRule {
   return rules.get(name) ?? rules.get(name.toLowerCase()) ?? wrapper(name.toLowerCase());
