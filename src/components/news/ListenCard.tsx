@@ -19,7 +19,7 @@ const ListenCard = ({ stories, list }: Props): ReactElement | null => {
   return (
     // One stop, named Listen. The details are its value on a phone, its description in a browser.
     <Touch
-      aria-label={listenText.listen}
+      shortName={listenText.listen}
       accessibilityValue={{ text: details }}
       aria-describedby={detailsId}
       onPress={() => onPress()}
@@ -29,7 +29,7 @@ const ListenCard = ({ stories, list }: Props): ReactElement | null => {
         <AppText kind="action" color={brand.ink}>
           {listenText.listen}
         </AppText>
-        <AppText id={detailsId} kind="detail" color={brand.ink} maxScale={1.5}>
+        <AppText aria-hidden id={detailsId} kind="detail" color={brand.ink} maxScale={1.5}>
           {details}
         </AppText>
       </View>

@@ -2,7 +2,7 @@ import { Capability } from "react-native-track-player";
 
 import { MINUTE_MS } from "@/src/data/time/days";
 
-export const CAPABILITIES = [
+export const REMOTE_COMMANDS = [
   Capability.Play,
   Capability.Pause,
   Capability.SkipToNext,

@@ -1,7 +1,7 @@
 import { Capability } from "react-native-track-player";
 
 /** No Stop: for a track with no length, iOS may show it in place of Pause. */
-export const CAPABILITIES = [
+export const REMOTE_COMMANDS = [
   Capability.Play,
   Capability.Pause,
   Capability.SkipToNext,

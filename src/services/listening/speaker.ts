@@ -31,7 +31,7 @@ export function createSpeaker({ voice, session, readVoice, onStopped }: SpeakerO
   let choice: VoiceChoice;
 
   /** Begins a turn. Gives a wrapper for callbacks that must do nothing once the turn is over. */
-  function beginTurn() {
+  function begifCurrent() {
     const mine = ++turn;
     clearTimeout(timer);
     return <Args extends unknown[]>(callback: (...args: Args) => void) =>
@@ -42,10 +42,10 @@ export function createSpeaker({ voice, session, readVoice, onStopped }: SpeakerO
 
   return {
     start(then) {
-      const inTurn = beginTurn();
+      const ifCurrent = begifCurrent();
       voice.prepare();
       void Promise.all([readVoice(), withTimeout(SESSION_WAIT_MS, session.play())]).then(
-        inTurn(([chosen]) => {
+        ifCurrent(([chosen]) => {
           choice = chosen;
           then();
         }),
@@ -53,29 +53,29 @@ export function createSpeaker({ voice, session, readVoice, onStopped }: SpeakerO
     },
 
     say(text, { onStart, onDone, onError }) {
-      const inTurn = beginTurn();
+      const ifCurrent = begifCurrent();
       voice.speak({
         ...choice,
         text,
-        onStart: inTurn(onStart),
-        onDone: inTurn(onDone),
-        onStopped: inTurn(onStopped),
-        onError: inTurn(onError),
+        onStart: ifCurrent(onStart),
+        onDone: ifCurrent(onDone),
+        onStopped: ifCurrent(onStopped),
+        onError: ifCurrent(onError),
       });
     },
 
     wait(milliseconds, then) {
-      beginTurn();
+      begifCurrent();
       timer = setTimeout(then, milliseconds);
     },
 
     after(work, then, onError) {
-      const inTurn = beginTurn();
-      work.then(inTurn(then), inTurn(onError));
+      const ifCurrent = begifCurrent();
+      work.then(ifCurrent(then), ifCurrent(onError));
     },
 
     stop() {
-      beginTurn();
+      begifCurrent();
       voice.stop();
     },
   };
