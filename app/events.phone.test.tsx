@@ -146,8 +146,8 @@ test("a calendar that never loaded is told from one that is out of date", async 
 test("an event in two calendars shows both, and its links open", async () => {
   const more = 'DESCRIPTION:<a href="https://meet.test/1">Join</a>\nLOCATION:www.city.test/hall';
   await open("events", { school: icalFile([entry("Council", "0111T1900", more)]) });
-  await press("Government, School · www.city.test/hall");
-  expect(shown("Government, School · City Hall, Schools")).toBe(true);
+  await press("Government, School · city.test");
+  expect(shown("Government · City Hall School · Schools")).toBe(true);
   for (const link of screen.getAllByRole("link")) fireEvent.press(link);
   expect(openURL.mock.calls).toEqual([["https://www.city.test/hall"], ["https://meet.test/1"]]);
   const order = screen.getAllByText(/^(Details|Remind Me)$/).map(({ children }) => children[0]);

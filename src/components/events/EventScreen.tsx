@@ -25,9 +25,10 @@ import RemindMe from "./RemindMe";
 const EventDetail = ({ event }: { event: ListedEvent }): ReactElement => {
   const { clock } = useTime();
   const { url } = event;
-  const sources = event.sources.map((source) => eventText.sources[source]);
-  // A calendar may be named after its kind.
-  const names = event.calendarNames.filter((name) => !sources.includes(name));
+  const sources = event.calendars.map(({ source, name }) => {
+    const kind = eventText.sources[source];
+    return joinParts([kind, name !== kind && name]);
+  });
   return (
     <Screen back banner={<PermissionBanner />}>
       <AppText kind="title" role="heading">
@@ -36,10 +37,7 @@ const EventDetail = ({ event }: { event: ListedEvent }): ReactElement => {
       <Card style={styles.facts}>
         <LinkedFact name={eventText.when} value={{ text: fullWhen(event, clock) }} />
         <LinkedFact name={eventText.where} value={placeOf(event)} />
-        <LinkedFact
-          name={eventText.source}
-          value={{ text: joinParts([sources.join(", "), names.join(", ")]) }}
-        />
+        <LinkedFact name={eventText.source} value={{ text: sources.join("\n") }} />
       </Card>
       <RemindMe event={event} />
       <ActionRow

@@ -18,6 +18,8 @@ import {
   type Range,
   RANGES,
 } from "@/src/data/events/agenda";
+import { placeOf } from "@/src/data/events/event";
+import { withHostsOnly } from "@/src/data/events/linkedText";
 import { hoursOn } from "@/src/data/events/when";
 import { joinParts } from "@/src/data/text/text";
 import type { Day } from "@/src/data/time/days";
@@ -49,7 +51,7 @@ const EventCard = ({ event, day }: { event: ListedEvent; day: Day }): ReactEleme
       title={event.title}
       lead={joinParts([ended && eventText.ended, hoursOn(event, day, clock)])}
       tone={ended ? "soft" : accent}
-      detail={joinParts([sources, event.location])}
+      detail={joinParts([sources, withHostsOnly(placeOf(event))])}
       onPress={() => navigation.navigate("Event", { id: event.id })}
     />
   );

@@ -35,7 +35,7 @@ test("a duplicate is listed once, with both sources and the details of either", 
     {
       ids: ["a", "b"],
       sources: ["government", "school"],
-      calendarNames: ["City Hall", "Schools"],
+      calendars: [{ name: "City Hall" }, { name: "Schools" }],
       over: Date.parse("2027-01-07T21:00-05:00"),
       descriptionLinks: links,
     },

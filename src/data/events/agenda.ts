@@ -15,7 +15,7 @@ import type { CalendarEvents } from "./movedEvents";
 
 /** School events are listed under Community. */
 export type EventGroup = "government" | "community";
-export const groupOf = (source: EventSource): EventGroup =>
+const groupOf = (source: EventSource): EventGroup =>
   source === "government" ? "government" : "community";
 
 export type SavedCalendar = CalendarEvents & { fetchedAt: string };
@@ -23,7 +23,7 @@ export type CalendarState = { calendar: Calendar; saved: SavedCalendar | null };
 
 /** One event, with every id, source and calendar that it was found under. */
 export type ListedEvent = CityEvent &
-  Span & { ids: string[]; sources: EventSource[]; calendarNames: string[] };
+  Span & { ids: string[]; sources: EventSource[]; calendars: Calendar[] };
 
 /** Events with the same key are duplicates. */
 export const duplicateKey = ({ startAt, title }: Pick<CityEvent, "startAt" | "title">): string =>
@@ -56,7 +56,7 @@ export function mergeCalendars(states: CalendarState[], zone: string): ListedEve
         ...spanOf(best, zone),
         ids,
         sources: including(twin?.sources, event.source),
-        calendarNames: including(twin?.calendarNames, calendar.name),
+        calendars: including(twin?.calendars, calendar),
       });
     }
   }

@@ -1,5 +1,11 @@
 import { plainParagraphs } from "../text/plainText";
-import { readLinkedText, shortenLinkedText, textRuns, withAddresses } from "./linkedText";
+import {
+  readLinkedText,
+  shortenLinkedText,
+  textRuns,
+  withAddresses,
+  withHostsOnly,
+} from "./linkedText";
 
 const read = (markup: string) => readLinkedText(markup, "https://city.test/", plainParagraphs);
 
@@ -36,4 +42,9 @@ test("shortened text keeps the links that are left, and no address that was cut"
 test("another app gets each link's address once", () => {
   const linked = read('<a href="/join">Join</a> or see www.city.test/help');
   expect(withAddresses(linked)).toBe("Join (https://city.test/join) or see www.city.test/help");
+});
+
+test("a card shows a written address as its host, and a link's own words as they are", () => {
+  const linked = read('<a href="/Hall">Hall</a>, https://meet.test/j/123 or clerk@city.test');
+  expect(withHostsOnly(linked)).toBe("Hall, meet.test or clerk@city.test");
 });

@@ -2,7 +2,7 @@
 import { decodeHTML } from "entities/decode";
 import * as z from "zod/mini";
 
-import { safeAddress } from "../network/address";
+import { domainOf, safeAddress } from "../network/address";
 import { shorten } from "../text/text";
 
 /** The words from `start` up to `end` lead to `url`. */
@@ -112,8 +112,17 @@ export function textRuns({ text, links = [] }: LinkedText): TextRun[] {
   return [...runs, { text: text.slice(all.at(-1)?.end ?? 0) }].filter((run) => run.text !== "");
 }
 
+const isWrittenOut = (words: string, url: string): boolean =>
+  url.toLowerCase().includes(words.toLowerCase()) && words.includes(".");
+
 /** For another app, which takes plain text: each link's address follows its words. */
 export const withAddresses = (linked: LinkedText): string =>
   textRuns(linked)
-    .map(({ text, url }) => (url && !url.includes(text) ? `${text} (${url})` : text))
+    .map(({ text, url }) => (url && !isWrittenOut(text, url) ? `${text} (${url})` : text))
+    .join("");
+
+/** For a card, where nothing can be tapped: a written web address is cut down to its host. */
+export const withHostsOnly = (linked: LinkedText): string =>
+  textRuns(linked)
+    .map(({ text, url }) => (url && isWrittenOut(text, url) && domainOf(url)) || text)
     .join("");

@@ -8,7 +8,7 @@ import { type CalendarState, coversDays, duplicateKey, type ListedEvent } from "
 import { isCancelled } from "./cancelled";
 
 const LEAD_MS = HOUR_MS;
-export const ALL_DAY_HOUR = 8;
+const ALL_DAY_HOUR = 8;
 /** Old reminders go by number, never by date: the phone's clock may be wrong. */
 const PAST_REMINDERS_KEPT = 100;
 
@@ -51,7 +51,7 @@ export function reminderTime(
 }
 
 export function reminderFor(event: ListedEvent, notifyAt: number): Reminder {
-  const { id, title, startAt, firstDay, location, allDay, calendarNames } = event;
+  const { id, title, startAt, firstDay, location, allDay, calendars } = event;
   return {
     eventId: id,
     notifyAt: toIso(notifyAt),
@@ -61,7 +61,7 @@ export function reminderFor(event: ListedEvent, notifyAt: number): Reminder {
     day: firstDay,
     location,
     allDay,
-    calendarName: calendarNames[0],
+    calendarName: calendars[0].name,
     suspended: false,
   };
 }
