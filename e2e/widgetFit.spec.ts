@@ -2,58 +2,73 @@
 import { readFileSync } from "node:fs";
 import path from "node:path";
 
-import { expect, test } from "@playwright/test";
+import { expect, type Page, test } from "@playwright/test";
 
+import { HEADLINE_FONT } from "@/constants/theme";
 import { drawFace } from "@/scripts/widgets/drawFace";
-import { EXAMPLE_NOW, EXAMPLE_SETTING, exampleData } from "@/scripts/widgets/example";
+import { EXAMPLE_CONTEXT, EXAMPLE_NOW, exampleData } from "@/scripts/widgets/example";
 import { LOAD_FONTS, pageOf } from "@/scripts/widgets/page";
-import { statesOf } from "@/scripts/widgets/states";
-import { androidBox, type Box, iosBoxes, IPHONE_SIZES } from "@/src/widgets/boxes";
+import { type State, statesOf } from "@/scripts/widgets/states";
+import { androidBox, type Box, iosBoxes, IPHONE_SIZES, USUAL_BOXES } from "@/src/widgets/boxes";
 import type { WidgetData } from "@/src/widgets/data";
 import { nodesOf } from "@/src/widgets/faces/face";
+import * as widths from "@/src/widgets/faces/fontWidths";
 
-const GENERATED = [
+const LONG = [
   "Joint public hearing of the Zoning and Planning Committee and the Board of Health on the proposed redevelopment of the Washington Street corridor, continued from December",
   "WWW MAMMOTH WAREHOUSE WOMEN'S MARATHON MOVES TO WEDNESDAY MORNING AMID WARM WEATHER WARNING",
   "Donaudampfschifffahrtsgesellschaftskapitänswitwenrentenauszahlungsstelle reopens",
 ];
+const SHORT = ["Snow day", "Fire on Elm", "Budget passes", "Yoga", "Bingo", "Vote", "Tea"];
 
-/** `CORPUS` names a folder whose expected.json lists real feeds' titles. */
-function longTitles(): string[] {
-  if (!process.env.CORPUS) return GENERATED;
+/** `CORPUS` names a folder whose expected.json lists real feeds' and calendars' titles. */
+function corpusTitles(): string[] {
   const titles = new Set<string>();
-  JSON.parse(readFileSync(path.join(process.env.CORPUS, "expected.json"), "utf8"), (key, value) => {
-    if (key === "title" && typeof value === "string") titles.add(value);
+  const file = path.join(process.env.CORPUS!, "expected.json");
+  JSON.parse(readFileSync(file, "utf8"), (key, value) => {
+    if (key === "title" && typeof value === "string" && value.trim()) titles.add(value.trim());
     return value;
   });
-  return [...titles].sort((a, b) => b.length - a.length).slice(0, 5);
+  return [...titles];
 }
 
-function wordyData(): WidgetData {
+function titled(titles: string[]): WidgetData {
   const data = exampleData();
-  const titles = longTitles();
-  for (const list of [
-    data.latest.stories,
-    data.trending.stories,
-    data.events.events,
-    data.meetings.events,
-  ]) {
-    list.forEach((item, index) => (item.title = titles[index % titles.length]));
+  const { latest, trending, events, meetings } = data;
+  for (const list of [latest.stories, trending.stories, events.events, meetings.events]) {
+    // An event's title must be its own to get a row.
+    list.forEach((item, index) => {
+      item.title = titles[index] ?? `${titles[index % titles.length]} ${index}`;
+    });
   }
-  for (const event of data.meetings.events)
-    event.place = "War Memorial Auditorium, 1000 Commonwealth Avenue";
+  for (const event of meetings.events) event.place = "War Memorial Auditorium and Winter Garden";
+  return data;
+}
+
+function coldData(): WidgetData {
+  const data = titled(LONG);
+  const { current, hourly, daily } = data.weather.snapshot;
+  for (const one of [current, ...hourly]) Object.assign(one, { tempC: -31, feelsC: -38 });
+  for (const day of daily) Object.assign(day, { maxC: -29, minC: -36 });
+  for (const hour of hourly) hour.code = 67;
   return data;
 }
 
 // A phone in another zone makes every time longer.
 const away = {
-  ...EXAMPLE_SETTING,
-  clock: { ...EXAMPLE_SETTING.clock, phoneZone: "Asia/Tokyo" },
+  ...EXAMPLE_CONTEXT,
+  clock: { ...EXAMPLE_CONTEXT.clock, phoneZone: "Asia/Tokyo" },
   cityName: "Manchester-by-the-Sea",
+  newsroomName: "The Manchester-by-the-Sea Cricket and Advertiser",
 };
+const freshStates = (data: WidgetData): State[] =>
+  statesOf(data, EXAMPLE_NOW, EXAMPLE_CONTEXT).filter(
+    ({ kind, name }) => name === "Fresh" && kind !== "weather",
+  );
 const states = [
-  ...statesOf(exampleData(), EXAMPLE_NOW, EXAMPLE_SETTING),
-  ...statesOf(wordyData(), EXAMPLE_NOW, away).filter(({ name }) => !name.startsWith("No ca")),
+  ...statesOf(exampleData(), EXAMPLE_NOW, EXAMPLE_CONTEXT),
+  ...statesOf(coldData(), EXAMPLE_NOW, away),
+  ...freshStates(titled(SHORT)),
 ];
 
 const BOXES: Record<string, (scale: number) => Box[]> = {
@@ -61,34 +76,44 @@ const BOXES: Record<string, (scale: number) => Box[]> = {
     IPHONE_SIZES.flatMap((one) =>
       Object.values(iosBoxes(one.screenWidth, one.screenHeight, scale)),
     ),
-  Android: (scale) =>
-    [109, 160, 245, 306, 624].flatMap((width) =>
-      [115, 180, 276].map((height) => androidBox(width, height, scale)),
+  Android: (scale) => [
+    ...[130, 180, 280, 380].map((width) => androidBox(width, 220, scale)),
+    ...[109, 245, 624].flatMap((width) =>
+      [115, 276].map((height) => androidBox(width, height, scale)),
     ),
+    androidBox(244, 170, scale),
+  ],
 };
 
-type Drawn = { name: string; padding: number; mayCut: boolean[] };
+type Drawn = { name: string; isCut: boolean[]; hasMore: boolean };
 
 /** Runs in the browser. */
 function faultsOf(drawn: Drawn[]): string[] {
   const SLACK = 1.5;
+  const LEAST_MARGIN = 4;
   return [...document.querySelectorAll(".card")].flatMap((card, index) => {
-    const { name, padding, mayCut } = drawn[index];
+    const { name, isCut, hasMore } = drawn[index];
     const faults: string[] = [];
-    const texts = [...card.querySelectorAll(".text")];
-    if (texts.length !== mayCut.length) faults.push("is not the face");
     const edge = card.getBoundingClientRect();
-    for (const part of card.querySelectorAll(".text, .icon, .photo, .bar")) {
-      const { right, bottom } = part.getBoundingClientRect();
+    const texts = [...card.querySelectorAll(".text")];
+    if (texts.length !== isCut.length) faults.push("is not the face");
+
+    for (const part of card.querySelectorAll(".stack .stack, .text, .icon, .photo, .shape")) {
+      const { left, right, bottom } = part.getBoundingClientRect();
       // A text's negative margin is leading, which holds no ink.
-      const foot = bottom + parseFloat(getComputedStyle(part).marginBottom);
+      const foot = bottom + Math.min(0, parseFloat(getComputedStyle(part).marginBottom));
       const holder = part.parentElement!.getBoundingClientRect();
+      const margin = part.matches(".text") ? LEAST_MARGIN + SLACK : 0;
       const over = Math.max(
-        right - Math.min(holder.right, edge.right - padding),
-        foot - Math.min(holder.bottom, edge.bottom - padding),
+        holder.left - left,
+        right - Math.min(holder.right, edge.right - margin),
+        foot - Math.min(holder.bottom, edge.bottom - margin),
       );
-      if (over > SLACK) faults.push(`"${part.textContent}" overflows by ${over.toFixed(1)}`);
+      const isLayer = part.parentElement!.matches(".layers");
+      if (over > SLACK && !isLayer)
+        faults.push(`"${part.textContent}" overflows by ${over.toFixed(1)}`);
     }
+
     texts.forEach((text, at) => {
       const leading = parseFloat(getComputedStyle(text).lineHeight);
       const lines = text.getBoundingClientRect().height / leading;
@@ -97,28 +122,101 @@ function faultsOf(drawn: Drawn[]): string[] {
       const cut =
         text.scrollHeight > text.clientHeight + leading / 2 ||
         text.scrollWidth > text.clientWidth + 1;
-      if (cut && !mayCut[at]) faults.push(`"${text.textContent}" is cut`);
+      if (cut && !isCut[at]) faults.push(`"${text.textContent}" is cut`);
     });
+
+    for (const link of card.querySelectorAll(".link")) {
+      const { height } = link.getBoundingClientRect();
+      if (height < 35.9) faults.push(`"${link.textContent}" is a target of ${height}`);
+    }
+
+    const inked = [...card.querySelectorAll(".text, .icon, .photo")]
+      .map((part) => part.getBoundingClientRect())
+      .sort((a, b) => a.top - b.top);
+    let reached = edge.top;
+    for (const { top, bottom } of [...inked, { top: edge.bottom, bottom: edge.bottom }]) {
+      if (hasMore && top - reached > edge.height / 4)
+        faults.push(`has an empty band of ${Math.round(top - reached)}`);
+      reached = Math.max(reached, bottom);
+    }
     return faults.map((fault) => `${name}: ${fault}`);
   });
 }
 
+/** In these states a face may have nothing more to show. */
+const SPARSE = /^(No cache|No calendar|Nothing listed|Empty|Expired)$/;
+
+async function measure(page: Page, boxes: Box[], shown: State[]): Promise<string[]> {
+  const cases = boxes.flatMap((box) =>
+    shown.map((state) => ({ box, state, face: state.face(box) })),
+  );
+  await page.setContent(pageOf('<main id="faces"></main>', false));
+  await page.evaluate(LOAD_FONTS);
+  const html = cases.map(({ face, box }) => drawFace(face, box)).join("");
+  await page.evaluate((all) => void (document.getElementById("faces")!.innerHTML = all), html);
+  const drawn = cases.map(({ box, state, face }) => {
+    const texts = nodesOf(face.root).filter((node) => node.is === "text");
+    const first = texts.find(({ size, serif }) => serif || size > 12)?.text.slice(0, 12);
+    return {
+      name: `${state.kind}, ${state.name}, ${box.width}x${box.height}, ${first}`,
+      isCut: texts.map(({ cut }) => !!cut),
+      hasMore: !SPARSE.test(state.name),
+    };
+  });
+  return page.evaluate(faultsOf, drawn);
+}
+
 for (const [platform, boxesAt] of Object.entries(BOXES)) {
   for (const scale of [1, 1.3, 2]) {
-    test(`every ${platform} widget fits its box at text scale ${scale}`, async ({ page }) => {
-      const cases = boxesAt(scale).flatMap((box) =>
-        states.map((state) => ({ box, state, face: state.face(box) })),
-      );
-      await page.setContent(pageOf('<main id="faces"></main>'));
-      await page.evaluate(LOAD_FONTS);
-      const html = cases.map(({ face, box }) => drawFace(face, box)).join("");
-      await page.evaluate((all) => void (document.getElementById("faces")!.innerHTML = all), html);
-      const drawn = cases.map(({ box, state, face }) => ({
-        name: `${state.kind}, ${state.name}, ${box.width}x${box.height}`,
-        padding: face.padding,
-        mayCut: nodesOf(face.root).flatMap((node) => (node.is === "text" ? !!node.mayCut : [])),
-      }));
-      expect(await page.evaluate(faultsOf, drawn)).toEqual([]);
+    test(`every ${platform} widget fits and fills its box at text scale ${scale}`, async ({
+      page,
+    }) => {
+      expect(await measure(page, boxesAt(scale), states)).toEqual([]);
     });
   }
 }
+
+test("every tinted news widget fits and fills its box", async ({ page }) => {
+  const boxes = [1, 2].flatMap(BOXES.iOS).map((box) => ({ ...box, isTinted: true }));
+  const news = states.filter(({ kind }) => kind === "latest" || kind === "trending");
+  expect(await measure(page, boxes, news)).toEqual([]);
+});
+
+test("real titles fit, and no small face has a photo over a cut headline", async ({ page }) => {
+  test.skip(!process.env.CORPUS, "CORPUS is not set");
+  const titles = corpusTitles();
+  const real = titles.map((_, index) => freshStates(titled(titles.slice(index, index + 8))));
+  const latest = real.map(([first]) => first);
+  const pictured = latest
+    .map(({ face }) => nodesOf(face(USUAL_BOXES.small).root))
+    .filter((nodes) => nodes.some(({ is }) => is === "image"));
+  expect(pictured.length).toBeGreaterThan(titles.length / 4);
+  expect(pictured.flat().filter((node) => "cut" in node)).toEqual([]);
+  // The browser agrees that whatever was not marked as cut is whole.
+  expect(await measure(page, [USUAL_BOXES.small], latest)).toEqual([]);
+  const boxes = [...Object.values(USUAL_BOXES), androidBox(150, 220, 1), androidBox(320, 220, 1)];
+  const some = real.filter((_, index) => index % 10 === 0).flat();
+  expect(await measure(page, boxes, some)).toEqual([]);
+});
+
+test("the tables of letter widths are those of the fonts", async ({ page }) => {
+  await page.setContent(pageOf("", false));
+  await page.evaluate(LOAD_FONTS);
+  const ascii = Array.from({ length: 95 }, (_, index) => String.fromCharCode(32 + index));
+  for (const [font, table] of Object.entries({
+    "400 1000px inter": widths.INTER,
+    "600 1000px inter": widths.INTER_BOLD,
+    "400 1000px roboto": widths.ROBOTO,
+    "700 1000px roboto": widths.ROBOTO_BOLD,
+    [`700 1000px ${HEADLINE_FONT}`]: widths.SOURCE_SERIF,
+  })) {
+    const measured = await page.evaluate(
+      ({ font, letters }) => {
+        const context = Object.assign(document.createElement("canvas").getContext("2d")!, { font });
+        return letters.map((letter) => Math.round(context.measureText(letter).width / 10));
+      },
+      { font, letters: [...ascii, ...widths.MARKS] },
+    );
+    expect(measured, font).toEqual(table);
+  }
+});

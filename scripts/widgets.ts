@@ -9,7 +9,7 @@ import { readCity } from "./city/readCity";
 import type { Picture } from "./widgets/photograph";
 import { ROOT } from "./widgets/root";
 import { statesOf } from "./widgets/states";
-import { firstTimelines, settingOf, widgetDataOf } from "./widgets/timelines";
+import { firstTimelines, homeContextOf, widgetDataOf } from "./widgets/timelines";
 
 // The drawing tools are loaded only when used, so --json needs no browser.
 async function save(pictures: Picture[]): Promise<void> {
@@ -28,11 +28,11 @@ async function main(): Promise<void> {
   if (Number.isNaN(now))
     throw new Error("--now takes an ISO time, such as 2027-01-06T13:10:00-05:00");
   const { city, saved } = await readCity(now);
-  const setting = settingOf(city);
+  const context = homeContextOf(city);
   const data = widgetDataOf(saved, city);
 
   if (values.json) {
-    const timelines = firstTimelines(data, now, setting);
+    const timelines = firstTimelines(data, now, context);
     const report = byKind((kind) =>
       timelines[kind].map(({ at, small, medium }) => ({
         at: new Date(at).toISOString(),
@@ -43,7 +43,7 @@ async function main(): Promise<void> {
     return console.log(JSON.stringify(report));
   }
   const { COLUMNS, sheetOf } = await import("./widgets/sheet");
-  const html = sheetOf(statesOf(data, now, setting), COLUMNS);
+  const html = sheetOf(statesOf(data, now, context), Object.values(COLUMNS));
   await save([{ file: path.join(ROOT, "dist/widgets.png"), html, scale: 1 }]);
 }
 

@@ -1,120 +1,132 @@
 // Draws a SwiftUI tree as HTML: a model of SwiftUI's layout, for the few views that faces use.
-import { glyphOf } from "@/constants/icons";
 import type { Box } from "@/src/widgets/boxes";
 import { CSS_WEIGHTS, type FaceIcon, type Weight } from "@/src/widgets/faces/face";
+import { NEW_YORK_TRACKING } from "@/src/widgets/faces/measure";
+import { iconSvg, svgUri } from "@/src/widgets/renderers/iconSvg";
 
-import { childrenOf, type IosNode, modifierOf } from "./iosRuntime";
-import { card, div, icon, type Style, text } from "./page";
+import { childrenOf, type IosNode, type Modifier, modifierOf } from "./iosRuntime";
+import { card, div, photo, pixels, type Style, text } from "./page";
 
-const TYPE_SIZES = ["large", "xLarge", "xxLarge", "xxxLarge", "accessibility1"];
-/** Dynamic Type's size and leading for each style, at each of the sizes above. */
-// prettier-ignore
-const TYPE: Record<string, number[][]> = {
-  caption2: [[11, 13], [13, 18], [15, 20], [17, 22], [20, 25]],
-  caption: [[12, 16], [14, 19], [16, 21], [18, 23], [22, 28]],
-  footnote: [[13, 18], [15, 20], [17, 22], [19, 24], [23, 29]],
-  subheadline: [[15, 20], [17, 22], [19, 24], [21, 26], [25, 31]],
-};
+/** In ems, for San Francisco and New York alike. */
 const LINE = 1.193;
 
-/** SF Symbols exist only on Apple's systems, so the nearest Material icon stands in. */
+/** SF Symbols exist only on Apple's systems, so the outline of our own drawing stands in. */
 const SYMBOLS: Record<string, FaceIcon> = {
   newspaper: "news",
   "chart.line.uptrend.xyaxis": "trending",
   calendar: "events",
   "building.columns": "meetings",
-  "mappin.and.ellipse": "place",
-  "play.circle.fill": "playCircle",
-  "sun.max": "clear",
-  "moon.stars": "clearNight",
-  "cloud.sun": "partlyCloudy",
-  "cloud.moon": "partlyCloudyNight",
-  cloud: "overcast",
-  "cloud.fog": "fog",
-  "cloud.drizzle": "drizzle",
-  "cloud.sleet": "freezing",
-  "cloud.heavyrain": "rain",
-  "cloud.rain": "showers",
-  "cloud.snow": "snow",
-  "cloud.bolt.rain": "thunder",
+  "play.fill": "play",
+  "sun.max.fill": "clear",
+  "moon.fill": "clearNight",
+  "cloud.sun.fill": "partlyCloudy",
+  "cloud.moon.fill": "partlyCloudyNight",
+  "cloud.fill": "overcast",
+  "cloud.fog.fill": "fog",
+  "cloud.drizzle.fill": "drizzle",
+  "cloud.sleet.fill": "freezing",
+  "cloud.heavyrain.fill": "rain",
+  "cloud.rain.fill": "showers",
+  "cloud.snow.fill": "snow",
+  "cloud.bolt.fill": "thunder",
+  "sunrise.fill": "sunrise",
+  "sunset.fill": "sunset",
+  "thermometer.medium": "unknown",
 };
 const ALIGN: Record<string, string> = { center: "center", trailing: "end", bottom: "end" };
+const TINTS: Record<string, string> = {
+  primary: "#fff",
+  secondary: "#ffffffb8",
+  tertiary: "#fff4",
+};
 
-function colorOf(node: IosNode): string | undefined {
-  const paint = modifierOf(node, "foregroundStyle");
-  if (!paint) return undefined;
-  return (
-    JSON.stringify(paint).match(/#[0-9a-f]{6}/i)?.[0] ??
-    (JSON.stringify(paint).includes("secondary") ? "#ffffffa8" : "#fff")
-  );
+/** A SwiftUI shape style as CSS. */
+function paintOf(modifier?: Modifier): string | undefined {
+  const style = modifier?.style;
+  if (style?.type !== "linearGradient") return style && (style.color ?? TINTS[style.hierarchical]);
+  const { colors, startPoint: from, endPoint: to } = style;
+  const angle = Math.atan2(to.x - from.x, from.y - to.y);
+  const [sin, cos] = [Math.sin(angle), Math.cos(angle)];
+  const stop = ({ x, y }: typeof from): string =>
+    `${50 + (100 * ((x - 0.5) * sin - (y - 0.5) * cos)) / (Math.abs(sin) + Math.abs(cos))}%`;
+  return `linear-gradient(${angle}rad,${colors[0]} ${stop(from)},${colors[1]} ${stop(to)})`;
 }
 
-function draw(node: IosNode, inRow: boolean, typeSize: number, fills = false): string {
+function drawText(node: IosNode): string {
+  const { size, weight, design } = modifierOf(node, "font")!;
+  const isSerif = design === "serif";
+  return text(node.props.text, modifierOf(node, "lineLimit")?.limit ?? 99, {
+    "font-family": isSerif && "newYork",
+    "font-size": size,
+    "line-height": size * LINE,
+    "font-weight": CSS_WEIGHTS[weight as Weight],
+    // San Francisco's own tracking is this much tighter than Inter's.
+    "letter-spacing": `${isSerif ? NEW_YORK_TRACKING : -0.01}em`,
+    "text-align": ALIGN[modifierOf(node, "multilineTextAlignment")?.alignment],
+    "max-width": !modifierOf(node, "fixedSize")?.horizontal && "100%",
+    color: paintOf(modifierOf(node, "foregroundStyle")),
+  });
+}
+
+function draw(node: IosNode, inRow: boolean, kind = "stack"): string {
   const { props } = node;
   const frames = props.modifiers?.filter(({ $type }) => $type === "frame") ?? [];
   const { width, height, maxWidth, maxHeight } = Object.assign({}, ...frames);
+  const ink = paintOf(modifierOf(node, "foregroundStyle"));
   switch (node.type) {
     case "LinkView":
-      return draw(childrenOf(node)[0], inRow, typeSize);
+      return draw(childrenOf(node)[0], inRow, "stack link");
     case "SpacerView":
       return div("spacer", { flex: "1 0 0" });
-    case "RoundedRectangleView":
-      return div("bar", {
-        width,
-        height,
-        background: colorOf(node),
-        "border-radius": props.cornerRadius,
-      });
-    case "ImageView":
-      return props.systemName
-        ? icon(glyphOf(SYMBOLS[props.systemName] ?? "unknown"), width, colorOf(node))
-        : div("photo", {
-            width,
-            height,
-            "border-radius": modifierOf(node, "clipShape")?.cornerRadius,
-          });
-    case "TextView": {
-      const font = modifierOf(node, "font");
-      const [size, leading] = TYPE[font?.textStyle]?.[typeSize] ?? [font?.size, font?.size * LINE];
-      return text(props.text, modifierOf(node, "lineLimit")?.limit ?? 99, {
-        "font-size": size,
-        "line-height": leading,
-        "font-weight": CSS_WEIGHTS[font?.weight as Weight],
-        // San Francisco's own tracking is this much tighter than Inter's.
-        "letter-spacing": "-0.01em",
-        "margin-block": (size * LINE - leading) / 2,
-        "text-align": ALIGN[modifierOf(node, "multilineTextAlignment")?.alignment],
-        "max-width": "100%",
-        color: colorOf(node),
-      });
+    case "CapsuleView": {
+      const stretch = { "align-self": !height && "stretch" };
+      return div("shape", { width, height, ...stretch, background: ink, "border-radius": 99 });
     }
+    case "ImageView": {
+      const radius = modifierOf(node, "clipShape")?.cornerRadius;
+      if (props.uiImage) return photo(props.uiImage, { width, height, "border-radius": radius });
+      const { x, y } = modifierOf(node, "offset") ?? ({} as Modifier);
+      const mask = `url(${svgUri(iconSvg(SYMBOLS[props.systemName], "#000"))}) center/contain`;
+      const translate = x !== undefined && pixels(x, y);
+      return div("icon", { width, height, mask, background: ink, translate, "grid-area": "1/1" });
+    }
+    case "ZStackView": {
+      const layers = childrenOf(node).map((child) => draw(child, false));
+      return div(
+        "layers",
+        { width, height, display: "grid", "place-items": "center" },
+        layers.join(""),
+      );
+    }
+    case "TextView":
+      return drawText(node);
     case "HStackView":
     case "VStackView": {
       const isRow = node.type === "HStackView";
+      const inset = modifierOf(node, "padding");
+      const fill = modifierOf(node, "background");
       const style: Style = {
         "flex-direction": isRow ? "row" : "column",
         "align-items": ALIGN[props.alignment] ?? "start",
         gap: props.spacing,
         width: width ?? (!!maxWidth && !inRow && "100%"),
-        height: height ?? ((fills || !!maxHeight) && "100%"),
+        height: height ?? (!!maxHeight && "100%"),
         flex: !!maxWidth && inRow && "1 1 0",
-        padding: modifierOf(node, "padding")?.all,
+        padding:
+          inset && (inset.all ?? pixels(inset.top, inset.trailing, inset.bottom, inset.leading)),
+        background: paintOf(fill),
+        "border-radius": fill?.shape === "capsule" && 99,
       };
-      const children = childrenOf(node).map((child) => draw(child, isRow, typeSize, !!maxHeight));
-      return div("stack", style, children.join(""));
+      const children = childrenOf(node).map((child) => draw(child, isRow));
+      return div(fill?.shape ? `${kind} shape` : kind, style, children.join(""));
     }
     default:
       throw new Error(`No drawing for ${node.type}`);
   }
 }
 
-export function iosHtml(tree: IosNode, box: Box, tinted = false): string {
-  const typeSize = Math.max(0, TYPE_SIZES.indexOf(modifierOf(tree, "dynamicTypeSize")?.max));
-  const own = JSON.stringify(modifierOf(tree, "containerBackground")).match(/#[0-9a-f]{6}/i)?.[0];
-  const style = {
-    width: "100%",
-    background: tinted ? "#0006" : own,
-    filter: tinted && "grayscale(1)",
-  };
-  return card(box, "inter", div("ground", style, draw(tree, false, typeSize)));
+export function iosHtml(tree: IosNode, box: Box): string {
+  // A tinted home screen replaces the container's background with its own.
+  const background = box.isTinted ? "#0006" : paintOf(modifierOf(tree, "containerBackground"));
+  return card(box, "inter", div("ground", { width: "100%", background }, draw(tree, false)));
 }

@@ -9,7 +9,7 @@ import { transformFileSync } from "@babel/core";
 import type { Scheme } from "@/constants/theme";
 import type { WidgetSize } from "@/src/widgets/boxes";
 import type { Face } from "@/src/widgets/faces/face";
-import { packFaces } from "@/src/widgets/packFaces";
+import { packFaces } from "@/src/widgets/renderers/packFaces";
 import { type IosProps, iosTimeline } from "@/src/widgets/renderers/iosProps";
 
 import { ROOT } from "./root";
@@ -60,9 +60,8 @@ export function renderIos(props: IosProps, size: WidgetSize, look: IosLook = "li
 }
 
 export function iosTree(face: Face, size: WidgetSize, look?: IosLook): IosNode {
-  const faces = { small: face, medium: face };
-  const json = packFaces({ [size]: face });
-  const [{ props }] = iosTimeline([{ at: 0, ...faces, json }], "file:///widgets/");
+  const json = packFaces({ small: face, medium: face });
+  const [{ props }] = iosTimeline([{ at: 0, json }], "file:///widgets/");
   return renderIos(props, size, look);
 }
 

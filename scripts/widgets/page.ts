@@ -1,34 +1,40 @@
-// What the two HTML drawings share: the page, its stand-in fonts and a few elements.
+// What the two HTML drawings share: the page, its stand-in fonts and pictures, and a few elements.
 import { readFileSync } from "node:fs";
 import path from "node:path";
 
-import { ICON_FONT } from "@/constants/icons";
+import { HEADLINE_FONT } from "@/constants/theme";
+import { landscape } from "@/sample/landscape";
+import { escapeAttribute, escapeHtml } from "@/src/data/text/text";
 import type { Box } from "@/src/widgets/boxes";
-import { CSS_WEIGHTS } from "@/src/widgets/faces/face";
+import { CARD_RADIUS, CSS_WEIGHTS } from "@/src/widgets/faces/face";
 
 import { ROOT } from "./root";
 
 export type Style = Record<string, string | number | undefined | false>;
 
-const ICONS = `@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/${ICON_FONT}.ttf`;
+const SERIF = "source-serif-4";
+const PHOTO_COUNT = 7;
 
 /** Numbers are pixels. */
 export function div(kind: string, style: Style, content = ""): string {
   const rules = Object.entries(style)
     .filter(([, value]) => value !== undefined && value !== false)
     .map(([name, value]) => `${name}:${typeof value === "number" ? `${value}px` : value}`);
-  return `<div class="${kind}" style="${rules.join(";")}">${content}</div>`;
+  return `<div class="${kind}" style="${escapeAttribute(rules.join(";"))}">${content}</div>`;
 }
 
 export const text = (words: string, lines: number, style: Style): string =>
   div(
-    "text",
+    lines === 1 ? "text single" : "text",
     { ...style, "-webkit-line-clamp": `${lines}` },
-    words.replace(/[&<]/g, (mark) => `&#${mark.charCodeAt(0)};`),
+    escapeHtml(words),
   );
 
-export const icon = (glyph: string, size: number, color?: string): string =>
-  div("icon", { width: size, height: size, font: `${size}px/1 ${ICON_FONT}`, color }, glyph);
+/** No picture is fetched. The number in a file's name chooses one of the sample city's drawings. */
+export const photo = (file: string, style: Style): string =>
+  div(`photo photo-${Number(file.match(/(\d+)\D*$/)?.[1] ?? 0) % PHOTO_COUNT}`, style);
+
+export const pixels = (...lengths: number[]): string => lengths.map((one) => `${one}px`).join(" ");
 
 export const card = ({ width, height }: Box, font: string, content: string): string =>
   div("card", { width, height, "font-family": `${font},sans-serif` }, content);
@@ -38,22 +44,33 @@ function fontFace(family: string, weight: string, file: string): string {
   return `@font-face{font-family:${family};font-weight:${weight};src:url(data:font/woff2;base64,${data})}`;
 }
 
-/** Inter stands in for San Francisco, and is a little wider. */
-export function pageOf(body: string): string {
-  const fonts = ["inter", "roboto"].flatMap((name) =>
-    Object.values(CSS_WEIGHTS).map((weight) =>
-      fontFace(name, weight, `@fontsource/${name}/files/${name}-latin-${weight}-normal.woff2`),
+const fontsource = (family: string, name: string, weight: string): string =>
+  fontFace(family, weight, `@fontsource/${name}/files/${name}-latin-${weight}-normal.woff2`);
+
+const photoRules = (): string[] =>
+  Array.from({ length: PHOTO_COUNT }, (_, index) => {
+    const data = landscape(index).toString("base64");
+    return `.photo-${index}{background:url(data:image/png;base64,${data}) center/cover}`;
+  });
+
+/** Inter stands in for San Francisco, and Source Serif for New York. Measuring needs no photos. */
+export function pageOf(body: string, hasPhotos = true): string {
+  const fonts = [
+    ...["inter", "roboto"].flatMap((name) =>
+      Object.values(CSS_WEIGHTS).map((weight) => fontsource(name, name, weight)),
     ),
-  );
+    ...["600", "700"].map((weight) => fontsource("newYork", SERIF, weight)),
+    fontFace(HEADLINE_FONT, "700", `@expo-google-fonts/${SERIF}/700Bold/${HEADLINE_FONT}.ttf`),
+  ];
   return `<!doctype html><meta charset="utf-8"><style>
-    ${fonts.join("")}${fontFace(ICON_FONT, "400", ICONS)}
+    ${fonts.join("")}${hasPhotos ? photoRules().join("") : ""}
     div { box-sizing: border-box; flex: none; min-width: 0; }
     body { margin: 0; width: max-content; text-rendering: geometricPrecision; }
-    .card { border-radius: 22px; overflow: hidden; display: flex; }
+    .card { border-radius: ${CARD_RADIUS}px; overflow: hidden; display: flex; }
     .stack { display: flex; }
     .text { display: -webkit-box; -webkit-box-orient: vertical; overflow: hidden; overflow-wrap: break-word; }
-    .photo { background: radial-gradient(circle at 70% 28%, #fffc 10%, #0000 11%),
-      linear-gradient(160deg, #0000 55%, #0003 56%), linear-gradient(#86b1d9, #c9a56d); }
+    .single { display: block; white-space: nowrap; text-overflow: ellipsis; }
+    .icon svg { display: block; width: 100%; height: 100%; }
   </style><body>${body}</body>`;
 }
 

@@ -4,35 +4,45 @@ import type { Box } from "@/src/widgets/boxes";
 import type { WidgetData } from "@/src/widgets/data";
 import { faceOf } from "@/src/widgets/faces";
 import type { Face } from "@/src/widgets/faces/face";
-import type { WidgetContext } from "@/src/widgets/faces/states";
+import type { WidgetContext } from "@/src/widgets/context";
 import { WIDGET_KINDS, type WidgetKind } from "@/src/widgets/kinds";
 
 export type State = { kind: WidgetKind; name: string; face(box: Box): Face };
 
 /** Every state of every widget, made from one refresh by ageing it or taking parts away. */
-export function statesOf(all: Partial<WidgetData>, now: number, setting: WidgetContext): State[] {
+export function statesOf(all: Partial<WidgetData>, now: number, context: WidgetContext): State[] {
   return WIDGET_KINDS.flatMap((kind) => {
     const data = all[kind];
     const state = (name: string, current: typeof data, age = 0): State => ({
       kind,
       name,
       face: (box) =>
-        faceOf(kind, current && { current, since: now }, { ...setting, now: now + age, box }),
+        faceOf(kind, current && { current, since: now }, { ...context, now: now + age, box }),
     });
     const none = state("No cache", undefined);
     if (!data) return [none];
     const own: State[] = [];
     if ("events" in data) {
-      const weekEnd = dayAt(now, setting.clock.zone) + 6;
+      const weekEnd = dayAt(now, context.clock.zone) + 6;
       const events = data.events.filter(({ firstDay }) => firstDay > weekEnd);
       own.push(
+        state("Evening", data, 8 * HOUR_MS),
         state("Empty", { ...data, events }),
+        state("Nothing listed", { ...data, events: [] }),
         state("No calendar", { ...data, hasCalendars: false }),
       );
     } else if ("snapshot" in data) {
-      own.push(state("Forecast", data, 4 * HOUR_MS), state("Daily figures", data, 3 * DAY_MS));
+      own.push(
+        state("Forecast", data, 2 * HOUR_MS),
+        state("Night", data, 5.5 * HOUR_MS),
+        state("Daily figures", data, 3 * DAY_MS),
+      );
     } else if (kind === "latest") {
-      const stories = data.stories.map((story) => ({ ...story, image: undefined }));
+      const stories = data.stories.map((story) => ({
+        ...story,
+        image: undefined,
+        wideImage: undefined,
+      }));
       own.push(state("No images", { ...data, stories }), state("Next day", data, 20 * HOUR_MS));
     } else {
       const unranked = { ...data, ranked: false };

@@ -3,21 +3,25 @@ import type { Saved } from "@/src/storage/saved";
 import { throttleUpdate } from "@/src/widgets/throttleUpdate";
 import { USUAL_BOXES } from "@/src/widgets/boxes";
 import type { WidgetData } from "@/src/widgets/data";
-import type { WidgetContext } from "@/src/widgets/faces/states";
+import { type WidgetContext, widgetContextOf } from "@/src/widgets/context";
 import { byKind, type WidgetKind } from "@/src/widgets/kinds";
-import { selectWidgetData } from "@/src/widgets/select";
+import { selectWidgetData, thumbnailKey, thumbnailsNeeded } from "@/src/widgets/select";
 import { type Entry, timelineOf } from "@/src/widgets/timeline";
 
-export const settingOf = ({ timeZone, units, name }: City): WidgetContext => ({
-  clock: { zone: timeZone, phoneZone: timeZone, hour12: true },
-  units,
-  cityName: name,
-});
+/** For a phone in the city, with a 12-hour clock. */
+export const homeContextOf = (city: City): WidgetContext =>
+  widgetContextOf(city, { zone: city.timeZone, phoneZone: city.timeZone, hour12: true });
 
 /** As if every picture had loaded. None is fetched: the sheet draws a stand-in. */
 export function widgetDataOf(saved: Saved, city: City): Partial<WidgetData> {
-  const pictures = saved.news.stories.flatMap(({ imageUrl }) => imageUrl ?? []);
-  const thumbnails = new Map(pictures.map((address) => [address, "thumbnail.jpg"]));
+  const requests = thumbnailsNeeded(saved.news);
+  const addresses = [...new Set(requests.map(({ address }) => address))];
+  const thumbnails = new Map(
+    requests.map((one) => [
+      thumbnailKey(one),
+      `${addresses.indexOf(one.address)}-${one.shape}.jpg`,
+    ]),
+  );
   return selectWidgetData(saved, city.timeZone, thumbnails);
 }
 
@@ -25,8 +29,8 @@ export function widgetDataOf(saved: Saved, city: City): Partial<WidgetData> {
 export function firstTimelines(
   data: Partial<WidgetData>,
   now: number,
-  setting: WidgetContext,
+  context: WidgetContext,
 ): Record<WidgetKind, Entry[]> {
-  const cache = throttleUpdate({}, data, now, setting);
-  return byKind((kind) => timelineOf(kind, cache[kind], now, USUAL_BOXES, setting));
+  const cache = throttleUpdate({}, data, now, context);
+  return byKind((kind) => timelineOf(kind, cache[kind], now, USUAL_BOXES, context));
 }

@@ -2,11 +2,15 @@ export type WidgetSize = "small" | "medium";
 
 export type Box = {
   size: WidgetSize;
+  /** Whose fonts it is measured in. */
+  platform: "ios" | "android";
   width: number;
   height: number;
   fontScale: number;
   /** Whether the platform redraws on time. Where it does not, a face never says "Today". */
   redrawsOnTime: boolean;
+  /** iOS's tinted home screen whitens photos and filled shapes, so its faces have neither. */
+  isTinted?: boolean;
 };
 
 export type Boxes = Record<WidgetSize, Box>;
@@ -26,7 +30,7 @@ export function iosBoxes(screenWidth: number, screenHeight: number, fontScale: n
     IPHONE_SIZES.find(
       (one) => screenWidth >= one.screenWidth && screenHeight >= one.screenHeight,
     ) ?? IPHONE_SIZES[IPHONE_SIZES.length - 1];
-  const shared = { height: side, fontScale, redrawsOnTime: true };
+  const shared = { platform: "ios", height: side, fontScale, redrawsOnTime: true } as const;
   return {
     small: { ...shared, size: "small", width: side },
     medium: { ...shared, size: "medium", width: wide },
@@ -40,8 +44,15 @@ export const ANDROID_LIMITS = { small: 109, medium: 245, widest: 624, lowest: 11
 
 export const androidBox = (width: number, height: number, fontScale: number): Box => ({
   size: width >= ANDROID_LIMITS.medium ? "medium" : "small",
+  platform: "android",
   width,
   height,
   fontScale,
   redrawsOnTime: false,
+});
+
+/** Two cells by two, and four by two, on a common Android phone. */
+export const usualAndroidBoxes = (fontScale = 1): Boxes => ({
+  small: androidBox(150, 220, fontScale),
+  medium: androidBox(320, 220, fontScale),
 });

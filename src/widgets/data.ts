@@ -11,8 +11,9 @@ const headlineSchema = z.object({
   id: z.string(),
   title: z.string(),
   at: z.number(),
-  /** The name of its thumbnail's file. */
+  /** The files of its square thumbnail and, for a story that leads a widget, its wide one. */
   image: z.optional(z.string()),
+  wideImage: z.optional(z.string()),
 });
 
 const storiesSchema = z.object({
@@ -21,10 +22,11 @@ const storiesSchema = z.object({
   stories: z.array(headlineSchema),
 });
 
-const happeningSchema = z.object({
+const widgetEventSchema = z.object({
   id: z.string(),
   title: z.string(),
   place: z.optional(z.string()),
+  isSchool: z.optional(z.boolean()),
   allDay: z.boolean(),
   hasEnd: z.boolean(),
   start: z.number(),
@@ -40,14 +42,15 @@ const eventsSchema = z.object({
   oldestAt: z.number(),
   /** The last day that all of its calendars are known for. */
   coveredDay: z.number(),
-  events: z.array(happeningSchema),
+  /** In order of start. */
+  events: z.array(widgetEventSchema),
 });
 
 const forecastSchema = z.object({ fetchedAt: z.number(), snapshot: weatherSchema });
 
 export type Headline = z.infer<typeof headlineSchema>;
 export type StoriesData = z.infer<typeof storiesSchema>;
-export type WidgetEvent = z.infer<typeof happeningSchema>;
+export type WidgetEvent = z.infer<typeof widgetEventSchema>;
 export type EventsData = z.infer<typeof eventsSchema>;
 export type WeatherData = z.infer<typeof forecastSchema>;
 

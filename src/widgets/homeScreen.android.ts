@@ -6,7 +6,7 @@ import {
   requestWidgetUpdateById,
 } from "react-native-android-widget";
 
-import { androidBox, USUAL_BOXES } from "./boxes";
+import { androidBox, usualAndroidBoxes } from "./boxes";
 import { faceOf } from "./faces";
 import type { WidgetHost } from "./host";
 import { NATIVE_NAMES } from "./kinds";
@@ -16,16 +16,10 @@ export const homeScreen: WidgetHost = {
   // Not the cache folder, which Android may empty while a widget still needs its pictures.
   folder: new Directory(Paths.document, "widgets").uri.replace(/\/?$/, "/"),
 
-  boxes() {
-    const { small, medium } = USUAL_BOXES;
-    const fontScale = PixelRatio.getFontScale();
-    return {
-      small: androidBox(small.width, small.height, fontScale),
-      medium: androidBox(medium.width, medium.height, fontScale),
-    };
-  },
+  hasTimeline: false,
+  boxes: usualAndroidBoxes,
 
-  async publish(kinds, cache, now, setting) {
+  async publish(kinds, cache, now, context) {
     for (const kind of kinds) {
       const widgetName = NATIVE_NAMES[kind];
       for (const { widgetId, width, height } of await getWidgetInfo(widgetName)) {
@@ -33,7 +27,7 @@ export const homeScreen: WidgetHost = {
         if (width <= 0 || height <= 0) continue;
         const box = androidBox(width, height, PixelRatio.getFontScale());
         const layout = androidLayout(
-          faceOf(kind, cache[kind], { ...setting, now, box }),
+          faceOf(kind, cache[kind], { ...context, now, box }),
           this.folder,
         );
         await requestWidgetUpdateById({ widgetName, widgetId, renderWidget: () => layout });

@@ -16,18 +16,21 @@ const widgets = byKind((kind) => createWidget(NATIVE_NAMES[kind], iosLayout));
 export const homeScreen: WidgetHost = {
   folder: widgetsDirectory ? widgetsDirectory.replace(/\/?$/, "/") : "",
 
-  boxes() {
+  hasTimeline: true,
+
+  boxes(fontScale) {
     const { width, height } = Dimensions.get("screen");
     // An iPad's widgets are small for its screen, so it counts as unknown.
     const known = Platform.OS === "ios" && !Platform.isPad;
     const shortSide = known ? Math.min(width, height) : 0;
-    return iosBoxes(shortSide, Math.max(width, height), PixelRatio.getFontScale());
+    return iosBoxes(shortSide, Math.max(width, height), fontScale);
   },
 
-  async publish(kinds, cache, now, setting) {
+  async publish(kinds, cache, now, context) {
     for (const kind of kinds) {
       await yieldToUI();
-      const entries = timelineOf(kind, cache[kind], now, this.boxes(), setting);
+      const boxes = this.boxes(PixelRatio.getFontScale());
+      const entries = timelineOf(kind, cache[kind], now, boxes, context);
       widgets[kind].updateTimeline(iosTimeline(entries, this.folder));
     }
   },

@@ -6,86 +6,101 @@ import type { Store } from "@/src/storage/database";
 import { newsSlot } from "@/src/storage/news";
 import type { Saved } from "@/src/storage/saved";
 
-import { throttleUpdate } from "./throttleUpdate";
+import type { WidgetContext } from "./context";
 import { type WidgetCache, widgetSlot } from "./data";
-import type { WidgetContext } from "./faces/states";
 import type { WidgetHost } from "./host";
 import { WIDGET_KINDS, type WidgetKind } from "./kinds";
-import { selectWidgetData, type Thumbnails } from "./select";
+import {
+  selectWidgetData,
+  thumbnailKey,
+  type ThumbnailRequest,
+  type Thumbnails,
+  thumbnailsNeeded,
+} from "./select";
+import { throttleUpdate } from "./throttleUpdate";
 
 const THUMBNAIL_WAIT_MS = 4000;
-/** The most rows that Latest Stories shows. */
-const THUMBNAIL_COUNT = 4;
 
 export type ThumbnailStore = {
   /** Gives the name of the picture's thumbnail, making it first if need be. */
-  prepare(address: string, get: Get, signal: AbortSignal): Promise<string | undefined>;
+  prepare(request: ThumbnailRequest, get: Get, signal: AbortSignal): Promise<string | undefined>;
   keepOnly(names: Set<string>): void;
 };
 
 export type PublisherOptions = {
   city: City;
-  host: Pick<WidgetHost, "publish">;
+  host: Pick<WidgetHost, "publish" | "hasTimeline">;
   thumbnails: ThumbnailStore;
   fetch: Fetch;
   now: () => number;
-  setting: () => WidgetContext;
+  context: () => WidgetContext;
 };
 
 export type Publisher = {
   /** Makes the thumbnails that the newest stories need. One that fails or is slow is left out. */
   prepareThumbnails(store: Store): Promise<Thumbnails>;
   /** Offers the saved data to the shared cache under the 30-minute rule, and publishes any change. */
-  update(store: Store, saved: Saved, thumbnails: Thumbnails): Promise<void>;
+  update(store: Store, saved: Saved, thumbnails: Thumbnails, isBackground: boolean): Promise<void>;
   /** Publishes the shared cache as it is. With none, that resets the widgets. */
   republish(store: Store, kinds?: readonly WidgetKind[]): Promise<void>;
 };
 
 export function createPublisher(options: PublisherOptions): Publisher {
-  const { city, host, thumbnails, fetch, now, setting } = options;
+  const { city, host, thumbnails, fetch, now, context } = options;
   const slot = widgetSlot(city);
   /** The latest thumbnails, which may not have reached the shared cache yet. */
   let prepared: { names: string[]; signal: AbortSignal } | undefined;
 
+  /** All, at first: after an upgrade a widget holds faces that the new layout cannot draw. */
+  const unpublished = new Set(WIDGET_KINDS);
+
   async function publish(cache: WidgetCache, kinds: readonly WidgetKind[]): Promise<void> {
-    await host.publish(kinds, cache, now(), setting());
-    if (!kinds.includes("latest")) return;
+    await host.publish(kinds, cache, now(), context());
+    for (const kind of kinds) unpublished.delete(kind);
     // Only now: until the new faces are out, the old ones still need their pictures.
-    const stories = [cache.latest?.current, cache.latest?.pending?.data].flatMap(
-      (data) => data?.stories ?? [],
-    );
+    if (unpublished.has("latest") || unpublished.has("trending")) return;
+    const files = [cache.latest, cache.trending]
+      .flatMap((record) => [record?.current, record?.pending?.data])
+      .flatMap((data) => data?.stories ?? [])
+      .flatMap(({ image, wideImage }) => [image, wideImage].flatMap((file) => file ?? []));
     const coming = prepared?.signal.aborted ? [] : (prepared?.names ?? []);
-    thumbnails.keepOnly(new Set([...stories.flatMap(({ image }) => image ?? []), ...coming]));
+    thumbnails.keepOnly(new Set([...files, ...coming]));
   }
 
   return {
     async prepareThumbnails(store) {
-      const { stories } = await store.read(newsSlot(city));
-      const get = createGet(fetch, store.signal);
-      const addresses = stories.slice(0, THUMBNAIL_COUNT).flatMap(({ imageUrl }) => imageUrl ?? []);
+      const requests = thumbnailsNeeded(await store.read(newsSlot(city)));
+      const download = createGet(fetch, store.signal);
+      // A lead story's two shapes may be cut from one picture.
+      const replies = new Map<string, ReturnType<Get>>();
+      const get: Get = (address) => {
+        const reply = replies.get(address) ?? download(address);
+        replies.set(address, reply);
+        return reply;
+      };
       const ready: Thumbnails = new Map();
       const names: string[] = [];
       prepared = { names, signal: store.signal };
-      const work = [...new Set(addresses)].map(async (address) => {
-        const name = await thumbnails.prepare(address, get, store.signal);
+      const work = requests.map(async (request) => {
+        const name = await thumbnails.prepare(request, get, store.signal);
         if (!name) return;
         names.push(name);
-        ready.set(address, name);
+        ready.set(thumbnailKey(request), name);
       });
       await withTimeout(THUMBNAIL_WAIT_MS, Promise.allSettled(work));
       return new Map(ready);
     },
 
-    async update(store, saved, ready) {
+    async update(store, saved, ready, isBackground) {
       const fresh = selectWidgetData(saved, city.timeZone, ready);
       await yieldToUI();
-      let changed: WidgetKind[] = [];
+      const isSystemRedraw = isBackground && !host.hasTimeline;
       const cache = await store.update(slot, (before) => {
-        const after = throttleUpdate(before, fresh, now(), setting());
-        changed = WIDGET_KINDS.filter((kind) => after[kind] !== before[kind]);
+        const after = throttleUpdate(before, fresh, now(), context(), isSystemRedraw);
+        for (const kind of WIDGET_KINDS) if (after[kind] !== before[kind]) unpublished.add(kind);
         return after;
       });
-      if (changed.length > 0) await publish(cache, changed);
+      if (unpublished.size > 0) await publish(cache, [...unpublished]);
     },
 
     republish: async (store, kinds = WIDGET_KINDS) => publish(await store.read(slot), kinds),

@@ -1,5 +1,5 @@
 import { sampleFetch } from "@/sample/server";
-import { firstTimelines, settingOf, widgetDataOf } from "@/scripts/widgets/timelines";
+import { firstTimelines, homeContextOf, widgetDataOf } from "@/scripts/widgets/timelines";
 import { DAY_MS } from "@/src/data/time/days";
 import { createRefresher } from "@/src/services/refresh/refresher";
 import { createDatabase } from "@/src/storage/database";
@@ -33,9 +33,9 @@ test.each([
     }).refresh();
     const data = widgetDataOf(await readSaved(database.open(), city), city);
     for (const phoneZone of [city.timeZone, "Asia/Tokyo"]) {
-      const home = settingOf(city);
-      const setting = { ...home, clock: { ...home.clock, phoneZone } };
-      const timelines = firstTimelines(data, now, setting);
+      const home = homeContextOf(city);
+      const context = { ...home, clock: { ...home.clock, phoneZone } };
+      const timelines = firstTimelines(data, now, context);
       for (const kind of WIDGET_KINDS) {
         const published = iosTimeline(timelines[kind], FOLDER);
         expect(data[kind]).toBeDefined();
@@ -46,7 +46,7 @@ test.each([
 
         // A timeline that met the cap would have ended early, on a face that the data does not give.
         const last = timelines[kind].filter(({ at }) => at < now + 7 * DAY_MS).at(-1)!;
-        const scene = { ...setting, now: last.at, box: USUAL_BOXES.medium };
+        const scene = { ...context, now: last.at, box: USUAL_BOXES.medium };
         expect(last.medium).toEqual(faceOf(kind, { current: data[kind]!, since: now }, scene));
       }
     }

@@ -2,7 +2,7 @@ import fc from "fast-check";
 
 import {
   EXAMPLE_NOW as NOW,
-  EXAMPLE_SETTING as SETTING,
+  EXAMPLE_CONTEXT as CONTEXT,
   exampleData,
 } from "@/scripts/widgets/example";
 import { DAY_MS, MINUTE_MS } from "@/src/data/time/days";
@@ -14,26 +14,26 @@ import { dataAt } from "./faces";
 import { contentOf } from "./faces/face";
 import { timelineOf } from "./timeline";
 
-const first = throttleUpdate({}, exampleData(NOW), NOW, SETTING);
+const first = throttleUpdate({}, exampleData(NOW), NOW, CONTEXT);
 
 test("the first data shows at once, and the same data again is no refresh", () => {
   expect(dataAt(first.latest, NOW)?.fetchedAt).toBe(NOW);
-  expect(throttleUpdate(first, exampleData(NOW), NOW + 40 * MINUTE_MS, SETTING)).toBe(first);
+  expect(throttleUpdate(first, exampleData(NOW), NOW + 40 * MINUTE_MS, CONTEXT)).toBe(first);
 });
 
 test("data that comes sooner takes over at 30 minutes, without the app", () => {
   const { latest } = exampleData(NOW + 5 * MINUTE_MS);
   latest.stories[0].title = "Breaking";
-  const cache = throttleUpdate(first, { latest }, NOW + 5 * MINUTE_MS, SETTING);
-  const entries = timelineOf("latest", cache.latest, NOW + 5 * MINUTE_MS, USUAL_BOXES, SETTING);
+  const cache = throttleUpdate(first, { latest }, NOW + 5 * MINUTE_MS, CONTEXT);
+  const entries = timelineOf("latest", cache.latest, NOW + 5 * MINUTE_MS, USUAL_BOXES, CONTEXT);
   const shown = entries.find(({ small }) => contentOf(small).text.includes("Breaking"));
   expect(shown?.at).toBe(NOW + 30 * MINUTE_MS);
   expect(cache.weather).toBe(first.weather);
 });
 
 test("leaving the expired face is immediate", () => {
-  const expired = throttleUpdate({}, exampleData(NOW - 9 * DAY_MS), NOW, SETTING);
-  const cache = throttleUpdate(expired, exampleData(NOW), NOW + MINUTE_MS, SETTING);
+  const expired = throttleUpdate({}, exampleData(NOW - 9 * DAY_MS), NOW, CONTEXT);
+  const cache = throttleUpdate(expired, exampleData(NOW), NOW + MINUTE_MS, CONTEXT);
   expect(dataAt(cache.events, NOW + MINUTE_MS)?.fetchedAt).toBe(NOW);
 });
 
@@ -47,7 +47,7 @@ test("whenever refreshes come, changes are 30 minutes apart and the last is neve
       for (let minute = 0; minute <= 230; minute++) {
         const now = NOW + minute * MINUTE_MS;
         if (refreshes.includes(minute)) {
-          cache = throttleUpdate(cache, { latest: { ...latest, fetchedAt: now } }, now, SETTING);
+          cache = throttleUpdate(cache, { latest: { ...latest, fetchedAt: now } }, now, CONTEXT);
         }
         const fetchedAt = dataAt(cache.latest, now)?.fetchedAt;
         if (fetchedAt === shown) continue;

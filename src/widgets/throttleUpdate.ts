@@ -1,38 +1,47 @@
 import { MINUTE_MS } from "@/src/data/time/days";
 
+import type { WidgetContext } from "./context";
 import type { WidgetCache, WidgetData, WidgetRecord } from "./data";
 import { WIDGETS } from "./faces";
-import type { WidgetContext } from "./faces/states";
 import { byKind, WIDGET_KINDS, type WidgetKind } from "./kinds";
 
-export const LEAST_INTERVAL_MS = 30 * MINUTE_MS;
+const LEAST_INTERVAL_MS = 30 * MINUTE_MS;
+/** Android's half-hourly update comes a little early or late, and its fetch takes a varying time. */
+const REDRAW_SLACK_MS = 2 * MINUTE_MS;
 
-function admitOne<Kind extends WidgetKind>(
-  kind: Kind,
-  record: WidgetRecord<WidgetData[Kind]> | undefined,
-  fresh: WidgetData[Kind] | undefined,
-  now: number,
-  setting: WidgetContext,
-): WidgetRecord<WidgetData[Kind]> | undefined {
-  if (!fresh) return record;
-  if (!record) return { current: fresh, since: now };
-  const { pending } = record;
-  if (JSON.stringify(fresh) === JSON.stringify(pending?.data ?? record.current)) return record;
-  const { current, since }: WidgetRecord<WidgetData[Kind]> =
-    pending && now >= pending.at ? { current: pending.data, since: pending.at } : record;
-  const waiting = now >= since && now < since + LEAST_INTERVAL_MS;
-  return waiting && now < WIDGETS[kind].expiresAt(current, setting)
-    ? { current, since, pending: { data: fresh, at: since + LEAST_INTERVAL_MS } }
-    : { current: fresh, since: now };
-}
-
-/** New data reaches a widget at most once in 30 minutes. What comes sooner waits for its turn. */
+/**
+ * New data reaches a widget at most once in 30 minutes. What comes sooner waits for its turn.
+ * `isSystemRedraw` is Android's own update: what waits then is not drawn until the next one.
+ */
 export function throttleUpdate(
   cache: WidgetCache,
   fresh: Partial<WidgetData>,
   now: number,
-  setting: WidgetContext,
+  context: WidgetContext,
+  isSystemRedraw = false,
 ): WidgetCache {
-  const next = byKind((kind) => admitOne(kind, cache[kind], fresh[kind], now, setting));
+  function nextRecord<Kind extends WidgetKind>(
+    kind: Kind,
+    record: WidgetRecord<WidgetData[Kind]> | undefined,
+    data: WidgetData[Kind] | undefined,
+  ): WidgetRecord<WidgetData[Kind]> | undefined {
+    if (!data) return record;
+    const immediate = { current: data, since: now };
+    if (!record) return immediate;
+    const { pending } = record;
+    const isSame = JSON.stringify(data) === JSON.stringify(pending?.data ?? record.current);
+    // Counted from the last data that was drawn, since pending data took over with nobody to draw it.
+    const isTurn = isSystemRedraw && now >= record.since + LEAST_INTERVAL_MS - REDRAW_SLACK_MS;
+    if (isTurn && (pending || !isSame)) return immediate;
+    if (isSame) return record;
+    const { current, since }: WidgetRecord<WidgetData[Kind]> =
+      pending && now >= pending.at ? { current: pending.data, since: pending.at } : record;
+    const isEarly = now >= since && now < since + LEAST_INTERVAL_MS;
+    return isEarly && now < WIDGETS[kind].expiresAt(current, context)
+      ? { current, since, pending: { data, at: since + LEAST_INTERVAL_MS } }
+      : immediate;
+  }
+
+  const next = byKind((kind) => nextRecord(kind, cache[kind], fresh[kind]));
   return WIDGET_KINDS.every((kind) => next[kind] === cache[kind]) ? cache : (next as WidgetCache);
 }

@@ -4,38 +4,56 @@ import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { fingerprint } from "@/src/data/text/text";
 
 import type { ThumbnailStore } from "./publisher";
+import { THUMBNAIL_SIZES, type ThumbnailShape } from "./thumbnailSizes";
 
-/** The iOS extension loads each picture whole, within about 30 MB in all. */
-const SIDE = 200;
+/** Under a pixel to the point, a picture is a blur or an icon, and the face is better without. */
+const LEAST_SCALE = 1 / 3;
 
-async function crop(source: File): Promise<File> {
-  const original = await ImageManipulator.manipulate(source.uri).renderAsync();
-  const side = Math.min(original.width, original.height);
-  const originX = Math.floor((original.width - side) / 2);
-  const originY = Math.floor((original.height - side) / 2);
-  const square = await ImageManipulator.manipulate(original)
-    .crop({ originX, originY, width: side, height: side })
-    .resize({ width: SIDE, height: SIDE })
-    .renderAsync();
+/** The middle of the picture in this shape, and no larger than it is drawn. */
+async function crop(source: File, shape: ThumbnailShape): Promise<File> {
+  const wanted = THUMBNAIL_SIZES[shape];
+  // A decoded picture can take tens of megabytes, which cannot wait for the garbage collector.
+  const held: { release(): void }[] = [];
+  const hold = <T extends (typeof held)[number]>(object: T): T => {
+    held.push(object);
+    return object;
+  };
   try {
-    return new File((await square.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 })).uri);
+    const original = hold(await hold(ImageManipulator.manipulate(source.uri)).renderAsync());
+    const scale = Math.min(original.width / wanted.width, original.height / wanted.height);
+    const width = Math.floor(wanted.width * scale);
+    const height = Math.floor(wanted.height * scale);
+    if (scale < LEAST_SCALE) throw new Error("The picture is too small to show");
+    const originX = Math.floor((original.width - width) / 2);
+    const originY = Math.floor((original.height - height) / 2);
+    const edit = hold(ImageManipulator.manipulate(original)).crop({
+      originX,
+      originY,
+      width,
+      height,
+    });
+    const small = hold(await (scale > 1 ? edit.resize(wanted) : edit).renderAsync());
+    return new File((await small.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 })).uri);
   } finally {
-    original.release();
-    square.release();
+    for (const object of held) object.release();
   }
 }
 
+let downloads = 0;
+
 /** Small local copies, because a widget cannot safely fetch while it is being drawn. */
 export const thumbnailStore = (folder: string): ThumbnailStore => ({
-  async prepare(address, get, signal) {
+  async prepare({ address, shape }, get, signal) {
     if (!folder) return undefined;
-    const name = `${fingerprint(address)}.jpg`;
+    const name = `${fingerprint(address)}-${shape}.jpg`;
     const target = new File(folder, name);
     if (target.exists) return name;
-    const download = new File(Paths.cache, `original-${name}`);
+    const { bytes } = await get(address);
+    // Two refreshes may be at work on the same picture.
+    const download = new File(Paths.cache, `original-${++downloads}-${name}`);
     try {
-      download.write((await get(address)).bytes);
-      const small = await crop(download);
+      download.write(bytes);
+      const small = await crop(download, shape);
       new Directory(folder).create({ intermediates: true, idempotent: true });
       if (signal.aborted || target.exists) small.delete();
       else small.moveSync(target);

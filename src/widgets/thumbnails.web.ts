@@ -2,6 +2,6 @@ import type { ThumbnailStore } from "./publisher";
 
 /** A browser's previews load each picture from its own address. */
 export const thumbnailStore = (): ThumbnailStore => ({
-  prepare: (address) => Promise.resolve(address),
+  prepare: ({ address }) => Promise.resolve(address),
   keepOnly: () => undefined,
 });

@@ -1,13 +1,13 @@
 import fc from "fast-check";
 
-import { EXAMPLE_NOW, EXAMPLE_SETTING, exampleData } from "@/scripts/widgets/example";
+import { EXAMPLE_NOW, EXAMPLE_CONTEXT, exampleData } from "@/scripts/widgets/example";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/src/data/time/days";
 
 import { androidBox, USUAL_BOXES } from "./boxes";
 import type { WidgetData } from "./data";
 import { faceOf } from "./faces";
 import { contentOf, type Face } from "./faces/face";
-import type { WidgetContext } from "./faces/states";
+import type { WidgetContext } from "./context";
 import { WIDGET_KINDS, type WidgetKind } from "./kinds";
 import { iosTimeline } from "./renderers/iosProps";
 import { type Entry, timelineOf } from "./timeline";
@@ -29,7 +29,7 @@ const refreshes = fc
   )
   .map(([start, offset, phoneZone, hour12, waits]) => ({
     now: start + offset,
-    setting: { ...EXAMPLE_SETTING, clock: { ...EXAMPLE_SETTING.clock, phoneZone, hour12 } },
+    context: { ...EXAMPLE_CONTEXT, clock: { ...EXAMPLE_CONTEXT.clock, phoneZone, hour12 } },
     times: waits.map((wait) => start + offset + wait),
   }));
 
@@ -37,14 +37,14 @@ const publish = (
   kind: WidgetKind,
   data: WidgetData,
   now: number,
-  setting: WidgetContext,
-): Entry[] => timelineOf(kind, { current: data[kind], since: now }, now, USUAL_BOXES, setting);
+  context: WidgetContext,
+): Entry[] => timelineOf(kind, { current: data[kind], since: now }, now, USUAL_BOXES, context);
 const inForce = (entries: Entry[], time: number): Entry =>
   entries.filter(({ at }) => at <= time).at(-1)!;
 const textOf = (face: Face): string[] => contentOf(face).text;
 
 // Intl, rather than the app's own date code, says what day it is in the city.
-const dates = new Intl.DateTimeFormat("en-CA", { timeZone: EXAMPLE_SETTING.clock.zone });
+const dates = new Intl.DateTimeFormat("en-CA", { timeZone: EXAMPLE_CONTEXT.clock.zone });
 const cityDate = (time: number): string => dates.format(time);
 const daysBetween = (from: number, to: number): number =>
   (Date.parse(cityDate(to)) - Date.parse(cityDate(from))) / DAY_MS;
@@ -54,16 +54,16 @@ test.each(WIDGET_KINDS)(
   "%s: for 8 days, the entry in force is the face for that moment",
   (kind) => {
     fc.assert(
-      fc.property(refreshes, ({ now, setting, times }) => {
+      fc.property(refreshes, ({ now, context, times }) => {
         const data = exampleData(now);
-        const entries = publish(kind, data, now, setting);
+        const entries = publish(kind, data, now, context);
         expect(entries[0].at).toBe(now);
         for (const time of [...times, now + 400 * DAY_MS]) {
           for (const box of Object.values(USUAL_BOXES)) {
             const face = faceOf(
               kind,
               { current: data[kind], since: now },
-              { ...setting, now: time, box },
+              { ...context, now: time, box },
             );
             expect(JSON.stringify(inForce(entries, time)[box.size])).toBe(JSON.stringify(face));
           }
@@ -76,9 +76,9 @@ test.each(WIDGET_KINDS)(
 
 test.each(["events", "meetings"] as const)("%s: no finished event and no wrong day", (kind) => {
   fc.assert(
-    fc.property(refreshes, ({ now, setting, times }) => {
+    fc.property(refreshes, ({ now, context, times }) => {
       const data = exampleData(now);
-      const entries = publish(kind, data, now, setting);
+      const entries = publish(kind, data, now, context);
       for (const time of times) {
         const { small, medium } = inForce(entries, time);
         const shown = [...textOf(small), ...textOf(medium)];
@@ -105,10 +105,10 @@ test.each(["events", "meetings"] as const)("%s: no finished event and no wrong d
 
 test("weather: the figure is that of the hour, then of the day, and then is withdrawn", () => {
   fc.assert(
-    fc.property(refreshes, ({ now, setting, times }) => {
+    fc.property(refreshes, ({ now, context, times }) => {
       const data = exampleData(now);
       const { current, hourly, daily } = data.weather.snapshot;
-      const entries = publish("weather", data, now, setting);
+      const entries = publish("weather", data, now, context);
       for (const time of times) {
         const hour = hourly.find((one) => Date.parse(one.time) + HOUR_MS > time);
         const day = daily.find(({ date }) => date === cityDate(time));
@@ -125,11 +125,11 @@ test("weather: the figure is that of the hour, then of the day, and then is with
 
 test("Android's faces use no word that goes false while a redraw is late", () => {
   fc.assert(
-    fc.property(refreshes, fc.constantFrom(...WIDGET_KINDS), ({ now, setting, times }, kind) => {
+    fc.property(refreshes, fc.constantFrom(...WIDGET_KINDS), ({ now, context, times }, kind) => {
       const record = { current: exampleData(now)[kind], since: now };
       for (const time of [now, ...times]) {
         for (const box of [androidBox(158, 158, 1), androidBox(400, 276, 1)]) {
-          const face = faceOf(kind, record, { ...setting, now: time, box });
+          const face = faceOf(kind, record, { ...context, now: time, box });
           expect(JSON.stringify(face)).not.toMatch(/\b(now|today|tomorrow|yesterday)\b/i);
         }
       }
@@ -145,7 +145,7 @@ test("a calendar too busy for one timeline ends by asking for the app", () => {
     const start = EXAMPLE_NOW + index * 2 * MINUTE_MS;
     return { ...model, id: `${index}`, start, over: start + MINUTE_MS };
   });
-  const entries = publish("events", data, EXAMPLE_NOW, EXAMPLE_SETTING);
+  const entries = publish("events", data, EXAMPLE_NOW, EXAMPLE_CONTEXT);
   const published = iosTimeline(entries, "file:///widgets/");
   expect(published.length).toBeLessThanOrEqual(60);
   expect(Buffer.byteLength(published.map(({ props }) => props.json).join(""))).toBeLessThan(
@@ -158,7 +158,7 @@ test("the wordiest forecast, wet every hour, still lasts to its final day", () =
   const data = exampleData();
   for (const hour of data.weather.snapshot.hourly)
     Object.assign(hour, { precipProb: 100, code: 67 });
-  const clock = { ...EXAMPLE_SETTING.clock, phoneZone: "Asia/Tokyo" };
-  const entries = publish("weather", data, EXAMPLE_NOW, { ...EXAMPLE_SETTING, clock });
+  const clock = { ...EXAMPLE_CONTEXT.clock, phoneZone: "Asia/Tokyo" };
+  const entries = publish("weather", data, EXAMPLE_NOW, { ...EXAMPLE_CONTEXT, clock });
   expect(cityDate(entries.at(-1)!.at)).toBe("2027-01-13");
 });

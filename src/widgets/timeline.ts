@@ -1,31 +1,35 @@
-import type { Boxes } from "./boxes";
+import type { Box, Boxes } from "./boxes";
+import type { WidgetContext } from "./context";
 import type { WidgetData, WidgetRecord } from "./data";
 import { dataAt, faceOf, WIDGETS } from "./faces";
+import { fitDesign } from "./faces/design";
 import type { Face } from "./faces/face";
-import { expiredDesign, midnights, type WidgetContext } from "./faces/states";
-import { fitDesign } from "./faces/typography";
+import { expiredDesign, midnights } from "./faces/states";
 import type { WidgetKind } from "./kinds";
-import { packFaces } from "./packFaces";
+import { type Faces, packFaces } from "./renderers/packFaces";
 
 /** With the copy of the last one that the iOS adapter adds, this is 60. */
-export const MAX_ENTRIES = 59;
-/** Leaves room, under 200 KB a widget, for what the iOS adapter adds to each entry. */
-const MAX_LENGTH = 160_000;
+const MAX_ENTRIES = 59;
+/** Under 200 KB a widget, with room for that copy and for what the adapter adds to each entry. */
+const MAX_BYTES = 182_000;
+/** The widgets with photos or a pill, whose faces differ on a tinted home screen. */
+const TINTED_KINDS: WidgetKind[] = ["latest", "trending"];
 
-export type Faces = { small: Face; medium: Face };
 export type Entry = Faces & { at: number; json: string };
+
+const encoder = new TextEncoder();
 
 function momentsOf<Kind extends WidgetKind>(
   kind: Kind,
   record: WidgetRecord<WidgetData[Kind]> | undefined,
   now: number,
-  setting: WidgetContext,
+  context: WidgetContext,
 ): number[] {
   const widget = WIDGETS[kind];
   const all = [record?.current, record?.pending?.data].flatMap((data) =>
-    data ? [widget.expiresAt(data, setting), ...widget.moments(data, now)] : [],
+    data ? [widget.expiresAt(data, context), ...widget.moments(data, now)] : [],
   );
-  all.push(record?.pending?.at ?? now, ...midnights(now, setting.clock.zone));
+  all.push(record?.pending?.at ?? now, ...midnights(now, context.clock.zone));
   const later = all.filter((time) => time > now && time < Infinity);
   return [now, ...new Set(later.sort((a, b) => a - b))];
 }
@@ -36,30 +40,33 @@ export function timelineOf<Kind extends WidgetKind>(
   record: WidgetRecord<WidgetData[Kind]> | undefined,
   now: number,
   boxes: Boxes,
-  setting: WidgetContext,
+  context: WidgetContext,
 ): Entry[] {
-  const entryOf = (at: number, faces: Faces): Entry => ({ at, ...faces, json: packFaces(faces) });
+  function entryOf(at: number, faceIn: (box: Box) => Face): Entry {
+    const faces = { small: faceIn(boxes.small), medium: faceIn(boxes.medium) };
+    if (!TINTED_KINDS.includes(kind)) return { at, ...faces, json: packFaces(faces) };
+    const [small, medium] = [boxes.small, boxes.medium].map((box) =>
+      faceIn({ ...box, isTinted: true }),
+    );
+    return { at, ...faces, json: packFaces(faces, { small, medium }) };
+  }
+
   const entries: Entry[] = [];
-  let length = 0;
-  for (const at of momentsOf(kind, record, now, setting)) {
-    const entry = entryOf(at, {
-      small: faceOf(kind, record, { ...setting, now: at, box: boxes.small }),
-      medium: faceOf(kind, record, { ...setting, now: at, box: boxes.medium }),
-    });
+  let bytes = 0;
+  for (const at of momentsOf(kind, record, now, context)) {
+    const entry = entryOf(at, (box) => faceOf(kind, record, { ...context, now: at, box }));
     if (entry.json === entries[entries.length - 1]?.json) continue;
-    length += entry.json.length;
-    if (entries.length < MAX_ENTRIES && (length < MAX_LENGTH || entries.length < 2)) {
+    bytes += encoder.encode(entry.json).length;
+    if (entries.length < MAX_ENTRIES && (bytes < MAX_BYTES || entries.length < 2)) {
       entries.push(entry);
       continue;
     }
     // There is more to say than fits, so the last entry owns up rather than going false.
     const last = entries[entries.length - 1].at;
-    const design = expiredDesign(kind, dataAt(record, last)?.fetchedAt ?? now, setting);
-    const faces = {
-      small: fitDesign(design, boxes.small),
-      medium: fitDesign(design, boxes.medium),
-    };
-    return [...entries.slice(0, -1), entryOf(last, faces)];
+    const fetchedAt = dataAt(record, last)?.fetchedAt ?? now;
+    const expired = (box: Box): Face =>
+      fitDesign(expiredDesign(kind, fetchedAt, { ...context, now: last, box }), box);
+    return [...entries.slice(0, -1), entryOf(last, expired)];
   }
   return entries;
 }

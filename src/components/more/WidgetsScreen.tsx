@@ -1,5 +1,5 @@
 import { Fragment, type ReactElement } from "react";
-import { Platform, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Platform, StyleSheet, useColorScheme, useWindowDimensions, View } from "react-native";
 
 import { widgetText } from "@/constants/strings/widgets";
 import { GAP, GUTTER } from "@/constants/theme";
@@ -9,11 +9,12 @@ import Card from "@/src/components/common/Card";
 import Heading from "@/src/components/common/Heading";
 import Screen from "@/src/components/common/Screen";
 import { formatMoment } from "@/src/data/time/format";
-import { useColors } from "@/src/hooks/useColors";
+import { useFontScale } from "@/src/hooks/useFontScale";
 import { useStored } from "@/src/hooks/useStored";
 import { useTime } from "@/src/hooks/useTime";
 import { city } from "@/src/services/app/environment";
 import { showToast } from "@/src/services/app/toast";
+import { widgetContextOf } from "@/src/widgets/context";
 import { widgetSlot } from "@/src/widgets/data";
 import { dataAt, faceOf } from "@/src/widgets/faces";
 import { homeScreen } from "@/src/widgets/homeScreen";
@@ -29,14 +30,15 @@ async function add(kind: WidgetKind): Promise<void> {
 
 const WidgetsScreen = (): ReactElement => {
   const cache = useStored(CACHE);
-  const colors = useColors();
+  const scheme = useColorScheme() === "dark" ? "dark" : "light";
+  const fontScale = useFontScale();
   const { now, clock } = useTime();
   const room = useWindowDimensions().width - 2 * GUTTER;
-  const boxes = Object.values(homeScreen.boxes()).map((box) => ({
+  const boxes = Object.values(homeScreen.boxes(fontScale)).map((box) => ({
     ...box,
     width: Math.min(box.width, room),
   }));
-  const scene = { now, clock, units: city.units, cityName: city.name };
+  const scene = { ...widgetContextOf(city, clock), now };
   return (
     <Screen back title={help.title}>
       <Card>
@@ -63,7 +65,7 @@ const WidgetsScreen = (): ReactElement => {
                     key={box.size}
                     face={faceOf(kind, cache[kind], { ...scene, box })}
                     box={box}
-                    colors={colors}
+                    scheme={scheme}
                     folder={homeScreen.folder}
                   />
                 ))}

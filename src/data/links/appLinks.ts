@@ -10,6 +10,8 @@ export const paths = {
   story: (id: string): string => `story/${encodeURIComponent(id)}`,
   event: (id: string): string => `event/${encodeURIComponent(id)}`,
   events: (source: "government" | "community"): string => `events?source=${source}`,
+  upcomingEvents: (source: "government" | "community"): string =>
+    `events?source=${source}&range=upcoming`,
 };
 
 export const appLink = (path: string): string => `${SCHEME}://${path}`;

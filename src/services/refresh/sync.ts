@@ -5,7 +5,7 @@ import type { PlannedNotification } from "@/src/data/notifications/plannedNotifi
 import { withTimeout } from "@/src/data/time/withTimeout";
 import type { Store } from "@/src/storage/database";
 import { readSaved, type Saved } from "@/src/storage/saved";
-import type { WidgetContext } from "@/src/widgets/faces/states";
+import { widgetContextOf } from "@/src/widgets/context";
 import { homeScreen } from "@/src/widgets/homeScreen";
 import type { WidgetKind } from "@/src/widgets/kinds";
 import { createPublisher } from "@/src/widgets/publisher";
@@ -23,19 +23,13 @@ import type { Topic } from "./sources";
 /** What is pending, for the screens that show it. */
 export const plannedNotifications = observable<PlannedNotification[]>([]);
 
-export const widgetContext = (): WidgetContext => ({
-  clock: readClock(),
-  units: city.units,
-  cityName: city.name,
-});
-
 const publisher = createPublisher({
   city,
   host: homeScreen,
   thumbnails: thumbnailStore(homeScreen.folder),
   fetch: request,
   now,
-  setting: widgetContext,
+  context: () => widgetContextOf(city, readClock()),
 });
 
 const queue = new PQueue({ concurrency: 1 });
@@ -80,7 +74,9 @@ export async function refreshAll(
   let saved: Promise<Saved> | undefined;
   const read = (): Promise<Saved> => (saved ??= readSaved(store, city));
   await Promise.all([
-    enqueue(store, async () => publisher.update(store, await read(), thumbnails)),
+    enqueue(store, async () =>
+      publisher.update(store, await read(), thumbnails, trigger === "background"),
+    ),
     enqueue(store, async () => replan(store, await read())),
   ]);
 }

@@ -1,31 +1,30 @@
 // A face is all that a renderer needs: it draws the tree and holds no rule about content.
-import type { IconName } from "@/constants/icons";
-import type { Tone } from "@/constants/theme";
+import { joinParts } from "@/src/data/text/text";
 import type { SkyIcon } from "@/src/data/weather/conditions";
+
+import type { Backdrop, FaceTone } from "./colors";
 
 export type Weight = "light" | "regular" | "semibold" | "bold";
 export type Align = "start" | "center" | "end";
 export type FaceIcon =
-  SkyIcon | Extract<IconName, "news" | "trending" | "events" | "meetings" | "place" | "playCircle">;
+  SkyIcon | "sunrise" | "sunset" | "news" | "trending" | "events" | "meetings" | "play";
+export type Padding = [top: number, right: number, bottom: number, left: number];
 
-/** Named as iOS names them, so that Dynamic Type gives the sizes that a face budgets for. */
-export type TextStyle = "caption2" | "caption" | "footnote" | "subheadline";
-
+/** Text that stands directly in a row is one whole line. Text that wraps or is cut is in a column. */
 export type TextNode = {
   is: "text";
   text: string;
-  /** In points, already scaled. */
+  /** In points, with the resident's text size already applied. */
   size: number;
-  /** Absent for a large figure, which keeps its size. */
-  style?: TextStyle;
   weight: Weight;
-  tone: Tone;
+  tone: FaceTone;
   lines: number;
-  /** A title or a place may end in an ellipsis. All other text is whole. */
-  mayCut?: true;
+  serif?: true;
+  /** It needs more than its lines, and ends in an ellipsis. Only a title, name or place may. */
+  cut?: true;
 };
 
-/** A row fills the width of the column that holds it. In a row, only `grow` takes spare width. */
+/** A stack fills the width of the column that holds it. In a row, only `grow` takes spare width. */
 export type StackNode = {
   is: "row" | "column";
   children: FaceNode[];
@@ -33,36 +32,48 @@ export type StackNode = {
   /** Across the stack. */
   align?: Align;
   grow?: true;
+  /** With the padding. */
   width?: number;
   height?: number;
+  padding?: Padding;
+  /** A capsule behind the children. It needs a `height`. */
+  fill?: FaceTone;
   link?: string;
   /** What a screen reader says in place of the children. */
   label?: string;
 };
 
-export type FaceNode =
-  | StackNode
-  | TextNode
-  | { is: "icon"; name: FaceIcon; size: number; tone: Tone }
-  | { is: "image"; file: string; size: number }
-  | { is: "bar"; height: number; tone: Tone }
-  | { is: "spacer" };
+/** The file covers the box, and is cropped to it. `aspect` is the file's own width over height. */
+export type ImageNode = {
+  is: "image";
+  file: string;
+  aspect: number;
+  width: number;
+  height: number;
+  radius: number;
+};
+
+/** A capsule. Without a `height` it is as tall as its row. */
+export type BarNode = { is: "bar"; width: number; height?: number; tone: FaceTone };
+export type IconNode = { is: "icon"; name: FaceIcon; size: number; tone: FaceTone };
+export type FaceNode = StackNode | TextNode | IconNode | ImageNode | BarNode | { is: "spacer" };
 
 export type Face = {
-  /** Where a tap outside any row leads. */
+  /** Where a tap outside any other link leads. */
   link: string;
+  /** The widget's name. */
   label: string;
-  padding: number;
-  /** How many points larger than usual the text is. */
-  step: number;
+  backdrop: Backdrop;
+  /** A column as large as the box. */
   root: StackNode;
 };
 
-export const BAR_WIDTH = 3;
-export const IMAGE_RADIUS = 8;
+export const CARD_RADIUS = 22;
+/** In ems: the line of San Francisco and New York, which the other renderers copy. */
+export const LINE_HEIGHT = 1.2;
 export const CSS_WEIGHTS = { light: "300", regular: "400", semibold: "600", bold: "700" } as const;
 
-type Child = FaceNode | false | undefined;
+export type Child = FaceNode | false | undefined;
 type StackOptions = Omit<StackNode, "is" | "children">;
 
 export const SPACER: FaceNode = { is: "spacer" };
@@ -78,39 +89,50 @@ const stack =
 export const row = stack("row");
 export const column = stack("column");
 
-/** The distance between lines: that of iOS's text styles, which the other renderers copy. */
-export const leadingOf = (size: number): number => size + (size > 21 ? 6 : 5);
+export const icon = (name: FaceIcon, size: number, tone: FaceTone = "ink"): IconNode => ({
+  is: "icon",
+  name,
+  size,
+  tone,
+});
 
-export const textHeight = (size: number, lines: number): number =>
-  Math.ceil(size * 1.2) + (lines - 1) * leadingOf(size);
+export const textHeight = (size: number, lines = 1): number => size * LINE_HEIGHT * lines;
 
+/** The height that a node takes: its own, or its content's if that is more. */
 export function heightOf(node: FaceNode): number {
   switch (node.is) {
     case "text":
       return textHeight(node.size, node.lines);
     case "icon":
-    case "image":
       return node.size;
+    case "image":
     case "bar":
-      return node.height;
+      return node.height ?? 0;
     case "spacer":
       return 0;
-    case "row":
-      return node.children.reduce(
-        (most, child) => Math.max(most, heightOf(child)),
-        node.height ?? 0,
-      );
-    case "column": {
-      const gaps = (node.gap ?? 0) * Math.max(0, node.children.length - 1);
-      const content = node.children.reduce((sum, child) => sum + heightOf(child), gaps);
-      return Math.max(content, node.height ?? 0);
+    default: {
+      const { children, padding, gap = 0, height = 0 } = node;
+      let content = node.is === "row" ? 0 : gap * Math.max(0, children.length - 1);
+      for (const child of children) {
+        const own = heightOf(child);
+        content = node.is === "row" ? Math.max(content, own) : content + own;
+      }
+      return Math.max(height, content + (padding ? padding[0] + padding[2] : 0));
     }
   }
 }
 
-export function nodesOf(node: FaceNode): FaceNode[] {
-  return "children" in node ? [node, ...node.children.flatMap(nodesOf)] : [node];
+export function nodesOf(node: FaceNode, found: FaceNode[] = []): FaceNode[] {
+  found.push(node);
+  if ("children" in node) for (const child of node.children) nodesOf(child, found);
+  return found;
 }
+
+export const sentence = (parts: (string | false | undefined)[]): string => joinParts(parts, ". ");
+
+/** The widget's name, then all that it says outside its links. */
+export const spokenFace = ({ label, root }: Face): string =>
+  sentence([label, ...nodesOf(root).map((node) => "label" in node && !node.link && node.label)]);
 
 /** A face's text and links in reading order. */
 export function contentOf({ root, link }: Face): { text: string[]; links: string[] } {

@@ -2,11 +2,11 @@ import { widgetText } from "@/constants/strings/widgets";
 
 import type { WidgetData, WidgetRecord } from "../data";
 import type { WidgetKind } from "../kinds";
+import { fitDesign } from "./design";
 import { eventsWidget } from "./events";
 import type { Face } from "./face";
+import { latestWidget, trendingWidget } from "./news";
 import { expiredDesign, messageDesign, type Scene, type Widget } from "./states";
-import { latestWidget, trendingWidget } from "./stories";
-import { fitDesign } from "./typography";
 import { weatherWidget } from "./weather";
 
 export const WIDGETS: { [Kind in WidgetKind]: Widget<WidgetData[Kind]> } = {
@@ -32,7 +32,7 @@ export function faceOf<Kind extends WidgetKind>(
 ): Face {
   const data = dataAt(record, scene.now);
   const widget = WIDGETS[kind];
-  if (!data) return fitDesign(messageDesign(kind, widgetText.load), scene.box);
+  if (!data) return fitDesign(messageDesign(kind, widgetText.load, scene), scene.box);
   const expired = scene.now >= widget.expiresAt(data, scene);
   const design = expired ? expiredDesign(kind, data.fetchedAt, scene) : widget.design(data, scene);
   return fitDesign(design, scene.box);

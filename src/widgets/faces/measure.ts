@@ -1,56 +1,79 @@
 // No platform lets a widget measure its text, so widths are estimated, and on the generous side.
+import type { Box } from "../boxes";
+import { INTER, INTER_BOLD, MARKS, ROBOTO, ROBOTO_BOLD, SOURCE_SERIF } from "./fontWidths";
 
-/** Hundredths of an em, from space to "~", in Inter Semibold: wider than San Francisco or Roboto. */
-// prettier-ignore
-const WIDTHS = [
-  28, 32, 52, 64, 65, 100, 66, 33, 37, 37, 54, 67, 32, 47, 32, 38, 66, 46, 62, 64, 67, 61, 64, 58,
-  64, 64, 32, 33, 67, 67, 67, 54, 100, 73, 66, 74, 72, 61, 59, 75, 75, 28, 58, 70, 57, 92, 76, 77,
-  65, 77, 65, 65, 66, 74, 73, 102, 72, 71, 65, 37, 38, 37, 48, 47, 35, 57, 62, 58, 62, 59, 39, 63,
-  61, 26, 26, 57, 26, 90, 61, 61, 62, 62, 40, 55, 35, 61, 59, 84, 57, 59, 57, 45, 36, 45, 67,
-];
-const MARKS: Record<string, number> = { "\u00a0": 28, "’": 29, "‘": 29, "·": 32, "°": 46, "–": 50 };
-const SPACE = WIDTHS[0] / 100;
+/** In ems. New York is wider than San Francisco, so it counts as Source Serif spaced out by this. */
+export const NEW_YORK_TRACKING = 0.02;
+const TEXTS_REMEMBERED = 2000;
 
-type Measured = { words: number[]; total: number };
+/** In ems. */
+type Measured = { words: number[]; total: number; widestWord: number };
+export type Typeface = { space: number; measure(text: string): Measured };
 
-const measured = new Map<string, Measured>();
+/** `tracking` is added to every letter, as a margin for kerning, rounding and a maker's own font. */
+function typeface(advances: number[], tracking: number): Typeface {
+  const remembered = new Map<string, Measured>();
+  const space = advances[0] / 100 + tracking;
 
-function measure(text: string): Measured {
-  let found = measured.get(text);
-  if (found) return found;
-  const words = text.split(" ").map((word) => {
+  function widthOfWord(word: string): number {
     let width = 0;
     for (let index = 0; index < word.length; index++) {
       const code = word.charCodeAt(index);
-      width += WIDTHS[code - 32] ?? MARKS[word[index]] ?? (code < 0x2e80 ? 70 : 100);
+      const mark = code < 127 ? -1 : MARKS.indexOf(word[index]);
+      const known = mark < 0 ? code < 127 && advances[code - 32] : advances[95 + mark];
+      width += known || (code < 0x2e80 ? 72 : 100);
     }
-    return width / 100;
-  });
-  found = { words, total: words.reduce((sum, word) => sum + word + SPACE, -SPACE) };
-  if (measured.size > 2000) measured.clear();
-  measured.set(text, found);
-  return found;
+    return width / 100 + word.length * tracking;
+  }
+
+  function measure(text: string): Measured {
+    const known = remembered.get(text);
+    if (known) return known;
+    const words = text.split(" ").map(widthOfWord);
+    const total = words.reduce((sum, word) => sum + word + space, -space);
+    const measured = { words, total, widestWord: Math.max(...words) };
+    if (remembered.size > TEXTS_REMEMBERED) remembered.clear();
+    remembered.set(text, measured);
+    return measured;
+  }
+
+  return { space, measure };
 }
 
-export const widthOf = (text: string, size: number): number =>
-  Math.ceil(measure(text).total * size);
+export const TYPEFACES: Record<Box["platform"], Record<"regular" | "bold" | "serif", Typeface>> = {
+  ios: {
+    regular: typeface(INTER, 0),
+    bold: typeface(INTER_BOLD, 0),
+    serif: typeface(SOURCE_SERIF, NEW_YORK_TRACKING + 0.005),
+  },
+  android: {
+    regular: typeface(ROBOTO, 0.02),
+    bold: typeface(ROBOTO_BOLD, 0.02),
+    serif: typeface(SOURCE_SERIF, 0.008),
+  },
+};
+
+export const widthOf = (text: string, face: Typeface, size: number): number =>
+  Math.ceil(face.measure(text).total * size);
 
 /** Whether the text can be wrapped without breaking inside a word. */
-export const wordsFit = (text: string, size: number, width: number): boolean =>
-  measure(text).words.every((word) => word * size <= width);
+export const wordsFit = (text: string, face: Typeface, size: number, width: number): boolean =>
+  face.measure(text).widestWord * size <= width;
 
-export function linesNeeded(text: string, size: number, width: number): number {
+export function linesNeeded(text: string, face: Typeface, size: number, width: number): number {
   const room = Math.max(1, width / size);
-  const { words, total } = measure(text);
+  const { words, total } = face.measure(text);
   if (total <= room) return 1;
+  const { space } = face;
   let lines = 1;
-  let used = -SPACE;
+  let used = -space;
   for (const word of words) {
-    if (used > 0 && used + SPACE + word > room) {
+    if (used > 0 && used + space + word > room) {
       lines++;
-      used = -SPACE;
+      used = -space;
     }
-    for (used += SPACE + word; used > room; used -= room) lines++;
+    // A word that is broken between letters leaves up to a letter of each line unused.
+    for (used += space + word; used > room; used -= Math.max(1, room - 1)) lines++;
   }
   return lines;
 }

@@ -1,30 +1,30 @@
+// What all five widgets have in common: their names, and the faces for no data and old data.
 import { widgetText } from "@/constants/strings/widgets";
-import type { Units } from "@/src/data/city/city";
 import { appLink, paths } from "@/src/data/links/appLinks";
-import { joinParts } from "@/src/data/text/text";
 import { DAY_MS } from "@/src/data/time/days";
-import { type Clock, formatTime, shortDate, shortWeekday } from "@/src/data/time/format";
+import { formatTime, shortDate, shortWeekday } from "@/src/data/time/format";
 import { dayAt, startOfDay } from "@/src/data/time/zone";
 
 import type { Box } from "../boxes";
-import { byKind, type WidgetKind } from "../kinds";
-import { type Card, cardLayout, type Heading } from "./card";
-import type { Design } from "./typography";
+import type { WidgetContext } from "../context";
+import type { WidgetKind } from "../kinds";
+import type { Design, Layout } from "./design";
+import { type Child, column, type FaceIcon, heightOf, icon, sentence, SPACER } from "./face";
+import { type Heading, headingText } from "./list";
+import { DETAIL, strong, whole } from "./typography";
 
 export const STALE_AFTER_MS = DAY_MS;
 export const EXPIRES_AFTER_MS = 7 * DAY_MS;
 /** Any longer, and a weekday could be taken for this week's. */
-const WEEKDAY_SPAN = 6;
+const WEEKDAY_SPAN_DAYS = 6;
 
-/** All that a face depends on besides its data, the time and its box. */
-export type WidgetContext = { clock: Clock; units: Units; cityName: string };
 export type Scene = WidgetContext & { now: number; box: Box };
 
 /** One widget's rules. Each is a pure function of its data. */
 export type Widget<Data> = {
   design(data: Data, scene: Scene): Design;
   /** From this moment only "Open the app to update" is true. */
-  expiresAt(data: Data, setting: WidgetContext): number;
+  expiresAt(data: Data, context: WidgetContext): number;
   /** Every moment from `from` on at which the face may change, midnights aside. */
   moments(data: Data, from: number): number[];
 };
@@ -37,42 +37,38 @@ export const HOME_LINKS: Record<WidgetKind, string> = {
   weather: appLink(paths.weather),
 };
 
-const ICONS = {
+const ICONS: Record<WidgetKind, FaceIcon> = {
   latest: "news",
   trending: "trending",
   events: "events",
   meetings: "meetings",
-  weather: "place",
-} as const;
+  weather: "partlyCloudy",
+};
 
-export const HEADINGS = byKind((kind): Heading => ({
-  icon: ICONS[kind],
-  tone: kind === "latest" ? "news" : kind,
-  names: [widgetText.shortNames[kind].toUpperCase()],
-}));
-
-/** With the widget's full name, where that says more than its short one. */
-export const LONG_HEADINGS = byKind((kind) => ({
-  ...HEADINGS[kind],
-  names: [widgetText.names[kind].toUpperCase(), ...HEADINGS[kind].names],
-}));
+/** Latest is headed by whose news it is. */
+export function headingOf(kind: WidgetKind, { newsroomName, box }: Scene): Heading {
+  if (kind === "latest") return { names: [widgetText.masthead(newsroomName)], tone: "news" };
+  const short = widgetText.shortNames[kind];
+  if (kind === "weather") return { names: [short], tone: "ink" };
+  const isLong = box.size === "medium" && kind !== "trending";
+  return { names: isLong ? [widgetText.names[kind], short] : [short], tone: kind };
+}
 
 /** "Updated Tue 9:40 AM", or "Updated Jan 6" once a weekday would be unclear. */
-export function updatedNote(fetchedAt: number, { now, clock, box }: Scene): string[] {
+function updatedNote(fetchedAt: number, { now, clock, box }: Scene): string[] {
   const day = dayAt(fetchedAt, clock.zone);
   const date = widgetText.updated(shortDate(day));
-  if (dayAt(now, clock.zone) - day > WEEKDAY_SPAN) return [date];
-  const at = (shown: Clock): string =>
-    widgetText.updated(`${shortWeekday(day)} ${formatTime(fetchedAt, shown)}`);
-  return [at(clock), box.redrawsOnTime ? widgetText.updated(shortWeekday(day)) : date];
+  if (dayAt(now, clock.zone) - day > WEEKDAY_SPAN_DAYS) return [date];
+  const full = widgetText.updated(`${shortWeekday(day)} ${formatTime(fetchedAt, clock)}`);
+  return [full, box.redrawsOnTime ? widgetText.updated(shortWeekday(day)) : date];
 }
 
 export const staleNote = (
   fetchedAt: number,
   scene: Scene,
-  after = STALE_AFTER_MS,
+  afterMs = STALE_AFTER_MS,
 ): string[] | undefined =>
-  scene.now >= fetchedAt + after ? updatedNote(fetchedAt, scene) : undefined;
+  scene.now >= fetchedAt + afterMs ? updatedNote(fetchedAt, scene) : undefined;
 
 /** The midnights after `from` at which a weekday, a "Yesterday" or a count may change. */
 export function midnights(from: number, zone: string): number[] {
@@ -80,28 +76,43 @@ export function midnights(from: number, zone: string): number[] {
   return Array.from({ length: 9 }, (_, index) => startOfDay(today + index + 1, zone));
 }
 
-export const sentence = (parts: (string | false | undefined)[]): string => joinParts(parts, ". ");
+const messageLayout =
+  (kind: WidgetKind, heading: Heading, message: string, note?: string[]): Layout =>
+  (room) => {
+    const { margin } = room;
+    const name = headingText(heading, room);
+    const words = [
+      whole([message], strong(room.width > 200 ? 15 : 13), room),
+      note && whole(note, DETAIL, room),
+    ];
+    const around = (parts: Child[]): ReturnType<typeof column> =>
+      column([name, SPACER, column(parts, { gap: 4, align: "center" }), SPACER], {
+        padding: [margin - 1, margin, margin, margin],
+        label: sentence([message, note?.[0]]),
+      });
+    const picture = icon(ICONS[kind], room.height > 170 ? 40 : 30, heading.tone);
+    const fitting = [around([picture, ...words]), around(words)].find(
+      (root) => heightOf(root) + 4 <= room.height,
+    );
+    if (room.isLast) return fitting ?? around(words);
+    return name.cut ? undefined : fitting;
+  };
 
 /** A face that only says something: no data, nothing listed, or too old. */
-export function messageDesign(
+export const messageDesign = (
   kind: WidgetKind,
-  title: string,
-  more: Pick<Card, "notes" | "stale"> = {},
-): Design {
-  const notes = (more.notes ?? []).map((note) => ("cut" in note ? note.cut : note[0]));
-  return {
-    link: HOME_LINKS[kind],
-    label: sentence([widgetText.names[kind], title, ...notes, more.stale?.[0]]),
-    layout: cardLayout({ heading: LONG_HEADINGS[kind], title, isMessage: true, ...more }),
-  };
-}
+  message: string,
+  scene: Scene,
+  note?: string[],
+): Design => ({
+  link: HOME_LINKS[kind],
+  label: widgetText.names[kind],
+  backdrop: kind === "weather" ? "day" : "card",
+  layout: messageLayout(kind, headingOf(kind, scene), message, note),
+});
 
 /** Its date is true for ever, so this face can end a timeline. */
-export const expiredDesign = (
-  kind: WidgetKind,
-  fetchedAt: number,
-  { clock }: WidgetContext,
-): Design =>
-  messageDesign(kind, widgetText.update, {
-    notes: [[widgetText.updated(shortDate(dayAt(fetchedAt, clock.zone)))]],
-  });
+export const expiredDesign = (kind: WidgetKind, fetchedAt: number, scene: Scene): Design =>
+  messageDesign(kind, widgetText.update, scene, [
+    widgetText.updated(shortDate(dayAt(fetchedAt, scene.clock.zone))),
+  ]);

@@ -3,7 +3,7 @@ import { StyleSheet, Text, View } from "react-native";
 
 import { ICON_FONT } from "@/constants/icons";
 import { palettes } from "@/constants/theme";
-import { EXAMPLE_NOW, EXAMPLE_SETTING, exampleData } from "@/scripts/widgets/example";
+import { EXAMPLE_NOW, EXAMPLE_CONTEXT, exampleData } from "@/scripts/widgets/example";
 import { statesOf } from "@/scripts/widgets/states";
 
 import { androidBox, USUAL_BOXES } from "../boxes";
@@ -12,7 +12,7 @@ import FacePreview from "./FacePreview";
 
 const BOXES = [USUAL_BOXES.small, USUAL_BOXES.medium, androidBox(338, 276, 1.3)];
 
-test.each(statesOf(exampleData(), EXAMPLE_NOW, EXAMPLE_SETTING))(
+test.each(statesOf(exampleData(), EXAMPLE_NOW, EXAMPLE_CONTEXT))(
   "the preview has the face's text and links: $kind, $name",
   (state) => {
     for (const box of BOXES) {

@@ -1,54 +1,58 @@
+import { Image } from "expo-image";
 import type { ReactElement } from "react";
-import { Image, StyleSheet, Text, View } from "react-native";
+import { StyleSheet, Text, View, type ViewStyle } from "react-native";
 
-import { glyphOf, ICON_FONT } from "@/constants/icons";
-import type { Palette } from "@/constants/theme";
+import { HEADLINE_FONT, type Scheme } from "@/constants/theme";
 
 import type { Box } from "../boxes";
+import { type FaceColors, faceColors } from "../faces/colors";
 import {
-  BAR_WIDTH,
+  CARD_RADIUS,
   CSS_WEIGHTS,
   type Face,
   type FaceNode,
-  IMAGE_RADIUS,
-  leadingOf,
+  LINE_HEIGHT,
+  nodesOf,
+  sentence,
   type StackNode,
-  textHeight,
 } from "../faces/face";
+import { iconSvg, svgUri } from "./iconSvg";
 
 const ACROSS = { start: "flex-start", center: "center", end: "flex-end" } as const;
 const TEXT_ALIGN = { start: "left", center: "center", end: "right" } as const;
 
-type Look = { colors: Palette; folder: string };
+type Look = { tones: FaceColors["tones"]; folder: string };
+type PartProps = { node: FaceNode; parent: StackNode; look: Look };
 
-const Part = ({
-  node,
-  parent,
-  look,
-}: {
-  node: FaceNode;
-  parent: StackNode;
-  look: Look;
-}): ReactElement => {
-  const { colors, folder } = look;
+function stackStyle({ is, gap, width, height, padding, align = "start" }: StackNode): ViewStyle {
+  const [paddingTop, paddingRight, paddingBottom, paddingLeft] = padding ?? [];
+  const alignItems = is === "column" && align === "start" ? "stretch" : ACROSS[align];
+  const inside = { paddingTop, paddingRight, paddingBottom, paddingLeft };
+  return { flexDirection: is, gap, width, height, alignItems, ...inside };
+}
+
+const gradientSvg = ([from, to]: FaceColors["background"]): string =>
+  `<svg xmlns="http://www.w3.org/2000/svg" width="64" height="64" viewBox="0 0 64 64" preserveAspectRatio="none"><linearGradient id="sky" x2="0" y2="1"><stop stop-color="${from}"/><stop offset="1" stop-color="${to}"/></linearGradient><rect width="64" height="64" fill="url(#sky)"/></svg>`;
+
+const Part = ({ node, parent, look }: PartProps): ReactElement => {
+  const { tones, folder } = look;
   switch (node.is) {
     case "spacer":
       return <View style={styles.grow} />;
-    case "bar":
-      return (
-        <View style={[styles.bar, { height: node.height, backgroundColor: colors[node.tone] }]} />
-      );
+    case "bar": {
+      const { width, height, tone } = node;
+      const bar = { width, height, backgroundColor: tones[tone] };
+      return <View style={[styles.capsule, bar, !height && styles.stretch]} />;
+    }
     case "image": {
-      const size = { width: node.size, height: node.size, borderRadius: IMAGE_RADIUS };
-      return <Image source={{ uri: folder + node.file }} style={size} />;
+      const { file, width, height, radius } = node;
+      return (
+        <Image source={folder + file} alt="" style={{ width, height, borderRadius: radius }} />
+      );
     }
     case "icon": {
-      const font = { fontSize: node.size, lineHeight: node.size, color: colors[node.tone] };
-      return (
-        <Text allowFontScaling={false} style={[styles.icon, font]}>
-          {glyphOf(node.name)}
-        </Text>
-      );
+      const source = svgUri(iconSvg(node.name, tones[node.tone]));
+      return <Image source={source} alt="" style={{ width: node.size, height: node.size }} />;
     }
     case "text":
       return (
@@ -56,11 +60,12 @@ const Part = ({
           allowFontScaling={false}
           numberOfLines={node.lines}
           style={{
+            ...(node.serif
+              ? { fontFamily: HEADLINE_FONT }
+              : { fontWeight: CSS_WEIGHTS[node.weight] }),
             fontSize: node.size,
-            lineHeight: node.style ? leadingOf(node.size) : textHeight(node.size, 1),
-            marginVertical: node.style ? (textHeight(node.size, 1) - leadingOf(node.size)) / 2 : 0,
-            fontWeight: CSS_WEIGHTS[node.weight],
-            color: colors[node.tone],
+            lineHeight: node.size * LINE_HEIGHT,
+            color: tones[node.tone],
             textAlign: parent.is === "row" ? "left" : TEXT_ALIGN[parent.align ?? "start"],
           }}
         >
@@ -68,11 +73,9 @@ const Part = ({
         </Text>
       );
     default: {
-      const { is, gap, width, height, grow, align = "start" } = node;
-      const layout = { flexDirection: is, gap, width, height, alignItems: ACROSS[align] };
-      const stretches = is === "column" && align === "start";
+      const fill = node.fill && [styles.capsule, { backgroundColor: tones[node.fill] }];
       return (
-        <View testID={node.link} style={[layout, grow && styles.grow, stretches && styles.stretch]}>
+        <View testID={node.link} style={[stackStyle(node), node.grow && styles.grow, fill]}>
           {node.children.map((child, index) => (
             <Part key={index} node={child} parent={node} look={look} />
           ))}
@@ -82,31 +85,44 @@ const Part = ({
   }
 };
 
+type Props = { face: Face; box: Box; scheme: Scheme; folder: string };
+
 /** Draws any face inside the app, as one picture. */
-const FacePreview = ({ face, box, ...look }: { face: Face; box: Box } & Look): ReactElement => {
-  const { root, padding } = face;
-  const card = { width: box.width, height: box.height, backgroundColor: look.colors.card };
+const FacePreview = ({ face, box, scheme, folder }: Props): ReactElement => {
+  const { root, backdrop } = face;
+  const { background, tones } = faceColors(backdrop, scheme);
+  const card = { width: box.width, height: box.height, backgroundColor: background[0] };
+  const labels = nodesOf(root).map((node) => "label" in node && node.label);
   return (
     <View
       accessible
       role="img"
-      aria-label={face.label}
+      aria-label={sentence([...new Set([face.label, ...labels])])}
       testID={face.link}
-      style={[styles.card, card, { padding, gap: root.gap }]}
+      style={[styles.card, card]}
     >
-      {root.children.map((child, index) => (
-        <Part key={index} node={child} parent={root} look={look} />
-      ))}
+      {backdrop !== "card" && (
+        <Image
+          source={svgUri(gradientSvg(background))}
+          alt=""
+          contentFit="fill"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      <View style={[stackStyle(root), styles.grow]}>
+        {root.children.map((child, index) => (
+          <Part key={index} node={child} parent={root} look={{ tones, folder }} />
+        ))}
+      </View>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  card: { borderRadius: 22, overflow: "hidden" },
+  card: { borderRadius: CARD_RADIUS, overflow: "hidden" },
   grow: { flex: 1, minWidth: 0 },
-  stretch: { alignItems: "stretch" },
-  bar: { width: BAR_WIDTH, borderRadius: BAR_WIDTH / 2 },
-  icon: { fontFamily: ICON_FONT },
+  stretch: { alignSelf: "stretch" },
+  capsule: { borderRadius: 999 },
 });
 
 export default FacePreview;

@@ -4,112 +4,151 @@
 import type { ReactElement } from "react";
 import {
   FlexWidget,
+  type FlexWidgetStyle,
   ImageWidget,
   type ImageWidgetSource,
+  SvgWidget,
   TextWidget,
 } from "react-native-android-widget";
 
-import { glyphOf, ICON_FONT } from "@/constants/icons";
-import { type Palette, palettes } from "@/constants/theme";
+import { HEADLINE_FONT, type Scheme } from "@/constants/theme";
 
+import { type FaceColors, faceColors } from "../faces/colors";
 import {
-  BAR_WIDTH,
+  CARD_RADIUS,
   CSS_WEIGHTS,
   type Face,
   type FaceNode,
-  IMAGE_RADIUS,
-  leadingOf,
+  type ImageNode,
+  LINE_HEIGHT,
+  spokenFace,
   type StackNode,
+  type TextNode,
 } from "../faces/face";
+import { iconSvg } from "./iconSvg";
 
-const CARD_RADIUS = 22;
-/** A TextView keeps this much of an em free above its first line, and a little below its last. */
-const FONT_PADDING = { top: 0.13, bottom: 0.02 };
+/** In ems: how far a TextView reaches above its first line and below its last, which is taken back. */
+const FONT_PADDING = { sans: { top: 0.106, bottom: 0.021 }, serif: { top: 0.075, bottom: 0.068 } };
 const ACROSS = { start: "flex-start", center: "center", end: "flex-end" } as const;
 const TEXT_ALIGN = { start: "left", center: "center", end: "right" } as const;
+
+type Look = { tones: FaceColors["tones"]; folder: string };
 
 const opens = (uri?: string): object =>
   uri ? { clickAction: "OPEN_URI", clickActionData: { uri } } : {};
 
-function draw(node: FaceNode, parent: StackNode, colors: Palette, folder: string): ReactElement {
+function drawImage(
+  { file, aspect, width, height, radius }: ImageNode,
+  folder: string,
+): ReactElement {
+  // The library stretches the file to this size before it crops, so it must be of the file's shape.
+  const imageWidth = Math.max(width, height * aspect);
+  // Local files work, though the type leaves them out.
+  const image = (folder + file) as ImageWidgetSource;
+  // The image's own radius would be cropped away with its sides.
+  return (
+    <FlexWidget style={{ width, height, borderRadius: radius, overflow: "hidden" }}>
+      <ImageWidget
+        image={image}
+        imageWidth={imageWidth}
+        imageHeight={imageWidth / aspect}
+        resizeMode="cover"
+        style={{ width, height }}
+      />
+    </FlexWidget>
+  );
+}
+
+function drawText(node: TextNode, parent: StackNode, { tones }: Look): ReactElement {
   const inRow = parent.is === "row";
+  const padding = FONT_PADDING[node.serif ? "serif" : "sans"];
+  return (
+    <TextWidget
+      text={node.text}
+      maxLines={node.lines}
+      truncate="END"
+      // The face has already applied the system's text size.
+      allowFontScaling={false}
+      style={{
+        width: inRow ? "wrap_content" : "match_parent",
+        marginTop: -node.size * padding.top,
+        marginBottom: -node.size * padding.bottom,
+        fontSize: node.size,
+        lineHeight: node.size * LINE_HEIGHT,
+        fontFamily: node.serif && HEADLINE_FONT,
+        fontWeight: CSS_WEIGHTS[node.serif ? "bold" : node.weight],
+        color: tones[node.tone],
+        textAlign: inRow ? "left" : TEXT_ALIGN[parent.align ?? "start"],
+      }}
+    />
+  );
+}
+
+function stackStyle({ is, gap, align = "start", padding }: StackNode): FlexWidgetStyle {
+  const [paddingTop, paddingRight, paddingBottom, paddingLeft] = padding ?? [];
+  const inside = padding && { paddingTop, paddingRight, paddingBottom, paddingLeft };
+  return { flexDirection: is, flexGap: gap, alignItems: ACROSS[align], ...inside };
+}
+
+function draw(node: FaceNode, parent: StackNode, look: Look): ReactElement {
+  const { tones } = look;
   switch (node.is) {
     case "spacer":
       return <FlexWidget style={{ flex: 1, width: 0, height: 0 }} />;
     case "bar": {
-      const look = { backgroundColor: colors[node.tone], borderRadius: BAR_WIDTH / 2 };
-      return <FlexWidget style={{ width: BAR_WIDTH, height: node.height, ...look }} />;
+      const { width, height } = node;
+      const paint = {
+        backgroundColor: tones[node.tone],
+        borderRadius: Math.min(width, height ?? width) / 2,
+      };
+      return <FlexWidget style={{ width, height: height ?? "match_parent", ...paint }} />;
     }
-    case "image": {
-      const { size } = node;
-      // Local files work, though the type leaves them out.
-      const image = (folder + node.file) as ImageWidgetSource;
-      const sizes = { imageWidth: size, imageHeight: size, style: { width: size, height: size } };
-      return <ImageWidget image={image} radius={IMAGE_RADIUS} {...sizes} />;
-    }
+    case "image":
+      return drawImage(node, look.folder);
     case "icon": {
-      // IconWidget would scale with the system's text size, which the face has already applied.
-      const { size } = node;
-      const font = { fontFamily: ICON_FONT, fontSize: size, color: colors[node.tone] };
-      const style = { ...font, width: size, height: size };
-      return <TextWidget text={glyphOf(node.name)} allowFontScaling={false} style={style} />;
+      const style = { width: node.size, height: node.size };
+      return <SvgWidget svg={iconSvg(node.name, tones[node.tone])} style={style} />;
     }
     case "text":
+      return drawText(node, parent, look);
+    default: {
+      const { grow, width, height, fill, link } = node;
+      const fills = parent.is === "row" ? "wrap_content" : "match_parent";
+      const style: FlexWidgetStyle = {
+        ...stackStyle(node),
+        ...(fill && { backgroundColor: tones[fill], borderRadius: (height ?? 0) / 2 }),
+        flex: grow && 1,
+        width: grow ? 0 : (width ?? fills),
+        height: height ?? "wrap_content",
+      };
       return (
-        <TextWidget
-          text={node.text}
-          maxLines={node.lines}
-          truncate="END"
-          allowFontScaling={false}
-          style={{
-            width: inRow ? "wrap_content" : "match_parent",
-            marginTop: -node.size * FONT_PADDING.top,
-            marginBottom: -node.size * FONT_PADDING.bottom,
-            fontSize: node.size,
-            lineHeight: leadingOf(node.size),
-            fontWeight: CSS_WEIGHTS[node.weight],
-            color: colors[node.tone],
-            textAlign: inRow ? "left" : TEXT_ALIGN[parent.align ?? "start"],
-          }}
-        />
-      );
-    default:
-      return (
-        <FlexWidget
-          {...opens(node.link)}
-          accessibilityLabel={node.link && node.label}
-          style={{
-            flexDirection: node.is,
-            flexGap: node.gap,
-            alignItems: ACROSS[node.align ?? "start"],
-            flex: node.grow && 1,
-            width: node.grow ? 0 : (node.width ?? (inRow ? "wrap_content" : "match_parent")),
-            height: node.height ?? "wrap_content",
-          }}
-        >
-          {node.children.map((child) => draw(child, node, colors, folder))}
+        <FlexWidget {...opens(link)} accessibilityLabel={link && node.label} style={style}>
+          {node.children.map((child) => draw(child, node, look))}
         </FlexWidget>
       );
+    }
   }
 }
 
 /** Draws any face for Android, in both themes. `folder` is where the thumbnails are. */
-export function androidLayout(face: Face, folder: string): Record<"light" | "dark", ReactElement> {
-  const themed = (colors: Palette): ReactElement => (
-    <FlexWidget
-      {...opens(face.link)}
-      accessibilityLabel={face.label}
-      style={{
-        width: "match_parent",
-        height: "match_parent",
-        padding: face.padding,
-        flexGap: face.root.gap,
-        backgroundColor: colors.card,
-        borderRadius: CARD_RADIUS,
-      }}
-    >
-      {face.root.children.map((child) => draw(child, face.root, colors, folder))}
-    </FlexWidget>
-  );
-  return { light: themed(palettes.light), dark: themed(palettes.dark) };
+export function androidLayout(face: Face, folder: string): Record<Scheme, ReactElement> {
+  function themed(scheme: Scheme): ReactElement {
+    const { background, tones } = faceColors(face.backdrop, scheme);
+    const [from, to] = background;
+    const style: FlexWidgetStyle = {
+      ...stackStyle(face.root),
+      width: "match_parent",
+      height: "match_parent",
+      backgroundGradient: { from, to, orientation: "TOP_BOTTOM" },
+      borderRadius: CARD_RADIUS,
+      overflow: "hidden",
+    };
+    // TalkBack hears only the root and the links, so the root says all the rest.
+    return (
+      <FlexWidget {...opens(face.link)} accessibilityLabel={spokenFace(face)} style={style}>
+        {face.root.children.map((child) => draw(child, face.root, { tones, folder }))}
+      </FlexWidget>
+    );
+  }
+  return { light: themed("light"), dark: themed("dark") };
 }

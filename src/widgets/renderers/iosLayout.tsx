@@ -1,169 +1,233 @@
-import { HStack, Image, Link, RoundedRectangle, Spacer, Text, VStack } from "@expo/ui/swift-ui";
+import { Capsule, HStack, Image, Link, Spacer, Text, VStack, ZStack } from "@expo/ui/swift-ui";
 import {
   accessibilityElement,
   accessibilityHidden,
   accessibilityLabel,
   aspectRatio,
+  background,
   clipShape,
   containerBackground,
-  dynamicTypeSize,
+  contentShape,
   fixedSize,
   font,
   foregroundStyle,
   frame,
   lineLimit,
   multilineTextAlignment,
+  offset,
   padding,
   resizable,
-  widgetAccentedRenderingMode,
+  shapes,
   widgetURL,
 } from "@expo/ui/swift-ui/modifiers";
 import type { WidgetEnvironment } from "expo-widgets";
 import type { ComponentProps, ReactElement } from "react";
 
-import type { Tone } from "@/constants/theme";
+import type { FaceTone } from "../faces/colors";
+import type { Align, FaceIcon } from "../faces/face";
+import type { IosProps } from "./iosProps";
+import type { PackedEntry, PackedNode, PackedStack } from "./packFaces";
 
-import type { Align, FaceIcon, FaceNode, StackNode } from "../faces/face";
-import type { IosPayload, IosProps } from "./iosProps";
+/** The library sends this field too, though its type leaves it out. */
+type Environment = WidgetEnvironment & { showsContainerBackground?: boolean };
+type Modifier = ReturnType<typeof frame>;
+type Paint = Parameters<typeof foregroundStyle>[0];
+type SymbolName = ComponentProps<typeof Image>["systemName"];
 
 /**
  * Draws any face with SwiftUI. Babel turns this function into text that runs alone inside the
- * widget extension, so it can use nothing from outside itself but the imports above.
+ * widget extension, so it can use nothing from outside itself but the imports above. That rules
+ * out array destructuring and rest properties too, which Babel turns into imported helpers.
  */
-export function iosLayout(props: IosProps, environment: WidgetEnvironment): ReactElement {
+export function iosLayout(props: IosProps, environment: Environment): ReactElement {
   "widget";
-  const dark = environment.colorScheme === "dark";
-  const fill = frame({ maxWidth: 10000, maxHeight: 10000, alignment: "topLeading" });
+  const isDark = environment.colorScheme === "dark";
   try {
-    if (props.version !== 1) throw new Error("Props of another version, or a placeholder");
-    const payload: IosPayload = JSON.parse(props.json ?? "", (_, value) => {
-      // The reverse of `packFaces`.
-      if (!Array.isArray(value) || typeof value[0] !== "string") return value;
-      return {
-        is: "text",
-        text: value[0],
-        size: value[1],
-        weight: value[2],
-        tone: value[3],
-        lines: value[4],
-        style: value[5],
-      };
-    });
-    const small = environment.widgetFamily === "systemSmall";
-    const face = small ? payload.faces.small : payload.faces.medium;
-    const colors = payload.palettes[dark ? "dark" : "light"];
-    const tinted = (environment.widgetRenderingMode ?? "fullColor") !== "fullColor";
+    if (props.version !== 2) throw new Error("Props of another version, or a placeholder");
+    const entry: PackedEntry = JSON.parse(props.json ?? "");
+    const isTinted = (environment.widgetRenderingMode ?? "fullColor") !== "fullColor";
+    const faces = (isTinted && entry.tinted) || entry.faces;
+    const face = environment.widgetFamily === "systemSmall" ? faces.small : faces.medium;
+    const colors = entry.colors[isDark ? "dark" : "light"];
     const across = { start: "leading", center: "center", end: "trailing" } as const;
     const down = { start: "top", center: "center", end: "bottom" } as const;
-    const sizes = ["large", "xLarge", "xxLarge", "xxxLarge"] as const;
-    const symbols: Record<FaceIcon, ComponentProps<typeof Image>["systemName"]> = {
-      news: "newspaper",
-      trending: "chart.line.uptrend.xyaxis",
-      events: "calendar",
-      meetings: "building.columns",
-      place: "mappin.and.ellipse",
-      playCircle: "play.circle.fill",
-      clear: "sun.max",
-      clearNight: "moon.stars",
-      partlyCloudy: "cloud.sun",
-      partlyCloudyNight: "cloud.moon",
-      overcast: "cloud",
-      fog: "cloud.fog",
-      drizzle: "cloud.drizzle",
-      freezing: "cloud.sleet",
-      rain: "cloud.heavyrain",
-      showers: "cloud.rain",
-      snow: "cloud.snow",
-      thunder: "cloud.bolt.rain",
-      unknown: "thermometer.medium",
-    };
+    const inRow = { start: "topLeading", center: "leading", end: "bottomLeading" } as const;
+    const inColumn = { start: "topLeading", center: "top", end: "topTrailing" } as const;
 
-    // Tinting whitens every colour, and only the system's own secondary style stays softer.
-    const paint = (tone: Tone): ReturnType<typeof foregroundStyle> =>
-      foregroundStyle(
-        tinted
-          ? { type: "hierarchical", style: tone === "soft" ? "secondary" : "primary" }
-          : colors[tone],
-      );
-    const spoken = (label?: string): ReturnType<typeof accessibilityLabel>[] =>
+    const gradient = (stops: string[], line: number[]): Paint => ({
+      type: "linearGradient",
+      colors: stops,
+      startPoint: { x: line[0], y: line[1] },
+      endPoint: { x: line[2], y: line[3] },
+    });
+    // Tinting whitens every colour, and only the system's own styles stay softer.
+    const paint = (tone: FaceTone): Paint => {
+      if (!isTinted) return colors.tones[tone];
+      const style = tone === "soft" ? "secondary" : tone === "line" ? "tertiary" : "primary";
+      return { type: "hierarchical", style };
+    };
+    const spoken = (label?: string): Modifier[] =>
       label ? [accessibilityElement("ignore"), accessibilityLabel(label)] : [];
 
-    const drawStack = (node: StackNode, stretch: boolean): ReactElement => {
-      const align = node.align ?? "start";
-      const isRow = node.is === "row";
-      const children = node.children.map((child) => draw(child, isRow ? undefined : align));
-      const alignment =
-        isRow || align === "start" ? "topLeading" : align === "end" ? "topTrailing" : "top";
-      const modifiers = [];
-      if (node.width || node.height) {
-        modifiers.push(frame({ width: node.width, height: node.height, alignment }));
+    // Symbols have no multicolour mode here. A second colour takes over along a short line, which
+    // crosses the gap between the cloud and its sun or rain.
+    const { sun, water } = entry.iconColors;
+    const below = [0.5, 0.68, 0.5, 0.72];
+    const symbols: Record<FaceIcon, [SymbolName, string?, number[]?]> = {
+      news: ["newspaper"],
+      trending: ["chart.line.uptrend.xyaxis"],
+      events: ["calendar"],
+      meetings: ["building.columns"],
+      play: ["play.fill"],
+      clear: ["sun.max.fill", sun],
+      clearNight: ["moon.fill"],
+      partlyCloudy: ["cloud.sun.fill", sun, [0.58, 0.48, 0.61, 0.45]],
+      partlyCloudyNight: ["cloud.moon.fill"],
+      overcast: ["cloud.fill"],
+      fog: ["cloud.fog.fill"],
+      drizzle: ["cloud.drizzle.fill", water, below],
+      freezing: ["cloud.sleet.fill", water, below],
+      rain: ["cloud.heavyrain.fill", water, below],
+      showers: ["cloud.rain.fill", water, below],
+      snow: ["cloud.snow.fill"],
+      thunder: ["cloud.bolt.fill", sun, below],
+      sunrise: ["sunrise.fill", sun],
+      sunset: ["sunset.fill", sun],
+      unknown: ["thermometer.medium"],
+    };
+
+    const drawSymbol = (
+      name: SymbolName,
+      size: number,
+      ink: Paint,
+      more: Modifier[],
+    ): ReactElement => {
+      const shape = [resizable(), aspectRatio({ contentMode: "fit" }), foregroundStyle(ink)];
+      const square = frame({ width: size, height: size });
+      return <Image systemName={name} modifiers={[...shape, square, ...more]} />;
+    };
+
+    const drawIcon = (name: FaceIcon, size: number, tone: FaceTone): ReactElement => {
+      const { 0: symbol, 1: second, 2: line } = symbols[name];
+      const hidden = [accessibilityHidden()];
+      if (isTinted || !second) return drawSymbol(symbol, size, paint(tone), hidden);
+      // At this size a straight border between the colours would show, so two symbols are stacked.
+      if (name === "partlyCloudy" && size > 26) {
+        return (
+          <ZStack modifiers={[frame({ width: size, height: size }), ...hidden]}>
+            {drawSymbol("sun.max.fill", size * 0.66, sun, [
+              offset({ x: size * 0.17, y: size * -0.14 }),
+            ])}
+            {drawSymbol("cloud.fill", size * 0.82, paint(tone), [
+              offset({ x: size * -0.09, y: size * 0.14 }),
+            ])}
+          </ZStack>
+        );
       }
-      if (node.grow || (stretch && !node.width))
-        modifiers.push(frame({ maxWidth: 10000, alignment }));
-      if (!node.link) modifiers.push(...spoken(node.label));
+      const ink = line ? gradient([colors.tones[tone], second], line) : second;
+      return drawSymbol(symbol, size, ink, hidden);
+    };
+
+    const drawStack = (node: PackedStack, fills: boolean, outer: Modifier[]): ReactElement => {
+      const { 0: is, 1: nodes, 2: options } = node;
+      const { gap = 0, align = "start", width, height, link, label } = options;
+      const isRow = is === "row";
+      const children = nodes.map((child) => draw(child, isRow ? undefined : align));
+      const alignment = isRow ? inRow[align] : inColumn[align];
+      const modifiers: Modifier[] = [];
+      // A bar has no height of its own, and would otherwise stretch its row to all that is offered.
+      if (isRow && nodes.some((child) => child[0] === "bar" && !child[1].height)) {
+        modifiers.push(fixedSize({ horizontal: false, vertical: true }));
+      }
+      if (options.padding) {
+        const { 0: top, 1: trailing, 2: bottom, 3: leading } = options.padding;
+        modifiers.push(padding({ top, trailing, bottom, leading }));
+      }
+      if (width || height) modifiers.push(frame({ width, height, alignment }));
+      if (options.grow || (fills && !width)) modifiers.push(frame({ maxWidth: 10000, alignment }));
+      if (options.fill) modifiers.push(background(paint(options.fill), shapes.capsule()));
+      // Without a shape, only the ink of a link could be tapped.
+      modifiers.push(...(link ? [contentShape(shapes.rectangle())] : spoken(label)), ...outer);
       const stack = isRow ? (
-        <HStack spacing={node.gap ?? 0} alignment={down[align]} modifiers={modifiers}>
+        <HStack spacing={gap} alignment={down[align]} modifiers={modifiers}>
           {children}
         </HStack>
       ) : (
-        <VStack spacing={node.gap ?? 0} alignment={across[align]} modifiers={modifiers}>
+        <VStack spacing={gap} alignment={across[align]} modifiers={modifiers}>
           {children}
         </VStack>
       );
-      if (!node.link) return stack;
+      if (!link) return stack;
       return (
-        <Link destination={node.link} modifiers={[accessibilityLabel(node.label ?? "")]}>
+        <Link destination={link} modifiers={[accessibilityLabel(label ?? "")]}>
           {stack}
         </Link>
       );
     };
 
     // `align` is that of the column around the node, and absent in a row.
-    const draw = (node: FaceNode, align?: Align): ReactElement => {
-      if (node.is === "spacer") return <Spacer minLength={0} />;
-      if (node.is === "bar") {
-        const box = frame({ width: 3, height: node.height });
-        return <RoundedRectangle cornerRadius={1.5} modifiers={[paint(node.tone), box]} />;
-      }
-      if (node.is === "icon" || node.is === "image") {
-        const square = [frame({ width: node.size, height: node.size }), accessibilityHidden()];
-        if (node.is === "icon") {
-          const modifiers = [resizable(), aspectRatio({ contentMode: "fit" }), paint(node.tone)];
-          return <Image systemName={symbols[node.name]} modifiers={[...modifiers, ...square]} />;
+    const draw = (node: PackedNode, align?: Align): ReactElement => {
+      switch (node[0]) {
+        case "spacer":
+          return <Spacer minLength={0} />;
+        case "icon":
+          return drawIcon(node[1], node[2], node[3]);
+        case "bar": {
+          const { width, height, tone } = node[1];
+          return <Capsule modifiers={[foregroundStyle(paint(tone)), frame({ width, height })]} />;
         }
-        const photo = [resizable(), widgetAccentedRenderingMode("desaturated"), ...square];
-        const rounded = clipShape("roundedRectangle", 8);
-        return <Image uiImage={payload.folder + node.file} modifiers={[...photo, rounded]} />;
+        case "image": {
+          // No `widgetAccentedRenderingMode`: from iOS 18 it takes the tap away from the link.
+          const { file, width, height, radius } = node[1];
+          const cover = [
+            resizable(),
+            aspectRatio({ contentMode: "fill" }),
+            frame({ width, height }),
+          ];
+          const modifiers = [
+            ...cover,
+            clipShape("roundedRectangle", radius),
+            accessibilityHidden(),
+          ];
+          return <Image uiImage={props.folder + file} modifiers={modifiers} />;
+        }
+        case "text":
+        case "serif": {
+          // A text's modifiers are applied twice, so these are all ones that bear repeating. Its
+          // size is fixed, since the face was budgeted for the text size at the time of publishing.
+          const { 0: is, 1: text, 2: size, 3: weight, 4: tone, 5: lines } = node;
+          const modifiers = [
+            font({ size, weight, design: is === "serif" ? "serif" : "default" }),
+            foregroundStyle(paint(tone)),
+            lineLimit(lines),
+            multilineTextAlignment(across[align ?? "start"]),
+            fixedSize({ horizontal: align === undefined, vertical: true }),
+          ];
+          return <Text modifiers={modifiers}>{text}</Text>;
+        }
+        default:
+          return drawStack(node, align !== undefined, []);
       }
-      if (node.is !== "text") return drawStack(node, align !== undefined);
-      // A text's modifiers are applied twice, so these are all ones that bear repeating.
-      const { style, size, weight } = node;
-      const modifiers = [
-        font(style ? { textStyle: style, weight } : { size, weight }),
-        paint(node.tone),
-        lineLimit(node.lines),
-        multilineTextAlignment(across[align ?? "start"]),
-        fixedSize({ horizontal: false, vertical: true }),
-      ];
-      return <Text modifiers={modifiers}>{node.text}</Text>;
     };
 
-    const modifiers = [
-      padding({ all: face.padding }),
-      fill,
-      // The text size can be raised after publishing, but the face was budgeted for this one.
-      dynamicTypeSize({ max: sizes[face.step / 2] ?? "accessibility1" }),
-      ...spoken(small ? face.label : undefined),
-      containerBackground(colors.card, "widget"),
+    const backdrop = gradient(colors.background, [0.5, 0, 0.5, 1]);
+    // iOS 16 has no container background, and white text needs its sky.
+    const isPainted = !isTinted && environment.showsContainerBackground !== false;
+    return drawStack(face.root, true, [
+      frame({ minWidth: 0, maxWidth: 10000, minHeight: 0, maxHeight: 10000, alignment: "top" }),
+      ...(isPainted ? [background(backdrop)] : []),
+      ...spoken(face.label),
+      containerBackground(backdrop, "widget"),
       widgetURL(face.link),
-    ];
-    return <VStack modifiers={modifiers}>{draw(face.root, "start")}</VStack>;
+    ]);
   } catch {
     const words = "Open the app to load";
-    const background = containerBackground(dark ? "#1D1F25" : "#FFFFFF", "widget");
+    const fill = frame({ maxWidth: 10000, maxHeight: 10000 });
+    const card = containerBackground(isDark ? "#1D1F25" : "#FFFFFF", "widget");
+    const style = [font({ size: 15, weight: "semibold" }), multilineTextAlignment("center")];
     return (
-      <VStack modifiers={[padding({ all: 14 }), fill, background]}>
-        <Text modifiers={[font({ size: 15, weight: "semibold" })]}>{words}</Text>
+      <VStack modifiers={[padding({ all: 14 }), fill, card]}>
+        <Text modifiers={style}>{words}</Text>
       </VStack>
     );
   }

@@ -4,7 +4,7 @@ import path from "node:path";
 import { ICON_FONT } from "@/constants/icons";
 import { palettes } from "@/constants/theme";
 import { type AndroidNode, androidTree } from "@/scripts/widgets/androidRuntime";
-import { EXAMPLE_NOW, EXAMPLE_SETTING, exampleData } from "@/scripts/widgets/example";
+import { EXAMPLE_NOW, EXAMPLE_CONTEXT, exampleData } from "@/scripts/widgets/example";
 import {
   childrenOf,
   EXPO_WIDGETS,
@@ -18,7 +18,7 @@ import { statesOf } from "@/scripts/widgets/states";
 import { androidBox, iosBoxes, USUAL_BOXES } from "../boxes";
 import { contentOf, nodesOf } from "../faces/face";
 
-const states = statesOf(exampleData(), EXAMPLE_NOW, EXAMPLE_SETTING);
+const states = statesOf(exampleData(), EXAMPLE_NOW, EXAMPLE_CONTEXT);
 const IOS_BOXES = [USUAL_BOXES, iosBoxes(0, 0, 2)].flatMap(({ small, medium }) => [small, medium]);
 const ANDROID_BOXES = [androidBox(109, 115, 2), androidBox(158, 158, 1), androidBox(338, 276, 1)];
 const BOXES = [...IOS_BOXES, ...ANDROID_BOXES];

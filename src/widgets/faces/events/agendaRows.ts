@@ -1,0 +1,199 @@
+import { eventText } from "@/constants/strings/events";
+import { timeText } from "@/constants/strings/time";
+import { joinParts } from "@/src/data/text/text";
+import type { Day } from "@/src/data/time/days";
+import { dayOfMonth, shortDate, shortWeekday } from "@/src/data/time/format";
+
+import type { WidgetEvent } from "../../data";
+import type { FaceTone } from "../colors";
+import type { Room } from "../design";
+import { column, type FaceNode, nodesOf, row, type StackNode } from "../face";
+import {
+  enlargeRows,
+  ifFits,
+  isSparse,
+  type MeasuredRows,
+  measureRows,
+  type Row,
+  spreadRows,
+  TARGET_HEIGHT,
+} from "../list";
+import {
+  breaksWords,
+  cutTo,
+  DETAIL,
+  figure,
+  line,
+  oneLine,
+  strong,
+  whole,
+  widthOfText,
+  wrapped,
+} from "../typography";
+import { WEEK_DAYS } from "./chooseEvents";
+import { dayHeading, type When } from "./eventWords";
+
+const SIZE = 13;
+const BAR_WIDTH = 3;
+const BAR_GAP = 7;
+const DATE_GAP = 6;
+/** A title has this many lines, if it needs them, before another row is added. */
+const TITLE_LINES = 2;
+const MOST_TITLE_LINES = 6;
+const LEAST_PLACE_WIDTH = 44;
+
+export type AgendaLine = { event: WidgetEvent; when: When; link: string; label: string };
+export type Agenda = { today: Day; tone: FaceTone };
+
+/** How rows are told their day: by a date at the left, a heading above, or their own words. */
+type DayStyle = "date" | "heading" | "words";
+
+const dateWidth = ({ step }: Room): number => 30 + Math.ceil(2.6 * step);
+
+function dayStyleOf(room: Room): DayStyle {
+  const { size, redrawsOnTime, height } = room.box;
+  if (size === "medium")
+    return room.width - dateWidth(room) > 150 + 12 * room.step ? "date" : "words";
+  return !redrawsOnTime && height > 170 ? "heading" : "words";
+}
+
+function dateColumn(day: Day | undefined, { today, tone }: Agenda, room: Room): StackNode {
+  const options = { width: dateWidth(room), align: "center" } as const;
+  if (day === undefined) return column([], options);
+  const isToday = day === today && room.box.redrawsOnTime;
+  const name = day - today < WEEK_DAYS ? shortWeekday(day) : shortDate(day).slice(0, 3);
+  const size = 15 + room.step;
+  const number = isToday ? strong(size, tone) : { ...strong(size), weight: "regular" as const };
+  return column(
+    [
+      line(name.toUpperCase(), strong(DETAIL.size, isToday ? tone : "soft"), room),
+      figure(`${dayOfMonth(day)}`, number),
+    ],
+    options,
+  );
+}
+
+/** The time is the point of a row, so it is the place that gives way. */
+function detailOf(
+  { event, when }: AgendaLine,
+  wordings: string[],
+  tone: FaceTone,
+  room: Room,
+  width: number,
+): FaceNode {
+  const now = when.isNow ? line(timeText.now, strong(DETAIL.size, tone), room) : undefined;
+  const left = width - (now ? widthOfText(now, room) + 3 : 0);
+  const lead = now ? "· " : "";
+  const times = wordings.map((wording) => lead + wording);
+  const after = (time: string | undefined, words: string): string =>
+    time ? joinParts([time, words]) : lead + words;
+  const { school } = eventText.sources;
+  const all = event.isSchool
+    ? [after(times[0], school), ...times.map((one) => after(one, school)), ...times]
+    : times;
+  const time = now ? oneLine(all, DETAIL, room, left) : whole(all, DETAIL, room, left);
+
+  // An address gives way to the name before its first comma, and only a medium row cuts that.
+  const { place } = event;
+  const places = place ? [place, place.split(", ")[0]].map((one) => after(time?.text, one)) : [];
+  const spare = left - (time ? widthOfText(time, room) : 0);
+  const mayCut = !!place && room.box.size === "medium" && spare > LEAST_PLACE_WIDTH + 4 * room.step;
+  const detail =
+    oneLine(places, DETAIL, room, left) ??
+    (mayCut ? cutTo(wrapped(places[1], DETAIL, room, left), 1) : time);
+  return now || !detail ? row([now, column([detail], { grow: true })], { gap: 3 }) : detail;
+}
+
+/** These lines as rows, with spare lines going round the titles from the top. */
+function agendaRows(
+  shown: AgendaLine[],
+  agenda: Agenda,
+  room: Room,
+  size: number,
+): MeasuredRows | undefined {
+  const style = dayStyleOf(room);
+  const isSmall = room.box.size === "small";
+  const dated = style === "date" ? dateWidth(room) + DATE_GAP : 0;
+  const width = room.width - dated - BAR_WIDTH - BAR_GAP;
+  const titles = shown.map(({ event }) => wrapped(event.title, strong(size), room, width));
+  const isBarest = room.isLast && size <= SIZE;
+  if (!isBarest && titles.some((title) => breaksWords(title, room, width))) return undefined;
+
+  const texts: StackNode[] = [];
+  const rows = shown.map((one, index): Row => {
+    const { event, when, link, label } = one;
+    const isNewDay = when.day !== shown[index - 1]?.when.day;
+    const wordings = style === "words" ? when.withDay : when.underDay;
+    const detail = detailOf(one, wordings, agenda.tone, room, width);
+    const text = column([cutTo(titles[index], TITLE_LINES), detail], { grow: true });
+    texts.push(text);
+    const bar = {
+      is: "bar",
+      width: BAR_WIDTH,
+      tone: event.isSchool ? "weather" : agenda.tone,
+    } as const;
+    let content = row([bar, text], { gap: BAR_GAP });
+    if (style === "date") {
+      const date = dateColumn(isNewDay ? when.day : undefined, agenda, room);
+      content = row([date, { ...content, grow: true }], { gap: DATE_GAP });
+    } else if (style === "heading" && isNewDay) {
+      const heading = whole([dayHeading(when.day), shortDate(when.day)], strong(DETAIL.size), room);
+      content = column([heading, content], { gap: 3 });
+    }
+    return { content, label, link: isSmall ? undefined : link };
+  });
+
+  const gap = isSmall ? 6 : 4;
+  let measured = measureRows(rows, room, gap);
+  if (measured.spare < 0 && isBarest && shown.length === 1) {
+    texts[0].children[0] = cutTo(titles[0], 1);
+    return { ...measureRows(rows, room, gap), spare: 0 };
+  }
+  for (let lines = TITLE_LINES + 1; lines <= MOST_TITLE_LINES; lines++) {
+    titles.forEach((title, index) => {
+      if (title.lines < lines || measured.spare <= 0) return;
+      const shorter = texts[index].children[0];
+      texts[index].children[0] = cutTo(title, lines);
+      const longer = ifFits(measureRows(rows, room, gap));
+      if (longer) measured = longer;
+      else texts[index].children[0] = shorter;
+    });
+  }
+  return measured;
+}
+
+const cutTitles = ({ rows }: MeasuredRows): number =>
+  rows
+    .flatMap(({ content }) => nodesOf(content))
+    .filter((node) => "cut" in node && node.weight === "semibold").length;
+
+const inTimeOrder = (a: AgendaLine, b: AgendaLine): number =>
+  a.when.day - b.when.day || a.event.start - b.event.start;
+
+/** As many of `lines` as fit, which come in the order that they deserve a row. */
+export function agendaBody(
+  lines: AgendaLine[],
+  agenda: Agenda,
+  room: Room,
+): { node: StackNode; shown: AgendaLine[] } | undefined {
+  const most = Math.min(lines.length, Math.floor(room.height / TARGET_HEIGHT));
+  for (let count = Math.max(1, most); count > 0; count--) {
+    const shown = lines.slice(0, count).sort(inTimeOrder);
+    const rows = ifFits(agendaRows(shown, agenda, room, SIZE));
+    // A point smaller is worth a further row, but not one that is cut.
+    const tight = !rows && count > 1 && ifFits(agendaRows(shown, agenda, room, SIZE - 1));
+    if (tight && cutTitles(tight) === 0) return { node: spreadRows(tight, true), shown };
+    if (!rows) continue;
+    // The largest text gives up some of its size before the only title is cut.
+    if (count === 1 && room.step > 4 && cutTitles(rows) > 0) return undefined;
+    const hasMore = count < lines.length;
+    const enlarged = enlargeRows(rows, hasMore && count === 1 ? 8 : 2, (points) => {
+      const larger = agendaRows(shown, agenda, room, SIZE + points);
+      return larger && cutTitles(larger) <= cutTitles(rows) ? larger : undefined;
+    });
+    // Smaller text with another row is of more use than a box that is half empty.
+    if (hasMore && !room.isLast && isSparse(enlarged, room)) return undefined;
+    return { node: spreadRows(enlarged, hasMore), shown };
+  }
+  return undefined;
+}

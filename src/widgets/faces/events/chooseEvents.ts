@@ -1,0 +1,53 @@
+// Real calendars are mostly standing items, which would hold the same rows day after day.
+import { titleKey } from "@/src/data/events/agenda";
+import type { Day } from "@/src/data/time/days";
+
+import type { WidgetEvent } from "../../data";
+
+export const WEEK_DAYS = 7;
+const STANDING_DAYS_A_WEEK = 4;
+
+type Candidate = { event: WidgetEvent; title: string; isStanding: boolean };
+
+const runsOverAWeek = ({ firstDay, lastDay }: WidgetEvent): boolean =>
+  lastDay - firstDay >= WEEK_DAYS;
+
+/** `days` are distinct and in order. */
+const comesMostDays = (days: Day[]): boolean =>
+  days.some((day, index) => days[index + STANDING_DAYS_A_WEEK - 1] - day < WEEK_DAYS);
+
+const candidatesByList = new WeakMap<WidgetEvent[], Candidate[]>();
+
+function candidatesOf(events: WidgetEvent[]): Candidate[] {
+  const known = candidatesByList.get(events);
+  if (known) return known;
+  const titles = events.map(({ title }) => titleKey(title));
+  const days = new Map<string, Set<Day>>();
+  titles.forEach((title, index) => {
+    days.set(title, (days.get(title) ?? new Set<Day>()).add(events[index].firstDay));
+  });
+  const daily = new Set([...days].flatMap(([title, on]) => (comesMostDays([...on]) ? title : [])));
+  const candidates = events.map((event, index) => {
+    const title = titles[index];
+    return { event, title, isStanding: daily.has(title) || runsOverAWeek(event) };
+  });
+  candidatesByList.set(events, candidates);
+  return candidates;
+}
+
+/**
+ * Up to `most` unfinished events, one per title, in the order in which they deserve a row: one-off
+ * and weekly ones, soonest first, and then standing ones. `events` are in order of start.
+ */
+export function chooseEvents(events: WidgetEvent[], now: number, most: number): WidgetEvent[] {
+  const chosen = new Map<string, WidgetEvent>();
+  for (const wantsStanding of [false, true]) {
+    for (const { event, title, isStanding } of candidatesOf(events)) {
+      if (chosen.size === most) break;
+      if (isStanding === wantsStanding && event.over > now && !chosen.has(title)) {
+        chosen.set(title, event);
+      }
+    }
+  }
+  return [...chosen.values()];
+}

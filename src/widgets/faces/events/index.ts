@@ -1,0 +1,120 @@
+import { eventText } from "@/constants/strings/events";
+import { widgetText } from "@/constants/strings/widgets";
+import { overlapsDays } from "@/src/data/events/agenda";
+import { appLink, paths } from "@/src/data/links/appLinks";
+import type { Day } from "@/src/data/time/days";
+import { shortDate } from "@/src/data/time/format";
+import { dayAt } from "@/src/data/time/zone";
+
+import type { EventsData } from "../../data";
+import type { Layout } from "../design";
+import { sentence } from "../face";
+import { type Header, listLayout, TARGET_HEIGHT } from "../list";
+import {
+  expiredDesign,
+  EXPIRES_AFTER_MS,
+  headingOf,
+  HOME_LINKS,
+  messageDesign,
+  type Scene,
+  STALE_AFTER_MS,
+  staleNote,
+  type Widget,
+} from "../states";
+import { agendaBody, type AgendaLine } from "./agendaRows";
+import { chooseEvents, WEEK_DAYS } from "./chooseEvents";
+import { spokenWhen, whenOf } from "./eventWords";
+
+type Kind = "events" | "meetings";
+
+const GROUPS = { events: "community", meetings: "government" } as const;
+
+/** Nothing unless every calendar concerned is known up to `last`. */
+function countUpTo(last: Day, today: Day, data: EventsData, now: number): number | undefined {
+  if (data.coveredDay < last) return undefined;
+  let count = 0;
+  for (const event of data.events) {
+    if (event.firstDay > last) break;
+    if (event.over > now && overlapsDays(event, today, last)) count++;
+  }
+  return count;
+}
+
+/** Today's count for Events and the week's for Meetings, or a date where "today" could go false. */
+function captionOf(kind: Kind, data: EventsData, today: Day, { now, box }: Scene): string[] {
+  const last = kind === "events" && box.redrawsOnTime ? today : today + WEEK_DAYS - 1;
+  const count = countUpTo(last, today, data, now);
+  if (!count) return [];
+  if (!box.redrawsOnTime) return [widgetText.by(count, shortDate(last))];
+  return [kind === "events" ? widgetText.today(count) : widgetText.thisWeek(count)];
+}
+
+/** A list that holds all these rows. A small face with one row opens that event. */
+function linkFor(kind: Kind, shown: AgendaLine[], today: Day, { box }: Scene): string {
+  if (box.size === "small" && shown.length === 1) return shown[0].link;
+  const isThisWeek = shown.every(({ when }) => when.day < today + WEEK_DAYS);
+  return isThisWeek ? HOME_LINKS[kind] : appLink(paths.upcomingEvents(GROUPS[kind]));
+}
+
+function agendaLayout(
+  kind: Kind,
+  header: Header,
+  lines: AgendaLine[],
+  today: Day,
+  scene: Scene,
+): Layout {
+  return (room) => {
+    let link = HOME_LINKS[kind];
+    const root = listLayout(header, (rest) => {
+      const body = agendaBody(lines, { today, tone: kind }, rest);
+      if (body) link = linkFor(kind, body.shown, today, scene);
+      return body?.node;
+    })(room);
+    if (!root) return undefined;
+    const [top, body] = root.children;
+    return { ...root, link, children: [header.link ? { ...top, link } : top, body] };
+  };
+}
+
+export const eventsWidget = (kind: Kind): Widget<EventsData> => ({
+  expiresAt: ({ fetchedAt, hasCalendars }) =>
+    hasCalendars ? fetchedAt + EXPIRES_AFTER_MS : Infinity,
+
+  moments: ({ events, fetchedAt, oldestAt }, from) => [
+    oldestAt + STALE_AFTER_MS,
+    ...events
+      .filter(({ start, over }) => over >= from && start < fetchedAt + EXPIRES_AFTER_MS)
+      .flatMap(({ start, over }) => [start, over]),
+  ],
+
+  design(data, scene) {
+    if (!data.hasCalendars) return messageDesign(kind, widgetText.noCalendar, scene);
+    const { now, clock, box } = scene;
+    const today = dayAt(now, clock.zone);
+    const stale = staleNote(data.oldestAt, scene);
+    const isEmptyWeek = countUpTo(today + WEEK_DAYS - 1, today, data, now) === 0;
+    const none = widgetText.noneThisWeek[kind];
+
+    // One more than can fit, which tells the layout that there is more to show.
+    const chosen = chooseEvents(data.events, now, Math.floor(box.height / TARGET_HEIGHT));
+    if (chosen.length === 0) {
+      if (isEmptyWeek) return messageDesign(kind, none, scene, stale);
+      return expiredDesign(kind, data.oldestAt, scene);
+    }
+    const lines = chosen.map((event): AgendaLine => {
+      const when = whenOf(event, today, scene);
+      const school = event.isSchool && eventText.sources.school;
+      const label = sentence([event.title, spokenWhen(when, scene), school, event.place]);
+      return { event, when, label, link: appLink(paths.event(event.id)) };
+    });
+    const label = widgetText.names[kind];
+    const link = HOME_LINKS[kind];
+    const header: Header = {
+      heading: headingOf(kind, scene),
+      ...(box.size === "medium" && { link, name: label }),
+      notices: [isEmptyWeek ? [none] : undefined, stale],
+      caption: captionOf(kind, data, today, scene),
+    };
+    return { link, label, layout: agendaLayout(kind, header, lines, today, scene) };
+  },
+});

@@ -1,0 +1,116 @@
+import { listenText } from "@/constants/strings/listening";
+import { newsText } from "@/constants/strings/news";
+import { timeText } from "@/constants/strings/time";
+import { widgetText } from "@/constants/strings/widgets";
+import { appLink, paths } from "@/src/data/links/appLinks";
+import { TRENDING_SPAN_MS } from "@/src/data/news/story";
+import { joinParts } from "@/src/data/text/text";
+import { formatTime, shortDate } from "@/src/data/time/format";
+import { dayAt } from "@/src/data/time/zone";
+
+import type { Headline, StoriesData } from "../../data";
+import type { Room } from "../design";
+import { heightOf, icon, row, sentence, SPACER } from "../face";
+import { type Action, listLayout } from "../list";
+import {
+  EXPIRES_AFTER_MS,
+  headingOf,
+  HOME_LINKS,
+  messageDesign,
+  type Scene,
+  STALE_AFTER_MS,
+  staleNote,
+  type Widget,
+} from "../states";
+import { line, strong, widthOfText } from "../typography";
+import { storyCardLayout } from "./storyCard";
+import { latestBody, type StoryLine, trendingBody } from "./storyRows";
+
+const linkTo = ({ id }: Headline): string => appLink(paths.story(id));
+
+/** "9:40 AM", then "Yesterday", then a date. */
+function ageOf({ at }: Headline, { now, clock, box }: Scene): string[] {
+  const day = dayAt(at, clock.zone);
+  const daysAgo = dayAt(now, clock.zone) - day;
+  if (daysAgo > 1 || daysAgo < 0) return [shortDate(day)];
+  const time = formatTime(at, clock);
+  if (!box.redrawsOnTime) return [joinParts([shortDate(day), time]), shortDate(day)];
+  return [daysAgo === 1 ? timeText.yesterday : time];
+}
+
+/** Tinting would whiten the pill and its word alike, so there the word stands alone. */
+function listenPill(room: Room): Action {
+  const { isTinted } = room.box;
+  const tone = isTinted ? "news" : "onPill";
+  const word = line(listenText.listen, strong(12, tone), room);
+  const play = icon("play", word.size - 2, tone);
+  const width = play.size + 5 + widthOfText(word, room) + (isTinted ? 10 : 24);
+  const node = row([SPACER, play, word, SPACER], {
+    gap: 5,
+    align: "center",
+    width,
+    height: Math.round(heightOf(word)) + 12,
+    fill: isTinted ? undefined : "pill",
+  });
+  return { node, width, link: appLink(paths.listen), label: listenText.listen };
+}
+
+export const latestWidget: Widget<StoriesData> = {
+  expiresAt: () => Infinity,
+  moments: ({ fetchedAt }) => [fetchedAt + STALE_AFTER_MS],
+  design({ stories, fetchedAt }, scene) {
+    const stale = staleNote(fetchedAt, scene);
+    const heading = headingOf("latest", scene);
+    const label = widgetText.names.latest;
+    const lines = stories.map((story) => {
+      const detail = ageOf(story, scene);
+      return { story, detail, link: linkTo(story), label: sentence([story.title, detail[0]]) };
+    });
+    if (scene.box.size === "small") {
+      const [first] = lines;
+      const spoken = sentence([scene.newsroomName, first.label, stale?.[0]]);
+      const layout = storyCardLayout({ ...first, heading, stale, label: spoken });
+      return { link: first.link, label, layout };
+    }
+    const link = HOME_LINKS.latest;
+    const name = sentence([label, scene.newsroomName]);
+    const header = { heading, link, name, notices: [stale], action: listenPill };
+    return { link, label, layout: listLayout(header, latestBody(lines)) };
+  },
+};
+
+export const trendingWidget: Widget<StoriesData> = {
+  expiresAt: ({ fetchedAt }) => fetchedAt + EXPIRES_AFTER_MS,
+  moments: ({ fetchedAt, stories }) => [
+    fetchedAt + STALE_AFTER_MS,
+    ...stories.map(({ at }) => at + TRENDING_SPAN_MS),
+  ],
+  design({ stories, ranked, fetchedAt }, scene) {
+    const stale = staleNote(fetchedAt, scene);
+    const heading = headingOf("trending", scene);
+    const label = widgetText.names.trending;
+    const lines = stories
+      .filter(({ at }) => ranked || at + TRENDING_SPAN_MS > scene.now)
+      .map((story, index): StoryLine => ({
+        story,
+        mark: ranked ? index + 1 : "dot",
+        link: linkTo(story),
+        label: sentence([ranked && newsText.rank(index + 1), story.title]),
+      }));
+    if (lines.length === 0) return messageDesign("trending", widgetText.noStories, scene, stale);
+    if (scene.box.size === "small") {
+      const [{ story, link }] = lines;
+      const detail = ranked ? [widgetText.firstThisWeek, newsText.rank(1)] : [newsText.recent];
+      const spoken = sentence([detail[0], story.title, stale?.[0]]);
+      const layout = storyCardLayout({ story, heading, detail, stale, label: spoken });
+      return { link, label, layout };
+    }
+    const link = HOME_LINKS.trending;
+    // Numerals speak for themselves, so only their caption may give way.
+    const notes = ranked
+      ? { notices: [stale], caption: [newsText.mostRead] }
+      : { notices: [[newsText.recent], stale] };
+    const header = { heading, link, name: label, ...notes };
+    return { link, label, layout: listLayout(header, trendingBody(lines)) };
+  },
+};

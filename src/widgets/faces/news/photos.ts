@@ -1,0 +1,20 @@
+import type { Headline } from "../../data";
+import { THUMBNAIL_SIZES, type ThumbnailShape } from "../../thumbnailSizes";
+import type { Room } from "../design";
+import type { ImageNode } from "../face";
+
+export const PHOTO_RADIUS = 8;
+
+/** The story's picture in this shape, if it has one and the home screen shows pictures. */
+export function photoOf(
+  story: Headline,
+  shape: ThumbnailShape,
+  room: Room,
+  [width, height]: [number, number],
+  radius = PHOTO_RADIUS,
+): ImageNode | undefined {
+  const file = shape === "wide" ? story.wideImage : story.image;
+  if (!file || room.box.isTinted) return undefined;
+  const aspect = THUMBNAIL_SIZES[shape].width / THUMBNAIL_SIZES[shape].height;
+  return { is: "image", file, aspect, width, height, radius };
+}

@@ -1,0 +1,202 @@
+// The medium faces of Latest and Trending. Each drops photos, then details, then a row, and cuts
+// a headline only when it is alone and still too long.
+import type { Headline } from "../../data";
+import type { Layout, Room } from "../design";
+import {
+  column,
+  type FaceNode,
+  type ImageNode,
+  LINE_HEIGHT,
+  row,
+  type StackNode,
+  textHeight,
+} from "../face";
+import {
+  enlargeRows,
+  ifFits,
+  type MeasuredRows,
+  measureRows,
+  type Row,
+  spreadRows,
+  TARGET_HEIGHT,
+} from "../list";
+import { cutTo, DETAIL, figure, headlineFont, whole, wrapped } from "../typography";
+import { photoOf } from "./photos";
+
+const SIZE = 14;
+const SMALLEST = 13;
+const PHOTO_GAP = 12;
+const THUMBNAIL_SIDE = 48;
+const LARGEST_THUMBNAIL_SIDE = 56;
+const TALLEST_SIDE_PHOTO = 135;
+/** Headlines with nothing between them need more air, to be told apart. */
+const GAPS = { usual: 5, bare: 8 };
+
+export type StoryLine = {
+  story: Headline;
+  link: string;
+  label: string;
+  detail?: string[];
+  /** Trending marks each row: with its rank, or with a dot where there is no ranking. */
+  mark?: number | "dot";
+};
+
+function markOf(mark: number | "dot", size: number, room: Room): StackNode {
+  const line = size + room.step;
+  if (mark === "dot") {
+    const top = Math.round(textHeight(line) / 2) - 2;
+    const dot = { is: "bar", width: 5, height: 5, tone: "trending" } as const;
+    return column([dot], { width: 12, padding: [top, 0, 0, 0] });
+  }
+  const font = { ...headlineFont(line + 5), weight: "bold", tone: "trending" } as const;
+  return column([figure(`${mark}`, font)], { width: Math.ceil(font.size * 0.6) + 8 });
+}
+
+type Dress = { size: number; photo?: ImageNode; hasDetail?: boolean; mostLines?: number };
+
+function storyRow(line: StoryLine, room: Room, dress: Dress): Row {
+  const { size, photo, hasDetail, mostLines = Infinity } = dress;
+  const mark = line.mark ? markOf(line.mark, size, room) : undefined;
+  const width = room.width - (mark?.width ?? 0) - (photo ? photo.width + PHOTO_GAP : 0);
+  const title = cutTo(wrapped(line.story.title, headlineFont(size), room, width), mostLines);
+  const detail = hasDetail && line.detail && whole(line.detail, DETAIL, room, width);
+  const words = column([title, detail], { grow: true });
+  const marked = mark ? row([mark, words], photo && { grow: true }) : words;
+  const content: FaceNode = photo
+    ? row([marked, photo], { gap: PHOTO_GAP, align: "center" })
+    : mark
+      ? marked
+      : column([title, detail]);
+  return { content, link: line.link, label: line.label };
+}
+
+const mostRows = (lines: StoryLine[], room: Room): number =>
+  Math.min(lines.length, Math.floor(room.height / TARGET_HEIGHT));
+
+/** At the usual size, a point smaller if they need it, or larger if they leave the box loose. */
+function bestSize(count: number, atSize: (size: number) => MeasuredRows): MeasuredRows | undefined {
+  const rows = ifFits(atSize(SIZE));
+  if (!rows) return ifFits(atSize(SMALLEST));
+  return enlargeRows(rows, count === 1 ? 12 : 4, (points) => atSize(SIZE + points));
+}
+
+function cutHeadline(line: StoryLine, room: Room): StackNode | undefined {
+  const height = room.height - room.margin;
+  const mostLines = Math.floor(height / ((SMALLEST + room.step) * LINE_HEIGHT));
+  if (mostLines < 3 && !room.isLast) return undefined;
+  const only = storyRow(line, room, { size: SMALLEST, mostLines: Math.max(1, mostLines) });
+  return spreadRows(measureRows([only], room, 0), false);
+}
+
+/** Which rows have their time, and which their photo. */
+type Parts = { details: boolean[]; photos: boolean[] };
+
+function latestRows(shown: StoryLine[], room: Room, size: number, parts: Parts): MeasuredRows {
+  const side = Math.min(THUMBNAIL_SIDE + 2 * (size - SIZE), LARGEST_THUMBNAIL_SIDE);
+  const alone: [number, number] = [
+    Math.round(room.width / 4),
+    Math.min(room.height - room.margin, 110),
+  ];
+  const rows = shown.map((line, index) => {
+    const photo =
+      (shown.length === 1 && photoOf(line.story, "wide", room, alone)) ||
+      photoOf(line.story, "square", room, [side, side]);
+    const hasDetail = parts.details[index];
+    return storyRow(line, room, {
+      size,
+      hasDetail,
+      photo: parts.photos[index] ? photo : undefined,
+    });
+  });
+  const isBare = parts.details.slice(0, -1).includes(false);
+  return measureRows(rows, room, isBare ? GAPS.bare : GAPS.usual);
+}
+
+/** All that fits around these whole headlines: times first and then photos, each from the top. */
+function partsThatFit(shown: StoryLine[], room: Room): Parts | undefined {
+  const parts = { details: shown.map(() => false), photos: shown.map(() => false) };
+  const fits = (): boolean => latestRows(shown, room, SMALLEST, parts).spare >= 0;
+  if (!fits()) return undefined;
+  for (const part of [parts.details, parts.photos]) {
+    for (let index = 0; index < shown.length; index++) {
+      part[index] = true;
+      if (fits()) continue;
+      part[index] = false;
+      break;
+    }
+  }
+  return parts;
+}
+
+/** Stories with their times and thumbnails. */
+export const latestBody =
+  (lines: StoryLine[]): Layout =>
+  (room) => {
+    const usualHeight = textHeight(SMALLEST + room.step, 2) + textHeight(DETAIL.size + room.step);
+    const usual = Math.max(1, Math.floor((room.height - 3) / (usualHeight + GAPS.usual)));
+    for (let count = Math.min(mostRows(lines, room), usual + 1); count > 0; count--) {
+      const shown = lines.slice(0, count);
+      const all = { details: shown.map(() => true), photos: shown.map(() => true) };
+      const fitsAll = latestRows(shown, room, SMALLEST, all).spare >= 0;
+      // A further row is not worth the others' times or photos.
+      const parts = fitsAll ? all : count <= usual && partsThatFit(shown, room);
+      if (!parts) continue;
+      const rows = bestSize(count, (size) => latestRows(shown, room, size, parts));
+      if (rows) return spreadRows(rows, count < lines.length);
+    }
+    return cutHeadline(lines[0], room);
+  };
+
+const trendingRows = (shown: StoryLine[], room: Room, lead?: ImageNode): MeasuredRows | undefined =>
+  bestSize(shown.length, (size) => {
+    const rows = shown.map((line, index) =>
+      storyRow(line, room, { size, photo: index === 0 ? lead : undefined }),
+    );
+    return measureRows(rows, room, GAPS.usual);
+  });
+
+function photoBesideRows(shown: StoryLine[], room: Room, hasMore: boolean): StackNode | undefined {
+  const [{ story, link, label }] = shown;
+  const height = room.height - room.margin;
+  if (height < TARGET_HEIGHT || (height > TALLEST_SIDE_PHOTO && shown.length > 1)) return undefined;
+  for (const share of [0.3, 0.22]) {
+    const width = Math.round(room.width * share);
+    const photo = photoOf(story, "wide", room, [width, height]);
+    const rows = photo && trendingRows(shown, { ...room, width: room.width - width - PHOTO_GAP });
+    if (!rows) continue;
+    const list: StackNode = { ...spreadRows(rows, hasMore), grow: true };
+    return row([list, column([photo], { width, link, label })], { gap: PHOTO_GAP });
+  }
+  return undefined;
+}
+
+function photoInFirstRow(shown: StoryLine[], room: Room, hasMore: boolean): StackNode | undefined {
+  for (const width of [90, 66]) {
+    const photo = photoOf(shown[0].story, "wide", room, [width, (width * 2) / 3]);
+    const rows = photo && trendingRows(shown, room, photo);
+    if (rows) return spreadRows(rows, hasMore);
+  }
+  return undefined;
+}
+
+const trendingWithPhoto: typeof photoBesideRows = (shown, room, hasMore) =>
+  photoBesideRows(shown, room, hasMore) ?? photoInFirstRow(shown, room, hasMore);
+
+/** Marked headlines, and the first one's photo. */
+export const trendingBody =
+  (lines: StoryLine[]): Layout =>
+  (room) => {
+    const most = mostRows(lines, room);
+    for (let count = most; count > 0; count--) {
+      const shown = lines.slice(0, count);
+      const hasMore = count < lines.length;
+      const pictured = trendingWithPhoto(shown, room, hasMore);
+      if (pictured) return pictured;
+      const rows = trendingRows(shown, room);
+      if (!rows) continue;
+      // Past the first three, a further headline is not worth the photo.
+      const fewer = count > 3 && trendingWithPhoto(shown.slice(0, -1), room, true);
+      return fewer || spreadRows(rows, hasMore);
+    }
+    return cutHeadline(lines[0], room);
+  };

@@ -1,0 +1,97 @@
+// The forecast under the temperature: a strip of cells, and a row for each coming day.
+import type { Room } from "../design";
+import { type Child, column, icon, row, SPACER, type StackNode, textHeight } from "../face";
+import { DETAIL, type Font, line, strong, widthOfText } from "../typography";
+import type { Cell, ComingDay } from "./weatherWords";
+
+const VALUE = strong(12);
+const LOW: Font = { ...DETAIL, size: 12 };
+const BAR_HEIGHT = 4;
+const LEAST_BAR_WIDTH = 40;
+
+const widest = (texts: string[], font: Font, room: Room): number =>
+  Math.max(0, ...texts.map((text) => widthOfText(line(text, font, room), room)));
+
+export const cellOfDay = ({ name, icon, high, low, label }: ComingDay): Cell => ({
+  name,
+  icon,
+  value: high,
+  note: low,
+  label,
+});
+
+/** As many of the cells as fit side by side. */
+export function cellStrip(cells: Cell[], room: Room, hasNotes: boolean): StackNode | undefined {
+  const names = cells.map(({ name }) => name);
+  const valueFont = ({ value }: Cell): Font => (/\d/.test(value) ? VALUE : strong(DETAIL.size));
+  const values = cells.map((cell) => widest([cell.value], valueFont(cell), room));
+  const cellWidth = Math.max(widest(names, DETAIL, room) + 2, ...values);
+  const columns = cells
+    .slice(0, Math.floor(room.width / cellWidth))
+    .map((cell) =>
+      column(
+        [
+          line(cell.name, DETAIL, room),
+          icon(cell.icon, 20 + room.step),
+          line(cell.value, valueFont(cell), room),
+          hasNotes && !!cell.note && line(cell.note, DETAIL, room),
+        ],
+        { grow: true, align: "center", gap: 1, label: cell.label },
+      ),
+    );
+  return columns.length > 0 ? row(columns) : undefined;
+}
+
+/** Where a day's low and high lie among those of all the days shown. */
+function rangeBar([low, high]: [number, number], shown: ComingDay[], width: number): StackNode {
+  const all = shown.flatMap(({ range }) => range ?? []);
+  const least = Math.min(...all);
+  const perDegree = (width - BAR_HEIGHT) / Math.max(1, Math.max(...all) - least);
+  const left = Math.floor((low - least) * perDegree);
+  const length = BAR_HEIGHT + Math.floor(Math.max(0, high - low) * perDegree);
+  const bar = { is: "bar", width: length, height: BAR_HEIGHT, tone: "weather" } as const;
+  return row([bar], { width, height: BAR_HEIGHT, fill: "line", padding: [0, 0, 0, left] });
+}
+
+/** As many days as fit in `height`, with range bars where the room is wide enough. */
+export function dayRows(days: ComingDay[], room: Room, height: number): StackNode | undefined {
+  const iconSize = 18 + room.step;
+  const leastHeight = Math.max(iconSize, textHeight(VALUE.size + room.step)) + 4;
+  const shown = days.slice(0, Math.max(0, Math.floor(height / leastHeight)));
+  if (shown.length === 0) return undefined;
+
+  const isMedium = room.box.size === "medium";
+  const nameOf = ({ name, date }: ComingDay): string => (isMedium ? `${name} ${date}` : name);
+  const nameWidth = widest(shown.map(nameOf), VALUE, room) + (isMedium ? 10 : 3);
+  const chances = shown.flatMap(({ chance }) => chance ?? []);
+  const chanceWidth = widest(chances, DETAIL, room) + 6;
+  const valueWidth =
+    widest(
+      shown.flatMap(({ high, low }) => [high, low]),
+      VALUE,
+      room,
+    ) + 3;
+  const spare = room.width - nameWidth - iconSize - 2 * valueWidth;
+  const barWidth = spare - chanceWidth - 20;
+  const hasBars = isMedium && barWidth >= LEAST_BAR_WIDTH;
+  if (spare + valueWidth < 0) return undefined;
+
+  const cell = (text: string | undefined, font: Font, width: number): StackNode =>
+    column([!!text && line(text, font, room)], { width, align: "end" });
+  const rowHeight = Math.floor(Math.min(room.box.height / 6 + room.step, height / shown.length));
+  const rows = shown.map((day) => {
+    const [high, low] = [cell(day.high, VALUE, valueWidth), cell(day.low, LOW, valueWidth)];
+    const bar = hasBars && day.range && rangeBar(day.range, shown, barWidth);
+    const middle = column([bar], { width: barWidth + 14, padding: [0, 6, 0, 8] });
+    const figures: Child[] = hasBars
+      ? [cell(day.chance, DETAIL, chanceWidth), SPACER, low, middle, high]
+      : [SPACER, high, spare >= 0 && low];
+    const name = column([line(nameOf(day), VALUE, room)], { width: nameWidth });
+    return row([name, !isMedium && SPACER, icon(day.icon, iconSize), ...figures], {
+      height: rowHeight,
+      align: "center",
+      label: day.label,
+    });
+  });
+  return column(rows);
+}
