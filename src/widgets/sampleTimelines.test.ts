@@ -1,5 +1,6 @@
 import { sampleFetch } from "@/sample/server";
 import { firstTimelines, homeContextOf, widgetDataOf } from "@/scripts/widgets/timelines";
+import { childrenOf, type IosNode, renderIos } from "@/scripts/widgets/iosRuntime";
 import { DAY_MS } from "@/src/data/time/days";
 import { createRefresher } from "@/src/services/refresh/refresher";
 import { createDatabase } from "@/src/storage/database";
@@ -14,6 +15,11 @@ import { iosTimeline } from "./renderers/iosProps";
 
 const FOLDER =
   "file:///private/var/mobile/Containers/Shared/AppGroup/00000000-0000-0000-0000-000000000000/ExpoWidgets/";
+
+/** The extension draws every entry ahead of time, under one memory limit. */
+const MOST_VIEWS = 1755;
+const viewsIn = (node: IosNode): number =>
+  childrenOf(node).reduce((count, child) => count + viewsIn(child), 1);
 
 test.each([
   "2027-01-04T00:05:00-05:00",
@@ -40,9 +46,10 @@ test.each([
         const published = iosTimeline(timelines[kind], FOLDER);
         expect(data[kind]).toBeDefined();
         expect(published.length).toBeLessThanOrEqual(60);
-        expect(Buffer.byteLength(published.map(({ props }) => props.json).join(""))).toBeLessThan(
-          200_000,
-        );
+        const stored = published.flatMap(({ props }) => [props.json, props.folder]);
+        expect(Buffer.byteLength(stored.join(""))).toBeLessThan(200_000);
+        const views = published.map(({ props }) => viewsIn(renderIos(props, "medium")));
+        expect(views.reduce((sum, count) => sum + count)).toBeLessThanOrEqual(MOST_VIEWS);
 
         // A timeline that met the cap would have ended early, on a face that the data does not give.
         const last = timelines[kind].filter(({ at }) => at < now + 7 * DAY_MS).at(-1)!;

@@ -59,3 +59,33 @@ test("whenever refreshes come, changes are 30 minutes apart and the last is neve
     { seed: 20270106, numRuns: 200 },
   );
 });
+
+/** The fetch that an Android widget shows after each of the system's own updates. */
+function androidRedraws(times: number[], start: WidgetCache = {}): (number | undefined)[] {
+  let cache = start;
+  return times.map((now) => {
+    cache = throttleUpdate(cache, { latest: exampleData(now).latest }, now, CONTEXT, true);
+    return dataAt(cache.latest, now)?.fetchedAt;
+  });
+}
+
+test("each of Android's half-hourly updates shows its own fetch, though it comes a little early", () => {
+  fc.assert(
+    fc.property(fc.array(fc.integer({ min: -30, max: 30 }), { minLength: 12 }), (seconds) => {
+      const times = seconds.map((off, index) => NOW + index * 30 * MINUTE_MS + off * 1000);
+      expect(androidRedraws(times)).toEqual(times);
+    }),
+    { seed: 20270106, numRuns: 50 },
+  );
+});
+
+test("an Android update soon after the app was open waits, and later ones do not stay a fetch behind", () => {
+  const times = [10, 40, 70].map((minutes) => NOW + minutes * MINUTE_MS);
+  expect(androidRedraws(times, first)).toEqual([NOW, times[1], times[2]]);
+});
+
+test("a refresh in the app gets no such slack", () => {
+  const now = NOW + 29 * MINUTE_MS;
+  const cache = throttleUpdate(first, exampleData(now), now, CONTEXT);
+  expect(dataAt(cache.latest, now)?.fetchedAt).toBe(NOW);
+});

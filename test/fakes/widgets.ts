@@ -4,10 +4,15 @@ type Handler = (task: {
   widgetInfo: { widgetName: string };
 }) => Promise<void>;
 
+/** A placed widget's options: narrow and tall in portrait, wide and low in landscape. */
+const PLACED = { minWidth: 320, maxWidth: 560, minHeight: 120, maxHeight: 220 };
+
 /** What each widget was last given, as text, and the handler that Android would call. */
 export const launcher = {
   faces: new Map<string, string>(),
   handler: undefined as Handler | undefined,
+  placed: PLACED,
+  screen: { smallestWidth: 411, isLandscape: false },
 };
 
 export const widgetsDirectory = "file:///widgets";
@@ -16,7 +21,15 @@ export const createWidget = (name: string) => ({
 });
 
 export const registerWidgetTaskHandler = (handler: Handler) => (launcher.handler = handler);
-export const getWidgetInfo = async () => [{ widgetId: 1, width: 340, height: 170 }];
+
+/** As the patched library has it: only a tablet's home screen turns with the device. */
+export async function getWidgetInfo() {
+  const { screen, placed } = launcher;
+  const isPortrait = screen.smallestWidth < 600 || !screen.isLandscape;
+  const width = isPortrait ? placed.minWidth : placed.maxWidth;
+  return [{ widgetId: 1, width, height: isPortrait ? placed.maxHeight : placed.minHeight }];
+}
+
 export const requestWidgetUpdateById = async (update: {
   widgetName: string;
   renderWidget(): unknown;

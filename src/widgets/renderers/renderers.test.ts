@@ -1,8 +1,6 @@
 import { readFileSync } from "node:fs";
 import path from "node:path";
 
-import { ICON_FONT } from "@/constants/icons";
-import { palettes } from "@/constants/theme";
 import { type AndroidNode, androidTree } from "@/scripts/widgets/androidRuntime";
 import { EXAMPLE_NOW, EXAMPLE_CONTEXT, exampleData } from "@/scripts/widgets/example";
 import {
@@ -16,7 +14,10 @@ import {
 import { statesOf } from "@/scripts/widgets/states";
 
 import { androidBox, iosBoxes, USUAL_BOXES } from "../boxes";
+import { faceColors } from "../faces/colors";
 import { contentOf, nodesOf } from "../faces/face";
+import { timelineOf } from "../timeline";
+import { iosTimeline } from "./iosProps";
 
 const states = statesOf(exampleData(), EXAMPLE_NOW, EXAMPLE_CONTEXT);
 const IOS_BOXES = [USUAL_BOXES, iosBoxes(0, 0, 2)].flatMap(({ small, medium }) => [small, medium]);
@@ -25,6 +26,14 @@ const BOXES = [...IOS_BOXES, ...ANDROID_BOXES];
 
 const swift = readFileSync(path.join(EXPO_WIDGETS, "ios/Widgets/DynamicView.swift"), "utf8");
 const DRAWABLE = [...swift.matchAll(/case "(\w+)":/g)].map(([, name]) => name);
+
+const REGISTERED = [
+  "ios/Widgets/WidgetModifiers.swift",
+  "../@expo/ui/ios/Modifiers/ViewModifierRegistry.swift",
+].flatMap((file) => {
+  const source = readFileSync(path.join(EXPO_WIDGETS, file), "utf8");
+  return [...source.matchAll(/(?:register\(|case )"(\w+)"/g)].map(([, name]) => name);
+});
 
 const iosNodes = (node: IosNode): IosNode[] => [node, ...childrenOf(node).flatMap(iosNodes)];
 const androidNodes = (node: AndroidNode): AndroidNode[] => [
@@ -49,7 +58,7 @@ function contrast(one: string, other: string): number {
 
 describe.each(states)("$kind: $name", (state) => {
   test("iOS draws the face's text and links, with drawable nodes only", () => {
-    for (const box of BOXES) {
+    for (const box of IOS_BOXES) {
       for (const look of ["light", "dark", "tinted"] as const) {
         const face = state.face(box);
         const tree = iosTree(face, box.size, look);
@@ -60,6 +69,9 @@ describe.each(states)("$kind: $name", (state) => {
         ];
         expect({ text: iosText(tree), links }).toEqual(contentOf(face));
         expect(nodes.filter(({ type }) => !DRAWABLE.includes(type))).toEqual([]);
+        const modifiers = nodes.flatMap(({ props }) => props.modifiers ?? []);
+        expect(modifiers.filter(({ $type }) => !REGISTERED.includes($type))).toEqual([]);
+        expect(modifiers.map(({ $type }) => $type)).not.toContain("widgetAccentedRenderingMode");
         expect(modifierOf(tree, "containerBackground")).toBeDefined();
         if (box.size === "small") expect(links).toHaveLength(1);
       }
@@ -67,15 +79,13 @@ describe.each(states)("$kind: $name", (state) => {
   });
 
   test("Android draws the face's text and links, and labels each target", () => {
-    for (const box of BOXES) {
+    for (const box of ANDROID_BOXES) {
       for (const scheme of ["light", "dark"] as const) {
         const face = state.face(box);
         const all = androidNodes(androidTree(face, scheme)).map(({ props }) => props);
         const targets = all.filter(({ clickAction }) => clickAction === "OPEN_URI");
         expect({
-          text: all.flatMap(({ text, fontFamily }) =>
-            fontFamily === ICON_FONT ? [] : (text ?? []),
-          ),
+          text: all.flatMap(({ text }) => text ?? []),
           links: targets.map(({ clickActionData }) => clickActionData.uri),
         }).toEqual(contentOf(face));
         expect(targets.filter(({ accessibilityLabel }) => !accessibilityLabel)).toEqual([]);
@@ -84,22 +94,75 @@ describe.each(states)("$kind: $name", (state) => {
   });
 
   test("text is at least 11 points, with a contrast of 4.5 in both themes", () => {
-    for (const node of BOXES.flatMap((box) => nodesOf(state.face(box).root))) {
-      if (node.is !== "text") continue;
-      expect(node.size).toBeGreaterThanOrEqual(11);
-      for (const colors of Object.values(palettes)) {
-        expect(contrast(colors[node.tone], colors.card)).toBeGreaterThanOrEqual(4.5);
+    for (const { root, backdrop } of BOXES.map(state.face)) {
+      const texts = nodesOf(root).filter((node) => node.is === "text");
+      expect(Math.min(...texts.map(({ size }) => size))).toBeGreaterThanOrEqual(11);
+      for (const scheme of ["light", "dark"] as const) {
+        const { background, tones } = faceColors(backdrop, scheme);
+        const ratios = texts.flatMap(({ tone }) =>
+          (tone === "onPill" ? [tones.pill] : background).map((ground) =>
+            contrast(tones[tone], ground),
+          ),
+        );
+        expect(Math.min(...ratios)).toBeGreaterThanOrEqual(4.5);
       }
     }
   });
 });
 
+const stateOf = (kind: string, name: string) =>
+  states.find((state) => state.kind === kind && state.name === name)!;
+
+test("the states whose contrast is checked have every sky", () => {
+  const backdrops = new Set(states.map(({ face }) => face(USUAL_BOXES.small).backdrop));
+  expect([...backdrops].sort()).toEqual(["card", "day", "night", "overcast"]);
+});
+
+test.each(["latest", "trending"] as const)("tinted, %s has no photo or filled shape", (kind) => {
+  const record = { current: exampleData()[kind], since: EXAMPLE_NOW };
+  const entries = timelineOf(kind, record, EXAMPLE_NOW, USUAL_BOXES, EXAMPLE_CONTEXT);
+  const [{ props }] = iosTimeline(entries, "file:///widgets/");
+  for (const size of ["small", "medium"] as const) {
+    const photos = iosNodes(renderIos(props, size)).flatMap((node) => node.props.uiImage ?? []);
+    expect(photos[0]).toMatch(/^file:\/\/\/widgets\/\d-\w+\.jpg$/);
+    const tinted = iosNodes(renderIos(props, size, "tinted"));
+    expect(tinted.filter((node) => node.props.uiImage || modifierOf(node, "background"))).toEqual(
+      [],
+    );
+  }
+});
+
+test("TalkBack hears Weather's hours and days, which are not links", () => {
+  const tree = androidTree(stateOf("weather", "Fresh").face(androidBox(320, 220, 1)));
+  const label = tree.props.accessibilityLabel.replaceAll("\u00a0", " ");
+  expect(label).toMatch(/^Weather\. Wed 1 PM, 46 degrees, Partly cloudy, Rain likely from 3 PM/);
+  expect(label).toContain(". 3 PM, 44 degrees, Rain, 60% chance. ");
+  expect(label).toContain(". Sunset, 4:28 PM. ");
+  expect(label).toContain(". Thursday, Partly cloudy, high 41 degrees, low 28 degrees");
+});
+
+test("VoiceOver hears a small face as one sentence, with every event in it", () => {
+  const tree = iosTree(stateOf("events", "Fresh").face(USUAL_BOXES.small), "small");
+  expect(modifierOf(tree, "accessibilityLabel")?.label.replaceAll("\u00a0", " ")).toBe(
+    "Community Events. 2 today. Winter farmers market. Now, until 2 PM. Town Green. " +
+      "Teen chess club and open play. Today 4 PM. Main Library",
+  );
+});
+
+test("Android scales a photo in its own shape, and then crops it", () => {
+  const tree = androidTree(stateOf("latest", "Fresh").face(androidBox(130, 276, 1)));
+  const { props } = androidNodes(tree).find(({ type }) => type === "ImageWidget")!;
+  expect(props.imageWidth / props.imageHeight).toBeCloseTo(3 / 2);
+  expect(props.imageHeight).toBeGreaterThanOrEqual(props.height);
+  expect(props.resizeMode).toBe("cover");
+});
+
 test.each([
   ["a placeholder's", {}],
-  ["older", { version: 0, json: "{}" }],
-  ["newer", { version: 2, json: "{}" }],
-  ["cut-off", { version: 1, json: '{"faces":' }],
-  ["faceless", { version: 1, json: '{"faces":{}}' }],
+  ["older", { version: 1, json: "{}" }],
+  ["newer", { version: 3, json: "{}" }],
+  ["cut-off", { version: 2, json: '{"faces":' }],
+  ["faceless", { version: 2, json: '{"faces":{}}' }],
 ])("iOS answers %s props with the words that ask for the app", (_, props) => {
   for (const size of ["small", "medium"] as const) {
     const tree = renderIos(props, size);

@@ -1,0 +1,159 @@
+import { EXAMPLE_CONTEXT } from "@/scripts/widgets/example";
+import type { CityEvent } from "@/src/data/events/event";
+import { calendarsWith, event, NOW } from "@/test/fakes/records";
+
+import { faceOf } from "..";
+import { androidBox, type Box, USUAL_BOXES } from "../../boxes";
+import { selectWidgetData } from "../../select";
+import { contentOf, nodesOf } from "../face";
+
+const { small, medium } = USUAL_BOXES;
+const TALL = androidBox(320, 220, 1);
+
+const time = (date: number, clock: string) =>
+  `2027-01-${`${date}`.padStart(2, "0")}T${clock}:00-05:00`;
+const iso = (date: number, clock: string) => new Date(time(date, clock)).toISOString();
+
+/** `NOW` is 10:00 on Wednesday the 6th. */
+const on = (date: number, clock: string, title: string, changes?: Partial<CityEvent>) =>
+  event(`${title} ${date}`, time(date, clock), { title, ...changes });
+
+function shown(
+  events: CityEvent[],
+  box: Box = medium,
+  now = NOW,
+  calendars = calendarsWith(events),
+) {
+  const saved = { news: { stories: [] }, calendars, weather: null };
+  const kind = events[0].source === "government" ? "meetings" : "events";
+  const current = selectWidgetData(saved, EXAMPLE_CONTEXT.clock.zone, new Map())[kind]!;
+  const face = faceOf(kind, { current, since: NOW }, { ...EXAMPLE_CONTEXT, now, box });
+  const text = contentOf(face).text.map((one) => one.replaceAll("\u00a0", " "));
+  return {
+    text,
+    titles: text.filter((one) => events.some(({ title }) => title === one)),
+    links: contentOf(face).links.map((link) =>
+      decodeURIComponent(link.slice("localnews://".length)),
+    ),
+    bars: nodesOf(face.root).flatMap((node) => (node.is === "bar" ? node.tone : [])),
+  };
+}
+
+describe("which events", () => {
+  const dropIn = (dates: number[]) => dates.map((date) => on(date, "11:00", "Drop-in"));
+  const oneOffs = [on(8, "19:00", "Concert"), on(9, "09:00", "Fair"), on(10, "14:00", "Walk")];
+
+  test("one-off and weekly events take the rows before one that comes on four days of a week", () => {
+    expect(shown([...dropIn([6, 7, 8, 12]), ...oneOffs]).titles).toEqual([
+      "Concert",
+      "Fair",
+      "Walk",
+    ]);
+    for (const dates of [
+      [6, 7, 8],
+      [6, 7, 8, 13],
+      [6, 13, 20, 27],
+    ]) {
+      expect(shown([...dropIn(dates), ...oneOffs]).titles).toEqual(["Drop-in", "Concert", "Fair"]);
+    }
+  });
+
+  test("and before one that runs for over a week", () => {
+    const run = (lastDate: number) => on(5, "09:00", "Exhibit", { endAt: iso(lastDate, "17:00") });
+    expect(shown([run(12), ...oneOffs]).titles).toEqual(["Concert", "Fair", "Walk"]);
+    expect(shown([run(11), ...oneOffs]).titles).toEqual(["Exhibit", "Concert", "Fair"]);
+  });
+
+  test("a standing item has one row when there is room, in its place by time", () => {
+    const events = [...dropIn([6, 7, 8, 9, 10]), on(7, "12:00", "DROP-IN "), ...oneOffs];
+    expect(shown(events, TALL).links.slice(2)).toEqual(
+      ["Drop-in 6", "Concert 8", "Fair 9", "Walk 10"].map((id) => `event/${id}`),
+    );
+  });
+
+  test("a cancelled event has no row and is not counted", () => {
+    const { titles, text } = shown([on(6, "12:00", "CANCELLED: Choir"), on(6, "13:00", "Chess")]);
+    expect([titles, text[1]]).toEqual([["Chess"], "1 today"]);
+  });
+});
+
+test("the agenda gives each day's date once, and school events their own colour and word", () => {
+  const events = [
+    on(6, "09:00", "Market", { endAt: iso(6, "14:00"), location: "Town Green" }),
+    on(6, "16:00", "Chess", { location: "Main Library, 330 Homer Street, Sample City, MA 02459" }),
+    on(7, "19:00", "Concert", { source: "school", location: "Auditorium" }),
+  ];
+  expect(shown(events)).toMatchObject({
+    // prettier-ignore
+    text: [
+      "COMMUNITY EVENTS", "2 today",
+      "WED", "6", "Market", "Now", "· until 2 PM · Town Green",
+      "Chess", "4 PM · Main Library",
+      "THU", "7", "Concert", "Tomorrow 7 PM · School · Auditorium",
+    ],
+    bars: ["events", "events", "weather"],
+  });
+  expect(shown(events, androidBox(150, 220, 1)).text.slice(2, 5)).toEqual([
+    "Wed Jan 6",
+    "Market",
+    "9 AM – 2 PM",
+  ]);
+});
+
+test("a small face lists several events and opens their list, or else its only event", () => {
+  const events = [on(6, "12:00", "Choir"), on(7, "13:00", "Chess")];
+  expect(shown(events, small)).toMatchObject({
+    text: ["EVENTS", "1 today", "Choir", "Today 12 PM", "Chess", "Tomorrow 1 PM"],
+    links: ["events?source=community"],
+  });
+  expect(shown([events[0]], small).links).toEqual(["event/Choir 6"]);
+});
+
+test("an empty week lists the next meetings, and its header opens a range that holds them", () => {
+  const meetings = [13, 14].map((date) =>
+    on(date, "19:00", `Board ${date}`, { source: "government" }),
+  );
+  const range = "events?source=government&range=upcoming";
+  expect(shown(meetings)).toMatchObject({
+    // prettier-ignore
+    text: [
+      "GOVERNMENT MEETINGS", "No meetings this week",
+      "JAN", "13", "Board 13", "Wed 7 PM", "JAN", "14", "Board 14", "Thu 7 PM",
+    ],
+    links: [range, range, "event/Board 13 13", "event/Board 14 14"],
+  });
+  const twoDaysOn = shown(meetings, medium, Date.parse(time(8, "00:00")));
+  expect(twoDaysOn.links[1]).toBe("events?source=government");
+});
+
+test("with a calendar that never loaded, there is no count and no claim of an empty week", () => {
+  for (const date of [6, 14]) {
+    const events = [on(date, "19:00", "Concert")];
+    const calendars = calendarsWith(events).map((one) =>
+      one.calendar.source === "school" ? { ...one, saved: null } : one,
+    );
+    expect(shown(events, medium, NOW, calendars).text.join()).not.toMatch(/today|this week/);
+  }
+});
+
+test.each([
+  ["a run of days", { endAt: iso(10, "17:00") }, 7, ["Until Sun"]],
+  ["a run on its last day", { endAt: iso(10, "17:00") }, 10, ["Until 5 PM"]],
+  ["a run that ends at midnight", { endAt: iso(11, "00:00") }, 10, ["Until midnight"]],
+  ["an evening that passes midnight", { endAt: iso(7, "02:00") }, 6, ["Now", "· until 2 AM"]],
+  ["a placeholder end", { endAt: iso(6, "23:59") }, 6, ["Now"]],
+  [
+    "an all-day run",
+    { allDay: true, startAt: "2027-01-06", endAt: "2027-01-11" },
+    6,
+    ["Until Sun"],
+  ],
+  ["an all-day event", { allDay: true, startAt: "2027-01-06" }, 6, ["All day"]],
+])("while %s is on, its row says so", (_, changes, date, words) => {
+  const { text } = shown(
+    [on(6, "12:00", "Fair", changes)],
+    medium,
+    Date.parse(time(date, "12:30")),
+  );
+  expect(text.slice(text.indexOf("Fair") + 1)).toEqual(words);
+});
