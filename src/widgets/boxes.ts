@@ -42,11 +42,12 @@ export const USUAL_BOXES = iosBoxes(390, 844, 1);
 
 export const ANDROID_LIMITS = { small: 109, medium: 245, widest: 624, lowest: 115, tallest: 276 };
 
+/** A launcher may ignore the least size. The face is then that of the least, and is cropped. */
 export const androidBox = (width: number, height: number, fontScale: number): Box => ({
   size: width >= ANDROID_LIMITS.medium ? "medium" : "small",
   platform: "android",
-  width,
-  height,
+  width: Math.max(width, ANDROID_LIMITS.small),
+  height: Math.max(height, ANDROID_LIMITS.lowest),
   fontScale,
   redrawsOnTime: false,
 });

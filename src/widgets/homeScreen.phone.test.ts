@@ -1,7 +1,7 @@
 import { finished, saveStories, startFreshEachTest, wait } from "@/test/fakes/phone";
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { Platform } from "react-native";
+import { PixelRatio, Platform } from "react-native";
 
 import { EXAMPLE_CONTEXT, EXAMPLE_NOW } from "@/scripts/widgets/example";
 import { HOUR_MS, MINUTE_MS } from "@/src/data/time/days";
@@ -187,6 +187,7 @@ describe("Android's size", () => {
     "on %s, the face is drawn for the home screen's shape",
     async (_, smallestWidth, isLandscape, rows) => {
       launcher.screen = { smallestWidth, isLandscape };
+      jest.spyOn(PixelRatio, "getFontScale").mockReturnValue(1);
       const title = "Council approves a riverside greenway after a long debate about its cost";
       await saveStories([1, 2, 3, 4].map((place) => story(place, { title })));
       await finished(refreshAll());

@@ -89,7 +89,7 @@ function detailOf(
     time ? joinParts([time, words]) : lead + words;
   const { school } = eventText.sources;
   const all = event.isSchool
-    ? [after(times[0], school), ...times.map((one) => after(one, school)), ...times]
+    ? [...(times.length > 0 ? times : [undefined]).map((one) => after(one, school)), ...times]
     : times;
   const time = now ? oneLine(all, DETAIL, room, left) : whole(all, DETAIL, room, left);
 
@@ -182,7 +182,8 @@ export function agendaBody(
     const rows = ifFits(agendaRows(shown, agenda, room, SIZE));
     // A point smaller is worth a further row, but not one that is cut.
     const tight = !rows && count > 1 && ifFits(agendaRows(shown, agenda, room, SIZE - 1));
-    if (tight && cutTitles(tight) === 0) return { node: spreadRows(tight, true), shown };
+    if (tight && cutTitles(tight) === 0)
+      return { node: spreadRows(tight, count < lines.length), shown };
     if (!rows) continue;
     // The largest text gives up some of its size before the only title is cut.
     if (count === 1 && room.step > 4 && cutTitles(rows) > 0) return undefined;

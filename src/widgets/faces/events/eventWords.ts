@@ -1,17 +1,10 @@
 // What a row says about an event's time. Each list of wordings goes from longest to shortest.
 import { timeText } from "@/constants/strings/time";
 import { widgetText } from "@/constants/strings/widgets";
+import { endsAtMidnight } from "@/src/data/events/when";
 import { joinParts } from "@/src/data/text/text";
 import { type Day, DAY_MS } from "@/src/data/time/days";
-import {
-  formatHour,
-  formatTime,
-  nearDay,
-  shortDate,
-  shortWeekday,
-  weekdayAndDate,
-} from "@/src/data/time/format";
-import { startOfDay } from "@/src/data/time/zone";
+import { formatHour, formatTime, nearDay, shortDate, shortWeekday } from "@/src/data/time/format";
 
 import type { WidgetEvent } from "../../data";
 import type { Scene } from "../states";
@@ -28,6 +21,9 @@ export type When = {
   withDay: string[];
 };
 
+const isRun = ({ allDay, firstDay, lastDay, start, over }: WidgetEvent): boolean =>
+  allDay ? lastDay > firstDay : over - start > DAY_MS;
+
 const capitalised = (words: string): string => words[0].toUpperCase() + words.slice(1);
 
 /** "Thu Jan 14" */
@@ -40,10 +36,8 @@ function dayNames(day: Day, today: Day, { box }: Scene): string[] {
   return day === today + 1 ? [timeText.tomorrow, shortWeekday(day)] : [near ?? shortWeekday(day)];
 }
 
-function endTime({ over, lastDay }: WidgetEvent, { clock }: Scene): string {
-  const isMidnight = over === startOfDay(lastDay + 1, clock.zone);
-  return isMidnight ? widgetText.midnight : formatTime(over, clock, true);
-}
+const endTime = (event: WidgetEvent, { clock }: Scene): string =>
+  endsAtMidnight(event, clock.zone) ? widgetText.midnight : formatTime(event.over, clock, true);
 
 /** "10 AM – 2 PM", or "4 – 5:30 PM" within one half of the day. */
 function timeSpan(event: WidgetEvent, scene: Scene): string {
@@ -54,44 +48,61 @@ function timeSpan(event: WidgetEvent, scene: Scene): string {
   return widgetText.span(isSameHalf ? hour : start, end);
 }
 
-export function whenOf(event: WidgetEvent, today: Day, scene: Scene): When {
-  const { now, clock, box } = scene;
-  const { allDay, hasEnd, start, over, firstDay, lastDay } = event;
-  const day = Math.max(firstDay, today);
-  const isRun = allDay ? lastDay > firstDay : over - start > DAY_MS;
-  const lastName = lastDay - today >= WEEK_DAYS ? shortDate(lastDay) : shortWeekday(lastDay);
-  const untilDay = isRun && lastDay > day && widgetText.until(lastName);
-  const hasBegun = box.redrawsOnTime ? start <= now : firstDay < today;
+/** "until Sun", for a run of days that goes on past `day`. */
+function untilLastDay(event: WidgetEvent, day: Day, today: Day): string | undefined {
+  const { lastDay } = event;
+  if (!isRun(event) || lastDay <= day) return undefined;
+  return widgetText.until(
+    lastDay - today >= WEEK_DAYS ? shortDate(lastDay) : shortWeekday(lastDay),
+  );
+}
 
-  if (hasBegun && (untilDay || !allDay)) {
-    const until = untilDay || widgetText.until(endTime(event, scene));
-    const isNow = box.redrawsOnTime && !isRun;
-    const wordings = !isNow ? [capitalised(until)] : hasEnd ? [until] : [];
-    if (isNow || hasEnd || untilDay) return { day, isNow, underDay: wordings, withDay: wordings };
+/** What is left of an event that has begun is its end. A run of days is never "Now". */
+function whenBegun(event: WidgetEvent, today: Day, scene: Scene): When {
+  const { redrawsOnTime } = scene.box;
+  const until = untilLastDay(event, today, today) ?? widgetText.until(endTime(event, scene));
+  if (redrawsOnTime && !isRun(event)) {
+    const wordings = event.hasEnd ? [until] : [];
+    return { day: today, isNow: true, underDay: wordings, withDay: wordings };
   }
+  const underDay = [capitalised(until)];
+  const dated = redrawsOnTime
+    ? []
+    : dayNames(today, today, scene).map((name) => joinParts([name, until]));
+  return { day: today, isNow: false, underDay, withDay: [...dated, ...underDay] };
+}
 
+function whenComing(event: WidgetEvent, day: Day, today: Day, scene: Scene): When {
+  const { clock, box } = scene;
+  const { allDay, hasEnd, start } = event;
   const time = allDay ? widgetText.allDay : formatTime(start, clock, true);
+  const until = untilLastDay(event, day, today);
+  let times = [time];
+  if (until) times = allDay ? [until] : [joinParts([time, until]), time];
   // Where "Now" cannot be said, the end tells whether it is still on.
-  const span = !box.redrawsOnTime && hasEnd && !allDay && !isRun ? [timeSpan(event, scene)] : [];
-  const times = untilDay ? (allDay ? [untilDay] : [joinParts([time, untilDay]), time]) : [time];
-  const names = dayNames(day, today, scene);
+  else if (!box.redrawsOnTime && hasEnd && !allDay) times = [timeSpan(event, scene), time];
+
   const after = (name: string, words: string): string =>
     joinParts([name, words], /\d$/.test(name) || allDay ? " · " : " ");
-  const withDay = [...span, ...times].flatMap((words) => names.map((name) => after(name, words)));
+  const names = dayNames(day, today, scene);
+  const withDay = times.flatMap((words) => names.map((name) => after(name, words)));
   if (allDay) withDay.push(names[names.length - 1]);
 
   // The date beside a row is a weekday and number this week, and a month and number after that.
   const isLater = day - today >= WEEK_DAYS && box.size === "medium";
   const isTomorrow = day === today + 1 && box.redrawsOnTime;
   const prefix = isLater ? shortWeekday(day) : isTomorrow && timeText.tomorrow;
-  const plain = [...span, ...times].map(capitalised);
-  const prefixed = prefix ? [...span, ...times].map((words) => after(prefix, words)) : [];
-  return { day, isNow: false, underDay: [...prefixed, ...plain], withDay };
+  const prefixed = prefix ? times.map((words) => after(prefix, words)) : [];
+  return { day, isNow: false, underDay: [...prefixed, ...times.map(capitalised)], withDay };
+}
+
+export function whenOf(event: WidgetEvent, today: Day, scene: Scene): When {
+  const { allDay, hasEnd, start, firstDay, lastDay } = event;
+  const hasBegun = scene.box.redrawsOnTime ? start <= scene.now : firstDay < today && hasEnd;
+  if (hasBegun && (!allDay || lastDay > today)) return whenBegun(event, today, scene);
+  return whenComing(event, allDay ? Math.max(firstDay, today) : firstDay, today, scene);
 }
 
 /** As a screen reader says it. */
-export function spokenWhen({ day, isNow, underDay, withDay }: When, { box }: Scene): string {
-  if (isNow) return joinParts([timeText.now, withDay[0]], ", ");
-  const isUndated = !box.redrawsOnTime && withDay === underDay;
-  return isUndated ? `${weekdayAndDate(day)}, ${withDay[0]}` : withDay[0];
-}
+export const spokenWhen = ({ isNow, withDay }: When): string =>
+  joinParts([isNow && timeText.now, withDay[0]], ", ");

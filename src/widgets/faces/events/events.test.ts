@@ -157,3 +157,17 @@ test.each([
   );
   expect(text.slice(text.indexOf("Fair") + 1)).toEqual(words);
 });
+
+test("calendars fetched while the phone's clock was ahead do not make this an empty week", () => {
+  const events = [on(21, "19:00", "Concert")];
+  const calendars = calendarsWith(events, Date.parse(time(20, "10:00")));
+  expect(shown(events, medium, NOW, calendars).text).not.toContain("No events this week");
+});
+
+test("on Android, what began last night keeps a true date after midnight", () => {
+  const at = Date.parse(time(7, "00:10"));
+  const words = (changes = {}) =>
+    shown([on(6, "23:30", "Vigil", changes)], TALL, at).text.slice(-4);
+  expect(words()).toEqual(["WED", "6", "Vigil", "11:30 PM"]);
+  expect(words({ endAt: iso(7, "02:00") })).toEqual(["THU", "7", "Vigil", "Until 2 AM"]);
+});

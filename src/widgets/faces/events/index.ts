@@ -30,8 +30,10 @@ type Kind = "events" | "meetings";
 const GROUPS = { events: "community", meetings: "government" } as const;
 
 /** Nothing unless every calendar concerned is known up to `last`. */
-function countUpTo(last: Day, today: Day, data: EventsData, now: number): number | undefined {
-  if (data.coveredDay < last) return undefined;
+function countUpTo(last: Day, today: Day, data: EventsData, scene: Scene): number | undefined {
+  const { now, clock } = scene;
+  // A calendar that was fetched while the phone's clock was ahead says nothing about today.
+  if (data.coveredDay < last || dayAt(data.fetchedAt, clock.zone) > today) return undefined;
   let count = 0;
   for (const event of data.events) {
     if (event.firstDay > last) break;
@@ -41,9 +43,10 @@ function countUpTo(last: Day, today: Day, data: EventsData, now: number): number
 }
 
 /** Today's count for Events and the week's for Meetings, or a date where "today" could go false. */
-function captionOf(kind: Kind, data: EventsData, today: Day, { now, box }: Scene): string[] {
+function captionOf(kind: Kind, data: EventsData, today: Day, scene: Scene): string[] {
+  const { box } = scene;
   const last = kind === "events" && box.redrawsOnTime ? today : today + WEEK_DAYS - 1;
-  const count = countUpTo(last, today, data, now);
+  const count = countUpTo(last, today, data, scene);
   if (!count) return [];
   if (!box.redrawsOnTime) return [widgetText.by(count, shortDate(last))];
   return [kind === "events" ? widgetText.today(count) : widgetText.thisWeek(count)];
@@ -92,7 +95,7 @@ export const eventsWidget = (kind: Kind): Widget<EventsData> => ({
     const { now, clock, box } = scene;
     const today = dayAt(now, clock.zone);
     const stale = staleNote(data.oldestAt, scene);
-    const isEmptyWeek = countUpTo(today + WEEK_DAYS - 1, today, data, now) === 0;
+    const isEmptyWeek = countUpTo(today + WEEK_DAYS - 1, today, data, scene) === 0;
     const none = widgetText.noneThisWeek[kind];
 
     // One more than can fit, which tells the layout that there is more to show.
@@ -104,7 +107,7 @@ export const eventsWidget = (kind: Kind): Widget<EventsData> => ({
     const lines = chosen.map((event): AgendaLine => {
       const when = whenOf(event, today, scene);
       const school = event.isSchool && eventText.sources.school;
-      const label = sentence([event.title, spokenWhen(when, scene), school, event.place]);
+      const label = sentence([event.title, spokenWhen(when), school, event.place]);
       return { event, when, label, link: appLink(paths.event(event.id)) };
     });
     const label = widgetText.names[kind];
