@@ -6,9 +6,9 @@ import {
   lastCoveredDay,
   type ListedEvent,
   mergeCalendars,
-  titleKey,
 } from "@/src/data/events/agenda";
 import { isCancelled } from "@/src/data/events/cancelled";
+import { titleKey } from "@/src/data/events/event";
 import { latestOf, type Story, trendingOf } from "@/src/data/news/story";
 import { shorten } from "@/src/data/text/text";
 import type { Day } from "@/src/data/time/days";

@@ -10,14 +10,12 @@ import { type Faces, packFaces } from "./renderers/packFaces";
 
 /** With the copy of the last one that the iOS adapter adds, this is 60. */
 const MAX_ENTRIES = 59;
-/** Under 200 KB a widget, with room for that copy and for what the adapter adds to each entry. */
-const MAX_BYTES = 182_000;
+/** Under 200 KB a widget, with room for wide characters and for what the adapter adds. */
+const MAX_CHARACTERS = 160_000;
 /** The widgets with photos or a pill, whose faces differ on a tinted home screen. */
 const TINTED_KINDS: WidgetKind[] = ["latest", "trending"];
 
 export type Entry = Faces & { at: number; json: string };
-
-const encoder = new TextEncoder();
 
 function momentsOf<Kind extends WidgetKind>(
   kind: Kind,
@@ -52,12 +50,12 @@ export function timelineOf<Kind extends WidgetKind>(
   }
 
   const entries: Entry[] = [];
-  let bytes = 0;
+  let characters = 0;
   for (const at of momentsOf(kind, record, now, context)) {
     const entry = entryOf(at, (box) => faceOf(kind, record, { ...context, now: at, box }));
     if (entry.json === entries[entries.length - 1]?.json) continue;
-    bytes += encoder.encode(entry.json).length;
-    if (entries.length < MAX_ENTRIES && (bytes < MAX_BYTES || entries.length < 2)) {
+    characters += entry.json.length;
+    if (entries.length < MAX_ENTRIES && (characters < MAX_CHARACTERS || entries.length < 2)) {
       entries.push(entry);
       continue;
     }

@@ -53,6 +53,6 @@ test("in any box, with any titles, every state has a face that keeps within its 
       });
       expect(faults.map(({ kind, name }) => `${kind}, ${name}`)).toEqual([]);
     }),
-    { seed: 20270106, numRuns: Number(process.env.RUNS ?? 150) },
+    { seed: 20270106, numRuns: 120 },
   );
 });

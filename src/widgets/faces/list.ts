@@ -149,12 +149,8 @@ export function spreadRows({ rows, heights, spare }: MeasuredRows, hasMore: bool
   if (gaps === 0 && hasMore) {
     const [{ content, link, label }] = rows;
     const height = heights[0] + spare;
-    return column([SPACER, content, SPACER], {
-      height,
-      padding: [0, 0, 2 * SQUEEZE, 0],
-      link,
-      label,
-    });
+    const bottom = Math.min(2 * SQUEEZE, Math.floor(height - heightOf(content)));
+    return column([SPACER, content, SPACER], { height, padding: [0, 0, bottom, 0], link, label });
   }
   // A small face's header is not a target, so it ends close under its words.
   const top = rows[0].link ? 0 : Math.min(3, spare);

@@ -1,5 +1,5 @@
 // Real calendars are mostly standing items, which would hold the same rows day after day.
-import { titleKey } from "@/src/data/events/agenda";
+import { titleKey } from "@/src/data/events/event";
 import type { Day } from "@/src/data/time/days";
 
 import type { WidgetEvent } from "../../data";
