@@ -160,7 +160,14 @@ export function spreadRows({ rows, heights, spare }: MeasuredRows, hasMore: bool
   const share = hasMore && left > gaps + 4 ? Math.ceil(left / (gaps + 2)) : 0;
   const targets = rows.map(({ content, link, label }, index) => {
     const height = heights[index] + (index < gaps ? eased + share : 0);
-    return column([content], { height, link, label });
+    // A row that is lower than a target stands in the middle of it.
+    const above = link ? Math.floor((TARGET_HEIGHT - 6 - heightOf(content)) / 2) : 0;
+    return column([content], {
+      height,
+      padding: above > 0 ? [above, 0, 0, 0] : undefined,
+      link,
+      label,
+    });
   });
   return column(targets, top + share > 0 ? { padding: [top + share, 0, 0, 0] } : {});
 }

@@ -31,7 +31,7 @@ import {
   wrapped,
 } from "../typography";
 import { WEEK_DAYS } from "./chooseEvents";
-import { dayHeading, type When } from "./eventWords";
+import { dayHeading, venueOf, type When } from "./eventWords";
 
 const SIZE = 13;
 const BAR_WIDTH = 3;
@@ -93,9 +93,9 @@ function detailOf(
     : times;
   const time = now ? oneLine(all, DETAIL, room, left) : whole(all, DETAIL, room, left);
 
-  // An address gives way to the name before its first comma, and only a medium row cuts that.
+  // An address gives way to its venue, and only a medium row cuts that.
   const { place } = event;
-  const places = place ? [place, place.split(", ")[0]].map((one) => after(time?.text, one)) : [];
+  const places = place ? [place, venueOf(place)].map((one) => after(time?.text, one)) : [];
   const spare = left - (time ? widthOfText(time, room) : 0);
   const mayCut = !!place && room.box.size === "medium" && spare > LEAST_PLACE_WIDTH + 4 * room.step;
   const detail =
@@ -184,7 +184,8 @@ export function agendaBody(
     const tight = !rows && count > 1 && ifFits(agendaRows(shown, agenda, room, SIZE - 1));
     if (tight && cutTitles(tight) === 0)
       return { node: spreadRows(tight, count < lines.length), shown };
-    if (!rows) continue;
+    // A small face cuts titles to show two events, but not to show more.
+    if (!rows || (room.box.size === "small" && count > 2 && cutTitles(rows) > 0)) continue;
     // The largest text gives up some of its size before the only title is cut.
     if (count === 1 && room.step > 4 && cutTitles(rows) > 0) return undefined;
     const hasMore = count < lines.length;

@@ -26,6 +26,10 @@ const isRun = ({ allDay, firstDay, lastDay, start, over }: WidgetEvent): boolean
 
 const capitalised = (words: string): string => words[0].toUpperCase() + words.slice(1);
 
+/** The name before an address's first comma, or before its street number. */
+export const venueOf = (place: string): string =>
+  place.split(", ")[0].replace(/^(\S+ .+?) \d+ [A-Z].*/, "$1");
+
 /** "Thu Jan 14" */
 export const dayHeading = (day: Day): string => `${shortWeekday(day)} ${shortDate(day)}`;
 

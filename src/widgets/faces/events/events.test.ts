@@ -171,3 +171,17 @@ test("on Android, what began last night keeps a true date after midnight", () =>
   expect(words()).toEqual(["WED", "6", "Vigil", "11:30 PM"]);
   expect(words({ endAt: iso(7, "02:00") })).toEqual(["THU", "7", "Vigil", "Until 2 AM"]);
 });
+
+test("a place too long for its row keeps its venue and loses its address", () => {
+  const location = "Foundry Community Center 134 Commonwealth Avenue Sample City";
+  expect(shown([on(6, "16:00", "Chess", { location })]).text).toContain(
+    "4 PM · Foundry Community Center",
+  );
+});
+
+test("a small face does not cut a title for the sake of a third event", () => {
+  const titles = ["Zoning and Planning Committee", "Conservation Commission", "City Council"];
+  const events = titles.map((title, index) => on(7 + index, "19:00", title));
+  expect(shown(events, androidBox(150, 220, 1)).titles).toEqual(titles.slice(0, 2));
+  expect(shown(events, androidBox(180, 220, 1)).titles).toEqual(titles);
+});

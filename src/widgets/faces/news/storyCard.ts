@@ -80,10 +80,17 @@ function withPhoto(card: StoryCard, outer: Room): StackNode | undefined {
     height - frame - Math.max(LEAST_PHOTO_HEIGHT, share * height);
   const largest = Math.min(box.width, height) > 175 ? 18 : height > 175 ? 16 : 15;
   const { title } = card.story;
-  const headline =
+  const fitting =
     largestHeadline(title, room, leaving(PHOTO.good), [largest, SMALLEST + 1]) ??
     largestHeadline(title, room, leaving(PHOTO.least), [SMALLEST, SMALLEST]);
-  if (!headline) return undefined;
+  if (!fitting) return undefined;
+  // A point is a small price for a line's worth of photo.
+  const smaller = wrapped(
+    title,
+    headlineFont(Math.max(SMALLEST + 1, fitting.size - room.step - 1)),
+    room,
+  );
+  const headline = smaller.lines < fitting.lines ? smaller : fitting;
   const free = height - frame - heightOf(headline);
   const photoHeight = Math.floor(Math.min(free, PHOTO.most * height));
   const photo = photoOf(card.story, "wide", room, [box.width, photoHeight], 0);
