@@ -64,7 +64,7 @@ function ensureInstalled() {
     console.error("Installing dependencies…");
     const verb = fs.existsSync("package-lock.json") ? "ci" : "install";
     // .npmrc silences npm for the sake of `--json`; an install must still show its errors.
-    const args = [verb, "--include=dev", "--loglevel=warn", "--no-audit", "--no-fund"];
+    const args = [verb, "--include=dev", "--loglevel=error", "--no-audit", "--no-fund"];
     const status = attempt("npm", args, { ...ASIDE, shell: process.platform === "win32" });
     if (status !== 0) fail(`npm ${verb} failed.`);
   }
