@@ -1,4 +1,8 @@
-import { unstable_NormalPriority, unstable_scheduleCallback } from "scheduler";
+import {
+  unstable_NormalPriority,
+  unstable_requestPaint,
+  unstable_scheduleCallback,
+} from "scheduler";
 
 import { yieldToUI } from "./yieldToUI";
 
@@ -24,11 +28,15 @@ test("a clock that was set back ends the slice", async () => {
   await expect(yieldToUI()).resolves.toBeUndefined();
 });
 
-test("a render that is waiting goes first", async () => {
+test("a render that is waiting finishes first", async () => {
   const order: string[] = [];
   spend(20);
   const resumed = yieldToUI()?.then(() => order.push("work"));
-  unstable_scheduleCallback(unstable_NormalPriority, () => void order.push("render"));
+  unstable_scheduleCallback(unstable_NormalPriority, () => {
+    // A render in two parts, with a turn of the event loop between them.
+    unstable_requestPaint();
+    return () => void order.push("render");
+  });
   await resumed;
   expect(order).toEqual(["render", "work"]);
 });
