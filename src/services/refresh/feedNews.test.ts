@@ -5,6 +5,13 @@ import { BODY_PREFIX } from "@/src/storage/news";
 import { feedCity, launch, type Phone, runClock } from "@/test/fixtures/launch";
 import { NOW } from "@/test/fixtures/providers";
 
+let mockCleaningVersion = 1;
+jest.mock("@/src/data/news/article", () =>
+  Object.defineProperty({ ...jest.requireActual("@/src/data/news/article") }, "CLEANING_VERSION", {
+    get: () => mockCleaningVersion,
+  }),
+);
+
 const city = { ...feedCity, calendars: [] };
 
 const item = (name: string, day?: number, text = "Town news.", guid = name): string =>
@@ -119,6 +126,41 @@ test("keeps a story's id when its guid changes or a later story takes the same o
     await refresh(phone);
     expect(await phone.stories()).toMatchObject([{ title: "b" }, { title: "a", id }]);
   }
+});
+
+test("cleans every story again when the cleaning rules change", async () => {
+  const phone = launch(memoryStore(), createFeed(item("b", 2) + item("a", 1)).fetch, city);
+  await refresh(phone);
+  mockCleaningVersion++;
+  expect([await refresh(phone), await refresh(phone)]).toEqual([2, 0]);
+});
+
+test("removes a story that has been given a password", async () => {
+  const feed = createFeed(item("b", 2) + item("a", 1));
+  const phone = launch(memoryStore(), feed.fetch, city);
+  await refresh(phone);
+  feed.items = item("b", 2, '<form class="post-password-form"></form>') + item("a", 1);
+  await refresh(phone);
+  expect(await titles(phone)).toEqual(["a"]);
+});
+
+test("does not try again to clean a story that it refused", async () => {
+  const feed = createFeed(item("deep", 1, "<div>".repeat(5000)) + item("a", 1));
+  const phone = launch(memoryStore(), feed.fetch, city);
+  await refresh(phone);
+  feed.items = item("b", 2) + feed.items;
+  await refresh(phone);
+  expect(await titles(phone)).toEqual(["b", "a"]);
+  expect(phone.problems).toEqual([expect.stringContaining("deep")]);
+});
+
+test("keeps apart two editions that share a title and an address", async () => {
+  const feed = createFeed(item("log", 1, "Monday.", "1"));
+  const phone = launch(memoryStore(), feed.fetch, city);
+  await refresh(phone);
+  feed.items = item("log", 2, "Tuesday.", "2");
+  await refresh(phone);
+  expect(await phone.stories()).toMatchObject([{ excerpt: "Tuesday." }, { excerpt: "Monday." }]);
 });
 
 describe("a story with no usable date", () => {

@@ -76,6 +76,25 @@ test("corrects, withdraws and locks stories", async () => {
   expect(await phone.articles.savedBody("2")).toBeNull();
 });
 
+test("corrects a trending story that is older than the 200", async () => {
+  const { site, phone } = await loaded(201, (site) => (site.ranking = [1]));
+  site.posts[200] = { id: 1, text: "Corrected.", revision: 1 };
+  await phone.refresh();
+  expect(await proseOf(phone, "1")).toBe("Corrected.");
+});
+
+test("a new post at a withdrawn one's address is a new story", async () => {
+  const { site, phone } = await loaded(2);
+  site.posts[0] = {
+    id: 3,
+    text: "Again.",
+    revision: 0,
+    fields: { link: "https://city.test/story-2/" },
+  };
+  await phone.refresh();
+  expect(await phone.ids()).toEqual(["3", "1"]);
+});
+
 describe("a slow or stumbling host", () => {
   test("that takes 250 ms a row gives every story, newest first, and the first in seconds", async () => {
     const { site, phone } = setUp(200);
@@ -322,6 +341,15 @@ describe("in the background", () => {
     expect(await phone.ids()).not.toContain("2");
   });
 
+  test("a short listing is not taken for the whole", async () => {
+    const { site, phone } = setUp(30);
+    site.intercept = (url, usual) => usual(new URL(url.href.replace("per_page=100", "per_page=3")));
+    await halfHourLater(phone);
+    site.intercept = undefined;
+    await halfHourLater(phone);
+    expect(await phone.ids()).toHaveLength(30);
+  });
+
   test("a load that was cut short goes on, though the site has not changed", async () => {
     const { site, phone } = setUp(30);
     site.intercept = (url) =>
@@ -422,6 +450,43 @@ describe("the site's feed", () => {
     phone.now += HOUR_MS;
     await phone.refresh("background");
     expect(site.requests.some(isApi)).toBe(true);
+  });
+
+  test("fills the gap left by an app that was killed between two pages", async () => {
+    const records = new Map<string, string>();
+    const site = createProviders(3);
+    closeApi(site);
+    const first = launch(memoryStore(records), site.fetch);
+    await first.refresh();
+    for (let id = 4; id <= 25; id++) publish(site, id);
+    let atKill = records;
+    site.intercept = (url) => {
+      if (url.searchParams.get("paged") === "2") atKill = new Map(records);
+      return isApi(url) && status(401);
+    };
+    await first.refresh();
+    const second = launch(memoryStore(atKill), site.fetch);
+    await second.refresh();
+    expect(await titles(second)).toEqual(newestIds(25, 25));
+  });
+
+  test("is not read on and on when every page is the first", async () => {
+    const { site, phone } = setUp(30);
+    site.intercept = (url, usual) =>
+      isApi(url) ? status(401) : usual(new URL(url.href.replace(/&paged=\d+/, "")));
+    await phone.refresh();
+    expect(site.requests.filter((url) => !isApi(url))).toHaveLength(2);
+  });
+
+  test("does not replace a whole story with its summary", async () => {
+    const { site, phone } = await loaded(1, (site) => (site.posts[0].text = "The whole story."));
+    site.posts[0].text = "A summary.";
+    site.intercept = async (url, usual) =>
+      isApi(url)
+        ? status(401)
+        : new Response((await usual().text()).replaceAll("content:encoded", "description"));
+    await phone.refresh();
+    expect(await proseOf(phone, "1")).toBe("The whole story.");
   });
 
   test("does not stand in for a site that is down or busy", async () => {
