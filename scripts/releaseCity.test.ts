@@ -28,6 +28,11 @@ test.each([
   expect(releasePlatform(command.split(" "))).toBe(platform);
 });
 
+test("a library's bundle, made with its own Metro configuration, is no release", () => {
+  const args = "export:embed --platform ios --entry-file bundle/index.ts --dev false".split(" ");
+  expect(releasePlatform(args, { EXPO_OVERRIDE_METRO_CONFIG: "metro.config.js" })).toBeUndefined();
+});
+
 test.each(["", "newton"])("with CITY=%s, a release holds the recorded city", (named) => {
   recordCity(root, "ios", cityFolder("newton"));
   expect(loadReleaseCity(root, "ios", named)).toEqual(loadCity("newton"));

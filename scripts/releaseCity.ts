@@ -18,7 +18,12 @@ export function recordCity(root: string, platform: NativePlatform, folder: strin
 }
 
 /** The platform whose release these arguments to Expo's command build, if they build one. */
-export function releasePlatform(args: string[]): NativePlatform | undefined {
+export function releasePlatform(
+  args: string[],
+  env: Partial<NodeJS.ProcessEnv> = process.env,
+): NativePlatform | undefined {
+  // expo-widgets bundles its runtime with the same command, for debug builds too. That holds no city.
+  if (env.EXPO_OVERRIDE_METRO_CONFIG) return undefined;
   const text = { type: "string" } as const;
   const options = { platform: text, dev: text, configuration: text, variant: text };
   const { values, positionals } = parseArgs({ args, options, strict: false });
