@@ -11,6 +11,7 @@ import { AndroidConfig, IOSConfig } from "expo/config-plugins";
 
 import { permissionText } from "@/constants/strings/more";
 import { widgetText } from "@/constants/strings/widgets";
+import { HEADLINE_FONT } from "@/constants/theme";
 import { NATIVE_NAMES, WIDGET_KINDS } from "@/src/widgets/kinds";
 
 import { UNUSED_PERMISSIONS } from "./unusedPermissions";
@@ -261,8 +262,8 @@ describe("the Android project", () => {
     expect(exists(`${MAIN}/res/drawable/${name.toLowerCase()}_preview.png`)).toBe(true);
   });
 
-  test("gives the widgets their icon font", () => {
-    expect(exists(`${MAIN}/assets/fonts/MaterialCommunityIcons.ttf`)).toBe(true);
+  test("gives the widgets their headline font", () => {
+    expect(exists(`${MAIN}/assets/fonts/${HEADLINE_FONT}.ttf`)).toBe(true);
   });
 
   test("has the Listen shortcut", () => {

@@ -4,7 +4,7 @@ import type { ExpoConfig } from "expo/config";
 import type { WithAndroidWidgetsParams } from "react-native-android-widget";
 
 import { widgetText } from "../constants/strings/widgets";
-import { headlineFontFile, iconFontFile } from "../scripts/fonts";
+import { headlineFontFile } from "../scripts/fonts";
 import { ANDROID_LIMITS } from "../src/widgets/boxes";
 import { NATIVE_NAMES, WIDGET_KINDS } from "../src/widgets/kinds";
 
@@ -25,9 +25,7 @@ export function widgetPlugins(appId: string): NonNullable<ExpoConfig["plugins"]>
     })),
   };
   const android: WithAndroidWidgetsParams = {
-    fonts: [iconFontFile(), headlineFontFile()].map(
-      (file) => `./${path.relative(ROOT, file)}` as const,
-    ),
+    fonts: [`./${path.relative(ROOT, headlineFontFile())}`],
     widgets: WIDGET_KINDS.map((kind) => ({
       name: NATIVE_NAMES[kind],
       label: widgetText.names[kind],
