@@ -4,11 +4,11 @@ import { dayAt } from "../time/zone";
 import { CALENDAR_KINDS, DAYS_KEPT } from "./calendarSource";
 import {
   type CityEvent,
+  duplicateKey,
   type EventSource,
   idsOf,
   type Span,
   spanOf,
-  titleKey,
   withoutPlaceholders,
 } from "./event";
 import type { CalendarEvents } from "./movedEvents";
@@ -24,10 +24,6 @@ export type CalendarState = { calendar: Calendar; saved: SavedCalendar | null };
 /** One event, with every id, source and calendar that it was found under. */
 export type ListedEvent = CityEvent &
   Span & { ids: string[]; sources: EventSource[]; calendars: Calendar[] };
-
-/** Events with the same key are duplicates. */
-export const duplicateKey = ({ startAt, title }: Pick<CityEvent, "startAt" | "title">): string =>
-  `${startAt} ${titleKey(title)}`;
 
 /** The first calendar's event, with what it lacks taken from its duplicate. */
 function combine(first: CityEvent, second: CityEvent): CityEvent {

@@ -82,6 +82,10 @@ export const idsOf = ({ id, formerIds = [] }: CityEvent): string[] => [id, ...fo
 /** Titles are compared without regard to case or spacing. */
 export const titleKey = (title: string): string => title.replace(/\s/g, "").toLowerCase();
 
+/** Events with the same key are duplicates. */
+export const duplicateKey = ({ startAt, title }: Pick<CityEvent, "startAt" | "title">): string =>
+  `${startAt} ${titleKey(title)}`;
+
 export const placeOf = ({ location = "", locationLinks }: CityEvent): LinkedText => ({
   text: location,
   links: locationLinks,

@@ -160,6 +160,21 @@ describe("a series", () => {
     expect(await starts(events)).toEqual(["01-14T23:00", "01-21T23:00"]);
   });
 
+  test("kept east of UTC reads both ways of writing its last day", async () => {
+    for (const until of ["20270120T235959Z", "20270119T230000Z"]) {
+      const series = `DTSTART:20270119\nRRULE:FREQ=DAILY;UNTIL=${until}`;
+      expect(await starts([series], "X-WR-TIMEZONE:Europe/Berlin")).toEqual(["01-19", "01-20"]);
+    }
+  });
+
+  test("of one date, with no rule, is still replaced by its change", async () => {
+    const events = [
+      "UID:a\nDTSTART:20270114T180000",
+      change("20270114", "DTSTART:20270115T180000"),
+    ];
+    expect(await starts(events)).toEqual(["01-15T23:00"]);
+  });
+
   test("has the keys that saved reminders and links were made from", async () => {
     const events = [BOARD.replace("4", "1"), "UID:b\nDTSTART:20270110\nRDATE:20270110", OTHER];
     expect((await read(events)).map(({ key, recurring }) => [key, recurring])).toEqual([

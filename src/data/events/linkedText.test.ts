@@ -39,6 +39,11 @@ test("shortened text keeps the links that are left, and no address that was cut"
   expect(shown(shortenLinkedText(read("https://meet.test/123456789"), 22))).not.toContain("[");
 });
 
+test("links' addresses have no more room than the text", () => {
+  const linked = read('<a href="/a">A</a> <a href="/b">B</a>');
+  expect(shown(shortenLinkedText(linked, 30))).toBe("[A](https://city.test/a) B");
+});
+
 test("another app gets each link's address once", () => {
   const linked = read('<a href="/join">Join</a> or see www.city.test/help');
   expect(withAddresses(linked)).toBe("Join (https://city.test/join) or see www.city.test/help");

@@ -4,7 +4,7 @@ import * as z from "zod/mini";
 
 import { DAY_MS, type Day } from "../time/days";
 import { dayAt } from "../time/zone";
-import { type CityEvent, idsOf, spanOf, titleKey } from "./event";
+import { type CityEvent, duplicateKey, idsOf, spanOf, titleKey } from "./event";
 import { MAX_EVENTS } from "./occurrence";
 
 const FORMER_IDS_KEPT = 10;
@@ -16,6 +16,7 @@ export const unlistedSchema = z.object({
   ids: z.array(z.string()),
   title: z.string(),
   url: z.optional(z.string()),
+  startAt: z.string(),
   day: z.number(),
   over: z.number(),
 });
@@ -25,7 +26,8 @@ export type CalendarEvents = { events: CityEvent[]; unlisted?: UnlistedEvent[] }
 
 function toUnlisted(event: CityEvent, zone: string): UnlistedEvent {
   const { firstDay, over } = spanOf(event, zone);
-  return { ids: idsOf(event), title: event.title, url: event.url, day: firstDay, over };
+  const { title, url, startAt } = event;
+  return { ids: idsOf(event), title, url, startAt, day: firstDay, over };
 }
 
 function groupBy<T>(items: T[], keyOf: (item: T) => string): Map<string, T[]> {
@@ -39,11 +41,13 @@ function groupBy<T>(items: T[], keyOf: (item: T) => string): Map<string, T[]> {
   return groups;
 }
 
+type KeyOf = (event: UnlistedEvent) => string;
+
 const linkKey = ({ title, url }: { title: string; url?: string }): string =>
   `${url} ${titleKey(title)}`;
-const dayKey = (title: string, day: Day): string => `${day} ${titleKey(title)}`;
+const dayKey: KeyOf = ({ title, day }) => `${day} ${titleKey(title)}`;
 
-/** Pairs each newcomer with the missing event that it replaces: by link, and then by day. */
+/** Pairs each newcomer with the missing event that it replaces: by its start, link and then day. */
 function matchNewcomers(
   newcomers: CityEvent[],
   missing: UnlistedEvent[],
@@ -53,22 +57,29 @@ function matchNewcomers(
   const matches = new Map<CityEvent, UnlistedEvent>();
   if (newcomers.length === 0 || missing.length === 0) return matches;
 
-  const [missingByLink, listedByLink] = [groupBy(missing, linkKey), groupBy(listed, linkKey)];
-  for (const event of newcomers) {
-    const [old, ...others] = missingByLink.get(linkKey(event)) ?? [];
-    // The dates of a series share their link, so it cannot tell one from another.
-    const isShared =
-      event.recurring || others.length > 0 || listedByLink.get(linkKey(event))?.length !== 1;
-    if (old && event.url && !isShared) matches.set(event, old);
+  function matchBy(keyOf: KeyOf, isSure?: (event: CityEvent, rivals: number) => boolean): void {
+    const taken = new Set(matches.values());
+    const groups = groupBy(
+      missing.filter((old) => !taken.has(old)),
+      keyOf,
+    );
+    for (const event of newcomers.filter((one) => !matches.has(one))) {
+      const group = groups.get(keyOf(toUnlisted(event, zone))) ?? [];
+      const old = isSure?.(event, group.length - 1) === false ? undefined : group.shift();
+      if (old) matches.set(event, old);
+    }
   }
 
-  const taken = new Set(matches.values());
-  const rest = missing.filter((old) => !taken.has(old));
-  const missingByDay = groupBy(rest, ({ title, day }) => dayKey(title, day));
-  for (const event of newcomers.filter((one) => !matches.has(one))) {
-    const old = missingByDay.get(dayKey(event.title, spanOf(event, zone).firstDay))?.shift();
-    if (old) matches.set(event, old);
-  }
+  // One that has not moved is itself, though its id may be new.
+  matchBy(duplicateKey);
+  // The dates of a series share their link, so it cannot tell one from another.
+  const listedByLink = groupBy(listed, linkKey);
+  const isAlone = (event: CityEvent): boolean => listedByLink.get(linkKey(event))?.length === 1;
+  matchBy(
+    linkKey,
+    (event, rivals) => !!event.url && !event.recurring && rivals === 0 && isAlone(event),
+  );
+  matchBy(dayKey);
   return matches;
 }
 

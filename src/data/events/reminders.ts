@@ -4,8 +4,9 @@ import { DAY_MS, HOUR_MS, toIso } from "../time/days";
 import type { Clock } from "../time/format";
 import { dayAt, fromWall } from "../time/zone";
 import { instant } from "../validation/schemas";
-import { type CalendarState, coversDays, duplicateKey, type ListedEvent } from "./agenda";
+import { type CalendarState, coversDays, type ListedEvent } from "./agenda";
 import { isCancelled } from "./cancelled";
+import { duplicateKey } from "./event";
 
 const LEAD_MS = HOUR_MS;
 const ALL_DAY_HOUR = 8;

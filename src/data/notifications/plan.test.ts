@@ -99,6 +99,7 @@ test("the meetings notice is about the week that it fires in", () => {
   const source = "government";
   const inputs = withEvents([
     event("Zoning", "2027-01-07T19:00-05:00", { source }),
+    event("Breakfast", "2027-01-11T07:00-05:00", { source }),
     event("Council", "2027-01-12T19:00-05:00", { source }),
   ]);
   expect(plan(["meetings"], inputs)[0].body).toBe("1 meeting this week: Council");
