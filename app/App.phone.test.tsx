@@ -33,11 +33,15 @@ test.each([
   expect(screen.getByText(text)).toBeTruthy();
 });
 
-test("the reader runs no scripts, shares once, and Back leads to a tab", async () => {
+test("the reader has no scripts or cookies, shares once, and Back leads to a tab", async () => {
   const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
   await coldStart(`story/${FIRST.id}`);
   const { props, page } = webView();
-  expect(props.javaScriptEnabled).toBe(false);
+  expect(props).toMatchObject({
+    javaScriptEnabled: false,
+    incognito: true,
+    thirdPartyCookiesEnabled: false,
+  });
   expect(page).toContain(FIRST.title);
   expect(props.onShouldStartLoadWithRequest({ url: "intent://elsewhere" })).toBe(false);
   fireEvent.press(screen.getByLabelText("Share"));

@@ -100,6 +100,15 @@ describe("News", () => {
     expect(screen.queryByText("Listen")).toBeNull();
   });
 
+  test("Trending numbers its stories only when the newsroom ranks them", async () => {
+    await saveStories([story(1), story(2)]);
+    await launch("news?list=trending");
+    expect(screen.queryByText(/^No\. |Most read/)).toBeNull();
+    await act(() => saveStories([story(1), story(2, { trendingRank: 1 })]));
+    await settle();
+    expect(screen.getByLabelText(/^Story 2\. No\. 1\. /)).toBeTruthy();
+  });
+
   test("the banner gives the true cause, and goes when it no longer holds", async () => {
     await saveStories([story(1)]);
     await launch("news");
@@ -145,15 +154,36 @@ describe("Search", () => {
     expect(screen.getByText("Only saved stories were searched")).toBeTruthy();
     expect(screen.getByText("Story 1")).toBeTruthy();
 
-    searchArchive.mockResolvedValueOnce({ stories: [story(1), story(900)], more: true });
+    searchArchive.mockResolvedValueOnce({
+      stories: [story(1, { title: "Story 1, as a cache had it" }), story(900)],
+      more: true,
+    });
     await reportNews({ successCount: 1 });
-    expect(screen.getByText("Story 900")).toBeTruthy();
+    expect(screen.getAllByText(/^Story/).map(({ props }) => props.children)).toEqual([
+      "Story 1",
+      "Story 900",
+    ]);
     expect(screen.getByText(/^The newsroom has more matches/)).toBeTruthy();
 
     searchArchive.mockResolvedValueOnce({ stories: [], more: false });
     await reportNews({ successCount: 2 });
     expect(screen.queryByText("Story 900")).toBeNull();
     expect(screen.getByText("1 story")).toBeTruthy();
+  });
+
+  test("the newsroom is asked once typing pauses, and never for one character", async () => {
+    const searchArchive = jest.spyOn(articleRepository, "searchArchive").mockClear();
+    await launch("search");
+    const field = screen.getByPlaceholderText("Search stories");
+    fireEvent.changeText(field, "l");
+    await settle();
+    expect(screen.getByText("Type at least 2 characters")).toBeTruthy();
+    for (const typed of ["li", "lib", "libr"]) {
+      fireEvent.changeText(field, typed);
+      await act(() => jest.advanceTimersByTimeAsync(200));
+    }
+    await settle();
+    expect(searchArchive.mock.calls).toEqual([["libr"]]);
   });
 
   test("No articles match waits for the newsroom's reply", async () => {

@@ -87,6 +87,27 @@ test("Search holds its place on Back, and a new search starts at the top", async
   await expect(card(page, top[0].title)).toBeInViewport();
 });
 
+test("a hit that is corrected or withdrawn after the search opens as it now is", async ({
+  page,
+}) => {
+  const newsroom = await editNewsroom(page);
+  const stories = await firstLoad(page);
+  const post = POSTS.at(-1);
+  expect(stories.map(({ id }) => id)).not.toContain(`${post.id}`);
+  await page.goto("/search");
+  await page.getByRole("textbox").fill(post.title);
+  const hit = card(page, post.title).last();
+  await expect(page.getByText(/^\d+ stor(y|ies)$/)).toBeVisible();
+
+  newsroom.edits.set(post.id, withContent("<p>The corrected text.</p>"));
+  await hit.click();
+  await expect(reader(page).getByText("The corrected text.")).toBeVisible();
+  await button(page, "Back").click();
+  newsroom.hidden.add(post.id);
+  await hit.click();
+  await expect(page.getByText("This story is unavailable")).toBeVisible();
+});
+
 test("pictures and a search that failed offline return with the connection", async ({ page }) => {
   const newsroom = await editNewsroom(page);
   await firstLoad(page);

@@ -64,6 +64,10 @@ test("only a summary, or a story with no text, ends with the way to the full sto
   expect(article({ html: "" }, { excerpt: "In short" })).toContain("<p>In short</p>");
 });
 
+test("a wide table can be scrolled from a keyboard", () => {
+  expect(article({ html: '<div class="scroll"><table></table></div>' })).toContain('tabindex="0"');
+});
+
 test("whatever we write into the page stays text", () => {
   const text = '"><x-tag $& onload="';
   const html = page(
