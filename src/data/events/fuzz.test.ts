@@ -122,7 +122,7 @@ test.each([
         shown++;
       }
     });
-    await fc.assert(property, { seed: 7, numRuns: Number(process.env.FUZZ_RUNS ?? 300) });
+    await fc.assert(property, { seed: 7, numRuns: 300 });
     expect(shown).toBeGreaterThan(100);
   },
 );
