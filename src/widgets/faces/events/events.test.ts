@@ -185,3 +185,15 @@ test("a small face does not cut a title for the sake of a third event", () => {
   expect(shown(events, androidBox(150, 220, 1)).titles).toEqual(titles.slice(0, 2));
   expect(shown(events, androidBox(180, 220, 1)).titles).toEqual(titles);
 });
+
+test("an event leaves the rows and the count at the minute that it ends", () => {
+  const events = [on(6, "11:00", "Choir"), on(6, "15:00", "Chess")];
+  const at = (clock: string) => shown(events, medium, Date.parse(time(6, clock)));
+  expect([at("11:59").titles, at("11:59").text[1]]).toEqual([["Choir", "Chess"], "2 today"]);
+  expect([at("12:00").titles, at("12:00").text[1]]).toEqual([["Chess"], "1 today"]);
+});
+
+test("a calendar that is quiet for weeks still fills its rows, whatever repeats first", () => {
+  const daily = [21, 22, 23, 24, 25, 26, 27, 28].map((date) => on(date, "09:00", "Camp"));
+  expect(shown([...daily, on(30, "19:00", "Concert")]).titles).toEqual(["Camp", "Concert"]);
+});

@@ -70,6 +70,29 @@ test("old news says so, however long the headline", () => {
   }
 });
 
+test("a story's time becomes Yesterday and then a date, and after a day the face gives its age", () => {
+  const foot = (age: number) => shown("latest", medium, [], age).text;
+  expect([0, DAY_MS - 1].map((age) => foot(age)[3])).toEqual(["9:40 AM", "Yesterday"]);
+  expect(foot(DAY_MS)).toContain("Updated Wed 1:10 PM");
+  expect(foot(7 * DAY_MS)).toEqual(expect.arrayContaining(["Jan 6", "Updated Jan 6"]));
+});
+
+test("without a ranking Trending has no numerals, and its stories leave after seven days", () => {
+  const current = { ...exampleData().trending, ranked: false };
+  const textAt = (now: number) =>
+    contentOf(faceOf("trending", { current, since: now }, { ...EXAMPLE_CONTEXT, now, box: medium }))
+      .text;
+  const [first, second] = current.stories;
+  expect(textAt(EXAMPLE_NOW).slice(0, 4)).toEqual([
+    "TRENDING",
+    "Recent this week",
+    first.title,
+    second.title,
+  ]);
+  expect(textAt(first.at + 7 * DAY_MS - 1)).toContain(first.title);
+  expect(textAt(first.at + 7 * DAY_MS)).not.toContain(first.title);
+});
+
 test("medium Latest has Listen and stories with thumbnails, each a target a thumb can hit", () => {
   const { text, photos, links, nodes } = shown("latest", medium);
   expect(text.slice(0, 2)).toEqual(["SAMPLE COURIER", "Listen"]);

@@ -65,3 +65,8 @@ test("a tall box has the coming days, and a wide one their range bars on one sca
     [0.3, 1, 0, 0.6].map((share) => expect.closeTo(share, 1)),
   );
 });
+
+test("an hour shows its chance from 20%", () => {
+  const { text } = shown(medium, "13:10", ({ hourly }) => (hourly[14].precipProb = 19));
+  expect(text.filter((one) => one.endsWith("%"))).toEqual(["20%", "60%", "80%", "70%"]);
+});
