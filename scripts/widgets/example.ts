@@ -81,8 +81,8 @@ function forecast(fetchedAt: number): WeatherData {
   const hourly = Array.from({ length: 7 * 24 }, (_, hour) => ({
     time: iso(wall(today, 0) + hour * HOUR_MS),
     tempC: 5 + 4 * Math.cos(((hour - 12) * Math.PI) / 12) - hour / 12,
-    precipProb: [20, 60, 80, 70, 30][hour - 15] ?? 0,
-    code: [3, 61, 63, 61, 3, 2, 1, 0, 0][hour - 15] ?? 2,
+    precipProb: [20, 60, 80, 70, 10][hour - 15] ?? 0,
+    code: [3, 61, 63, 61, 1, 2, 1, 0, 0][hour - 15] ?? 2,
   }));
   const daily = [61, 3, 71, 0, 2, 3, 1].map((code, ahead) => ({
     date: iso((today + ahead) * DAY_MS).slice(0, 10),

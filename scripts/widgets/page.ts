@@ -8,11 +8,11 @@ import { escapeAttribute, escapeHtml } from "@/src/data/text/text";
 import type { Box } from "@/src/widgets/boxes";
 import { CARD_RADIUS, CSS_WEIGHTS } from "@/src/widgets/faces/face";
 
+import { headlineFontFile } from "../fonts";
 import { ROOT } from "./root";
 
 export type Style = Record<string, string | number | undefined | false>;
 
-const SERIF = "source-serif-4";
 const PHOTO_COUNT = 7;
 
 /** Numbers are pixels. */
@@ -40,7 +40,7 @@ export const card = ({ width, height }: Box, font: string, content: string): str
   div("card", { width, height, "font-family": `${font},sans-serif` }, content);
 
 function fontFace(family: string, weight: string, file: string): string {
-  const data = readFileSync(path.join(ROOT, "node_modules", file)).toString("base64");
+  const data = readFileSync(path.resolve(ROOT, "node_modules", file)).toString("base64");
   return `@font-face{font-family:${family};font-weight:${weight};src:url(data:font/woff2;base64,${data})}`;
 }
 
@@ -59,8 +59,8 @@ export function pageOf(body: string, hasPhotos = true): string {
     ...["inter", "roboto"].flatMap((name) =>
       Object.values(CSS_WEIGHTS).map((weight) => fontsource(name, name, weight)),
     ),
-    ...["600", "700"].map((weight) => fontsource("newYork", SERIF, weight)),
-    fontFace(HEADLINE_FONT, "700", `@expo-google-fonts/${SERIF}/700Bold/${HEADLINE_FONT}.ttf`),
+    ...["600", "700"].map((weight) => fontsource("newYork", "source-serif-4", weight)),
+    fontFace(HEADLINE_FONT, "700", headlineFontFile()),
   ];
   return `<!doctype html><meta charset="utf-8"><style>
     ${fonts.join("")}${hasPhotos ? photoRules().join("") : ""}

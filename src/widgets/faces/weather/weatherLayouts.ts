@@ -136,7 +136,9 @@ export const mediumWeather =
       const free = strip ? height - heightOf(top) - heightOf(strip) : -1;
       if (free < 0) continue;
       const days = !isDaily && room.height > TALL && dayRows(words.days(), room, free - 16);
-      if (!days) return framed([top, SPACER, strip, free > 24 && SPACER], room);
+      // A gap rather than spacers: iOS holds the views of 36 hours of these at once.
+      if (!days)
+        return { ...framed([top, strip], room), gap: Math.floor(free > 24 ? free / 2 : free) };
       const rule = { is: "bar", width: room.width, height: 1, tone: "line" } as const;
       const divider = column([rule], { padding: [5, 0, 2, 0] });
       return framed([top, SPACER, strip, SPACER, divider, days], room);
