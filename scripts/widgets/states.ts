@@ -32,9 +32,11 @@ export function statesOf(all: Partial<WidgetData>, now: number, context: WidgetC
         state("No calendar", { ...data, hasCalendars: false }),
       );
     } else if ("snapshot" in data) {
+      const sunsets = data.snapshot.daily.map(({ sunset }) => Date.parse(sunset ?? ""));
+      const dusk = (sunsets.find((sunset) => sunset > now) ?? now) - now;
       own.push(
         state("Forecast", data, 2 * HOUR_MS),
-        state("Night", data, 5.5 * HOUR_MS),
+        state("Night", data, dusk + 2 * HOUR_MS),
         state("Daily figures", data, 3 * DAY_MS),
       );
     } else if (kind === "latest") {

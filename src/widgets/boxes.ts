@@ -3,7 +3,7 @@ export type WidgetSize = "small" | "medium";
 export type Box = {
   size: WidgetSize;
   /** Whose fonts it is measured in. */
-  platform: "ios" | "android";
+  platform: "ios" | "android" | "web";
   width: number;
   height: number;
   fontScale: number;

@@ -8,6 +8,7 @@ export const homeScreen: WidgetHost = {
   boxes(fontScale) {
     const grown = (box: Box): Box => ({
       ...box,
+      platform: "web",
       width: Math.round(box.width * Math.max(1, fontScale)),
       height: Math.round(box.height * Math.max(1, fontScale)),
       fontScale,

@@ -51,6 +51,12 @@ export const TYPEFACES: Record<Box["platform"], Record<"regular" | "bold" | "ser
     bold: typeface(ROBOTO_BOLD, 0.02),
     serif: typeface(SOURCE_SERIF, 0.008),
   },
+  // A browser's system font may be as wide as DejaVu Sans.
+  web: {
+    regular: typeface(INTER, 0.035),
+    bold: typeface(INTER_BOLD, 0.085),
+    serif: typeface(SOURCE_SERIF, 0),
+  },
 };
 
 export const widthOf = (text: string, face: Typeface, size: number): number =>

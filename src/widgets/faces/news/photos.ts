@@ -3,7 +3,7 @@ import { THUMBNAIL_SIZES, type ThumbnailShape } from "../../thumbnailSizes";
 import type { Room } from "../design";
 import type { ImageNode } from "../face";
 
-export const PHOTO_RADIUS = 8;
+const PHOTO_RADIUS = 8;
 
 /** The story's picture in this shape, if it has one and the home screen shows pictures. */
 export function photoOf(

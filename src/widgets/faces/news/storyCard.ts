@@ -31,8 +31,8 @@ const LARGEST = 32;
 const LEAST_LINES = 4;
 const GAP = 4;
 /** Shares of the box's height. */
-const PHOTO = { least: 0.3, good: 0.36, most: 0.62 };
-const LEAST_PHOTO_HEIGHT = 46;
+const PHOTO = { least: 0.28, good: 0.36, most: 0.62 };
+const LEAST_PHOTO_HEIGHT = 44;
 
 export type StoryCard = {
   story: Headline;

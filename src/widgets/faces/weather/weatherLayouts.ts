@@ -138,7 +138,7 @@ export const mediumWeather =
       const days = !isDaily && room.height > TALL && dayRows(words.days(), room, free - 16);
       // A gap rather than spacers: iOS holds the views of 36 hours of these at once.
       if (!days)
-        return { ...framed([top, strip], room), gap: Math.floor(free > 24 ? free / 2 : free) };
+        return { ...framed([top, strip], room), gap: Math.floor(free > 16 ? free * 0.65 : free) };
       const rule = { is: "bar", width: room.width, height: 1, tone: "line" } as const;
       const divider = column([rule], { padding: [5, 0, 2, 0] });
       return framed([top, SPACER, strip, SPACER, divider, days], room);
