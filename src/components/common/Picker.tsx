@@ -88,7 +88,12 @@ const styles = StyleSheet.create({
   },
   outlined: { borderWidth: 1, borderColor: brand.faint },
   list: { borderRadius: RADIUS, paddingVertical: 4 },
-  option: { flexDirection: "row", alignItems: "center", paddingHorizontal: GUTTER },
+  option: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingHorizontal: GUTTER,
+    paddingVertical: 10,
+  },
   label: { flex: 1 },
 });
 
