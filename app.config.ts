@@ -10,7 +10,7 @@ import { UNUSED_PERMISSIONS } from "./plugins/unusedPermissions";
 import { cityOrExit } from "./scripts/cityOrExit";
 
 /** Both stores want a higher one with each upload. */
-const BUILD_NUMBER = 1;
+const BUILD_NUMBER = 2;
 
 const city = cityOrExit();
 const appId = city.appId ?? "org.example.localnews";
@@ -18,7 +18,7 @@ const appId = city.appId ?? "org.example.localnews";
 const config: ExpoConfig = {
   name: city.name,
   slug: "local-news-city",
-  version: "1.0.0",
+  version: "1.1.0",
   scheme: "localnews",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
