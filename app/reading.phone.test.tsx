@@ -109,6 +109,21 @@ describe("News", () => {
     expect(screen.getByLabelText(/^Story 2\. No\. 1\. /)).toBeTruthy();
   });
 
+  test("a card's size that is reported after the list has shrunk does no harm", async () => {
+    await saveStories([story(1), story(2), story(3)]);
+    await launch("news");
+    const reports = screen.UNSAFE_root.findAll(
+      ({ type, props }) =>
+        type === "View" && props.onLayout && props.style?.position === "absolute",
+    ).map(({ props }) => props.onLayout);
+    expect(reports.length).toBeGreaterThanOrEqual(3);
+    await act(() => saveStories([story(3)]));
+    await settle();
+    const layout = { x: 0, y: 0, width: 400, height: 150 };
+    act(() => reports.forEach((report) => report({ nativeEvent: { layout } })));
+    expect(screen.getByText("Story 3")).toBeTruthy();
+  });
+
   test("the banner gives the true cause, and goes when it no longer holds", async () => {
     await saveStories([story(1)]);
     await launch("news");

@@ -1,7 +1,7 @@
 import { useScrollToTop } from "@react-navigation/native";
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { type ReactElement, type ReactNode, useEffect, useLayoutEffect, useRef } from "react";
+import { Keyboard, StyleSheet, View, type ViewProps } from "react-native";
 
 import { GAP, GUTTER } from "@/constants/theme";
 import type { Refresh } from "@/src/hooks/useRefresh";
@@ -19,6 +19,21 @@ type Props<T> = Pick<FlashListProps<T>, "data" | "renderItem" | "getItemType"> &
 
 const Gap = (): ReactElement => <View style={styles.gap} />;
 
+/**
+ * A cell's size is reported late, and FlashList throws if the list has shrunk past the cell by
+ * then. So the report goes to the cell as it is now, or nowhere.
+ */
+const Cell = ({ onLayout, ...props }: ViewProps): ReactElement => {
+  const report = useRef(onLayout);
+  useLayoutEffect(() => {
+    report.current = onLayout;
+    return () => {
+      report.current = undefined;
+    };
+  }, [onLayout]);
+  return <View {...props} onLayout={(event) => report.current?.(event)} />;
+};
+
 const CardList = <T,>({ header, refresh, scrollResetKey, ...props }: Props<T>): ReactElement => {
   const list = useRef<FlashListRef<T>>(null);
   const holdPlace = useScrollAnchor(list, props.keyExtractor, scrollResetKey);
@@ -29,6 +44,7 @@ const CardList = <T,>({ header, refresh, scrollResetKey, ...props }: Props<T>): 
       {...props}
       ref={list}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      CellRendererComponent={Cell}
       ItemSeparatorComponent={Gap}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
