@@ -47,12 +47,12 @@ const Part = ({ node, parent, look }: PartProps): ReactElement => {
     case "image": {
       const { file, width, height, radius } = node;
       return (
-        <Image source={folder + file} alt="" style={{ width, height, borderRadius: radius }} />
+        <Image source={folder + file} accessibilityLabel="" style={{ width, height, borderRadius: radius }} />
       );
     }
     case "icon": {
       const source = svgUri(iconSvg(node.name, tones[node.tone]));
-      return <Image source={source} alt="" style={{ width: node.size, height: node.size }} />;
+      return <Image source={source} accessibilityLabel="" style={{ width: node.size, height: node.size }} />;
     }
     case "text":
       return (
@@ -104,7 +104,7 @@ const FacePreview = ({ face, box, scheme, folder }: Props): ReactElement => {
       {backdrop !== "card" && (
         <Image
           source={svgUri(gradientSvg(background))}
-          alt=""
+          accessibilityLabel=""
           contentFit="fill"
           style={StyleSheet.absoluteFill}
         />
