@@ -4,6 +4,7 @@ import "tsx/cjs";
 import type { ExpoConfig } from "expo/config";
 
 import { brand } from "./constants/theme";
+import { version } from "./package.json";
 import { PRIVACY_MANIFEST, PURPOSE_STRINGS } from "./plugins/iosPrivacy";
 import { widgetPlugins } from "./plugins/widgetPlugins";
 import { UNUSED_PERMISSIONS } from "./plugins/unusedPermissions";
@@ -18,7 +19,7 @@ const appId = city.appId ?? "org.example.localnews";
 const config: ExpoConfig = {
   name: city.name,
   slug: "local-news-city",
-  version: "1.1.0",
+  version,
   scheme: "localnews",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",

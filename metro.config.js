@@ -2,6 +2,7 @@ require("tsx/cjs");
 
 const { getDefaultConfig } = require("expo/metro-config");
 
+const { version } = require("./package.json");
 const { sampleMiddleware } = require("./sample/server");
 const { relayMiddleware } = require("./scripts/city/relay");
 const { cityOrExit } = require("./scripts/cityOrExit");
@@ -20,6 +21,9 @@ const generated = new Map([
 ]);
 
 const config = getDefaultConfig(__dirname);
+
+// The browser build has the app's version compiled in, which the cache would otherwise keep.
+config.cacheVersion = version;
 
 config.resolver.resolveRequest = (context, name, platform) => {
   const file = generated.get(name);

@@ -6,9 +6,11 @@ import { migrate, MIGRATED_KEY, MIGRATIONS } from "./migrations";
 import { countUnknown, keepUnknown } from "./unknownData";
 
 /** Every record's key starts with this. A change to what is stored goes in `migrations.ts`. */
-export const FORMAT = "v1";
+const FORMAT = "v1";
 const CACHE = `${FORMAT}/cache/`;
+export const BODY_PREFIX = `${CACHE}body/`;
 const COPY = "#copy";
+const BODIES_DROPPED_AT_ONCE = 10;
 
 /** The part of AsyncStorage that the app uses. */
 export type KeyValueStore = {
@@ -75,6 +77,9 @@ type Decoded<T> = { stored: unknown; value: T };
 
 const isCache = (key: string): boolean => key.startsWith(CACHE);
 
+/** WordPress numbers its posts in order, so these are usually the oldest. */
+const lowestIdFirst = (a: string, b: string): number => a.length - b.length || (a < b ? -1 : 1);
+
 function decode<T>(slot: Slot<T>, text: string | null | undefined): Decoded<T> | undefined {
   try {
     const stored: unknown = JSON.parse(text ?? "");
@@ -134,6 +139,21 @@ export function createDatabase(rows: KeyValueStore, migrations = MIGRATIONS): Da
     );
   }
 
+  /** On a full disk the cache gives way a little at a time: old bodies first, and the rest last. */
+  async function setMakingRoom(pairs: [string, string][]): Promise<void> {
+    try {
+      await disk.multiSet(pairs);
+    } catch (error) {
+      const cached = (await disk.getAllKeys()).filter(isCache);
+      if (cached.length === 0) throw error;
+      const bodies = cached.filter((key) => key.startsWith(BODY_PREFIX)).sort(lowestIdFirst);
+      const dropped = bodies.length > 0 ? bodies.slice(0, BODIES_DROPPED_AT_ONCE) : cached;
+      await disk.multiRemove(dropped);
+      dropped.forEach(announce);
+      await setMakingRoom(pairs);
+    }
+  }
+
   async function put<T>(records: [Slot<T>, T][]): Promise<void> {
     if (records.length === 0) return;
     const pairs: [string, string][] = isEmpty ? [[MIGRATED_KEY, String(migrations.length)]] : [];
@@ -142,15 +162,7 @@ export function createDatabase(rows: KeyValueStore, migrations = MIGRATIONS): Da
       pairs.push([slot.key, text]);
       if (slot.twice) pairs.push([slot.key + COPY, text]);
     }
-    try {
-      await disk.multiSet(pairs);
-    } catch (error) {
-      if (isCache(records[0][0].key)) throw error;
-      const cached = (await disk.getAllKeys()).filter(isCache);
-      await disk.multiRemove(cached);
-      cached.forEach(announce);
-      await disk.multiSet(pairs);
-    }
+    await (isCache(records[0][0].key) ? disk.multiSet(pairs) : setMakingRoom(pairs));
     isEmpty = false;
     for (const [{ key }] of records) announce(key);
   }

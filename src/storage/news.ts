@@ -6,7 +6,7 @@ import { newspackSchema } from "@/src/data/news/newspack";
 import { type Body, bodySchema, storySchema } from "@/src/data/news/story";
 import { instant, listOf, maybe } from "@/src/data/validation/schemas";
 
-import { cacheSlot, FORMAT, type Slot } from "./database";
+import { cacheSlot, type Slot } from "./database";
 import { cityKey } from "./sourceKeys";
 
 const newsSchema = z.object({
@@ -25,7 +25,7 @@ export const newsSlot = (city: City): Slot<SavedNews> => ({
   twice: true,
 });
 
-export const BODY_PREFIX = `${FORMAT}/cache/body/`;
+export { BODY_PREFIX } from "./database";
 
 export const bodySlot = (city: City, id: string): Slot<Body | null> =>
   cacheSlot<Body | null>(`body/${cityKey(city)}/${id}`, bodySchema, null);
