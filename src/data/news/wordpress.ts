@@ -37,7 +37,7 @@ export type Posts = {
 
 export type WordPress = {
   /** A few hundred bytes that differ whenever a post was published, edited or withdrawn. */
-  changeMark(): Promise<string>;
+  changeMark(): Promise<Heads>;
   /** One page of the published posts, newest first. Pages count from 1. */
   heads(size: number, page?: number): Promise<Heads>;
   headsByIds(ids: string[]): Promise<Heads>;
@@ -129,8 +129,7 @@ export function wordPress(
   const byIds = (ids: string[]): Query => ({ include: ids.join(","), per_page: ids.length });
 
   return {
-    changeMark: async () =>
-      JSON.stringify(await heads({ orderby: "modified", per_page: CHANGE_MARK_SIZE })),
+    changeMark: () => heads({ orderby: "modified", per_page: CHANGE_MARK_SIZE }),
     heads: (size, page = 1) => heads({ per_page: size, page }),
     headsByIds: (ids) => heads(byIds(ids)),
     headsBySlug: (slug) => heads({ slug }),

@@ -184,8 +184,10 @@ describe("a story with no usable date", () => {
     const phone = launch(memoryStore(), createFeed(item("undated")).fetch, city);
     phone.now += days * DAY_MS;
     await refresh(phone);
-    phone.now = NOW;
-    await refresh(phone);
-    expect(await dates(phone)).toEqual([toIso(NOW)]);
+    for (const daysLater of [0, 366]) {
+      phone.now = NOW + daysLater * DAY_MS;
+      await refresh(phone);
+      expect(await dates(phone)).toEqual([toIso(NOW)]);
+    }
   });
 });

@@ -48,8 +48,8 @@ export async function mergeFeed(
   { entries = [], serverTime = now }: FeedPage,
   { find, revise = async (entry) => entry }: MergeOptions,
 ): Promise<void> {
-  // An undated story is dated when first seen: by the server's clock if the phone's is far behind.
-  const firstSeen = serverTime - now > DAY_MS ? serverTime : undefined;
+  // An undated story is dated when first seen: by the server's clock if the phone's is far out.
+  const firstSeen = Math.abs(serverTime - now) > DAY_MS ? serverTime : undefined;
   const newestFirst = entries
     .map((entry, place) => {
       const saved = find(entry);

@@ -341,6 +341,42 @@ describe("in the background", () => {
     expect(await phone.ids()).not.toContain("2");
   });
 
+  test("a story that was fetched on screen and then withdrawn goes, though the site is as it was", async () => {
+    const { site, phone } = await loaded(30);
+    await halfHourLater(phone);
+    publish(site, 31);
+    await phone.refresh();
+    withdraw(site, 31);
+    await halfHourLater(phone);
+    expect(await phone.ids()).not.toContain("31");
+  });
+
+  test.each<[string, Providers["intercept"]]>([
+    ["failed", (url) => asksWholePosts(url) && status(500)],
+    [
+      "was missing from a stale listing",
+      (url) => isListing(url) && createProviders(30).fetch(url.href, {}),
+    ],
+  ])("a new story that %s comes at the next wake", async (_, intercept) => {
+    const { site, phone } = await loaded(30);
+    publish(site, 31);
+    site.intercept = intercept;
+    await halfHourLater(phone);
+    await halfHourLater(phone);
+    site.intercept = undefined;
+    await halfHourLater(phone);
+    expect(await phone.ids()).toContain("31");
+  });
+
+  test("an older post that keeps failing does not make every wake a whole refresh", async () => {
+    const { site, phone } = setUp(30);
+    site.intercept = (url) => idsAskedFor(url).includes(5) && status(500);
+    await halfHourLater(phone);
+    site.requests = [];
+    await halfHourLater(phone);
+    expect(site.requests).toHaveLength(1);
+  });
+
   test("a short listing is not taken for the whole", async () => {
     const { site, phone } = setUp(30);
     site.intercept = (url, usual) => usual(new URL(url.href.replace("per_page=100", "per_page=3")));

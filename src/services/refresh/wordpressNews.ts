@@ -82,20 +82,35 @@ async function fetchRest(
   );
 }
 
+/** The change mark that the saved stories now match, if any. Without one, the next wake lists all. */
+function markToKeep(
+  oldMark: string | undefined,
+  mark: Heads | undefined,
+  newest: Heads,
+  posts: PostUpdater,
+): string | undefined {
+  // An older post that fails can wait, and is not worth a listing at every wake.
+  if (newest.heads.some(({ id }) => posts.failures.has(id))) return undefined;
+  // Withdrawing a story that came since the old mark would bring the site back to that mark.
+  if (!mark) return posts.savedAny() ? undefined : oldMark;
+  // A page cache can serve the listing as it was before the mark.
+  return Object.is(mark.total, newest.total) ? JSON.stringify(mark) : undefined;
+}
+
 /** Lists ids and revisions, then fetches only the differences, saving each batch as it comes. */
 async function refreshFromApi(refresh: Refresh): Promise<void> {
   const { job, site, cache } = refresh;
   const { state } = cache;
   // Only a background refresh makes do with the mark, so only it needs one.
-  const marking = job.background ? site.changeMark() : Promise.resolve(state.changeMark);
+  const marking = job.background ? site.changeMark() : undefined;
   const isTrusted = cache.wasUpToDate && isFresh(state.listedAt, job.now, CHANGE_MARK_TRUST_MS);
   if (job.background && isTrusted) {
-    if ((await marking) === state.changeMark) return cache.finish({});
+    if (JSON.stringify(await marking) === state.changeMark) return cache.finish({});
     // If the system ends this wake early, the next one need not wait for the mark.
     await cache.remember({ complete: false });
   }
 
-  const [changeMark, [newest, newspack]] = await Promise.all([marking, fetchOpening(refresh)]);
+  const [mark, [newest, newspack]] = await Promise.all([marking, fetchOpening(refresh)]);
   await cache.remember({ newspack, apiClosedAt: undefined });
   const posts = createPostUpdater(job, site, cache, newspack);
   const failedIds = (): string[] => [...posts.failures.keys()];
@@ -118,6 +133,7 @@ async function refreshFromApi(refresh: Refresh): Promise<void> {
   }
   if (cache.stories().length === 0) throw new SourceError(problemText.noReadableStories);
   if (complete) await cache.recleanRest();
+  const changeMark = markToKeep(state.changeMark, mark, newest, posts);
   const listedAt = toIso(job.now);
   await cache.finish({ complete, changeMark, listedAt, failedIds: failedIds() });
 }
