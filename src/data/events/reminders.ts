@@ -26,6 +26,8 @@ export const reminderSchema = z.object({
   calendarName: z.string(),
   /** Its event is cancelled or no longer listed. It does not fire unless the event returns. */
   suspended: z.optional(z.boolean()),
+  /** It had fired by the time it was suspended. */
+  sent: z.optional(z.boolean()),
 });
 
 export type Reminder = z.infer<typeof reminderSchema>;
@@ -71,7 +73,13 @@ export const isPending = ({ suspended, notifyAt }: Reminder, now: number): boole
   !suspended && Date.parse(notifyAt) > now;
 
 const wasSent = (reminder: Reminder, now: number): boolean =>
-  !reminder.suspended && !isPending(reminder, now);
+  reminder.suspended ? !!reminder.sent : !isPending(reminder, now);
+
+const suspend = (reminder: Reminder, now: number): Reminder => ({
+  ...reminder,
+  suspended: true,
+  sent: wasSent(reminder, now),
+});
 
 /** The event's time has come, so the reminder no longer follows it. */
 const isPast = ({ allDay, day, startAt }: Reminder, now: number, zone: string): boolean =>
@@ -93,16 +101,16 @@ function followEvent(reminder: Reminder, agenda: Agenda, now: number, clock: Clo
   if (!event) {
     const own = agenda.calendars.filter(({ calendar }) => calendar.name === reminder.calendarName);
     const isGone = coversDays(own, reminder.day, reminder.day, zone);
-    return isGone ? { ...reminder, suspended: true } : reminder;
+    return isGone ? suspend(reminder, now) : reminder;
   }
-  if (isCancelled(event)) return { ...reminder, suspended: true };
+  if (isCancelled(event)) return suspend(reminder, now);
 
   const hasMoved = event.startAt !== reminder.startAt;
   // A match by title is a guess, and no guess is worth a second notification.
   const isGuess = event.formerIds?.includes(reminder.eventId);
   if (hasMoved && isGuess && wasSent(reminder, now)) return reminder;
   // An all-day reminder is worked out again in case the phone has changed zone.
-  const needsTime = hasMoved || reminder.suspended || (event.allDay && isPending(reminder, now));
+  const needsTime = hasMoved || ((reminder.suspended || event.allDay) && !wasSent(reminder, now));
   const notifyAt = needsTime
     ? (reminderTime(event, now, phoneZone) ?? usualTime(event, phoneZone))
     : Date.parse(reminder.notifyAt);

@@ -53,10 +53,10 @@ export async function syncPushToken(store: Store): Promise<void> {
 
 /** Plays the sender: tells of the newest story that a background refresh has brought, unless paid for. */
 export async function sendNewest(store: Store, before: Story[], after: Story[]): Promise<void> {
-  const { breakingSince = Infinity } = await store.read(settingsSlot);
+  const { breakingSince = 0 } = await store.read(settingsSlot);
   const newest = latestOf(after).find(({ sponsored }) => !sponsored);
-  const found = newest && before.length > 0 && !before.some(({ id }) => id === newest.id);
-  if (found && Date.parse(newest.publishedAt) >= breakingSince) {
-    await localPush.emit({ articleId: newest.id, title: newest.title });
-  }
+  if (!newest?.arrivedAt || before.some(({ id }) => id === newest.id)) return;
+  // A time in the future was noted on a wrong clock, and says nothing.
+  const isBacklog = Date.parse(newest.publishedAt) < breakingSince && breakingSince <= now();
+  if (!isBacklog) await localPush.emit({ articleId: newest.id, title: newest.title });
 }

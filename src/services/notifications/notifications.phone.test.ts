@@ -155,20 +155,29 @@ test("nothing is scheduled once Clear all data has begun", async () => {
   expect(system.alarms.size).toBe(0);
 });
 
-test("Breaking News announces nothing from a first load", async () => {
+const arrived = (id, hours, more = {}) => {
+  const time = toIso(NOW + hours * HOUR_MS);
+  return story(id, { publishedAt: time, arrivedAt: time, ...more });
+};
+
+test("Breaking News announces nothing from a first load, or its remainder", async () => {
   await finished(setNotification("breaking", true));
-  await sendNewest(database.open(), [], [story(1, { publishedAt: toIso(NOW + HOUR_MS) })]);
+  const loaded = arrived(2, 1, { arrivedAt: undefined });
+  await sendNewest(database.open(), [], [loaded]);
+  await sendNewest(database.open(), [story(1)], [loaded, story(1)]);
   expect(system.shown).toEqual([]);
 });
 
+test("Breaking News that was turned on while the clock was ahead works once it is right", async () => {
+  jest.setSystemTime(NOW + 30 * 24 * HOUR_MS);
+  await finished(setNotification("breaking", true));
+  jest.setSystemTime(NOW);
+  await sendNewest(database.open(), [story(1)], [arrived(2, 0), story(1)]);
+  expect(system.shown).toHaveLength(1);
+});
+
 test("Breaking News passes over a sponsored story, and tells of the news that came with it", async () => {
-  const published = (id, hours, more = {}) =>
-    story(id, { publishedAt: toIso(NOW + hours * HOUR_MS), ...more });
-  const [advert, news, old] = [
-    published(3, 2, { sponsored: true }),
-    published(2, 1),
-    published(1, -1),
-  ];
+  const [advert, news, old] = [arrived(3, 2, { sponsored: true }), arrived(2, 1), arrived(1, -1)];
   await finished(setNotification("breaking", true));
   await sendNewest(database.open(), [old], [advert, old]);
   expect(system.shown).toEqual([]);

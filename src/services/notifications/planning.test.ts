@@ -134,6 +134,18 @@ describe("a reminder", () => {
     }
   });
 
+  test.each([
+    ["returns", BOARD, "sent"],
+    ["seems to return under a new id", entry("new", "0112T2100"), "off"],
+  ])("that has fired does not fire again when its event goes and %s", async (_, event, status) => {
+    const phone = await withReminder([BOARD]);
+    phone.now = at("01-12T18:30");
+    await phone.refresh([FAIR]);
+    await phone.refresh([FAIR]);
+    await phone.refresh([event, FAIR]);
+    expect([await phone.pending(), await phone.status()]).toEqual([[], status]);
+  });
+
   test("is done with once its event's time has come", async () => {
     const phone = await withReminder([own]);
     phone.now = at("01-12T21:00");
