@@ -4,7 +4,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as BackgroundFetch from "expo-background-fetch";
 import * as BackgroundTask from "expo-background-task";
 import { defineTask } from "expo-task-manager";
-import { Platform } from "react-native";
+import { AppState, Platform } from "react-native";
 
 import { HOUR_MS, MINUTE_MS, toIso } from "@/src/data/time/days";
 import { NATIVE_NAMES } from "@/src/widgets/kinds";
@@ -117,6 +117,27 @@ test.each([
   expect(Date.now() - NOW).toBeLessThan(30_000);
   expect(launcher.faces.get(NATIVE_NAMES.latest)).toMatch(/(Story|Headline) 1/);
 });
+
+test.each(["before", "after"])(
+  "news that comes %s the resident leaves is published, though a calendar hangs",
+  async (order) => {
+    await finished(setNotification("briefing", true));
+    serve([old]);
+    const newsroom = globalThis.fetch;
+    globalThis.fetch = (url) => (String(url).includes(".ics") ? stalledFetch() : newsroom(url));
+    const listen = jest.mocked(AppState.addEventListener);
+    listen.mockClear();
+    const refreshing = refreshAll();
+    if (order === "before") await wait(1000);
+    AppState.currentState = "background";
+    for (const [, listener] of listen.mock.calls) listener("background");
+    await wait(1000);
+    const briefings = [...system.pending.values()].map(({ content }) => content.body).join();
+    expect([onWidgets(), briefings]).toEqual(Array(2).fill(expect.stringContaining("Headline 1")));
+    AppState.currentState = "active";
+    await finished(refreshing);
+  },
+);
 
 test("Breaking News announces a new story once, and no backlog", async () => {
   const backlog = post(2, NOW - MINUTE_MS);

@@ -1,6 +1,6 @@
 import type { City } from "@/src/data/city/city";
 import { remoteCalendar } from "@/src/data/events/calendarSource";
-import { createGet, type Fetch } from "@/src/data/network/http";
+import { createGet, DEFAULT_TIME_LIMIT, type Fetch } from "@/src/data/network/http";
 import type { Database, Store } from "@/src/storage/database";
 
 import { type Observable, observable } from "../app/observable";
@@ -22,7 +22,8 @@ export type RefresherOptions = {
 
 /**
  * Why a refresh was asked for. After a `pull` or a `reconnect`, a refresh that is under way is
- * followed by another, if it is forced or fails. Only a `pull` overrides `Retry-After`. `background` spends less data.
+ * followed by another, if it is forced or fails. Only a `pull` overrides `Retry-After`.
+ * `background` spends less data.
  */
 export type Trigger = "routine" | "pull" | "reconnect" | "background";
 
@@ -42,18 +43,23 @@ export type Refresher = {
   refresh(forced?: Topic[], trigger?: Trigger): Promise<void>;
 };
 
-/** One source's refresh, the one that is to follow it, and the one that follows only if it fails. */
+/** One source's refresh. */
 type Run = {
   store: Store;
   trigger: Trigger;
+  startedAt: number;
+  /** The refresh that is to follow it. */
   next?: Trigger;
+  /** The one that follows only if this one fails, or leaves the source due. */
   retry?: Trigger;
   done?: Promise<void>;
 };
 
 /** Notes what follows a refresh that began too early for this request, or is the frugal kind. */
-function joinRun(run: Run, trigger: Trigger, forced: boolean): void {
-  if (trigger === "reconnect") run.retry = trigger;
+function joinRun(run: Run, trigger: Trigger, forced: boolean, now: number): void {
+  // One that has outlasted a request may have slept off screen, and lost its connection there.
+  const mayHaveSlept = Math.abs(now - run.startedAt) > DEFAULT_TIME_LIMIT.totalMs;
+  if (trigger === "reconnect" || mayHaveSlept) run.retry = trigger;
   const isEnough = trigger === "routine" ? run.trigger !== "background" : trigger === "background";
   if (forced && !isEnough && run.next !== "pull") run.next = trigger;
 }
@@ -88,9 +94,11 @@ export function createRefresher(options: RefresherOptions): Refresher {
     report(source, store, { running: true, cleared: false });
     for (let running = true; running;) {
       const background = run.trigger === "background";
-      const job = { city, store, get, now: now(), background, onProblem, onImageRefused };
+      run.startedAt = now();
+      const job = { city, store, get, now: run.startedAt, background, onProblem, onImageRefused };
       const failure = await runSource(source, job, { pulled: run.trigger === "pull", clock: now });
-      const next = run.next ?? (failure && run.retry);
+      const isRetried = run.retry && (failure || (await isDue(source, store, run.retry)));
+      const next = run.next ?? (isRetried ? run.retry : undefined);
       running = !!next && !store.signal.aborted;
       run.trigger = next ?? run.trigger;
       run.next = run.retry = undefined;
@@ -100,8 +108,7 @@ export function createRefresher(options: RefresherOptions): Refresher {
     }
   }
 
-  async function isDue(source: Source, store: Store, trigger: Trigger): Promise<boolean> {
-    if (statusOf(source).failure) return true;
+  function isDue(source: Source, store: Store, trigger: Trigger): Promise<boolean> {
     const check = { store, now: now(), background: trigger === "background" };
     return source.isDue(check).catch(() => true);
   }
@@ -110,15 +117,19 @@ export function createRefresher(options: RefresherOptions): Refresher {
     // A pull is for one topic. The others come along only as they would at any other time.
     const trigger = asked === "pull" && !forced ? "routine" : asked;
     const store = database.open();
-    const wanted = forced || !!liveRun(source) || (await isDue(source, store, trigger));
+    const wanted =
+      forced ||
+      liveRun(source) ||
+      statusOf(source).failure ||
+      (await isDue(source, store, trigger));
     const running = liveRun(source);
     if (running) {
-      joinRun(running, trigger, forced);
+      joinRun(running, trigger, forced, now());
       return running.done;
     }
     if (!wanted || store.signal.aborted)
       return report(source, store, { tried: true, cleared: false });
-    const run: Run = { store, trigger };
+    const run: Run = { store, trigger, startedAt: now() };
     runs.set(source, run);
     run.done = perform(source, run);
     return run.done;

@@ -154,3 +154,27 @@ test("a network event, which phones also send at launch, repeats only the refres
   expect([count("community"), count("school")]).toEqual([1, 2]);
   expect(refresher.status.get().filter(({ failure }) => failure)).toEqual([]);
 });
+
+test.each(["fails", "succeeds"])(
+  "a refresh that was left hours ago, and %s on the resident's return, is followed by another",
+  async (outcome) => {
+    const site = createProviders(3);
+    const phone = launch(memoryStore(), site.fetch);
+    const asleep = new Promise<() => void>((onAsleep) => {
+      site.intercept = (url, usual) => {
+        if (url.searchParams.get("per_page") !== "10") return undefined;
+        site.intercept = undefined;
+        const reply = outcome === "fails" ? new Response("", { status: 504 }) : usual();
+        return new Promise((resolve) => onAsleep(() => resolve(reply)));
+      };
+    });
+    void phone.refresher.refresh();
+    const wake = await asleep;
+    phone.now += 180 * MINUTE_MS;
+    const returning = phone.refresher.refresh();
+    wake();
+    await returning;
+    const [news] = phone.refresher.status.get();
+    expect([news.failure, news.successCount]).toEqual([undefined, outcome === "fails" ? 1 : 2]);
+  },
+);

@@ -1,5 +1,6 @@
 // The one path from the city's sources to the widgets and the system's notifications.
 import PQueue from "p-queue";
+import { AppState } from "react-native";
 
 import type { PlannedNotification } from "@/src/data/notifications/plannedNotification";
 import { withTimeout } from "@/src/data/time/withTimeout";
@@ -59,6 +60,35 @@ export function republishWidgets(kinds?: WidgetKind[]): Promise<void> {
   return enqueue(store, () => publisher.republish(store, kinds));
 }
 
+async function publishSaved(store: Store, isBackground: boolean): Promise<void> {
+  const thumbnails = await publisher.prepareThumbnails(store).catch(() => new Map());
+  let saved: Promise<Saved> | undefined;
+  const read = (): Promise<Saved> => (saved ??= readSaved(store, city));
+  await Promise.all([
+    enqueue(store, async () => publisher.update(store, await read(), thumbnails, isBackground)),
+    enqueue(store, async () => replan(store, await read())),
+  ]);
+}
+
+/**
+ * Off screen a hung source cannot be waited out: Android stops its time limit, and iOS the app.
+ * So what has arrived is published on leaving, and as each source answers. Returns how to stop.
+ */
+function publishWhileAway(store: Store): () => void {
+  function publishIfAway(): void {
+    if (AppState.currentState !== "background") return;
+    // A picture can hang too, and notifications need none.
+    void reschedule();
+    void publishSaved(store, false);
+  }
+  const states = AppState.addEventListener("change", publishIfAway);
+  const unsubscribe = refresher.status.subscribe(publishIfAway);
+  return () => {
+    states.remove();
+    unsubscribe();
+  };
+}
+
 /**
  * Refreshes the `forced` topics and whatever is due, then brings widgets and notifications up to
  * date. After `patienceMs` it goes on with the sources that have answered.
@@ -68,15 +98,10 @@ export async function refreshAll(
   { trigger, patienceMs }: { trigger?: Trigger; patienceMs?: number } = {},
 ): Promise<void> {
   const store = database.open();
+  const isBackground = trigger === "background";
   const refreshing = refresher.refresh(forced, trigger);
+  const stopPublishing = isBackground ? undefined : publishWhileAway(store);
   await (patienceMs ? withTimeout(patienceMs, refreshing) : refreshing);
-  const thumbnails = await publisher.prepareThumbnails(store).catch(() => new Map());
-  let saved: Promise<Saved> | undefined;
-  const read = (): Promise<Saved> => (saved ??= readSaved(store, city));
-  await Promise.all([
-    enqueue(store, async () =>
-      publisher.update(store, await read(), thumbnails, trigger === "background"),
-    ),
-    enqueue(store, async () => replan(store, await read())),
-  ]);
+  await publishSaved(store, isBackground);
+  stopPublishing?.();
 }
