@@ -44,7 +44,7 @@ export const GUTTER = 16;
 export const GAP = 12;
 export const TOUCH_TARGET = 48;
 /** Past this text size, words take the whole width and whatever was beside them moves under. */
-export const LARGE_TEXT_SCALE = 1.4;
+export const LARGE_TEXT_SCALE = 1.3;
 /** A long word in a headline must fit a small phone, and its excerpt must not outgrow it. */
 export const HEADLINE_MAX_SCALE = 1.7;
 /** Lines stay readable on a tablet or in a browser window. */

@@ -1,7 +1,7 @@
 import { database } from "@/src/services/app/environment";
 import { observable } from "@/src/services/app/observable";
 
-import { useObserved } from "./useStored";
+import { useObserved } from "./useObserved";
 
 const clearCount = observable(0);
 

@@ -22,8 +22,9 @@ import { permissionRefused, setReminder } from "@/src/services/notifications/not
 import { calendarSlot } from "@/src/storage/calendars";
 import { remindersSlot } from "@/src/storage/personal";
 
+import { useObserved } from "./useObserved";
 import { type Refresh, useRefresh } from "./useRefresh";
-import { useAllStored, useObserved, useStored } from "./useStored";
+import { useAllStored, useStored } from "./useStored";
 import { useTime } from "./useTime";
 
 const CALENDARS = city.calendars.map(calendarSlot);

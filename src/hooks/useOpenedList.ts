@@ -1,7 +1,7 @@
 import type { Story } from "@/src/data/news/story";
 import { observable } from "@/src/services/app/observable";
 
-import { useObserved } from "./useStored";
+import { useObserved } from "./useObserved";
 
 /** The last card that was tapped, and its list. It is kept out of the link, which must stand alone. */
 export const openedFrom = observable<{ id: string; list: Story[] } | undefined>(undefined);

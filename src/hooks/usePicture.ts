@@ -1,7 +1,7 @@
 import { observable } from "@/src/services/app/observable";
 
 import { onNewsRefreshed } from "./useNewsRefreshed";
-import { useObserved } from "./useStored";
+import { useObserved } from "./useObserved";
 
 /** Shared by all cards, since a list recycles them and would ask again at every scroll. */
 const failedAddresses = observable<string[]>([]);

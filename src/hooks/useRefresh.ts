@@ -6,7 +6,7 @@ import type { SourceStatus } from "@/src/services/refresh/refresher";
 import type { Topic } from "@/src/services/refresh/sources";
 import { refreshAll } from "@/src/services/refresh/sync";
 
-import { useObserved } from "./useStored";
+import { useObserved } from "./useObserved";
 
 export type Refresh = {
   /** A source has yet to answer, or is being asked again. */

@@ -5,8 +5,7 @@ import { Keyboard, StyleSheet, View, type ViewProps } from "react-native";
 
 import { GAP, GUTTER } from "@/constants/theme";
 import type { Refresh } from "@/src/hooks/useRefresh";
-
-import { useScrollAnchor } from "./useScrollAnchor";
+import { useScrollAnchor } from "@/src/hooks/useScrollAnchor";
 
 type Props<T> = Pick<FlashListProps<T>, "data" | "renderItem" | "getItemType"> & {
   keyExtractor: (item: T) => string;

@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { GUTTER, LARGE_TEXT_SCALE, TOUCH_TARGET } from "@/constants/theme";
-import { useFontScale } from "@/src/hooks/useFontScale";
+import { GUTTER, TOUCH_TARGET } from "@/constants/theme";
+import { useHasLargeText } from "@/src/hooks/useHasLargeText";
 
 import AppText from "./AppText";
 
@@ -21,7 +21,7 @@ export type HeaderProps = {
 const ScreenHeader = ({ title, subtitle, leading, actions }: HeaderProps): ReactElement => {
   const { top } = useSafeAreaInsets();
   const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
-  const isLargeText = useFontScale() > LARGE_TEXT_SCALE;
+  const isLargeText = useHasLargeText();
   const subtitleText = subtitle && (
     <AppText kind="caption" tone="soft" maxScale={1.3} style={styles.subtitle}>
       {subtitle}

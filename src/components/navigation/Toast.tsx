@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { GAP, GUTTER } from "@/constants/theme";
 import Notice from "@/src/components/common/Notice";
 import { useColors } from "@/src/hooks/useColors";
-import { useObserved } from "@/src/hooks/useStored";
+import { useObserved } from "@/src/hooks/useObserved";
 import { toast } from "@/src/services/app/toast";
 
 const Toast = (): ReactElement | null => {

@@ -6,9 +6,9 @@ import { brand, RADIUS } from "@/constants/theme";
 import AppText from "@/src/components/common/AppText";
 import Icon from "@/src/components/common/Icon";
 import Touch from "@/src/components/common/Touch";
-import { useListenCard } from "@/src/components/player/useListenCard";
 import type { ListName } from "@/src/data/listening/playbackPosition";
 import type { Story } from "@/src/data/news/story";
+import { useListenCard } from "@/src/hooks/useListenCard";
 
 type Props = { stories: Story[]; list: ListName };
 

@@ -3,7 +3,7 @@ import { Image } from "expo-image";
 import type { ReactElement } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 
-import { GAP, GUTTER, HEADLINE_MAX_SCALE, LARGE_TEXT_SCALE, RADIUS } from "@/constants/theme";
+import { GAP, GUTTER, HEADLINE_MAX_SCALE, RADIUS } from "@/constants/theme";
 import AppText from "@/src/components/common/AppText";
 import Touch from "@/src/components/common/Touch";
 import type { Story } from "@/src/data/news/story";
@@ -11,7 +11,7 @@ import { storyStatus } from "@/src/data/news/storyMarks";
 import { joinParts } from "@/src/data/text/text";
 import { formatAge } from "@/src/data/time/format";
 import { useColors } from "@/src/hooks/useColors";
-import { useFontScale } from "@/src/hooks/useFontScale";
+import { useHasLargeText } from "@/src/hooks/useHasLargeText";
 import { openedFrom } from "@/src/hooks/useOpenedList";
 import { usePicture } from "@/src/hooks/usePicture";
 import { useStoryMarks } from "@/src/hooks/useStoryMarks";
@@ -29,7 +29,7 @@ const StoryCard = ({ story, list, lead, rank }: Props): ReactElement => {
   const colors = useColors();
   const marks = useStoryMarks();
   const { now, clock } = useTime();
-  const isLargeText = useFontScale() > LARGE_TEXT_SCALE;
+  const isLargeText = useHasLargeText();
   const { id, title, excerpt, imageUrl, thumbnailUrl } = story;
   const picture = usePicture(lead ? [imageUrl] : [thumbnailUrl, imageUrl]);
 

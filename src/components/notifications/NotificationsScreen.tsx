@@ -12,7 +12,8 @@ import { NOTIFICATION_TYPES, type NotificationType } from "@/src/data/settings/s
 import { joinParts } from "@/src/data/text/text";
 import { HOUR_MS } from "@/src/data/time/days";
 import { formatMoment, formatTime } from "@/src/data/time/format";
-import { useObserved, useSettings } from "@/src/hooks/useStored";
+import { useObserved } from "@/src/hooks/useObserved";
+import { useSettings } from "@/src/hooks/useSettings";
 import { useTime } from "@/src/hooks/useTime";
 import { setNotification } from "@/src/services/notifications/notificationSettings";
 import { scheduler } from "@/src/services/notifications/scheduler";

@@ -3,7 +3,7 @@ import { AppState } from "react-native";
 
 import { onTimeText } from "@/constants/strings/more";
 import Banner from "@/src/components/common/Banner";
-import { useObserved } from "@/src/hooks/useStored";
+import { useObserved } from "@/src/hooks/useObserved";
 import { permissionRefused } from "@/src/services/notifications/notificationSettings";
 import { scheduler } from "@/src/services/notifications/scheduler";
 import { plannedNotifications } from "@/src/services/refresh/sync";

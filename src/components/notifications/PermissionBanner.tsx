@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { notificationText } from "@/constants/strings/notifications";
 import Banner from "@/src/components/common/Banner";
-import { useObserved } from "@/src/hooks/useStored";
+import { useObserved } from "@/src/hooks/useObserved";
 import { permissionRefused } from "@/src/services/notifications/notificationSettings";
 import { scheduler } from "@/src/services/notifications/scheduler";
 

@@ -5,10 +5,9 @@ import { listenText } from "@/constants/strings/listening";
 import { brand } from "@/constants/theme";
 import Icon from "@/src/components/common/Icon";
 import Touch from "@/src/components/common/Touch";
+import { usePlayback } from "@/src/hooks/usePlayback";
 import { commands, listen } from "@/src/services/listening/listening";
 import { hasPosition, isPausable } from "@/src/services/listening/playback";
-
-import { usePlayback } from "./usePlayback";
 
 type ControlProps = Omit<ComponentProps<typeof Icon>, "color"> & {
   label: string;

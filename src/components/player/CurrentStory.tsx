@@ -8,11 +8,10 @@ import AppText from "@/src/components/common/AppText";
 import Touch from "@/src/components/common/Touch";
 import type { QueuedStory } from "@/src/data/listening/playbackPosition";
 import { formatAge } from "@/src/data/time/format";
+import { useHasLargeText } from "@/src/hooks/useHasLargeText";
+import { usePlayback } from "@/src/hooks/usePlayback";
 import { useTime } from "@/src/hooks/useTime";
 import { positionLabel, spokenPositionLabel } from "@/src/services/listening/playback";
-
-import { useHasLargeText } from "./useHasLargeText";
-import { usePlayback } from "./usePlayback";
 
 const Dateline = ({ story: { id, publishedAt } }: { story: QueuedStory }): ReactElement => {
   const navigation = useNavigation();

@@ -9,11 +9,10 @@ import Heading from "@/src/components/common/Heading";
 import { OptionList } from "@/src/components/common/Picker";
 import Screen from "@/src/components/common/Screen";
 import { PLAYLIST_LENGTHS } from "@/src/data/settings/settings";
-import { useSettings } from "@/src/hooks/useStored";
+import { useSettings } from "@/src/hooks/useSettings";
+import { useVoiceChoices } from "@/src/hooks/useVoiceChoices";
 import { previewVoice } from "@/src/services/listening/listening";
 import { changeSettings } from "@/src/services/settings/settings";
-
-import { useVoiceChoices } from "./useVoiceChoices";
 
 const ListeningScreen = (): ReactElement => {
   const { accent, speed, someMissing } = useVoiceChoices();

@@ -7,11 +7,11 @@ import { listenText } from "@/constants/strings/listening";
 import { brand, GUTTER } from "@/constants/theme";
 import AppText from "@/src/components/common/AppText";
 import Touch from "@/src/components/common/Touch";
+import { usePlayback } from "@/src/hooks/usePlayback";
 import { positionLabel, spokenPositionLabel } from "@/src/services/listening/playback";
 
 import Controls from "./Controls";
 import ProblemBanner from "./ProblemBanner";
-import { usePlayback } from "./usePlayback";
 
 const MiniBar = ({ inset = 0 }: { inset?: number }): ReactElement => {
   const navigation = useNavigation();

@@ -10,15 +10,15 @@ import { brand, COLUMN_WIDTH, GAP } from "@/constants/theme";
 import IconButton from "@/src/components/common/IconButton";
 import Picker from "@/src/components/common/Picker";
 import Toast from "@/src/components/navigation/Toast";
+import { useHasLargeText } from "@/src/hooks/useHasLargeText";
+import { usePlayback } from "@/src/hooks/usePlayback";
+import { useVoiceChoices } from "@/src/hooks/useVoiceChoices";
 import { playlist } from "@/src/services/listening/listening";
 
 import Controls from "./Controls";
 import CurrentStory from "./CurrentStory";
 import ProblemBanner from "./ProblemBanner";
 import QueueProgress from "./QueueProgress";
-import { useHasLargeText } from "./useHasLargeText";
-import { usePlayback } from "./usePlayback";
-import { useVoiceChoices } from "./useVoiceChoices";
 
 const TALL_SCREEN_HEIGHT = 700;
 

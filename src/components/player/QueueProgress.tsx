@@ -5,10 +5,9 @@ import { listenText } from "@/constants/strings/listening";
 import { brand, GAP } from "@/constants/theme";
 import AppText from "@/src/components/common/AppText";
 import { minutesLeft } from "@/src/data/listening/minutesLeft";
-import { useSettings } from "@/src/hooks/useStored";
+import { usePlayback } from "@/src/hooks/usePlayback";
+import { useSettings } from "@/src/hooks/useSettings";
 import { hasPosition } from "@/src/services/listening/playback";
-
-import { usePlayback } from "./usePlayback";
 
 /** The story's progress, what is next, and the time left in the list. Its height never changes. */
 const QueueProgress = (): ReactElement => {

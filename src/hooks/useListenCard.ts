@@ -4,13 +4,13 @@ import { minutesLeft } from "@/src/data/listening/minutesLeft";
 import type { ListName, PlaybackPosition } from "@/src/data/listening/playbackPosition";
 import type { Story } from "@/src/data/news/story";
 import { joinParts } from "@/src/data/text/text";
-import { useSettings } from "@/src/hooks/useStored";
-import { useStoryMarks } from "@/src/hooks/useStoryMarks";
-import { useTime } from "@/src/hooks/useTime";
 import { commands, listen } from "@/src/services/listening/listening";
 import { isPausable } from "@/src/services/listening/playback";
 
 import { usePlayback } from "./usePlayback";
+import { useSettings } from "./useSettings";
+import { useStoryMarks } from "./useStoryMarks";
+import { useTime } from "./useTime";
 
 type ListenCardState = { details: string; pauses: boolean; onPress: () => void };
 

@@ -3,9 +3,11 @@ import { useEffect } from "react";
 import { listenText } from "@/constants/strings/listening";
 import type { ChoiceProps } from "@/src/components/common/Choices";
 import { type Accent, ACCENTS, type Speed, SPEEDS } from "@/src/data/settings/settings";
-import { useObserved, useSettings } from "@/src/hooks/useStored";
 import { changeVoice } from "@/src/services/listening/listening";
 import { installedAccents, loadVoices } from "@/src/services/listening/voice";
+
+import { useObserved } from "./useObserved";
+import { useSettings } from "./useSettings";
 
 type VoiceChoices = {
   accent: ChoiceProps<Accent>;
