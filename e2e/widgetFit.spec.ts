@@ -143,6 +143,29 @@ function faultsOf(drawn: Drawn[]): string[] {
   });
 }
 
+/** Runs in the browser. The least contrast of each text with either end of the ground behind it. */
+function contrastsOf(): number[] {
+  const colorsIn = (css: string) => css.match(/rgb\([^)]*\)/g) ?? [];
+  function luminance(color: string): number {
+    const [red, green, blue] = color
+      .match(/\d+/g)!
+      .map((value) => Number(value) / 255)
+      .map((part) => (part <= 0.04045 ? part / 12.92 : ((part + 0.055) / 1.055) ** 2.4));
+    return 0.2126 * red + 0.7152 * green + 0.0722 * blue + 0.05;
+  }
+  function groundsOf(element: Element): string[] {
+    const { backgroundImage, backgroundColor } = getComputedStyle(element);
+    const own = colorsIn(backgroundImage + backgroundColor);
+    return own.length > 0 ? own : groundsOf(element.parentElement!);
+  }
+  return [...document.querySelectorAll(".text")].flatMap((text) => {
+    const ink = luminance(getComputedStyle(text).color);
+    return groundsOf(text)
+      .map(luminance)
+      .map((ground) => Math.max(ink / ground, ground / ink));
+  });
+}
+
 /** In these states a face may have nothing more to show. */
 const SPARSE = /^(No cache|No calendar|Nothing listed|Empty|Expired)$/;
 
@@ -175,6 +198,20 @@ for (const [platform, boxesAt] of Object.entries(BOXES)) {
     });
   }
 }
+
+test("all text has a contrast of 4.5, on every sky and in both themes", async ({ page }) => {
+  const boxes = [...Object.values(USUAL_BOXES), androidBox(150, 220, 1), androidBox(320, 220, 1)];
+  const faces = boxes.flatMap((box) =>
+    states.flatMap(({ face }) => [
+      drawFace(face(box), box, "light"),
+      drawFace(face(box), box, "dark"),
+    ]),
+  );
+  await page.setContent(pageOf(faces.join(""), false));
+  const contrasts = await page.evaluate(contrastsOf);
+  expect(contrasts.length).toBeGreaterThan(faces.length);
+  expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(4.5);
+});
 
 test("every tinted news widget fits and fills its box", async ({ page }) => {
   const boxes = [1, 2].flatMap(BOXES.iOS).map((box) => ({ ...box, isTinted: true }));
