@@ -11,6 +11,7 @@ const all: Restaurant[] = ["Joe’s Café", "Lotus"].map((name) => ({
 test("filters combine, and a favourite that left the list is ignored", () => {
   expect(filterRestaurants(all, { query: "joes cafe", cuisine: "Diner" })).toEqual([all[0]]);
   expect(filterRestaurants(all, { query: "", ids: new Set(["Lotus", "gone"]) })).toEqual([all[1]]);
+  expect(filterRestaurants(all, { query: "", village: "Millbrook", cuisine: "Thai" })).toEqual([]);
   expect(filterRestaurants(all, { query: "lotus", village: "North End" })).toEqual([]);
 });
 
