@@ -31,7 +31,7 @@ export function createSpeaker({ voice, session, readVoice, onStopped }: SpeakerO
   let choice: VoiceChoice;
 
   /** Begins a turn. Gives a wrapper for callbacks that must do nothing once the turn is over. */
-  function begifCurrent() {
+  function beginTurn() {
     const mine = ++turn;
     clearTimeout(timer);
     return <Args extends unknown[]>(callback: (...args: Args) => void) =>
@@ -42,7 +42,7 @@ export function createSpeaker({ voice, session, readVoice, onStopped }: SpeakerO
 
   return {
     start(then) {
-      const ifCurrent = begifCurrent();
+      const ifCurrent = beginTurn();
       voice.prepare();
       void Promise.all([readVoice(), withTimeout(SESSION_WAIT_MS, session.play())]).then(
         ifCurrent(([chosen]) => {
@@ -53,7 +53,7 @@ export function createSpeaker({ voice, session, readVoice, onStopped }: SpeakerO
     },
 
     say(text, { onStart, onDone, onError }) {
-      const ifCurrent = begifCurrent();
+      const ifCurrent = beginTurn();
       voice.speak({
         ...choice,
         text,
@@ -65,17 +65,17 @@ export function createSpeaker({ voice, session, readVoice, onStopped }: SpeakerO
     },
 
     wait(milliseconds, then) {
-      begifCurrent();
+      beginTurn();
       timer = setTimeout(then, milliseconds);
     },
 
     after(work, then, onError) {
-      const ifCurrent = begifCurrent();
+      const ifCurrent = beginTurn();
       work.then(ifCurrent(then), ifCurrent(onError));
     },
 
     stop() {
-      begifCurrent();
+      beginTurn();
       voice.stop();
     },
   };
