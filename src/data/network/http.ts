@@ -7,7 +7,7 @@ import { parseFeedDate } from "../time/feedDates";
 import { withTimeout } from "../time/withTimeout";
 import { yieldToUI } from "../time/yieldToUI";
 
-export const MAX_MEGABYTES = 10;
+const MAX_MEGABYTES = 10;
 const MAX_BYTES = MAX_MEGABYTES * 1024 * 1024;
 const PIECE_BYTES = 256 * 1024;
 

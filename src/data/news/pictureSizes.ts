@@ -1,8 +1,8 @@
 import type { Entry } from "./entry";
 
 /** A card's square and a phone's width, at two pixels to the point. */
-export const THUMBNAIL_PIXELS = 168;
-export const LEAD_PIXELS = 720;
+const THUMBNAIL_PIXELS = 168;
+const LEAD_PIXELS = 720;
 /** A picture whose height is not given is taken for 16:9, the flattest that is usual. */
 const FLATTEST_RATIO = 16 / 9;
 

@@ -9,7 +9,7 @@ import { announceable, type NotificationInputs, reminderBody, WRITERS } from "./
 import { type PlannedNotification, SCHEDULE, type TimedType } from "./plannedNotification";
 
 /** iOS keeps 64 and drops the rest. */
-export const MAX_PENDING = 60;
+const MAX_PENDING = 60;
 const DAYS_PLANNED = MAX_PENDING + 1;
 
 function noticesOf(

@@ -127,6 +127,7 @@ test.each(["before", "after"])(
     globalThis.fetch = (url) => (String(url).includes(".ics") ? stalledFetch() : newsroom(url));
     const listen = jest.mocked(AppState.addEventListener);
     listen.mockClear();
+    AppState.currentState = "active";
     const refreshing = refreshAll();
     if (order === "before") await wait(1000);
     AppState.currentState = "background";
@@ -134,10 +135,22 @@ test.each(["before", "after"])(
     await wait(1000);
     const briefings = [...system.pending.values()].map(({ content }) => content.body).join();
     expect([onWidgets(), briefings]).toEqual(Array(2).fill(expect.stringContaining("Headline 1")));
-    AppState.currentState = "active";
     await finished(refreshing);
   },
 );
+
+test("a story that a slow host gives after the wake has ended is still published and announced", async () => {
+  await finished(setNotification("breaking", true));
+  serve([old]);
+  await finished(refreshInBackground());
+  await wait(30 * MINUTE_MS);
+  serve([post(2, Date.now()), old], 9000);
+  await finished(refreshInBackground());
+  expect(system.shown).toEqual([]);
+  await finished(new Promise((resolve) => setTimeout(resolve, MINUTE_MS)));
+  expect(system.shown.map(({ content }) => content.body)).toEqual(["Headline 2"]);
+  expect(onWidgets()).toContain("Headline 2");
+});
 
 test("Breaking News announces a new story once, and no backlog", async () => {
   const backlog = post(2, NOW - MINUTE_MS);

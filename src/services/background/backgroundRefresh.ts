@@ -1,8 +1,11 @@
+import { AppState } from "react-native";
+
+import { withTimeout } from "@/src/data/time/withTimeout";
 import { newsSlot } from "@/src/storage/news";
 
-import { city, database } from "../app/environment";
+import { city, database, refresher } from "../app/environment";
 import { sendNewest } from "../notifications/breaking";
-import { enqueue, refreshAll } from "../refresh/sync";
+import { enqueue, publishSaved } from "../refresh/sync";
 
 export const TASK_NAME = "refresh-city";
 export const TASK_INTERVAL_MINUTES = 30;
@@ -16,9 +19,19 @@ async function run(): Promise<void> {
   const store = database.open();
   const slot = newsSlot(city);
   const before = await store.read(slot);
-  await refreshAll([], { trigger: "background", patienceMs: PATIENCE_MS });
-  const after = await store.read(slot);
-  await enqueue(store, () => sendNewest(store, before.stories, after.stories));
+  async function publish(): Promise<void> {
+    await publishSaved(store, true);
+    await enqueue(store, async () =>
+      sendNewest(store, before.stories, (await store.read(slot)).stories),
+    );
+  }
+
+  const refreshing = refresher.refresh([], "background").then(() => true);
+  const hasEnded = await withTimeout(PATIENCE_MS, refreshing);
+  await publish();
+  if (hasEnded) return;
+  // The process may outlive the wake. A resident who has opened the app by then needs no telling.
+  void refreshing.then(() => (AppState.currentState === "active" ? undefined : publish()));
 }
 
 /** Shared by both entry points: Android ends a cold-started runtime soon after either returns. */

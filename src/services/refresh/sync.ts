@@ -3,7 +3,6 @@ import PQueue from "p-queue";
 import { AppState } from "react-native";
 
 import type { PlannedNotification } from "@/src/data/notifications/plannedNotification";
-import { withTimeout } from "@/src/data/time/withTimeout";
 import type { Store } from "@/src/storage/database";
 import { readSaved, type Saved } from "@/src/storage/saved";
 import { widgetContextOf } from "@/src/widgets/context";
@@ -60,7 +59,8 @@ export function republishWidgets(kinds?: WidgetKind[]): Promise<void> {
   return enqueue(store, () => publisher.republish(store, kinds));
 }
 
-async function publishSaved(store: Store, isBackground: boolean): Promise<void> {
+/** Brings widgets and notifications up to date with what is saved. Never rejects. */
+export async function publishSaved(store: Store, isBackground: boolean): Promise<void> {
   const thumbnails = await publisher.prepareThumbnails(store).catch(() => new Map());
   let saved: Promise<Saved> | undefined;
   const read = (): Promise<Saved> => (saved ??= readSaved(store, city));
@@ -89,19 +89,14 @@ function publishWhileAway(store: Store): () => void {
   };
 }
 
-/**
- * Refreshes the `forced` topics and whatever is due, then brings widgets and notifications up to
- * date. After `patienceMs` it goes on with the sources that have answered.
- */
+/** Refreshes the `forced` topics and whatever is due, then publishes. */
 export async function refreshAll(
   forced?: Topic[],
-  { trigger, patienceMs }: { trigger?: Trigger; patienceMs?: number } = {},
+  { trigger }: { trigger?: Trigger } = {},
 ): Promise<void> {
   const store = database.open();
-  const isBackground = trigger === "background";
-  const refreshing = refresher.refresh(forced, trigger);
-  const stopPublishing = isBackground ? undefined : publishWhileAway(store);
-  await (patienceMs ? withTimeout(patienceMs, refreshing) : refreshing);
-  await publishSaved(store, isBackground);
-  stopPublishing?.();
+  const stopPublishing = publishWhileAway(store);
+  await refresher.refresh(forced, trigger);
+  await publishSaved(store, trigger === "background");
+  stopPublishing();
 }
