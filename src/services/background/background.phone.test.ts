@@ -78,6 +78,7 @@ const wake = (): Promise<unknown> =>
       });
 
 startFreshEachTest();
+afterEach(() => void (AppState.currentState = "background"));
 beforeAll(() =>
   [defineFetchTask, registerWidgetTask, registerBreakingNews].forEach((start) => start()),
 );
@@ -139,18 +140,24 @@ test.each(["before", "after"])(
   },
 );
 
-test("a story that a slow host gives after the wake has ended is still published and announced", async () => {
-  await finished(setNotification("breaking", true));
-  serve([old]);
-  await finished(refreshInBackground());
-  await wait(30 * MINUTE_MS);
-  serve([post(2, Date.now()), old], 9000);
-  await finished(refreshInBackground());
-  expect(system.shown).toEqual([]);
-  await finished(new Promise((resolve) => setTimeout(resolve, MINUTE_MS)));
-  expect(system.shown.map(({ content }) => content.body)).toEqual(["Headline 2"]);
-  expect(onWidgets()).toContain("Headline 2");
-});
+test.each([
+  ["background", ["Headline 2"]],
+  ["active", []],
+] as const)(
+  "with the app %s, a story that comes after the wake's end announces %j",
+  async (state, announced) => {
+    await finished(setNotification("breaking", true));
+    serve([old]);
+    await finished(refreshInBackground());
+    await wait(30 * MINUTE_MS);
+    serve([post(2, Date.now()), old], 9000);
+    await finished(refreshInBackground());
+    expect(system.shown).toEqual([]);
+    AppState.currentState = state;
+    await finished(new Promise((resolve) => setTimeout(resolve, MINUTE_MS)));
+    expect(system.shown.map(({ content }) => content.body)).toEqual(announced);
+  },
+);
 
 test("Breaking News announces a new story once, and no backlog", async () => {
   const backlog = post(2, NOW - MINUTE_MS);

@@ -5,6 +5,7 @@ import {
   type Body,
   excerptAsArticle,
   latestOf,
+  newestFirst,
   RANKING_LIMIT,
   type Story,
   STORY_LIMIT,
@@ -35,7 +36,7 @@ export type NewsCacheWriter = {
   state: NewsroomState;
   /** Whether that refresh left nothing to do, so that an unchanged source need not be read. */
   wasUpToDate: boolean;
-  /** Newest first, and trimmed. */
+  /** Newest first, with any that this refresh has pushed past the limit: they may yet be kept. */
   stories(): Story[];
   /** Whether the story's body is on disk, and was cleaned by the present rules. */
   holds(story: Story): boolean;
@@ -150,7 +151,7 @@ export async function openNewsCacheWriter(job: Job): Promise<NewsCacheWriter> {
   return {
     state,
     wasUpToDate: !!state.complete && stories.size > 0 && listed().every(holds),
-    stories: listed,
+    stories: () => newestFirst([...stories.values()]),
     holds,
     readBody: (id) => store.read(bodySlot(city, id)),
     isUnshowable: (id, revision) => unshowable.has(unshowableKey(id, revision)),

@@ -341,6 +341,15 @@ describe("in the background", () => {
     expect(await phone.ids()).not.toContain("2");
   });
 
+  test("a refresh on screen that finds nothing leaves the next wake idle", async () => {
+    const { site, phone } = await loaded(30);
+    await halfHourLater(phone);
+    await phone.refresh();
+    site.requests = [];
+    await halfHourLater(phone);
+    expect(site.requests).toHaveLength(1);
+  });
+
   test("a story that was fetched on screen and then withdrawn goes, though the site is as it was", async () => {
     const { site, phone } = await loaded(30);
     await halfHourLater(phone);
@@ -600,6 +609,18 @@ describe("the site's feed", () => {
     withdraw(site, 6);
     await phone.refresh();
     expect([await phone.ids(), wholePostsAsked(site)]).toEqual([[ids[1], "3", "2", "1"], []]);
+  });
+
+  test("and the API double no story that is pushed out of the 200 and let in again", async () => {
+    const { site, phone } = setUp(200);
+    site.intercept = (url) => url.pathname.includes("wp-json") && status(403);
+    await phone.refresh();
+    const kept = (await phone.ids()).slice(2);
+    site.intercept = undefined;
+    for (const id of [199, 200]) withdraw(site, id);
+    for (const id of [201, 202]) publish(site, id);
+    await phone.refresh();
+    expect(await phone.ids()).toEqual(["202", "201", ...kept]);
   });
 
   test("keeps a story that it gave when the API returns with a stale listing", async () => {

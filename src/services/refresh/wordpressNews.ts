@@ -1,6 +1,7 @@
 import { problemText } from "@/constants/strings/problems";
 import { FormatError, SourceError } from "@/src/data/network/http";
 import { type Newspack, NO_NEWSPACK } from "@/src/data/news/newspack";
+import { trimStories } from "@/src/data/news/story";
 import { postIdOf } from "@/src/data/news/storyIdentity";
 import { type Heads, isApiClosed, type WordPress, wordPress } from "@/src/data/news/wordpress";
 import type { Head } from "@/src/data/news/wordpressPost";
@@ -69,7 +70,9 @@ async function fetchRest(
     await posts.update(heads);
     if (listing.error) throw listing.error;
     applyRanking();
-    const unlisted = cache.stories().filter((story) => !listed.has(postIdOf(story) ?? ""));
+    const unlisted = trimStories(cache.stories()).filter(
+      (story) => !listed.has(postIdOf(story) ?? ""),
+    );
     const { heads: stillPublished, withdrawn } = await findWithdrawn(site, unlisted);
     for (const { id } of withdrawn) cache.remove(id);
     await posts.update(stillPublished);
