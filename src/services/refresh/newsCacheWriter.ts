@@ -198,7 +198,7 @@ export async function openNewsCacheWriter(job: Job): Promise<NewsCacheWriter> {
       await writeIndex();
       await writeState({
         ...changes,
-        loaded: state.loaded || changes.complete,
+        loaded: state.loaded || (changes.complete && !changes.failedIds?.length),
         unshowable: [...unshowable].slice(-UNSHOWABLE_LIMIT),
       });
       await removeUnlistedBodies();

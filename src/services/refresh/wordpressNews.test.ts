@@ -262,6 +262,15 @@ describe("a story's arrival", () => {
     expect([(await phone.ids()).length, await arrivals(phone)]).toEqual([41, ["41"]]);
   });
 
+  test("is not recorded for a post that failed during the first load", async () => {
+    const { site, phone } = await loaded(30, (site) => {
+      site.intercept = (url) => idsAskedFor(url).includes(15) && status(500);
+    });
+    site.intercept = undefined;
+    await phone.refresh();
+    expect([(await phone.ids()).length, await arrivals(phone)]).toEqual([30, []]);
+  });
+
   test("is recorded for a backdated story, not for backfill or an old trending one, and survives a correction", async () => {
     const { site, phone } = await loaded(210, (site) => withdraw(site, 205));
     site.posts.splice(5, 0, { id: 205, text: "Dated yesterday.", revision: 0 });
