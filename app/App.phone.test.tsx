@@ -1,8 +1,9 @@
 import { launch, settle, startAppFreshEachTest, webView } from "@/test/fakes/app";
 import { saveStories } from "@/test/fakes/phone";
 
-import { fireEvent, screen } from "@testing-library/react-native";
-import { Platform, Settings, Share, StyleSheet } from "react-native";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Alert, Platform, Settings, Share, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { story } from "@/test/fakes/records";
@@ -65,6 +66,30 @@ test("iOS's shortcut starts listening from a cold start, and only while it is fr
   Settings.set({ listenRequestedAt: Date.now() });
   await coldStart("news");
   expect(engine.said).toHaveLength(Platform.OS === "ios" ? 1 : 0);
+});
+
+test("Clear all data asks once, clears only when agreed, and forgets a tab's filter", async () => {
+  const alert = jest.spyOn(Alert, "alert");
+  async function press(element) {
+    fireEvent.press(element);
+    await settle();
+  }
+  async function doubleTapAndAnswer(style: string): Promise<string[]> {
+    alert.mockClear();
+    fireEvent.press(screen.getByLabelText("Clear all data"));
+    await press(screen.getByLabelText("Clear all data"));
+    expect(alert).toHaveBeenCalledTimes(1);
+    await act(async () => alert.mock.calls[0][2].find((one) => one.style === style).onPress());
+    await settle();
+    return [...(await AsyncStorage.getAllKeys())];
+  }
+  await coldStart("events?range=tomorrow");
+  await press(screen.getByText("More"));
+  await press(screen.getByLabelText("About"));
+  expect(await doubleTapAndAnswer("cancel")).not.toEqual([]);
+  expect(await doubleTapAndAnswer("destructive")).toEqual([]);
+  expect(screen.getByText("All data was cleared")).toBeTruthy();
+  expect(screen.queryByText("Tomorrow", { includeHiddenElements: true })).toBeNull();
 });
 
 test("an error in one screen shows a way back", async () => {

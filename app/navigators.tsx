@@ -52,12 +52,7 @@ const Root = createNativeStackNavigator({
     ...platformStackOptions,
   }),
   screenLayout: ({ route, children }) => (
-    <ScreenFrame
-      footer={route.name !== "Tabs" && route.name !== "Player"}
-      keepsState={route.name === "Tabs" || route.name === "Listen" || route.name === "About"}
-    >
-      {children}
-    </ScreenFrame>
+    <ScreenFrame footer={route.name !== "Tabs" && route.name !== "Player"}>{children}</ScreenFrame>
   ),
   screens: {
     Tabs: { screen: Tabs, options: OWN_HEADER },

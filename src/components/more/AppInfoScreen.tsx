@@ -3,16 +3,13 @@ import type { ReactElement } from "react";
 
 import { commonText } from "@/constants/strings/common";
 import { moreText } from "@/constants/strings/more";
-import ActionRow from "@/src/components/common/ActionRow";
 import AppText from "@/src/components/common/AppText";
 import Card from "@/src/components/common/Card";
 import Heading from "@/src/components/common/Heading";
 import Screen from "@/src/components/common/Screen";
-import { clearAllData } from "@/src/services/app/clearAllData";
 import { city } from "@/src/services/app/environment";
-import { showToast } from "@/src/services/app/toast";
-import { confirm } from "@/src/services/platform/confirm";
 
+import ClearAllData from "./ClearAllData";
 import Contact from "./Contact";
 import PrivacyPolicyLink from "./PrivacyPolicyLink";
 
@@ -23,19 +20,6 @@ const CREDITS = [
     : []),
   ...moreText.credits,
 ];
-
-async function clearIfConfirmed(): Promise<void> {
-  const question = {
-    title: moreText.confirmClearTitle,
-    message: moreText.confirmClear,
-    action: moreText.clear,
-  };
-  if (!(await confirm(question))) return;
-  await clearAllData().then(
-    () => showToast(moreText.cleared),
-    () => showToast(moreText.notCleared),
-  );
-}
 
 const AppInfoScreen = (): ReactElement => (
   <Screen back title={moreText.about}>
@@ -52,7 +36,7 @@ const AppInfoScreen = (): ReactElement => (
         <AppText key={credit}>{credit}</AppText>
       ))}
     </Card>
-    <ActionRow label={moreText.clear} icon="trash" onPress={clearIfConfirmed} />
+    <ClearAllData />
   </Screen>
 );
 

@@ -4,7 +4,6 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import MiniBar from "@/src/components/player/MiniBar";
-import { useClearCount } from "@/src/hooks/useClearCount";
 import { useColors } from "@/src/hooks/useColors";
 
 import ErrorBoundary from "./ErrorBoundary";
@@ -14,24 +13,18 @@ import Toast from "./Toast";
 type Props = {
   /** No tab bar is under this screen, so it needs its own toast and mini-bar. */
   footer?: boolean;
-  /** Clear all data starts every other screen afresh. */
-  keepsState?: boolean;
   children: ReactNode;
 };
 
 /** Around every screen. */
-const ScreenFrame = ({ footer, keepsState, children }: Props): ReactElement => {
+const ScreenFrame = ({ footer, children }: Props): ReactElement => {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const clearCount = useClearCount();
   const { page } = useColors();
   const { bottom } = useSafeAreaInsets();
   return (
     <View style={[{ flex: 1, backgroundColor: page }, !isFocused && coveredScreenStyle]}>
-      <ErrorBoundary
-        key={keepsState ? undefined : clearCount}
-        onLeave={() => navigation.navigate("Tabs", { screen: "News" }, { pop: true })}
-      >
+      <ErrorBoundary onLeave={() => navigation.navigate("Tabs", { screen: "News" }, { pop: true })}>
         {children}
       </ErrorBoundary>
       {footer && <Toast />}
