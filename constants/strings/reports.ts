@@ -8,7 +8,7 @@ export const reportText = {
   description: "Description",
   descriptionPlaceholder: "What is wrong?",
   location: "Location",
-  locationPlaceholder: "An address or a street corner",
+  locationPlaceholder: "Street or place",
   useLocation: "Use current location",
   locating: "Finding your location…",
   locationDenied: "Location access is off. Type the location instead.",
@@ -30,9 +30,11 @@ export const reportText = {
   clipboard: (report: { category: string; description: string; location: string }): string =>
     `Category: ${report.category}\nLocation: ${report.location}\nDescription: ${report.description}`,
   saved: "Your reports",
+  savedHint: "The city only gets a report that you finish on its site.",
   statuses: { draft: "Draft", handed_off: "Handed off" },
   sendAgain: "Open the city’s site",
   delete: "Delete",
+  confirmDeleteTitle: "Delete this report?",
   deleteReport: (category: string): string => `Delete ${category} report`,
   confirmDelete: "This removes it from this device only.",
 };

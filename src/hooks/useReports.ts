@@ -15,9 +15,26 @@ import { reportFormSlot, reportsSlot } from "@/src/storage/personal";
 
 import { useStored } from "./useStored";
 
-export { deleteReport, sendReport } from "@/src/services/reports/reports";
+export { deleteReport } from "@/src/services/reports/reports";
 
-export const useReports = (): Report[] => useStored(reportsSlot) ?? [];
+export type Reports = {
+  reports: Report[];
+  /** What is left to do for the report last sent. It outlasts the visit to the city's site. */
+  nextStep?: string;
+  send(report: Report): Promise<void>;
+  dismissNextStep(): void;
+};
+
+export function useReports(): Reports {
+  const reports = useStored(reportsSlot) ?? [];
+  const [sent, setSent] = useState<{ id: string; nextStep: string }>();
+  return {
+    reports,
+    nextStep: reports.some(({ id }) => id === sent?.id) ? sent?.nextStep : undefined,
+    send: async (report) => setSent({ id: report.id, nextStep: await sendReport(report) }),
+    dismissNextStep: () => setSent(undefined),
+  };
+}
 
 /** What was last typed; `undefined` until storage has been read. */
 export const useSavedForm = (): ReportForm | undefined => useStored(reportFormSlot);
@@ -32,7 +49,13 @@ export type ReportFormState = {
   submit(): FormErrors;
 };
 
-export function useReportForm(initial: ReportForm): ReportFormState {
+export type ReportFormOptions = {
+  initial: ReportForm;
+  onChange: () => void;
+  onSaved: (report: Report) => void;
+};
+
+export function useReportForm({ initial, onChange, onSaved }: ReportFormOptions): ReportFormState {
   const [form, setForm] = useState(initial);
   const [errors, setErrors] = useState<FormErrors>({});
   const [locating, setLocating] = useState(false);
@@ -57,6 +80,7 @@ export function useReportForm(initial: ReportForm): ReportFormState {
 
   function change(changes: Partial<ReportForm>): void {
     submitted.current = false;
+    onChange();
     if ("location" in changes) dropPositionRequest();
     replace({ ...latest.current, ...changes });
     setErrors(({ description, location }) => ({
@@ -80,7 +104,7 @@ export function useReportForm(initial: ReportForm): ReportFormState {
     const report = await saveReport(latest.current).catch(() => undefined);
     if (!report) submitted.current = false;
     if (submitted.current) replace(EMPTY_FORM);
-    if (report) await sendReport(report);
+    if (report) onSaved(report);
     else showToast(commonText.notSaved);
   }
 

@@ -7,14 +7,14 @@ import AppText from "@/src/components/common/AppText";
 import Choices from "@/src/components/common/Choices";
 import Field from "@/src/components/common/Field";
 import Heading from "@/src/components/common/Heading";
-import { CATEGORIES, handOff, type ReportForm as Form } from "@/src/data/reports/report";
-import { useReportForm } from "@/src/hooks/useReports";
+import { CATEGORIES, handOff } from "@/src/data/reports/report";
+import { type ReportFormOptions, useReportForm } from "@/src/hooks/useReports";
 import { city } from "@/src/services/app/environment";
 
 const OPTIONS = CATEGORIES.map((value) => ({ value, label: reportText.categories[value] }));
 
-const ReportForm = ({ initial }: { initial: Form }): ReactElement => {
-  const { form, errors, locating, change, fillLocation, submit } = useReportForm(initial);
+const ReportForm = (options: ReportFormOptions): ReactElement => {
+  const { form, errors, locating, change, fillLocation, submit } = useReportForm(options);
   const description = useRef<TextInput>(null);
   const location = useRef<TextInput>(null);
   const willCopy = handOff(form, city.serviceRequests).copy !== undefined;

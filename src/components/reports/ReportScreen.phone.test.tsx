@@ -9,7 +9,6 @@ import { Alert } from "react-native";
 import { reportText } from "@/constants/strings/reports";
 import { clearAllData } from "@/src/services/app/clearAllData";
 import { city, database } from "@/src/services/app/environment";
-import { toast } from "@/src/services/app/toast";
 import { reportFormSlot, reportsSlot } from "@/src/storage/personal";
 import { renderScreen } from "@/test/renderScreen";
 
@@ -73,7 +72,7 @@ test.each([0, 250])("two taps on Submit %i ms apart make one record, and no erro
   expect(openURL).toHaveBeenLastCalledWith(city.serviceRequests.url);
   expect(screen.queryByText(reportText.needLocation)).toBeNull();
   expect(typedLocation()).toBe("");
-  expect(toast.get()).toBe(reportText.copied);
+  expect(screen.getByText(reportText.copied)).toBeTruthy();
 });
 
 test("a report stays a draft when the page does not open", async () => {
@@ -81,7 +80,20 @@ test("a report stays a draft when the page does not open", async () => {
   await submitReport();
   await pass();
   expect(await statuses()).toEqual(["draft"]);
-  expect(toast.get()).toBe(reportText.notOpened);
+  expect(screen.getByText(reportText.notOpened)).toBeTruthy();
+  press(reportText.sendAgain);
+  await pass();
+  expect(await statuses()).toEqual(["handed_off"]);
+  expect(screen.queryByText(reportText.notOpened)).toBeNull();
+});
+
+test("what is left to do is still told on return from the city's site, until the next report", async () => {
+  await submitReport();
+  await pass(60_000);
+  expect(screen.getByText(reportText.copied)).toBeTruthy();
+  type("Description", "A");
+  expect(screen.queryByText(reportText.copied)).toBeNull();
+  await pass();
 });
 
 test("a report is deleted only once that is confirmed", async () => {
@@ -94,6 +106,7 @@ test("a report is deleted only once that is confirmed", async () => {
   alert.mock.calls[0][2]?.find(({ text }) => text === "Delete")?.onPress?.();
   await pass();
   expect(await statuses()).toEqual([]);
+  expect(screen.queryByText(reportText.copied)).toBeNull();
 });
 
 test("a position has only the digits that it can vouch for", async () => {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { reportText } from "@/constants/strings/reports";
 import AppText from "@/src/components/common/AppText";
+import Banner from "@/src/components/common/Banner";
 import Card from "@/src/components/common/Card";
 import Heading from "@/src/components/common/Heading";
 import IconButton from "@/src/components/common/IconButton";
@@ -10,21 +11,20 @@ import Screen from "@/src/components/common/Screen";
 import type { Report } from "@/src/data/reports/report";
 import { joinParts } from "@/src/data/text/text";
 import { formatAge } from "@/src/data/time/format";
-import { deleteReport, sendReport, useReports, useSavedForm } from "@/src/hooks/useReports";
+import { deleteReport, useReports, useSavedForm } from "@/src/hooks/useReports";
 import { useTime } from "@/src/hooks/useTime";
 import { confirm } from "@/src/services/platform/confirm";
 
 import ReportForm from "./ReportForm";
 
-const SavedReport = ({ report }: { report: Report }): ReactElement => {
+const SavedReport = ({ report, onSend }: { report: Report; onSend: () => void }): ReactElement => {
   const { now, clock } = useTime();
   const category = reportText.categories[report.category];
   const date = formatAge(Date.parse(report.createdAt), now, clock);
 
   async function askToDelete(): Promise<void> {
-    const title = reportText.deleteReport(category);
     const confirmed = await confirm({
-      title,
+      title: reportText.confirmDeleteTitle,
       message: reportText.confirmDelete,
       action: reportText.delete,
     });
@@ -37,11 +37,7 @@ const SavedReport = ({ report }: { report: Report }): ReactElement => {
         <AppText kind="strong" style={styles.title}>
           {category}
         </AppText>
-        <IconButton
-          name="external"
-          label={reportText.sendAgain}
-          onPress={() => sendReport(report)}
-        />
+        <IconButton name="external" label={reportText.sendAgain} onPress={onSend} />
         <IconButton name="trash" label={reportText.deleteReport(category)} onPress={askToDelete} />
       </View>
       <AppText selectable>{report.description}</AppText>
@@ -54,16 +50,21 @@ const SavedReport = ({ report }: { report: Report }): ReactElement => {
 
 const ReportScreen = (): ReactElement => {
   const form = useSavedForm();
-  const reports = useReports();
+  const { reports, nextStep, send, dismissNextStep } = useReports();
   return (
-    <Screen back title={reportText.title}>
+    <Screen back title={reportText.title} banner={nextStep && <Banner message={nextStep} />}>
       <AppText kind="strong" tone="trending">
         {reportText.emergency}
       </AppText>
-      {form && <ReportForm initial={form} />}
-      {reports.length > 0 && <Heading>{reportText.saved}</Heading>}
+      {form && <ReportForm initial={form} onChange={dismissNextStep} onSaved={send} />}
+      {reports.length > 0 && (
+        <>
+          <Heading>{reportText.saved}</Heading>
+          <AppText tone="soft">{reportText.savedHint}</AppText>
+        </>
+      )}
       {reports.map((report) => (
-        <SavedReport key={report.id} report={report} />
+        <SavedReport key={report.id} report={report} onSend={() => send(report)} />
       ))}
     </Screen>
   );

@@ -7,25 +7,25 @@ import { reportFormSlot, reportsSlot } from "@/src/storage/personal";
 
 import { city, database, now } from "../app/environment";
 import { copyText, tryOpening } from "../links/externalLinks";
-import { reportFailure, showToast } from "../app/toast";
+import { reportFailure } from "../app/toast";
 
 /** Saved as it is typed, so that leaving the screen or the app loses nothing. */
 export const saveForm = (form: ReportForm): Promise<void> =>
   reportFailure(database.open().write(reportFormSlot, form));
 
-/** Opens the city's page for a saved report. Says what is left to do. */
-export async function sendReport(report: Report): Promise<void> {
+/** Opens the city's page for a saved report. Gives the words for what is left to do. */
+export async function sendReport(report: Report): Promise<string> {
   const store = database.open();
   const { url, copy } = handOff(report, city.serviceRequests);
   const copied = copy !== undefined && (await copyText(copy));
-  if (!(await tryOpening(url))) return showToast(reportText.notOpened);
+  if (!(await tryOpening(url))) return reportText.notOpened;
   await reportFailure(
     store.update(reportsSlot, (reports) =>
       reports.map((one): Report => (one.id === report.id ? { ...one, status: "handed_off" } : one)),
     ),
   );
-  if (copy === undefined) showToast(reportText.carriedOver);
-  else showToast(copied ? reportText.copied : reportText.notCopied);
+  if (copy === undefined) return reportText.carriedOver;
+  return copied ? reportText.copied : reportText.notCopied;
 }
 
 /** Saves a valid form as a draft. */
