@@ -10,26 +10,24 @@ import Heading from "@/src/components/common/Heading";
 import Screen from "@/src/components/common/Screen";
 import { formatMoment } from "@/src/data/time/format";
 import { useFontScale } from "@/src/hooks/useFontScale";
-import { useStored } from "@/src/hooks/useStored";
 import { useTime } from "@/src/hooks/useTime";
+import { useWidgets } from "@/src/hooks/useWidgets";
 import { city } from "@/src/services/app/environment";
 import { showToast } from "@/src/services/app/toast";
 import { widgetContextOf } from "@/src/widgets/context";
-import { widgetSlot } from "@/src/widgets/data";
 import { dataAt, faceOf } from "@/src/widgets/faces";
 import { homeScreen } from "@/src/widgets/homeScreen";
 import { WIDGET_KINDS, type WidgetKind } from "@/src/widgets/kinds";
 import FacePreview from "@/src/widgets/renderers/FacePreview";
 
 const { help, names } = widgetText;
-const CACHE = widgetSlot(city);
 
 async function add(kind: WidgetKind): Promise<void> {
   if (!(await homeScreen.add?.(kind).catch(() => false))) showToast(help.cannotAdd);
 }
 
 const WidgetsScreen = (): ReactElement => {
-  const cache = useStored(CACHE);
+  const cache = useWidgets();
   const scheme = useColorScheme() === "dark" ? "dark" : "light";
   const fontScale = useFontScale();
   const { now, clock } = useTime();
