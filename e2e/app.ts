@@ -71,6 +71,12 @@ export const test = base.extend({
 
 export const button = (page, name) => page.getByRole("button", { name, exact: true });
 
+/** Sets the browser's text to 200%. Call it before the app is opened. */
+export async function enlargeText(page) {
+  const browser = await page.context().newCDPSession(page);
+  await browser.send("Page.setFontSizes", { fontSizes: { standard: 32 } });
+}
+
 /** Opens the app and waits for the whole first load. Gives the saved stories. */
 export async function firstLoad(page) {
   await page.goto("/");

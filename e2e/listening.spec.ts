@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test";
 
-import { button, firstLoad, test } from "./app";
+import { button, enlargeText, firstLoad, test } from "./app";
 
 const lastSpoken = (page) => page.evaluate(() => window.spoken.at(-1)?.text);
 
@@ -99,8 +99,7 @@ for (const [width, height] of [
     page,
   }) => {
     await page.setViewportSize({ width, height });
-    const browser = await page.context().newCDPSession(page);
-    await browser.send("Page.setFontSizes", { fontSizes: { standard: 32 } });
+    await enlargeText(page);
     await firstLoad(page);
     await page.route("**/sample/**", (route) => route.abort());
     await page.evaluate(() => {

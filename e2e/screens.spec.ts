@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 import axe from "axe-core";
 
-import { button, firstLoad, test } from "./app";
+import { button, enlargeText, firstLoad, test } from "./app";
 
 // prettier-ignore
 const SCREENS = [
@@ -77,10 +77,19 @@ for (const colorScheme of ["light", "dark"]) {
   });
 }
 
+const cutPlaceholders = (page) =>
+  page.locator("input[placeholder]").evaluateAll((fields) =>
+    fields
+      .filter((field) => {
+        field.value = field.placeholder;
+        return field.scrollWidth > field.clientWidth;
+      })
+      .map((field) => field.placeholder),
+  );
+
 test("at 200% text on a 320-point screen, no text runs off the side", async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 640 });
-  const browser = await page.context().newCDPSession(page);
-  await browser.send("Page.setFontSizes", { fontSizes: { standard: 32 } });
+  await enlargeText(page);
   for (const screen of await everyScreen(page)) {
     await visit(page, screen, "large");
     const cut = await page.evaluate(() => {
@@ -94,6 +103,7 @@ test("at 200% text on a 320-point screen, no text runs off the side", async ({ p
         .map((text) => text.textContent);
     });
     expect.soft(cut, screen).toEqual([]);
+    expect.soft(await cutPlaceholders(page), screen).toEqual([]);
   }
   await page.goto("/weather");
   for (const name of ["News", "Events", "Weather", "Dining", "More"]) {

@@ -22,7 +22,7 @@ export const weatherText = {
   sunset: "Sunset",
   forecastForNow: "Forecast for this hour",
   hourly: "Next 24 hours",
-  daily: "7 days",
+  daily: (count: number): string => (count === 1 ? "1 day" : `${count} days`),
   timesIn: (zone: string): string => `Times in ${zone}`,
   lastUpdated: (when: string): string => `Last updated ${when}`,
   stale: "Stale – showing the saved forecast",

@@ -1,10 +1,10 @@
 import { useEffect } from "react";
 
 import { listenText } from "@/constants/strings/listening";
-import type { ChoiceProps } from "@/src/components/common/Choices";
 import { type Accent, ACCENTS, type Speed, SPEEDS } from "@/src/data/settings/settings";
 import { changeVoice } from "@/src/services/listening/listening";
 import { installedAccents, loadVoices } from "@/src/services/listening/voice";
+import type { ChoiceProps } from "@/src/types/choices";
 
 import { useObserved } from "./useObserved";
 import { useSettings } from "./useSettings";

@@ -36,6 +36,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
+    alignContent: "center",
     justifyContent: "space-between",
     columnGap: 8,
     minHeight: TOUCH_TARGET,

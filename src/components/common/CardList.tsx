@@ -1,11 +1,24 @@
 import { useScrollToTop } from "@react-navigation/native";
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, type ReactNode, useEffect, useLayoutEffect, useRef } from "react";
-import { Keyboard, StyleSheet, View, type ViewProps } from "react-native";
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useEffect,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+} from "react";
+import { Keyboard, type LayoutRectangle, StyleSheet, View, type ViewProps } from "react-native";
 
 import { GAP, GUTTER } from "@/constants/theme";
 import type { Refresh } from "@/src/hooks/useRefresh";
 import { useScrollAnchor } from "@/src/hooks/useScrollAnchor";
+
+export type CardListRef = {
+  /** Scrolls down just far enough to show a part of the header, or else as much of it as fits. */
+  scrollIntoView(part: LayoutRectangle): void;
+};
 
 type Props<T> = Pick<FlashListProps<T>, "data" | "renderItem" | "getItemType"> & {
   keyExtractor: (item: T) => string;
@@ -14,6 +27,7 @@ type Props<T> = Pick<FlashListProps<T>, "data" | "renderItem" | "getItemType"> &
   refresh?: Refresh;
   /** When this changes the list is another list, and starts at its top. */
   scrollResetKey?: string;
+  ref?: Ref<CardListRef>;
 };
 
 const Gap = (): ReactElement => <View style={styles.gap} />;
@@ -33,11 +47,26 @@ const Cell = ({ onLayout, ...props }: ViewProps): ReactElement => {
   return <View {...props} onLayout={(event) => report.current?.(event)} />;
 };
 
-const CardList = <T,>({ header, refresh, scrollResetKey, ...props }: Props<T>): ReactElement => {
+const CardList = <T,>({
+  header,
+  refresh,
+  scrollResetKey,
+  ref,
+  ...props
+}: Props<T>): ReactElement => {
   const list = useRef<FlashListRef<T>>(null);
   const holdPlace = useScrollAnchor(list, props.keyExtractor, scrollResetKey);
   useScrollToTop(list);
   useEffect(() => list.current?.scrollToTop(), [scrollResetKey]);
+  useImperativeHandle(ref, () => ({
+    scrollIntoView({ y, height }) {
+      if (!list.current) return;
+      const offset = Math.min(y, y + height + GAP - list.current.getWindowSize().height);
+      if (offset > list.current.getAbsoluteLastScrollOffset()) {
+        list.current.scrollToOffset({ offset, animated: false });
+      }
+    },
+  }));
   return (
     <FlashList
       {...props}

@@ -3,21 +3,22 @@ import { StyleSheet, View } from "react-native";
 
 import { RADIUS } from "@/constants/theme";
 import { useColors } from "@/src/hooks/useColors";
+import { useHasLargeText } from "@/src/hooks/useHasLargeText";
+import type { ChoiceProps } from "@/src/types/choices";
 
 import AppText from "./AppText";
 import Touch from "./Touch";
 
-export type Option<T> = { value: T; label: string };
-export type ChoiceProps<T> = {
-  label: string;
-  options: Option<T>[];
-  value: T;
-  onChange: (value: T) => void;
-};
+/** The most letters that four options can have and still fit across a small phone. */
+const LETTERS_ACROSS = 20;
 
 /** One of a few, side by side. They wrap when the text is large. */
 const Choices = <T,>({ label, options, value, onChange }: ChoiceProps<T>): ReactElement => {
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
+  const letters = options.map((option) => option.label).join("").length;
+  // Left to wrap, the fourth would stand alone on its line.
+  const isTwoByTwo = options.length === 4 && (hasLargeText || letters > LETTERS_ACROSS);
   return (
     <View
       role="radiogroup"
@@ -34,6 +35,7 @@ const Choices = <T,>({ label, options, value, onChange }: ChoiceProps<T>): React
             onPress={() => onChange(option.value)}
             style={[
               styles.option,
+              isTwoByTwo && styles.half,
               { borderColor: colors.track },
               chosen && { backgroundColor: colors.selected },
             ]}
@@ -55,6 +57,7 @@ const styles = StyleSheet.create({
     borderWidth: 3,
     borderRadius: RADIUS,
   },
+  half: { minWidth: "50%" },
 });
 
 export default Choices;

@@ -3,9 +3,9 @@ import { StyleSheet, View } from "react-native";
 
 import { brand, GUTTER, RADIUS } from "@/constants/theme";
 import { useColors } from "@/src/hooks/useColors";
+import type { ChoiceProps } from "@/src/types/choices";
 
 import AppText from "./AppText";
-import type { ChoiceProps } from "./Choices";
 import Icon from "./Icon";
 import Sheet from "./Sheet";
 import Touch from "./Touch";

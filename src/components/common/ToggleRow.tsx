@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { Pressable, StyleSheet, Switch } from "react-native";
+import { Platform, Pressable, StyleSheet, Switch, View } from "react-native";
 
 import { brand, GAP, TOUCH_TARGET } from "@/constants/theme";
 
@@ -8,6 +8,11 @@ import Card from "./Card";
 
 /** Visible on the cards of both themes. */
 const OFF_TRACK = "#8A8F9A";
+/** White, as on iOS. Left alone, the others colour it with an accent that is not the app's. */
+const THUMB = Platform.select<object>({
+  android: { thumbColor: brand.ink },
+  web: { activeThumbColor: brand.ink },
+});
 
 type Props = {
   label: string;
@@ -19,13 +24,7 @@ type Props = {
 
 const ToggleRow = ({ label, details = [], value, disabled, onChange }: Props): ReactElement => (
   <Card style={styles.row}>
-    {/* The words are a larger target for the switch, which alone is the control. */}
-    <Pressable
-      accessible={false}
-      tabIndex={-1}
-      onPress={() => disabled || onChange(!value)}
-      style={styles.words}
-    >
+    <View style={styles.words}>
       <AppText kind="row" maxScale={1.6}>
         {label}
       </AppText>
@@ -34,13 +33,21 @@ const ToggleRow = ({ label, details = [], value, disabled, onChange }: Props): R
           {detail}
         </AppText>
       ))}
-    </Pressable>
+    </View>
+    {/* The whole card is a larger target for the switch, which alone is the control. */}
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => disabled || onChange(!value)}
+      style={StyleSheet.absoluteFill}
+    />
     <Switch
       aria-label={label}
       value={value}
       disabled={disabled}
       onValueChange={onChange}
       trackColor={{ true: brand.fill, false: OFF_TRACK }}
+      {...THUMB}
     />
   </Card>
 );

@@ -1,12 +1,11 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { commonText } from "@/constants/strings/common";
 import { diningText } from "@/constants/strings/dining";
 import { GAP } from "@/constants/theme";
 import ActionRow from "@/src/components/common/ActionRow";
-import CardList from "@/src/components/common/CardList";
-import type { Option } from "@/src/components/common/Choices";
+import CardList, { type CardListRef } from "@/src/components/common/CardList";
 import Empty from "@/src/components/common/Empty";
 import Field from "@/src/components/common/Field";
 import Heading from "@/src/components/common/Heading";
@@ -21,7 +20,9 @@ import {
   spin,
 } from "@/src/data/dining/restaurant";
 import { useFavouriteIds } from "@/src/hooks/useDining";
+import { useHasLargeText } from "@/src/hooks/useHasLargeText";
 import { city } from "@/src/services/app/environment";
+import type { Option } from "@/src/types/choices";
 
 import RestaurantCard from "./RestaurantCard";
 import SpinResult from "./SpinResult";
@@ -39,6 +40,8 @@ const DiningScreen = (): ReactElement => {
   const [spun, setSpun] = useState<{ pick?: Restaurant; under?: Filters; count: number }>({
     count: 0,
   });
+  const list = useRef<CardListRef>(null);
+  const hasLargeText = useHasLargeText();
   const favouriteIds = useFavouriteIds();
   const { query, village, cuisine, onlyFavourites } = filters;
   const ids = onlyFavourites ? favouriteIds : undefined;
@@ -50,7 +53,7 @@ const DiningScreen = (): ReactElement => {
     <>
       <Field
         label={diningText.search}
-        placeholder={diningText.searchPlaceholder}
+        placeholder={hasLargeText ? diningText.search : diningText.searchPlaceholder}
         value={query}
         onChangeText={(text) => change({ query: text })}
         autoCorrect={false}
@@ -84,7 +87,11 @@ const DiningScreen = (): ReactElement => {
         }
       />
       {pick && spun.under === filters && matches.includes(pick) && (
-        <SpinResult key={count} pick={pick} />
+        <SpinResult
+          key={count}
+          pick={pick}
+          onLayout={({ nativeEvent }) => list.current?.scrollIntoView(nativeEvent.layout)}
+        />
       )}
       {matches.length === 0 ? (
         <Empty key={`none-${count}`} message={diningText.noMatches} />
@@ -99,6 +106,7 @@ const DiningScreen = (): ReactElement => {
         <Empty message={diningText.noDirectory(city.name)} />
       ) : (
         <CardList
+          ref={list}
           header={header}
           data={matches}
           keyExtractor={({ id }) => id}

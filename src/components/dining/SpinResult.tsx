@@ -1,14 +1,17 @@
 import { type ReactElement, useEffect, useState } from "react";
-import { AccessibilityInfo, Animated, Platform } from "react-native";
+import { AccessibilityInfo, Animated, Platform, View, type ViewProps } from "react-native";
 
 import { diningText } from "@/constants/strings/dining";
+import { GAP } from "@/constants/theme";
 import Notice from "@/src/components/common/Notice";
 import type { Restaurant } from "@/src/data/dining/restaurant";
 
 import RestaurantCard from "./RestaurantCard";
 
+type Props = { pick: Restaurant; onLayout: ViewProps["onLayout"] };
+
 /** Flips the pick into view, unless the resident has asked for less motion. */
-const SpinResult = ({ pick }: { pick: Restaurant }): ReactElement => {
+const SpinResult = ({ pick, onLayout }: Props): ReactElement => {
   const [turn] = useState(() => new Animated.Value(0));
   useEffect(() => {
     void AccessibilityInfo.isReduceMotionEnabled().then((still) =>
@@ -21,14 +24,14 @@ const SpinResult = ({ pick }: { pick: Restaurant }): ReactElement => {
   }, [turn]);
   const rotateX = turn.interpolate({ inputRange: [0, 1], outputRange: ["450deg", "0deg"] });
   return (
-    <>
+    <View style={{ gap: GAP }} onLayout={onLayout}>
       <Notice kind="strong" tone="trending">
         {diningText.picked(pick.name)}
       </Notice>
       <Animated.View style={{ opacity: turn, transform: [{ rotateX }] }}>
         <RestaurantCard restaurant={pick} />
       </Animated.View>
-    </>
+    </View>
   );
 };
 

@@ -6,7 +6,7 @@ import { commonText } from "@/constants/strings/common";
 import { newsText } from "@/constants/strings/news";
 import Banner from "@/src/components/common/Banner";
 import CardList from "@/src/components/common/CardList";
-import Choices, { type Option } from "@/src/components/common/Choices";
+import Choices from "@/src/components/common/Choices";
 import Empty from "@/src/components/common/Empty";
 import Heading from "@/src/components/common/Heading";
 import IconButton from "@/src/components/common/IconButton";
@@ -19,6 +19,7 @@ import { useRefresh } from "@/src/hooks/useRefresh";
 import { useTime } from "@/src/hooks/useTime";
 import { city } from "@/src/services/app/environment";
 import type { Failure } from "@/src/services/refresh/refresher";
+import type { Option } from "@/src/types/choices";
 
 import ListenCard from "./ListenCard";
 import StoryCard from "./StoryCard";

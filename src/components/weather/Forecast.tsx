@@ -21,8 +21,11 @@ import {
 } from "@/src/data/weather/conditions";
 import { conditionsAt, hoursFrom, type Outlook } from "@/src/data/weather/outlook";
 import { useColors } from "@/src/hooks/useColors";
+import { useHasLargeText } from "@/src/hooks/useHasLargeText";
 import { useTime } from "@/src/hooks/useTime";
 import { city } from "@/src/services/app/environment";
+
+const DAYS_SHOWN = 7;
 
 const { degrees, chance, range } = weatherText.spoken;
 const shown = (celsius: number | null): string => formatTemperature(celsius, city.units);
@@ -35,12 +38,13 @@ const inWords = (...parts: string[]): object => ({
 const Forecast = ({ outlook }: { outlook: Outlook }): ReactElement => {
   const { now, today, clock } = useTime();
   const color = useColors().weather;
+  const hasLargeText = useHasLargeText();
   const current = conditionsAt(outlook, now);
   const hours = hoursFrom(outlook, now, 24);
   const zone = zoneLabel(now, clock);
   const time = (iso?: string | null): string =>
     iso ? formatTime(Date.parse(iso), clock) : MISSING;
-  const days = Array.from({ length: 7 }, (_, ahead) => today + ahead);
+  const days = [...outlook.days].filter(([day]) => day >= today && day < today + DAYS_SHOWN);
   return (
     <>
       {current && (
@@ -90,11 +94,9 @@ const Forecast = ({ outlook }: { outlook: Outlook }): ReactElement => {
           </Card>
         </>
       )}
-      <Heading>{weatherText.daily}</Heading>
+      <Heading>{weatherText.daily(days.length)}</Heading>
       <Card style={{ gap: GAP }}>
-        {days.map((day) => {
-          const one = outlook.days.get(day);
-          if (!one) return null;
+        {days.map(([day, one]) => {
           const name = day === today ? timeText.today : longWeekday(day);
           const [high, low] = [shown(one.maxC), shown(one.minC)];
           return (
@@ -108,12 +110,16 @@ const Forecast = ({ outlook }: { outlook: Outlook }): ReactElement => {
                 chance(one.precipProb),
               )}
             >
-              <AppText style={styles.name}>{name}</AppText>
-              <Icon name={skyIcon(one.code)} color={color} />
-              <AppText tone="weather" style={styles.chance}>
-                {formatChance(one.precipProb)}
-              </AppText>
-              <AppText kind="strong" style={styles.range}>{`${high} / ${low}`}</AppText>
+              <View style={[styles.pair, styles.name, hasLargeText && styles.wholeRow]}>
+                <AppText style={styles.name}>{name}</AppText>
+                <Icon name={skyIcon(one.code)} color={color} />
+              </View>
+              <View style={[styles.pair, styles.figures, hasLargeText && styles.wholeRow]}>
+                <AppText tone="weather" style={styles.chance}>
+                  {formatChance(one.precipProb)}
+                </AppText>
+                <AppText kind="strong" style={styles.range}>{`${high} / ${low}`}</AppText>
+              </View>
             </View>
           );
         })}
@@ -133,7 +139,10 @@ const styles = StyleSheet.create({
   strip: { gap: 20 },
   hour: { alignItems: "center", gap: 4 },
   day: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 8 },
+  pair: { flexDirection: "row", alignItems: "center", columnGap: 8 },
+  wholeRow: { width: "100%" },
   name: { flexGrow: 1 },
+  figures: { flexWrap: "wrap", justifyContent: "space-between" },
   chance: { minWidth: 42, textAlign: "right" },
   range: { minWidth: 80, textAlign: "right" },
 });

@@ -42,6 +42,16 @@ test.each([
   expect(!!screen.queryByLabelText(/stale/)).toBe(marked);
 });
 
+test.each([
+  [0, "7 days"],
+  [6, "2 days"],
+])("%i days on, the forecast's heading is %s", async (days, heading) => {
+  await finished(refresher.refresh());
+  jest.setSystemTime(Date.now() + days * 24 * HOUR_MS);
+  await renderScreen(WeatherScreen);
+  expect(screen.getByText(heading)).toBeTruthy();
+});
+
 test("left open online, Weather is fetched hourly and keeps feels-like and wind", async () => {
   await finished(refresher.refresh());
   // So that the app's regular look falls just short of the hour.
