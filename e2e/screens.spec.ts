@@ -105,6 +105,11 @@ test("at 200% text on a 320-point screen, no text runs off the side", async ({ p
     expect.soft(cut, screen).toEqual([]);
     expect.soft(await cutPlaceholders(page), screen).toEqual([]);
   }
+  await visit(page, "news", "large");
+  await page.mouse.move(160, 300);
+  await page.mouse.wheel(0, 700);
+  const thumbnail = page.getByTestId("story-card").nth(1).locator("img");
+  expect((await thumbnail.boundingBox()).width).toBeLessThan(100);
   await page.goto("/weather");
   for (const name of ["News", "Events", "Weather", "Dining", "More"]) {
     const label = page.getByRole("tab", { name }).getByText(name);

@@ -30,7 +30,6 @@ export const reportText = {
   clipboard: (report: { category: string; description: string; location: string }): string =>
     `Category: ${report.category}\nLocation: ${report.location}\nDescription: ${report.description}`,
   saved: "Your reports",
-  savedHint: "The city only gets a report that you finish on its site.",
   statuses: { draft: "Draft", handed_off: "Handed off" },
   sendAgain: "Open the city’s site",
   delete: "Delete",

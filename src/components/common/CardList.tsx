@@ -55,6 +55,8 @@ const CardList = <T,>({
   ...props
 }: Props<T>): ReactElement => {
   const list = useRef<FlashListRef<T>>(null);
+  // FlashList's own figure moves when the header changes size, though nothing has scrolled.
+  const scrollOffset = useRef(0);
   const holdPlace = useScrollAnchor(list, props.keyExtractor, scrollResetKey);
   useScrollToTop(list);
   useEffect(() => list.current?.scrollToTop(), [scrollResetKey]);
@@ -62,9 +64,7 @@ const CardList = <T,>({
     scrollIntoView({ y, height }) {
       if (!list.current) return;
       const offset = Math.min(y, y + height + GAP - list.current.getWindowSize().height);
-      if (offset > list.current.getAbsoluteLastScrollOffset()) {
-        list.current.scrollToOffset({ offset, animated: false });
-      }
+      if (offset > scrollOffset.current) list.current.scrollToOffset({ offset, animated: false });
     },
   }));
   return (
@@ -78,7 +78,10 @@ const CardList = <T,>({
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
       maintainVisibleContentPosition={{ disabled: true }}
-      onScroll={holdPlace}
+      onScroll={({ nativeEvent }) => {
+        scrollOffset.current = nativeEvent.contentOffset.y;
+        holdPlace();
+      }}
       onCommitLayoutEffect={holdPlace}
       refreshing={refresh?.pulled}
       onRefresh={refresh?.refresh}

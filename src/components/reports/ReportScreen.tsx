@@ -57,12 +57,7 @@ const ReportScreen = (): ReactElement => {
         {reportText.emergency}
       </AppText>
       {form && <ReportForm initial={form} onChange={dismissNextStep} onSaved={send} />}
-      {reports.length > 0 && (
-        <>
-          <Heading>{reportText.saved}</Heading>
-          <AppText tone="soft">{reportText.savedHint}</AppText>
-        </>
-      )}
+      {reports.length > 0 && <Heading>{reportText.saved}</Heading>}
       {reports.map((report) => (
         <SavedReport key={report.id} report={report} onSend={() => send(report)} />
       ))}

@@ -142,7 +142,7 @@ const styles = StyleSheet.create({
   pair: { flexDirection: "row", alignItems: "center", columnGap: 8 },
   wholeRow: { width: "100%" },
   name: { flexGrow: 1 },
-  figures: { flexWrap: "wrap", justifyContent: "space-between" },
+  figures: { flexWrap: "wrap", justifyContent: "space-between", marginLeft: "auto" },
   chance: { minWidth: 42, textAlign: "right" },
   range: { minWidth: 80, textAlign: "right" },
 });
