@@ -11,7 +11,7 @@ import { joinAuthors } from "./bylines";
 import type { Entry } from "./entry";
 import { choosePictures } from "./pictureSizes";
 
-const PICTURE_FIELD = /(?:^|\/)(?:media:content|media:thumbnail|enclosure)$/;
+const PICTURE_FIELDS = new Set(["media:content", "media:thumbnail", "enclosure"]);
 const AUTHOR_FIELDS = ["dc:creator", "author/name", "author"];
 /** A description that is longer than this, and does not trail off, is the story itself. */
 const SUMMARY_LENGTH = 600;
@@ -54,8 +54,9 @@ function authorOf(fields: Field[]): string | undefined {
   return author;
 }
 
-const isPicture = ({ name, attributes: { type, medium } }: Field): boolean =>
-  PICTURE_FIELD.test(name) && (type ?? medium ?? "image").startsWith("image");
+const isPicture = ({ name, attributes }: Field): boolean =>
+  PICTURE_FIELDS.has(name.slice(name.lastIndexOf("/") + 1)) &&
+  (attributes.type ?? attributes.medium ?? "image").startsWith("image");
 
 /** Media RSS puts a picture's details inside it, or else beside it for all of the item's pictures. */
 function mediaField(item: Field[], name: string, picture?: Field): Field | undefined {
