@@ -1,12 +1,14 @@
 /** An address so ordinary that every parser agrees on its host. */
 const PLAIN = /^https?:\/\/([a-z0-9.-]+)(?::\d+)?(?:[/?#]|$)/;
+/** One that `URL` would give back as it is. */
+const PLAIN_CONTACT = /^(?:mailto|tel):[\w.@+-]+$/;
 
 /** An absolute `http(s)`, `mailto` or `tel` address, or nothing. */
 export function safeAddress(raw: string | undefined, base?: string): string | undefined {
   const address = raw?.trim();
   if (!address) return undefined;
   // `URL` is written in JavaScript on phones, and a story can hold hundreds of links.
-  if (PLAIN.test(address)) return address;
+  if (PLAIN.test(address) || PLAIN_CONTACT.test(address)) return address;
   try {
     const { href } = new URL(address, base);
     return PLAIN.test(href) || /^(mailto|tel):/.test(href) ? href : undefined;
@@ -23,7 +25,10 @@ export function webAddress(raw: string | undefined, base?: string): string | und
 
 export const hostOf = (address: string): string => PLAIN.exec(address)?.[1] ?? "";
 
-export const domainOf = (address: string): string => hostOf(address).replace(/^www\./, "");
+export function domainOf(address: string): string {
+  const host = hostOf(address);
+  return host.startsWith("www.") ? host.slice("www.".length) : host;
+}
 
 export const withoutScheme = (address: string): string => address.replace(/^https?:\/\//i, "");
 

@@ -41,7 +41,7 @@ function optionsFor(
 }
 
 const opening = (prose: string, length: number): string =>
-  shorten(prose.slice(0, length + 1).replace(/\n/g, " "), length);
+  shorten(prose.slice(0, length + 1).replaceAll("\n", " "), length);
 
 function madeTitle(prose: string): string {
   const firstLine = prose.slice(0, 2 * MADE_TITLE_LENGTH).split("\n", 1)[0];
@@ -97,6 +97,7 @@ async function wholeText(entry: Entry, body: Text, options: CleanOptions): Promi
     const labelled = html.replace(/^(?:<p>)?/, (tag) => tag + (label && `<b>${label}</b>`));
     texts.push({ html: `<div class="correction">${labelled}</div>`, prose: label + prose, aside });
   }
+  if (texts.length === 1) return body;
   const joined = (field: keyof Text, separator: string): string =>
     joinParts(
       texts.map((text) => text[field]),

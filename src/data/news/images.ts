@@ -4,8 +4,11 @@ import type { Attributes } from "./cleaning/readHtml";
 import { choosePictures, type PictureSize } from "./pictureSizes";
 
 const WORDPRESS_HOSTS = ["i0.wp.com", "i1.wp.com", "i2.wp.com", "files.wordpress.com"];
-const COUNTER =
-  /^https?:\/\/(?:(?:pixel|stats|feeds|feedads|ads?|analytics|counter)\.|[^/]*\.doubleclick\.net\/)|\/(?:pixel|spacer|blank|beacon|1x1)\.(?:gif|png)\b|facebook\.com\/tr\b|\/avatar\//;
+/** Kept apart, since Hermes would try each alternative of one pattern at every character. */
+const COUNTERS = [
+  /^https?:\/\/(?:(?:pixel|stats|feeds|feedads|ads?|analytics|counter)\.|[^/]*\.doubleclick\.net\/)/,
+  /\/(?:pixel|spacer|blank|beacon|1x1)\.(?:gif|png)\b/,
+];
 
 /** The domains that a story's pictures may come from, subdomains included. */
 export const imageDomains = (newsroom: Newsroom, storyUrl: string): string[] =>
@@ -24,7 +27,9 @@ export function isTracker(address: string, { width, height, style }: Attributes 
     tiny(width) ||
     tiny(height) ||
     (style !== undefined && /(?:^|[;\s])(?:width|height):\s*[0-2]px/.test(style)) ||
-    COUNTER.test(address)
+    COUNTERS.some((counter) => counter.test(address)) ||
+    address.includes("/avatar/") ||
+    (address.includes("facebook.com") && /facebook\.com\/tr\b/.test(address))
   );
 }
 
@@ -44,12 +49,14 @@ export function pictureSource(attributes: Attributes, base: string): string | un
 /** The smallest copy in an `img`'s `srcset` that covers a card's thumbnail. */
 export function thumbnailSource(attributes: Attributes, base: string): string | undefined {
   const heightPerWidth = Number(attributes.height) / Number(attributes.width) || 0;
-  // An address can hold commas, so the list is split at its widths.
-  const pieces = srcsetOf(attributes).split(/\s(\d{1,5})w(?:\s?,|$)/);
+  const srcset = srcsetOf(attributes);
   const sizes: PictureSize[] = [];
-  for (let index = 1; index < pieces.length; index += 2) {
-    const width = Number(pieces[index]);
-    sizes.push({ url: pieces[index - 1], width, height: width * heightPerWidth });
+  let start = 0;
+  // An address can hold commas, so the list is split at its widths.
+  for (const match of srcset.matchAll(/\s(\d{1,5})w(?:\s?,|$)/g)) {
+    const width = Number(match[1]);
+    sizes.push({ url: srcset.slice(start, match.index), width, height: width * heightPerWidth });
+    start = match.index + match[0].length;
   }
   const { thumbnail, images } = choosePictures(sizes);
   return webAddress(thumbnail ?? images[0], base);

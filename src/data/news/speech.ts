@@ -52,7 +52,7 @@ function addChunks(chunks: string[], sentence: string): void {
 export function proseAfterTitle(title: string, prose: string): string {
   const isCut = title.endsWith("…");
   const words = isCut ? title.slice(0, -1) : title;
-  if (words === "" || prose.slice(0, words.length).replace(/\n/g, " ") !== words) return prose;
+  if (words === "" || prose.slice(0, words.length).replaceAll("\n", " ") !== words) return prose;
   const rest = prose.slice(words.length);
   const endsThere =
     isCut || /^\.?(?:\n|$)/.test(rest) || (/[.!?]\W?$/.test(words) && rest[0] === " ");

@@ -48,11 +48,11 @@ export function fingerprint(text: string): string {
 export function escapeHtml(text: string): string {
   // Most text holds none of these, and on Hermes `includes` is far cheaper than a pattern.
   let escaped = text;
-  if (escaped.includes("&")) escaped = escaped.replace(/&/g, "&amp;");
-  if (escaped.includes("<")) escaped = escaped.replace(/</g, "&lt;");
-  if (escaped.includes(">")) escaped = escaped.replace(/>/g, "&gt;");
+  if (escaped.includes("&")) escaped = escaped.replaceAll("&", "&amp;");
+  if (escaped.includes("<")) escaped = escaped.replaceAll("<", "&lt;");
+  if (escaped.includes(">")) escaped = escaped.replaceAll(">", "&gt;");
   return escaped;
 }
 
 export const escapeAttribute = (text: string): string =>
-  text.includes('"') ? escapeHtml(text).replace(/"/g, "&quot;") : escapeHtml(text);
+  text.includes('"') ? escapeHtml(text).replaceAll('"', "&quot;") : escapeHtml(text);

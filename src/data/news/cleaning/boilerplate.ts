@@ -82,7 +82,15 @@ const REPORTED = /["“]|\b(?:said|says|told|wrote|asked|urged|according)\b/;
 /** One sentence on another subject keeps its whole paragraph. */
 const ABOUT_THE_APPEAL =
   /\b(?:we|our|us|your?|please|support|donat\w+|give|gifts?|member|journalism|news)\b/i;
-const GIVING_PAGE = /donat|support|member|give|contribut/;
+/** Every link is searched for these, and on Hermes a pattern takes five times as long. */
+const GIVING_WORDS = ["donat", "support", "member", "give", "contribut"];
+
+function isGivingPage({ href }: Link): boolean {
+  for (let index = 0; index < GIVING_WORDS.length; index++) {
+    if (href.includes(GIVING_WORDS[index])) return true;
+  }
+  return false;
+}
 
 const shortName = ({ newsroomName }: StoryIdentity): string => newsroomName.replace(/^The /, "");
 
@@ -95,7 +103,7 @@ function asksForSupport(text: string, story: StoryIdentity): boolean {
 
 function isAppeal({ text, links, style }: Line, story: StoryIdentity): boolean {
   if (style & NESTED || text.length > LONGEST_ADDED) return false;
-  const giving = links.find(({ href }) => GIVING_PAGE.test(href));
+  const giving = links.find(isGivingPage);
   if (!giving || !asksForSupport(text, story)) return false;
   const isOwn =
     domainOf(giving.href) === domainOf(story.url) ||

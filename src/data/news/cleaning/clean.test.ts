@@ -34,6 +34,7 @@ describe("removes", () => {
     '<a class="more-link" href="/budget/#more-4">Weiterlesen</a>',
     '<a href="/budget/">Läs vidare →</a>',
     '<img src="https://city.test/a.gif" width="1" height="1"><img src="https://pixel.wp.com/b.gif">',
+    '<img src="/spacer.gif"><img src="/avatar/7.png"><img src="https://www.facebook.com/tr?id=1">',
     '[gallery ids="4,5"] [box color=red][/box] [vc_raw_html]JTNDcA==[/vc_raw_html]',
   ])("%s", async (added) => {
     const { body } = await articleOf(`<p>Story.</p>${added}`);

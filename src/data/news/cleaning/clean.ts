@@ -42,17 +42,14 @@ export type Cleaned = {
   leadsOn: boolean;
 };
 
-type OpenElement = Tag & Mark & { rule: TagRule; role: Role; style: Style; link: Link | undefined };
+type OpenElement = Tag & Mark & { role: Role; style: Style; parent: OpenElement | undefined };
 
-const TABLE_PARTS = new Set(["caption", "thead", "tbody", "tfoot", "tr", "td", "th"]);
-/** A loose word in a name says nothing about a heading, a cell or a part of a sentence. */
-const BOXES = new Set(["div", "p", "ul", "ol", "li", "figure"]);
 const FOOTNOTE_MARK = /^\s*(?:\[?(?:\d{1,3}|[ivx]{1,4}|[*†‡]{1,3})\]?|↩.?)\s*$/;
 
 class Cleaner implements HtmlHandler {
   readonly draft: Draft;
   hasJumps = false;
-  private readonly elements: OpenElement[] = [];
+  private innermost: OpenElement | undefined;
   /** The tags of each open table. */
   private readonly tables: Tag[][] = [];
   /** For each open element that is being left out, whether it holds words and not code. */
@@ -102,47 +99,53 @@ class Cleaner implements HtmlHandler {
   }
 
   close(): void {
-    if (this.skipped.pop() !== undefined) return;
-    const { draft, elements } = this;
-    const element = elements.pop();
+    const { skipped, draft, innermost: element } = this;
+    if (skipped.length > 0) {
+      skipped.pop();
+      return;
+    }
     if (!element) return;
-    const { rule } = element;
-    this.style = elements.length > 0 ? elements[elements.length - 1].style : PLAIN;
+    const { rule, parent } = element;
+    this.innermost = parent;
+    this.style = parent?.style ?? PLAIN;
     if (element.link) this.link = undefined;
     if (element.name || element.id) draft.parts.push(element);
     if (!rule.block) return;
     draft.endLine(rule.stop, element);
     if (rule.name === "table") this.endTable(element);
-    else if (BOXES.has(rule.as)) this.endBox(element);
+    else if (rule.box) this.endBox(element);
   }
 
   private enter(rule: TagRule, role: Role, attributes: Attributes): void {
-    const { draft, elements } = this;
-    const parent: OpenElement | undefined = elements[elements.length - 1];
+    const { draft, innermost: parent } = this;
     if (rule.block) draft.endLine(parent?.rule.stop, parent);
     const element: OpenElement = {
-      name: rule.empty ? "" : rule.as,
-      attributes: attributes === NO_ATTRIBUTES ? "" : keptAttributes(rule.as, attributes),
-      block: rule.block,
-      id: attributes.id ?? (rule.name === "a" ? attributes.name : undefined),
-      jump: undefined,
+      name: "",
+      attributes: "",
+      id: "",
+      link: null,
       firstPart: draft.parts.length,
       firstLine: draft.lines.length,
       firstPicture: draft.pictures.length,
       rule,
       role,
       style: this.style | rule.style,
-      link: undefined,
+      parent,
     };
-    if (rule.name === "a") this.startLink(element, attributes.href, parent);
+    if (!rule.empty) element.name = rule.as;
+    if (attributes !== NO_ATTRIBUTES) {
+      element.attributes = keptAttributes(rule.as, attributes);
+      element.id = attributes.id ?? (rule.name === "a" ? attributes.name : undefined) ?? "";
+    }
+    if (rule.name === "a") this.startLink(element, attributes.href);
     else if (rule.name === "table") this.startTable(element, attributes);
-    else if (TABLE_PARTS.has(rule.name)) this.joinTable(element);
+    else if (rule.tablePart) this.joinTable(element);
     if (role === "caption" || role === "unspoken" || role === "verse") applyTreatment(element);
 
     if (rule.name === "code" && this.style & PREFORMATTED) element.style |= UNSPOKEN;
     if (element.style & ~this.style & UNSPOKEN) draft.partAsides();
     this.style = element.style;
-    elements.push(element);
+    this.innermost = element;
     if (element.name || element.id) draft.parts.push(element);
 
     if (rule.name === "img") this.addPicture(attributes);
@@ -150,9 +153,10 @@ class Cleaner implements HtmlHandler {
     else if (rule.name === "hr") draft.addRule();
   }
 
-  private startLink(element: OpenElement, raw = "", parent?: OpenElement): void {
+  private startLink(element: OpenElement, raw: string | undefined): void {
     const { draft, options } = this;
-    const written = raw.trim();
+    const { parent } = element;
+    const written = raw?.trim() ?? "";
     const address = written[0] === "#" ? options.url.split("#", 1)[0] + written : written;
     const href = this.link || written === "#" ? undefined : safeAddress(address, options.baseUrl);
     if (!href) {
@@ -160,18 +164,16 @@ class Cleaner implements HtmlHandler {
       return;
     }
     if (element.role === "button") draft.addText(SPACE, this.style);
-    const hash = href.indexOf("#");
     const link: Link = {
       href,
       text: "",
       role: parent?.role === "readMore" ? parent.role : element.role,
-      isJump: hash >= 0 && leadsToStory(href, options),
+      isJump: href.includes("#") && leadsToStory(href, options),
       offset: draft.line.text.length,
       firstPart: draft.parts.length,
     };
-    if (link.isJump) element.jump = { fragment: href.slice(hash + 1), href };
+    if (link.isJump) this.hasJumps = true;
     else element.attributes = ` href="${escapeAttribute(href)}"`;
-    this.hasJumps ||= link.isJump;
     this.link = element.link = link;
     element.style |= BORROWED;
     draft.line.links.push(link);
@@ -251,9 +253,9 @@ class Cleaner implements HtmlHandler {
 }
 
 /** Two tags are used for what they are not: a button as a tab's heading, a span to strike out. */
-function meaningOf(rule: TagRule, { style }: Attributes, inHeading: boolean): TagRule {
+function meaningOf(rule: TagRule, attributes: Attributes, inHeading: boolean): TagRule {
   if (rule.name === "button" && !inHeading) return ruleFor("summary");
-  return rule.name === "span" && style?.includes("line-through") ? ruleFor("s") : rule;
+  return rule.name === "span" && attributes.style?.includes("line-through") ? ruleFor("s") : rule;
 }
 
 function flatten(tag: Tag): void {

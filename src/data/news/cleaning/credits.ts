@@ -51,6 +51,6 @@ export function creditStart(text: string, afterPicture: boolean): number {
     if (standsApart && isCredit(text.slice(bracket + 1, -1), true)) return bracket;
   }
   if (isCredit(text, afterPicture)) return 0;
-  const stop = text.lastIndexOf(". Photo");
+  const stop = text.includes("Photo") ? text.lastIndexOf(". Photo") : -1;
   return stop >= 0 && isCredit(text.slice(stop + 2), false) ? stop + 2 : -1;
 }

@@ -85,3 +85,11 @@ test("a long story is cleaned in pieces, which leave no mark", async () => {
   expect((await articleOf(html)).body.html).toBe(html);
   expect(yieldToUI.mock.calls.length).toBeGreaterThan(15);
 });
+
+test("so is one long run of text with no tags", async () => {
+  const yieldToUI = jest.spyOn(yielding, "yieldToUI").mockClear();
+  const { body } = await articleOf("Caf&eacute;s&hellip; ".repeat(5000));
+  expect(yieldToUI.mock.calls.length).toBeGreaterThan(15);
+  const text = "Cafés… ".repeat(5000).trim();
+  expect(body).toMatchObject({ html: text, prose: text });
+});

@@ -39,14 +39,14 @@ export const emptyLine = (firstPart: number): Line => ({
   text: "",
   aside: "",
   ownText: "",
-  links: [],
-  firstPart,
-  endPart: firstPart,
   hasMedia: false,
   style: PLAIN,
   isBold: true,
   needsStop: false,
   afterBreak: false,
+  links: [],
+  firstPart,
+  endPart: firstPart,
 });
 
 const OTHER_SPACES = ["\n", "\u00a0", "\t", "\r"];
@@ -55,9 +55,10 @@ const OTHER_SPACES = ["\n", "\u00a0", "\t", "\r"];
 export function collapseSpaces(text: string): string {
   let even = text.trim();
   for (let index = 0; index < OTHER_SPACES.length; index++) {
-    if (even.includes(OTHER_SPACES[index])) even = even.split(OTHER_SPACES[index]).join(" ");
+    if (even.includes(OTHER_SPACES[index])) even = even.replaceAll(OTHER_SPACES[index], " ");
   }
-  return even.includes("  ") ? even.replace(/ {2,}/g, " ") : even;
+  while (even.includes("  ")) even = even.replaceAll("  ", " ");
+  return even;
 }
 
 /** Keeps a line shown and searched, but no longer spoken. */
@@ -81,15 +82,16 @@ function runsOn(before: Line, line: Line): boolean {
 
 /** The spoken and the unspoken text, each a paragraph to a line. */
 export function textOf(lines: Line[]): { prose: string; aside: string } {
-  const prose: string[] = [];
+  let prose = "";
   const aside: string[] = [];
-  lines.forEach((line, index) => {
+  for (let index = 0; index < lines.length; index++) {
+    const line = lines[index];
     if (line.aside !== "") aside.push(line.aside);
-    if (line.text === "") return;
-    if (prose.length > 0) prose.push(runsOn(lines[index - 1], line) ? " " : "\n");
-    prose.push(line.needsStop && !endsInStop(line.text) ? `${line.text}.` : line.text);
-  });
-  return { prose: prose.join(""), aside: aside.join("\n") };
+    if (line.text === "") continue;
+    if (prose !== "") prose += runsOn(lines[index - 1], line) ? " " : "\n";
+    prose += line.needsStop && !endsInStop(line.text) ? `${line.text}.` : line.text;
+  }
+  return { prose, aside: aside.join("\n") };
 }
 
 const PARAGRAPH_LENGTH = 150;

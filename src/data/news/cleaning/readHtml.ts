@@ -10,9 +10,7 @@ import { yieldToUI } from "../../time/yieldToUI";
 import { ruleFor, type TagRule } from "./tags";
 
 const MAX_DEPTH = 200;
-const PIECE_LENGTH = 8192;
-/** Old editors leave these open, and a browser looks past them for the paragraph to end. */
-const FORMATTING = new Set(["b", "em", "font", "i", "span", "strong", "u"]);
+const PIECE_LENGTH = 4096;
 
 export type Attributes = Record<string, string | undefined>;
 
@@ -26,32 +24,37 @@ export type HtmlHandler = {
   close(): void;
 };
 
+/** The open elements are a chain, since `push` and `pop` are slow on Hermes. */
+type OpenTag = { rule: TagRule; depth: number; parent: OpenTag | undefined };
+
 const ignore = (): void => undefined;
 
 function callbacksFor(html: string, handler: HtmlHandler): TokenizerCallbacks {
-  const open: string[] = [];
+  let innermost: OpenTag | undefined;
   let rule: TagRule;
   let attributes: Attributes;
   let name = "";
   let value = "";
 
-  function closeDownTo(depth: number): void {
-    while (open.length > depth) {
-      open.pop();
+  /** Closes the elements inside `outer`, or all of them. */
+  function closeInside(outer: OpenTag | undefined): void {
+    while (innermost && innermost !== outer) {
+      innermost = innermost.parent;
       handler.close();
     }
   }
 
   function startElement(selfClosing: boolean): void {
     const { ends } = rule;
-    for (let depth = open.length - 1; depth >= 0 && ends.length > 0; depth--) {
-      if (ends.includes(open[depth])) closeDownTo(depth);
-      else if (!FORMATTING.has(open[depth])) break;
+    for (let tag = innermost; tag && ends.length > 0; tag = tag.parent) {
+      if (ends.includes(tag.rule.name)) closeInside(tag.parent);
+      else if (!tag.rule.formatting) break;
     }
-    if (open.length >= MAX_DEPTH) throw new SourceError(problemText.deepStory(MAX_DEPTH));
+    const depth = innermost ? innermost.depth + 1 : 0;
+    if (depth >= MAX_DEPTH) throw new SourceError(problemText.deepStory(MAX_DEPTH));
     handler.open(rule, attributes);
     if (selfClosing || rule.empty) handler.close();
-    else open.push(rule.name);
+    else innermost = { rule, depth, parent: innermost };
   }
 
   return {
@@ -75,10 +78,11 @@ function callbacksFor(html: string, handler: HtmlHandler): TokenizerCallbacks {
     onselfclosingtag: () => startElement(true),
     onclosetag(start, end) {
       const written = html.slice(start, end);
-      if (written === open[open.length - 1]) return closeDownTo(open.length - 1);
+      if (written === innermost?.rule.name) return closeInside(innermost.parent);
       const ended = ruleFor(written);
-      const depth = open.lastIndexOf(ended.name);
-      if (depth >= 0) return closeDownTo(depth);
+      for (let tag = innermost; tag; tag = tag.parent) {
+        if (tag.rule.name === ended.name) return closeInside(tag.parent);
+      }
       // As in a browser, these two part the text even when nothing was open.
       if (ended.name !== "p" && ended.name !== "br") return;
       handler.open(ended, NO_ATTRIBUTES);
@@ -88,7 +92,7 @@ function callbacksFor(html: string, handler: HtmlHandler): TokenizerCallbacks {
       const text = html.slice(start, end);
       handler.text(text.includes("&") ? decodeHTML(text) : text);
     },
-    onend: () => closeDownTo(0),
+    onend: () => closeInside(undefined),
     onattribentity: ignore,
     ontextentity: ignore,
     oncdata: ignore,
@@ -98,13 +102,22 @@ function callbacksFor(html: string, handler: HtmlHandler): TokenizerCallbacks {
   };
 }
 
+/** A piece ends before a tag, or else at a space in a long run of text: never inside an entity. */
+function pieceEnd(html: string, start: number): number {
+  const from = start + PIECE_LENGTH;
+  const tag = html.indexOf("<", from);
+  const runEnd = tag < 0 ? html.length : tag;
+  if (runEnd - from < PIECE_LENGTH) return tag;
+  const space = html.indexOf(" ", from);
+  return space >= 0 && space < runEnd ? space : tag;
+}
+
 export async function readHtml(html: string, handler: HtmlHandler): Promise<void> {
   // The tokenizer jumps from tag to tag when it need not look for entities on the way.
   const options = { decodeEntities: false, recognizeSelfClosing: true };
   const tokenizer = new Tokenizer(options, callbacksFor(html, handler));
   let start = 0;
-  // A piece ends before a tag, so that no entity is cut in two.
-  for (let end; (end = html.indexOf("<", start + PIECE_LENGTH)) >= 0; start = end) {
+  for (let end; (end = pieceEnd(html, start)) >= 0; start = end) {
     tokenizer.write(html.slice(start, end));
     await yieldToUI();
   }

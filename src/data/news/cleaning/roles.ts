@@ -56,11 +56,12 @@ function roleOfNames(names: string): Role {
   return role;
 }
 
-function isHidden({ hidden, style, role, id, class: classes }: Attributes): boolean {
+function isHidden(attributes: Attributes): boolean {
+  const { hidden, style } = attributes;
   if (hidden === undefined && !(style?.includes("none") && /display:\s*none/.test(style))) {
     return false;
   }
-  return !FOLDED.test(`${hidden} ${role} ${id} ${classes}`);
+  return !FOLDED.test(`${hidden} ${attributes.role} ${attributes.id} ${attributes.class}`);
 }
 
 /** Accordions and tabs keep their headings in a button. */
@@ -78,7 +79,7 @@ export function roleOf(
   const isCaption = rule.name === "figcaption" || rule.name === "caption";
   if (attributes === NO_ATTRIBUTES && rule.name !== "button")
     return isCaption ? "caption" : "content";
-  const { class: classes, id } = attributes;
+  const classes = attributes.class;
   if (isHidden(attributes)) return "removed";
   if (classes && removeClasses.length > 0) {
     if (classes.split(/\s+/).some((name) => removeClasses.includes(name))) return "removed";
@@ -87,7 +88,7 @@ export function roleOf(
   if (isCaption) return "caption";
   const byClass = classes ? roleOfNames(classes) : "content";
   // On other tags an id is an anchor, usually made from a heading's own words.
-  if (!id || rule.as !== "div") return byClass;
-  const byId = roleOfNames(`#${id}`);
+  if (rule.as !== "div" || !attributes.id) return byClass;
+  const byId = roleOfNames(`#${attributes.id}`);
   return byClass === "content" || byId === "removed" ? byId : byClass;
 }

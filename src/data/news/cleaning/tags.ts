@@ -20,6 +20,11 @@ export type TagRule = {
   empty: boolean;
   /** Its text needs a spoken full stop. */
   stop: boolean;
+  /** A loose word in its class or id can speak for all that it holds. */
+  box: boolean;
+  tablePart: boolean;
+  /** Old editors leave it open, and a browser looks past it for the paragraph to end. */
+  formatting: boolean;
   style: Style;
   /** It goes with all that it holds, none of which is a story's words. */
   removed: boolean;
@@ -35,6 +40,9 @@ const wrapper = (name: string): TagRule => ({
   block: false,
   empty: false,
   stop: false,
+  box: false,
+  tablePart: false,
+  formatting: false,
   style: PLAIN,
   removed: false,
   embed: false,
@@ -53,32 +61,38 @@ function allow(names: string, rule: Partial<TagRule> = {}): void {
 
 const BLOCK = { block: true, ends: ["p"] };
 const TITLE = { block: true, stop: true, style: HEADING, ends: "p h1 h2 h3 h4 h5 h6".split(" ") };
+const BOX = { ...BLOCK, box: true };
+const TABLE_PART = { block: true, tablePart: true };
 const IN_CELL = ["p", "td", "th"];
 
-allow("strong b", { style: BOLD });
-allow("em i u sub sup code mark small cite q abbr");
+allow("strong b", { formatting: true, style: BOLD });
+allow("em i u", { formatting: true });
+allow("sub sup code mark small cite q abbr");
 allow("a", { ends: ["a"] });
 allow("s del", { style: UNSPOKEN });
 allow("strike", { as: "s", style: UNSPOKEN });
-allow("p ul ol dl figure figcaption caption", BLOCK);
+allow("p ul ol figure", BOX);
+allow("dl figcaption", BLOCK);
 allow("blockquote table", { ...BLOCK, style: NESTED });
 allow("pre", { ...BLOCK, style: PREFORMATTED });
 allow("h2 h3 h4 h5 h6", TITLE);
 // The story's title is the page's only first-level heading.
 allow("h1", { ...TITLE, as: "h2" });
 allow("summary legend", { ...TITLE, as: "h4" });
-allow("li", { block: true, stop: true, style: NESTED, ends: ["p", "li"] });
+allow("li", { ...BOX, stop: true, style: NESTED, ends: ["p", "li"] });
 allow("dt dd", { block: true, stop: true, ends: ["p", "dt", "dd"] });
-allow("td th", { block: true, ends: IN_CELL });
-allow("tr", { block: true, ends: [...IN_CELL, "tr"] });
-allow("thead tbody tfoot", { block: true, ends: [...IN_CELL, "tr", "thead", "tbody", "tfoot"] });
+allow("caption", { ...TABLE_PART, ends: ["p"] });
+allow("td th", { ...TABLE_PART, ends: IN_CELL });
+allow("tr", { ...TABLE_PART, ends: [...IN_CELL, "tr"] });
+allow("thead tbody tfoot", { ...TABLE_PART, ends: [...IN_CELL, "tr", "thead", "tbody", "tfoot"] });
 allow("div section article aside header footer main center address details fieldset", {
-  ...BLOCK,
+  ...BOX,
   as: "div",
 });
 allow("br", { empty: true });
 allow("hr", { ...BLOCK, empty: true });
-know("span font ins button");
+know("span font", { formatting: true });
+know("ins button");
 know("time", { style: BORROWED });
 know("noscript rt", { style: UNSPOKEN });
 know("img area base col input link meta param source track wbr", { empty: true });

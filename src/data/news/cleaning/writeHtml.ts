@@ -1,17 +1,19 @@
 // Writes the reader's HTML from what the cleaner kept. Elements that ended up empty are left out.
 import { escapeAttribute } from "../../text/text";
 import { yieldToUI } from "../../time/yieldToUI";
+import type { Link } from "./line";
 import type { Attributes } from "./readHtml";
+import type { TagRule } from "./tags";
 
 export type Tag = {
   /** Empty for a wrapper, which is written only when a link jumps to it. */
   name: string;
   /** Ready to write, each with its leading space. */
   attributes: string;
-  block: boolean;
-  id: string | undefined;
-  /** For a link within the story: its fragment, and where it leads when the story has no such id. */
-  jump: { fragment: string; href: string } | undefined;
+  rule: TagRule;
+  id: string;
+  /** One that jumps within the story gets its `href` last, when the story's ids are known. */
+  link: Link | null;
 };
 
 /** A string is ready to write. A tag comes twice: where it opens, and where it closes. */
@@ -65,11 +67,12 @@ function connectJumps(parts: Part[]): void {
   for (const tag of tags) if (tag.id && !targets.has(tag.id)) targets.set(tag.id, tag);
   const reached = new Map<string, Tag>();
   for (const tag of tags) {
-    if (!tag.jump) continue;
-    const id = idOf(tag.jump.fragment);
+    if (!tag.link?.isJump) continue;
+    const fragment = tag.link.href.slice(tag.link.href.indexOf("#") + 1);
+    const id = idOf(fragment);
     const target = targets.get(id);
     if (target) reached.set(id, target);
-    const href = target ? `#${tag.jump.fragment}` : tag.jump.href;
+    const href = target ? `#${fragment}` : tag.link.href;
     tag.attributes = ` href="${escapeAttribute(href)}"${tag.attributes}`;
   }
   for (const [id, target] of reached) {
@@ -80,11 +83,13 @@ function connectJumps(parts: Part[]): void {
 
 /** An empty cell keeps a table's columns in line, and an empty target keeps its link working. */
 const staysWhenEmpty = ({ name, attributes, id }: Tag): boolean =>
-  name === "td" || name === "th" || (id !== undefined && attributes.includes(' id="'));
+  name === "td" || name === "th" || (id !== "" && attributes.includes(' id="'));
 
 class HtmlWriter {
-  private readonly html: string[] = [];
+  private html = "";
+  /** The first `depth` of these are open. `push` and `pop` are slow on Hermes. */
   private readonly open: Tag[] = [];
+  private depth = 0;
   /** How many of the open tags are written. The rest wait for something to show. */
   private written = 0;
   /** What parts the next thing shown from the last. */
@@ -93,14 +98,14 @@ class HtmlWriter {
 
   add(part: Part): void {
     if (typeof part !== "string") {
-      if (part === this.open[this.open.length - 1]) this.close(part);
-      else this.open.push(part);
+      if (this.depth > 0 && part === this.open[this.depth - 1]) this.close(part);
+      else this.open[this.depth++] = part;
     } else if (part === SPACE) {
       if (this.inLine) this.gap ||= SPACE;
     } else if (part === BREAK) {
       if (this.inLine) this.gap = this.gap.startsWith(BREAK) ? BREAK + BREAK : BREAK;
     } else if (part === RULE) {
-      if (this.html.length > 0) this.gap = RULE;
+      if (this.html !== "") this.gap = RULE;
       this.inLine = false;
     } else if (part !== "") {
       this.show(part);
@@ -108,33 +113,33 @@ class HtmlWriter {
   }
 
   finish(): string {
-    return this.html.join("").trim();
+    return this.html.trim();
   }
 
   private show(content: string): void {
     let opening = "";
-    while (this.written < this.open.length) {
-      const { name, attributes, block } = this.open[this.written++];
-      if (block && this.gap !== RULE) this.gap = "";
+    while (this.written < this.depth) {
+      const { name, attributes, rule } = this.open[this.written++];
+      if (rule.block && this.gap !== RULE) this.gap = "";
       if (name === "table") opening += '<div class="scroll">';
       if (name) opening += `<${name}${attributes}>`;
     }
-    this.html.push(this.gap + opening, content);
+    this.html += this.gap + opening + content;
     this.gap = "";
     this.inLine = true;
   }
 
   private close(tag: Tag): void {
-    if (this.written < this.open.length && staysWhenEmpty(tag)) this.show("");
-    this.open.pop();
-    if (this.written <= this.open.length) {
+    if (this.written < this.depth && staysWhenEmpty(tag)) this.show("");
+    this.depth--;
+    if (this.written <= this.depth) {
       // An empty block may have been all that parted two lines.
-      if (tag.block) this.add(BREAK);
+      if (tag.rule.block) this.add(BREAK);
       return;
     }
     this.written--;
-    if (tag.name) this.html.push(tag.name === "table" ? "</table></div>" : `</${tag.name}>`);
-    if (!tag.block) return;
+    if (tag.name) this.html += tag.name === "table" ? "</table></div>" : `</${tag.name}>`;
+    if (!tag.rule.block) return;
     this.gap = "";
     this.inLine = false;
   }
@@ -145,9 +150,9 @@ const PARTS_AT_A_TIME = 2000;
 export async function writeHtml(parts: Part[], hasJumps: boolean): Promise<string> {
   if (hasJumps) connectJumps(parts);
   const writer = new HtmlWriter();
-  for (let start = 0; start < parts.length; start += PARTS_AT_A_TIME) {
-    if (start > 0) await yieldToUI();
-    parts.slice(start, start + PARTS_AT_A_TIME).forEach(writer.add, writer);
+  for (let index = 0; index < parts.length; index++) {
+    if (index > 0 && index % PARTS_AT_A_TIME === 0) await yieldToUI();
+    writer.add(parts[index]);
   }
   return writer.finish();
 }
