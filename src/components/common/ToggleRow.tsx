@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { Platform, Pressable, StyleSheet, Switch, View } from "react-native";
+import { Platform, Pressable, type PressableProps, StyleSheet, Switch } from "react-native";
 
 import { brand, GAP, TOUCH_TARGET } from "@/constants/theme";
 
@@ -22,35 +22,37 @@ type Props = {
   onChange: (on: boolean) => void;
 };
 
-const ToggleRow = ({ label, details = [], value, disabled, onChange }: Props): ReactElement => (
-  <Card style={styles.row}>
-    <View style={styles.words}>
-      <AppText kind="row" maxScale={1.6}>
-        {label}
-      </AppText>
-      {details.map((detail) => (
-        <AppText key={detail} kind="caption" tone="soft">
-          {detail}
+const ToggleRow = ({ label, details = [], value, disabled, onChange }: Props): ReactElement => {
+  // The words and the room around the switch are larger targets for it. It alone is the control.
+  const target: PressableProps = {
+    accessible: false,
+    tabIndex: -1,
+    onPress: () => disabled || onChange(!value),
+  };
+  return (
+    <Card style={styles.row}>
+      <Pressable {...target} style={StyleSheet.absoluteFill} />
+      <Pressable {...target} style={styles.words}>
+        <AppText kind="row" maxScale={1.6}>
+          {label}
         </AppText>
-      ))}
-    </View>
-    {/* The whole card is a larger target for the switch, which alone is the control. */}
-    <Pressable
-      accessible={false}
-      tabIndex={-1}
-      onPress={() => disabled || onChange(!value)}
-      style={StyleSheet.absoluteFill}
-    />
-    <Switch
-      aria-label={label}
-      value={value}
-      disabled={disabled}
-      onValueChange={onChange}
-      trackColor={{ true: brand.fill, false: OFF_TRACK }}
-      {...THUMB}
-    />
-  </Card>
-);
+        {details.map((detail) => (
+          <AppText key={detail} kind="caption" tone="soft">
+            {detail}
+          </AppText>
+        ))}
+      </Pressable>
+      <Switch
+        aria-label={label}
+        value={value}
+        disabled={disabled}
+        onValueChange={onChange}
+        trackColor={{ true: brand.fill, false: OFF_TRACK }}
+        {...THUMB}
+      />
+    </Card>
+  );
+};
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: GAP, paddingVertical: 10 },
