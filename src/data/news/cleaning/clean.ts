@@ -109,7 +109,7 @@ class Cleaner implements HtmlHandler {
     this.innermost = parent;
     this.style = parent?.style ?? PLAIN;
     if (element.link) this.link = undefined;
-    if (element.name || element.id) draft.parts.push(element);
+    if (element.name || element.id) draft.parts[draft.parts.length] = element;
     if (!rule.block) return;
     draft.endLine(rule.stop, element);
     if (rule.name === "table") this.endTable(element);
@@ -117,40 +117,45 @@ class Cleaner implements HtmlHandler {
   }
 
   private enter(rule: TagRule, role: Role, attributes: Attributes): void {
-    const { draft, innermost: parent } = this;
+    const { draft, innermost: parent, style: outerStyle } = this;
+    const { parts } = draft;
+    const { name } = rule;
     if (rule.block) draft.endLine(parent?.rule.stop, parent);
     const element: OpenElement = {
+      // Hermes builds a literal faster when it starts with constants.
       name: "",
       attributes: "",
       id: "",
       link: null,
-      firstPart: draft.parts.length,
+      firstPart: parts.length,
       firstLine: draft.lines.length,
       firstPicture: draft.pictures.length,
       rule,
       role,
-      style: this.style | rule.style,
+      style: outerStyle | rule.style,
       parent,
     };
     if (!rule.empty) element.name = rule.as;
     if (attributes !== NO_ATTRIBUTES) {
       element.attributes = keptAttributes(rule.as, attributes);
-      element.id = attributes.id ?? (rule.name === "a" ? attributes.name : undefined) ?? "";
+      element.id = attributes.id ?? (name === "a" ? attributes.name : undefined) ?? "";
     }
-    if (rule.name === "a") this.startLink(element, attributes.href);
-    else if (rule.name === "table") this.startTable(element, attributes);
+    if (name === "a") this.startLink(element, attributes.href);
+    else if (name === "table") this.startTable(element, attributes);
     else if (rule.tablePart) this.joinTable(element);
     if (role === "caption" || role === "unspoken" || role === "verse") applyTreatment(element);
 
-    if (rule.name === "code" && this.style & PREFORMATTED) element.style |= UNSPOKEN;
-    if (element.style & ~this.style & UNSPOKEN) draft.partAsides();
-    this.style = element.style;
+    if (outerStyle & PREFORMATTED && name === "code") element.style |= UNSPOKEN;
+    const { style } = element;
+    if (style & ~outerStyle & UNSPOKEN) draft.partAsides();
+    this.style = style;
     this.innermost = element;
-    if (element.name || element.id) draft.parts.push(element);
+    if (element.name || element.id) parts[parts.length] = element;
 
-    if (rule.name === "img") this.addPicture(attributes);
-    else if (rule.name === "br") draft.addBreak();
-    else if (rule.name === "hr") draft.addRule();
+    if (!rule.empty) return;
+    if (name === "img") this.addPicture(attributes);
+    else if (name === "br") draft.addBreak();
+    else if (name === "hr") draft.addRule();
   }
 
   private startLink(element: OpenElement, raw: string | undefined): void {

@@ -28,6 +28,7 @@ const ADDRESS_OR_FILE = /^(?:https?:\/\/\S+|\S+\.(?:pdf|docx?|xlsx?|pptx?|jpe?g|
 const BUTTON_ROLES = new Set<Role>(["button", "appeal", "furniture"]);
 
 export class Draft {
+  /** Tags and text are added by index, which on Hermes costs far less than `push`. */
   readonly parts: Part[] = [];
   readonly lines: Line[] = [];
   readonly pictures: Picture[] = [];
@@ -50,7 +51,7 @@ export class Draft {
       if (!(style & PREFORMATTED)) parts.push(SPACE);
     } else {
       const isAddress = !(style & BORROWED) && words.startsWith("http") && !/\s/.test(words);
-      parts.push(isAddress ? linkedAddress(text) : escapeHtml(text));
+      parts[parts.length] = isAddress ? linkedAddress(text) : escapeHtml(text);
       line.isBold &&= (style & BOLD) !== 0;
       line.style = style;
       this.wordsSinceMedia = true;

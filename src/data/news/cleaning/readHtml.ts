@@ -12,7 +12,18 @@ import { ruleFor, type TagRule } from "./tags";
 const MAX_DEPTH = 200;
 const PIECE_LENGTH = 4096;
 
-export type Attributes = Record<string, string | undefined>;
+/** The attributes that the cleaner looks at. The rest are passed over unread. */
+// prettier-ignore
+const ATTRIBUTE_NAMES = [
+  "id", "name", "class", "style", "role", "hidden", "aria-expanded", "aria-controls", "href",
+  "src", "srcset", "data", "data-src", "data-srcset", "data-lazy-src", "data-lazy-srcset",
+  "data-original", "alt", "title", "width", "height",
+  "type", "start", "reversed", "value", "colspan", "rowspan",
+] as const;
+type AttributeName = (typeof ATTRIBUTE_NAMES)[number];
+const attributeNames = new Map<string, AttributeName>(ATTRIBUTE_NAMES.map((name) => [name, name]));
+
+export type Attributes = Partial<Record<AttributeName, string>>;
 
 /** Shared by the many tags that have none, so that a handler can pass over them at a glance. */
 export const NO_ATTRIBUTES: Attributes = Object.freeze({});
@@ -33,7 +44,7 @@ function callbacksFor(html: string, handler: HtmlHandler): TokenizerCallbacks {
   let innermost: OpenTag | undefined;
   let rule: TagRule;
   let attributes: Attributes;
-  let name = "";
+  let name: AttributeName | undefined;
   let value = "";
 
   /** Closes the elements inside `outer`, or all of them. */
@@ -63,14 +74,15 @@ function callbacksFor(html: string, handler: HtmlHandler): TokenizerCallbacks {
       attributes = NO_ATTRIBUTES;
     },
     onattribname(start, end) {
-      name = html.slice(start, end);
-      if (name < "a") name = name.toLowerCase();
+      const written = html.slice(start, end);
+      name = attributeNames.get(written < "a" ? written.toLowerCase() : written);
       value = "";
     },
     onattribdata(start, end) {
-      value += html.slice(start, end);
+      if (name) value += html.slice(start, end);
     },
     onattribend() {
+      if (!name) return;
       if (attributes === NO_ATTRIBUTES) attributes = {};
       attributes[name] ??= value.includes("&") ? decodeHTMLAttribute(value) : value;
     },
@@ -113,6 +125,8 @@ function pieceEnd(html: string, start: number): number {
 }
 
 export async function readHtml(html: string, handler: HtmlHandler): Promise<void> {
+  // Most summaries are plain text, for which a tokenizer is not worth making.
+  if (html.length < PIECE_LENGTH && !html.includes("<")) return handler.text(decodeHTML(html));
   // The tokenizer jumps from tag to tag when it need not look for entities on the way.
   const options = { decodeEntities: false, recognizeSelfClosing: true };
   const tokenizer = new Tokenizer(options, callbacksFor(html, handler));

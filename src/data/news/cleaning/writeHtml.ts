@@ -96,7 +96,11 @@ class HtmlWriter {
   private gap = "";
   private inLine = false;
 
-  add(part: Part): void {
+  addAll(parts: Part[], start: number, end: number): void {
+    for (let index = start; index < end; index++) this.add(parts[index]);
+  }
+
+  private add(part: Part): void {
     if (typeof part !== "string") {
       if (this.depth > 0 && part === this.open[this.depth - 1]) this.close(part);
       else this.open[this.depth++] = part;
@@ -138,7 +142,8 @@ class HtmlWriter {
       return;
     }
     this.written--;
-    if (tag.name) this.html += tag.name === "table" ? "</table></div>" : `</${tag.name}>`;
+    const { name } = tag;
+    if (name) this.html += name === "table" ? "</table></div>" : `</${name}>`;
     if (!tag.rule.block) return;
     this.gap = "";
     this.inLine = false;
@@ -150,9 +155,9 @@ const PARTS_AT_A_TIME = 2000;
 export async function writeHtml(parts: Part[], hasJumps: boolean): Promise<string> {
   if (hasJumps) connectJumps(parts);
   const writer = new HtmlWriter();
-  for (let index = 0; index < parts.length; index++) {
-    if (index > 0 && index % PARTS_AT_A_TIME === 0) await yieldToUI();
-    writer.add(parts[index]);
+  for (let start = 0; start < parts.length; start += PARTS_AT_A_TIME) {
+    if (start > 0) await yieldToUI();
+    writer.addAll(parts, start, Math.min(start + PARTS_AT_A_TIME, parts.length));
   }
   return writer.finish();
 }
