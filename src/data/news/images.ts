@@ -76,7 +76,7 @@ export function imageGate(
     if (origin && address.startsWith(`${origin}/`)) return address;
     const host = hostOf(address);
     if (domains.some((domain) => host === domain || host.endsWith(`.${domain}`))) {
-      return `https://${withoutScheme(address)}`;
+      return address.startsWith("https://") ? address : `https://${withoutScheme(address)}`;
     }
     onRefused?.(host);
     return undefined;

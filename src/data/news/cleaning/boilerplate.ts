@@ -51,9 +51,11 @@ export function isFeedFooter({ text, links }: Line, story: StoryIdentity): boole
     return named || links.some((link) => leadsToStory(link.href, story) || isHomePage(link));
   }
   // It has this shape in every language: the story's title and link, then the home page's.
-  if (links.length !== 2 || tidy(links[0].text) !== story.title) return false;
-  const [title, home] = links;
-  return isHomePage(home) && text.length < title.text.length + home.text.length + 50;
+  if (links.length !== 2) return false;
+  const title = links[0];
+  const home = links[1];
+  const isShort = text.length < title.text.length + home.text.length + 50;
+  return isShort && tidy(title.text) === story.title && isHomePage(home);
 }
 
 const isHomePage = ({ href }: Link): boolean => !/[/?]/.test(addressKey(href));

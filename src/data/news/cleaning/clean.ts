@@ -226,10 +226,10 @@ class Cleaner implements HtmlHandler {
 
   private addPicture(attributes: Attributes): void {
     const { draft, options, link } = this;
-    const alt = tidy(attributes.alt ?? "");
-    if (/\b(?:wp-smiley|emoji)\b/.test(attributes.class ?? "")) return this.text(alt);
+    if (isEmoji(attributes)) return this.text(tidy(attributes.alt ?? ""));
     const address = pictureSource(attributes, options.baseUrl);
     if (!address || isTracker(address, attributes)) return;
+    const alt = tidy(attributes.alt ?? "");
     const source = options.gate(address);
     if (!source) return this.addStandIn(address, newsText.pictureLink(alt || domainOf(address)));
     const isBanner = link !== undefined && !isPictureFile(link.href);
@@ -262,6 +262,10 @@ function meaningOf(rule: TagRule, attributes: Attributes, inHeading: boolean): T
   if (rule.name === "button" && !inHeading) return ruleFor("summary");
   return rule.name === "span" && attributes.style?.includes("line-through") ? ruleFor("s") : rule;
 }
+
+const isEmoji = ({ class: classes = "" }: Attributes): boolean =>
+  (classes.includes("emoji") || classes.includes("smiley")) &&
+  /\b(?:wp-smiley|emoji)\b/.test(classes);
 
 function flatten(tag: Tag): void {
   tag.name = "div";
