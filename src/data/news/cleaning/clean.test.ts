@@ -242,3 +242,8 @@ describe("the reader's HTML", () => {
     expect(body.html).toBe('<a href="https://cdn.test/x/a">A</a>');
   });
 });
+
+test("of the addresses with no host, keeps only e-mail and telephone links", async () => {
+  const kept = '<a href="mailto:desk@city.test">Write</a> or <a href="tel:+1-555-0100">call</a>';
+  expect(await clean(`${kept} <a href="javascript:join">now</a>`)).toBe(`${kept} now`);
+});
