@@ -152,6 +152,16 @@ test("10: a favourite is kept across a relaunch, and can be removed", async ({ p
   await expect(page.getByText("No restaurants match these filters")).toBeVisible();
 });
 
+test("a report whose tab the browser blocks stays a draft", async ({ page }) => {
+  await page.addInitScript(() => void (window.open = () => null));
+  await page.goto("/report");
+  await page.getByRole("textbox", { name: "Description" }).fill("A deep hole by the kerb");
+  await page.getByRole("textbox", { name: "Location" }).fill("1 Mill Street");
+  await button(page, "Submit").click();
+  await expect(page.getByText("could not be opened")).toBeVisible();
+  expect(await stored(page, "reports")).toMatchObject([{ status: "draft" }]);
+});
+
 test("11: a report is checked, handed off and saved, then all data is cleared", async ({
   page,
 }) => {
