@@ -21,10 +21,10 @@ async function main(): Promise<void> {
   });
   if (values.help) return console.log(USAGE);
   const now = values.now === undefined ? Date.now() : timeOf(values.now);
-  const reading = await readCity(now);
-  console.log(values.json ? JSON.stringify(await resultOf(reading, now)) : summaryOf(reading, now));
+  const report = await readCity(now);
+  console.log(values.json ? JSON.stringify(await resultOf(report, now)) : summaryOf(report, now));
   // Not `process.exit`, which would cut off output that is being piped.
-  if (reading.problems.some(({ failed }) => failed)) process.exitCode = 1;
+  if (report.problems.some(({ failed }) => failed)) process.exitCode = 1;
 }
 
 main().catch((error: unknown) => {

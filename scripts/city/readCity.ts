@@ -4,7 +4,7 @@ import { createGet } from "@/src/data/network/http";
 import { createRefresher } from "@/src/services/refresh/refresher";
 import { createDatabase, type Database } from "@/src/storage/database";
 import { memoryStore } from "@/src/storage/memoryStore";
-import { readSaved, type Saved } from "@/src/storage/saved";
+import { readSaved, type SavedSources } from "@/src/storage/saved";
 
 import { calendarAdvice, newsroomAdvice, releaseAdvice } from "./advice";
 import { loadCity } from "./loadCity";
@@ -14,10 +14,10 @@ export type Problem = { source: string; message: string; failed: boolean };
 
 export type Advice = { source: string; message: string };
 
-export type CityReading = {
+export type CityReport = {
   city: City;
   database: Database;
-  saved: Saved;
+  saved: SavedSources;
   problems: Problem[];
   advice: Advice[];
   refusedHosts: string[];
@@ -30,7 +30,7 @@ const needsSample = ({ newsroom, calendars, weatherUrl }: City): boolean =>
 
 async function adviceFor(
   city: City,
-  saved: Saved,
+  saved: SavedSources,
   problems: Problem[],
   now: number,
 ): Promise<Advice[]> {
@@ -50,7 +50,7 @@ async function adviceFor(
 }
 
 /** What a first refresh at `now` would leave on a phone. */
-export async function readCity(now: number, loaded = loadCity()): Promise<CityReading> {
+export async function readCity(now: number, loaded = loadCity()): Promise<CityReport> {
   const sample = needsSample(loaded) ? await startSample({ now: () => now }) : undefined;
   try {
     const city = sample ? servedFrom(sample.origin, loaded) : loaded;

@@ -6,7 +6,7 @@ import { type Story, trendingOf } from "@/src/data/news/story";
 import type { WeatherSnapshot } from "@/src/data/weather/snapshot";
 import { bodySlot } from "@/src/storage/news";
 
-import type { Advice, CityReading, Problem } from "./readCity";
+import type { Advice, CityReport, Problem } from "./readCity";
 
 export type CityResult = {
   articles: (Story & { bodyHtml: string; speech: string[] })[];
@@ -20,8 +20,8 @@ export type CityResult = {
 };
 
 /** What `npm run city -- --json` prints. */
-export async function resultOf(reading: CityReading, now: number): Promise<CityResult> {
-  const { city, database, saved, problems, advice, refusedHosts } = reading;
+export async function resultOf(report: CityReport, now: number): Promise<CityResult> {
+  const { city, database, saved, problems, advice, refusedHosts } = report;
   const { stories } = saved.news;
   const bodies = await database.open().readMany(stories.map(({ id }) => bodySlot(city, id)));
   return {

@@ -5,7 +5,7 @@ import { toIso } from "@/src/data/time/days";
 import { toWall } from "@/src/data/time/zone";
 import { describeSky, formatTemperature } from "@/src/data/weather/conditions";
 
-import { type CityReading, RELEASE } from "./readCity";
+import { type CityReport, RELEASE } from "./readCity";
 
 const count = (things: unknown[], one: string, many = `${one}s`): string =>
   `${things.length} ${things.length === 1 ? one : many}`;
@@ -13,7 +13,7 @@ const count = (things: unknown[], one: string, many = `${one}s`): string =>
 const cityTime = (time: number, zone: string): string =>
   toIso(toWall(time, zone)).slice(0, 16).replace("T", " ");
 
-function newsLines({ city, saved, refusedHosts }: CityReading, now: number): string[] {
+function newsLines({ city, saved, refusedHosts }: CityReport, now: number): string[] {
   const { stories } = saved.news;
   if (stories.length === 0) return [];
   const trending = trendingOf(stories, now);
@@ -40,7 +40,7 @@ function calendarLines(state: CalendarState, zone: string, now: number): string[
   return [count(events, "event"), `Next: ${next.title} (${when})`];
 }
 
-function weatherLines({ city, saved: { weather } }: CityReading): string[] {
+function weatherLines({ city, saved: { weather } }: CityReport): string[] {
   if (!weather) return [];
   const { tempC, code } = weather.current;
   return [
@@ -49,7 +49,7 @@ function weatherLines({ city, saved: { weather } }: CityReading): string[] {
   ];
 }
 
-function verdictOf({ problems, advice }: CityReading): string {
+function verdictOf({ problems, advice }: CityReport): string {
   const failures = problems.filter(({ failed }) => failed);
   if (failures.length > 0) {
     return `${count(failures, "source")} failed. docs/city.md says how to find each address.`;
@@ -60,8 +60,8 @@ function verdictOf({ problems, advice }: CityReading): string {
 }
 
 /** Source by source, what residents would get and what to fix. */
-export function summaryOf(reading: CityReading, now: number): string {
-  const { city, saved, problems, advice } = reading;
+export function summaryOf(report: CityReport, now: number): string {
+  const { city, saved, problems, advice } = report;
   const { restaurants, timeZone } = city;
   const section = (name: string, address: string, lines: string[]): string => {
     const own = problems.filter(({ source }) => source === name);
@@ -71,15 +71,15 @@ export function summaryOf(reading: CityReading, now: number): string {
   };
   return [
     `${city.name}${city.fictional ? " (fictional)" : ""} at ${cityTime(now, timeZone)}, ${timeZone}`,
-    section(city.newsroom.name, city.newsroom.url, newsLines(reading, now)),
+    section(city.newsroom.name, city.newsroom.url, newsLines(report, now)),
     ...saved.calendars.map((state) =>
       section(state.calendar.name, state.calendar.url, calendarLines(state, timeZone, now)),
     ),
-    section("Open-Meteo", city.weatherUrl, weatherLines(reading)),
+    section("Open-Meteo", city.weatherUrl, weatherLines(report)),
     section("Dining", "restaurants.csv", [
       `${count(restaurants, "restaurant")}, ${count(cuisinesOf(restaurants), "cuisine")}`,
     ]),
     ...advice.filter(({ source }) => source === RELEASE).map(({ message }) => message),
-    verdictOf(reading),
+    verdictOf(report),
   ].join("\n\n");
 }

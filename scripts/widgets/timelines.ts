@@ -1,19 +1,19 @@
 import type { City } from "@/src/data/city/city";
-import type { Saved } from "@/src/storage/saved";
+import type { SavedSources } from "@/src/storage/saved";
 import { throttleUpdate } from "@/src/widgets/throttleUpdate";
 import { USUAL_BOXES } from "@/src/widgets/boxes";
 import type { WidgetData } from "@/src/widgets/data";
 import { type WidgetContext, widgetContextOf } from "@/src/widgets/context";
 import { byKind, type WidgetKind } from "@/src/widgets/kinds";
 import { selectWidgetData, thumbnailKey, thumbnailsNeeded } from "@/src/widgets/select";
-import { type Entry, timelineOf } from "@/src/widgets/timeline";
+import { type TimelineEntry, timelineOf } from "@/src/widgets/timeline";
 
 /** For a phone in the city, with a 12-hour clock. */
 export const homeContextOf = (city: City): WidgetContext =>
   widgetContextOf(city, { zone: city.timeZone, phoneZone: city.timeZone, hour12: true });
 
 /** As if every picture had loaded. None is fetched: the sheet draws a stand-in. */
-export function widgetDataOf(saved: Saved, city: City): Partial<WidgetData> {
+export function widgetDataOf(saved: SavedSources, city: City): Partial<WidgetData> {
   const requests = thumbnailsNeeded(saved.news);
   const addresses = [...new Set(requests.map(({ address }) => address))];
   const thumbnails = new Map(
@@ -30,7 +30,7 @@ export function firstTimelines(
   data: Partial<WidgetData>,
   now: number,
   context: WidgetContext,
-): Record<WidgetKind, Entry[]> {
+): Record<WidgetKind, TimelineEntry[]> {
   const cache = throttleUpdate({}, data, now, context);
   return byKind((kind) => timelineOf(kind, cache[kind], now, USUAL_BOXES, context));
 }

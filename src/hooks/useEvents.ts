@@ -7,7 +7,7 @@ import {
   inGroup,
   type ListedEvent,
   mergeCalendars,
-  type Range,
+  type EventRange,
   RANGES,
 } from "@/src/data/events/agenda";
 import {
@@ -22,7 +22,7 @@ import { permissionRefused, setReminder } from "@/src/services/notifications/not
 import { calendarSlot } from "@/src/storage/calendars";
 import { remindersSlot } from "@/src/storage/personal";
 
-import { useObserved } from "./useObserved";
+import { useObservable } from "./useObservable";
 import { type Refresh, useRefresh } from "./useRefresh";
 import { useAllStored, useStored } from "./useStored";
 import { useTime } from "./useTime";
@@ -53,7 +53,7 @@ export type EventList = {
   refresh: Refresh;
 };
 
-export function useEvents(range: Range, group?: EventGroup): EventList {
+export function useEvents(range: EventRange, group?: EventGroup): EventList {
   const agenda = useAgenda();
   const refresh = useRefresh("events");
   const { now, today } = useTime();
@@ -111,7 +111,7 @@ export function useReminder(event: ListedEvent): EventReminder {
   const reminders = followEvents(saved, { calendars: [], events: [event] }, now, clock);
   return {
     state: reminderState(event, reminders, now, clock.phoneZone),
-    isRefused: useObserved(permissionRefused),
+    isRefused: useObservable(permissionRefused),
     set: (on) => void setReminder(event, on),
   };
 }

@@ -1,12 +1,12 @@
 import type { Story } from "@/src/data/news/story";
 import { observable } from "@/src/services/app/observable";
 
-import { useObserved } from "./useObserved";
+import { useObservable } from "./useObservable";
 
 /** The last card that was tapped, and its list. It is kept out of the link, which must stand alone. */
 export const openedFrom = observable<{ id: string; list: Story[] } | undefined>(undefined);
 
 export function useOpenedList(id: string): Story[] | undefined {
-  const opened = useObserved(openedFrom);
+  const opened = useObservable(openedFrom);
   return opened?.id === id ? opened.list : undefined;
 }

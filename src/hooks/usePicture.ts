@@ -1,7 +1,7 @@
 import { observable } from "@/src/services/app/observable";
 
 import { onNewsRefreshed } from "./useNewsRefreshed";
-import { useObserved } from "./useObserved";
+import { useObservable } from "./useObservable";
 
 /** Shared by all cards, since a list recycles them and would ask again at every scroll. */
 const failedAddresses = observable<string[]>([]);
@@ -14,7 +14,7 @@ type Picture = { uri: string; onError: () => void };
 
 /** The first of a picture's addresses that has not failed since the news was last refreshed. */
 export function usePicture(addresses: (string | undefined)[]): Picture | undefined {
-  const failed = useObserved(failedAddresses);
+  const failed = useObservable(failedAddresses);
   const uri = addresses.find((address) => address && !failed.includes(address));
   if (!uri) return undefined;
   return { uri, onError: () => failedAddresses.set([...failedAddresses.get(), uri]) };

@@ -1,6 +1,6 @@
 import { playlist } from "@/src/services/listening/listening";
 import type { Playback } from "@/src/services/listening/playback";
 
-import { useObserved } from "./useObserved";
+import { useObservable } from "./useObservable";
 
-export const usePlayback = (): Playback => useObserved(playlist.playback);
+export const usePlayback = (): Playback => useObservable(playlist.playback);

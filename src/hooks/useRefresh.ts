@@ -6,7 +6,7 @@ import type { SourceStatus } from "@/src/services/refresh/refresher";
 import type { Topic } from "@/src/services/refresh/sources";
 import { refreshAll } from "@/src/services/refresh/sync";
 
-import { useObserved } from "./useObserved";
+import { useObservable } from "./useObservable";
 
 export type Refresh = {
   /** A source has yet to answer, or is being asked again. */
@@ -21,7 +21,7 @@ export type Refresh = {
 
 /** A topic's refresh, for a screen that shows it. After Clear all data, showing it loads it. */
 export function useRefresh(topic: Topic): Refresh {
-  const statuses = useObserved(refresher.status).filter(({ source }) => source.topic === topic);
+  const statuses = useObservable(refresher.status).filter(({ source }) => source.topic === topic);
   const [pulls, setPulls] = useState(0);
   const running = statuses.some((status) => status.running);
 

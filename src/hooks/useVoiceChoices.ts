@@ -6,7 +6,7 @@ import { changeVoice } from "@/src/services/listening/listening";
 import { installedAccents, loadVoices } from "@/src/services/listening/voice";
 import type { ChoiceProps } from "@/src/types/choices";
 
-import { useObserved } from "./useObserved";
+import { useObservable } from "./useObservable";
 import { useSettings } from "./useSettings";
 
 type VoiceChoices = {
@@ -18,7 +18,7 @@ type VoiceChoices = {
 /** The accent and speed controls, for the player and for Listening settings. */
 export function useVoiceChoices(): VoiceChoices {
   const settings = useSettings();
-  const installed = useObserved(installedAccents);
+  const installed = useObservable(installedAccents);
   useEffect(() => void loadVoices(), []);
   const missing = (accent: Accent): boolean => !!installed && !installed.includes(accent);
   return {

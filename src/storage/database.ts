@@ -95,7 +95,7 @@ export function createDatabase(rows: KeyValueStore, migrations = MIGRATIONS): Da
   const writes = new PQueue({ concurrency: 1 });
   const listeners = new Set<(key?: string) => void>();
   const announce = (key?: string): void => listeners.forEach((listener) => listener(key));
-  let era = new AbortController();
+  let wipeController = new AbortController();
   /** On an empty disk, the first write also records that there is nothing to migrate. */
   let isEmpty = false;
   let migrating: Promise<void> | undefined;
@@ -169,7 +169,7 @@ export function createDatabase(rows: KeyValueStore, migrations = MIGRATIONS): Da
 
   return {
     open() {
-      const signal = era.signal;
+      const signal = wipeController.signal;
       const enqueue = <T>(work: () => Promise<T>): Promise<T> =>
         writes.add(async () => {
           await migrated();
@@ -199,8 +199,8 @@ export function createDatabase(rows: KeyValueStore, migrations = MIGRATIONS): Da
     },
 
     async wipe() {
-      era.abort();
-      era = new AbortController();
+      wipeController.abort();
+      wipeController = new AbortController();
       await writes.add(async () => {
         await migrated();
         await disk.multiRemove(await disk.getAllKeys());

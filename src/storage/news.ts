@@ -25,8 +25,6 @@ export const newsSlot = (city: City): Slot<SavedNews> => ({
   twice: true,
 });
 
-export { BODY_PREFIX } from "./database";
-
 export const bodySlot = (city: City, id: string): Slot<Body | null> =>
   cacheSlot<Body | null>(`body/${cityKey(city)}/${id}`, bodySchema, null);
 

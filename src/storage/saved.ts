@@ -7,14 +7,14 @@ import type { Store } from "./database";
 import { newsSlot, type SavedNews } from "./news";
 import { weatherSlot } from "./weather";
 
-export type Saved = {
+export type SavedSources = {
   news: SavedNews;
   calendars: CalendarState[];
   weather: WeatherSnapshot | null;
 };
 
 /** All that widgets and notifications are made from. */
-export async function readSaved(store: Store, city: City): Promise<Saved> {
+export async function readSaved(store: Store, city: City): Promise<SavedSources> {
   const [news, calendars, weather] = await Promise.all([
     store.read(newsSlot(city)),
     readCalendars(store, city),

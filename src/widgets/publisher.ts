@@ -4,7 +4,7 @@ import { withTimeout } from "@/src/data/time/withTimeout";
 import { yieldToUI } from "@/src/data/time/yieldToUI";
 import type { Store } from "@/src/storage/database";
 import { newsSlot } from "@/src/storage/news";
-import type { Saved } from "@/src/storage/saved";
+import type { SavedSources } from "@/src/storage/saved";
 
 import type { WidgetContext } from "./context";
 import { type WidgetCache, widgetSlot } from "./data";
@@ -40,7 +40,12 @@ export type Publisher = {
   /** Makes the thumbnails that the newest stories need. One that fails or is slow is left out. */
   prepareThumbnails(store: Store): Promise<Thumbnails>;
   /** Offers the saved data to the shared cache under the 30-minute rule, and publishes any change. */
-  update(store: Store, saved: Saved, thumbnails: Thumbnails, isBackground: boolean): Promise<void>;
+  update(
+    store: Store,
+    saved: SavedSources,
+    thumbnails: Thumbnails,
+    isBackground: boolean,
+  ): Promise<void>;
   /** Publishes the shared cache as it is. With none, that resets the widgets. */
   republish(store: Store, kinds?: readonly WidgetKind[]): Promise<void>;
 };

@@ -14,7 +14,7 @@ import { shorten } from "@/src/data/text/text";
 import type { Day } from "@/src/data/time/days";
 import { dayAt } from "@/src/data/time/zone";
 import type { SavedNews } from "@/src/storage/news";
-import type { Saved } from "@/src/storage/saved";
+import type { SavedSources } from "@/src/storage/saved";
 
 import type { EventsData, Headline, WidgetData, WidgetEvent } from "./data";
 import type { ThumbnailShape } from "./thumbnailSizes";
@@ -97,7 +97,7 @@ function widgetEvent(event: ListedEvent): WidgetEvent {
   return { id, title, place, isSchool, allDay, hasEnd, start, over, firstDay, lastDay };
 }
 
-function eventsData(saved: Saved, group: EventGroup, zone: string): EventsData | undefined {
+function eventsData(saved: SavedSources, group: EventGroup, zone: string): EventsData | undefined {
   const calendars = calendarsOf(saved.calendars, group);
   const times = calendars.flatMap((one) => (one.saved ? Date.parse(one.saved.fetchedAt) : []));
   if (calendars.length > 0 && times.length === 0) return undefined;
@@ -115,7 +115,7 @@ function eventsData(saved: Saved, group: EventGroup, zone: string): EventsData |
 }
 
 export function selectWidgetData(
-  saved: Saved,
+  saved: SavedSources,
   zone: string,
   thumbnails: Thumbnails,
 ): Partial<WidgetData> {

@@ -12,7 +12,7 @@ import type { WidgetContext } from "./context";
 import { WIDGET_KINDS, type WidgetKind } from "./kinds";
 import { iosTimeline } from "./renderers/iosProps";
 import { selectWidgetData } from "./select";
-import { type Entry, timelineOf } from "./timeline";
+import { type TimelineEntry, timelineOf } from "./timeline";
 
 const RUNS = { seed: 20270106, numRuns: 30 };
 /** A plain week, and the days before each clock change. */
@@ -40,8 +40,9 @@ const publish = (
   data: WidgetData,
   now: number,
   context: WidgetContext,
-): Entry[] => timelineOf(kind, { current: data[kind], since: now }, now, USUAL_BOXES, context);
-const inForce = (entries: Entry[], time: number): Entry =>
+): TimelineEntry[] =>
+  timelineOf(kind, { current: data[kind], since: now }, now, USUAL_BOXES, context);
+const inForce = (entries: TimelineEntry[], time: number): TimelineEntry =>
   entries.filter(({ at }) => at <= time).at(-1)!;
 const textOf = (face: Face): string[] => contentOf(face).text;
 

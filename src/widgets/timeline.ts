@@ -15,7 +15,7 @@ const MAX_CHARACTERS = 160_000;
 /** The widgets with photos or a pill, whose faces differ on a tinted home screen. */
 const TINTED_KINDS: WidgetKind[] = ["latest", "trending"];
 
-export type Entry = Faces & { at: number; json: string };
+export type TimelineEntry = Faces & { at: number; json: string };
 
 function momentsOf<Kind extends WidgetKind>(
   kind: Kind,
@@ -39,8 +39,8 @@ export function timelineOf<Kind extends WidgetKind>(
   now: number,
   boxes: Boxes,
   context: WidgetContext,
-): Entry[] {
-  function entryOf(at: number, faceIn: (box: Box) => Face): Entry {
+): TimelineEntry[] {
+  function entryOf(at: number, faceIn: (box: Box) => Face): TimelineEntry {
     const faces = { small: faceIn(boxes.small), medium: faceIn(boxes.medium) };
     if (!TINTED_KINDS.includes(kind)) return { at, ...faces, json: packFaces(faces) };
     const [small, medium] = [boxes.small, boxes.medium].map((box) =>
@@ -49,7 +49,7 @@ export function timelineOf<Kind extends WidgetKind>(
     return { at, ...faces, json: packFaces(faces, { small, medium }) };
   }
 
-  const entries: Entry[] = [];
+  const entries: TimelineEntry[] = [];
   let characters = 0;
   for (const at of momentsOf(kind, record, now, context)) {
     const entry = entryOf(at, (box) => faceOf(kind, record, { ...context, now: at, box }));

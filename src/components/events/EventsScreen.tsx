@@ -15,7 +15,7 @@ import {
   type EventGroup,
   hasEnded,
   type ListedEvent,
-  type Range,
+  type EventRange,
   RANGES,
 } from "@/src/data/events/agenda";
 import { placeOf } from "@/src/data/events/event";
@@ -27,7 +27,7 @@ import { spokenDate } from "@/src/data/time/format";
 import { useEvents } from "@/src/hooks/useEvents";
 import { useTime } from "@/src/hooks/useTime";
 
-const RANGE_OPTIONS = (Object.keys(RANGES) as Range[]).map((value) => ({
+const RANGE_OPTIONS = (Object.keys(RANGES) as EventRange[]).map((value) => ({
   value,
   label: eventText.ranges[value],
 }));

@@ -6,11 +6,11 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { GAP, GUTTER } from "@/constants/theme";
 import Notice from "@/src/components/common/Notice";
 import { useColors } from "@/src/hooks/useColors";
-import { useObserved } from "@/src/hooks/useObserved";
+import { useObservable } from "@/src/hooks/useObservable";
 import { toast } from "@/src/services/app/toast";
 
 const Toast = (): ReactElement | null => {
-  const message = useObserved(toast);
+  const message = useObservable(toast);
   const focused = useIsFocused();
   const { ink } = useColors();
   const { left, right } = useSafeAreaInsets();

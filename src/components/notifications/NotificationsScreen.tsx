@@ -12,7 +12,7 @@ import { NOTIFICATION_TYPES, type NotificationType } from "@/src/data/settings/s
 import { joinParts } from "@/src/data/text/text";
 import { HOUR_MS } from "@/src/data/time/days";
 import { formatMoment, formatTime } from "@/src/data/time/format";
-import { useObserved } from "@/src/hooks/useObserved";
+import { useObservable } from "@/src/hooks/useObservable";
 import { useSettings } from "@/src/hooks/useSettings";
 import { useTime } from "@/src/hooks/useTime";
 import { setNotification } from "@/src/services/notifications/notificationSettings";
@@ -25,7 +25,7 @@ import PermissionBanner from "./PermissionBanner";
 const NotificationsScreen = (): ReactElement => {
   const { notif } = useSettings();
   const { now, clock } = useTime();
-  const planned = useObserved(plannedNotifications).filter(({ at }) => at > now);
+  const planned = useObservable(plannedNotifications).filter(({ at }) => at > now);
   const onPhone = (time: number): string =>
     formatMoment(time, now, { ...clock, zone: clock.phoneZone });
 

@@ -3,7 +3,7 @@ import { AppState } from "react-native";
 
 import { onTimeText } from "@/constants/strings/more";
 import Banner from "@/src/components/common/Banner";
-import { useObserved } from "@/src/hooks/useObserved";
+import { useObservable } from "@/src/hooks/useObservable";
 import { permissionRefused } from "@/src/services/notifications/notificationSettings";
 import { scheduler } from "@/src/services/notifications/scheduler";
 import { plannedNotifications } from "@/src/services/refresh/sync";
@@ -16,8 +16,8 @@ function onAppStateChange(listener: () => void): () => void {
 /** Shows only while something is due and Android may deliver it late. */
 const OnTimeBanner = (): ReactElement | null => {
   const isOnTime = useSyncExternalStore(onAppStateChange, scheduler.isOnTime);
-  const planned = useObserved(plannedNotifications);
-  const isRefused = useObserved(permissionRefused);
+  const planned = useObservable(plannedNotifications);
+  const isRefused = useObservable(permissionRefused);
   if (isOnTime || isRefused || planned.length === 0) return null;
   return (
     <Banner

@@ -16,7 +16,7 @@ import {
   formatChance,
   formatTemperature,
   formatWind,
-  MISSING,
+  MISSING_VALUE,
   skyIcon,
 } from "@/src/data/weather/conditions";
 import { conditionsAt, hoursFrom, type Outlook } from "@/src/data/weather/outlook";
@@ -43,7 +43,7 @@ const Forecast = ({ outlook }: { outlook: Outlook }): ReactElement => {
   const hours = hoursFrom(outlook, now, 24);
   const zone = zoneLabel(now, clock);
   const time = (iso?: string | null): string =>
-    iso ? formatTime(Date.parse(iso), clock) : MISSING;
+    iso ? formatTime(Date.parse(iso), clock) : MISSING_VALUE;
   const days = [...outlook.days].filter(([day]) => day >= today && day < today + DAYS_SHOWN);
   return (
     <>

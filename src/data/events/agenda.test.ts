@@ -2,7 +2,7 @@ import city from "@/test/city";
 import { calendarsWith, event, NOW } from "@/test/fakes/records";
 
 import { DAY_MS, parseDay, toIso } from "../time/days";
-import { coversDays, groupByDay, inGroup, mergeCalendars, type Range } from "./agenda";
+import { coversDays, groupByDay, inGroup, mergeCalendars, type EventRange } from "./agenda";
 import type { CityEvent } from "./event";
 import { fullWhen, hoursOn } from "./when";
 
@@ -17,7 +17,7 @@ const timed = (id: string, start: string, end?: string, changes?: Partial<CityEv
     endAt: end && toIso(Date.parse(`2027-${end}-05:00`)),
     ...changes,
   });
-const listed = (events: CityEvent[], range: Range, now = NOW) =>
+const listed = (events: CityEvent[], range: EventRange, now = NOW) =>
   groupByDay(merge(...events), range, now, zone).map((day) => day.events.map(({ id }) => id));
 
 test("a duplicate is listed once, with both sources and the details of either", () => {

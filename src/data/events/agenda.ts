@@ -92,14 +92,14 @@ export const RANGES = {
   week: [0, 6],
   upcoming: [0, DAYS_KEPT],
 } as const;
-export type Range = keyof typeof RANGES;
+export type EventRange = keyof typeof RANGES;
 
 export const hasEnded = ({ over }: Span, now: number): boolean => over <= now;
 
 /** Each day of the range that has events: all-day ones first, and those that have ended last. */
 export function groupByDay(
   events: ListedEvent[],
-  range: Range,
+  range: EventRange,
   now: number,
   zone: string,
 ): { day: Day; events: ListedEvent[] }[] {

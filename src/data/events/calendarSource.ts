@@ -3,7 +3,7 @@ import { getIfChanged, type ReplyVersion } from "../network/conditional";
 import { CALENDAR_TIME_LIMIT, type Get, type Reply, textOf, xmlOf } from "../network/http";
 import { fingerprint, shorten } from "../text/text";
 import { yieldToUI } from "../time/yieldToUI";
-import { type CityEvent, descriptionOf, placeOf, type Window } from "./event";
+import { type CityEvent, descriptionOf, placeOf, type CalendarWindow } from "./event";
 import { readGranicus } from "./granicus";
 import { readIcal } from "./ical";
 import { shortenLinkedText } from "./linkedText";
@@ -22,7 +22,12 @@ type CalendarKind = {
   /** How many days after a fetch the provider is sure to have listed. */
   daysCovered: number;
   decode(reply: Reply): string | Promise<string>;
-  read(text: string, url: string, window: Window, onProblem?: OnProblem): Promise<Occurrence[]>;
+  read(
+    text: string,
+    url: string,
+    window: CalendarWindow,
+    onProblem?: OnProblem,
+  ): Promise<Occurrence[]>;
 };
 
 export const CALENDAR_KINDS: Record<Calendar["kind"], CalendarKind> = {
@@ -35,7 +40,7 @@ export type CalendarReply = { events?: CityEvent[]; version?: ReplyVersion };
 
 export type CalendarSource = {
   /** The events that touch the window. Throws `NoEventsError` when there are none on any date. */
-  load(window: Window, known?: ReplyVersion, onProblem?: OnProblem): Promise<CalendarReply>;
+  load(window: CalendarWindow, known?: ReplyVersion, onProblem?: OnProblem): Promise<CalendarReply>;
 };
 
 /** The spec's local version: it gives these events, or fails with this error. */

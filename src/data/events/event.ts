@@ -31,16 +31,16 @@ export type CityEvent = z.infer<typeof eventSchema>;
 export type EventTimes = Pick<CityEvent, "startAt" | "endAt" | "allDay">;
 
 /** From `from` up to, but not including, `to`. */
-export type Window = { from: number; to: number; zone: string };
+export type CalendarWindow = { from: number; to: number; zone: string };
 
 /** Today and the `daysAhead` days after it, on the city's clock. */
-export function windowAt(now: number, zone: string, daysAhead: number): Window {
+export function windowAt(now: number, zone: string, daysAhead: number): CalendarWindow {
   const today = dayAt(now, zone);
   return { from: startOfDay(today, zone), to: startOfDay(today + daysAhead + 1, zone), zone };
 }
 
 /** An occurrence of no length is in the window when it starts there. */
-export const touches = (start: number, end: number, { from, to }: Window): boolean =>
+export const touches = (start: number, end: number, { from, to }: CalendarWindow): boolean =>
   start < to && (end > from || start >= from);
 
 /** When an event is, worked out once. Without an end it is `over` an hour after its start. */

@@ -9,7 +9,7 @@ import { DAY_MS, dayToIso, toIso, wallTime } from "../time/days";
 import { hourOfDay } from "../time/feedDates";
 import { fromWall } from "../time/zone";
 import { fieldText, readXmlItems } from "../text/xmlItems";
-import { type EventTimes, spanOf, touches, type Window } from "./event";
+import { type EventTimes, spanOf, touches, type CalendarWindow } from "./event";
 import { readLinkedText } from "./linkedText";
 import { checkEventCount, NoEventsError, type Occurrence } from "./occurrence";
 
@@ -48,7 +48,7 @@ function readTimes(text: string, zone: string): EventTimes | undefined {
 export async function readGranicus(
   xml: string,
   feedUrl: string,
-  window: Window,
+  window: CalendarWindow,
   onProblem?: (message: string) => void,
 ): Promise<Occurrence[]> {
   const { items, complete } = await readXmlItems(xml);

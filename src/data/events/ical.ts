@@ -7,10 +7,10 @@ import { plainLine, plainParagraphs } from "../text/plainText";
 import { DAY_MS, dayToIso, toIso } from "../time/days";
 import { yieldToUI } from "../time/yieldToUI";
 import { fromWall } from "../time/zone";
-import { touches, type Window } from "./event";
+import { touches, type CalendarWindow } from "./event";
 import { instancesOf, type OnSkip, readFamilies } from "./icalEntries";
 import { lineOf, textOfLine, unescapeText } from "./icalLines";
-import { type Entry, type Instance, SLACK_MS } from "./icalSeries";
+import { type IcalEntry, type Instance, SLACK_MS } from "./icalSeries";
 import { dateOf, momentOf, stampReader } from "./icalStamps";
 import { readLinkedText } from "./linkedText";
 import { checkEventCount, NoEventsError, type Occurrence } from "./occurrence";
@@ -40,12 +40,12 @@ function memoize<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value 
 }
 
 /** Many calendars write out each date of a series in full, so the same text is cleaned only once. */
-function detailsReader(base: string): (entry: Entry) => Details {
+function detailsReader(base: string): (entry: IcalEntry) => Details {
   const readPlace = memoize((value?: string) => readLinkedText(proseOf(value), base, plainPlace));
   const readDescription = memoize((value?: string) =>
     readLinkedText(proseOf(value), base, plainParagraphs),
   );
-  return memoize(({ block }: Entry): Details => {
+  return memoize(({ block }: IcalEntry): Details => {
     const location = readPlace(lineOf(block, "LOCATION")?.value);
     const description = readDescription(lineOf(block, "DESCRIPTION")?.value);
     // CivicPlus gives the event's page as its description, and the whole feed as its address.
@@ -62,7 +62,7 @@ function detailsReader(base: string): (entry: Entry) => Details {
 }
 
 /** An all-day instance runs between the city's midnights. */
-function isInWindow({ start, lengthMs }: Instance, window: Window): boolean {
+function isInWindow({ start, lengthMs }: Instance, window: CalendarWindow): boolean {
   if (!start.allDay) return touches(momentOf(start), momentOf(start) + lengthMs, window);
   const { zone } = window;
   return touches(fromWall(start.wall, zone), fromWall(start.wall + lengthMs, zone), window);
@@ -105,7 +105,7 @@ function checkIsWhole(text: string): void {
 export async function readIcal(
   text: string,
   url: string,
-  window: Window,
+  window: CalendarWindow,
   onProblem?: (message: string) => void,
 ): Promise<Occurrence[]> {
   checkIsWhole(text);

@@ -5,7 +5,7 @@ import { SourceError } from "../network/http";
 import { yieldToUI } from "../time/yieldToUI";
 import { blocksOf, lineOf, textOfLine, withoutAlarms } from "./icalLines";
 import {
-  type Entry,
+  type IcalEntry,
   type Instance,
   isCancelledEntry,
   lengthOf,
@@ -20,12 +20,12 @@ import type { WallRange } from "./recurrence";
 const MAX_ONWARD = 50;
 
 /** The entries that share a UID. Some calendars give one UID to several different events. */
-export type Family = { singles: Entry[]; series: Entry[]; overrides: Override[] };
+export type Family = { singles: IcalEntry[]; series: IcalEntry[]; overrides: Override[] };
 
 export type OnSkip = (block: string, cause: string) => void;
 
 /** Most of a file is long past, so this reads as little as it can. */
-function mayBeNear({ block, start }: Entry, read: StampReader, near: WallRange): boolean {
+function mayBeNear({ block, start }: IcalEntry, read: StampReader, near: WallRange): boolean {
   if (start.wall >= near.from) return start.wall <= near.to;
   const end = read(lineOf(block, "DTEND"), start.zone);
   return end ? end.wall >= near.from : block.includes("\nDURATION");
@@ -79,10 +79,14 @@ export async function readFamilies(
   return families;
 }
 
-const sequenceOf = ({ block }: Entry): number => Number(lineOf(block, "SEQUENCE")?.value) || 0;
+const sequenceOf = ({ block }: IcalEntry): number => Number(lineOf(block, "SEQUENCE")?.value) || 0;
 
 /** Of the copies of one thing, those with the highest `SEQUENCE`. */
-function latestCopies<T>(all: T[], entryOf: (one: T) => Entry, keyOf: (one: T) => unknown): T[] {
+function latestCopies<T>(
+  all: T[],
+  entryOf: (one: T) => IcalEntry,
+  keyOf: (one: T) => unknown,
+): T[] {
   if (all.length < 2) return all;
   const copies = all.map((one) => ({ one, key: keyOf(one), sequence: sequenceOf(entryOf(one)) }));
   const highest = new Map<unknown, number>();
@@ -123,7 +127,7 @@ export function* instancesOf(
     );
     return !isReplaced(original);
   }
-  const alone = (entry: Entry, original?: Stamp): Instance[] =>
+  const alone = (entry: IcalEntry, original?: Stamp): Instance[] =>
     isCancelledEntry(entry.block)
       ? []
       : [{ entry, start: entry.start, lengthMs: lengthOf(entry, read), original }];

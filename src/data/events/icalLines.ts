@@ -2,7 +2,7 @@
 // much, since most of its events are far from today, and one sloppy line would fail all of it.
 import { wallTime } from "../time/days";
 
-export type Line = { parameters: string; value: string };
+export type IcalLine = { parameters: string; value: string };
 
 const ESCAPE = /\\([\\;,nN])/g;
 const DATE =
@@ -26,7 +26,7 @@ function colonOf(text: string): number {
 }
 
 /** The rest of the line whose name ends at `from`, unfolded. */
-function lineAt(block: string, from: number): Line {
+function lineAt(block: string, from: number): IcalLine {
   let text = "";
   for (let piece = from; ;) {
     const found = block.indexOf("\n", piece);
@@ -50,13 +50,13 @@ function findName(block: string, name: string, from: number): number {
   return -1;
 }
 
-export function lineOf(block: string, name: string): Line | undefined {
+export function lineOf(block: string, name: string): IcalLine | undefined {
   const at = findName(block, name, 0);
   return at < 0 ? undefined : lineAt(block, at);
 }
 
-export function linesOf(block: string, name: string): Line[] {
-  const lines: Line[] = [];
+export function linesOf(block: string, name: string): IcalLine[] {
+  const lines: IcalLine[] = [];
   for (let at = findName(block, name, 0); at >= 0; at = findName(block, name, at)) {
     lines.push(lineAt(block, at));
   }

@@ -14,19 +14,19 @@ const LAST_WALL = Date.UTC(9999, 11, 30);
 const DURATION = /^\+?P(?:(\d+)W)?(?:(\d+)D)?T?(?:(\d+)H)?(?:(\d+)M)?(?:(\d+)S)?$/i;
 
 /** One `VEVENT` that has a start. */
-export type Entry = { block: string; start: Stamp };
+export type IcalEntry = { block: string; start: Stamp };
 
 /** One time that an entry happens. `original` is its place in a series, wherever it has moved. */
-export type Instance = { entry: Entry; start: Stamp; lengthMs: number; original?: Stamp };
+export type Instance = { entry: IcalEntry; start: Stamp; lengthMs: number; original?: Stamp };
 
 /** An entry that takes the place of an occurrence, or with `onward` of all later ones too. */
-export type Override = { entry: Entry; replaces: Stamp; onward: boolean };
+export type Override = { entry: IcalEntry; replaces: Stamp; onward: boolean };
 
 export const isCancelledEntry = (block: string): boolean =>
   /^cancel/i.test(textOfLine(block, "STATUS"));
 
 /** Days follow the clock across a change of it, and hours do not. An impossible length is none. */
-function durationOf({ block, start }: Entry): number {
+function durationOf({ block, start }: IcalEntry): number {
   const parts = DURATION.exec(lineOf(block, "DURATION")?.value ?? "");
   if (!parts) return 0;
   const [weeks, days, hours, minutes, seconds] = parts.slice(1).map((part) => +(part ?? 0));
@@ -39,7 +39,7 @@ function durationOf({ block, start }: Entry): number {
 const distance = (start: Stamp, end: Stamp): number =>
   start.allDay ? end.wall - start.wall : momentOf(end) - momentOf(start);
 
-export function lengthOf(entry: Entry, read: StampReader): number {
+export function lengthOf(entry: IcalEntry, read: StampReader): number {
   const { block, start } = entry;
   const end = read(lineOf(block, "DTEND"), start.zone);
   const lengthMs = end
@@ -54,7 +54,7 @@ function wallInSeries(stamp: Stamp, start: Stamp): number {
   return start.wall + (dateOf(stamp, start.zone) - Math.floor(start.wall / DAY_MS)) * DAY_MS;
 }
 
-function ruleWalls({ block, start }: Entry, read: StampReader, range: WallRange): number[] {
+function ruleWalls({ block, start }: IcalEntry, read: StampReader, range: WallRange): number[] {
   const text = lineOf(block, "RRULE")?.value ?? "";
   const until = read({ parameters: "", value: untilOf(text) }, start.zone);
   // Most series in a file ended long ago, and the rest of their rules need not be read.
@@ -66,7 +66,12 @@ function ruleWalls({ block, start }: Entry, read: StampReader, range: WallRange)
 }
 
 /** The dates in a series' `RDATE` or `EXDATE` lines that are near the range. */
-function listedStamps(series: Entry, name: string, read: StampReader, range: WallRange): Stamp[] {
+function listedStamps(
+  series: IcalEntry,
+  name: string,
+  read: StampReader,
+  range: WallRange,
+): Stamp[] {
   const [from, to] = [range.from - SLACK_MS, range.to + SLACK_MS];
   const [firstYear, lastYear] = [from, to].map((wall) => new Date(wall).getUTCFullYear());
   const stamps: Stamp[] = [];
@@ -83,7 +88,7 @@ function listedStamps(series: Entry, name: string, read: StampReader, range: Wal
 }
 
 /** The starts of a series within the range, less those that its `EXDATE`s take out. */
-function startsOf(series: Entry, read: StampReader, range: WallRange): Stamp[] {
+function startsOf(series: IcalEntry, read: StampReader, range: WallRange): Stamp[] {
   const { start } = series;
   const added = listedStamps(series, "RDATE", read, range).map((one) => wallInSeries(one, start));
   const walls = [...new Set([start.wall, ...added, ...ruleWalls(series, read, range)])].filter(
@@ -99,7 +104,7 @@ function startsOf(series: Entry, read: StampReader, range: WallRange): Stamp[] {
 
 /** A series' instances near the range. Each change "to this and all later" begins a new stretch. */
 export function seriesInstances(
-  series: Entry,
+  series: IcalEntry,
   onward: Override[],
   read: StampReader,
   near: WallRange,

@@ -1,5 +1,5 @@
 import { DAY_MS, type Day, MINUTE_MS } from "../time/days";
-import { type Line, parseWall, textOfLine } from "./icalLines";
+import { type IcalLine, parseWall, textOfLine } from "./icalLines";
 import { fixedZone, namedZone, parseOffset, type Zone, zoneFinder } from "./icalZones";
 import { ianaZoneFor } from "./zoneNames";
 
@@ -9,7 +9,7 @@ const UTC = fixedZone(0);
 export type Stamp = { wall: number; zone: Zone; allDay: boolean };
 
 /** `floating` is the zone of a time that names none. */
-export type StampReader = (line: Line | undefined, floating?: Zone) => Stamp | undefined;
+export type StampReader = (line: IcalLine | undefined, floating?: Zone) => Stamp | undefined;
 
 export const momentOf = ({ wall, zone }: Stamp): number => zone.fromWall(wall);
 

@@ -37,8 +37,8 @@ export type NotificationInputs = {
   forecasts: Map<Day, DayForecast>;
 };
 
-export type Content = Pick<PlannedNotification, "body" | "link">;
-type Writer = (inputs: NotificationInputs, day: Day, at: number) => Content | undefined;
+export type NotificationContent = Pick<PlannedNotification, "body" | "link">;
+type Writer = (inputs: NotificationInputs, day: Day, at: number) => NotificationContent | undefined;
 
 function covers(inputs: NotificationInputs, first: Day, last: Day, group?: EventGroup): boolean {
   const concerned = calendarsOf(inputs.calendars, group);
@@ -70,7 +70,7 @@ function summaryOf(forecast: DayForecast | undefined, { units }: City): string {
   return joinParts([maxC !== null && minC !== null && range, chanceOf(forecast)], ", ");
 }
 
-export const WRITERS: Record<TimedType, Writer> = {
+export const CONTENT_BY_TYPE: Record<TimedType, Writer> = {
   briefing(inputs, day, at) {
     const weather = summaryOf(inputs.forecasts.get(day), inputs.city);
     const count = inputs.events.filter((event) => overlapsDays(event, day, day)).length;

@@ -5,7 +5,7 @@ import { paths } from "../links/appLinks";
 import type { Settings } from "../settings/settings";
 import { DAY_MS, dayToIso, HOUR_MS, weekdayOf } from "../time/days";
 import { dayAt, fromWall } from "../time/zone";
-import { announceable, type NotificationInputs, reminderBody, WRITERS } from "./content";
+import { announceable, type NotificationInputs, reminderBody, CONTENT_BY_TYPE } from "./content";
 import { type PlannedNotification, SCHEDULE, type TimedType } from "./plannedNotification";
 
 /** iOS keeps 64 and drops the rest. */
@@ -20,21 +20,27 @@ function noticesOf(
   const { phoneZone } = inputs.clock;
   const { hour, weekday } = SCHEDULE[type];
   const today = dayAt(now, phoneZone);
-  const notices: PlannedNotification[] = [];
+  const notifications: PlannedNotification[] = [];
   for (let day = today; day < today + DAYS_PLANNED; day++) {
     if (weekday !== undefined && weekdayOf(day) !== weekday) continue;
     const at = fromWall(day * DAY_MS + hour * HOUR_MS, phoneZone);
     if (at <= now) continue;
     // Far from the city, a morning on the phone can be the evening before at home.
     const cityDay = weekday === undefined ? dayAt(at, inputs.clock.zone) : day;
-    const content = WRITERS[type](inputs, cityDay, at);
+    const content = CONTENT_BY_TYPE[type](inputs, cityDay, at);
     const id = `${type}-${dayToIso(day)}`;
     if (content)
-      notices.push({ ...content, id, channel: type, at, title: notificationText.names[type] });
+      notifications.push({
+        ...content,
+        id,
+        channel: type,
+        at,
+        title: notificationText.names[type],
+      });
     // A forecast further ahead is too unsure to warn of.
     if (type === "weatherAlert") break;
   }
-  return notices;
+  return notifications;
 }
 
 /**
@@ -49,7 +55,7 @@ export function planNotifications(
 ): PlannedNotification[] {
   const soonestFirst = (a: PlannedNotification, b: PlannedNotification): number => a.at - b.at;
   const told = announceable(inputs);
-  const notices = (Object.keys(SCHEDULE) as TimedType[])
+  const notifications = (Object.keys(SCHEDULE) as TimedType[])
     .flatMap((type) => (toggles[type] ? noticesOf(type, told, now) : []))
     .sort(soonestFirst);
   const reminded = reminders
@@ -63,8 +69,8 @@ export function planNotifications(
       link: paths.event(reminder.eventId),
     }))
     .sort(soonestFirst);
-  const thisWeek = notices.filter(({ at }) => at <= now + 7 * DAY_MS);
-  return [...thisWeek, ...reminded, ...notices.slice(thisWeek.length)]
+  const thisWeek = notifications.filter(({ at }) => at <= now + 7 * DAY_MS);
+  return [...thisWeek, ...reminded, ...notifications.slice(thisWeek.length)]
     .slice(0, MAX_PENDING)
     .sort(soonestFirst);
 }

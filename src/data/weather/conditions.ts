@@ -52,20 +52,20 @@ export function precipitationOf(hours: Period[]): Precipitation {
 export const precipitationOfDay = ({ code, maxC, snowCm }: DayForecast): Precipitation =>
   (snowCm ?? 0) > 0 ? "snow" : fallsIn({ code, tempC: maxC });
 
-export const MISSING = "–";
+export const MISSING_VALUE = "–";
 
 export function formatTemperature(celsius: number | null, units: Units): string {
-  if (celsius === null) return MISSING;
+  if (celsius === null) return MISSING_VALUE;
   // Adding zero turns -0 into 0.
   return `${Math.round(units === "us" ? (celsius * 9) / 5 + 32 : celsius) + 0}°`;
 }
 
 export function formatWind(kph: number | null, units: Units): string {
-  if (kph === null) return MISSING;
+  if (kph === null) return MISSING_VALUE;
   return units === "us"
     ? weatherText.mph(Math.round(kph / 1.609344))
     : weatherText.kph(Math.round(kph));
 }
 
 export const formatChance = (percent: number | null): string =>
-  percent === null ? MISSING : `${Math.round(percent)}%`;
+  percent === null ? MISSING_VALUE : `${Math.round(percent)}%`;

@@ -1,7 +1,7 @@
 import {
   describeSky,
   formatTemperature,
-  MISSING,
+  MISSING_VALUE,
   precipitationOf,
   precipitationOfDay,
   skyOf,
@@ -43,7 +43,10 @@ test("gives the forecast once the reading is old, and then nothing", () => {
 });
 
 test("never shows -0°, nor 0 for a missing value", () => {
-  expect([-0.2, null].map((value) => formatTemperature(value, "metric"))).toEqual(["0°", MISSING]);
+  expect([-0.2, null].map((value) => formatTemperature(value, "metric"))).toEqual([
+    "0°",
+    MISSING_VALUE,
+  ]);
   expect(formatTemperature(100, "us")).toBe("212°");
 });
 

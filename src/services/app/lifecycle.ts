@@ -12,7 +12,7 @@ import type { Topic } from "../refresh/sources";
 import { refreshAll, republishWidgets, reschedule } from "../refresh/sync";
 
 /** While the app stays open, this is how often it looks for data that has grown old. */
-const LOOK_EVERY_MS = 10 * MINUTE_MS;
+const REFRESH_INTERVAL_MS = 10 * MINUTE_MS;
 
 /** Resolves once the app is on screen. iOS mounts it for a background launch too. */
 export function whenActive(): Promise<void> {
@@ -32,7 +32,7 @@ export function startForeground(): () => void {
   let launched = false;
   let away = !isOnScreen();
 
-  function arrive(): void {
+  function onForeground(): void {
     // The text size, the clock's style or the phone's zone may have changed.
     if (launched) void republishWidgets();
     void checkPermission().catch(console.warn).then(reschedule);
@@ -45,10 +45,10 @@ export function startForeground(): () => void {
   restorePosition().catch(console.warn);
   // Refused when the resident has turned background refresh off.
   scheduleFetchTask().catch(() => undefined);
-  if (!away) arrive();
+  if (!away) onForeground();
 
   const states = AppState.addEventListener("change", (state) => {
-    if (state === "active" && away) arrive();
+    if (state === "active" && away) onForeground();
     // iOS is "inactive" under its own prompts, which is not leaving.
     if (state !== "inactive") away = state !== "active";
   });
@@ -59,7 +59,7 @@ export function startForeground(): () => void {
     wasDisconnected = !isConnected;
     if (isConnected && isOnScreen()) void refreshAll(forced, { trigger: "reconnect" });
   });
-  const timer = setInterval(() => void (isOnScreen() && refreshAll()), LOOK_EVERY_MS);
+  const timer = setInterval(() => void (isOnScreen() && refreshAll()), REFRESH_INTERVAL_MS);
   // Not by way of a link, which a navigator that is still starting would drop.
   const stopShortcut = onShortcut(() => void listenToLatest().catch(console.warn));
   return () => {

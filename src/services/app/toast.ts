@@ -15,7 +15,7 @@ export function showToast(message: string): void {
 }
 
 /** For a resident's own change: a failed save is always shown. */
-export function reportFailure(saving: Promise<unknown>): Promise<void> {
+export function toastIfNotSaved(saving: Promise<unknown>): Promise<void> {
   return saving.then(
     () => undefined,
     () => showToast(commonText.notSaved),

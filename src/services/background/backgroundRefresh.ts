@@ -4,7 +4,7 @@ import { withTimeout } from "@/src/data/time/withTimeout";
 import { newsSlot } from "@/src/storage/news";
 
 import { city, database, refresher } from "../app/environment";
-import { sendNewest } from "../notifications/breaking";
+import { announceNewestStory } from "../notifications/breaking";
 import { enqueue, publishSaved } from "../refresh/sync";
 
 export const TASK_NAME = "refresh-city";
@@ -22,7 +22,7 @@ async function run(): Promise<void> {
   async function publish(): Promise<void> {
     await publishSaved(store, true);
     await enqueue(store, async () =>
-      sendNewest(store, before.stories, (await store.read(slot)).stories),
+      announceNewestStory(store, before.stories, (await store.read(slot)).stories),
     );
   }
 

@@ -2,10 +2,10 @@ import { toIso } from "@/src/data/time/days";
 import { favouritesSlot } from "@/src/storage/personal";
 
 import { database, now } from "../app/environment";
-import { reportFailure } from "../app/toast";
+import { toastIfNotSaved } from "../app/toast";
 
 export const setFavourite = (restaurantId: string, on: boolean): Promise<void> =>
-  reportFailure(
+  toastIfNotSaved(
     database.open().update(favouritesSlot, (favourites) => {
       const others = favourites.filter((favourite) => favourite.restaurantId !== restaurantId);
       return on ? [...others, { restaurantId, addedAt: toIso(now()) }] : others;

@@ -52,7 +52,11 @@ export async function syncPushToken(store: Store): Promise<void> {
 }
 
 /** Plays the sender: tells of the newest story that a background refresh has brought, unless paid for. */
-export async function sendNewest(store: Store, before: Story[], after: Story[]): Promise<void> {
+export async function announceNewestStory(
+  store: Store,
+  before: Story[],
+  after: Story[],
+): Promise<void> {
   const { breakingSince = 0 } = await store.read(settingsSlot);
   const newest = latestOf(after).find(({ sponsored }) => !sponsored);
   if (!newest?.arrivedAt || before.some(({ id }) => id === newest.id)) return;

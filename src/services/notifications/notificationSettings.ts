@@ -7,7 +7,7 @@ import { remindersSlot, settingsSlot } from "@/src/storage/personal";
 import { database, now, readClock } from "../app/environment";
 import { observable } from "../app/observable";
 import { reschedule } from "../refresh/sync";
-import { reportFailure } from "../app/toast";
+import { toastIfNotSaved } from "../app/toast";
 import { scheduler } from "./scheduler";
 
 /** True while the banner that links to the system's settings should show. */
@@ -53,7 +53,7 @@ export async function setNotification(type: NotificationType, on: boolean): Prom
       breakingSince: type === "breaking" ? now() : settings.breakingSince,
     }));
   };
-  await reportFailure(save());
+  await toastIfNotSaved(save());
   await reschedule();
 }
 
@@ -67,6 +67,6 @@ export async function setReminder(event: ListedEvent, on: boolean): Promise<void
       ...(notifyAt ? [reminderFor(event, notifyAt)] : []),
     ]);
   };
-  await reportFailure(save());
+  await toastIfNotSaved(save());
   await reschedule();
 }

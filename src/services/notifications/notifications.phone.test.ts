@@ -15,7 +15,7 @@ import { calendarsWith, event, forecast, NOW, story, weatherWith } from "@/test/
 import { city, database } from "../app/environment";
 import { openingLink } from "../links/incomingLinks";
 import { plannedNotifications, refreshAll, reschedule } from "../refresh/sync";
-import { registerBreakingNews, sendNewest } from "./breaking";
+import { registerBreakingNews, announceNewestStory } from "./breaking";
 import {
   checkPermission,
   permissionRefused,
@@ -163,8 +163,8 @@ const arrived = (id, hours, more = {}) => {
 test("Breaking News announces nothing from a first load, or its remainder", async () => {
   await finished(setNotification("breaking", true));
   const loaded = arrived(2, 1, { arrivedAt: undefined });
-  await sendNewest(database.open(), [], [loaded]);
-  await sendNewest(database.open(), [story(1)], [loaded, story(1)]);
+  await announceNewestStory(database.open(), [], [loaded]);
+  await announceNewestStory(database.open(), [story(1)], [loaded, story(1)]);
   expect(system.shown).toEqual([]);
 });
 
@@ -172,16 +172,16 @@ test("Breaking News that was turned on while the clock was ahead works once it i
   jest.setSystemTime(NOW + 30 * 24 * HOUR_MS);
   await finished(setNotification("breaking", true));
   jest.setSystemTime(NOW);
-  await sendNewest(database.open(), [story(1)], [arrived(2, 0), story(1)]);
+  await announceNewestStory(database.open(), [story(1)], [arrived(2, 0), story(1)]);
   expect(system.shown).toHaveLength(1);
 });
 
 test("Breaking News passes over a sponsored story, and tells of the news that came with it", async () => {
   const [advert, news, old] = [arrived(3, 2, { sponsored: true }), arrived(2, 1), arrived(1, -1)];
   await finished(setNotification("breaking", true));
-  await sendNewest(database.open(), [old], [advert, old]);
+  await announceNewestStory(database.open(), [old], [advert, old]);
   expect(system.shown).toEqual([]);
-  await sendNewest(database.open(), [old], [advert, news, old]);
+  await announceNewestStory(database.open(), [old], [advert, news, old]);
   expect(system.shown.map(({ content }) => content.body)).toEqual([news.title]);
 });
 

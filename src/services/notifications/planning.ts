@@ -10,26 +10,26 @@ import type { Clock } from "@/src/data/time/format";
 import { outlookOf } from "@/src/data/weather/outlook";
 import type { Store } from "@/src/storage/database";
 import { remindersSlot, settingsSlot } from "@/src/storage/personal";
-import type { Saved } from "@/src/storage/saved";
+import type { SavedSources } from "@/src/storage/saved";
 
-import type { Pending } from "./ports";
+import type { PendingNotification } from "./ports";
 
 /** Android's alarms are inexact, so one that is a little overdue may still be delivered. */
 const LATE_DELIVERY_MS = HOUR_MS;
 
-export type Plan = {
+export type NotificationPlan = {
   notifications: PlannedNotification[];
-  isStillWanted(pending: Pending): boolean;
+  isStillWanted(pending: PendingNotification): boolean;
 };
 
 /** Moves the saved reminders with their events, and works out what should be pending. */
 export async function makePlan(
   store: Store,
-  { news, calendars, weather }: Saved,
+  { news, calendars, weather }: SavedSources,
   city: City,
   clock: Clock,
   now: number,
-): Promise<Plan> {
+): Promise<NotificationPlan> {
   const events = mergeCalendars(calendars, clock.zone);
   await yieldToUI();
   const { notif } = await store.read(settingsSlot);

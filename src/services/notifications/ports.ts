@@ -1,7 +1,7 @@
 import type { Channel, PlannedNotification } from "@/src/data/notifications/plannedNotification";
 
 /** A notification that the system holds. */
-export type Pending = { id: string; at?: number; channel?: Channel };
+export type PendingNotification = { id: string; at?: number; channel?: Channel };
 
 /** The system's notifications. */
 export type Scheduler = {
@@ -14,10 +14,10 @@ export type Scheduler = {
   /** False while Android lacks the permission for exact alarms, and may be an hour late. */
   isOnTime(): boolean;
   openAlarmSettings(): void;
-  pending(): Promise<Pending[]>;
+  pending(): Promise<PendingNotification[]>;
   /** Replaces a pending one with the same id. */
-  schedule(notice: PlannedNotification): Promise<void>;
-  showNow(notice: PlannedNotification): Promise<void>;
+  schedule(notification: PlannedNotification): Promise<void>;
+  showNow(notification: PlannedNotification): Promise<void>;
   cancel(id: string): Promise<void>;
   /** Cancels what is pending and dismisses what is showing. */
   clear(): Promise<void>;

@@ -1,4 +1,4 @@
-import type { Plan } from "./planning";
+import type { NotificationPlan } from "./planning";
 import type { Scheduler } from "./ports";
 
 /**
@@ -9,7 +9,7 @@ const scheduled = new Map<string, string>();
 
 /** Makes the system's pending notifications equal to the plan, touching only what differs. */
 export async function reconcile(
-  plan: Plan,
+  plan: NotificationPlan,
   scheduler: Scheduler,
   signal: AbortSignal,
 ): Promise<void> {
@@ -21,14 +21,14 @@ export async function reconcile(
   }
   // An alarm stays as inexact as it was set, so a new permission changes every one.
   const isOnTime = scheduler.isOnTime();
-  for (const notice of plan.notifications) {
+  for (const notification of plan.notifications) {
     if (signal.aborted) return;
-    const version = JSON.stringify([notice, isOnTime]);
-    if (pendingIds.has(notice.id) && scheduled.get(notice.id) === version) continue;
-    await scheduler.schedule(notice).then(
-      () => scheduled.set(notice.id, version),
+    const version = JSON.stringify([notification, isOnTime]);
+    if (pendingIds.has(notification.id) && scheduled.get(notification.id) === version) continue;
+    await scheduler.schedule(notification).then(
+      () => scheduled.set(notification.id, version),
       // iOS refuses a moment that has just passed, and keeps the older version.
-      () => scheduler.cancel(notice.id),
+      () => scheduler.cancel(notification.id),
     );
   }
 }

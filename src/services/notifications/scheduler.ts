@@ -5,7 +5,7 @@ import { Linking } from "react-native";
 import { notificationText } from "@/constants/strings/notifications";
 import type { PlannedNotification } from "@/src/data/notifications/plannedNotification";
 
-import type { Pending, Scheduler } from "./ports";
+import type { PendingNotification, Scheduler } from "./ports";
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -73,16 +73,20 @@ export const scheduler: Scheduler = {
 
   pending: async () =>
     (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier, content }) => ({
-      ...(content.data as Omit<Pending, "id">),
+      ...(content.data as Omit<PendingNotification, "id">),
       id: identifier,
     })),
 
-  schedule(notice) {
+  schedule(notification) {
     const type = Notifications.SchedulableTriggerInputTypes.DATE;
-    return scheduleWith(notice, { type, date: notice.at, channelId: notice.channel });
+    return scheduleWith(notification, {
+      type,
+      date: notification.at,
+      channelId: notification.channel,
+    });
   },
 
-  showNow: (notice) => scheduleWith(notice, { channelId: notice.channel }),
+  showNow: (notification) => scheduleWith(notification, { channelId: notification.channel }),
   cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
 
   async clear() {

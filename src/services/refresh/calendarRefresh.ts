@@ -14,7 +14,7 @@ import { DAY_MS, type Day, HOUR_MS, MINUTE_MS, toIso } from "@/src/data/time/day
 import { dayAt, toWall } from "@/src/data/time/zone";
 import { type CalendarCheck, calendarCheckSlot, calendarSlot } from "@/src/storage/calendars";
 
-import { type DueCheck, isFresh, type Job } from "./job";
+import { type DueCheck, isFresh, type RefreshJob } from "./refreshJob";
 import type { Source } from "./sources";
 
 /** Under the half hour between background runs, so that each of them finds it due. */
@@ -28,7 +28,7 @@ export type CalendarFactory = (calendar: Calendar, get: Get) => CalendarSource;
 
 type Stored = { saved: SavedCalendar | null; check: CalendarCheck };
 
-async function readStored(calendar: Calendar, store: Job["store"]): Promise<Stored> {
+async function readStored(calendar: Calendar, store: RefreshJob["store"]): Promise<Stored> {
   const [saved, check] = await Promise.all([
     store.read(calendarSlot(calendar)),
     store.read(calendarCheckSlot(calendar)),
@@ -54,7 +54,7 @@ function unvalidatedMaxAgeMs(now: number, zone: string): number {
 async function believeEmpty(
   calendar: Calendar,
   { saved, check }: Stored,
-  { store, now, city }: Job,
+  { store, now, city }: RefreshJob,
 ): Promise<boolean> {
   if (!saved?.events.some((event) => spanOf(event, city.timeZone).over > now)) return true;
   const emptyForMs = now - Date.parse(check.emptySince ?? "");
@@ -71,7 +71,7 @@ const areSame = (a: CityEvent[], b: CityEvent[]): boolean =>
 async function refreshCalendar(
   calendar: Calendar,
   source: CalendarSource,
-  job: Job,
+  job: RefreshJob,
 ): Promise<void> {
   const { store, now, onProblem } = job;
   const zone = job.city.timeZone;

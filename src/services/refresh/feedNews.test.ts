@@ -1,7 +1,7 @@
 import type { Fetch } from "@/src/data/network/http";
 import { DAY_MS, HOUR_MS, toIso } from "@/src/data/time/days";
 import { memoryStore } from "@/src/storage/memoryStore";
-import { BODY_PREFIX } from "@/src/storage/news";
+import { BODY_PREFIX } from "@/src/storage/database";
 import { feedCity, launch, type Phone, runClock } from "@/test/fixtures/launch";
 import { NOW } from "@/test/fixtures/providers";
 

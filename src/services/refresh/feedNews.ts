@@ -10,7 +10,7 @@ import { fingerprint } from "@/src/data/text/text";
 import { DAY_MS } from "@/src/data/time/days";
 import { yieldToUI } from "@/src/data/time/yieldToUI";
 
-import type { Job } from "./job";
+import type { RefreshJob } from "./refreshJob";
 import { type NewsCacheWriter, openNewsCacheWriter } from "./newsCacheWriter";
 
 const FIRST_BATCH_SIZE = 10;
@@ -19,7 +19,11 @@ const FIRST_BATCH_SIZE = 10;
 export type FeedPage = { entries?: Entry[]; version?: ReplyVersion; serverTime?: number };
 
 /** Reads a feed, or as much of it as arrived before it stalled. */
-export async function fetchFeed(job: Job, url: string, known?: ReplyVersion): Promise<FeedPage> {
+export async function fetchFeed(
+  job: RefreshJob,
+  url: string,
+  known?: ReplyVersion,
+): Promise<FeedPage> {
   const read = async (reply: Reply): Promise<FeedPage> => ({
     entries: await readFeed(await xmlOf(reply), url, job.city.timeZone),
     serverTime: serverTimeOf(reply.headers),
@@ -43,7 +47,7 @@ type MergeOptions = {
 
 /** Saves a feed's new and changed stories, newest first. Absence from a feed deletes nothing. */
 export async function mergeFeed(
-  { now }: Job,
+  { now }: RefreshJob,
   cache: NewsCacheWriter,
   { entries = [], serverTime = now }: FeedPage,
   { find, revise = async (entry) => entry }: MergeOptions,
@@ -83,7 +87,7 @@ export async function mergeFeed(
   }
 }
 
-export async function refreshFeed(job: Job): Promise<void> {
+export async function refreshFeed(job: RefreshJob): Promise<void> {
   const cache = await openNewsCacheWriter(job);
   const known = cache.wasUpToDate ? cache.state.feedVersion : undefined;
   const page = await fetchFeed(job, job.city.newsroom.url, known);

@@ -17,15 +17,10 @@ import type { IncomingEntry } from "@/src/data/news/storyIdentity";
 import { fingerprint } from "@/src/data/text/text";
 import { toIso } from "@/src/data/time/days";
 import { yieldToUI } from "@/src/data/time/yieldToUI";
-import {
-  BODY_PREFIX,
-  bodySlot,
-  newsroomStateSlot,
-  type NewsroomState,
-  newsSlot,
-} from "@/src/storage/news";
+import { BODY_PREFIX } from "@/src/storage/database";
+import { bodySlot, newsroomStateSlot, type NewsroomState, newsSlot } from "@/src/storage/news";
 
-import { isFresh, type Job } from "./job";
+import { isFresh, type RefreshJob } from "./refreshJob";
 
 const BODIES_PER_WRITE = 25;
 const UNSHOWABLE_LIMIT = STORY_LIMIT + RANKING_LIMIT;
@@ -66,7 +61,7 @@ function arrivalTest(saved: Story[], isLoaded: boolean): (story: Story) => boole
   return (story) => !!edge && ownTimeOf(story) > ownTimeOf(edge);
 }
 
-export async function openNewsCacheWriter(job: Job): Promise<NewsCacheWriter> {
+export async function openNewsCacheWriter(job: RefreshJob): Promise<NewsCacheWriter> {
   const { store, city, now, onProblem, onImageRefused } = job;
   const { newsroom } = city;
   const [indexSlot, stateSlot] = [newsSlot(city), newsroomStateSlot(city)];

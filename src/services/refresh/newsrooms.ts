@@ -3,14 +3,14 @@ import type { Get } from "@/src/data/network/http";
 import { type WordPress, wordPress } from "@/src/data/news/wordpress";
 
 import { refreshFeed } from "./feedNews";
-import type { Job } from "./job";
+import type { RefreshJob } from "./refreshJob";
 import { refreshWordPress } from "./wordpressNews";
 
 /** The stories beyond the saved ones. */
 export type Archive = Pick<WordPress, "postsByIds" | "search">;
 
 type NewsroomKind = {
-  refresh(job: Job): Promise<void>;
+  refresh(job: RefreshJob): Promise<void>;
   /** `null` for a kind that cannot be searched or asked for one story. */
   openArchive: ((url: string, get: Get) => Archive) | null;
 };

@@ -4,7 +4,7 @@ import { DAY_MS, MINUTE_MS } from "@/src/data/time/days";
 import type { Store } from "@/src/storage/database";
 import { retryAfterSlot } from "@/src/storage/retryAfter";
 
-import type { Job } from "./job";
+import type { RefreshJob } from "./refreshJob";
 import type { Source } from "./sources";
 
 const MAX_RETRY_AFTER_MS = DAY_MS;
@@ -39,7 +39,7 @@ function failureOf(error: unknown): Failure {
 /** Refreshes one source, unless its `Retry-After` still runs and this is no pull. Never rejects. */
 export async function runSource(
   source: Source,
-  job: Job,
+  job: RefreshJob,
   { pulled, clock }: { pulled: boolean; clock: () => number },
 ): Promise<Failure | undefined> {
   const { now } = job;

@@ -9,7 +9,7 @@ import { hasStatus, siteFeedUrl } from "@/src/data/news/wordpress";
 import { escapeHtml } from "@/src/data/text/text";
 
 import { type FeedPage, fetchFeed, mergeFeed } from "./feedNews";
-import type { Job } from "./job";
+import type { RefreshJob } from "./refreshJob";
 import type { NewsCacheWriter } from "./newsCacheWriter";
 
 /** A feed holds 10 stories unless the site says otherwise. */
@@ -39,7 +39,7 @@ async function withSavedDetails(
 }
 
 /** Adds the newest stories that are not saved, and changes no other. */
-export async function addFromSiteFeed(job: Job, cache: NewsCacheWriter): Promise<void> {
+export async function addFromSiteFeed(job: RefreshJob, cache: NewsCacheWriter): Promise<void> {
   await mergeFeed(job, cache, await fetchFeed(job, siteFeedUrl(job.city.newsroom.url, 1)), {
     find: siteFeedFinder(cache.stories()),
     revise: async (entry, saved) => (saved && postIdOf(saved) ? undefined : entry),
@@ -47,7 +47,7 @@ export async function addFromSiteFeed(job: Job, cache: NewsCacheWriter): Promise
 }
 
 /** Reads page after page, until it meets the saved stories or has 200. */
-export async function refreshFromSiteFeed(job: Job, cache: NewsCacheWriter): Promise<void> {
+export async function refreshFromSiteFeed(job: RefreshJob, cache: NewsCacheWriter): Promise<void> {
   const { url } = job.city.newsroom;
   const seen = new Set<string>();
 

@@ -7,7 +7,7 @@ import { newsSlot } from "@/src/storage/news";
 import { weatherSlot } from "@/src/storage/weather";
 
 import { type CalendarFactory, calendarSource } from "./calendarRefresh";
-import { type DueCheck, isFresh, type Job } from "./job";
+import { type DueCheck, isFresh, type RefreshJob } from "./refreshJob";
 import { NEWSROOM_KINDS } from "./newsrooms";
 
 const NEWS_MAX_AGE_MS = 5 * MINUTE_MS;
@@ -21,7 +21,7 @@ export type Source = {
   topic: Topic;
   /** Whether a refresh that nobody asked for should fetch it. */
   isDue(check: DueCheck): Promise<boolean>;
-  refresh(job: Job): Promise<void>;
+  refresh(job: RefreshJob): Promise<void>;
 };
 
 export function sourcesOf(city: City, openCalendar: CalendarFactory): Source[] {

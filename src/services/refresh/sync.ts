@@ -4,7 +4,7 @@ import { AppState } from "react-native";
 
 import type { PlannedNotification } from "@/src/data/notifications/plannedNotification";
 import type { Store } from "@/src/storage/database";
-import { readSaved, type Saved } from "@/src/storage/saved";
+import { readSaved, type SavedSources } from "@/src/storage/saved";
 import { widgetContextOf } from "@/src/widgets/context";
 import { homeScreen } from "@/src/widgets/homeScreen";
 import type { WidgetKind } from "@/src/widgets/kinds";
@@ -42,7 +42,7 @@ export const enqueue = (store: Store, work: () => Promise<void>): Promise<void> 
       if (!store.signal.aborted) console.warn(error);
     });
 
-async function replan(store: Store, saved: Saved): Promise<void> {
+async function replan(store: Store, saved: SavedSources): Promise<void> {
   const plan = await makePlan(store, saved, city, readClock(), now());
   plannedNotifications.set(plan.notifications);
   await reconcile(plan, scheduler, store.signal);
@@ -62,8 +62,8 @@ export function republishWidgets(kinds?: WidgetKind[]): Promise<void> {
 /** Brings widgets and notifications up to date with what is saved. Never rejects. */
 export async function publishSaved(store: Store, isBackground: boolean): Promise<void> {
   const thumbnails = await publisher.prepareThumbnails(store).catch(() => new Map());
-  let saved: Promise<Saved> | undefined;
-  const read = (): Promise<Saved> => (saved ??= readSaved(store, city));
+  let saved: Promise<SavedSources> | undefined;
+  const read = (): Promise<SavedSources> => (saved ??= readSaved(store, city));
   await Promise.all([
     enqueue(store, async () => publisher.update(store, await read(), thumbnails, isBackground)),
     enqueue(store, async () => replan(store, await read())),

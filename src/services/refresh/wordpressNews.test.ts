@@ -1,7 +1,7 @@
 import { trendingOf } from "@/src/data/news/story";
 import { DAY_MS, HOUR_MS, MINUTE_MS, toIso } from "@/src/data/time/days";
 import { memoryStore } from "@/src/storage/memoryStore";
-import { BODY_PREFIX } from "@/src/storage/news";
+import { BODY_PREFIX } from "@/src/storage/database";
 import { launch, type Phone, runClock } from "@/test/fixtures/launch";
 import {
   asksWholePosts,

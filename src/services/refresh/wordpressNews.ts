@@ -7,7 +7,7 @@ import { type Heads, isApiClosed, type WordPress, wordPress } from "@/src/data/n
 import type { Head } from "@/src/data/news/wordpressPost";
 import { HOUR_MS, toIso } from "@/src/data/time/days";
 
-import { isFresh, type Job } from "./job";
+import { isFresh, type RefreshJob } from "./refreshJob";
 import { type NewsCacheWriter, openNewsCacheWriter } from "./newsCacheWriter";
 import { addFromSiteFeed, refreshFromSiteFeed } from "./siteFeedNews";
 import { findWithdrawn, listPosts } from "./wordpressListing";
@@ -19,10 +19,14 @@ const CHANGE_MARK_TRUST_MS = 6 * HOUR_MS;
 /** How long background refreshes go straight to the feed. Each refusal can be a whole web page. */
 const CLOSED_API_REST_MS = 6 * HOUR_MS;
 
-type Refresh = { job: Job; site: WordPress; cache: NewsCacheWriter };
+type Refresh = { job: RefreshJob; site: WordPress; cache: NewsCacheWriter };
 
 /** For a part that the news can do without: its failure is reported, and gives nothing. */
-async function optional<T>(job: Job, name: string, work: Promise<T>): Promise<T | undefined> {
+async function optional<T>(
+  job: RefreshJob,
+  name: string,
+  work: Promise<T>,
+): Promise<T | undefined> {
   try {
     return await work;
   } catch (error) {
@@ -141,7 +145,7 @@ async function refreshFromApi(refresh: Refresh): Promise<void> {
   await cache.finish({ complete, changeMark, listedAt, failedIds: failedIds() });
 }
 
-export async function refreshWordPress(job: Job): Promise<void> {
+export async function refreshWordPress(job: RefreshJob): Promise<void> {
   const site = wordPress(job.city.newsroom.url, job.get, job.onProblem);
   const cache = await openNewsCacheWriter(job);
   if (job.background && isFresh(cache.state.apiClosedAt, job.now, CLOSED_API_REST_MS)) {

@@ -7,7 +7,7 @@ import type { WordPress } from "@/src/data/news/wordpress";
 import type { Head } from "@/src/data/news/wordpressPost";
 import { fingerprint } from "@/src/data/text/text";
 
-import type { Job } from "./job";
+import type { RefreshJob } from "./refreshJob";
 import type { NewsCacheWriter } from "./newsCacheWriter";
 import { createBatchFetcher } from "./postBatches";
 
@@ -25,7 +25,7 @@ export type PostUpdater = {
 };
 
 export function createPostUpdater(
-  job: Job,
+  job: RefreshJob,
   site: WordPress,
   cache: NewsCacheWriter,
   { sponsors, corrections }: Newspack,

@@ -7,11 +7,11 @@ import { reportFormSlot, reportsSlot } from "@/src/storage/personal";
 
 import { city, database, now } from "../app/environment";
 import { copyText, tryOpening } from "../links/externalLinks";
-import { reportFailure } from "../app/toast";
+import { toastIfNotSaved } from "../app/toast";
 
 /** Saved as it is typed, so that leaving the screen or the app loses nothing. */
 export const saveForm = (form: ReportForm): Promise<void> =>
-  reportFailure(database.open().write(reportFormSlot, form));
+  toastIfNotSaved(database.open().write(reportFormSlot, form));
 
 /** Opens the city's page for a saved report. Gives the words for what is left to do. */
 export async function sendReport(report: Report): Promise<string> {
@@ -19,7 +19,7 @@ export async function sendReport(report: Report): Promise<string> {
   const { url, copy } = handOff(report, city.serviceRequests);
   const copied = copy !== undefined && (await copyText(copy));
   if (!(await tryOpening(url))) return reportText.notOpened;
-  await reportFailure(
+  await toastIfNotSaved(
     store.update(reportsSlot, (reports) =>
       reports.map((one): Report => (one.id === report.id ? { ...one, status: "handed_off" } : one)),
     ),
@@ -43,4 +43,4 @@ export async function saveReport(form: ReportForm): Promise<Report> {
 }
 
 export const deleteReport = (id: string): Promise<void> =>
-  reportFailure(database.open().update(reportsSlot, (all) => all.filter((one) => one.id !== id)));
+  toastIfNotSaved(database.open().update(reportsSlot, (all) => all.filter((one) => one.id !== id)));

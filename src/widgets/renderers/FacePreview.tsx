@@ -47,12 +47,22 @@ const Part = ({ node, parent, look }: PartProps): ReactElement => {
     case "image": {
       const { file, width, height, radius } = node;
       return (
-        <Image source={folder + file} accessibilityLabel="" style={{ width, height, borderRadius: radius }} />
+        <Image
+          source={folder + file}
+          accessibilityLabel=""
+          style={{ width, height, borderRadius: radius }}
+        />
       );
     }
     case "icon": {
       const source = svgUri(iconSvg(node.name, tones[node.tone]));
-      return <Image source={source} accessibilityLabel="" style={{ width: node.size, height: node.size }} />;
+      return (
+        <Image
+          source={source}
+          accessibilityLabel=""
+          style={{ width: node.size, height: node.size }}
+        />
+      );
     }
     case "text":
       return (

@@ -1,6 +1,6 @@
 import { DAY_MS } from "@/src/data/time/days";
 
-import type { Entry } from "../timeline";
+import type { TimelineEntry } from "../timeline";
 
 /** Raise it, here and in the layout, when a face's shape changes: an upgrade can mix the two. */
 const VERSION = 2;
@@ -11,7 +11,7 @@ export type IosProps = { version?: number; json?: string; folder?: string };
 
 /** The entries as expo-widgets takes them. `folder` is where the thumbnails are. */
 export function iosTimeline(
-  entries: Pick<Entry, "at" | "json">[],
+  entries: Pick<TimelineEntry, "at" | "json">[],
   folder: string,
 ): { date: Date; props: IosProps }[] {
   const last = entries[entries.length - 1];

@@ -2,5 +2,5 @@ import { useSyncExternalStore } from "react";
 
 import type { Observable } from "@/src/services/app/observable";
 
-export const useObserved = <T>({ subscribe, get }: Observable<T>): T =>
+export const useObservable = <T>({ subscribe, get }: Observable<T>): T =>
   useSyncExternalStore(subscribe, get, get);

@@ -3,7 +3,7 @@ import type { Get } from "@/src/data/network/http";
 import type { Store } from "@/src/storage/database";
 
 /** What one source's refresh works with. It throws to say that the source failed. */
-export type Job = {
+export type RefreshJob = {
   city: City;
   store: Store;
   get: Get;
@@ -15,7 +15,7 @@ export type Job = {
   onImageRefused?: (host: string) => void;
 };
 
-export type DueCheck = Pick<Job, "store" | "now" | "background">;
+export type DueCheck = Pick<RefreshJob, "store" | "now" | "background">;
 
 /** A time in the future is never fresh: the phone's clock was wrong then, or is now. */
 export function isFresh(fetchedAt: string | undefined, now: number, maxAgeMs: number): boolean {
