@@ -4,6 +4,7 @@ import { calendarsWith, event, forecast, NOW, story } from "@/test/fakes/records
 import { mergeCalendars } from "../events/agenda";
 import type { CityEvent } from "../events/event";
 import { type Reminder, reminderFor } from "../events/reminders";
+import { paths } from "../links/appLinks";
 import { ALL_OFF, NOTIFICATION_TYPES, type NotificationType } from "../settings/settings";
 import { DAY_MS, HOUR_MS, parseDay, toIso } from "../time/days";
 import type { DayForecast } from "../weather/snapshot";
@@ -103,6 +104,13 @@ test("the meetings notice is about the week that it fires in", () => {
     event("Council", "2027-01-12T19:00-05:00", { source }),
   ]);
   expect(plan(["meetings"], inputs)[0].body).toBe("1 meeting this week: Council");
+});
+
+test("the newsletter notice opens the newsletter, or else News", () => {
+  const newsletterUrl = "https://city.test/newsletter";
+  const withNewsletter = { ...city, newsroom: { ...city.newsroom, newsletterUrl } };
+  expect(plan(["newsletter"], { city: withNewsletter })[0].link).toBe(newsletterUrl);
+  expect(plan(["newsletter"])[0].link).toBe(paths.news);
 });
 
 test("only a ranked story is called most read", () => {

@@ -197,3 +197,12 @@ test("Breaking News shows each story once, opens it on a tap, and erases its tok
   await send("3");
   expect([system.shown.length, (await settings()).pushToken]).toEqual([2, undefined]);
 });
+
+test("Breaking News remembers the last story and the 50 before it", async () => {
+  const send = (number) => localPush.emit({ articleId: `${number}`, title: `Story ${number}` });
+  await finished(setNotification("breaking", true));
+  for (let number = 0; number <= 51; number++) await send(number);
+  await send(1);
+  await send(0);
+  expect(system.shown.slice(52).map(({ content }) => content.body)).toEqual(["Story 0"]);
+});
