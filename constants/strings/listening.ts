@@ -14,6 +14,7 @@ export const cueText = {
   moreOnWebsite: "There is more on the website.",
   end: "That's all the news.",
   nothingNew: "Nothing new. Here is the latest again.",
+  somethingNew: "Here is what's new.",
 };
 
 export const listenText = {

@@ -59,6 +59,15 @@ async function listenUntil(words?: string): Promise<void> {
   await app.hearUntil(words);
 }
 
+async function hearEverything(): Promise<ReturnType<typeof createProviders>> {
+  const newsroom = createProviders(2);
+  phone.fetch = newsroom.fetch;
+  await app.refresh();
+  await listenUntil();
+  await relaunch(HOUR_MS);
+  return newsroom;
+}
+
 fakeClockEachTest();
 beforeEach(() => {
   phone = { disk: new Map(), fetch: offline };
@@ -412,16 +421,56 @@ describe("a failure", () => {
   });
 });
 
-describe("the listen link", () => {
-  async function hearEverything(): Promise<ReturnType<typeof createProviders>> {
-    const newsroom = createProviders(2);
-    phone.fetch = newsroom.fetch;
-    await app.refresh();
-    await listenUntil();
-    await relaunch(HOUR_MS);
-    return newsroom;
+describe("Listen with everything heard, on a slow network", () => {
+  /** Taps Listen, and gives a function that lets the newsroom answer. */
+  async function listenAgain(published: number[]): Promise<() => Promise<void>> {
+    const newsroom = await hearEverything();
+    newsroom.posts.unshift(...published.map((id) => ({ id, text: "Fresh.", revision: 0 })));
+    let answer;
+    const answered = new Promise((resolve) => (answer = resolve));
+    phone.fetch = (...request) => answered.then(() => newsroom.fetch(...request));
+    await listenUntil("Story 2");
+    expect([app.voice.said, count()]).toEqual([["Story 2"], "1/2"]);
+    return () => run(answer, pass, pass);
   }
 
+  test("speaks at once, and gives way to the news that it finds", async () => {
+    const answer = await listenAgain([3]);
+    await answer();
+    await app.hearUntil();
+    expect([app.voice.said.join(" | "), count()]).toEqual([
+      "Story 2 | Here is what's new. | Story 3 | Fresh. | That's all the news.",
+      "1/1",
+    ]);
+  });
+
+  test("carries on unbroken when it finds none", async () => {
+    const answer = await listenAgain([]);
+    await answer();
+    expect([app.voice.said, count()]).toEqual([["Story 2"], "1/2"]);
+  });
+
+  test("gives way once, however often it was tapped", async () => {
+    const answer = await listenAgain([3]);
+    await run(app.commands.pause, () => app.listen("latest"));
+    await answer();
+    await app.hearUntil("Story 3");
+    expect(app.voice.said.slice(2)).toEqual(["Here is what's new.", "Story 3"]);
+  });
+
+  test.each([
+    ["a pause", () => app.commands.pause(), undefined],
+    ["Close", () => app.playlist.close(), undefined],
+    ["Listen from here", () => app.listenFrom(story(1)), "Story 1"],
+  ])("does not overrule %s", async (_, command, saying) => {
+    const answer = await listenAgain([3]);
+    await run(command);
+    await answer();
+    expect([(await app.saved()).length, app.saying()]).toEqual([3, saying]);
+  });
+});
+
+describe("the listen link", () => {
   test("on a fresh install starts with the first stories, and grows to the playlist length", async () => {
     phone.fetch = createProviders(60).fetch;
     await app.listenToLatest();

@@ -143,7 +143,20 @@ export function createListeningService(options: ListeningOptions): ListeningServ
 
   async function listen(list: ListName): Promise<void> {
     const choice = await choose(list);
-    if (choice && !isActive(playback.get())) start(choice);
+    if (!choice || isActive(playback.get())) return;
+    start(choice);
+    if (list === "latest" && choice.nothingNew) void giveWayToNews();
+  }
+
+  /** A tap often beats the refresh, and then "all heard" was only true of what had been saved. */
+  async function giveWayToNews(): Promise<void> {
+    await waitForNews();
+    const choice = await choose("latest");
+    const current = playback.get();
+    if (!choice || choice.nothingNew || !isActive(current) || current.list !== "latest") return;
+    const { id } = current.queue[current.index];
+    if (!choice.position.queue.some((story) => story.id === id))
+      start(choice, cueText.somethingNew);
   }
 
   /** Until something unheard is saved, the refresh is over, or the time is up. */
