@@ -52,6 +52,15 @@ test.each([
   expect(read(...rows)).toEqual(read(HEADER, THAI, CAFE));
 });
 
+// Favourites and links hold these.
+test.each([
+  ["O’Hara's Bar & Grill", "1 D'Angelo St", "820ywu1r8gfpf"],
+  ["P.F. Chow's – Œuf Straße", "2 Main", "w5n6io1ovr1ms"],
+  ["Daydream Café", "150 Example Street", "1hljfq1bh4w9a"],
+])("%s keeps the id that release 1.0.0 gave it", (name, address, id) => {
+  expect(read(HEADER, `${name},Millbrook,,${address},,,,`)[0].id).toBe(id);
+});
+
 test("keeps a given id", () => {
   expect(read(`id,${HEADER}`, `cafe,${CAFE}`)[0].id).toBe("cafe");
 });

@@ -1,5 +1,5 @@
 import type { Restaurant } from "@/src/data/dining/restaurant";
-import { fold } from "@/src/data/search/search";
+import { foldCharacters } from "@/src/data/text/foldCharacters";
 import { fingerprint } from "@/src/data/text/text";
 
 import { readTable } from "./table";
@@ -41,7 +41,7 @@ function cuisinesIn(cell: string): string[] {
 function toRestaurant(cells: Cells, villages: string[]): Restaurant {
   const { name, address } = cells;
   if (name === "") throw new Error("name is empty");
-  const village = villages.find((one) => fold(one) === fold(cells.village));
+  const village = villages.find((one) => foldCharacters(one) === foldCharacters(cells.village));
   if (!village) {
     throw new Error(`village "${cells.village}" is not one of city.json's: ${villages.join(", ")}`);
   }
@@ -51,7 +51,7 @@ function toRestaurant(cells: Cells, villages: string[]): Restaurant {
     throw new Error("lat and lon must both be filled in, or both be empty");
   }
   return {
-    id: cells.id || fingerprint(fold(`${name}\n${address}`)),
+    id: cells.id || fingerprint(foldCharacters(`${name}\n${address}`)),
     name,
     village,
     cuisines: cuisinesIn(cells.cuisines),

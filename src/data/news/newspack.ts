@@ -1,7 +1,7 @@
 // Newspack keeps sponsors and corrections outside the posts that they belong to.
 import * as z from "zod/mini";
 
-import { foldCharacters } from "../search/search";
+import { foldCharacters } from "../text/foldCharacters";
 import { plainLine } from "../text/plainText";
 import { parseFeedDate } from "../time/feedDates";
 import { listOf, maybe } from "../validation/schemas";
