@@ -92,3 +92,9 @@ test("a sheet needs only the columns that it uses, and a misspelt one is named",
   );
   expect(() => read("name,address\nLotus,1 Elm St")).toThrow("no column named village");
 });
+
+test("a column is taken for a misspelt lat or lon only when it is one", () => {
+  expect(read("name,village,Late night,Long tables", "Lotus,Millbrook,yes,no")).toHaveLength(1);
+  expect(() => read("name,village,Latitude", "Lotus,Millbrook,42")).toThrow('"Latitude" to lat');
+  expect(() => read("name,village,lat,Long", "Lotus,Millbrook,42,-71")).toThrow('"Long" to lon');
+});

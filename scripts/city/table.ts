@@ -1,6 +1,8 @@
 import Papa from "papaparse";
 
 const DELIMITERS = [",", ";", "\t", "|"];
+/** Too many other headings, such as "Late night", start as these columns do. */
+const SPELT_OUT: Partial<Record<string, string>> = { lat: "latitude", lon: "longitude" };
 
 /** `number` is the row's number in a spreadsheet. `surplus` is what lies past the last column. */
 export type Row<Column extends string> = {
@@ -16,7 +18,7 @@ const clean = (cell = ""): string =>
     .trim();
 const columnKey = (heading: string): string => heading.toLowerCase().replace(/[^a-z]/g, "");
 
-/** "cuisine" for "cuisines", "latitude" for "lat", "websiteurl" for "website". */
+/** "cuisine" for "cuisines", "long" for "longitude", "websiteurl" for "website". */
 const isNear = (written: string, column: string): boolean =>
   Math.min(written.length, column.length) >= 3 &&
   (written.startsWith(column) || column.startsWith(written));
@@ -47,7 +49,7 @@ export function readTable<Column extends string>(
   if (missing.length > 0) throw new Error(`row ${top + 1}: no column named ${missing.join(", ")}`);
   // A misspelt optional column would otherwise be dropped in silence.
   for (const column of optional.filter((one) => !header.includes(columnKey(one)))) {
-    const near = header.findIndex((key) => isNear(key, columnKey(column)));
+    const near = header.findIndex((key) => isNear(key, SPELT_OUT[column] ?? columnKey(column)));
     if (near >= 0) {
       throw new Error(`row ${top + 1}: rename the column "${table.data[top][near]}" to ${column}`);
     }
