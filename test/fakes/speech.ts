@@ -17,6 +17,8 @@ export const engine = {
   /** Android's engine stays failed after an error, until the voices are listed again. */
   failed: false,
   listings: 0,
+  /** Listed after the usual four. */
+  moreVoices: [] as Voice[],
   said: [] as Said[],
   /** A real engine queues, so more than one entry means that two would be heard in a row. */
   queue: [] as Said[],
@@ -26,11 +28,18 @@ export const engine = {
   stopFromOutside: (): void =>
     engine.queue.splice(0).forEach(({ options }) => options.onStopped?.()),
   reset: (): void =>
-    void Object.assign(engine, { dead: false, failed: false, listings: 0, said: [], queue: [] }),
+    void Object.assign(engine, {
+      dead: false,
+      failed: false,
+      listings: 0,
+      moreVoices: [],
+      said: [],
+      queue: [],
+    }),
 };
 
 export async function getAvailableVoicesAsync(): Promise<Voice[]> {
-  const voices = engine.started ? VOICES : [];
+  const voices = engine.started ? [...VOICES, ...engine.moreVoices] : [];
   Object.assign(engine, { started: true, failed: false, listings: engine.listings + 1 });
   return voices;
 }

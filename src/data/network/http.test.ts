@@ -81,3 +81,12 @@ test.each([
 ])("%s is the page https://city.test/a/: %s", (address, isSame) => {
   expect(addressKey(address) === addressKey("https://city.test/a/")).toBe(isSame);
 });
+
+test("a browser is told to send no cookie and no referrer", async () => {
+  const fetch = jest.fn(async () => new Response(""));
+  await createGet(fetch)(ADDRESS);
+  expect(new Request(...fetch.mock.calls[0])).toMatchObject({
+    credentials: "omit",
+    referrerPolicy: "no-referrer",
+  });
+});

@@ -1,6 +1,7 @@
 import {
   describeSky,
   formatTemperature,
+  formatWind,
   MISSING_VALUE,
   precipitationOf,
   precipitationOfDay,
@@ -48,6 +49,14 @@ test("never shows -0°, nor 0 for a missing value", () => {
     MISSING_VALUE,
   ]);
   expect(formatTemperature(100, "us")).toBe("212°");
+});
+
+test("gives the wind in the city's units", () => {
+  expect([formatWind(40, "us"), formatWind(40, "metric"), formatWind(null, "us")]).toEqual([
+    "25 mph",
+    "40 km/h",
+    MISSING_VALUE,
+  ]);
 });
 
 test("names the sky for a code", () => {

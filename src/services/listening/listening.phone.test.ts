@@ -96,6 +96,13 @@ test("a change of voice repeats the sentence, and a missing accent falls back", 
   expect(installedAccents.get()).toEqual(["us", "gb", "au"]);
 });
 
+test("a voice that speaks through a server is neither offered nor used", async () => {
+  engine.moreVoices = [{ identifier: "online", language: "en-IE", localService: false }];
+  await run(loadVoices, () => changeVoice({ accent: "ie" }), listenToAll);
+  expect(installedAccents.get()).toEqual(["us", "gb", "au"]);
+  expect(engine.queue).toMatchObject([{ text: "Story 1", language: "en-US" }]);
+});
+
 test("voices are listed once a story on Android, and not again on iOS", async () => {
   await finished(loadVoices());
   engine.listings = 0;
