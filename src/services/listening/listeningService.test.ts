@@ -422,16 +422,21 @@ describe("a failure", () => {
 });
 
 describe("Listen with everything heard, on a slow network", () => {
-  /** Taps Listen, and gives a function that lets the newsroom answer. */
-  async function listenAgain(published: number[]): Promise<() => Promise<void>> {
+  /** Gives a function that lets the newsroom answer. */
+  async function holdBack(published: number[]): Promise<() => Promise<void>> {
     const newsroom = await hearEverything();
     newsroom.posts.unshift(...published.map((id) => ({ id, text: "Fresh.", revision: 0 })));
     let answer;
     const answered = new Promise((resolve) => (answer = resolve));
     phone.fetch = (...request) => answered.then(() => newsroom.fetch(...request));
+    return () => run(answer, pass, pass);
+  }
+
+  async function listenAgain(published: number[]): Promise<() => Promise<void>> {
+    const answer = await holdBack(published);
     await listenUntil("Story 2");
     expect([app.voice.said, count()]).toEqual([["Story 2"], "1/2"]);
-    return () => run(answer, pass, pass);
+    return answer;
   }
 
   test("speaks at once, and gives way to the news that it finds", async () => {
@@ -440,6 +445,19 @@ describe("Listen with everything heard, on a slow network", () => {
     await app.hearUntil();
     expect([app.voice.said.join(" | "), count()]).toEqual([
       "Story 2 | Here is what's new. | Story 3 | Fresh. | That's all the news.",
+      "1/1",
+    ]);
+  });
+
+  test("from the link gives way to news that comes after the five seconds", async () => {
+    const answer = await holdBack([3]);
+    await run(app.listenToLatest);
+    await pass(5000);
+    await app.hearUntil("Story 2");
+    await answer();
+    await app.hearOne();
+    expect([app.voice.said.slice(1), count()]).toEqual([
+      ["Story 2", "Here is what's new.", "Story 3"],
       "1/1",
     ]);
   });

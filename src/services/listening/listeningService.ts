@@ -145,12 +145,11 @@ export function createListeningService(options: ListeningOptions): ListeningServ
     const choice = await choose(list);
     if (!choice || isActive(playback.get())) return;
     start(choice);
-    if (list === "latest" && choice.nothingNew) void giveWayToNews();
+    if (list === "latest" && choice.nothingNew) void waitForNews().then(giveWayToNews);
   }
 
-  /** A tap often beats the refresh, and then "all heard" was only true of what had been saved. */
+  /** The voice often beats the refresh, and then "all heard" was only true of what had been saved. */
   async function giveWayToNews(): Promise<void> {
-    await waitForNews();
     const choice = await choose("latest");
     const current = playback.get();
     if (!choice || choice.nothingNew || !isActive(current) || current.list !== "latest") return;
@@ -159,8 +158,8 @@ export function createListeningService(options: ListeningOptions): ListeningServ
       start(choice, cueText.somethingNew);
   }
 
-  /** Until something unheard is saved, the refresh is over, or the time is up. */
-  async function waitForNews(limitMs?: number): Promise<void> {
+  /** Until something unheard is saved, or the refresh is over. */
+  async function waitForNews(): Promise<void> {
     let unsubscribe = (): void => undefined;
     const arrival = new Promise<void>((resolve) => {
       unsubscribe = database.subscribe(async (key) => {
@@ -169,8 +168,7 @@ export function createListeningService(options: ListeningOptions): ListeningServ
         if (!choice?.nothingNew) resolve();
       });
     });
-    const outcome = Promise.race([arrival, refresher.refresh(["news"])]);
-    await (limitMs === undefined ? outcome : withTimeout(limitMs, outcome));
+    await Promise.race([arrival, refresher.refresh(["news"])]);
     unsubscribe();
   }
 
@@ -185,10 +183,12 @@ export function createListeningService(options: ListeningOptions): ListeningServ
       if (!choice || isPausable(playback.get())) return;
       if (!choice.nothingNew) return start(choice);
       playlist.holdForRefresh();
-      await waitForNews(choice.position.queue.length > 0 ? REFRESH_WAIT_MS : undefined);
+      const waiting = waitForNews();
+      await (choice.position.queue.length > 0 ? withTimeout(REFRESH_WAIT_MS, waiting) : waiting);
       const refreshed = await choose("latest");
       if (!refreshed || playback.get().heldFor !== "refresh") return;
       start(refreshed, refreshed.nothingNew ? cueText.nothingNew : undefined);
+      if (refreshed.nothingNew) void waiting.then(giveWayToNews);
     },
 
     async listenFrom(story, openedList = []) {
