@@ -8,12 +8,14 @@ const city: City = {
   units: "us",
   position: { lat: 42.3374, lon: -71.2087 },
   villages: ["Millbrook", "North End"],
+  pronunciations: {},
   newsroom: {
     name: "The Test Courier",
     kind: "wordpress",
     url: "https://city.test/sample/news",
     imageHosts: [],
     removeClasses: [],
+    sponsoredCategories: [],
   },
   calendars: [
     {

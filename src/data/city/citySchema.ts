@@ -52,12 +52,16 @@ export const citySchema = z.strictObject({
     lon: z.number().min(-180).max(180),
   }),
   villages: z.array(text).refine(distinct, "lists a village twice"),
+  /** Local names, respelt for the voice alone. */
+  pronunciations: z.record(text, text).default({}),
   newsroom: z.strictObject({
     name: text,
     kind: z.enum(["wordpress", "feed"]),
     url: address,
     imageHosts: z.array(host).default([]),
     removeClasses: z.array(text).default([]),
+    /** Categories that mean a paid story, beyond the usual names. */
+    sponsoredCategories: z.array(text).default([]),
     newsletterUrl: address.optional(),
   }),
   calendars: z

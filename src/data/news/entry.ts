@@ -4,6 +4,10 @@ import type { Story } from "./story";
 /** A story as either kind of newsroom gives it, before cleaning. */
 export type Entry = {
   id: string;
+  /** WordPress's id for the post: the API's own, or the `?p=` in a feed item's guid or link. */
+  postId?: string;
+  /** A feed item's guid or Atom id, when it has one. */
+  guid?: string;
   /** Plain text, and empty when the story has none. */
   title: string;
   url: string;
@@ -24,6 +28,10 @@ export type Entry = {
   subtitle?: string;
   /** Set for a paid story; the list is empty when its sponsors are not named. */
   sponsors?: string[];
+  /** Funds that underwrite the reporting, which is still news. */
+  underwriters?: string[];
+  /** Plain text, in the newsroom's order. A feed lists its tags here too, after its categories. */
+  categories?: string[];
   /** Corrections that the newsroom keeps outside the body. */
   correctionsHtml?: string[];
   /** The source gave a summary in place of the story. */

@@ -17,6 +17,8 @@ export const storySchema = z.object({
   publishedAt: instant,
   /** The story's own date, while the phone's clock has not reached it. */
   pendingDate: z.optional(instant),
+  /** The first category that tells a resident something. */
+  section: z.optional(z.string()),
   excerpt: z.string(),
   imageUrl: z.optional(z.string()),
   /** A small copy of the picture, when the newsroom has one. */
@@ -28,6 +30,8 @@ export const storySchema = z.object({
   summaryOnly: z.optional(z.boolean()),
   /** How many words are spoken, title included. Absent until the story is next cleaned. */
   wordCount: z.optional(z.number()),
+  /** The same, when the story is played in brief. */
+  briefWordCount: z.optional(z.number()),
   /** When it reached this phone. Absent for the stories of the first load. */
   arrivedAt: z.optional(instant),
   fetchedAt: instant,
@@ -43,6 +47,8 @@ export const bodySchema = z.object({
   html: z.string(),
   /** What is spoken, a paragraph to a line. */
   prose: z.string(),
+  /** Which lines of `prose` are headings, counted from 0. */
+  headings: z.optional(z.array(z.number())),
   /** Visible text that is searched but not spoken: captions, credits, table cells. */
   aside: z.string(),
   /** The lead picture's caption and credit, and its description. Both are plain text. */
