@@ -78,6 +78,17 @@ describe("what the newsroom keeps outside the body", () => {
     expect((await articleOf("Buy bread.", more)).story.sponsored).toBe(true);
   });
 
+  test("the subtitle is a heading, and the body's are counted on from it", async () => {
+    const html = "<h2>Votes<br>and views</h2><p>It passed<br>at last.</p><h3>Next</h3>";
+    const { body } = await articleOf(html, { sponsors: [], subtitle: "Narrowly" });
+    const lines = body.prose.split("\n");
+    expect(body.headings?.map((line) => lines[line])).toEqual([
+      "Narrowly",
+      "Votes and views.",
+      "Next.",
+    ]);
+  });
+
   test("corrections come last, labelled once", async () => {
     const correctionsHtml = ["<p>It was 5 to 4.</p><script>x</script>", "", "Correction: In May."];
     const { shown, heard } = await seenAndHeard("<p>It passed.</p>", { correctionsHtml });

@@ -18,7 +18,7 @@ import type { Article, Body } from "./story";
 import { datesOf } from "./storyDates";
 
 /** Raised when the cleaning rules change, so that saved stories are cleaned again. */
-export const CLEANING_VERSION = 4;
+export const CLEANING_VERSION = 5;
 
 const EXCERPT_LENGTH = 200;
 const MADE_TITLE_LENGTH = 120;
@@ -29,7 +29,7 @@ const LONGEST_SUMMARY = 800;
 const CUT_BY_WORDPRESS = /\[&(?:hellip|#8230);\]/;
 const LABELLED_CORRECTION = /^\W*(?:correction|clarification|update|editor)/i;
 
-type Text = Pick<Body, "html" | "prose" | "aside">;
+type Text = Pick<Cleaned, "html" | "prose" | "aside" | "headings">;
 
 function optionsFor(
   { url, title, baseUrl = url }: Pick<Entry, "url" | "title" | "baseUrl">,
@@ -71,7 +71,7 @@ function withSummaryAsText(body: Text, summary: Text): Text {
   // The summary's own HTML could repeat a picture that the body shows.
   const lines = summary.prose.split("\n").filter(Boolean);
   const html = body.html + lines.map((line) => `<p>${escapeHtml(line)}</p>`).join("");
-  return { html, prose: summary.prose, aside: "" };
+  return { html, prose: summary.prose, aside: "", headings: [] };
 }
 
 /** The lead picture's caption is visible, and so is searched. */
@@ -82,6 +82,7 @@ const note = (kind: string, text: string): Text => ({
   html: `<p class="${kind}">${escapeHtml(text)}</p>`,
   prose: text,
   aside: "",
+  headings: kind === "subtitle" ? [0] : [],
 });
 
 /** The body, with what the newsroom keeps outside it: sponsors and subtitle, then corrections. */
@@ -95,15 +96,20 @@ async function wholeText(entry: Entry, body: Text, options: CleanOptions): Promi
     if (html === "") continue;
     const label = LABELLED_CORRECTION.test(plainLine(written)) ? "" : `${cleaningText.correction} `;
     const labelled = html.replace(/^(?:<p>)?/, (tag) => tag + (label && `<b>${label}</b>`));
-    texts.push({ html: `<div class="correction">${labelled}</div>`, prose: label + prose, aside });
+    const boxed = `<div class="correction">${labelled}</div>`;
+    texts.push({ html: boxed, prose: label + prose, aside, headings: [] });
   }
-  if (texts.length === 1) return body;
-  const joined = (field: keyof Text, separator: string): string =>
-    joinParts(
-      texts.map((text) => text[field]),
-      separator,
-    );
-  return { html: joined("html", ""), prose: joined("prose", "\n"), aside: joined("aside", "\n") };
+  return texts.reduce(joinTexts);
+}
+
+function joinTexts(first: Text, second: Text): Text {
+  const linesBefore = first.prose === "" ? 0 : first.prose.split("\n").length;
+  return {
+    html: first.html + second.html,
+    prose: joinParts([first.prose, second.prose], "\n"),
+    aside: joinParts([first.aside, second.aside], "\n"),
+    headings: [...first.headings, ...second.headings.map((line) => line + linesBefore)],
+  };
 }
 
 function reportLostWords(title: string, body: Cleaned, { onProblem }: ParseContext): void {
@@ -124,7 +130,7 @@ export async function toArticle(entry: Entry, context: ParseContext): Promise<Ar
   reportLostWords(entry.title || entry.url, body, context);
   if (!entry.title && !main.html) throw new SourceError(problemText.emptyStory);
 
-  const { html, prose, aside } = await wholeText(entry, main, options);
+  const { html, prose, aside, ...text } = await wholeText(entry, main, options);
   const { imageCaption, imageAlt, ...pictureUrls } = leadPicture(entry, body.pictures, options);
   const title = shorten(entry.title, TITLE_LENGTH) || madeTitle(prose);
   const story = {
@@ -141,7 +147,8 @@ export async function toArticle(entry: Entry, context: ParseContext): Promise<Ar
     revision: entry.revision,
   };
   const searched = withCaption(aside, imageCaption);
-  return { story, body: { html, prose, aside: searched, imageCaption, imageAlt } };
+  const headings = text.headings.length > 0 ? text.headings : undefined;
+  return { story, body: { html, prose, headings, aside: searched, imageCaption, imageAlt } };
 }
 
 /** Cleans each entry in turn. One that cannot be read is reported and left out, alone. */

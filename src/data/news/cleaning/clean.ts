@@ -35,6 +35,7 @@ export type Cleaned = {
   html: string;
   prose: string;
   aside: string;
+  headings: number[];
   pictures: Picture[];
   /** The pieces of text that were taken out, apart from a feed's footer. */
   removed: string[];

@@ -80,18 +80,23 @@ function runsOn(before: Line, line: Line): boolean {
   return !before.isBold || line.isBold || /^[a-z]/.test(line.text[0]);
 }
 
-/** The spoken and the unspoken text, each a paragraph to a line. */
-export function textOf(lines: Line[]): { prose: string; aside: string } {
+/** The spoken and the unspoken text, each a paragraph to a line, and which spoken lines are headings. */
+export function textOf(lines: Line[]): { prose: string; aside: string; headings: number[] } {
   let prose = "";
+  let lineNumber = 0;
   const aside: string[] = [];
+  const headings: number[] = [];
   for (let index = 0; index < lines.length; index++) {
     const line = lines[index];
     if (line.aside !== "") aside.push(line.aside);
     if (line.text === "") continue;
-    if (prose !== "") prose += runsOn(lines[index - 1], line) ? " " : "\n";
+    const continues = prose !== "" && runsOn(lines[index - 1], line);
+    if (prose !== "") prose += continues ? " " : "\n";
+    if (!continues && line.style & HEADING) headings.push(lineNumber);
+    if (!continues) lineNumber++;
     prose += line.needsStop && !endsInStop(line.text) ? `${line.text}.` : line.text;
   }
-  return { prose, aside: aside.join("\n") };
+  return { prose, aside: aside.join("\n"), headings };
 }
 
 const PARAGRAPH_LENGTH = 150;
