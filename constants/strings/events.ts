@@ -49,3 +49,16 @@ export const calendarProblemText = {
   notGranicus:
     "No title in this feed ends with a date, as a Granicus calendar’s do. Look for the site’s iCalendar link",
 };
+
+/** What the Events and Meetings widgets say. */
+export const eventWidgetText = {
+  noCalendar: "No calendar for this city",
+  noneThisWeek: { events: "No events this week", meetings: "No meetings this week" },
+  until: (end: string): string => `until ${end}`,
+  allDay: "all day",
+  midnight: "midnight",
+  span: (start: string, end: string): string => `${start} – ${end}`,
+  today: (count: number): string => `${count} today`,
+  thisWeek: (count: number): string => `${count} this week`,
+  by: (count: number, date: string): string => `${count} by ${date}`,
+};

@@ -42,3 +42,19 @@ export const weatherText = {
     chip: (words: string): string => `Weather: ${words}`,
   },
 };
+
+/** What the Weather widget says. A list of wordings goes from longest to shortest. */
+export const weatherWidgetText = {
+  forecast: "Forecast",
+  storms: "Storms",
+  chance: (percent: string): string => `${percent} chance`,
+  highLow: (high: string, low: string): string => `H\u00a0${high} L\u00a0${low}`,
+  feels: (temperature: string): string => `Feels ${temperature}`,
+  likelyFrom: (what: string, hour: string): string[] => [
+    `${what} likely from ${hour}`,
+    `${what} from ${hour}`,
+  ],
+  wetUntil: (what: string, hour: string): string[] => [`${what} until ${hour}`],
+  wetForHours: (what: string): string[] => [`${what} for hours`, what],
+  credit: "Open-Meteo.com",
+};

@@ -1,6 +1,6 @@
 // What a row says about an event's time. Each list of wordings goes from longest to shortest.
+import { eventWidgetText } from "@/constants/strings/events";
 import { timeText } from "@/constants/strings/time";
-import { widgetText } from "@/constants/strings/widgets";
 import { endsAtMidnight } from "@/src/data/events/when";
 import { joinParts } from "@/src/data/text/text";
 import { type Day, DAY_MS } from "@/src/data/time/days";
@@ -41,7 +41,9 @@ function dayNames(day: Day, today: Day, { box }: Scene): string[] {
 }
 
 const endTime = (event: WidgetEvent, { clock }: Scene): string =>
-  endsAtMidnight(event, clock.zone) ? widgetText.midnight : formatTime(event.over, clock, true);
+  endsAtMidnight(event, clock.zone)
+    ? eventWidgetText.midnight
+    : formatTime(event.over, clock, true);
 
 /** "10 AM – 2 PM", or "4 – 5:30 PM" within one half of the day. */
 function timeSpan(event: WidgetEvent, scene: Scene): string {
@@ -49,14 +51,14 @@ function timeSpan(event: WidgetEvent, scene: Scene): string {
   const [hour, half] = start.split("\u00a0");
   const end = endTime(event, scene);
   const isSameHalf = end.split("\u00a0")[1] === half && event.lastDay === event.firstDay;
-  return widgetText.span(isSameHalf ? hour : start, end);
+  return eventWidgetText.span(isSameHalf ? hour : start, end);
 }
 
 /** "until Sun", for a run of days that goes on past `day`. */
 function untilLastDay(event: WidgetEvent, day: Day, today: Day): string | undefined {
   const { lastDay } = event;
   if (!isRun(event) || lastDay <= day) return undefined;
-  return widgetText.until(
+  return eventWidgetText.until(
     lastDay - today >= WEEK_DAYS ? shortDate(lastDay) : shortWeekday(lastDay),
   );
 }
@@ -64,7 +66,7 @@ function untilLastDay(event: WidgetEvent, day: Day, today: Day): string | undefi
 /** What is left of an event that has begun is its end. A run of days is never "Now". */
 function whenBegun(event: WidgetEvent, today: Day, scene: Scene): When {
   const { redrawsOnTime } = scene.box;
-  const until = untilLastDay(event, today, today) ?? widgetText.until(endTime(event, scene));
+  const until = untilLastDay(event, today, today) ?? eventWidgetText.until(endTime(event, scene));
   if (redrawsOnTime && !isRun(event)) {
     const wordings = event.hasEnd ? [until] : [];
     return { day: today, isNow: true, underDay: wordings, withDay: wordings };
@@ -79,7 +81,7 @@ function whenBegun(event: WidgetEvent, today: Day, scene: Scene): When {
 function whenComing(event: WidgetEvent, day: Day, today: Day, scene: Scene): When {
   const { clock, box } = scene;
   const { allDay, hasEnd, start } = event;
-  const time = allDay ? widgetText.allDay : formatTime(start, clock, true);
+  const time = allDay ? eventWidgetText.allDay : formatTime(start, clock, true);
   const until = untilLastDay(event, day, today);
   let times = [time];
   if (until) times = allDay ? [until] : [joinParts([time, until]), time];

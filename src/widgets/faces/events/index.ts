@@ -1,4 +1,4 @@
-import { eventText } from "@/constants/strings/events";
+import { eventText, eventWidgetText } from "@/constants/strings/events";
 import { widgetText } from "@/constants/strings/widgets";
 import { overlapsDays } from "@/src/data/events/agenda";
 import { appLink, paths } from "@/src/data/links/appLinks";
@@ -48,8 +48,8 @@ function captionOf(kind: Kind, data: EventsData, today: Day, scene: Scene): stri
   const last = kind === "events" && box.redrawsOnTime ? today : today + WEEK_DAYS - 1;
   const count = countUpTo(last, today, data, scene);
   if (!count) return [];
-  if (!box.redrawsOnTime) return [widgetText.by(count, shortDate(last))];
-  return [kind === "events" ? widgetText.today(count) : widgetText.thisWeek(count)];
+  if (!box.redrawsOnTime) return [eventWidgetText.by(count, shortDate(last))];
+  return [kind === "events" ? eventWidgetText.today(count) : eventWidgetText.thisWeek(count)];
 }
 
 /** A list that holds all these rows. A small face with one row opens that event. */
@@ -91,12 +91,12 @@ export const eventsWidget = (kind: Kind): Widget<EventsData> => ({
   ],
 
   design(data, scene) {
-    if (!data.hasCalendars) return messageDesign(kind, widgetText.noCalendar, scene);
+    if (!data.hasCalendars) return messageDesign(kind, eventWidgetText.noCalendar, scene);
     const { now, clock, box } = scene;
     const today = dayAt(now, clock.zone);
     const stale = staleNote(data.oldestAt, scene);
     const isEmptyWeek = countUpTo(today + WEEK_DAYS - 1, today, data, scene) === 0;
-    const none = widgetText.noneThisWeek[kind];
+    const none = eventWidgetText.noneThisWeek[kind];
 
     // One more than can fit, which tells the layout that there is more to show.
     const chosen = chooseEvents(data.events, now, Math.floor(box.height / TARGET_HEIGHT));

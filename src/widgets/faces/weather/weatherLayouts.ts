@@ -1,4 +1,4 @@
-import { widgetText } from "@/constants/strings/widgets";
+import { weatherWidgetText } from "@/constants/strings/weather";
 import { joinParts } from "@/src/data/text/text";
 
 import type { Layout, Room } from "../design";
@@ -95,7 +95,7 @@ function summary(
 
   const figures =
     hasFigures && oneLine([joinParts([feels, highLow]), highLow], DETAIL, room, right);
-  const credit = joinParts([words.zone, widgetText.credit]);
+  const credit = joinParts([words.zone, weatherWidgetText.credit]);
   const together =
     stale &&
     oneLine(stale.map((note) => joinParts([note, credit])).slice(0, 1), DETAIL, room, right);

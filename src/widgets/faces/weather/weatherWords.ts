@@ -1,5 +1,5 @@
 // What the weather widget says at a given moment, before any layout.
-import { weatherText } from "@/constants/strings/weather";
+import { weatherText, weatherWidgetText } from "@/constants/strings/weather";
 import { widgetText } from "@/constants/strings/widgets";
 import { joinParts } from "@/src/data/text/text";
 import type { Day } from "@/src/data/time/days";
@@ -92,10 +92,10 @@ function usefulLine(hours: Hour[], sky: string, { clock }: Scene): string[] {
   const dry = hours.findIndex((hour, index) => index > first && !isWet(hour));
   const wet = hours.slice(first, dry < 0 ? undefined : dry);
   const isStormy = wet.some(({ code }) => skyOf(code) === "thunder");
-  const what = isStormy ? widgetText.storms : weatherText.skies[precipitationOf(wet)];
+  const what = isStormy ? weatherWidgetText.storms : weatherText.skies[precipitationOf(wet)];
   const at = (index: number): string => formatTime(hours[index].start, clock, true);
-  if (first > 0) return widgetText.likelyFrom(what, at(first));
-  return dry < 0 ? widgetText.wetForHours(what) : widgetText.wetUntil(what, at(dry));
+  if (first > 0) return weatherWidgetText.likelyFrom(what, at(first));
+  return dry < 0 ? weatherWidgetText.wetForHours(what) : weatherWidgetText.wetUntil(what, at(dry));
 }
 
 /** The hour under way and those after it, with a sunrise or sunset that falls among them. */
@@ -109,7 +109,7 @@ function hourCells(outlook: Outlook, hours: Hour[], { now, clock, units }: Scene
       name,
       degrees(value),
       describeSky(code, night),
-      note && widgetText.chance(note),
+      note && weatherWidgetText.chance(note),
     ]);
     return { name, icon: skyIcon(code, night), value, note, label };
   });
@@ -154,7 +154,7 @@ function comingDays(outlook: Outlook, today: Day, { units }: Scene): ComingDay[]
         longWeekday(day),
         describeSky(code),
         temperatures,
-        chance && widgetText.chance(chance),
+        chance && weatherWidgetText.chance(chance),
       ]),
     };
   });
@@ -173,7 +173,7 @@ function hourlyWords(
   const hour = `${shortWeekday(today)} ${formatTime(hours[0]?.start ?? now, clock, true)}`;
   const current = observed
     ? [scene.cityName, widgetText.shortNames.weather]
-    : [widgetText.forecast];
+    : [weatherWidgetText.forecast];
   const names = box.redrawsOnTime ? current : [hour];
   const sky = describeSky(code, night);
   const line = usefulLine(hours, sky, scene);
@@ -186,8 +186,8 @@ function hourlyWords(
     icon: skyIcon(code, night),
     backdrop: backdropOf(code, night),
     line,
-    highLow: hasRange ? widgetText.highLow(high, low) : undefined,
-    feels: feelsC === null ? undefined : widgetText.feels(formatTemperature(feelsC, units)),
+    highLow: hasRange ? weatherWidgetText.highLow(high, low) : undefined,
+    feels: feelsC === null ? undefined : weatherWidgetText.feels(formatTemperature(feelsC, units)),
     zone: zoneLabel(now, clock),
     hours: box.size === "small" ? [] : hourCells(outlook, hours, scene),
     days,
@@ -204,7 +204,7 @@ function dailyWords({ code, precipProb }: DayForecast, shared: Shared): WeatherW
   const { today, high, low, days } = shared;
   const sky = describeSky(code);
   const date = `${shortWeekday(today)} ${dayOfMonth(today)}`;
-  const names = [`${widgetText.forecast} ${date}`, date];
+  const names = [`${weatherWidgetText.forecast} ${date}`, date];
   return {
     names,
     needsName: true,
