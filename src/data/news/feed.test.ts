@@ -1,6 +1,6 @@
 import { parseFeedDate } from "../time/feedDates";
 import type { Entry } from "./entry";
-import { readFeed } from "./feed";
+import { parseFeed, readFeed, readFirstEntries } from "./feed";
 
 const zone = "America/New_York";
 const read = (items: string): Promise<Entry[]> =>
@@ -18,6 +18,36 @@ test.each([
 
 test("keeps the whole items of a feed that was cut off", async () => {
   expect(await read("<item><title>A</title></item><item><title>B")).toMatchObject([{ title: "A" }]);
+});
+
+test.each([
+  [
+    "<rss><channel><lastBuildDate>6 Jan 2027 15:30 GMT</lastBuildDate><item/></channel></rss>",
+    true,
+  ],
+  ["<feed><updated>2027-01-06T15:30Z</updated><entry><updated>2020-01-01</updated></entry>", false],
+])("says when %s was built, and whether it is whole", async (xml, isWhole) => {
+  expect(await parseFeed(xml, "https://city.test/feed", zone)).toMatchObject({
+    builtAt: Date.parse("2027-01-06T15:30:00Z"),
+    isWhole,
+  });
+});
+
+test.each([
+  ["a long feed", 10_000, 20, 6],
+  ["a short feed", 10_000, 6, 0],
+  ["a feed that opens with a huge item", 100_000, 2, 0],
+])("reads only the first entries of %s", async (_name, length, count, expected) => {
+  const items = Array.from(
+    { length: count },
+    (_, index) =>
+      `<item><guid>${index}</guid><description>${"a".repeat(length)}</description></item>`,
+  ).join("");
+  const bytes = new TextEncoder().encode(`<rss><channel>${items}</channel></rss>`);
+  const reply = { status: 200, headers: new Headers(), bytes };
+  expect(await readFirstEntries(reply, "https://city.test/feed", zone)).toEqual(
+    (await read(items)).slice(0, expected),
+  );
 });
 
 test("gives a story the same id after a move to HTTPS", async () => {

@@ -1,14 +1,15 @@
 import { problemText } from "@/constants/strings/problems";
 
-import { addressKey, webAddress, withoutScheme } from "../network/address";
-import { SourceError } from "../network/http";
+import { addressKey, domainOf, webAddress } from "../network/address";
+import { type Reply, SourceError, xmlOf } from "../network/http";
 import { plainLine } from "../text/plainText";
-import { escapeHtml, fingerprint, joinParts } from "../text/text";
+import { escapeHtml, joinParts } from "../text/text";
 import { type Field, fieldOf, fieldText, readXmlItems } from "../text/xmlItems";
 import { parseFeedDate } from "../time/feedDates";
 import { yieldToUI } from "../time/yieldToUI";
 import { joinAuthors } from "./bylines";
 import type { Entry } from "./entry";
+import { feedIdOf, postIdIn, withDistinctIds } from "./feedIds";
 import { choosePictures } from "./pictureSizes";
 
 const PICTURE_FIELDS = new Set(["media:content", "media:thumbnail", "enclosure"]);
@@ -16,15 +17,33 @@ const AUTHOR_FIELDS = ["dc:creator", "author/name", "author"];
 /** A description that is longer than this, and does not trail off, is the story itself. */
 const SUMMARY_LENGTH = 600;
 const TRAILS_OFF = /(?:…|\.\.\.)\]?$|\b(?:read more|continue reading)\b/i;
+/** Enough for a screenful of whole stories. */
+const FIRST_ENTRIES_BYTES = 64 * 1024;
 
-/** What an item inherits from its feed. */
-type Feed = { url: string; base: string; zone: string; isAtom: boolean; author?: string };
+export type Feed = {
+  /** In the feed's own order and with its own dates. An item that is listed twice shares its id. */
+  entries: Entry[];
+  /** When the feed says that it was last built. */
+  builtAt?: number;
+  /** False when it was cut off before its root element closed. */
+  isWhole: boolean;
+};
+
+/** What an item inherits from its feed. `sites` are the home pages that the feed belongs to. */
+type FeedContext = {
+  url: string;
+  base: string;
+  sites: string[];
+  zone: string;
+  isAtom: boolean;
+  author?: string;
+};
 
 const paragraphsOf = (text: string): string =>
   text.includes("\n\n") ? `<p>${text.split(/\n\n+/).join("</p><p>")}</p>` : text;
 
 /** Atom's and Media RSS's text is plain unless it says otherwise. RSS's own is HTML. */
-function htmlOf(field: Field | undefined, { isAtom }: Feed): string {
+function htmlOf(field: Field | undefined, { isAtom }: FeedContext): string {
   if (!field) return "";
   const isPlainByDefault = field.name.includes("media:") || (isAtom && !field.name.includes(":"));
   const { type = isPlainByDefault ? "text" : "html" } = field.attributes;
@@ -89,7 +108,7 @@ function isSummary(html: string): boolean {
   return text.length <= SUMMARY_LENGTH || TRAILS_OFF.test(text.slice(-30));
 }
 
-function toEntry(item: Field[], feed: Feed): Entry {
+function toEntry(item: Field[], feed: FeedContext): Entry {
   const base = baseOf(item[0], feed.base);
   const link = linkOf(item, base);
   const url = link ?? feed.url;
@@ -105,11 +124,11 @@ function toEntry(item: Field[], feed: Feed): Entry {
   const html = content || summary || description;
   const caption = joinParts([html !== description && description, credit && `(${credit})`], " ");
   const date = fieldText(item, "pubdate", "published", "dc:date", "updated");
+  const guid = fieldText(item, "guid", "id") || undefined;
   return {
-    // Without the scheme, a site's move to HTTPS doubles nothing.
-    id: fingerprint(
-      withoutScheme(fieldText(item, "guid", "id") || link || title || summary || html),
-    ),
+    id: feedIdOf(guid || link || title || summary || html),
+    guid,
+    postId: postIdIn(link, feed.sites) ?? postIdIn(guid, feed.sites),
     title,
     url,
     baseUrl: bodyBase === feed.url ? undefined : bodyBase,
@@ -123,35 +142,44 @@ function toEntry(item: Field[], feed: Feed): Entry {
   };
 }
 
-/** Some feeds give different stories one guid. Those go by their addresses instead. */
-function tellNamesakesApart(entries: Entry[]): Entry[] {
-  const firstUrls = new Map<string, string>();
-  const shared = new Set<string>();
-  for (const { id, url } of entries) {
-    const first = firstUrls.get(id);
-    if (first === undefined) firstUrls.set(id, url);
-    else if (addressKey(first) !== addressKey(url)) shared.add(id);
-  }
-  return entries.map((entry) =>
-    shared.has(entry.id) ? { ...entry, id: fingerprint(withoutScheme(entry.url)) } : entry,
-  );
-}
-
-/** The items of an RSS or Atom feed, in its own order and with its own dates. A repeat shares its id. */
-export async function readFeed(xml: string, url: string, zone: string): Promise<Entry[]> {
+/** Reads an RSS or Atom feed, or the whole items of one that was cut off. */
+export async function parseFeed(xml: string, url: string, zone: string): Promise<Feed> {
   const { items, feed: fields, complete } = await readXmlItems(xml);
   if (items.length === 0) {
     throw new SourceError(complete ? problemText.noStories : problemText.cutOff);
   }
   const [root] = fields;
   const isAtom = root.name === "feed";
-  const feed = { url, base: baseOf(root, url), zone, isAtom, author: authorOf(fields) };
+  const base = baseOf(root, url);
+  const sites = [domainOf(url), addressKey(linkOf(fields, base) ?? url)];
+  const feed = { url, base, sites, zone, isAtom, author: isAtom ? authorOf(fields) : undefined };
   const entries: Entry[] = [];
   for (const item of items) {
     entries.push(toEntry(item, feed));
     await yieldToUI();
   }
-  return tellNamesakesApart(entries);
+  return {
+    entries: withDistinctIds(entries),
+    builtAt: parseFeedDate(fieldText(fields, "lastbuilddate", "updated"), zone),
+    isWhole: complete,
+  };
+}
+
+/** The entries without their post ids, until the refresh has moved to `parseFeed`. */
+export const readFeed = async (xml: string, url: string, zone: string): Promise<Entry[]> =>
+  (await parseFeed(xml, url, zone)).entries.map((entry) => ({ ...entry, postId: undefined }));
+
+/**
+ * The entries at the start of a long feed, to show while the rest is decoded and parsed. A short
+ * feed gives none, since it is soon read whole. So does one that cannot be read from its start.
+ */
+export async function readFirstEntries(reply: Reply, url: string, zone: string): Promise<Entry[]> {
+  if (reply.bytes.length <= FIRST_ENTRIES_BYTES) return [];
+  const start = await xmlOf({ ...reply, bytes: reply.bytes.subarray(0, FIRST_ENTRIES_BYTES) });
+  return parseFeed(start, url, zone).then(
+    ({ entries }) => entries,
+    () => [],
+  );
 }
 
 /** WordPress lists a password-protected post in its feeds, with a form in place of its text. */

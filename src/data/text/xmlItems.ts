@@ -7,13 +7,15 @@ const PREAMBLE_LENGTH = 65_536;
 const ROOT = /<(?:rss|feed|rdf:rdf)[\s>]/i;
 /** Their children are fields of the item itself. Markup inside any other field is its content. */
 const GROUPS = new Set(["author", "media:group", "media:content", "media:group/media:content"]);
+/** What is kept of the feed's own fields, which are children of the root or of RSS's channel. */
+const FEED_FIELDS = new Set(["author", "link", "lastbuilddate", "updated", "generator"]);
 
 export type Field = { name: string; attributes: XmlAttributes; text: string };
 
 export type XmlItems = {
   /** Each item's fields. The first is the item's own element, which has no text. */
   items: Field[][];
-  /** The root element, then its `author` fields, which an Atom entry inherits. */
+  /** The root element, then the feed's own fields. */
   feed: Field[];
   complete: boolean;
 };
@@ -46,7 +48,7 @@ export async function readXmlItems(xml: string): Promise<XmlItems> {
       } else if (field && !GROUPS.has(field.name)) {
         inner++;
         field.text += tagOf(name, attributes);
-      } else if (item || field || (name === "author" && depth === 2)) {
+      } else if (item || field || (depth <= 3 && FEED_FIELDS.has(name))) {
         open.push({ name: field ? `${field.name}/${name}` : name, attributes, text: "" });
         (item ?? feed).push(open[open.length - 1]);
       }
