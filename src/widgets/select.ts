@@ -1,32 +1,17 @@
 // Picks each widget's data from what is saved. Nothing here depends on the time of the call, so
 // the same saved data always gives the same result, and republishing is not a refresh.
-import {
-  calendarsOf,
-  type EventGroup,
-  lastCoveredDay,
-  type ListedEvent,
-  mergeCalendars,
-} from "@/src/data/events/agenda";
-import { isCancelled } from "@/src/data/events/cancelled";
-import { titleKey } from "@/src/data/events/event";
 import { latestOf, type Story, trendingOf } from "@/src/data/news/story";
-import { shorten } from "@/src/data/text/text";
-import type { Day } from "@/src/data/time/days";
-import { dayAt } from "@/src/data/time/zone";
 import type { SavedNews } from "@/src/storage/news";
 import type { SavedSources } from "@/src/storage/saved";
 
-import type { EventsData, Headline, WidgetData, WidgetEvent } from "./data";
+import type { Headline, WidgetData } from "./data";
+import { selectEventsData } from "./selectEvents";
 import type { ThumbnailShape } from "./thumbnailSizes";
 
 /** One more than the tallest face has rows for. */
 const HEADLINES_KEPT = 7;
 /** The most rows that Latest shows with their pictures. */
 const THUMBNAIL_ROWS = 5;
-/** A week until the widget expires, and the week that its last face looks ahead to. */
-const DAYS_KEPT = 14;
-const LATER_TITLES_KEPT = 7;
-const PLACE_LENGTH = 60;
 
 export type ThumbnailRequest = { address: string; shape: ThumbnailShape };
 /** File names of the thumbnails that are ready, by `thumbnailKey`. */
@@ -78,42 +63,6 @@ function headlines(stories: Story[], thumbnails: Thumbnails, hasSquares: boolean
   }));
 }
 
-/** Everything up to `lastDay`, and then the first of each title, to fill the rows of a quiet week. */
-function eventsKept(events: ListedEvent[], lastDay: Day): ListedEvent[] {
-  const later = new Map<string, ListedEvent>();
-  for (const event of events) {
-    if (later.size === LATER_TITLES_KEPT) break;
-    const title = event.firstDay > lastDay && titleKey(event.title);
-    if (title && !later.has(title)) later.set(title, event);
-  }
-  return [...events.filter(({ firstDay }) => firstDay <= lastDay), ...later.values()];
-}
-
-function widgetEvent(event: ListedEvent): WidgetEvent {
-  const { id, title, allDay, start, over, firstDay, lastDay, location = "" } = event;
-  const place = shorten(location, PLACE_LENGTH) || undefined;
-  const isSchool = event.source === "school" || undefined;
-  const hasEnd = event.endAt !== undefined;
-  return { id, title, place, isSchool, allDay, hasEnd, start, over, firstDay, lastDay };
-}
-
-function eventsData(saved: SavedSources, group: EventGroup, zone: string): EventsData | undefined {
-  const calendars = calendarsOf(saved.calendars, group);
-  const times = calendars.flatMap((one) => (one.saved ? Date.parse(one.saved.fetchedAt) : []));
-  if (calendars.length > 0 && times.length === 0) return undefined;
-  const fetchedAt = Math.max(0, ...times);
-  const coming = mergeCalendars(calendars, zone).filter(
-    (event) => event.over > fetchedAt && !isCancelled(event),
-  );
-  return {
-    hasCalendars: calendars.length > 0,
-    fetchedAt,
-    oldestAt: Math.min(fetchedAt, ...times),
-    coveredDay: lastCoveredDay(calendars, zone),
-    events: eventsKept(coming, dayAt(fetchedAt, zone) + DAYS_KEPT).map(widgetEvent),
-  };
-}
-
 export function selectWidgetData(
   saved: SavedSources,
   zone: string,
@@ -121,8 +70,8 @@ export function selectWidgetData(
 ): Partial<WidgetData> {
   const { news, weather } = saved;
   const data: Partial<WidgetData> = {
-    events: eventsData(saved, "community", zone),
-    meetings: eventsData(saved, "government", zone),
+    events: selectEventsData(saved.calendars, "community", zone),
+    meetings: selectEventsData(saved.calendars, "government", zone),
     weather: weather ? { fetchedAt: Date.parse(weather.fetchedAt), snapshot: weather } : undefined,
   };
   const { latest, trending, ranked } = storyLists(news);
