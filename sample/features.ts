@@ -16,9 +16,11 @@ const quote = (words: string): string =>
   `<blockquote class="wp-block-quote"><p>&#8220;${words}&#8221;</p></blockquote>`;
 const list = (...items: string[]): string => `<ul><li>${items.join("</li><li>")}</li></ul>`;
 
+// Headlines are as long as a real newsroom's, which run to about 78 characters.
 export const FEATURES: Draft[] = [
   {
-    title: "Council approves $4.2 million plan for a riverside greenway",
+    title:
+      "Council approves $4.2 million plan to turn an old freight line into a riverside greenway",
     desk: "City Desk",
     coAuthor: "Transport Desk",
     body: [
@@ -32,7 +34,7 @@ export const FEATURES: Draft[] = [
     ],
   },
   {
-    title: "Main library reopens with a rooftop reading garden",
+    title: "Main library reopens with a rooftop reading garden and twice the room for children",
     desk: "Culture Desk",
     body: [
       "After 14 months behind scaffolding, the library opened its doors to a line that stretched around the block.",
@@ -47,7 +49,7 @@ export const FEATURES: Draft[] = [
     ],
   },
   {
-    title: "Mill Street bridge to close for six weeks of repairs",
+    title: "Mill Street bridge to close for six weeks of repairs, and drivers face a detour",
     desk: "Transport Desk",
     body: [
       "Drivers face a two-mile detour while crews replace the deck of the 90-year-old bridge. One sidewalk will stay open.",
@@ -57,7 +59,7 @@ export const FEATURES: Draft[] = [
     ],
   },
   {
-    title: "Otters are back in Heron Pond after 40 years",
+    title: "Otters are back in Heron Pond after 40 years, a class trail camera shows",
     subtitle: "A class project has found what state surveys missed",
     desk: "Environment Desk",
     coAuthor: "Schools Desk",
@@ -70,7 +72,8 @@ export const FEATURES: Draft[] = [
     ],
   },
   {
-    title: "High school will start 45 minutes later next year",
+    title:
+      "High school will start 45 minutes later next year after a trial cut late arrivals by a third",
     desk: "Schools Desk",
     body: [
       "The first bell moves to 8:30 a.m. after a trial in which late arrivals fell by a third.",
@@ -79,7 +82,8 @@ export const FEATURES: Draft[] = [
     ],
   },
   {
-    title: "Old foundry to become 86 homes, a third of them affordable",
+    title:
+      "Old foundry to become 86 homes and a covered market, with a third of the apartments kept affordable",
     desk: "City Desk",
     body: [
       "The Planning Board has cleared the way for apartments in the brick works that gave Foundry Square its name.",
@@ -88,7 +92,7 @@ export const FEATURES: Draft[] = [
     ],
   },
   {
-    title: "The bakery that runs on an honor box turns 50",
+    title: "The bakery that runs on an honor box turns 50, and its rye is 45 cents again",
     desk: "Partner Studio",
     sponsor: "Fable Bakery",
     body: [
@@ -99,7 +103,7 @@ export const FEATURES: Draft[] = [
     ],
   },
   {
-    title: "What the new water rates mean for your bill",
+    title: "What the new water rates mean for your bill, and who can ask for a discount",
     desk: "City Desk",
     correction: "An earlier version said that the discount starts at 60. It starts at 65.",
     body: [
@@ -114,7 +118,7 @@ export const FEATURES: Draft[] = [
     ],
   },
   {
-    title: "Rowers win the state title by the length of a hand",
+    title: "Rowers win the state title by the length of a hand, in a borrowed boat",
     desk: "Sports Desk",
     body: [
       "The girls&#8217; eight came from fourth place in the last 500 meters, in a boat borrowed that morning.",
@@ -124,7 +128,8 @@ export const FEATURES: Draft[] = [
     isSummary: true,
   },
   {
-    title: "A thousand new trees are headed for the hottest streets",
+    title:
+      "A thousand new trees are headed for the hottest streets, starting with the routes to school",
     desk: "Environment Desk",
     body: [
       "Volunteers with thermometers found that summer evenings in Brickyard are nine degrees warmer than on Juniper Hill.",
@@ -133,7 +138,7 @@ export const FEATURES: Draft[] = [
     ],
   },
   {
-    title: "Night buses will run on weekends in a one-year trial",
+    title: "Night buses will run on weekends in a one-year trial sought by hospital workers",
     desk: "Transport Desk",
     body: [
       "Two routes will run every half hour until 2 a.m., at the request of hospital and restaurant workers.",
