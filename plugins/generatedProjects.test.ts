@@ -69,12 +69,17 @@ const syntaxErrors = (file: string, source = read(file)) =>
 const ENV = { ...process.env, CITY: undefined, CI: "1", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
 const EXPO = require.resolve("expo/bin/cli");
 
-/** The Expo modules that a platform's build links. */
-function linkedModules(
-  platform: "apple" | "android",
-): { packageName: string; pods?: { podspecDir: string }[] }[] {
+type Autolinking = {
+  modules: { packageName: string; pods?: { podspecDir: string }[] }[];
+  configuration: { buildFromSource: string[] };
+};
+
+/** The Expo modules that each platform's build links, and how. */
+let autolinking: Record<"ios" | "android", Autolinking>;
+
+function resolveModules(platform: "apple" | "android"): Autolinking {
   const args = [require.resolve("expo/bin/autolinking"), "resolve", "-p", platform, "--json"];
-  return JSON.parse(execFileSync(process.execPath, args, { cwd: ROOT, encoding: "utf8" })).modules;
+  return JSON.parse(execFileSync(process.execPath, args, { cwd: ROOT, encoding: "utf8" }));
 }
 
 beforeAll(async () => {
@@ -89,6 +94,7 @@ beforeAll(async () => {
     env: ENV,
     stdio: "pipe",
   });
+  autolinking = { ios: resolveModules("apple"), android: resolveModules("android") };
   app = IOSConfig.Paths.getSourceRoot(project);
   manifest = await AndroidConfig.Manifest.readAndroidManifestAsync(
     path.join(project, MAIN, "AndroidManifest.xml"),
@@ -124,7 +130,7 @@ describe("the iOS project", () => {
   });
 
   test("explains exactly the guarded frameworks that its modules link", () => {
-    const modules = linkedModules("apple");
+    const { modules } = autolinking.ios;
     const source = modules
       .flatMap(({ pods = [] }) => pods)
       .flatMap(({ podspecDir }) =>
@@ -208,7 +214,7 @@ describe("the Android project", () => {
   });
 
   test("refreshes through WorkManager, and can ask about exact alarms", () => {
-    const linked = linkedModules("android").map(({ packageName }) => packageName);
+    const linked = autolinking.android.modules.map(({ packageName }) => packageName);
     expect(linked).toEqual(expect.arrayContaining(["expo-background-task", "exact-alarms"]));
     expect(linked).not.toContain("expo-background-fetch");
     const module = "modules/exact-alarms/android/src/main/java/expo/modules/exactalarms";
@@ -315,10 +321,25 @@ describe("patched native code", () => {
     expect(syntaxErrors(file)).toEqual([]);
   });
 
+  test.each(patched.filter((file) => file.startsWith("node_modules/expo-")))(
+    "%s is compiled, in place of Expo's prebuilt copy",
+    (file) => {
+      const { configuration } = autolinking[file.endsWith(".swift") ? "ios" : "android"];
+      expect(configuration.buildFromSource).toContain(file.split("/")[1]);
+    },
+  );
+
   // Nothing here can run this code. These keep a fix from being lost when a patch is redone.
   test.each([
     ["MusicService.kt", /\.setId\(java\.util\.UUID/],
     ["MusicService.kt", /fun onDestroy\(\) \{[^{]*mediaSession\.release\(\)/],
+    [
+      "MusicService.kt",
+      /ACTION_MEDIA_BUTTON &&[^{]*!::player\.isInitialized[^}]*startForeground\([^}]*stopSelf\(\)\s+return /,
+    ],
+    ["MediaFactory.kt", /\.setContinueLoadingCheckIntervalBytes\(16 \* 1024\)/],
+    ["MediaFactory.kt", /DataSource\.Factory \{ RawResourceDataSource\(context\) \}/],
+    ["BackgroundTaskScheduler.kt", /workInfos\.firstOrNull \{[^}]*RUNNING \|\|[^}]*ENQUEUED \}/],
     ["BaseAudioPlayer.kt", /updateOnAudioFocusChanged\(true, !hasAudioFocus\)/],
     ["TrackPlayer.swift", /oldDeviceUnavailable[^}]*RemoteDuck[^}]*"permanent": true/],
     ["SpeechModule.kt", /if \(voice == appliedVoice\) return/],

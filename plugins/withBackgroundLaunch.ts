@@ -2,7 +2,8 @@ import { type ConfigPlugin, withAppDelegate } from "expo/config-plugins";
 
 import { insertAfter } from "./insertAfter";
 
-// A scene that connects later reuses this host. incomingLinks.ts finds the link that opened it.
+// An app with scenes is in the background state at every launch, so this always runs. The scene
+// reuses this host, and incomingLinks.ts finds the link that opened it.
 const START_HOST = `    if application.applicationState == .background {
       factory.rootViewFactory.initializeReactHost(
         launchOptions: launchOptions,
