@@ -37,7 +37,14 @@ export const palettes: Record<Scheme, Palette> = {
 };
 
 /** The player, the mini-bar and the Listen card look the same in both themes. */
-export const brand = { fill: "#3F51A3", ink: "#FFFFFF", faint: "#8591C5" } as const;
+export const brand = {
+  fill: "#3F51A3",
+  ink: "#FFFFFF",
+  faint: "#8591C5",
+  /** In the player: the words that are not being spoken, and the ground of those that are. */
+  soft: "#D4D9F2",
+  highlight: "#28346E",
+} as const;
 
 export const RADIUS = 12;
 export const GUTTER = 16;
@@ -51,11 +58,13 @@ export const HEADLINE_MAX_SCALE = 1.7;
 export const COLUMN_WIDTH = 680;
 
 export const HEADLINE_FONT = "SourceSerif4_700Bold";
+export const PROSE_FONT = "SourceSerif4_400Regular";
 
 export const textStyles = {
   title: { fontFamily: HEADLINE_FONT, fontSize: 30, lineHeight: 38 },
   lead: { fontFamily: HEADLINE_FONT, fontSize: 22, lineHeight: 27 },
   headline: { fontFamily: HEADLINE_FONT, fontSize: 18, lineHeight: 23 },
+  prose: { fontFamily: PROSE_FONT, fontSize: 19, lineHeight: 30 },
   figure: { fontSize: 64, lineHeight: 74, fontWeight: "300" },
   action: { fontSize: 24, lineHeight: 30, fontWeight: "700" },
   row: { fontSize: 19, lineHeight: 25, fontWeight: "500" },
