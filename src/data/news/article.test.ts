@@ -1,7 +1,6 @@
-import { articleOf, context, entryOf, seenAndHeard } from "@/test/fixtures/stories";
+import { articleOf, context, entryOf, seenAndHeard, sentencesHeard } from "@/test/fixtures/stories";
 
 import { recleanArticle, toArticles } from "./article";
-import { speechChunks } from "./speech";
 
 const at = (file: string) => `https://city.test/${file}`;
 
@@ -139,7 +138,7 @@ describe("a story", () => {
     `The pool ${"and the rink ".repeat(20)}reopen. Bring a towel.`,
   ])("with no title is titled from its opening words, spoken once", async (text) => {
     const { story, body } = await articleOf(`<p>${text}</p>`, { title: "" });
-    const chunks = speechChunks(story.title, body.prose);
+    const chunks = sentencesHeard({ story, body });
     expect(story.title).toMatch(/^The pool .{0,110}(?:day\.|…)$/);
     expect(chunks[0]).toBe(story.title);
     expect(chunks.join(" ").replace("…", "")).toBe(text);

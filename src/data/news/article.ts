@@ -4,16 +4,16 @@ import { newsText } from "@/constants/strings/news";
 import { problemText } from "@/constants/strings/problems";
 
 import { messageOf, SourceError } from "../network/http";
+import { countSpokenWords } from "../speech/script";
 import { plainLine } from "../text/plainText";
 import { sentencesOf } from "../text/sentences";
 import { countWords, escapeHtml, hasWords, joinParts, shorten, tidy } from "../text/text";
 import { yieldToUI } from "../time/yieldToUI";
-import { endsInCutMark } from "./cleaning/boilerplate";
+import { endsInEllipsis } from "./cleaning/boilerplate";
 import { type Cleaned, cleanHtml, type CleanOptions } from "./cleaning/clean";
 import type { Entry, ParseContext } from "./entry";
 import { imageGate } from "./images";
 import { leadPicture } from "./leadPicture";
-import { proseAfterTitle } from "./speech";
 import type { Article, Body } from "./story";
 import { datesOf } from "./storyDates";
 
@@ -48,11 +48,9 @@ function madeTitle(prose: string): string {
   return shorten(sentencesOf(firstLine)[0], MADE_TITLE_LENGTH) || newsText.untitled;
 }
 
-const spokenWords = (title: string, prose: string): number =>
-  countWords(title) + countWords(proseAfterTitle(title, prose));
-
-const isCutShort = ({ prose, leadsOn }: Cleaned): boolean =>
-  leadsOn || (endsInCutMark(prose) && (prose.endsWith("]") || prose.length <= LONGEST_SUMMARY));
+const isCutShort = ({ prose, endsInReadMore }: Cleaned): boolean =>
+  endsInReadMore ||
+  (endsInEllipsis(prose) && (prose.endsWith("]") || prose.length <= LONGEST_SUMMARY));
 
 /** An excerpt that the site made from the body may hold what is not the story, or is not spoken. */
 function excerptOf(body: Cleaned, summary: Cleaned | undefined): string {
@@ -143,12 +141,15 @@ export async function toArticle(entry: Entry, context: ParseContext): Promise<Ar
     ...pictureUrls,
     sponsored: entry.sponsors && true,
     summaryOnly: entry.summaryOnly || !hasText || isCutShort(body) || undefined,
-    wordCount: spokenWords(title, prose),
     revision: entry.revision,
   };
   const searched = withCaption(aside, imageCaption);
   const headings = text.headings.length > 0 ? text.headings : undefined;
-  return { story, body: { html, prose, headings, aside: searched, imageCaption, imageAlt } };
+  const counts = countSpokenWords(story, { prose, headings });
+  return {
+    story: { ...story, ...counts },
+    body: { html, prose, headings, aside: searched, imageCaption, imageAlt },
+  };
 }
 
 /** Cleans each entry in turn. One that cannot be read is reported and left out, alone. */
@@ -186,7 +187,7 @@ export async function recleanArticle(saved: Article, context: ParseContext): Pro
     story: {
       ...story,
       summaryOnly: story.summaryOnly || isCutShort({ ...cleaned, prose }) || undefined,
-      wordCount: spokenWords(story.title, prose),
+      ...countSpokenWords(story, { prose }),
     },
     body: { ...body, html: cleaned.html, prose, aside: withCaption(aside, body.imageCaption) },
   };

@@ -6,26 +6,26 @@ import { hasWords, tidy } from "../../text/text";
 import { endsInStop, type Line, type Link } from "./line";
 import { NESTED } from "./style";
 
-export type StoryIdentity = { url: string; title: string; newsroomName: string };
+export type StoryDetails = { url: string; title: string; newsroomName: string };
 
 /** Nothing that a site adds is longer, which also bounds the time that the patterns take. */
 const LONGEST_ADDED = 600;
 
-export const leadsToStory = (href: string, story: StoryIdentity): boolean =>
+export const leadsToStory = (href: string, story: StoryDetails): boolean =>
   addressKey(href) === addressKey(story.url);
 
-const leadsToOtherStory = ({ href }: Link, story: StoryIdentity): boolean =>
+const leadsToOtherStory = ({ href }: Link, story: StoryDetails): boolean =>
   domainOf(href) === domainOf(story.url) &&
   !/\.(?:pdf|docx?|xlsx?|csv)(?:\?|$)/i.test(addressKey(href));
 
 const READ_MORE =
   /^\W*(?:(?:continue|keep) reading|read (?:more|on|the (?:full|rest|whole))|more\W*$)/i;
 
-export const endsInCutMark = (text: string): boolean =>
+export const endsInEllipsis = (text: string): boolean =>
   /(?:…|\.\.\.)[\])]?$/.test(text.trimEnd().slice(-4));
 
 /** The link that ends a line with "Continue reading", when it leads only to the story itself. */
-export function readMoreLink({ text, links }: Line, story: StoryIdentity): Link | undefined {
+export function readMoreLink({ text, links }: Line, story: StoryDetails): Link | undefined {
   const link = links[links.length - 1];
   const after = text.slice(link.offset + link.text.length);
   if (after.length > 5 || hasWords(after)) return undefined;
@@ -34,7 +34,7 @@ export function readMoreLink({ text, links }: Line, story: StoryIdentity): Link 
   if (before !== "" && !endsInStop(before)) return undefined;
   const label = link.text.trim().slice(0, 200);
   const pointsOn =
-    endsInCutMark(before) ||
+    endsInEllipsis(before) ||
     link.role === "readMore" ||
     READ_MORE.test(label) ||
     /(?:[→»›…]|\.\.\.)$/.test(label);
@@ -44,7 +44,7 @@ export function readMoreLink({ text, links }: Line, story: StoryIdentity): Link 
 const FOOTER_WORDS = /^The (?:post|article) .+ (?:appeared first|first appeared) on /;
 
 /** "The post … appeared first on …" */
-export function isFeedFooter({ text, links }: Line, story: StoryIdentity): boolean {
+export function isFeedFooter({ text, links }: Line, story: StoryDetails): boolean {
   if (text.length > LONGEST_ADDED) return false;
   if (text.startsWith("The ") && FOOTER_WORDS.test(text)) {
     const named = story.title !== "" && text.includes(story.title);
@@ -60,13 +60,13 @@ export function isFeedFooter({ text, links }: Line, story: StoryIdentity): boole
 
 const isHomePage = ({ href }: Link): boolean => !/[/?]/.test(addressKey(href));
 
-const POINTER =
+const CROSS_REFERENCE_LABEL =
   /^\W*(?:related(?: (?:story|stories|posts?|articles?|coverage))?|read (?:also|next)|also read)\s*:\W*$/i;
 
 /** "Related: <a link to another of the newsroom's stories>" */
-const isPointer = ({ ownText, links }: Line, story: StoryIdentity): boolean =>
+const isCrossReference = ({ ownText, links }: Line, story: StoryDetails): boolean =>
   ownText.length < 30 &&
-  POINTER.test(ownText) &&
+  CROSS_REFERENCE_LABEL.test(ownText) &&
   links.every((link) => leadsToOtherStory(link, story));
 
 const isPermalink = ({ text }: Line): boolean => text.length < 15 && /^\W*permalink$/i.test(text);
@@ -94,16 +94,16 @@ function isGivingPage({ href }: Link): boolean {
   return false;
 }
 
-const shortName = ({ newsroomName }: StoryIdentity): string => newsroomName.replace(/^The /, "");
+const shortName = ({ newsroomName }: StoryDetails): string => newsroomName.replace(/^The /, "");
 
 /** The newsroom asking its readers for money, and not a story that reports such a request. */
-function asksForSupport(text: string, story: StoryIdentity): boolean {
+function asksForSupport(text: string, story: StoryDetails): boolean {
   const named = text.indexOf(shortName(story));
   const byName = named > 0 && /\b(?:support|donat\w+ to)(?: the)? $/i.test(text.slice(0, named));
   return (byName || APPEAL.test(text)) && TO_THE_READER.test(text) && !REPORTED.test(text);
 }
 
-function isAppeal({ text, links, style }: Line, story: StoryIdentity): boolean {
+function isAppeal({ text, links, style }: Line, story: StoryDetails): boolean {
   if (style & NESTED || text.length > LONGEST_ADDED) return false;
   const giving = links.find(isGivingPage);
   if (!giving || !asksForSupport(text, story)) return false;
@@ -118,16 +118,16 @@ const LONE_LABEL =
   /^\W*(?:advertisement|story continues below(?: advertisement)?|(?:share|like) this:)\W*$/i;
 
 /** A line between the story's own: a permalink, a pointer to another story, an appeal or an ad's label. */
-export const isAddedLine = (line: Line, story: StoryIdentity): boolean =>
+export const isAddedLine = (line: Line, story: StoryDetails): boolean =>
   line.links.length > 0
-    ? isPermalink(line) || isPointer(line, story) || isAppeal(line, story)
+    ? isPermalink(line) || isCrossReference(line, story) || isAppeal(line, story)
     : line.text.length < 40 && !(line.style & NESTED) && LONE_LABEL.test(line.text);
 
 const STORIES_TITLE =
   /^(?:related(?: (?:posts|stories|articles|coverage))?|more (?:stories|news)|you (?:may|might) also like)\W*$/i;
 
 /** A title such as "Related stories", then nothing but links to the newsroom's other stories. */
-export function isStoryList(lines: Line[], titleIndex: number, story: StoryIdentity): boolean {
+export function isStoryList(lines: Line[], titleIndex: number, story: StoryDetails): boolean {
   const { text, hasMedia } = lines[titleIndex];
   if (hasMedia || text.length > 40 || !STORIES_TITLE.test(text)) return false;
   return lines
@@ -156,7 +156,7 @@ const SIGN_UP =
   /\b(?:sign up for|subscribe to|get|join) our (?:\w+ ){0,2}(?:newsletter|mailing list)\b/i;
 
 /** A short box in which the newsroom asks for money or an e-mail address. */
-export function isAppealBox(lines: Line[], story: StoryIdentity): boolean {
+export function isAppealBox(lines: Line[], story: StoryDetails): boolean {
   if (lines.length > 6) return false;
   const text = lines.map((line) => line.text).join(" ");
   return text.length <= LONGEST_ADDED && (asksForSupport(text, story) || SIGN_UP.test(text));

@@ -11,20 +11,20 @@ import {
   isAppealBox,
   isStoryList,
   leadsToStory,
-  type StoryIdentity,
+  type StoryDetails,
 } from "./boilerplate";
-import { Draft, type Mark, type Picture } from "./draft";
-import { type Link, readsAsProse, silence, textOf } from "./line";
+import { Draft, type DraftPosition, type Picture } from "./draft";
+import { type Link, readsAsProse, makeUnspoken, textOf } from "./line";
 import { type Attributes, type HtmlHandler, NO_ATTRIBUTES, readHtml } from "./readHtml";
 import { type Role, roleOf } from "./roles";
 import { withoutShortcodes } from "./shortcodes";
-import { BORROWED, CAPTION, HEADING, PLAIN, PREFORMATTED, type Style, UNSPOKEN } from "./style";
+import { LINK_OR_DATE, CAPTION, HEADING, PLAIN, PREFORMATTED, type Style, UNSPOKEN } from "./style";
 import { ruleFor, type TagRule } from "./tags";
 import { keptAttributes, SPACE, type Tag, writeHtml } from "./writeHtml";
 
 export const MAX_HTML_LENGTH = 500_000;
 
-export type CleanOptions = StoryIdentity & {
+export type CleanOptions = StoryDetails & {
   /** What relative addresses are resolved against. */
   baseUrl: string;
   gate: ImageGate;
@@ -40,12 +40,14 @@ export type Cleaned = {
   /** The pieces of text that were taken out, apart from a feed's footer. */
   removed: string[];
   /** It ended with a "read more" link to the story itself. */
-  leadsOn: boolean;
+  endsInReadMore: boolean;
 };
 
-type OpenElement = Tag & Mark & { role: Role; style: Style; parent: OpenElement | undefined };
+/** An element whose end tag is still to come. */
+type OpenElement = Tag &
+  DraftPosition & { role: Role; style: Style; parent: OpenElement | undefined };
 
-const FOOTNOTE_MARK = /^\s*(?:\[?(?:\d{1,3}|[ivx]{1,4}|[*†‡]{1,3})\]?|↩.?)\s*$/;
+const FOOTNOTE_NUMBER = /^\s*(?:\[?(?:\d{1,3}|[ivx]{1,4}|[*†‡]{1,3})\]?|↩.?)\s*$/;
 
 class Cleaner implements HtmlHandler {
   readonly draft: Draft;
@@ -82,7 +84,7 @@ class Cleaner implements HtmlHandler {
       else if (rule.block) draft.addBreak();
       skipped.push(holdsWords);
     } else {
-      this.enter(meaningOf(rule, attributes, inHeading), role, attributes);
+      this.enter(effectiveRule(rule, attributes, inHeading), role, attributes);
     }
   }
 
@@ -91,7 +93,7 @@ class Cleaner implements HtmlHandler {
     if (skipped.length > 0) {
       // What is hidden inside a link is its label for screen readers.
       if (skipped[skipped.length - 1] && !link) draft.removed.push(text);
-    } else if (link?.isJump && text.length < 12 && FOOTNOTE_MARK.test(text)) {
+    } else if (link?.isJump && text.length < 12 && FOOTNOTE_NUMBER.test(text)) {
       draft.addText(text, style | UNSPOKEN);
     } else {
       if (link && !(style & UNSPOKEN)) link.text += text;
@@ -148,7 +150,7 @@ class Cleaner implements HtmlHandler {
 
     if (outerStyle & PREFORMATTED && name === "code") element.style |= UNSPOKEN;
     const { style } = element;
-    if (style & ~outerStyle & UNSPOKEN) draft.partAsides();
+    if (style & ~outerStyle & UNSPOKEN) draft.separateAsides();
     this.style = style;
     this.innermost = element;
     if (element.name || element.id) parts[parts.length] = element;
@@ -181,7 +183,7 @@ class Cleaner implements HtmlHandler {
     if (link.isJump) this.hasJumps = true;
     else element.attributes = ` href="${escapeAttribute(href)}"`;
     this.link = element.link = link;
-    element.style |= BORROWED;
+    element.style |= LINK_OR_DATE;
     draft.line.links.push(link);
   }
 
@@ -207,7 +209,7 @@ class Cleaner implements HtmlHandler {
       isOneColumn ||
       (!(table.style & UNSPOKEN) && readsAsProse(lines, hasHeaders));
     if (isLayout) tags.forEach(flatten);
-    else lines.forEach(silence);
+    else lines.forEach(makeUnspoken);
   }
 
   private endBox(box: OpenElement): void {
@@ -217,11 +219,11 @@ class Cleaner implements HtmlHandler {
       const lines = draft.lines.slice(firstLine);
       const hasOwnPicture = draft.pictures.slice(firstPicture).some(({ isBanner }) => !isBanner);
       const isEmpty = !hasOwnPicture && !lines.some(hasOwnProse);
-      if (isEmpty || (role === "appeal" && isAppealBox(lines, options))) draft.takeBack(box);
+      if (isEmpty || (role === "appeal" && isAppealBox(lines, options))) draft.removeBlock(box);
     } else if (rule.name === "ul" && firstLine > 0 && draft.lines.length > firstLine) {
       if (!isStoryList(draft.lines, firstLine - 1, options)) return;
-      draft.takeBack(box);
-      draft.takeBackLine();
+      draft.removeBlock(box);
+      draft.removeLastLine();
     }
   }
 
@@ -232,7 +234,7 @@ class Cleaner implements HtmlHandler {
     if (!address || isTracker(address, attributes)) return;
     const alt = tidy(attributes.alt ?? "");
     const source = options.gate(address);
-    if (!source) return this.addStandIn(address, newsText.pictureLink(alt || domainOf(address)));
+    if (!source) return this.addMediaLink(address, newsText.pictureLink(alt || domainOf(address)));
     const isBanner = link !== undefined && !isPictureFile(link.href);
     const html = `<img src="${escapeAttribute(source)}" alt="${escapeAttribute(alt)}">`;
     draft.addMedia(source, html, { source, alt, attributes, isBanner, caption: "" });
@@ -245,11 +247,14 @@ class Cleaner implements HtmlHandler {
     // WordPress puts a plain link to the same page just before each of its own embeds.
     const linkedAlready = attributes.class?.includes("wp-embedded-content");
     if (!address || linkedAlready || isTracker(address, attributes)) return;
-    this.addStandIn(address, newsText.embedLink(tidy(attributes.title ?? "") || domainOf(address)));
+    this.addMediaLink(
+      address,
+      newsText.embedLink(tidy(attributes.title ?? "") || domainOf(address)),
+    );
   }
 
   /** A link to something that the reader will not load. It is neither spoken nor searched. */
-  private addStandIn(address: string, label: string): void {
+  private addMediaLink(address: string, label: string): void {
     const text = escapeHtml(label);
     const html = this.link
       ? ` <span class="unspoken">${text}</span> `
@@ -259,7 +264,7 @@ class Cleaner implements HtmlHandler {
 }
 
 /** Two tags are used for what they are not: a button as a tab's heading, a span to strike out. */
-function meaningOf(rule: TagRule, attributes: Attributes, inHeading: boolean): TagRule {
+function effectiveRule(rule: TagRule, attributes: Attributes, inHeading: boolean): TagRule {
   if (rule.name === "button" && !inHeading) return ruleFor("summary");
   return rule.name === "span" && attributes.style?.includes("line-through") ? ruleFor("s") : rule;
 }
@@ -288,6 +293,12 @@ export async function cleanHtml(html: string, options: CleanOptions): Promise<Cl
   await readHtml(withoutShortcodes(html), cleaner);
   const { draft, hasJumps } = cleaner;
   draft.endLine();
-  const { parts, lines, pictures, removed, leadsOn } = draft;
-  return { html: await writeHtml(parts, hasJumps), ...textOf(lines), pictures, removed, leadsOn };
+  const { parts, lines, pictures, removed, endsInReadMore } = draft;
+  return {
+    html: await writeHtml(parts, hasJumps),
+    ...textOf(lines),
+    pictures,
+    removed,
+    endsInReadMore,
+  };
 }

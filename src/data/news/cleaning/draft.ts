@@ -1,13 +1,14 @@
 // A story as it is being cleaned: the parts of its HTML, its lines and its pictures, in order.
-// What turns out to be furniture is taken back from the end.
+// A block is known to be furniture (a share bar, a list of links) only once it has closed, and is
+// then removed from the end.
 import { webAddress } from "../../network/address";
 import { escapeAttribute, escapeHtml, hasWords } from "../../text/text";
-import { isAddedLine, isFeedFooter, readMoreLink, type StoryIdentity } from "./boilerplate";
+import { isAddedLine, isFeedFooter, readMoreLink, type StoryDetails } from "./boilerplate";
 import { creditStart } from "./credits";
-import { collapseSpaces, emptyLine, type Line, silence } from "./line";
+import { collapseSpaces, emptyLine, type Line, makeUnspoken } from "./line";
 import type { Attributes } from "./readHtml";
 import type { Role } from "./roles";
-import { BOLD, BORROWED, CAPTION, PREFORMATTED, type Style, UNSPOKEN } from "./style";
+import { BOLD, LINK_OR_DATE, CAPTION, PREFORMATTED, type Style, UNSPOKEN } from "./style";
 import { BREAK, type Part, RULE, SPACE } from "./writeHtml";
 
 export type Picture = {
@@ -21,7 +22,7 @@ export type Picture = {
 };
 
 /** How far the draft had got when an element opened. */
-export type Mark = { firstPart: number; firstLine: number; firstPicture: number };
+export type DraftPosition = { firstPart: number; firstLine: number; firstPicture: number };
 
 const ADDRESS_OR_FILE = /^(?:https?:\/\/\S+|\S+\.(?:pdf|docx?|xlsx?|pptx?|jpe?g|png|mp[34]|zip))$/i;
 
@@ -35,12 +36,12 @@ export class Draft {
   readonly removed: string[] = [];
   line = emptyLine(0);
   /** The last thing said was a link to the rest of the story. */
-  leadsOn = false;
+  endsInReadMore = false;
   /** The last picture or embed, while nothing but its caption has followed it. */
   private media?: { address: string; picture?: Picture };
   private wordsSinceMedia = false;
 
-  constructor(private readonly story: StoryIdentity) {}
+  constructor(private readonly story: StoryDetails) {}
 
   addText(text: string, style: Style): void {
     const { line, parts } = this;
@@ -50,7 +51,7 @@ export class Draft {
       if (this.isLineEmpty()) return;
       if (!(style & PREFORMATTED)) parts.push(SPACE);
     } else {
-      const isAddress = !(style & BORROWED) && words.startsWith("http") && !/\s/.test(words);
+      const isAddress = !(style & LINK_OR_DATE) && words.startsWith("http") && !/\s/.test(words);
       parts[parts.length] = isAddress ? linkedAddress(text) : escapeHtml(text);
       line.isBold &&= (style & BOLD) !== 0;
       line.style = style;
@@ -58,11 +59,11 @@ export class Draft {
     }
     if (style & UNSPOKEN) line.aside += text;
     else line.text += text;
-    if (!(style & BORROWED)) line.ownText += text;
+    if (!(style & LINK_OR_DATE)) line.ownText += text;
   }
 
   /** Keeps two unspoken pieces of one line from running together. */
-  partAsides(): void {
+  separateAsides(): void {
     if (this.line.aside !== "") this.line.aside += " ";
   }
 
@@ -88,33 +89,33 @@ export class Draft {
     this.parts.push(RULE);
   }
 
-  /** With `stop`, the last line since the mark ends a heading or a list item. */
-  endLine(stop = false, since?: Mark): void {
+  /** With `stop`, the last line since that position ends a heading or a list item. */
+  endLine(stop = false, since?: DraftPosition): void {
     const { line, lines } = this;
     if (this.isLineEmpty() && line.links.length === 0) {
       line.firstPart = this.parts.length;
       line.afterBreak = false;
     } else {
-      if (this.sift(line)) this.keep(line);
-      else this.blank(line.firstPart);
+      if (this.removeAddedText(line)) this.keepLine(line);
+      else this.eraseParts(line.firstPart);
       this.line = emptyLine(this.parts.length);
     }
     if (stop && since && lines.length > since.firstLine) lines[lines.length - 1].needsStop = true;
   }
 
-  /** Takes back a whole block, just after it has closed. */
-  takeBack({ firstPart, firstLine, firstPicture }: Mark): void {
+  /** Removes a whole block, just after it has closed. */
+  removeBlock({ firstPart, firstLine, firstPicture }: DraftPosition): void {
     for (const { text, aside } of this.lines.splice(firstLine)) this.removed.push(text, aside);
     if (this.pictures.splice(firstPicture).length > 0) this.media = undefined;
     this.parts.length = firstPart;
     this.addBreak();
   }
 
-  /** Takes back the last line, and leaves the tags around it. */
-  takeBackLine(): void {
+  /** Removes the last line, and leaves the tags around it. */
+  removeLastLine(): void {
     const [line] = this.lines.splice(-1);
     this.removed.push(line.text);
-    this.blank(line.firstPart, line.endPart);
+    this.eraseParts(line.firstPart, line.endPart);
   }
 
   private isLineEmpty(): boolean {
@@ -122,20 +123,20 @@ export class Draft {
     return text === "" && aside === "" && !hasMedia;
   }
 
-  private blank(firstPart: number, endPart = this.parts.length): void {
+  private eraseParts(firstPart: number, endPart = this.parts.length): void {
     for (let index = firstPart; index < endPart; index++) {
       if (typeof this.parts[index] === "string") this.parts[index] = "";
     }
   }
 
   /** Takes what the site added out of a finished line, and says whether anything is left. */
-  private sift(line: Line): boolean {
-    const onward = line.links.length > 0 && !line.hasMedia && readMoreLink(line, this.story);
-    if (onward) {
-      line.text = line.text.slice(0, onward.offset);
+  private removeAddedText(line: Line): boolean {
+    const readMore = line.links.length > 0 && !line.hasMedia && readMoreLink(line, this.story);
+    if (readMore) {
+      line.text = line.text.slice(0, readMore.offset);
       line.links.pop();
-      this.blank(onward.firstPart);
-      this.leadsOn = true;
+      this.eraseParts(readMore.firstPart);
+      this.endsInReadMore = true;
     }
     line.text = collapseSpaces(line.text);
     if (line.aside !== "") line.aside = collapseSpaces(line.aside);
@@ -145,9 +146,9 @@ export class Draft {
       this.removed.push(line.text);
       return false;
     }
-    if (isUnspoken(line)) silence(line);
+    if (isUnspoken(line)) makeUnspoken(line);
     else this.setCreditAside(line);
-    if (!onward && line.text !== "") this.leadsOn = false;
+    if (!readMore && line.text !== "") this.endsInReadMore = false;
     return true;
   }
 
@@ -156,12 +157,12 @@ export class Draft {
     const start = creditStart(text, this.media !== undefined);
     if (start < 0) return;
     line.text = text.slice(start);
-    silence(line);
+    makeUnspoken(line);
     line.text = text.slice(0, start).trimEnd();
     if (start === 0) line.style |= CAPTION;
   }
 
-  private keep(line: Line): void {
+  private keepLine(line: Line): void {
     line.endPart = this.parts.length;
     this.lines.push(line);
     const picture = this.media?.picture;

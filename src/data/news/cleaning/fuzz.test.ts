@@ -1,9 +1,8 @@
 import * as fc from "fast-check";
 
-import { articleOf } from "@/test/fixtures/stories";
+import { articleOf, sentencesHeard } from "@/test/fixtures/stories";
 
 import * as yielding from "../../time/yieldToUI";
-import { speechChunks } from "../speech";
 import { MAX_HTML_LENGTH } from "./clean";
 
 /** Far above what any input needs, and far below what one with quadratic cost would. */
@@ -13,7 +12,7 @@ jest.setTimeout(10 * TIME_LIMIT_MS);
 async function cleanAndSpeak(html: string) {
   const start = performance.now();
   const { story, body } = await articleOf(html, { summaryHtml: "A summary." });
-  const chunks = speechChunks(story.title, body.prose);
+  const chunks = sentencesHeard({ story, body });
   expect(performance.now() - start).toBeLessThan(TIME_LIMIT_MS);
   return { html: body.html, chunks };
 }

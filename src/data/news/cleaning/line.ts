@@ -62,7 +62,7 @@ export function collapseSpaces(text: string): string {
 }
 
 /** Keeps a line shown and searched, but no longer spoken. */
-export function silence(line: Line): void {
+export function makeUnspoken(line: Line): void {
   if (line.text !== "") line.aside = line.aside ? `${line.text} ${line.aside}` : line.text;
   line.text = "";
 }
@@ -73,7 +73,7 @@ export const endsInStop = (text: string): boolean => /[.!?:;,…]["”’)\]]*$/
 const ITEM_START = /^(?:[•·*–-] |\d{1,2}[.)] |[A-Z][\w ]{0,20}: )/;
 
 /** A break parts two lines only where the writer plainly meant it: most fall inside a sentence. */
-function runsOn(before: Line, line: Line): boolean {
+function continuesParagraph(before: Line, line: Line): boolean {
   if (!line.afterBreak || before.text === "" || ITEM_START.test(line.text.slice(0, 24))) {
     return false;
   }
@@ -90,7 +90,7 @@ export function textOf(lines: Line[]): { prose: string; aside: string; headings:
     const line = lines[index];
     if (line.aside !== "") aside.push(line.aside);
     if (line.text === "") continue;
-    const continues = prose !== "" && runsOn(lines[index - 1], line);
+    const continues = prose !== "" && continuesParagraph(lines[index - 1], line);
     if (prose !== "") prose += continues ? " " : "\n";
     if (!continues && line.style & HEADING) headings.push(lineNumber);
     if (!continues) lineNumber++;

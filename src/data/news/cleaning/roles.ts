@@ -33,7 +33,7 @@ for (const [, treatment, names] of KNOWN_BLOCKS) {
 const treatmentOf = (name: string): Treatment | undefined =>
   wholeNames.get(name) ?? prefixes.find(([prefix]) => name.startsWith(prefix))?.[1];
 
-function lookUp(names: string): Role {
+function findRole(names: string): Role {
   if (DISCLOSURE.test(names)) return "content";
   const each = names.split(/\s+/);
   const known = each.map(treatmentOf).filter(Boolean);
@@ -42,16 +42,16 @@ function lookUp(names: string): Role {
   return HINTS.find(([, words]) => words.test(naming))?.[0] ?? "content";
 }
 
-const REMEMBERED_NAMES = 2000;
+const ROLE_CACHE_SIZE = 2000;
 /** A site repeats the same few classes in every story. */
-const remembered = new Map<string, Role>();
+const roleCache = new Map<string, Role>();
 
 function roleOfNames(names: string): Role {
-  let role = remembered.get(names);
+  let role = roleCache.get(names);
   if (!role) {
-    if (remembered.size >= REMEMBERED_NAMES) remembered.clear();
-    role = lookUp(names.toLowerCase());
-    remembered.set(names, role);
+    if (roleCache.size >= ROLE_CACHE_SIZE) roleCache.clear();
+    role = findRole(names.toLowerCase());
+    roleCache.set(names, role);
   }
   return role;
 }

@@ -12,4 +12,4 @@ export const NESTED = 8;
 export const PREFORMATTED = 16;
 export const BOLD = 32;
 /** In a link or a date, which is all that a box of other stories holds. */
-export const BORROWED = 64;
+export const LINK_OR_DATE = 64;

@@ -1,7 +1,7 @@
 // The reader's allow-list. A tag that is not named here is dropped and its content kept.
 import {
   BOLD,
-  BORROWED,
+  LINK_OR_DATE,
   HEADING,
   NESTED,
   PLAIN,
@@ -51,12 +51,13 @@ const wrapper = (name: string): TagRule => ({
 
 const rules = new Map<string, TagRule>();
 
-function know(names: string, rule: Partial<TagRule> = {}): void {
+function define(names: string, rule: Partial<TagRule> = {}): void {
   for (const name of names.split(" ")) rules.set(name, { ...wrapper(name), ...rule });
 }
 
+/** Tags that are written as they are, unless `as` says otherwise. */
 function allow(names: string, rule: Partial<TagRule> = {}): void {
-  for (const name of names.split(" ")) know(name, { as: name, ...rule });
+  for (const name of names.split(" ")) define(name, { as: name, ...rule });
 }
 
 const BLOCK = { block: true, ends: ["p"] };
@@ -91,15 +92,15 @@ allow("div section article aside header footer main center address details field
 });
 allow("br", { empty: true });
 allow("hr", { ...BLOCK, empty: true });
-know("span font", { formatting: true });
-know("ins button");
-know("time", { style: BORROWED });
-know("noscript rt", { style: UNSPOKEN });
-know("img area base col input link meta param source track wbr", { empty: true });
-know("iframe video audio object", { embed: true });
-know("embed", { embed: true, empty: true });
-know("form nav dialog", { ...BLOCK, removed: true });
-know("script style select textarea svg template canvas head title map noembed noframes", {
+define("span font", { formatting: true });
+define("ins button");
+define("time", { style: LINK_OR_DATE });
+define("noscript rt", { style: UNSPOKEN });
+define("img area base col input link meta param source track wbr", { empty: true });
+define("iframe video audio object", { embed: true });
+define("embed", { embed: true, empty: true });
+define("form nav dialog", { ...BLOCK, removed: true });
+define("script style select textarea svg template canvas head title map noembed noframes", {
   removed: true,
 });
 

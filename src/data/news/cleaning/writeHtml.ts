@@ -61,7 +61,7 @@ function idOf(fragment: string): string {
 }
 
 /** Gives each link its address and each target its id. No other id is written. */
-function connectJumps(parts: Part[]): void {
+function linkJumpsToTargets(parts: Part[]): void {
   const tags = new Set(parts.filter((part) => typeof part !== "string"));
   const targets = new Map<string, Tag>();
   for (const tag of tags) if (tag.id && !targets.has(tag.id)) targets.set(tag.id, tag);
@@ -153,7 +153,7 @@ class HtmlWriter {
 const PARTS_AT_A_TIME = 2000;
 
 export async function writeHtml(parts: Part[], hasJumps: boolean): Promise<string> {
-  if (hasJumps) connectJumps(parts);
+  if (hasJumps) linkJumpsToTargets(parts);
   const writer = new HtmlWriter();
   for (let start = 0; start < parts.length; start += PARTS_AT_A_TIME) {
     if (start > 0) await yieldToUI();
