@@ -10,7 +10,8 @@ import { yieldToUI } from "../time/yieldToUI";
 import { joinAuthors } from "./bylines";
 import type { Entry } from "./entry";
 import { feedIdOf, postIdIn, withDistinctIds } from "./feedIds";
-import { choosePictures } from "./pictureSizes";
+import { isIconOrTracker } from "./images";
+import { choosePictures, platformCopies } from "./pictureSizes";
 
 const PICTURE_FIELDS = new Set(["media:content", "media:thumbnail", "enclosure"]);
 const AUTHOR_FIELDS = ["dc:creator", "author/name", "author"];
@@ -73,6 +74,12 @@ function authorOf(fields: Field[]): string | undefined {
   return author;
 }
 
+/** RSS names a category in its text, and Atom in an attribute. */
+const categoriesOf = (item: Field[]): string[] =>
+  item
+    .filter(({ name }) => name === "category" || name === "dc:subject")
+    .map(({ text, attributes: { label, term } }) => plainLine(label ?? term ?? text));
+
 const isPicture = ({ name, attributes }: Field): boolean =>
   PICTURE_FIELDS.has(name.slice(name.lastIndexOf("/") + 1)) &&
   (attributes.type ?? attributes.medium ?? "image").startsWith("image");
@@ -94,7 +101,9 @@ function picturesOf(
   const sizes = item.filter(isPicture).flatMap((field) => {
     const { url: address, width, height } = field.attributes;
     const url = webAddress(address, base);
-    return url ? [{ field, url, width: Number(width) || 0, height: Number(height) || 0 }] : [];
+    if (!url || isIconOrTracker(url, { width, height })) return [];
+    const copies = platformCopies({ url, width: Number(width) || 0, height: Number(height) || 0 });
+    return copies.map((copy) => ({ ...copy, field }));
   });
   const chosen = choosePictures(sizes);
   return { ...chosen, lead: sizes.find(({ url }) => url === chosen.images[0])?.field };
@@ -134,6 +143,7 @@ function toEntry(item: Field[], feed: FeedContext): Entry {
     baseUrl: bodyBase === feed.url ? undefined : bodyBase,
     author: authorOf(item) ?? feed.author,
     published: parseFeedDate(date, feed.zone),
+    categories: categoriesOf(item),
     html,
     summaryHtml: content ? summary : undefined,
     summaryOnly: (!content && !!link && isSummary(html)) || undefined,

@@ -1,18 +1,26 @@
 import { domainOf, hostOf, webAddress, withoutScheme } from "../network/address";
 import type { Newsroom } from "../city/city";
 import type { Attributes } from "./cleaning/readHtml";
-import { choosePictures, type PictureSize } from "./pictureSizes";
+import { choosePictures, LEAD_PIXELS, type PictureSize, platformCopies } from "./pictureSizes";
 
-const WORDPRESS_HOSTS = ["i0.wp.com", "i1.wp.com", "i2.wp.com", "files.wordpress.com"];
-/** Kept apart, since Hermes would try each alternative of one pattern at every character. */
-const COUNTERS = [
-  /^https?:\/\/(?:(?:pixel|stats|feeds|feedads|ads?|analytics|counter)\.|[^/]*\.doubleclick\.net\/)/,
-  /\/(?:pixel|spacer|blank|beacon|1x1)\.(?:gif|png)\b/,
-];
+/** Where each publishing platform keeps its papers' pictures. See docs/city.md. */
+const PLATFORM_HOSTS = [...["i0.wp.com", "i1.wp.com", "i2.wp.com", "files.wordpress.com"]];
+
+const LARGEST_SPACER_PIXELS = 2;
+const LARGEST_ICON_PIXELS = 32;
+const STYLED_SIDE = {
+  width: /(?:^|[;\s])width:\s*(\d+)px/,
+  height: /(?:^|[;\s])height:\s*(\d+)px/,
+};
+/** A host that counts readers, serves advertisements, or serves only icons and avatars. */
+const TRACKER_HOST =
+  /^(?:pixel|stats|feeds|feedads|ads?|analytics|counter)\.|(?:^|\.)(?:doubleclick\.net|(?:feedblitz|addtoany|gravatar|google-analytics)\.com)$/;
+const TRACKER_FILE = /\/(?:pixel|[\w-]{0,20}rss-pixel|spacer|blank|beacon|1x1)\.(?:gif|png)\b/;
+const TRACKER_PATHS = ["/avatar/", "/wp-content/plugins/", "republication-pixel=", "/~/i/"];
 
 /** The domains that a story's pictures may come from, subdomains included. */
 export const imageDomains = (newsroom: Newsroom, storyUrl: string): string[] =>
-  [domainOf(newsroom.url), domainOf(storyUrl), ...WORDPRESS_HOSTS, ...newsroom.imageHosts].filter(
+  [domainOf(newsroom.url), domainOf(storyUrl), ...PLATFORM_HOSTS, ...newsroom.imageHosts].filter(
     Boolean,
   );
 
@@ -20,24 +28,35 @@ export const imageDomains = (newsroom: Newsroom, storyUrl: string): string[] =>
 export const developmentOrigin = ({ url }: Newsroom): string | undefined =>
   /^http:\/\/[^/]+/.exec(url)?.[0];
 
-/** Counters and spacers, told by their size or address. They are neither shown nor linked. */
-export function isTracker(address: string, { width, height, style }: Attributes = {}): boolean {
-  const tiny = (size?: string): boolean => size !== undefined && /^[0-2](?:px)?$/.test(size);
+/** A side in pixels, by the style or else the attribute. One in other units is `NaN`. */
+function sideOf(attributes: Attributes, side: "width" | "height"): number | undefined {
+  const styled = attributes.style && STYLED_SIDE[side].exec(attributes.style)?.[1];
+  const written = styled || attributes[side];
+  return written ? Number(written.replace("px", "")) : undefined;
+}
+
+/** Counters, spacers and icons, told by their size or address. They are neither shown nor linked. */
+export function isIconOrTracker(address: string, attributes: Attributes = {}): boolean {
+  const sides = [sideOf(attributes, "width"), sideOf(attributes, "height")].filter(
+    (side) => side !== undefined,
+  );
   return (
-    tiny(width) ||
-    tiny(height) ||
-    (style !== undefined && /(?:^|[;\s])(?:width|height):\s*[0-2]px/.test(style)) ||
-    COUNTERS.some((counter) => counter.test(address)) ||
-    address.includes("/avatar/") ||
+    sides.some((side) => side <= LARGEST_SPACER_PIXELS) ||
+    (sides.length > 0 && sides.every((side) => side <= LARGEST_ICON_PIXELS)) ||
+    TRACKER_HOST.test(hostOf(address)) ||
+    TRACKER_FILE.test(address) ||
+    TRACKER_PATHS.some((path) => address.includes(path)) ||
     (address.includes("facebook.com") && /facebook\.com\/tr\b/.test(address))
   );
 }
 
+export const isTracker = isIconOrTracker;
+
 const srcsetOf = (attributes: Attributes): string =>
   (attributes["data-lazy-srcset"] ?? attributes["data-srcset"] ?? attributes.srcset ?? "").trim();
 
-/** The picture behind an `img`, looking past the placeholders of lazy loaders. */
-export function pictureSource(attributes: Attributes, base: string): string | undefined {
+/** The address that an `img` names, looking past the placeholders of lazy loaders. */
+function writtenSource(attributes: Attributes, base: string): string | undefined {
   const lazy = attributes["data-lazy-src"] ?? attributes["data-src"] ?? attributes["data-original"];
   return (
     webAddress(lazy, base) ??
@@ -46,8 +65,8 @@ export function pictureSource(attributes: Attributes, base: string): string | un
   );
 }
 
-/** The smallest copy in an `img`'s `srcset` that covers a card's thumbnail. */
-export function thumbnailSource(attributes: Attributes, base: string): string | undefined {
+/** The copies in an `img`'s `srcset`, or else those that its platform makes. */
+function copiesOf(attributes: Attributes, base: string): PictureSize[] {
   const heightPerWidth = Number(attributes.height) / Number(attributes.width) || 0;
   const srcset = srcsetOf(attributes);
   const sizes: PictureSize[] = [];
@@ -58,8 +77,24 @@ export function thumbnailSource(attributes: Attributes, base: string): string | 
     sizes.push({ url: srcset.slice(start, match.index), width, height: width * heightPerWidth });
     start = match.index + match[0].length;
   }
-  const { thumbnail, images } = choosePictures(sizes);
-  return webAddress(thumbnail ?? images[0], base);
+  if (sizes.length > 0) return sizes;
+  const url = writtenSource(attributes, base);
+  return url ? platformCopies({ url, width: 0, height: 0 }) : [];
+}
+
+/** The picture to show for an `img`. WordPress's feeds put a small copy of the lead picture first. */
+export function pictureSource(attributes: Attributes, base: string): string | undefined {
+  const isSmallLead =
+    attributes.class?.includes("wp-post-image") && Number(attributes.width) < LEAD_PIXELS;
+  const larger = isSmallLead ? choosePictures(copiesOf(attributes, base)).images[0] : undefined;
+  return webAddress(larger, base) ?? writtenSource(attributes, base);
+}
+
+/** The smallest copy of an `img` that covers a card's thumbnail. */
+export function thumbnailSource(attributes: Attributes, base: string): string | undefined {
+  const copies = copiesOf(attributes, base);
+  const { thumbnail, images } = choosePictures(copies);
+  return copies.length > 1 ? webAddress(thumbnail ?? images[0], base) : undefined;
 }
 
 /** Gives the address to load a picture from, or nothing when its host is not the newsroom's. */
@@ -83,22 +118,4 @@ export function imageGate(
   };
 }
 
-export const isPictureFile = (address: string): boolean =>
-  /\.(?:jpe?g|png|gif|webp|avif)(?:\?|$)/i.test(address);
-
-/** The same for every size that WordPress makes of a picture, and for its copies on other hosts. */
-function stemOf(address: string): string {
-  const path = address.split("?", 1)[0];
-  // Where a script serves the pictures, only the query tells them apart.
-  if (!isPictureFile(path)) return address;
-  const upload = path.slice(Math.max(path.indexOf("/wp-content/"), 0));
-  return upload.replace(/(?:-\d{1,5}x\d{1,5}|-scaled)(?=\.\w+$)/, "");
-}
-
-export const isSamePicture = (one: string, other: string): boolean => stemOf(one) === stemOf(other);
-
-/** Whether the HTML shows this picture already, at any size. */
-export function showsPicture(html: string, address: string): boolean {
-  const tags = html.match(/<img src="[^"]+/g) ?? [];
-  return tags.some((tag) => isSamePicture(tag.slice('<img src="'.length), address));
-}
+export { isPictureFile, isSamePicture, showsPicture } from "./pictureIdentity";

@@ -1,0 +1,40 @@
+// Tells whether two addresses are copies of one picture.
+
+/** Substack's and NPR stations' resizers end with the original's address, percent-encoded. */
+const ENCODED_ORIGINAL = /[/=](https?%3A%2F%2F[^&]+)/i;
+/** Jetpack's path opens with the original's host. */
+const HOST = /^https?:\/\/(?:i\d\.wp\.com\/)?[^/]+/;
+/** What each platform adds to a picture's path to name a copy of it. */
+const COPY_MARKERS = [
+  // WordPress: sizes, edits, and a second format.
+  /(?:-\d{1,5}x\d{1,5}|-scaled|-rotated|-e\d{10,13}){1,4}(?=(?:\.\w{3,4}){1,2}$)/,
+  // Ghost.
+  /\/size\/w\d+(?:h\d+)?(?:\/format\/\w+)?(?=\/)/,
+  // Drupal's image styles.
+  /\/styles\/[^/]+\/public(?=\/)/,
+  // Wix, Village Media and WordPress's converters, after the file's own name.
+  /(?<=\.(?:jpe?g|png|gif|webp))(?:\/v1\/.*|;.*|\.webp|\.avif)$/i,
+];
+
+export const isPictureFile = (address: string): boolean =>
+  /\.(?:jpe?g|png|gif|webp|avif)(?:\?|$)/i.test(address);
+
+/** The same for every size and edited copy of a picture, on whichever host. */
+export function pictureKey(address: string): string {
+  const original = ENCODED_ORIGINAL.exec(address)?.[1].replace(/%3A/gi, ":").replace(/%2F/gi, "/");
+  const path = (original ?? address).split("?", 1)[0].replace(HOST, "");
+  const key = COPY_MARKERS.reduce((rest, marker) => rest.replace(marker, ""), path);
+  // Where a script serves the pictures, only the query tells them apart.
+  return isPictureFile(key) ? key.slice(Math.max(key.indexOf("/wp-content/"), 0)) : address;
+}
+
+export const isSamePicture = (one: string, other: string): boolean =>
+  one === other || pictureKey(one) === pictureKey(other);
+
+/** Whether cleaned HTML shows this picture already, at any size. */
+export function showsPicture(html: string, address: string): boolean {
+  const tags = html.match(/<img src="[^"]+/g) ?? [];
+  return tags.some((tag) =>
+    isSamePicture(tag.slice('<img src="'.length).replaceAll("&amp;", "&"), address),
+  );
+}
