@@ -7,7 +7,7 @@ import { AppState, Linking } from "react-native";
 import { queryClient } from "@/src/hooks/queryClient";
 import { permissionRefused } from "@/src/services/notifications/notificationSettings";
 import { openURL } from "@/src/services/platform/openUrl";
-import { refreshAll } from "@/src/services/refresh/sync";
+import { refreshAll } from "@/src/services/refresh/publishing";
 import { granicusFile, icalFile } from "@/test/fakes/calendarFiles";
 import { system } from "@/test/fakes/notifications";
 

@@ -34,6 +34,12 @@ async function reportNews(change): Promise<void> {
   await settle();
 }
 
+async function finishNewsRefresh(): Promise<void> {
+  await reportNews({ running: false, failure: undefined });
+  act(() => refresher.lastRefreshed.set(refresher.status.get()[0].source));
+  await settle();
+}
+
 startAppFreshEachTest();
 beforeEach(() => jest.mocked(openURL).mockClear());
 
@@ -87,7 +93,7 @@ describe("cards", () => {
     expect(addresses()).toEqual(["2.jpg"]);
     await reportNews({ running: true });
     expect(addresses()).toEqual(["2.jpg"]);
-    await reportNews({ running: false, successCount: 1 });
+    await finishNewsRefresh();
     expect(addresses()).toEqual(["1.jpg", "2-small.jpg"]);
   });
 });
@@ -173,7 +179,7 @@ describe("Search", () => {
       stories: [story(1, { title: "Story 1, as a cache had it" }), story(900)],
       more: true,
     });
-    await reportNews({ successCount: 1 });
+    await finishNewsRefresh();
     expect(screen.getAllByText(/^Story/).map(({ props }) => props.children)).toEqual([
       "Story 1",
       "Story 900",
@@ -181,7 +187,7 @@ describe("Search", () => {
     expect(screen.getByText(/^The newsroom has more matches/)).toBeTruthy();
 
     searchArchive.mockResolvedValueOnce({ stories: [], more: false });
-    await reportNews({ successCount: 2 });
+    await finishNewsRefresh();
     expect(screen.queryByText("Story 900")).toBeNull();
     expect(screen.getByText("1 story")).toBeTruthy();
   });
@@ -261,7 +267,7 @@ describe("the reader", () => {
     await launch("story/1000");
     expect(screen.getByText(/Connect and try again/)).toBeTruthy();
     globalThis.fetch = sampleFetch(() => NOW);
-    await reportNews({ failure: undefined, successCount: 1 });
+    await finishNewsRefresh();
     await settle();
     expect(webView().page).toContain("greenway");
   });

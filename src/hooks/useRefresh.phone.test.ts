@@ -6,7 +6,9 @@ import { addNetworkStateListener } from "expo-network";
 import { AppState } from "react-native";
 
 import { clearAllData } from "@/src/services/app/clearAllData";
+import { refresher } from "@/src/services/app/environment";
 import { startForeground } from "@/src/services/app/lifecycle";
+import { countSuccesses } from "@/test/fixtures/launch";
 import { createProviders } from "@/test/fixtures/providers";
 
 import { useRefresh } from "./useRefresh";
@@ -35,16 +37,17 @@ test.each(["news", "events", "weather"] as const)(
   async (topic) => {
     serve();
     jest.mocked(useIsFocused).mockReturnValue(false);
+    const successes = countSuccesses(refresher, topic);
     const { result, rerender } = renderHook(() => useRefresh(topic));
     await act(() => finished(clearAllData()));
     await settle();
-    expect(result.current.successCount).toBe(0);
+    expect(successes()).toBe(0);
 
     jest.mocked(useIsFocused).mockReturnValue(true);
     rerender(undefined);
     await settle();
     expect(result.current).toMatchObject({ waiting: false, failed: [] });
-    expect(result.current.successCount).toBeGreaterThan(0);
+    expect(successes()).toBeGreaterThan(0);
   },
 );
 
@@ -63,13 +66,13 @@ test("a pull overrides Retry-After", async () => {
 test("reconnecting refreshes even fresh news, and a mere change of network does not", async () => {
   serve();
   AppState.currentState = "active";
+  const successes = countSuccesses(refresher, "news");
   const stop = startForeground();
-  const { result } = renderHook(() => useRefresh("news"));
   const [[listener]] = jest.mocked(addNetworkStateListener).mock.calls;
   const successesAfter = async (...connections: boolean[]): Promise<number> => {
     act(() => connections.forEach((isConnected) => listener({ isConnected })));
     await settle();
-    return result.current.successCount;
+    return successes();
   };
   expect([
     await successesAfter(true),

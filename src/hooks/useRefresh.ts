@@ -3,8 +3,8 @@ import { useEffect, useState } from "react";
 
 import { refresher } from "@/src/services/app/environment";
 import type { SourceStatus } from "@/src/services/refresh/refresher";
-import type { Topic } from "@/src/services/refresh/sources";
-import { refreshAll } from "@/src/services/refresh/sync";
+import type { Topic } from "@/src/services/refresh/refreshJob";
+import { refreshAll } from "@/src/services/refresh/publishing";
 
 import { useObservable } from "./useObservable";
 
@@ -14,8 +14,6 @@ export type Refresh = {
   /** The resident asked for this refresh, so a spinner is due. */
   pulled: boolean;
   failed: SourceStatus[];
-  /** Rises with each refresh that succeeds: the moment to try again whatever failed offline. */
-  successCount: number;
   refresh: () => void;
 };
 
@@ -32,7 +30,6 @@ export function useRefresh(topic: Topic): Refresh {
     waiting: running || statuses.some(({ tried }) => !tried),
     pulled: pulls > 0 && running,
     failed: statuses.filter(({ failure }) => failure),
-    successCount: statuses.reduce((count, status) => count + status.successCount, 0),
     refresh() {
       setPulls((count) => count + 1);
       void refreshAll([topic], { trigger: "pull" }).then(() => setPulls((count) => count - 1));

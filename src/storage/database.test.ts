@@ -2,7 +2,8 @@ import * as z from "zod/mini";
 
 import firstRelease from "@/test/fixtures/storage-v1.json";
 
-import { cacheSlot, createDatabase, type KeyValueStore } from "./database";
+import { cacheSlot, createDatabase } from "./database";
+import type { KeyValueStore } from "./keyValueStore";
 import { PART_LENGTH } from "./largeValues";
 import { memoryStore } from "./memoryStore";
 import { favouritesSlot, reportsSlot, settingsSlot } from "./personal";

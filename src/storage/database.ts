@@ -1,6 +1,7 @@
 import PQueue from "p-queue";
 import type * as z from "zod/mini";
 
+import type { KeyValueStore } from "./keyValueStore";
 import { withLargeValues } from "./largeValues";
 import { migrate, MIGRATED_KEY, MIGRATIONS } from "./migrations";
 import { countUnknown, keepUnknown } from "./unknownData";
@@ -11,14 +12,6 @@ const CACHE = `${FORMAT}/cache/`;
 export const BODY_PREFIX = `${CACHE}body/`;
 const COPY = "#copy";
 const BODIES_DROPPED_AT_ONCE = 10;
-
-/** The part of AsyncStorage that the app uses. */
-export type KeyValueStore = {
-  getAllKeys(): Promise<readonly string[]>;
-  multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
-  multiSet(pairs: [string, string][]): Promise<void>;
-  multiRemove(keys: readonly string[]): Promise<void>;
-};
 
 /** A stored record, declared once. `empty` is what a missing or unreadable one reads as. */
 export type Slot<T> = {

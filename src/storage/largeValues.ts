@@ -1,6 +1,6 @@
 // Android cannot read back a row of over 2 MB, so a longer value is stored in parts. Its own row
 // then lists their keys, and is written last: an interrupted write leaves the old value whole.
-import type { KeyValueStore } from "./database";
+import type { KeyValueStore } from "./keyValueStore";
 
 /** At three bytes a character, still under 2 MB. */
 export const PART_LENGTH = 600_000;

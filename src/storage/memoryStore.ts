@@ -1,4 +1,4 @@
-import type { KeyValueStore } from "./database";
+import type { KeyValueStore } from "./keyValueStore";
 
 /** Storage that lasts as long as the process, for the commands, the benchmark and tests. */
 export const memoryStore = (records = new Map<string, string>()): KeyValueStore => ({

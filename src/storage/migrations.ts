@@ -1,4 +1,4 @@
-import type { KeyValueStore } from "./database";
+import type { KeyValueStore } from "./keyValueStore";
 
 /** Brings stored data one step up to date. It can be cut short, so it must be safe to run twice. */
 export type Migration = (disk: KeyValueStore) => Promise<void>;

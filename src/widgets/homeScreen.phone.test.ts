@@ -6,7 +6,7 @@ import { PixelRatio, Platform } from "react-native";
 import { EXAMPLE_CONTEXT, EXAMPLE_NOW } from "@/scripts/widgets/example";
 import { HOUR_MS, MINUTE_MS } from "@/src/data/time/days";
 import { city, database } from "@/src/services/app/environment";
-import { refreshAll, republishWidgets } from "@/src/services/refresh/sync";
+import { refreshAll, republishWidgets } from "@/src/services/refresh/publishing";
 import { readSaved } from "@/src/storage/saved";
 import { disk } from "@/test/fakes/files";
 import { pictureBytes, pictureSize, unreleased } from "@/test/fakes/images";

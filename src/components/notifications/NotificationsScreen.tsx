@@ -17,7 +17,7 @@ import { useSettings } from "@/src/hooks/useSettings";
 import { useTime } from "@/src/hooks/useTime";
 import { setNotification } from "@/src/services/notifications/notificationSettings";
 import { scheduler } from "@/src/services/notifications/scheduler";
-import { plannedNotifications } from "@/src/services/refresh/sync";
+import { plannedNotifications } from "@/src/services/refresh/publishing";
 
 import OnTimeBanner from "./OnTimeBanner";
 import PermissionBanner from "./PermissionBanner";

@@ -6,7 +6,7 @@ import Banner from "@/src/components/common/Banner";
 import { useObservable } from "@/src/hooks/useObservable";
 import { permissionRefused } from "@/src/services/notifications/notificationSettings";
 import { scheduler } from "@/src/services/notifications/scheduler";
-import { plannedNotifications } from "@/src/services/refresh/sync";
+import { plannedNotifications } from "@/src/services/refresh/publishing";
 
 function onAppStateChange(listener: () => void): () => void {
   const subscription = AppState.addEventListener("change", listener);

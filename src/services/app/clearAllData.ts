@@ -5,7 +5,7 @@ import { playlist } from "../listening/listening";
 import { pushService } from "../notifications/breaking";
 import { permissionRefused } from "../notifications/notificationSettings";
 import { scheduler } from "../notifications/scheduler";
-import { enqueue, plannedNotifications, republishWidgets } from "../refresh/sync";
+import { enqueue, plannedNotifications, republishWidgets } from "../refresh/publishing";
 
 /** Leaves the app as freshly installed. Nothing that was begun before can write afterwards. */
 export async function clearAllData(): Promise<void> {

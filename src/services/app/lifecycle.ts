@@ -8,8 +8,8 @@ import { listenToLatest, restorePosition } from "../listening/listening";
 import { installedAccents, loadVoices } from "../listening/voice";
 import { checkPermission } from "../notifications/notificationSettings";
 import { onShortcut } from "../platform/shortcut";
-import type { Topic } from "../refresh/sources";
-import { refreshAll, republishWidgets, reschedule } from "../refresh/sync";
+import type { Topic } from "../refresh/refreshJob";
+import { refreshAll, republishWidgets, reschedule } from "../refresh/publishing";
 
 /** While the app stays open, this is how often it looks for data that has grown old. */
 const REFRESH_INTERVAL_MS = 10 * MINUTE_MS;
@@ -54,7 +54,7 @@ export function startForeground(): () => void {
   });
   let wasDisconnected = false;
   const network = addNetworkStateListener(({ isConnected }) => {
-    // News is fetched even if fresh, because its success is what retries pictures and searches.
+    // Phones also send this at launch and on a change of network, which need no new fetch.
     const forced: Topic[] = wasDisconnected ? ["news"] : [];
     wasDisconnected = !isConnected;
     if (isConnected && isOnScreen()) void refreshAll(forced, { trigger: "reconnect" });

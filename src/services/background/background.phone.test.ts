@@ -18,7 +18,7 @@ import { clearAllData } from "../app/clearAllData";
 import { listenToLatest } from "../listening/listening";
 import { registerBreakingNews } from "../notifications/breaking";
 import { setNotification } from "../notifications/notificationSettings";
-import { refreshAll } from "../refresh/sync";
+import { refreshAll } from "../refresh/publishing";
 import { refreshInBackground } from "./backgroundRefresh";
 import { defineFetchTask, scheduleFetchTask } from "./fetchTask";
 import { registerWidgetTask } from "./widgetTask";

@@ -5,7 +5,7 @@ import { newsSlot } from "@/src/storage/news";
 
 import { city, database, refresher } from "../app/environment";
 import { announceNewestStory } from "../notifications/breaking";
-import { enqueue, publishSaved } from "../refresh/sync";
+import { enqueue, publishSaved } from "../refresh/publishing";
 
 export const TASK_NAME = "refresh-city";
 export const TASK_INTERVAL_MINUTES = 30;

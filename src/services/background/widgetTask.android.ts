@@ -2,7 +2,7 @@ import { registerWidgetTaskHandler } from "react-native-android-widget";
 
 import { WIDGET_KINDS, NATIVE_NAMES } from "@/src/widgets/kinds";
 
-import { republishWidgets } from "../refresh/sync";
+import { republishWidgets } from "../refresh/publishing";
 import { refreshInBackground } from "./backgroundRefresh";
 
 /** Must be called at the entry file's module scope. */

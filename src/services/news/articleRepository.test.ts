@@ -1,4 +1,4 @@
-import type { KeyValueStore } from "@/src/storage/database";
+import type { KeyValueStore } from "@/src/storage/keyValueStore";
 import { memoryStore } from "@/src/storage/memoryStore";
 import { bodySlot } from "@/src/storage/news";
 import city from "@/test/city";

@@ -6,7 +6,7 @@ import { remindersSlot, settingsSlot } from "@/src/storage/personal";
 
 import { database, now, readClock } from "../app/environment";
 import { observable } from "../app/observable";
-import { reschedule } from "../refresh/sync";
+import { reschedule } from "../refresh/publishing";
 import { toastIfNotSaved } from "../app/toast";
 import { scheduler } from "./scheduler";
 

@@ -14,7 +14,7 @@ import { calendarsWith, event, forecast, NOW, story, weatherWith } from "@/test/
 
 import { city, database } from "../app/environment";
 import { openingLink } from "../links/incomingLinks";
-import { plannedNotifications, refreshAll, reschedule } from "../refresh/sync";
+import { plannedNotifications, refreshAll, reschedule } from "../refresh/publishing";
 import { registerBreakingNews, announceNewestStory } from "./breaking";
 import {
   checkPermission,

@@ -14,8 +14,7 @@ import { DAY_MS, type Day, HOUR_MS, MINUTE_MS, toIso } from "@/src/data/time/day
 import { dayAt, toWall } from "@/src/data/time/zone";
 import { type CalendarCheck, calendarCheckSlot, calendarSlot } from "@/src/storage/calendars";
 
-import { type DueCheck, isFresh, type RefreshJob } from "./refreshJob";
-import type { Source } from "./sources";
+import { type DueCheck, isFresh, type RefreshJob, type Source } from "./refreshJob";
 
 /** Under the half hour between background runs, so that each of them finds it due. */
 const MAX_AGE_MS = 25 * MINUTE_MS;

@@ -13,9 +13,23 @@ export type RefreshJob = {
   /** Told of single items that were left out. */
   onProblem?: (message: string) => void;
   onImageRefused?: (host: string) => void;
+  /** Takes down the Offline banner, while a slow link is still bringing the rest. */
+  onNewestSaved?: () => void;
 };
 
 export type DueCheck = Pick<RefreshJob, "store" | "now" | "background">;
+
+export type Topic = "news" | "events" | "weather";
+
+export type Source = {
+  /** Unique among the city's sources. */
+  key: string;
+  name: string;
+  topic: Topic;
+  /** Whether a refresh that nobody asked for should fetch it. */
+  isDue(check: DueCheck): Promise<boolean>;
+  refresh(job: RefreshJob): Promise<void>;
+};
 
 /** A time in the future is never fresh: the phone's clock was wrong then, or is now. */
 export function isFresh(fetchedAt: string | undefined, now: number, maxAgeMs: number): boolean {

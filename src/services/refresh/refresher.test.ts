@@ -1,6 +1,7 @@
 import type { Fetch } from "@/src/data/network/http";
 import { DEFAULT_SETTINGS } from "@/src/data/settings/settings";
-import { createDatabase, type KeyValueStore, type Slot } from "@/src/storage/database";
+import { createDatabase, type Slot } from "@/src/storage/database";
+import type { KeyValueStore } from "@/src/storage/keyValueStore";
 import { memoryStore } from "@/src/storage/memoryStore";
 import * as personal from "@/src/storage/personal";
 import { bodySlot } from "@/src/storage/news";

@@ -5,8 +5,9 @@ import type { Database, Store } from "@/src/storage/database";
 
 import { type Observable, observable } from "../app/observable";
 import type { CalendarFactory } from "./calendarRefresh";
+import type { Source, Topic } from "./refreshJob";
 import { type Failure, runSource } from "./runSource";
-import { type Source, sourcesOf, type Topic } from "./sources";
+import { sourcesOf } from "./sources";
 
 export type { Failure };
 
@@ -20,11 +21,7 @@ export type RefresherOptions = {
   onImageRefused?: (host: string) => void;
 };
 
-/**
- * Why a refresh was asked for. After a `pull` or a `reconnect`, a refresh that is under way is
- * followed by another, if it is forced or fails. Only a `pull` overrides `Retry-After`.
- * `background` spends less data.
- */
+/** Why a refresh was asked for. Only a `pull` overrides `Retry-After`; `background` spends less data. */
 export type Trigger = "routine" | "pull" | "reconnect" | "background";
 
 export type SourceStatus = {
@@ -33,49 +30,49 @@ export type SourceStatus = {
   tried: boolean;
   /** Its data was wiped, and nothing has asked for it since. */
   cleared: boolean;
-  successCount: number;
   failure?: Failure;
 };
 
 export type Refresher = {
   status: Observable<SourceStatus[]>;
+  /** Set to a source each time that its refresh has succeeded. */
+  lastRefreshed: Observable<Source | undefined>;
   /** Fetches the `forced` topics, and any source that is due or failed last time. Never rejects. */
   refresh(forced?: Topic[], trigger?: Trigger): Promise<void>;
 };
 
-/** One source's refresh. */
-type Run = {
-  store: Store;
-  trigger: Trigger;
-  startedAt: number;
-  /** The refresh that is to follow it. */
-  next?: Trigger;
-  /** The one that follows only if this one fails, or leaves the source due. */
-  retry?: Trigger;
-  done?: Promise<void>;
-};
+/** A request that is not `forced` fetches only a source that is due, or failed last time. */
+type Request = { trigger: Trigger; forced: boolean };
 
-/** Notes what follows a refresh that began too early for this request, or is the frugal kind. */
-function joinRun(run: Run, trigger: Trigger, forced: boolean, now: number): void {
-  // One that has outlasted a request may have slept off screen, and lost its connection there.
+/** One source's refresh, and the one request that waits for it to end. */
+type Run = Request & { store: Store; startedAt: number; queued?: Request; done?: Promise<void> };
+
+/** What must follow a running refresh for `request` to be met, if anything. */
+function followUp(run: Run, { trigger, forced }: Request, now: number): Request | undefined {
+  // A pull or a reconnection wants data newer than itself, and a background run may skip some.
+  const isMet = trigger === "routine" ? run.trigger !== "background" : trigger === "background";
+  if (forced && !isMet) return { trigger, forced };
+  // A run that has outlasted a request may have slept off screen, and lost its connection there.
   const mayHaveSlept = Math.abs(now - run.startedAt) > DEFAULT_TIME_LIMIT.totalMs;
-  if (trigger === "reconnect" || mayHaveSlept) run.retry = trigger;
-  const isEnough = trigger === "routine" ? run.trigger !== "background" : trigger === "background";
-  if (forced && !isEnough && run.next !== "pull") run.next = trigger;
+  return trigger === "reconnect" || mayHaveSlept ? { trigger, forced: false } : undefined;
 }
+
+const urgencyOf = (request?: Request): number =>
+  request ? 1 + Number(request.forced) + Number(request.trigger === "pull") : 0;
 
 /** The one way that data comes in. Each source runs alone, and one at a time. */
 export function createRefresher(options: RefresherOptions): Refresher {
   const { city, database, fetch, now, onImageRefused } = options;
   const sources = sourcesOf(city, options.openCalendar ?? remoteCalendar);
   const untried = (cleared: boolean): SourceStatus[] =>
-    sources.map((source) => ({ source, running: false, tried: false, cleared, successCount: 0 }));
+    sources.map((source) => ({ source, running: false, tried: false, cleared }));
   const status = observable(untried(false));
+  const lastRefreshed = observable<Source | undefined>(undefined);
   const runs = new Map<Source, Run>();
 
-  database.subscribe((key) => key === undefined && status.set(untried(true)));
-
-  const statusOf = (source: Source): SourceStatus => status.get()[sources.indexOf(source)];
+  database.subscribe((key) => {
+    if (key === undefined) status.set(untried(true));
+  });
 
   function report(source: Source, store: Store, change: Partial<SourceStatus>): void {
     if (store.signal.aborted) return;
@@ -87,60 +84,67 @@ export function createRefresher(options: RefresherOptions): Refresher {
     return run?.store.signal.aborted ? undefined : run;
   }
 
-  async function perform(source: Source, run: Run): Promise<void> {
-    const { store } = run;
-    const get = createGet(fetch, store.signal);
-    const onProblem = (message: string): void => options.onProblem?.(source, message);
-    report(source, store, { running: true, cleared: false });
-    for (let running = true; running;) {
-      const background = run.trigger === "background";
-      run.startedAt = now();
-      const job = { city, store, get, now: run.startedAt, background, onProblem, onImageRefused };
-      const failure = await runSource(source, job, { pulled: run.trigger === "pull", clock: now });
-      const isRetried = run.retry && (failure || (await isDue(source, store, run.retry)));
-      const next = run.next ?? (isRetried ? run.retry : undefined);
-      running = !!next && !store.signal.aborted;
-      run.trigger = next ?? run.trigger;
-      run.next = run.retry = undefined;
-      if (!running && runs.get(source) === run) runs.delete(source);
-      const successCount = statusOf(source).successCount + (failure ? 0 : 1);
-      report(source, store, { running, tried: true, failure, successCount });
-    }
-  }
-
-  function isDue(source: Source, store: Store, trigger: Trigger): Promise<boolean> {
+  function isDue(source: Source, store: Store, { trigger }: Request): Promise<boolean> {
     const check = { store, now: now(), background: trigger === "background" };
     return source.isDue(check).catch(() => true);
   }
 
-  async function refreshSource(source: Source, forced: boolean, asked: Trigger): Promise<void> {
-    // A pull is for one topic. The others come along only as they would at any other time.
-    const trigger = asked === "pull" && !forced ? "routine" : asked;
-    const store = database.open();
-    const wanted =
-      forced ||
-      liveRun(source) ||
-      statusOf(source).failure ||
-      (await isDue(source, store, trigger));
-    const running = liveRun(source);
-    if (running) {
-      joinRun(running, trigger, forced, now());
-      return running.done;
-    }
-    if (!wanted || store.signal.aborted)
-      return report(source, store, { tried: true, cleared: false });
-    const run: Run = { store, trigger, startedAt: now() };
+  async function perform(source: Source, run: Run): Promise<void> {
+    const { store } = run;
+    const job = {
+      city,
+      store,
+      get: createGet(fetch, store.signal),
+      now: run.startedAt,
+      background: run.trigger === "background",
+      onProblem: (message: string) => options.onProblem?.(source, message),
+      onImageRefused,
+      onNewestSaved: () => report(source, store, { failure: undefined }),
+    };
+    report(source, store, { running: true, cleared: false });
+    const failure = await runSource(source, job, { pulled: run.trigger === "pull", clock: now });
+    const isStillDue = run.queued && (failure || (await isDue(source, store, run.queued)));
+    if (store.signal.aborted) return;
+    const next = isStillDue || run.queued?.forced ? run.queued : undefined;
+    runs.delete(source);
+    const following = next && start(source, store, next);
+    report(source, store, { running: !!next, tried: true, failure });
+    if (!failure) lastRefreshed.set(source);
+    return following;
+  }
+
+  function start(source: Source, store: Store, request: Request): Promise<void> {
+    const run: Run = { ...request, store, startedAt: now() };
     runs.set(source, run);
-    run.done = perform(source, run);
-    return run.done;
+    return (run.done = perform(source, run));
+  }
+
+  async function refreshSource(source: Source, request: Request): Promise<void> {
+    const store = database.open();
+    const { failure } = status.get()[sources.indexOf(source)];
+    const isWanted =
+      request.forced || liveRun(source) || failure || (await isDue(source, store, request));
+    const run = liveRun(source);
+    if (run) {
+      const next = followUp(run, request, now());
+      if (urgencyOf(next) >= urgencyOf(run.queued)) run.queued = next;
+      return run.done;
+    }
+    if (isWanted && !store.signal.aborted) return start(source, store, request);
+    report(source, store, { tried: true, cleared: false });
   }
 
   return {
     status,
-    async refresh(forced = [], trigger = "routine") {
-      await Promise.all(
-        sources.map((source) => refreshSource(source, forced.includes(source.topic), trigger)),
-      );
+    lastRefreshed,
+    async refresh(topics = [], asked = "routine") {
+      const refreshes = sources.map((source) => {
+        const forced = topics.includes(source.topic);
+        // A pull is for one topic. The others come along only as they would at any other time.
+        const trigger = asked === "pull" && !forced ? "routine" : asked;
+        return refreshSource(source, { trigger, forced });
+      });
+      await Promise.all(refreshes);
     },
   };
 }

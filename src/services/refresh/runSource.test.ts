@@ -1,8 +1,8 @@
 import type { Fetch } from "@/src/data/network/http";
 import { DAY_MS, MINUTE_MS } from "@/src/data/time/days";
-import type { KeyValueStore } from "@/src/storage/database";
+import type { KeyValueStore } from "@/src/storage/keyValueStore";
 import { memoryStore } from "@/src/storage/memoryStore";
-import { launch, runClock } from "@/test/fixtures/launch";
+import { countSuccesses, launch, runClock } from "@/test/fixtures/launch";
 import { createProviders, NOW } from "@/test/fixtures/providers";
 
 import type { Trigger } from "./refresher";
@@ -83,6 +83,7 @@ test.each<[Trigger, Trigger, number]>([
     const fetch: Fetch = (url, init) =>
       isOnline ? site.fetch(url, init) : new Promise(() => undefined);
     const { refresher } = launch(memoryStore(), fetch);
+    const successes = countSuccesses(refresher, "news");
     await runClock(async () => {
       void refresher.refresh(["news"], first);
       await new Promise((resolve) => setTimeout(resolve, 2000));
@@ -90,7 +91,7 @@ test.each<[Trigger, Trigger, number]>([
       await Promise.all([refresher.refresh(["news"], second), refresher.refresh(["news"], second)]);
     });
     const [news] = refresher.status.get();
-    expect([news.running, news.successCount, !!news.failure]).toEqual([
+    expect([news.running, successes(), !!news.failure]).toEqual([
       false,
       successCount,
       !successCount,
@@ -160,6 +161,7 @@ test.each(["fails", "succeeds"])(
   async (outcome) => {
     const site = createProviders(3);
     const phone = launch(memoryStore(), site.fetch);
+    const successes = countSuccesses(phone.refresher, "news");
     const asleep = new Promise<() => void>((onAsleep) => {
       site.intercept = (url, usual) => {
         if (url.searchParams.get("per_page") !== "10") return undefined;
@@ -175,6 +177,6 @@ test.each(["fails", "succeeds"])(
     wake();
     await returning;
     const [news] = phone.refresher.status.get();
-    expect([news.failure, news.successCount]).toEqual([undefined, outcome === "fails" ? 1 : 2]);
+    expect([news.failure, successes()]).toEqual([undefined, outcome === "fails" ? 1 : 2]);
   },
 );

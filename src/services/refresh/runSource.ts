@@ -4,8 +4,7 @@ import { DAY_MS, MINUTE_MS } from "@/src/data/time/days";
 import type { Store } from "@/src/storage/database";
 import { retryAfterSlot } from "@/src/storage/retryAfter";
 
-import type { RefreshJob } from "./refreshJob";
-import type { Source } from "./sources";
+import type { RefreshJob, Source } from "./refreshJob";
 
 const MAX_RETRY_AFTER_MS = DAY_MS;
 

@@ -7,22 +7,10 @@ import { newsSlot } from "@/src/storage/news";
 import { weatherSlot } from "@/src/storage/weather";
 
 import { type CalendarFactory, calendarSource } from "./calendarRefresh";
-import { type DueCheck, isFresh, type RefreshJob } from "./refreshJob";
+import { isFresh, type Source } from "./refreshJob";
 import { NEWSROOM_KINDS } from "./newsrooms";
 
 const NEWS_MAX_AGE_MS = 5 * MINUTE_MS;
-
-export type Topic = "news" | "events" | "weather";
-
-export type Source = {
-  /** Unique among the city's sources. */
-  key: string;
-  name: string;
-  topic: Topic;
-  /** Whether a refresh that nobody asked for should fetch it. */
-  isDue(check: DueCheck): Promise<boolean>;
-  refresh(job: RefreshJob): Promise<void>;
-};
 
 export function sourcesOf(city: City, openCalendar: CalendarFactory): Source[] {
   const news: Source = {

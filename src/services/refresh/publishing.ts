@@ -18,7 +18,7 @@ import { reconcile } from "../notifications/reconcile";
 import { scheduler } from "../notifications/scheduler";
 import { observable } from "../app/observable";
 import type { Trigger } from "./refresher";
-import type { Topic } from "./sources";
+import type { Topic } from "./refreshJob";
 
 /** What is pending, for the screens that show it. */
 export const plannedNotifications = observable<PlannedNotification[]>([]);
