@@ -1,8 +1,13 @@
 // What outlives the app's process.
 import { type Internet, createInternet } from "./internet";
-import type { PendingNotification } from "./modules/notifications";
 
 export type Platform = "ios" | "android";
+
+type PendingNotification = {
+  identifier: string;
+  content: { title?: string };
+  trigger: { timestamp?: number } | null;
+};
 
 export type Device = {
   platform: Platform;

@@ -1,12 +1,6 @@
 // The native half of expo-notifications. The resident allows them when asked.
 import type { Modules, NativeSide } from "../nativeSide";
 
-export type PendingNotification = {
-  identifier: string;
-  content: { title?: string };
-  trigger: { timestamp?: number } | null;
-};
-
 export function notificationModules(native: NativeSide): Modules {
   const { device } = native;
   const { notifications } = device;
