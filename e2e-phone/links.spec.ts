@@ -61,6 +61,25 @@ test("every link works from a cold start, and Back leads to a tab", async ({ pho
   }
 });
 
+test("a link opens a scene that iOS had discarded, and not the scene after it", async ({
+  phone,
+  platform,
+}) => {
+  test.skip(platform !== "ios", "Android has no scenes");
+  const story = STORIES[20];
+  phone.open();
+  await phone.see(STORIES[0].title);
+  phone.leave();
+  await phone.openInNewScene(`localnews://story/${story.id}`);
+  await phone.see(story.opening);
+
+  phone.open("localnews://weather");
+  await phone.see("Feels like");
+  phone.leave();
+  await phone.openInNewScene();
+  await phone.see(STORIES[0].title);
+});
+
 test("a widget opens its meeting, and so does the reminder that is set there", async ({
   phone,
 }) => {

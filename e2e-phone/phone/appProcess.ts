@@ -7,7 +7,7 @@ import { createEventLoop, type EventLoop } from "@/test/fakes/eventLoop";
 
 import { exportedFiles } from "../exportedBundle";
 import type { Device, Platform } from "./device";
-import { createFabric, type Fabric, ROOT_TAG } from "./fabric";
+import { createFabric, type Fabric } from "./fabric";
 import { createHermesContext, type Realm } from "./hermesContext";
 import { createExpo, type Expo } from "./modules/expo";
 import { turboModules } from "./modules/reactNative";
@@ -34,6 +34,8 @@ export class AppProcess implements NativeSide {
   private readonly loop: EventLoop;
   private readonly callable = new Map<string, () => Callable>();
   private lastTaskId = 0;
+  /** React Native numbers its root views 1, 11, 21 and so on. */
+  private rootTag = 1;
   hasScreen = false;
   openedUrl?: string;
 
@@ -81,8 +83,15 @@ export class AppProcess implements NativeSide {
 
   mountScreen(): void {
     this.hasScreen = true;
-    const parameters = { rootTag: ROOT_TAG, initialProps: {}, fabric: true };
+    this.rootTag += 10;
+    const parameters = { rootTag: this.rootTag, initialProps: {}, fabric: true };
     this.call("AppRegistry", "runApplication", "main", parameters);
+  }
+
+  unmountScreen(): void {
+    const { realm, rootTag } = this;
+    this.hasScreen = false;
+    this.post(() => (realm.RN$stopSurface as (rootTag: number) => void)(rootTag));
   }
 
   /** Runs all that is due until then, moving the device's clock along. */

@@ -12,7 +12,6 @@ export type Fabric = {
   dispatch(view: View, event: string, details?: object): void;
 };
 
-export const ROOT_TAG = 11;
 export const WINDOW: Frame = { x: 0, y: 0, width: 390, height: 844 };
 export const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 const ROW: Frame = { ...WINDOW, height: 100 };

@@ -30,6 +30,22 @@ export class Phone {
     else if (url) app.emit("url", { url });
   }
 
+  /**
+   * iOS has discarded the app's scene and kept its process. Expo holds the old window until the new
+   * scene connects, so at worst the old screen hears the link before it is unmounted.
+   */
+  async openInNewScene(url?: string): Promise<void> {
+    const app = this.running();
+    if (url) {
+      app.openedUrl = url;
+      app.emit("url", { url });
+    }
+    app.unmountScreen();
+    await this.wait(STEP_MS);
+    app.mountScreen();
+    this.setAppState("active");
+  }
+
   leave(): void {
     this.setAppState("background");
   }

@@ -1,4 +1,6 @@
-import { Linking, Platform } from "react-native";
+import { AppState, Linking, Platform } from "react-native";
+
+import { system } from "@/test/fakes/notifications";
 
 import { onLink, openingLink } from "./incomingLinks";
 
@@ -11,8 +13,41 @@ jest.mock("expo-linking", () => ({
 }));
 jest.mock("./externalLinks", () => ({ openLink: jest.fn() }));
 
+const listeners = { url: new Set(), change: new Set() };
+function addEventListener(event, listener) {
+  listeners[event].add(listener);
+  return { remove: () => listeners[event].delete(listener) };
+}
+Object.assign(Linking, { addEventListener });
+Object.assign(AppState, { addEventListener });
+
 const reactNativeKnows = (url: string | null) =>
   jest.spyOn(Linking, "getInitialURL").mockResolvedValue(url);
+
+function setAppState(state) {
+  AppState.currentState = state;
+  listeners.change.forEach((listener) => listener(state));
+}
+
+function openUrl(url) {
+  mockLastUrl = url;
+  listeners.url.forEach((listener) => listener({ url }));
+}
+
+const WAYS_IN = {
+  link: () => openUrl("localnews://weather"),
+  notification: () => system.tap({ content: { data: { link: "weather" } } }),
+};
+
+let opened;
+let unsubscribe;
+beforeEach(() => {
+  reactNativeKnows(null);
+  setAppState("background");
+  opened = jest.fn();
+  unsubscribe = onLink(opened);
+});
+afterEach(() => unsubscribe());
 
 test("a link opens the first screen, though JavaScript was started in the background", async () => {
   mockLastUrl = "localnews://story/2";
@@ -21,25 +56,43 @@ test("a link opens the first screen, though JavaScript was started in the backgr
   expect(await openingLink()).toBe("localnews://story/2");
 });
 
-test("a screen that the system rebuilds replays no earlier link", async () => {
+test("a screen that the system rebuilds does not replay the link that opened the app", async () => {
   mockLastUrl = "localnews://listen";
   // iOS keeps its launch options for good. On Android, MainActivity drops a replayed link.
   reactNativeKnows(Platform.OS === "ios" ? mockLastUrl : null);
   await openingLink();
   expect(await openingLink()).toBeNull();
+});
 
-  const opened = jest.fn();
-  const listen = jest.spyOn(Linking, "addEventListener");
-  onLink(opened);
-  mockLastUrl = "localnews://weather";
-  listen.mock.calls[0][1]({ url: mockLastUrl });
-  expect([opened.mock.calls, await openingLink()]).toEqual([[["localnews://weather"]], null]);
+describe.each(Object.entries(WAYS_IN))("a %s", (_name, arrive) => {
+  test.each(["active", "background"])("handled in the %s state is not replayed", async (state) => {
+    setAppState(state);
+    arrive();
+    expect(opened.mock.calls).toEqual([["localnews://weather"]]);
+    if (state !== "active") setAppState("active");
+    expect(await openingLink()).toBeNull();
+  });
+
+  if (Platform.OS === "ios") {
+    test("heard by a discarded scene's navigator still opens the new scene", async () => {
+      arrive();
+      setAppState("inactive");
+      unsubscribe();
+      setAppState("active");
+      expect(await openingLink()).toBe("localnews://weather");
+    });
+  }
+});
+
+test("becoming active leaves a tap that no navigator has heard", async () => {
+  unsubscribe();
+  WAYS_IN.notification();
+  unsubscribe = onLink(opened);
+  setAppState("active");
+  expect(await openingLink()).toBe("localnews://weather");
 });
 
 test("a tap on Android's media notification opens the player", () => {
-  const opened = jest.fn();
-  const listen = jest.spyOn(Linking, "addEventListener").mockClear();
-  onLink(opened);
-  listen.mock.calls[0][1]({ url: "trackplayer://notification.click" });
+  openUrl("trackplayer://notification.click");
   expect(opened).toHaveBeenCalledWith("localnews://player");
 });

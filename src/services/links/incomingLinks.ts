@@ -1,6 +1,6 @@
 // Every way into the app, as one stream of `localnews://` links.
 import { clearInitialURL, getLinkingURL } from "expo-linking";
-import { Linking, Platform } from "react-native";
+import { AppState, Linking, Platform } from "react-native";
 
 import { appLink, paths } from "@/src/data/links/appLinks";
 
@@ -13,7 +13,7 @@ const MEDIA_NOTIFICATION = "trackplayer://notification.click";
 const fromSystem = (url: string): string =>
   url === MEDIA_NOTIFICATION ? appLink(paths.player) : url;
 
-/** The newsletter's notice leads to a page outside the app. */
+/** The newsletter's notification leads to a page outside the app. */
 function fromNotification(link: string): string {
   if (!link.startsWith("http")) return appLink(link);
   void openLink(link);
@@ -24,28 +24,42 @@ function fromNotification(link: string): string {
  * On iOS React Native reads this from the launch options, which lack it if JavaScript was started
  * before the scene, and repeat it for every later scene. expo-linking keeps the last link opened.
  */
-function takeOpeningUrl(): Promise<string | null> | string | null {
-  if (Platform.OS !== "ios") return Linking.getInitialURL();
-  const url = getLinkingURL();
+const readOpeningUrl = (): Promise<string | null> | string | null =>
+  Platform.OS === "ios" ? getLinkingURL() : Linking.getInitialURL();
+
+/** Once handled, a link or a notification's tap must not open the next screen too. */
+function clearLastLink(): void {
   clearInitialURL();
-  return url;
+  scheduler.clearLastTap();
 }
 
 export async function openingLink(): Promise<string | null> {
-  const url = await takeOpeningUrl();
-  const tapped = scheduler.takeOpeningTap();
+  const url = await readOpeningUrl();
+  const tapped = scheduler.lastTap();
+  clearLastLink();
   if (tapped) return fromNotification(tapped);
   return url && fromSystem(url);
 }
 
 export function onLink(listener: (url: string) => void): () => void {
-  const links = Linking.addEventListener("url", ({ url }) => {
-    // Once handled, it must not open the next scene too.
-    clearInitialURL();
-    listener(fromSystem(url));
-  });
-  const stopTaps = scheduler.onTap((link) => listener(fromNotification(link)));
+  let hasHeardLink = false;
+  // The navigator of a scene that iOS discarded hears the link meant for the next scene. It is
+  // unmounted before the app becomes active, so waiting for that leaves the link for the new one.
+  function clearIfActive(): void {
+    if (!hasHeardLink || AppState.currentState !== "active") return;
+    hasHeardLink = false;
+    clearLastLink();
+  }
+  function open(url: string): void {
+    hasHeardLink = true;
+    clearIfActive();
+    listener(url);
+  }
+  const states = AppState.addEventListener("change", clearIfActive);
+  const links = Linking.addEventListener("url", ({ url }) => open(fromSystem(url)));
+  const stopTaps = scheduler.onTap((link) => open(fromNotification(link)));
   return () => {
+    states.remove();
     links.remove();
     stopTaps();
   };

@@ -192,7 +192,7 @@ test("Breaking News shows each story once, opens it on a tap, and erases its tok
   expect(system.shown.map(({ content }) => content.body)).toEqual(["Story 1", "Story 2"]);
   system.tap(system.shown[1]);
   expect(await openingLink()).toBe("localnews://story/2");
-  expect(scheduler.takeOpeningTap()).toBeUndefined();
+  expect(scheduler.lastTap()).toBeUndefined();
   await finished(setNotification("breaking", false));
   await send("3");
   expect([system.shown.length, (await settings()).pushToken]).toEqual([2, undefined]);

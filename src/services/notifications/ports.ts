@@ -21,8 +21,9 @@ export type Scheduler = {
   cancel(id: string): Promise<void>;
   /** Cancels what is pending and dismisses what is showing. */
   clear(): Promise<void>;
-  /** The link of the notification that opened the app, given once. */
-  takeOpeningTap(): string | undefined;
+  /** The link of the notification that was last tapped, until `clearLastTap`. */
+  lastTap(): string | undefined;
+  clearLastTap(): void;
   onTap(listener: (link: string) => void): () => void;
 };
 

@@ -49,10 +49,7 @@ async function scheduleWith(
 }
 
 function linkOf(response: Notifications.NotificationResponse | null): string | undefined {
-  if (!response) return undefined;
-  // Otherwise the next cold start would open it again.
-  Notifications.clearLastNotificationResponse();
-  const link = response.notification.request.content.data?.link;
+  const link = response?.notification.request.content.data?.link;
   return typeof link === "string" ? link : undefined;
 }
 
@@ -94,7 +91,8 @@ export const scheduler: Scheduler = {
     await Notifications.dismissAllNotificationsAsync();
   },
 
-  takeOpeningTap: () => linkOf(Notifications.getLastNotificationResponse()),
+  lastTap: () => linkOf(Notifications.getLastNotificationResponse()),
+  clearLastTap: () => Notifications.clearLastNotificationResponse(),
 
   onTap(listener) {
     const subscription = Notifications.addNotificationResponseReceivedListener((response) => {

@@ -20,6 +20,7 @@ export const scheduler: Scheduler = {
   showNow: nothing,
   cancel: nothing,
   clear: nothing,
-  takeOpeningTap: () => undefined,
+  lastTap: () => undefined,
+  clearLastTap: () => undefined,
   onTap: () => () => undefined,
 };
