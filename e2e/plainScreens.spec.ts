@@ -57,3 +57,16 @@ test("at 200% text a spin's pick comes into view, and a tap beside a switch coun
   await page.mouse.click(x + width / 2, y - 12);
   await expect(favourites).toBeChecked();
 });
+
+test("a spin with no match brings its message into view, above the mini-bar", async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await firstLoad(page);
+  await page.getByRole("button", { name: /^Listen/ }).click();
+  await openTab(page, "Dining");
+  const message = page.getByText("No restaurants match these filters");
+  await page.getByRole("textbox").fill("zzqx");
+  await expect(message).toBeAttached();
+  await expect(page.getByRole("textbox")).toBeInViewport({ ratio: 1 });
+  await button(page, "Spin").click();
+  await expect(message).toBeInViewport({ ratio: 0.95 });
+});

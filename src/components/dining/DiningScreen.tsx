@@ -1,5 +1,5 @@
 import { type ReactElement, useRef, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
 
 import { commonText } from "@/constants/strings/common";
 import { diningText } from "@/constants/strings/dining";
@@ -28,6 +28,8 @@ import RestaurantCard from "./RestaurantCard";
 import SpinResult from "./SpinResult";
 
 type Filters = Omit<DiningFilters, "ids"> & { onlyFavourites: boolean };
+/** `count` is a key that mounts the result afresh, so that it is announced and scrolled to again. */
+type Spin = { pick?: Restaurant; filters?: Filters; count: number };
 
 const withAll = (names: string[]): Option<string | undefined>[] => [
   { value: undefined, label: commonText.all },
@@ -36,18 +38,21 @@ const withAll = (names: string[]): Option<string | undefined>[] => [
 
 const DiningScreen = (): ReactElement => {
   const [filters, setFilters] = useState<Filters>({ query: "", onlyFavourites: false });
-  /** A pick shows only under the filters that it was spun with. */
-  const [spun, setSpun] = useState<{ pick?: Restaurant; under?: Filters; count: number }>({
-    count: 0,
-  });
+  const [lastSpin, setLastSpin] = useState<Spin>({ count: 0 });
   const list = useRef<CardListRef>(null);
   const hasLargeText = useHasLargeText();
   const favouriteIds = useFavouriteIds();
   const { query, village, cuisine, onlyFavourites } = filters;
   const ids = onlyFavourites ? favouriteIds : undefined;
   const matches = filterRestaurants(city.restaurants, { query, village, cuisine, ids });
-  const { pick, count } = spun;
+  const { pick, count } = lastSpin;
+  const isSpinCurrent = lastSpin.filters === filters;
   const change = (changes: Partial<Filters>): void => setFilters({ ...filters, ...changes });
+
+  /** Not while typing a search, which would scroll its field away. */
+  function scrollToSpinResult({ nativeEvent }: LayoutChangeEvent): void {
+    if (isSpinCurrent) list.current?.scrollIntoView(nativeEvent.layout);
+  }
 
   const header = (
     <>
@@ -83,18 +88,16 @@ const DiningScreen = (): ReactElement => {
         label={diningText.spin}
         icon="dice"
         onPress={() =>
-          setSpun({ pick: spin(matches, pick) ?? pick, under: filters, count: count + 1 })
+          setLastSpin({ pick: spin(matches, pick) ?? pick, filters, count: count + 1 })
         }
       />
-      {pick && spun.under === filters && matches.includes(pick) && (
-        <SpinResult
-          key={count}
-          pick={pick}
-          onLayout={({ nativeEvent }) => list.current?.scrollIntoView(nativeEvent.layout)}
-        />
+      {pick && isSpinCurrent && matches.includes(pick) && (
+        <SpinResult key={count} pick={pick} onLayout={scrollToSpinResult} />
       )}
       {matches.length === 0 ? (
-        <Empty key={`none-${count}`} message={diningText.noMatches} />
+        <View key={`none-${count}`} onLayout={scrollToSpinResult}>
+          <Empty message={diningText.noMatches} />
+        </View>
       ) : (
         <Heading>{diningText.count(matches.length)}</Heading>
       )}

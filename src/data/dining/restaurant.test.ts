@@ -45,3 +45,30 @@ test.each([
   ];
   expect(filterRestaurants(list, { query }).map(({ name }) => name)).toEqual(found);
 });
+
+test.each([
+  ["chickfila", "Chick-fil-A"],
+  ["chick fil a", "Chick-fil-A"],
+  ["chickfila millbrook", "Chick-fil-A"],
+  ["chick-fil-a", "Chick Fil A"],
+  ["fila", "Chick‑fil‑A"],
+  ["burgerking", "Burger King"],
+  ["pfchows", "P.F. Chow’s"],
+  ["brien", "O’Brien’s"],
+  ["joe's", "Joes"],
+  ["sweet green", "Sweetgreen"],
+  ["sweet green", "The Sweetgreen"],
+  ["7eleven", "7-Eleven"],
+  ["饺子", "东北饺子馆"],
+])("%s finds %s, whatever the spaces and punctuation", (query, name) => {
+  const list = [all[1], { ...all[0], name }];
+  expect(filterRestaurants(list, { query })).toEqual([list[1]]);
+});
+
+test.each(["ickfila", "filamillbrook", "s", "chickfila thai"])(
+  "%s does not find Chick-fil-A’s: a match starts a word and stays in one field",
+  (query) => {
+    const list = [{ ...all[0], name: "Chick-fil-A’s", address: "" }];
+    expect(filterRestaurants(list, { query })).toEqual([]);
+  },
+);

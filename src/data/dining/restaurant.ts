@@ -1,7 +1,7 @@
 import * as z from "zod/mini";
 
-import { fold, matchesAll, queryWords } from "../search/search";
 import { instant } from "../validation/schemas";
+import { searchRestaurants } from "./searchRestaurants";
 
 export type Restaurant = {
   id: string;
@@ -25,39 +25,6 @@ export type DiningFilters = {
   /** Only these restaurants, when the Favourites toggle is on. */
   ids?: Set<string>;
 };
-
-/** As a name is typed on a phone: "P.F. Chow's Bar & Grill" is "pf chows bar and grill". */
-const asTyped = (text: string): string =>
-  queryWords(fold(text).replace(/[.']/g, "").replace(/[&+]/g, " and ")).join(" ");
-
-type SearchText = { name: string; all: string };
-const searchTexts = new WeakMap<Restaurant, SearchText>();
-
-function searchTextOf(restaurant: Restaurant): SearchText {
-  let text = searchTexts.get(restaurant);
-  if (!text) {
-    const { name, village, cuisines, address } = restaurant;
-    const written = [name, village, ...cuisines, address].join(" ");
-    text = { name: asTyped(name), all: `${asTyped(written)} ${fold(written)}` };
-    searchTexts.set(restaurant, text);
-  }
-  return text;
-}
-
-/** The exact name first, then names that start with the query, then names that hold its words. */
-function searchRestaurants(all: Restaurant[], query: string): Restaurant[] {
-  const typed = asTyped(query);
-  if (typed === "") return all;
-  const words = typed.split(" ");
-  const ranks: Restaurant[][] = [[], [], [], []];
-  for (const restaurant of all) {
-    const { name, all: text } = searchTextOf(restaurant);
-    if (!matchesAll(text, words)) continue;
-    const rank = [name === typed, name.startsWith(typed), matchesAll(name, words), true];
-    ranks[rank.indexOf(true)].push(restaurant);
-  }
-  return ranks.flat();
-}
 
 export function filterRestaurants(all: Restaurant[], filters: DiningFilters): Restaurant[] {
   const { village, cuisine, ids } = filters;
