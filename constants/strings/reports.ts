@@ -11,6 +11,7 @@ export const reportText = {
   locationPlaceholder: "Street or place",
   useLocation: "Use current location",
   locating: "Finding your location…",
+  waitingForLocation: "The city’s site will open once your location is found.",
   locationDenied: "Location access is off. Type the location instead.",
   locationFailed: "Your location could not be found. Type it instead.",
   locationRough: "This position is only rough. Add a street or a landmark.",
@@ -26,7 +27,10 @@ export const reportText = {
   carriedOver: "Finish your report on the city’s site.",
   copied: "Your report is copied. Paste it on the city’s site to finish.",
   notCopied: "Finish your report on the city’s site. Its text is saved below.",
-  notOpened: "The city’s site could not be opened. Your report is saved below as a draft.",
+  notOpened: {
+    draft: "The city’s site could not be opened. Your report is saved below as a draft.",
+    handed_off: "The city’s site could not be opened. Try again later.",
+  },
   clipboard: (report: { category: string; description: string; location: string }): string =>
     `Category: ${report.category}\nLocation: ${report.location}\nDescription: ${report.description}`,
   saved: "Your reports",

@@ -1,6 +1,8 @@
 import { useEffect, useRef, useState } from "react";
 
 import { commonText } from "@/constants/strings/common";
+import { reportText } from "@/constants/strings/reports";
+import { isPrecise, typedPlaceOf, withPosition } from "@/src/data/reports/position";
 import {
   EMPTY_FORM,
   type FormErrors,
@@ -8,6 +10,7 @@ import {
   type Report,
   type ReportForm,
 } from "@/src/data/reports/report";
+import { city } from "@/src/services/app/environment";
 import { showToast } from "@/src/services/app/toast";
 import { locate } from "@/src/services/reports/locate";
 import { saveForm, saveReport, sendReport } from "@/src/services/reports/reports";
@@ -39,12 +42,15 @@ export function useReports(): Reports {
 /** What was last typed; `undefined` until storage has been read. */
 export const useSavedForm = (): ReportForm | undefined => useStored(reportFormSlot);
 
+/** "waiting" is "locating" with a Submit to follow. "submitted" lasts until the next edit. */
+type FormStage = "editing" | "locating" | "waiting" | "submitted";
+
 export type ReportFormState = {
   form: ReportForm;
   errors: FormErrors;
-  locating: boolean;
+  stage: FormStage;
   change(changes: Partial<ReportForm>): void;
-  fillLocation(): Promise<void>;
+  addPosition(): Promise<void>;
   /** Gives what stopped it, if the form is not valid. */
   submit(): FormErrors;
 };
@@ -56,68 +62,73 @@ export type ReportFormOptions = {
 };
 
 export function useReportForm({ initial, onChange, onSaved }: ReportFormOptions): ReportFormState {
-  const [form, setForm] = useState(initial);
+  const [state, setState] = useState({ form: initial, stage: "editing" as FormStage });
   const [errors, setErrors] = useState<FormErrors>({});
-  const [locating, setLocating] = useState(false);
-  // Refs, so that a slow position or a double tap sees what is true now.
-  const latest = useRef(initial);
-  /** Submitted and untouched since, so another tap on Submit is the same tap. */
-  const submitted = useRef(false);
-  /** A position is used only while its request is the current one. */
+  /** The same state, for a slow position or a double tap, which must see what is true now. */
+  const latest = useRef(state);
+  /** Counts requests for a position. Only the answer to the last one is used. */
   const positionRequest = useRef(0);
 
-  function dropPositionRequest(): void {
+  function cancelLocating(): void {
     positionRequest.current += 1;
-    setLocating(false);
   }
-  useEffect(() => dropPositionRequest, []);
+  useEffect(() => cancelLocating, []);
 
-  function replace(next: ReportForm): void {
-    latest.current = next;
-    setForm(next);
-    void saveForm(next);
+  function update(stage: FormStage, form = latest.current.form): void {
+    if (form !== latest.current.form) void saveForm(form);
+    latest.current = { form, stage };
+    setState(latest.current);
   }
 
   function change(changes: Partial<ReportForm>): void {
-    submitted.current = false;
+    const { form, stage } = latest.current;
     onChange();
-    if ("location" in changes) dropPositionRequest();
-    replace({ ...latest.current, ...changes });
+    // A position that arrived while the resident types a place would land under their cursor.
+    if ("location" in changes) cancelLocating();
+    const isLocating = (stage === "locating" || stage === "waiting") && !("location" in changes);
+    update(isLocating ? "locating" : "editing", { ...form, ...changes });
     setErrors(({ description, location }) => ({
       description: "description" in changes ? undefined : description,
       location: "location" in changes ? undefined : location,
     }));
   }
 
-  async function fillLocation(): Promise<void> {
-    positionRequest.current += 1;
-    const request = positionRequest.current;
-    setLocating(true);
-    const { found, warning } = await locate();
-    if (request !== positionRequest.current) return;
-    setLocating(false);
-    if (found) change(found);
-    setErrors((old) => ({ ...old, location: warning }));
-  }
-
   async function saveAndSend(): Promise<void> {
-    const report = await saveReport(latest.current).catch(() => undefined);
-    if (!report) submitted.current = false;
-    if (submitted.current) replace(EMPTY_FORM);
+    const report = await saveReport(latest.current.form).catch(() => undefined);
+    if (latest.current.stage === "submitted") {
+      if (report) update("submitted", EMPTY_FORM);
+      else update("editing");
+    }
     if (report) onSaved(report);
     else showToast(commonText.notSaved);
   }
 
   function submit(): FormErrors {
-    if (submitted.current) return {};
-    const found = formErrors(latest.current);
+    const { form, stage } = latest.current;
+    if (stage === "submitted" || stage === "waiting") return {};
+    const found = formErrors(form);
+    if (stage === "locating") found.location = undefined;
     setErrors(found);
     if (found.description || found.location) return found;
-    submitted.current = true;
-    dropPositionRequest();
-    void saveAndSend();
+    update(stage === "locating" ? "waiting" : "submitted");
+    if (stage !== "locating") void saveAndSend();
     return {};
   }
 
-  return { form, errors, locating, change, fillLocation, submit };
+  async function addPosition(): Promise<void> {
+    cancelLocating();
+    const request = positionRequest.current;
+    if (latest.current.stage !== "waiting") update("locating");
+    const { position, problem } = await locate();
+    if (request !== positionRequest.current) return;
+    const { form, stage } = latest.current;
+    if (position) change(withPosition(form, position, city.units));
+    else update("editing");
+    const needsPlace = typedPlaceOf(form) === "" && !(position && isPrecise(position));
+    if (stage === "waiting" && !needsPlace) return void submit();
+    const location = problem ?? (needsPlace ? reportText.locationRough : undefined);
+    setErrors((old) => ({ ...old, location }));
+  }
+
+  return { ...state, errors, change, addPosition, submit };
 }

@@ -7,9 +7,14 @@ import { SYSTEM_SCALES_TEXT, useFontScale } from "@/src/hooks/useFontScale";
 
 import Notice from "./Notice";
 
-type Props = TextInputProps & { label: string; error?: string; ref?: Ref<TextInput> };
+type Props = TextInputProps & {
+  label: string;
+  error?: string;
+  tall?: boolean;
+  ref?: Ref<TextInput>;
+};
 
-const Field = ({ label, error, ...input }: Props): ReactElement => {
+const Field = ({ label, error, tall, ...input }: Props): ReactElement => {
   const colors = useColors();
   const fontScale = useFontScale();
   const look = {
@@ -23,7 +28,7 @@ const Field = ({ label, error, ...input }: Props): ReactElement => {
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.soft}
-        style={[styles.input, input.multiline && styles.tall, look]}
+        style={[styles.input, tall && styles.tall, look]}
         {...input}
       />
       {error && <Notice tone="trending">{error}</Notice>}

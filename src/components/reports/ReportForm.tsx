@@ -7,6 +7,8 @@ import AppText from "@/src/components/common/AppText";
 import Choices from "@/src/components/common/Choices";
 import Field from "@/src/components/common/Field";
 import Heading from "@/src/components/common/Heading";
+import Notice from "@/src/components/common/Notice";
+import { editLocation } from "@/src/data/reports/position";
 import { CATEGORIES, handOff } from "@/src/data/reports/report";
 import { type ReportFormOptions, useReportForm } from "@/src/hooks/useReports";
 import { city } from "@/src/services/app/environment";
@@ -14,7 +16,8 @@ import { city } from "@/src/services/app/environment";
 const OPTIONS = CATEGORIES.map((value) => ({ value, label: reportText.categories[value] }));
 
 const ReportForm = (options: ReportFormOptions): ReactElement => {
-  const { form, errors, locating, change, fillLocation, submit } = useReportForm(options);
+  const { form, errors, stage, change, addPosition, submit } = useReportForm(options);
+  const isLocating = stage === "locating" || stage === "waiting";
   const description = useRef<TextInput>(null);
   const location = useRef<TextInput>(null);
   const willCopy = handOff(form, city.serviceRequests).copy !== undefined;
@@ -39,6 +42,7 @@ const ReportForm = (options: ReportFormOptions): ReactElement => {
       <Field
         ref={description}
         multiline
+        tall
         label={reportText.description}
         placeholder={reportText.descriptionPlaceholder}
         value={form.description}
@@ -48,18 +52,25 @@ const ReportForm = (options: ReportFormOptions): ReactElement => {
       <Heading>{reportText.location}</Heading>
       <Field
         ref={location}
+        // Wraps, so that a position added to a long place is seen.
+        multiline
+        submitBehavior="blurAndSubmit"
         label={reportText.location}
         placeholder={reportText.locationPlaceholder}
         value={form.location}
         error={errors.location}
-        onChangeText={(text) => change({ location: text, lat: undefined, lon: undefined })}
+        onChangeText={(text) => change(editLocation(form, text))}
       />
       <ActionRow
-        label={locating ? reportText.locating : reportText.useLocation}
+        label={isLocating ? reportText.locating : reportText.useLocation}
         icon="locate"
-        onPress={fillLocation}
+        onPress={addPosition}
       />
-      <AppText tone="soft">{willCopy ? reportText.willCopy : reportText.willCarryOver}</AppText>
+      {stage === "waiting" ? (
+        <Notice>{reportText.waitingForLocation}</Notice>
+      ) : (
+        <AppText tone="soft">{willCopy ? reportText.willCopy : reportText.willCarryOver}</AppText>
+      )}
       <ActionRow main label={reportText.submit} icon="external" onPress={onSubmit} />
     </>
   );

@@ -14,6 +14,8 @@ export const formSchema = z.object({
   category: z.enum(CATEGORIES),
   description: z.string(),
   location: z.string(),
+  /** The part of `location` that "Use current location" wrote. Using it again replaces that part. */
+  positionText: z.optional(z.string()),
   lat: z.optional(z.number()),
   lon: z.optional(z.number()),
 });

@@ -18,7 +18,7 @@ export async function sendReport(report: Report): Promise<string> {
   const store = database.open();
   const { url, copy } = handOff(report, city.serviceRequests);
   const copied = copy !== undefined && (await copyText(copy));
-  if (!(await tryOpening(url))) return reportText.notOpened;
+  if (!(await tryOpening(url))) return reportText.notOpened[report.status];
   await toastIfNotSaved(
     store.update(reportsSlot, (reports) =>
       reports.map((one): Report => (one.id === report.id ? { ...one, status: "handed_off" } : one)),
