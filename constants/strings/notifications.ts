@@ -32,6 +32,8 @@ export const notificationText = {
   weekly: (weekday: string, time: string): string => `${weekday}s at ${time}`,
   next: (when: string): string => `Next: ${when}`,
   noneDue: "None due",
+  checkingForecast: "Checking the forecast…",
+  noForecast: "No forecast yet – connect to load one",
   denied: "Notifications are turned off for this app.",
   openSettings: "Open settings",
   browserSettings: "Allow notifications in this site’s browser settings.",

@@ -1,4 +1,4 @@
-// What each notice says. It is written ahead of time, so it must be true for the moment it fires.
+// What each notification says. It is written ahead of time, so it must be true for the moment it fires.
 import { notificationText as text } from "@/constants/strings/notifications";
 
 import type { City } from "../city/city";
@@ -38,7 +38,11 @@ export type NotificationInputs = {
 };
 
 export type NotificationContent = Pick<PlannedNotification, "body" | "link">;
-type Writer = (inputs: NotificationInputs, day: Day, at: number) => NotificationContent | undefined;
+type ContentWriter = (
+  inputs: NotificationInputs,
+  day: Day,
+  at: number,
+) => NotificationContent | undefined;
 
 function covers(inputs: NotificationInputs, first: Day, last: Day, group?: EventGroup): boolean {
   const concerned = calendarsOf(inputs.calendars, group);
@@ -70,7 +74,14 @@ function summaryOf(forecast: DayForecast | undefined, { units }: City): string {
   return joinParts([maxC !== null && minC !== null && range, chanceOf(forecast)], ", ");
 }
 
-export const CONTENT_BY_TYPE: Record<TimedType, Writer> = {
+/** Whether a day deserves a weather alert; `undefined` when the forecast does not say. */
+export function isWetDay(forecast: DayForecast | undefined): boolean | undefined {
+  if (!forecast) return undefined;
+  if ((forecast.snowCm ?? 0) > 0) return true;
+  return forecast.precipProb === null ? undefined : forecast.precipProb >= ALERT_CHANCE;
+}
+
+export const CONTENT_BY_TYPE: Record<TimedType, ContentWriter> = {
   briefing(inputs, day, at) {
     const weather = summaryOf(inputs.forecasts.get(day), inputs.city);
     const count = inputs.events.filter((event) => overlapsDays(event, day, day)).length;
@@ -84,9 +95,7 @@ export const CONTENT_BY_TYPE: Record<TimedType, Writer> = {
 
   weatherAlert({ forecasts, city }, day) {
     const forecast = forecasts.get(day + 1);
-    if (!forecast) return undefined;
-    const snowfall = (forecast.snowCm ?? 0) > 0;
-    if (!snowfall && (forecast.precipProb ?? 0) < ALERT_CHANCE) return undefined;
+    if (!forecast || !isWetDay(forecast)) return undefined;
     const body = text.tomorrow(precipitationOfDay(forecast), summaryOf(forecast, city));
     return { body, link: paths.weather };
   },
