@@ -67,6 +67,7 @@ test("a spin with no match brings its message into view, above the mini-bar", as
   await page.getByRole("textbox").fill("zzqx");
   await expect(message).toBeAttached();
   await expect(page.getByRole("textbox")).toBeInViewport({ ratio: 1 });
+  await button(page, "Spin").evaluate((spin) => spin.scrollIntoView({ block: "end" }));
   await button(page, "Spin").click();
   await expect(message).toBeInViewport({ ratio: 0.95 });
 });

@@ -91,7 +91,7 @@ export class AppProcess implements NativeSide {
   unmountScreen(): void {
     const { realm, rootTag } = this;
     this.hasScreen = false;
-    this.post(() => (realm.RN$stopSurface as (rootTag: number) => void)(rootTag));
+    this.post(() => Reflect.get(realm, "RN$stopSurface")(rootTag));
   }
 
   /** Runs all that is due until then, moving the device's clock along. */
