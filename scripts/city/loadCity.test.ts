@@ -39,6 +39,7 @@ test.each([
 test.each([
   [{ weatherUrl: "http://example.org" }, /city\.json: weatherUrl: .*https/],
   [{ weatherUrl: "//example.org" }, /weatherUrl: .*https/],
+  [{ weatherUrl: "https://example.org/a\nb" }, /weatherUrl: must be on one line/],
   [{ timeZone: "Eastern Time" }, /timeZone: must be an IANA zone/],
   [{ name: undefined }, /name: is missing/],
   [{ calendars: [{ ...settings.calendars[0], kind: "rss" }] }, /calendars\[0\]\.kind: .*granicus/],

@@ -7,6 +7,7 @@ import { memoryStore } from "@/src/storage/memoryStore";
 import { readSaved, type SavedSources } from "@/src/storage/saved";
 
 import { calendarAdvice, newsroomAdvice, releaseAdvice } from "./advice";
+import { fetchAsApp } from "./fetchAsApp";
 import { loadCity } from "./loadCity";
 
 /** `failed` means the source could not be read; otherwise one of its items was skipped. */
@@ -34,7 +35,7 @@ async function adviceFor(
   problems: Problem[],
   now: number,
 ): Promise<Advice[]> {
-  const get = createGet(fetch);
+  const get = createGet(fetchAsApp);
   const about = async (source: string, messages: Promise<string[]> | string[]): Promise<Advice[]> =>
     (await messages).map((message) => ({ source, message }));
   const { name } = city.newsroom;
@@ -60,7 +61,7 @@ export async function readCity(now: number, loaded = loadCity()): Promise<CityRe
     const refresher = createRefresher({
       city,
       database,
-      fetch,
+      fetch: fetchAsApp,
       now: () => now,
       onProblem: ({ name }, message) => problems.push({ source: name, message, failed: false }),
       onImageRefused: (host) => refused.add(host),

@@ -8,6 +8,8 @@ import type { ReadableStream } from "node:stream/web";
 import type { City } from "@/src/data/city/city";
 import { isSourceAddress, RELAY_PATH } from "@/src/data/city/sourceAddresses";
 
+import { fetchAsApp } from "./fetchAsApp";
+
 const MAX_REDIRECTS = 5;
 const PASSED_HEADERS = ["content-type", "retry-after", "x-wp-total", "x-wp-totalpages"];
 /** What is relayed must never run as a page of the development server's own. */
@@ -17,7 +19,7 @@ type Middleware = (request: IncomingMessage, response: ServerResponse, next: () 
 
 /** As on a phone, a redirect to another host is followed only over HTTPS. */
 async function fetchSource(address: URL, signal: AbortSignal, redirects = 0): Promise<Response> {
-  const reply = await fetch(address, { redirect: "manual", signal });
+  const reply = await fetchAsApp(address.href, { redirect: "manual", signal });
   const location = reply.status >= 300 && reply.status < 400 && reply.headers.get("location");
   if (!location) return reply;
   const next = new URL(location, address);

@@ -2,6 +2,7 @@
 import * as z from "zod";
 
 import { EVENT_SOURCES } from "../events/event";
+import { hasLineBreak } from "../network/address";
 import { isIanaZone } from "../time/zone";
 
 const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
@@ -18,7 +19,9 @@ function sourceAddress(written: string): string | undefined {
 
 const text = z.string().trim().min(1, "must not be empty");
 
-const address = text.transform((written, context) => {
+const oneLine = text.refine((written) => !hasLineBreak(written), "must be on one line");
+
+const address = oneLine.transform((written, context) => {
   const found = sourceAddress(written);
   if (!found) context.addIssue(`"${written}" must be an address that starts with https://`);
   return found ?? z.NEVER;

@@ -3,10 +3,13 @@ const PLAIN = /^https?:\/\/([a-z0-9.-]+)(?::\d+)?(?:[/?#]|$)/;
 /** One that `URL` would give back as it is. */
 const PLAIN_CONTACT = /^(?:mailto|tel):[\w.@+-]+$/;
 
+/** Such an address would add lines of its own to shared text, or to a calendar file. */
+export const hasLineBreak = (address: string): boolean => /[\n-\r\u0085\u2028\u2029]/.test(address);
+
 /** An absolute `http(s)`, `mailto` or `tel` address, or nothing. */
 export function safeAddress(raw: string | undefined, base?: string): string | undefined {
   const address = raw?.trim();
-  if (!address) return undefined;
+  if (!address || hasLineBreak(address)) return undefined;
   // `URL` is written in JavaScript on phones, and a story can hold hundreds of links.
   if (PLAIN.test(address) || PLAIN_CONTACT.test(address)) return address;
   try {

@@ -90,3 +90,12 @@ test("a browser is told to send no cookie and no referrer", async () => {
     referrerPolicy: "no-referrer",
   });
 });
+
+test("a HEAD request is answered whatever the size of the page", async () => {
+  const fetch: Fetch = async (_url, { method }) =>
+    new Response(null, {
+      status: method === "HEAD" ? 200 : 405,
+      headers: { "content-length": "99000000" },
+    });
+  expect(await createGet(fetch)(ADDRESS, { method: "HEAD" })).toMatchObject({ status: 200 });
+});

@@ -19,7 +19,12 @@ export const CALENDAR_TIME_LIMIT: TimeLimit = { silenceMs: 10_000, totalMs: 60_0
 
 export type Fetch = (url: string, init: RequestInit) => Promise<Response>;
 export type Reply = { status: number; headers: Headers; bytes: Uint8Array };
-export type GetOptions = { headers?: Record<string, string>; timeLimit?: TimeLimit };
+export type GetOptions = {
+  /** Asks only whether the address answers. The reply has no bytes. */
+  method?: "HEAD";
+  headers?: Record<string, string>;
+  timeLimit?: TimeLimit;
+};
 
 /** Gets one address whole, or throws a `SourceError`. 304 counts as an answer. */
 export type Get = (url: string, options?: GetOptions) => Promise<Reply>;
@@ -65,8 +70,10 @@ export const serverTimeOf = (headers: Headers): number | undefined =>
 function retryAfterMsOf(headers: Headers): number | undefined {
   const value = headers.get("retry-after")?.trim() ?? "";
   if (/^\d+$/.test(value)) return Number(value) * 1000;
-  const until = parseFeedDate(value, "UTC");
-  return until === undefined ? undefined : until - (serverTimeOf(headers) ?? Date.now());
+  // HTTP has one spelling of a date, that of `toUTCString`, which Hermes does parse.
+  const date = headers.get("date");
+  const waitMs = Date.parse(value) - (date ? Date.parse(date) : Date.now());
+  return Number.isNaN(waitMs) ? undefined : waitMs;
 }
 
 function joinChunks(chunks: Uint8Array[]): Uint8Array {
@@ -99,7 +106,7 @@ function describeConnectionFailure(error: unknown): string {
 
 /** The app's one way to the network: no cookies, a time limit and a size limit. */
 export function createGet(fetch: Fetch, signal?: AbortSignal): Get {
-  return async (url, { headers, timeLimit = DEFAULT_TIME_LIMIT } = {}) => {
+  return async (url, { method, headers, timeLimit = DEFAULT_TIME_LIMIT } = {}) => {
     const controller = new AbortController();
     const abort = (): void => controller.abort();
     if (signal?.aborted) abort();
@@ -118,11 +125,12 @@ export function createGet(fetch: Fetch, signal?: AbortSignal): Get {
     async function exchange(): Promise<Reply> {
       const { signal } = controller;
       response = await unlessSilent(
-        fetch(url, { headers, signal, credentials: "omit", referrerPolicy: "no-referrer" }),
+        fetch(url, { method, headers, signal, credentials: "omit", referrerPolicy: "no-referrer" }),
       );
       if (!response.ok && response.status !== 304) {
         throw new StatusError(response.status, retryAfterMsOf(response.headers));
       }
+      if (method === "HEAD") return replyOf(response);
       const tooLarge = (): Error => new SourceError(problemText.tooLarge(MAX_MEGABYTES));
       if (Number(response.headers.get("content-length")) > MAX_BYTES) throw tooLarge();
       // Counted as it is read, since a reply need not declare its length.

@@ -1,52 +1,96 @@
+// Hermes parses far fewer spellings than Node does, so `new Date(text)` is never used on feeds.
 import { tidy } from "../text/text";
 import { HOUR_MS, MINUTE_MS, wallTime } from "./days";
 import { fromWall } from "./zone";
 
-// Hermes parses far fewer spellings than Node does, so `new Date(text)` is never used on feeds.
-const ISO = /^(\d{4})-(\d\d)-(\d\d)(?:[t ](\d\d):(\d\d)(?::(\d\d))?(?:[.,]\d+)?)?\s*(.*)$/;
-const DAY_FIRST = /^(?:[a-z]+[,.\s]+)?(\d\d?)[\s-]+([a-z]{3})[a-z.]*[,\s-]+(\d{4}|\d\d)\b(.*)$/;
-const MONTH_FIRST = /^(?:[a-z]+[,.\s]+)?([a-z]{3})[a-z.]*\s+(\d\d?)[,\s]+(\d{4})\b(.*)$/;
-const TIME = /^[,\s-]*(?:(\d\d?):(\d\d)(?::(\d\d))?\s*(?:([ap])m\b)?)?\s*(.*)$/;
+/** An earlier date is a system's way of saying that it has none: 1970, or WordPress's year -0001. */
+const FIRST_YEAR = 1990;
 /** No spelling is longer, and on longer text the patterns would be slow to give up. */
 const MAX_LENGTH = 100;
 const MONTHS = "jan feb mar apr may jun jul aug sep oct nov dec".split(" ");
 
 // prettier-ignore
 const NAMED_OFFSETS = new Map(Object.entries({
-  z: 0, ut: 0, utc: 0, gmt: 0, bst: 1, cet: 1, cest: 2,
+  z: 0, ut: 0, utc: 0, gmt: 0, bst: 1, cet: 1, cest: 2, akst: -9, akdt: -8, hst: -10,
   est: -5, edt: -4, cst: -6, cdt: -5, mst: -7, mdt: -6, pst: -8, pdt: -7,
 }));
+// prettier-ignore
+const NAMED_ZONES = new Map(Object.entries({
+  et: "America/New_York", ct: "America/Chicago", mt: "America/Denver", pt: "America/Los_Angeles",
+}));
+
+/** These put the clock after the date, with minutes and without full stops, in this order. */
+const RESPELLINGS: [RegExp, string][] = [
+  [/([ap])\.m\.?/, "$1m"],
+  [/\bnoon\b/, "12 pm"],
+  [/(^| )(\d\d?) ?([ap]m)\b/, "$1$2:00 $3"],
+  // AP's "2:30 pm et jan. 5, 2027".
+  [/^(\d\d?:\d\d ?[ap]m(?: [ecmp][sd]?t)?),? (.*)$/, "$2 $1"],
+  // Unix's "tue jan 5 14:30:00 est 2027".
+  [/^(\w+ \w+ \d\d?) (\d\d?:.*) (\d{4})$/, "$1 $3 $2"],
+];
+
+const WEEKDAY = "^(?:[a-z]+[,. ]+)?";
+const DAY = "(\\d\\d?)(?:st|nd|rd|th)?";
+const MONTH_NAME = "([a-z]{3})[a-z.]*";
+const YEAR = "(\\d{4}|\\d\\d)\\b";
+/** Each spelling of a date, and which of its groups hold the year, the month and the day. */
+const DATES: [RegExp, number[]][] = [
+  [new RegExp(`${WEEKDAY}${DAY}[ -]+${MONTH_NAME}[, -]+${YEAR}`), [3, 2, 1]],
+  [/^(\d{4})[-/](\d\d)[-/](\d\d)/, [1, 2, 3]],
+  [new RegExp(`${WEEKDAY}${MONTH_NAME} ${DAY}[, ]+(\\d{4})\\b`), [3, 1, 2]],
+  // Drupal's, which is American: the month comes first.
+  [new RegExp(`${WEEKDAY}(\\d\\d?)/(\\d\\d?)/${YEAR}`), [3, 1, 2]],
+];
+const CLOCK = /^(?:\D*?(\d\d?):(\d\d)(?::(\d\d))?(?:[.,]\d+)? ?(?:([ap])m\b)?)? ?(.*)$/;
+const UNIX_TIME = /^([1-9]\d{9})(?:\d{3})?$/;
 
 /** The hour of a 24-hour clock. `half` is "a" or "p" when the clock has 12 hours. */
 export const hourOfDay = (hour: number, half?: string): number =>
   half ? (hour % 12) + (half.toLowerCase() === "p" ? 12 : 0) : hour;
 
-function applyOffset(wall: number, suffix: string, zone: string): number | undefined {
-  if (Number.isNaN(wall)) return undefined;
+const yearOf = (digits: string): number =>
+  digits.length > 2 ? +digits : +digits + (+digits < 70 ? 2000 : 1900);
+
+function applyOffset(wall: number, suffix: string, zone: string): number {
   const digits = /([+-])(\d\d?):?(\d\d)?\b/.exec(suffix);
   if (digits)
     return wall - Number(`${digits[1]}1`) * (+digits[2] * HOUR_MS + +(digits[3] ?? 0) * MINUTE_MS);
   const hours = NAMED_OFFSETS.get(suffix);
-  return hours === undefined ? fromWall(wall, zone) : wall - hours * HOUR_MS;
+  return hours === undefined
+    ? fromWall(wall, NAMED_ZONES.get(suffix) ?? zone)
+    : wall - hours * HOUR_MS;
 }
 
-/** Reads ISO 8601 and RFC 822 dates as feeds spell them. With no offset, `zone` applies. */
+function readSpelling(value: string, zone: string): number | undefined {
+  for (const [pattern, groups] of DATES) {
+    const date = pattern.exec(value);
+    if (!date) continue;
+    const [year, month, day] = groups.map((group) => date[group]);
+    const [, hour = 0, minute = 0, second = 0, half, suffix = ""] =
+      CLOCK.exec(value.slice(date[0].length)) ?? [];
+    const wall = wallTime(
+      yearOf(year),
+      +month || MONTHS.indexOf(month) + 1,
+      +day,
+      hourOfDay(+hour, half),
+      +minute,
+      +second,
+    );
+    const isDate = yearOf(year) >= FIRST_YEAR && !Number.isNaN(wall);
+    return isDate ? applyOffset(wall, suffix, zone) : undefined;
+  }
+  return undefined;
+}
+
+/** Reads ISO 8601, RFC 822, AP's, Drupal's and Unix's dates. With no offset, `zone` applies. */
 export function parseFeedDate(text: string, zone: string): number | undefined {
   const value = tidy(text).toLowerCase();
   if (value.length > MAX_LENGTH) return undefined;
-  const iso = ISO.exec(value);
-  if (iso) {
-    const [year, month, date, hour, minute, second] = iso.slice(1, 7).map((part) => +(part ?? 0));
-    return applyOffset(wallTime(year, month, date, hour, minute, second), iso[7], zone);
-  }
-  const dayFirst = DAY_FIRST.exec(value);
-  const match = dayFirst ?? MONTH_FIRST.exec(value);
-  const time = match && TIME.exec(match[4]);
-  if (!match || !time) return undefined;
-  const [date, month] = dayFirst ? [match[1], match[2]] : [match[2], match[1]];
-  const year = +match[3] < 100 ? +match[3] + (+match[3] < 70 ? 2000 : 1900) : +match[3];
-  const hour = hourOfDay(+(time[1] ?? 0), time[4]);
-  const [minute, second] = [+(time[2] ?? 0), +(time[3] ?? 0)];
-  const wall = wallTime(year, MONTHS.indexOf(month) + 1, +date, hour, minute, second);
-  return applyOffset(wall, time[5], zone);
+  const seconds = UNIX_TIME.exec(value)?.[1];
+  if (seconds) return +seconds * 1000;
+  return readSpelling(
+    RESPELLINGS.reduce((spelt, [from, to]) => spelt.replace(from, to), value),
+    zone,
+  );
 }

@@ -1,6 +1,8 @@
+import { version } from "@/package.json";
 import { createGet, textOf } from "@/src/data/network/http";
 
 import { request } from "../app/environment";
+import { PICTURE_HEADERS } from "./network";
 
 const ADDRESS = "https://city.test/source";
 
@@ -36,4 +38,12 @@ test("a request carries its validators, and no cookie", async () => {
   const { received } = createSystemFetch();
   await createGet(request)(ADDRESS, { headers: { "If-None-Match": '"1"' } });
   expect([received[0].get("if-none-match"), received[0].get("cookie")]).toEqual(['"1"', null]);
+});
+
+test("requests for sources and pictures name the app and its version", async () => {
+  const { received } = createSystemFetch();
+  await createGet(request)(ADDRESS);
+  for (const headers of [received[0], new Headers(PICTURE_HEADERS)]) {
+    expect(headers.get("user-agent")).toBe(`LocalNewsCity/${version}`);
+  }
 });
