@@ -11,7 +11,7 @@ const script = TurboModuleRegistry.get<SourceCode>("SourceCode")?.getConstants()
 export const serverOrigin = script?.match(/^https?:\/\/[^/]+/)?.[0] ?? "http://localhost:8081";
 
 /** For expo-image. On iOS it would send stored cookies unless that header is given. */
-export const PICTURE_HEADERS = Platform.select({
+export const PICTURE_HEADERS = Platform.select<Record<string, string>>({
   ios: { ...USER_AGENT_HEADER, Cookie: "" },
   android: USER_AGENT_HEADER,
 });
