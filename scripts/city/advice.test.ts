@@ -24,8 +24,10 @@ let server: Awaited<ReturnType<typeof startSample>>;
 beforeAll(async () => {
   server = await startSample({
     now: () => NOW,
-    fallback: ({ url = "" }, response) =>
-      response.writeHead(url in PAGES ? 200 : 404).end(PAGES[url]),
+    fallback({ url = "", headers }, response) {
+      const isApp = /^LocalNewsCity\/\d/.test(headers["user-agent"] ?? "");
+      response.writeHead(isApp ? (url in PAGES ? 200 : 404) : 403).end(PAGES[url]);
+    },
   });
 });
 afterAll(() => server.close());

@@ -3,14 +3,36 @@ import type { City } from "@/src/data/city/city";
 import { type CalendarState, mergeCalendars } from "@/src/data/events/agenda";
 import type { Story } from "@/src/data/news/story";
 import type { Get } from "@/src/data/network/http";
+import { joinParts } from "@/src/data/text/text";
 
-import { findSources, findWordPress, type FoundSource, wordPressSite } from "./findSources";
+import {
+  findPlatform,
+  findSources,
+  findWordPress,
+  type FoundSource,
+  wordPressSite,
+} from "./findSources";
 
 const instead = (found: FoundSource[]): string[] =>
   found.map(
     ({ kind, url }, index) =>
       `${index === 0 ? "Write instead" : "Or"}: "kind": "${kind}", "url": ${JSON.stringify(url)}`,
   );
+
+/** For a page that is not a feed: its platform's usual feed, then those that it links to. */
+async function feedAdvice(url: string, linked: FoundSource[], get: Get): Promise<string[]> {
+  const { platform, feedUrl } = (await findPlatform(url, get)) ?? {};
+  const links = linked.filter(({ kind }) => kind === "feed").map((feed) => feed.url);
+  const feeds = [...new Set(feedUrl ? [feedUrl, ...links] : links)];
+  const fixes = instead(feeds.map((feed) => ({ kind: "feed", url: feed })));
+  if (!platform) return fixes;
+  const usual = platform.feedPath && `Its feed is usually at /${platform.feedPath}.`;
+  const none = ["No feed answered.", platform.hint ?? usual, "Ask the newsroom for its address."];
+  return [
+    `The site runs on ${platform.name}.`,
+    ...(fixes.length > 0 ? fixes : [joinParts(none, " ")]),
+  ];
+}
 
 /** WordPress gives more than its feed, so it comes first. */
 async function newsroomAddress({ newsroom }: City, failed: boolean, get: Get): Promise<string[]> {
@@ -20,11 +42,10 @@ async function newsroomAddress({ newsroom }: City, failed: boolean, get: Get): P
   if (site) return isRight ? [] : instead([{ kind: "wordpress", url: site }]);
   if (!failed && (kind === "feed" || wordPressSite(url) === url.replace(/\/$/, ""))) return [];
   const found = await findSources(url, get);
-  const feeds = found.filter((one) => one.kind === "feed" && (one.url !== url || kind !== "feed"));
-  if (feeds.length > 0) return instead(feeds);
-  return found.some((one) => one.url === url && one.kind !== "feed")
-    ? ['This is a calendar. It belongs under "calendars".']
-    : [];
+  const own = found.find((one) => one.url === url);
+  if (!own) return feedAdvice(url, found, get);
+  if (own.kind !== "feed") return ['This is a calendar. It belongs under "calendars".'];
+  return kind === "feed" ? [] : instead([own]);
 }
 
 export async function newsroomAdvice(

@@ -4,6 +4,8 @@ import { Parser } from "htmlparser2";
 import type { Calendar, Newsroom } from "@/src/data/city/city";
 import { type Get, textOf } from "@/src/data/network/http";
 
+import { type Platform, PLATFORMS } from "./platforms";
+
 export type FoundSource = { kind: Newsroom["kind"] | Calendar["kind"]; url: string };
 
 const MAX_LINKS_TRIED = 10;
@@ -34,9 +36,13 @@ function kindOf(text: string): FoundSource["kind"] | undefined {
   return GRANICUS_TITLE.test(text) ? "granicus" : "feed";
 }
 
-function linksIn(html: string, base: string): { sites: string[]; sources: string[] } {
+/** WordPress sites that a page names, its likely feeds and calendars, and its site's top pages. */
+type Links = { sites: string[]; sources: string[]; topPages: string[] };
+
+function linksIn(html: string, base: string): Links {
   const sites: string[] = [];
-  const sources: string[] = [];
+  const sources = new Set<string>();
+  const topPages = new Set<string>();
   new Parser({
     onopentag(tag, { href, src, rel, type = "" }) {
       const written = tag === "iframe" ? src : href;
@@ -45,10 +51,12 @@ function linksIn(html: string, base: string): { sites: string[]; sources: string
       if (!url.startsWith("http") || url.includes("/comments/feed")) return;
       const isSource = SOURCE_TYPE.test(type) || SOURCE_LINK.test(written);
       if (rel === WORDPRESS_API) sites.push(wordPressSite(url));
-      else if (isSource || googleCalendars(url).length > 0) sources.push(url);
+      else if (isSource || googleCalendars(url).length > 0) sources.add(url);
+      else if (tag === "a" && /^\/[\w-]+\/?$/.test(written)) topPages.add(url);
     },
   }).end(html);
-  return { sites, sources: [...new Set(sources)].slice(0, MAX_LINKS_TRIED) };
+  const first = (urls: Set<string>): string[] => [...urls].slice(0, MAX_LINKS_TRIED);
+  return { sites, sources: first(sources), topPages: first(topPages) };
 }
 
 const readText = (url: string, get: Get): Promise<string> => get(url).then(textOf, () => "");
@@ -68,6 +76,37 @@ export async function findSources(url: string, get: Get): Promise<FoundSource[]>
   const { sources } = linksIn(page, url);
   const linked = sources.map((link) => identify(link, () => readText(link, get)));
   return (await Promise.all(linked)).flat();
+}
+
+/** Where a platform would keep the feed: under this page, or else under the site's home page. */
+function feedAddresses(
+  { feedPath, isFeedPerPage }: Platform,
+  url: string,
+  topPages: string[],
+): string[] {
+  if (!feedPath) return [];
+  const { origin, pathname } = new URL(url);
+  const pages = [origin + pathname, origin, ...(isFeedPerPage ? topPages : [])];
+  const separator = isFeedPerPage ? "" : "/";
+  return [...new Set(pages.map((page) => page.replace(/\/$/, "") + separator + feedPath))];
+}
+
+/** The publishing platform of the site at this address, and its feed if that answers. */
+export async function findPlatform(
+  url: string,
+  get: Get,
+): Promise<{ platform: Platform; feedUrl?: string } | undefined> {
+  const { origin } = new URL(url);
+  // A feed's former address may answer with an error, where the home page still tells.
+  const page = (await readText(url, get)) || (await readText(origin, get));
+  const { topPages } = linksIn(page, url);
+  const platforms = PLATFORMS.filter(({ signature }) => signature.test(page));
+  for (const platform of platforms) {
+    for (const feedUrl of feedAddresses(platform, url, topPages)) {
+      if (kindOf(await readText(feedUrl, get)) === "feed") return { platform, feedUrl };
+    }
+  }
+  return platforms[0] && { platform: platforms[0] };
 }
 
 /** The site behind this address, if WordPress's API answers there. */

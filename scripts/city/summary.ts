@@ -18,8 +18,11 @@ function newsLines({ city, saved, refusedHosts }: CityReport, now: number): stri
   if (stories.length === 0) return [];
   const trending = trendingOf(stories, now);
   const [{ title, publishedAt }] = stories;
+  const sections = [...new Set(stories.flatMap(({ section }) => section ?? []))];
+  const paid = stories.filter(({ sponsored }) => sponsored);
   return [
-    `${count(stories, "story", "stories")}, ${stories.filter((one) => one.imageUrl).length} with a picture`,
+    `${count(stories, "story", "stories")}, ${stories.filter((one) => one.imageUrl).length} with a picture, ${paid.length} sponsored`,
+    `Sections: ${sections.join(", ") || "none"}`,
     `Newest: ${title} (${cityTime(Date.parse(publishedAt), city.timeZone)})`,
     trending.ranked
       ? `Trending: ${trending.stories.length} ranked by the newsroom`
