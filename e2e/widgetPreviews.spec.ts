@@ -30,3 +30,16 @@ test("the widgets' previews and their text grow with the browser's text size", a
   expect(large.height).toBe(2 * usual.height);
   expect(large.size).toBeGreaterThan(1.8 * usual.size);
 });
+
+test("at 200% on 320 points, the two sizes are labelled and differ in width", async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await firstLoad(page);
+  const browser = await page.context().newCDPSession(page);
+  await browser.send("Page.setFontSizes", { fontSizes: { standard: 32 } });
+  await page.goto("/widgets");
+  await expect(page.getByText(/^(Small|Medium)$/)).toHaveCount(10);
+  const [small, medium] = await page
+    .getByRole("img", { name: /^Weather/ })
+    .evaluateAll((previews) => previews.map((one) => one.getBoundingClientRect().width));
+  expect([small, medium]).toEqual([192, 288]);
+});

@@ -25,11 +25,12 @@ export const widgetText = {
   update: "Open the app to update",
   updated: (when: string): string => `Updated ${when}`,
   noStories: "No stories this week",
-  firstThisWeek: "No. 1 this week",
+  rankThisWeek: (rank: number): string => `No. ${rank} this week`,
 
   help: {
     title: "Widgets",
     age: (when: string): string => `Data from ${when}`,
+    sizes: { small: "Small", medium: "Medium" },
     noData: "No data yet",
     pace: "Widgets take new data at most every 30 minutes.",
     add: (name: string): string => `Add ${name}`,

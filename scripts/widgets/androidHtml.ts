@@ -1,4 +1,4 @@
-// Draws the Android library's tree as HTML: a model of LinearLayout, TextView and ImageView.
+// Draws the Android library's tree as HTML: a model of its two layouts, TextView and ImageView.
 import type { Box } from "@/src/widgets/boxes";
 
 import type { AndroidNode } from "./androidRuntime";
@@ -45,7 +45,8 @@ function draw(node: AndroidNode): string {
   if (type === "ImageWidget") return photo(props.image.uri, sizeOf(props));
   if (type === "SvgWidget") return div("icon", sizeOf(props), props.svgString);
   if (type === "TextWidget") return drawText(node);
-  if (type !== "LinearLayoutWidget") throw new Error(`No drawing for ${type}`);
+  const isOverlap = type === "FrameLayoutWidget";
+  if (!isOverlap && type !== "LinearLayoutWidget") throw new Error(`No drawing for ${type}`);
   const isRow = props.orientation === "HORIZONTAL";
   const { padding, backgroundGradient: gradient, backgroundColor } = props;
   const style = {
@@ -56,12 +57,12 @@ function draw(node: AndroidNode): string {
     gap: props.separator?.size,
     padding: padding && pixels(padding.top, padding.right, padding.bottom, padding.left),
     background: gradient
-      ? `linear-gradient(${gradient.from},${gradient.to})`
+      ? `linear-gradient(${color(gradient.from)},${color(gradient.to)})`
       : color(backgroundColor),
     "border-radius": props.borderRadius?.topLeft,
     overflow: props.overflow,
   };
-  const kind = `stack${props.clickAction ? " link" : ""}${backgroundColor ? " shape" : ""}`;
+  const kind = `${isOverlap ? "overlap" : "stack"}${props.clickAction ? " link" : ""}${backgroundColor ? " shape" : ""}`;
   return div(kind, style, children.map(draw).join(""));
 }
 

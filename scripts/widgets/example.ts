@@ -16,11 +16,11 @@ export const EXAMPLE_CONTEXT: WidgetContext = {
 
 const HEADLINES = [
   "Council approves $4.2 million riverside greenway",
-  "Mill Street bridge to close for six weeks of repairs",
-  "Main library reopens with a rooftop garden",
-  "Otters are back in Heron Pond after 40 years",
+  "Mill Street bridge to close for six weeks of repairs, with a two-mile detour",
+  "Main library reopens with a rooftop garden and twice the room for children",
+  "Otters are back in Heron Pond after 40 years, a class trail camera shows",
   "School Committee weighs later start times for both high schools",
-  "Five places to skate outdoors this winter",
+  "Five places to skate outdoors this winter, and when the ice is safe",
   "New bus route links the North End and the station",
 ];
 
@@ -112,7 +112,10 @@ export function exampleData(fetchedAt = EXAMPLE_NOW): WidgetData {
     trending: {
       fetchedAt,
       ranked: true,
-      stories: [3, 0, 2, 1, 5, 4, 6].map((index) => stories[index]),
+      stories: [3, 0, 2, 1, 5, 4, 6].map((story, index) => ({
+        ...stories[story],
+        rank: index + 1,
+      })),
     },
     events: calendar(EVENTS, fetchedAt),
     meetings: calendar(MEETINGS, fetchedAt),

@@ -68,11 +68,15 @@ function drawText(node: IosNode): string {
   });
 }
 
+const isSpacer = ({ type }: IosNode): boolean => type === "SpacerView";
+
 function draw(node: IosNode, inRow: boolean, kind = "stack"): string {
   const { props } = node;
   const frames = props.modifiers?.filter(({ $type }) => $type === "frame") ?? [];
-  const { width, height, maxWidth, maxHeight } = Object.assign({}, ...frames);
+  const { width, height, maxWidth, minHeight, maxHeight } = Object.assign({}, ...frames);
+  const flexibleHeight = maxHeight === minHeight ? maxHeight : !!maxHeight && "100%";
   const ink = paintOf(modifierOf(node, "foregroundStyle"));
+  const fill = modifierOf(node, "background");
   switch (node.type) {
     case "LinkView":
       return draw(childrenOf(node)[0], inRow, "stack link");
@@ -84,7 +88,8 @@ function draw(node: IosNode, inRow: boolean, kind = "stack"): string {
     }
     case "ImageView": {
       const radius = modifierOf(node, "clipShape")?.cornerRadius;
-      if (props.uiImage) return photo(props.uiImage, { width, height, "border-radius": radius });
+      const area = { width: width ?? "100%", height: height ?? flexibleHeight };
+      if (props.uiImage) return photo(props.uiImage, { ...area, "border-radius": radius });
       const { x, y } = modifierOf(node, "offset") ?? ({} as Modifier);
       const mask = `url(${svgUri(iconSvg(SYMBOLS[props.systemName], "#000"))}) center/contain`;
       const translate = x !== undefined && pixels(x, y);
@@ -92,6 +97,7 @@ function draw(node: IosNode, inRow: boolean, kind = "stack"): string {
     }
     case "ZStackView": {
       const layers = childrenOf(node).map((child) => draw(child, false));
+      if (!width) return div("overlap", { background: paintOf(fill) }, layers.join(""));
       return div(
         "layers",
         { width, height, display: "grid", "place-items": "center" },
@@ -104,14 +110,15 @@ function draw(node: IosNode, inRow: boolean, kind = "stack"): string {
     case "VStackView": {
       const isRow = node.type === "HStackView";
       const inset = modifierOf(node, "padding");
-      const fill = modifierOf(node, "background");
+      const isStretchy = !isRow && !height && childrenOf(node).some(isSpacer);
       const style: Style = {
         "flex-direction": isRow ? "row" : "column",
         "align-items": ALIGN[props.alignment] ?? "start",
         gap: props.spacing,
         width: width ?? (!!maxWidth && !inRow && "100%"),
-        height: height ?? (!!maxHeight && "100%"),
-        flex: !!maxWidth && inRow && "1 1 0",
+        height: height ?? flexibleHeight,
+        "min-height": minHeight,
+        flex: inRow ? !!maxWidth && "1 1 0" : isStretchy && "1 0 auto",
         padding:
           inset && (inset.all ?? pixels(inset.top, inset.trailing, inset.bottom, inset.leading)),
         background: paintOf(fill),

@@ -68,6 +68,8 @@ export function pageOf(body: string, hasPhotos = true): string {
     body { margin: 0; width: max-content; text-rendering: geometricPrecision; }
     .card { border-radius: ${CARD_RADIUS}px; overflow: hidden; display: flex; }
     .stack { display: flex; }
+    .overlap { display: grid; grid-template: 100% / 100%; width: 100%; height: 100%; }
+    .overlap > * { grid-area: 1/1; }
     .text { display: -webkit-box; -webkit-box-orient: vertical; overflow: hidden; overflow-wrap: break-word; }
     .single { display: block; white-space: nowrap; text-overflow: ellipsis; }
     .icon svg { display: block; width: 100%; height: 100%; }

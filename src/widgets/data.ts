@@ -7,10 +7,14 @@ import { weatherSchema } from "@/src/data/weather/snapshot";
 import { cacheSlot, type Slot } from "@/src/storage/database";
 import { cityKey } from "@/src/storage/sourceKeys";
 
+import { byKind, type WidgetKind } from "./kinds";
+
 const headlineSchema = z.object({
   id: z.string(),
   title: z.string(),
   at: z.number(),
+  /** Its number in the Trending tab. */
+  rank: z.optional(z.number()),
   /** The files of its square thumbnail and, for a story that leads a widget, its wide one. */
   image: z.optional(z.string()),
   wideImage: z.optional(z.string()),
@@ -54,13 +58,16 @@ export type WidgetEvent = z.infer<typeof widgetEventSchema>;
 export type EventsData = z.infer<typeof eventsSchema>;
 export type WeatherData = z.infer<typeof forecastSchema>;
 
-export type WidgetData = {
-  latest: StoriesData;
-  trending: StoriesData;
-  events: EventsData;
-  meetings: EventsData;
-  weather: WeatherData;
-};
+/** Each widget's type and its part of the stored record both come from here. */
+const DATA_SCHEMAS = {
+  latest: storiesSchema.check(z.refine(({ stories }) => stories.length > 0)),
+  trending: storiesSchema,
+  events: eventsSchema,
+  meetings: eventsSchema,
+  weather: forecastSchema,
+} satisfies Record<WidgetKind, z.ZodMiniType>;
+
+export type WidgetData = { [Kind in WidgetKind]: z.infer<(typeof DATA_SCHEMAS)[Kind]> };
 
 /** What a widget shows and since when, and any newer data with the moment that it takes over. */
 export type WidgetRecord<Data> = {
@@ -68,25 +75,16 @@ export type WidgetRecord<Data> = {
   since: number;
   pending?: { data: Data; at: number };
 };
-export type WidgetCache = { [Kind in keyof WidgetData]?: WidgetRecord<WidgetData[Kind]> };
+export type WidgetCache = { [Kind in WidgetKind]?: WidgetRecord<WidgetData[Kind]> };
 
 /** A damaged record costs its own widget alone. */
-const recordOf = <Data>(data: z.ZodMiniType<Data>): ReturnType<typeof maybe<WidgetRecord<Data>>> =>
-  maybe(
-    z.object({
-      current: data,
-      since: z.number(),
-      pending: z.optional(z.object({ data, at: z.number() })),
-    }) as z.ZodMiniType<WidgetRecord<Data>>,
-  );
-
-const cacheSchema = z.object({
-  latest: recordOf(storiesSchema.check(z.refine(({ stories }) => stories.length > 0))),
-  trending: recordOf(storiesSchema),
-  events: recordOf(eventsSchema),
-  meetings: recordOf(eventsSchema),
-  weather: recordOf(forecastSchema),
-});
+const cacheSchema = z.object(
+  byKind((kind) => {
+    const data = DATA_SCHEMAS[kind];
+    const pending = z.optional(z.object({ data, at: z.number() }));
+    return maybe(z.object({ current: data, since: z.number(), pending }));
+  }),
+) as z.ZodMiniType<WidgetCache>;
 
 const NO_CACHE: WidgetCache = {};
 

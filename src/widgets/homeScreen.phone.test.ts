@@ -16,6 +16,7 @@ import lastRelease from "@/test/fixtures/widgets-v1.json";
 
 import { widgetSlot } from "./data";
 import { homeScreen } from "./homeScreen";
+import type { WidgetHost } from "./host";
 import { NATIVE_NAMES, WIDGET_KINDS } from "./kinds";
 import { createPublisher } from "./publisher";
 import { thumbnailStore } from "./thumbnails";
@@ -54,6 +55,17 @@ async function publishStory(
   await saveStories([story(place, { imageUrl: `https://city.test/${picture}.jpg` })]);
   await finished(refreshAll([], options));
 }
+
+/** As a new process has it: it has published nothing, and made no thumbnails. */
+const newPublisher = (publish: WidgetHost["publish"]) =>
+  createPublisher({
+    city,
+    host: { publish, hasTimeline: true },
+    thumbnails: thumbnailStore(homeScreen.folder),
+    fetch,
+    now: Date.now,
+    context: () => EXAMPLE_CONTEXT,
+  });
 
 startFreshEachTest();
 
@@ -117,6 +129,39 @@ describe("thumbnails", () => {
     expect([disk.files.size, asked.length]).toEqual([2, 2]);
   });
 
+  test("the next process keeps every picture that either widget shows or waits to", async () => {
+    servePictures();
+    for (const batch of [10, 20]) {
+      const stories = [1, 2].map((place) =>
+        story(batch + place, {
+          imageUrl: `https://city.test/${900 + batch + place}x540.jpg`,
+          trendingRank: 3 - place,
+        }),
+      );
+      await saveStories(stories);
+      await finished(refreshAll());
+    }
+    // Of each batch: two squares, and each widget's wide picture.
+    const files = [...disk.files.keys()];
+    expect(files).toHaveLength(8);
+    await finished(newPublisher(async () => undefined).republish(database.open()));
+    expect([...disk.files.keys()]).toEqual(files);
+  });
+
+  test("no picture is deleted until both news widgets have their new faces", async () => {
+    servePictures();
+    await publishStory(1, "960x540");
+    const store = database.open();
+    await store.write(widgetSlot(city), {});
+    const publisher = newPublisher(async () => undefined);
+    const left = [];
+    for (const kind of ["weather", "latest", "trending"] as const) {
+      await finished(publisher.republish(store, [kind]));
+      left.push(disk.files.size);
+    }
+    expect(left).toEqual([2, 2, 0]);
+  });
+
   test("a picture that arrives after Clear all data is not kept", async () => {
     const controller = new AbortController();
     const get = async () => {
@@ -149,14 +194,7 @@ describe("after an upgrade", () => {
 
   test("the first update publishes every widget, though its data is unchanged", async () => {
     const publish = jest.fn(async (_kinds: readonly string[]) => undefined);
-    const publisher = createPublisher({
-      city,
-      host: { publish, hasTimeline: true },
-      thumbnails: thumbnailStore(homeScreen.folder),
-      fetch,
-      now: Date.now,
-      context: () => EXAMPLE_CONTEXT,
-    });
+    const publisher = newPublisher(publish);
     const store = database.open();
     const saved = await readSaved(store, city);
     await finished(publisher.update(store, saved, new Map(), true));
@@ -176,8 +214,8 @@ test("a background update a few seconds early is drawn on Android, and waits in 
 });
 
 describe("Android's size", () => {
-  const { screen, placed } = launcher;
-  afterEach(() => Object.assign(launcher, { screen, placed }));
+  const { screen, placed, resizeRatio } = launcher;
+  afterEach(() => Object.assign(launcher, { screen, placed, resizeRatio }));
 
   androidTest.each([
     ["an upright phone", 411, false, 3],
@@ -194,6 +232,14 @@ describe("Android's size", () => {
       expect(new Set(latest().match(/story\/\d/g)).size).toBe(rows);
     },
   );
+
+  androidTest("on a launcher that shrinks widgets, no text ends up under 11 points", async () => {
+    launcher.resizeRatio = 0.83;
+    jest.spyOn(PixelRatio, "getFontScale").mockReturnValue(1);
+    await publishStory(1, "none");
+    const sizes = [...latest().matchAll(/"fontSize":([\d.]+)/g)].map(([, size]) => Number(size));
+    expect(Math.min(...sizes) * 0.83).toBeCloseTo(12.45);
+  });
 
   androidTest("nothing is drawn until the launcher reports one", async () => {
     launcher.placed = { minWidth: 0, maxWidth: 0, minHeight: 0, maxHeight: 0 };

@@ -5,6 +5,7 @@ import type { SavedNews } from "@/src/storage/news";
 import type { SavedSources } from "@/src/storage/saved";
 
 import type { Headline, WidgetData } from "./data";
+import type { WidgetKind } from "./kinds";
 import { selectEventsData } from "./selectEvents";
 import type { ThumbnailShape } from "./thumbnailSizes";
 
@@ -25,17 +26,17 @@ function requestFor(story: Story, shape: ThumbnailShape): ThumbnailRequest | und
   return address ? { address, shape } : undefined;
 }
 
-function storyLists({
-  stories,
-  checkedAt,
-}: SavedNews): Record<"latest" | "trending", Story[]> & { ranked: boolean } {
-  const unpaid = stories.filter(({ sponsored }) => !sponsored);
-  const trending = trendingOf(unpaid, checkedAt ? Date.parse(checkedAt) : 0);
-  return {
-    latest: latestOf(unpaid).slice(0, HEADLINES_KEPT),
-    trending: trending.stories.slice(0, HEADLINES_KEPT),
-    ranked: trending.ranked,
-  };
+type ListedStory = Story & { rank?: number };
+type StoryLists = { latest: ListedStory[]; trending: ListedStory[]; ranked: boolean };
+
+const withoutPaid = (stories: ListedStory[]): ListedStory[] =>
+  stories.filter(({ sponsored }) => !sponsored).slice(0, HEADLINES_KEPT);
+
+/** The News tab's two lists. Paid stories go after the numbering, so ranks stay the tab's own. */
+function storyLists({ stories, checkedAt }: SavedNews): StoryLists {
+  const { ranked, stories: trending } = trendingOf(stories, checkedAt ? Date.parse(checkedAt) : 0);
+  const numbered = ranked ? trending.map((one, index) => ({ ...one, rank: index + 1 })) : trending;
+  return { latest: withoutPaid(latestOf(stories)), trending: withoutPaid(numbered), ranked };
 }
 
 /** A square for each row of Latest, and a wide picture for the story that leads each widget. */
@@ -49,7 +50,11 @@ export function thumbnailsNeeded(news: SavedNews): ThumbnailRequest[] {
   return [...new Map(requests.map((request) => [thumbnailKey(request), request])).values()];
 }
 
-function headlines(stories: Story[], thumbnails: Thumbnails, hasSquares: boolean): Headline[] {
+function headlines(
+  stories: ListedStory[],
+  thumbnails: Thumbnails,
+  hasSquares: boolean,
+): Headline[] {
   const fileOf = (story: Story, shape: ThumbnailShape): string | undefined => {
     const request = requestFor(story, shape);
     return request && thumbnails.get(thumbnailKey(request));
@@ -58,32 +63,33 @@ function headlines(stories: Story[], thumbnails: Thumbnails, hasSquares: boolean
     id: story.id,
     title: story.title,
     at: Date.parse(story.publishedAt),
+    rank: story.rank,
     image: hasSquares ? fileOf(story, "square") : undefined,
     wideImage: index === 0 ? fileOf(story, "wide") : undefined,
   }));
 }
 
+/** A widget whose source has never been read gets `undefined`. */
 export function selectWidgetData(
-  saved: SavedSources,
+  { news, calendars, weather }: SavedSources,
   zone: string,
   thumbnails: Thumbnails,
-): Partial<WidgetData> {
-  const { news, weather } = saved;
-  const data: Partial<WidgetData> = {
-    events: selectEventsData(saved.calendars, "community", zone),
-    meetings: selectEventsData(saved.calendars, "government", zone),
-    weather: weather ? { fetchedAt: Date.parse(weather.fetchedAt), snapshot: weather } : undefined,
-  };
+): { [Kind in WidgetKind]: WidgetData[Kind] | undefined } {
   const { latest, trending, ranked } = storyLists(news);
-  if (!news.checkedAt || latest.length === 0) return data;
-  const fetchedAt = Date.parse(news.checkedAt);
+  const fetchedAt = news.checkedAt && latest.length > 0 ? Date.parse(news.checkedAt) : undefined;
   return {
-    ...data,
-    latest: { fetchedAt, ranked: false, stories: headlines(latest, thumbnails, true) },
-    trending: {
-      fetchedAt: ranked && news.rankedAt ? Date.parse(news.rankedAt) : fetchedAt,
-      ranked,
-      stories: headlines(trending, thumbnails, false),
-    },
+    latest: fetchedAt
+      ? { fetchedAt, ranked: false, stories: headlines(latest, thumbnails, true) }
+      : undefined,
+    trending: fetchedAt
+      ? {
+          fetchedAt: ranked && news.rankedAt ? Date.parse(news.rankedAt) : fetchedAt,
+          ranked,
+          stories: headlines(trending, thumbnails, false),
+        }
+      : undefined,
+    events: selectEventsData(calendars, "community", zone),
+    meetings: selectEventsData(calendars, "government", zone),
+    weather: weather ? { fetchedAt: Date.parse(weather.fetchedAt), snapshot: weather } : undefined,
   };
 }

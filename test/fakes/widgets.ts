@@ -12,6 +12,8 @@ export const launcher = {
   faces: new Map<string, string>(),
   handler: undefined as Handler | undefined,
   placed: PLACED,
+  /** Samsung's launcher gives 0.83. */
+  resizeRatio: 1,
   screen: { smallestWidth: 411, isLandscape: false },
 };
 
@@ -24,10 +26,11 @@ export const registerWidgetTaskHandler = (handler: Handler) => (launcher.handler
 
 /** As the patched library has it: only a tablet's home screen turns with the device. */
 export async function getWidgetInfo() {
-  const { screen, placed } = launcher;
+  const { screen, placed, resizeRatio } = launcher;
   const isPortrait = screen.smallestWidth < 600 || !screen.isLandscape;
   const width = isPortrait ? placed.minWidth : placed.maxWidth;
-  return [{ widgetId: 1, width, height: isPortrait ? placed.maxHeight : placed.minHeight }];
+  const height = isPortrait ? placed.maxHeight : placed.minHeight;
+  return [{ widgetId: 1, width, height, resizeRatio }];
 }
 
 export const requestWidgetUpdateById = async (update: {

@@ -22,6 +22,9 @@ import FacePreview from "@/src/widgets/renderers/FacePreview";
 
 const { help, names } = widgetText;
 
+/** With large text both previews outgrow a narrow page, and must still differ in width. */
+const PAGE_SHARES = { small: 2 / 3, medium: 1 };
+
 async function add(kind: WidgetKind): Promise<void> {
   if (!(await homeScreen.add?.(kind).catch(() => false))) showToast(help.cannotAdd);
 }
@@ -31,10 +34,10 @@ const WidgetsScreen = (): ReactElement => {
   const scheme = useColorScheme() === "dark" ? "dark" : "light";
   const fontScale = useFontScale();
   const { now, clock } = useTime();
-  const room = useWindowDimensions().width - 2 * GUTTER;
+  const pageWidth = useWindowDimensions().width - 2 * GUTTER;
   const boxes = Object.values(homeScreen.boxes(fontScale)).map((box) => ({
     ...box,
-    width: Math.min(box.width, room),
+    width: Math.min(box.width, Math.floor(pageWidth * PAGE_SHARES[box.size])),
   }));
   const scene = { ...widgetContextOf(city, clock), now };
   return (
@@ -59,13 +62,17 @@ const WidgetsScreen = (): ReactElement => {
               </View>
               <View style={styles.previews}>
                 {boxes.map((box) => (
-                  <FacePreview
-                    key={box.size}
-                    face={faceOf(kind, cache[kind], { ...scene, box })}
-                    box={box}
-                    scheme={scheme}
-                    folder={homeScreen.folder}
-                  />
+                  <View key={box.size} style={styles.preview}>
+                    <AppText kind="caption" tone="soft">
+                      {help.sizes[box.size]}
+                    </AppText>
+                    <FacePreview
+                      face={faceOf(kind, cache[kind], { ...scene, box })}
+                      box={box}
+                      scheme={scheme}
+                      folder={homeScreen.folder}
+                    />
+                  </View>
                 ))}
               </View>
               {homeScreen.add && (
@@ -80,6 +87,7 @@ const WidgetsScreen = (): ReactElement => {
 
 const styles = StyleSheet.create({
   previews: { flexDirection: "row", flexWrap: "wrap", gap: GAP },
+  preview: { gap: 4 },
 });
 
 export default WidgetsScreen;

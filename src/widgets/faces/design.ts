@@ -18,6 +18,8 @@ export type Room = {
   margin: number;
   width: number;
   height: number;
+  /** The blank that a header leaves under its words. */
+  gapAbove?: number;
   step: number;
   /** No smaller text size is left to try. */
   isLast: boolean;

@@ -2,7 +2,7 @@
 import { joinParts } from "@/src/data/text/text";
 import type { SkyIcon } from "@/src/data/weather/conditions";
 
-import type { Backdrop, FaceTone } from "./colors";
+import type { Backdrop, FaceTone, Gradient } from "./colors";
 
 export type Weight = "light" | "regular" | "semibold" | "bold";
 export type Align = "start" | "center" | "end";
@@ -24,7 +24,10 @@ export type TextNode = {
   cut?: true;
 };
 
-/** A stack fills the width of the column that holds it. In a row, only `grow` takes spare width. */
+/**
+ * A stack fills the width of the column that holds it. `grow` takes the spare width of a row, or the
+ * spare height of a column, where it must hold a spacer.
+ */
 export type StackNode = {
   is: "row" | "column";
   children: FaceNode[];
@@ -35,9 +38,14 @@ export type StackNode = {
   /** With the padding. */
   width?: number;
   height?: number;
+  minHeight?: number;
   padding?: Padding;
   /** A capsule behind the children. It needs a `height`. */
   fill?: FaceTone;
+  /** A translucent gradient behind the children. */
+  shade?: Gradient;
+  /** On a face's root only: a photo that covers the whole widget. */
+  photoBehind?: ImageNode;
   link?: string;
   /** What a screen reader says in place of the children. */
   label?: string;
@@ -51,6 +59,8 @@ export type ImageNode = {
   width: number;
   height: number;
   radius: number;
+  /** From edge to edge of the widget, which on iOS may be wider than its box. */
+  isFullWidth?: true;
 };
 
 /** A capsule. Without a `height` it is as tall as its row. */
@@ -111,20 +121,22 @@ export function heightOf(node: FaceNode): number {
     case "spacer":
       return 0;
     default: {
-      const { children, padding, gap = 0, height = 0 } = node;
+      const { children, padding, gap = 0, height = 0, minHeight = 0 } = node;
       let content = node.is === "row" ? 0 : gap * Math.max(0, children.length - 1);
       for (const child of children) {
         const own = heightOf(child);
         content = node.is === "row" ? Math.max(content, own) : content + own;
       }
-      return Math.max(height, content + (padding ? padding[0] + padding[2] : 0));
+      return Math.max(height, minHeight, content + (padding ? padding[0] + padding[2] : 0));
     }
   }
 }
 
 export function nodesOf(node: FaceNode, found: FaceNode[] = []): FaceNode[] {
   found.push(node);
-  if ("children" in node) for (const child of node.children) nodesOf(child, found);
+  if (!("children" in node)) return found;
+  if (node.photoBehind) found.push(node.photoBehind);
+  for (const child of node.children) nodesOf(child, found);
   return found;
 }
 

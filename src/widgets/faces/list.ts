@@ -3,8 +3,8 @@ import type { FaceTone } from "./colors";
 import type { Layout, Room } from "./design";
 import {
   column,
-  type FaceNode,
   heightOf,
+  type Padding,
   row,
   sentence,
   SPACER,
@@ -16,8 +16,10 @@ import { cutTo, DETAIL, type Font, oneLine, whole, widthOfText, wrapped } from "
 /** The least height of anything that can be tapped. */
 export const TARGET_HEIGHT = 36;
 const SIDE_GAP = 8;
-/** Rows stand at most this much further apart than they must, unless the box would look empty. */
-const EASY_GAP = 10;
+/** With more than this to spare around each row, a list looks loose, and is set larger. */
+const LOOSE_GAP = 10;
+/** The gap between the rows of a list that is too short to fill its box. */
+const WIDEST_GAP = 15;
 /** How much of the bottom margin the last row may take, if that lets it in. */
 const SQUEEZE = 4;
 
@@ -50,7 +52,7 @@ export type Header = {
   action?: (room: Room) => Action;
 };
 
-function headerRow(header: Header, room: Room): StackNode | undefined {
+function headerRow(header: Header, room: Room): { node: StackNode; gapUnder: number } | undefined {
   const { heading, link, caption } = header;
   const action = header.action?.(room);
   const width = room.width - (action ? action.width + SIDE_GAP : 0);
@@ -83,10 +85,11 @@ function headerRow(header: Header, room: Room): StackNode | undefined {
     link,
     label,
   });
-  if (!action) return words;
+  const gapUnder = height - top - Math.round(inner);
+  if (!action) return { node: words, gapUnder };
   const { node, ...target } = action;
   const button = column([node], { ...target, height, padding: [top, 0, 0, 0] });
-  return row([{ ...words, grow: true }, button], { gap: SIDE_GAP });
+  return { node: row([{ ...words, grow: true }, button], { gap: SIDE_GAP }), gapUnder };
 }
 
 /** A header, and a body in the height that is left. */
@@ -94,22 +97,24 @@ export const listLayout =
   (header: Header, body: Layout): Layout =>
   (room) => {
     const top = headerRow(header, room);
-    const height = top ? room.height - heightOf(top) : 0;
-    const content = height > 0 ? body({ ...room, height }) : undefined;
-    return content && column([top, content], { padding: [0, room.margin, 0, room.margin] });
+    if (!top) return undefined;
+    const height = room.height - heightOf(top.node);
+    const content = height > 0 ? body({ ...room, height, gapAbove: top.gapUnder }) : undefined;
+    return content && column([top.node, content], { padding: [0, room.margin, 0, room.margin] });
   };
 
 /** Rounds up, but not for the last digit of a sum of fractions. */
 const wholePoints = (height: number): number => Math.ceil(height - 0.01);
 
-export type Row = { content: FaceNode; link?: string; label: string };
+export type Row = { content: StackNode; link?: string; label: string };
 
 /** Rows with the least height that each needs, and what is then left over: under 0, they overflow. */
-export type MeasuredRows = { rows: Row[]; heights: number[]; spare: number };
+export type MeasuredRows = { rows: Row[]; heights: number[]; spare: number; gapAbove: number };
 
 /** A row's height takes in the gap or the margin under it, so that a thumb can hit all of it. */
 export function measureRows(rows: Row[], room: Room, gap: number): MeasuredRows {
   const bottom = room.margin - 2;
+  const { gapAbove = 0 } = room;
   let spare = room.height;
   const heights = rows.map(({ content, link }, index) => {
     const own = wholePoints(heightOf(content)) + (index === rows.length - 1 ? bottom : gap);
@@ -118,9 +123,9 @@ export function measureRows(rows: Row[], room: Room, gap: number): MeasuredRows 
     return height;
   });
   if (spare >= 0 || spare < -SQUEEZE || heights[rows.length - 1] + spare < TARGET_HEIGHT)
-    return { rows, heights, spare };
+    return { rows, heights, spare, gapAbove };
   heights[rows.length - 1] += spare;
-  return { rows, heights, spare: 0 };
+  return { rows, heights, spare: 0, gapAbove };
 }
 
 export const ifFits = (measured: MeasuredRows | undefined): MeasuredRows | undefined =>
@@ -133,8 +138,14 @@ export function enlargeRows(
   enlarged: (points: number) => MeasuredRows | undefined,
 ): MeasuredRows {
   let best = first;
-  for (let points = 1; points <= most && best.spare > EASY_GAP * (best.rows.length + 1); points++) {
-    best = ifFits(enlarged(points)) ?? best;
+  for (
+    let points = 1;
+    points <= most && best.spare > LOOSE_GAP * (best.rows.length + 1);
+    points++
+  ) {
+    const larger = ifFits(enlarged(points));
+    if (!larger) break;
+    best = larger;
   }
   return best;
 }
@@ -143,31 +154,34 @@ export function enlargeRows(
 export const isSparse = ({ rows, spare }: MeasuredRows, { box, margin }: Room): boolean =>
   spare / (rows.length + 1) + margin > box.height / 4;
 
-/** Rows spread down the room. A list with nothing more to show stays together, at the top. */
-export function spreadRows({ rows, heights, spare }: MeasuredRows, hasMore: boolean): StackNode {
-  const gaps = rows.length - 1;
-  if (gaps === 0 && hasMore) {
+/**
+ * Rows spread down the room, with even gaps. A list with nothing more to show stays together, at the
+ * top. No row has a fixed height: a title often takes a line less than was estimated, which would
+ * leave a hole under that row alone.
+ */
+export function spreadRows(measured: MeasuredRows, hasMore: boolean): StackNode {
+  const { rows, heights, spare, gapAbove } = measured;
+  const last = rows.length - 1;
+  const height = heights.reduce((sum, one) => sum + one, spare);
+  if (last === 0 && hasMore) {
     const [{ content, link, label }] = rows;
-    const height = heights[0] + spare;
     const bottom = Math.min(2 * SQUEEZE, Math.floor(height - heightOf(content)));
     return column([SPACER, content, SPACER], { height, padding: [0, 0, bottom, 0], link, label });
   }
-  // A small face's header is not a target, so it ends close under its words.
-  const top = rows[0].link ? 0 : Math.min(3, spare);
-  const free = Math.max(0, spare - top - 2);
-  const eased = Math.min(EASY_GAP, Math.floor(free / Math.max(1, gaps)));
-  const left = free - eased * gaps;
-  const share = hasMore && left > gaps + 4 ? Math.ceil(left / (gaps + 2)) : 0;
-  const targets = rows.map(({ content, link, label }, index) => {
-    const height = heights[index] + (index < gaps ? eased + share : 0);
+  const under = rows.map(({ content }, index) => heights[index] - wholePoints(heightOf(content)));
+  // The narrowest gaps widen first, the one under the header among them.
+  const shortfall = (gap: number): number =>
+    [gapAbove, ...under.slice(0, last)].reduce((sum, one) => sum + Math.max(0, gap - one), 0);
+  let gap = WIDEST_GAP;
+  while (gap > 0 && shortfall(gap) > spare) gap--;
+  const children = rows.flatMap(({ content, link, label }, index) => {
     // A row that is lower than a target stands in the middle of it.
-    const above = link ? Math.floor((TARGET_HEIGHT - 6 - heightOf(content)) / 2) : 0;
-    return column([content], {
-      height,
-      padding: above > 0 ? [above, 0, 0, 0] : undefined,
-      link,
-      label,
-    });
+    const above = link ? Math.max(0, Math.floor((TARGET_HEIGHT - 6 - heightOf(content)) / 2)) : 0;
+    const below = (index < last ? Math.max(gap, under[index]) : under[index]) - above;
+    const padding: Padding = [above, 0, below, 0];
+    const minHeight = link ? TARGET_HEIGHT : undefined;
+    return [hasMore && SPACER, { ...content, padding, minHeight, link, label }];
   });
-  return column(targets, top + share > 0 ? { padding: [top + share, 0, 0, 0] } : {});
+  const bottomShare = Math.floor((spare - shortfall(gap)) / (rows.length + 1));
+  return column(children, { height, padding: [Math.max(0, gap - gapAbove), 0, bottomShare, 0] });
 }

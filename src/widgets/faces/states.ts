@@ -8,6 +8,7 @@ import { dayAt, startOfDay } from "@/src/data/time/zone";
 import type { Box } from "../boxes";
 import type { WidgetContext } from "../context";
 import type { WidgetKind } from "../kinds";
+import type { FaceTone } from "./colors";
 import type { Design, Layout } from "./design";
 import { type Child, column, type FaceIcon, heightOf, icon, sentence, SPACER } from "./face";
 import { type Heading, headingText } from "./list";
@@ -37,21 +38,21 @@ export const HOME_LINKS: Record<WidgetKind, string> = {
   weather: appLink(paths.weather),
 };
 
-const ICONS: Record<WidgetKind, FaceIcon> = {
-  latest: "news",
-  trending: "trending",
-  events: "events",
-  meetings: "meetings",
-  weather: "partlyCloudy",
+const HEADING_STYLES: Record<WidgetKind, { icon: FaceIcon; tone: FaceTone }> = {
+  latest: { icon: "news", tone: "news" },
+  trending: { icon: "trending", tone: "trending" },
+  events: { icon: "events", tone: "events" },
+  meetings: { icon: "meetings", tone: "meetings" },
+  weather: { icon: "partlyCloudy", tone: "ink" },
 };
 
-/** Latest is headed by whose news it is. */
+/** Latest is headed by whose news it is. A medium Trending keeps the room for its caption. */
 export function headingOf(kind: WidgetKind, { newsroomName, box }: Scene): Heading {
-  if (kind === "latest") return { names: [widgetText.masthead(newsroomName)], tone: "news" };
+  const { tone } = HEADING_STYLES[kind];
+  if (kind === "latest") return { names: [widgetText.masthead(newsroomName)], tone };
   const short = widgetText.shortNames[kind];
-  if (kind === "weather") return { names: [short], tone: "ink" };
   const isLong = box.size === "medium" && kind !== "trending";
-  return { names: isLong ? [widgetText.names[kind], short] : [short], tone: kind };
+  return { names: isLong ? [widgetText.names[kind], short] : [short], tone };
 }
 
 /** "Updated Tue 9:40 AM", or "Updated Jan 6" once a weekday would be unclear. */
@@ -90,7 +91,7 @@ const messageLayout =
         padding: [margin - 1, margin, margin, margin],
         label: sentence([message, note?.[0]]),
       });
-    const picture = icon(ICONS[kind], room.height > 170 ? 40 : 30, heading.tone);
+    const picture = icon(HEADING_STYLES[kind].icon, room.height > 170 ? 40 : 30, heading.tone);
     const fitting = [around([picture, ...words]), around(words)].find(
       (root) => heightOf(root) + 4 <= room.height,
     );

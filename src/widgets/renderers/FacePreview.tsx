@@ -5,7 +5,7 @@ import { StyleSheet, Text, View, type ViewStyle } from "react-native";
 import { HEADLINE_FONT, type Scheme } from "@/constants/theme";
 
 import type { Box } from "../boxes";
-import { type FaceColors, faceColors } from "../faces/colors";
+import { type Color, type FaceColors, faceColors, type Gradient } from "../faces/colors";
 import {
   CARD_RADIUS,
   CSS_WEIGHTS,
@@ -21,21 +21,35 @@ import { iconSvg, svgUri } from "./iconSvg";
 const ACROSS = { start: "flex-start", center: "center", end: "flex-end" } as const;
 const TEXT_ALIGN = { start: "left", center: "center", end: "right" } as const;
 
-type Look = { tones: FaceColors["tones"]; folder: string };
-type PartProps = { node: FaceNode; parent: StackNode; look: Look };
+type Resources = { tones: FaceColors["tones"]; folder: string };
+type PartProps = { node: FaceNode; parent: StackNode; resources: Resources };
 
-function stackStyle({ is, gap, width, height, padding, align = "start" }: StackNode): ViewStyle {
+function stackStyle(node: StackNode): ViewStyle {
+  const { is, gap, width, height, minHeight, padding, align = "start" } = node;
   const [paddingTop, paddingRight, paddingBottom, paddingLeft] = padding ?? [];
   const alignItems = is === "column" && align === "start" ? "stretch" : ACROSS[align];
   const inside = { paddingTop, paddingRight, paddingBottom, paddingLeft };
-  return { flexDirection: is, gap, width, height, alignItems, ...inside };
+  return { flexDirection: is, gap, width, height, minHeight, alignItems, ...inside };
 }
 
-const gradientSvg = ([from, to]: FaceColors["background"]): string =>
-  `<svg xmlns="http://www.w3.org/2000/svg" width="64" height="64" viewBox="0 0 64 64" preserveAspectRatio="none"><linearGradient id="sky" x2="0" y2="1"><stop stop-color="${from}"/><stop offset="1" stop-color="${to}"/></linearGradient><rect width="64" height="64" fill="url(#sky)"/></svg>`;
+/** The phones' SVG decoders need a colour's opacity given apart from it. */
+const gradientStop = (color: Color, offset: number): string =>
+  `<stop offset="${offset}" stop-color="${color.slice(0, 7)}" stop-opacity="${parseInt(color.slice(7) || "FF", 16) / 255}"/>`;
 
-const Part = ({ node, parent, look }: PartProps): ReactElement => {
-  const { tones, folder } = look;
+const gradientSvg = ([from, to]: Gradient): string =>
+  `<svg xmlns="http://www.w3.org/2000/svg" width="64" height="64" viewBox="0 0 64 64" preserveAspectRatio="none"><linearGradient id="sky" x2="0" y2="1">${gradientStop(from, 0)}${gradientStop(to, 1)}</linearGradient><rect width="64" height="64" fill="url(#sky)"/></svg>`;
+
+const GradientFill = ({ colors }: { colors: Gradient }): ReactElement => (
+  <Image
+    source={svgUri(gradientSvg(colors))}
+    accessibilityLabel=""
+    contentFit="fill"
+    style={StyleSheet.absoluteFill}
+  />
+);
+
+const Part = ({ node, parent, resources }: PartProps): ReactElement => {
+  const { tones, folder } = resources;
   switch (node.is) {
     case "spacer":
       return <View style={styles.grow} />;
@@ -86,8 +100,9 @@ const Part = ({ node, parent, look }: PartProps): ReactElement => {
       const fill = node.fill && [styles.capsule, { backgroundColor: tones[node.fill] }];
       return (
         <View testID={node.link} style={[stackStyle(node), node.grow && styles.grow, fill]}>
+          {node.shade && <GradientFill colors={node.shade} />}
           {node.children.map((child, index) => (
-            <Part key={index} node={child} parent={node} look={look} />
+            <Part key={index} node={child} parent={node} resources={resources} />
           ))}
         </View>
       );
@@ -111,17 +126,17 @@ const FacePreview = ({ face, box, scheme, folder }: Props): ReactElement => {
       testID={face.link}
       style={[styles.card, card]}
     >
-      {backdrop !== "card" && (
+      {backdrop !== "card" && <GradientFill colors={background} />}
+      {root.photoBehind && (
         <Image
-          source={svgUri(gradientSvg(background))}
+          source={folder + root.photoBehind.file}
           accessibilityLabel=""
-          contentFit="fill"
           style={StyleSheet.absoluteFill}
         />
       )}
       <View style={[stackStyle(root), styles.grow]}>
         {root.children.map((child, index) => (
-          <Part key={index} node={child} parent={root} look={{ tones, folder }} />
+          <Part key={index} node={child} parent={root} resources={{ tones, folder }} />
         ))}
       </View>
     </View>

@@ -7,20 +7,23 @@ import {
   type FlexWidgetStyle,
   ImageWidget,
   type ImageWidgetSource,
+  OverlapWidget,
   SvgWidget,
   TextWidget,
 } from "react-native-android-widget";
 
 import { HEADLINE_FONT, type Scheme } from "@/constants/theme";
 
-import { type FaceColors, faceColors } from "../faces/colors";
+import { type FaceColors, faceColors, type Gradient } from "../faces/colors";
 import {
   CARD_RADIUS,
+  column,
   CSS_WEIGHTS,
   type Face,
   type FaceNode,
   type ImageNode,
   LINE_HEIGHT,
+  row,
   spokenFace,
   type StackNode,
   type TextNode,
@@ -32,10 +35,14 @@ const FONT_PADDING = { sans: { top: 0.106, bottom: 0.021 }, serif: { top: 0.075,
 const ACROSS = { start: "flex-start", center: "center", end: "flex-end" } as const;
 const TEXT_ALIGN = { start: "left", center: "center", end: "right" } as const;
 
-type Look = { tones: FaceColors["tones"]; folder: string };
+type Resources = { tones: FaceColors["tones"]; folder: string };
 
 const opens = (uri?: string): object =>
   uri ? { clickAction: "OPEN_URI", clickActionData: { uri } } : {};
+
+const downwards = ([from, to]: Gradient): FlexWidgetStyle => ({
+  backgroundGradient: { from, to, orientation: "TOP_BOTTOM" },
+});
 
 function drawImage(
   { file, aspect, width, height, radius }: ImageNode,
@@ -59,7 +66,7 @@ function drawImage(
   );
 }
 
-function drawText(node: TextNode, parent: StackNode, { tones }: Look): ReactElement {
+function drawText(node: TextNode, parent: StackNode, { tones }: Resources): ReactElement {
   const inRow = parent.is === "row";
   const padding = FONT_PADDING[node.serif ? "serif" : "sans"];
   return (
@@ -90,8 +97,8 @@ function stackStyle({ is, gap, align = "start", padding }: StackNode): FlexWidge
   return { flexDirection: is, flexGap: gap, alignItems: ACROSS[align], ...inside };
 }
 
-function draw(node: FaceNode, parent: StackNode, look: Look): ReactElement {
-  const { tones } = look;
+function draw(node: FaceNode, parent: StackNode, resources: Resources): ReactElement {
+  const { tones } = resources;
   switch (node.is) {
     case "spacer":
       return <FlexWidget style={{ flex: 1, width: 0, height: 0 }} />;
@@ -104,26 +111,33 @@ function draw(node: FaceNode, parent: StackNode, look: Look): ReactElement {
       return <FlexWidget style={{ width, height: height ?? "match_parent", ...paint }} />;
     }
     case "image":
-      return drawImage(node, look.folder);
+      return drawImage(node, resources.folder);
     case "icon": {
       const style = { width: node.size, height: node.size };
       return <SvgWidget svg={iconSvg(node.name, tones[node.tone])} style={style} />;
     }
     case "text":
-      return drawText(node, parent, look);
+      return drawText(node, parent, resources);
     default: {
-      const { grow, width, height, fill, link } = node;
+      const { grow, width, height, minHeight, fill, shade, link, label } = node;
+      if (minHeight) {
+        // The library has no least height, so the stack stands beside an empty one of that height.
+        const inner = { ...node, minHeight: undefined, link: undefined, grow: true } as const;
+        const beside = column([], { width: 0, height: minHeight });
+        return draw(row([beside, inner], { link, label }), parent, resources);
+      }
       const fills = parent.is === "row" ? "wrap_content" : "match_parent";
       const style: FlexWidgetStyle = {
         ...stackStyle(node),
         ...(fill && { backgroundColor: tones[fill], borderRadius: (height ?? 0) / 2 }),
-        flex: grow && 1,
-        width: grow ? 0 : (width ?? fills),
+        ...(shade && downwards(shade)),
+        width: width ?? fills,
         height: height ?? "wrap_content",
+        ...(grow && { flex: 1, [parent.is === "row" ? "width" : "height"]: 0 }),
       };
       return (
-        <FlexWidget {...opens(link)} accessibilityLabel={link && node.label} style={style}>
-          {node.children.map((child) => draw(child, node, look))}
+        <FlexWidget {...opens(link)} accessibilityLabel={link && label} style={style}>
+          {node.children.map((child) => draw(child, node, resources))}
         </FlexWidget>
       );
     }
@@ -134,20 +148,27 @@ function draw(node: FaceNode, parent: StackNode, look: Look): ReactElement {
 export function androidLayout(face: Face, folder: string): Record<Scheme, ReactElement> {
   function themed(scheme: Scheme): ReactElement {
     const { background, tones } = faceColors(face.backdrop, scheme);
-    const [from, to] = background;
-    const style: FlexWidgetStyle = {
-      ...stackStyle(face.root),
+    const { root } = face;
+    const card = {
       width: "match_parent",
       height: "match_parent",
-      backgroundGradient: { from, to, orientation: "TOP_BOTTOM" },
       borderRadius: CARD_RADIUS,
-      overflow: "hidden",
-    };
-    // TalkBack hears only the root and the links, so the root says all the rest.
-    return (
-      <FlexWidget {...opens(face.link)} accessibilityLabel={spokenFace(face)} style={style}>
-        {face.root.children.map((child) => draw(child, face.root, { tones, folder }))}
+    } as const;
+    // TalkBack hears only links, so this one says all that is outside the others. It is not the
+    // outermost element, whose label the library would set on two views, to be heard twice.
+    const content = (
+      <FlexWidget
+        {...opens(face.link)}
+        accessibilityLabel={spokenFace(face)}
+        style={{ ...stackStyle(root), ...card }}
+      >
+        {root.children.map((child) => draw(child, root, { tones, folder }))}
       </FlexWidget>
+    );
+    return (
+      <OverlapWidget style={{ ...card, ...downwards(background), overflow: "hidden" }}>
+        {root.photoBehind ? [drawImage(root.photoBehind, folder), content] : content}
+      </OverlapWidget>
     );
   }
   return { light: themed("light"), dark: themed("dark") };

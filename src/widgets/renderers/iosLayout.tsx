@@ -13,6 +13,7 @@ import {
   foregroundStyle,
   frame,
   lineLimit,
+  minimumScaleFactor,
   multilineTextAlignment,
   offset,
   padding,
@@ -24,7 +25,7 @@ import type { WidgetEnvironment } from "expo-widgets";
 import type { ComponentProps, ReactElement } from "react";
 
 import type { FaceTone } from "../faces/colors";
-import type { Align, FaceIcon } from "../faces/face";
+import type { Align, FaceIcon, ImageNode } from "../faces/face";
 import type { IosProps } from "./iosProps";
 import type { PackedEntry, PackedNode, PackedStack } from "./packFaces";
 
@@ -60,6 +61,7 @@ export function iosLayout(props: IosProps, environment: Environment): ReactEleme
       startPoint: { x: line[0], y: line[1] },
       endPoint: { x: line[2], y: line[3] },
     });
+    const downwards = [0.5, 0, 0.5, 1];
     // Tinting whitens every colour, and only the system's own styles stay softer.
     const paint = (tone: FaceTone): Paint => {
       if (!isTinted) return colors.tones[tone];
@@ -128,23 +130,38 @@ export function iosLayout(props: IosProps, environment: Environment): ReactEleme
       return drawSymbol(symbol, size, ink, hidden);
     };
 
+    // No `widgetAccentedRenderingMode`: from iOS 18 it takes the tap away from the link.
+    const drawPhoto = (photo: ImageNode, area: Modifier): ReactElement => {
+      const cover = [resizable(), aspectRatio({ contentMode: "fill" }), area];
+      const modifiers = [
+        ...cover,
+        clipShape("roundedRectangle", photo.radius),
+        accessibilityHidden(),
+      ];
+      return <Image uiImage={props.folder + photo.file} modifiers={modifiers} />;
+    };
+
     const drawStack = (node: PackedStack, fills: boolean, outer: Modifier[]): ReactElement => {
       const { 0: is, 1: nodes, 2: options } = node;
-      const { gap = 0, align = "start", width, height, link, label } = options;
+      const { gap = 0, align = "start", width, height, minHeight, link, label } = options;
       const isRow = is === "row";
       const children = nodes.map((child) => draw(child, isRow ? undefined : align));
       const alignment = isRow ? inRow[align] : inColumn[align];
       const modifiers: Modifier[] = [];
-      // A bar has no height of its own, and would otherwise stretch its row to all that is offered.
-      if (isRow && nodes.some((child) => child[0] === "bar" && !child[1].height)) {
-        modifiers.push(fixedSize({ horizontal: false, vertical: true }));
-      }
       if (options.padding) {
         const { 0: top, 1: trailing, 2: bottom, 3: leading } = options.padding;
         modifiers.push(padding({ top, trailing, bottom, leading }));
       }
       if (width || height) modifiers.push(frame({ width, height, alignment }));
-      if (options.grow || (fills && !width)) modifiers.push(frame({ maxWidth: 10000, alignment }));
+      if (options.grow || (fills && !width)) {
+        modifiers.push(frame({ maxWidth: 10000, minHeight, alignment }));
+      }
+      // A bar has no height of its own, and would stretch its row to all that is offered. A frame
+      // with a `minHeight` would shrink to what is offered, though its content is taller.
+      if (minHeight || nodes.some((child) => child[0] === "bar" && !child[1].height)) {
+        modifiers.push(fixedSize({ horizontal: false, vertical: true }));
+      }
+      if (options.shade) modifiers.push(background(gradient(options.shade, downwards)));
       if (options.fill) modifiers.push(background(paint(options.fill), shapes.capsule()));
       // Without a shape, only the ink of a link could be tapped.
       modifiers.push(...(link ? [contentShape(shapes.rectangle())] : spoken(label)), ...outer);
@@ -177,19 +194,9 @@ export function iosLayout(props: IosProps, environment: Environment): ReactEleme
           return <Capsule modifiers={[foregroundStyle(paint(tone)), frame({ width, height })]} />;
         }
         case "image": {
-          // No `widgetAccentedRenderingMode`: from iOS 18 it takes the tap away from the link.
-          const { file, width, height, radius } = node[1];
-          const cover = [
-            resizable(),
-            aspectRatio({ contentMode: "fill" }),
-            frame({ width, height }),
-          ];
-          const modifiers = [
-            ...cover,
-            clipShape("roundedRectangle", radius),
-            accessibilityHidden(),
-          ];
-          return <Image uiImage={props.folder + file} modifiers={modifiers} />;
+          const { width, height, isFullWidth } = node[1];
+          const edgeToEdge = { minWidth: 0, maxWidth: 10000, minHeight: height, maxHeight: height };
+          return drawPhoto(node[1], frame(isFullWidth ? edgeToEdge : { width, height }));
         }
         case "text":
         case "serif": {
@@ -203,6 +210,8 @@ export function iosLayout(props: IosProps, environment: Environment): ReactEleme
             multilineTextAlignment(across[align ?? "start"]),
             fixedSize({ horizontal: align === undefined, vertical: true }),
           ];
+          // New York's letters could not be measured. If they are wider, a headline shrinks, uncut.
+          if (is === "serif") modifiers.push(minimumScaleFactor(0.9));
           return <Text modifiers={modifiers}>{text}</Text>;
         }
         default:
@@ -210,16 +219,25 @@ export function iosLayout(props: IosProps, environment: Environment): ReactEleme
       }
     };
 
-    const backdrop = gradient(colors.background, [0.5, 0, 0.5, 1]);
+    const backdrop = gradient(colors.background, downwards);
     // iOS 16 has no container background, and white text needs its sky.
     const isPainted = !isTinted && environment.showsContainerBackground !== false;
-    return drawStack(face.root, true, [
-      frame({ minWidth: 0, maxWidth: 10000, minHeight: 0, maxHeight: 10000, alignment: "top" }),
+    const wholeWidget = { minWidth: 0, maxWidth: 10000, minHeight: 0, maxHeight: 10000 };
+    const fromTop = frame({ ...wholeWidget, alignment: "top" });
+    const outermost = [
       ...(isPainted ? [background(backdrop)] : []),
       ...spoken(face.label),
       containerBackground(backdrop, "widget"),
       widgetURL(face.link),
-    ]);
+    ];
+    const { photoBehind } = face.root[2];
+    if (!photoBehind) return drawStack(face.root, true, [fromTop, ...outermost]);
+    return (
+      <ZStack modifiers={outermost}>
+        {drawPhoto(photoBehind, frame(wholeWidget))}
+        {drawStack(face.root, true, [fromTop])}
+      </ZStack>
+    );
   } catch {
     const words = "Open the app to load";
     const fill = frame({ maxWidth: 10000, maxHeight: 10000 });

@@ -2,7 +2,7 @@ import { DAY_MS } from "@/src/data/time/days";
 
 import type { TimelineEntry } from "../timeline";
 
-/** Raise it, here and in the layout, when a face's shape changes: an upgrade can mix the two. */
+/** An upgrade pairs the new layout with old props. If it cannot draw them, raise this in both. */
 const VERSION = 2;
 const FAR_FUTURE_MS = 3650 * DAY_MS;
 

@@ -72,11 +72,12 @@ function pack(node: FaceNode, tones: Set<FaceTone>, hasLabels: boolean): PackedN
     case "spacer":
       return [node.is];
     default: {
-      const { gap, align, grow, width, height, padding, fill, link } = node;
-      if (fill) tones.add(fill);
+      if (node.fill) tones.add(node.fill);
       const label = hasLabels ? node.label : undefined;
       const children = node.children.map((child) => pack(child, tones, hasLabels));
-      return [node.is, children, { gap, align, grow, width, height, padding, fill, link, label }];
+      // JSON leaves out what is undefined.
+      const options = { ...node, is: undefined, children: undefined, label };
+      return [node.is, children, options];
     }
   }
 }

@@ -12,10 +12,11 @@ import {
   renderIos,
 } from "@/scripts/widgets/iosRuntime";
 import { statesOf } from "@/scripts/widgets/states";
+import earlierProps from "@/test/fixtures/iosWidgetProps-1.1.0.json";
 
 import { androidBox, iosBoxes, USUAL_BOXES } from "../boxes";
 import { faceColors } from "../faces/colors";
-import { contentOf, nodesOf } from "../faces/face";
+import { contentOf, nodesOf, type StackNode } from "../faces/face";
 import { timelineOf } from "../timeline";
 import { iosTimeline } from "./iosProps";
 
@@ -54,6 +55,20 @@ function luminance(color: string): number {
 function contrast(one: string, other: string): number {
   const [darker, lighter] = [one, other].map(luminance).sort((a, b) => a - b);
   return (lighter + 0.05) / (darker + 0.05);
+}
+
+/** What a white photo and a black one become under each end of the shade behind the words. */
+function shadedPhotos(root: StackNode): string[] {
+  const stacks = root.children.filter((child) => nodesOf(child).some(({ is }) => is === "text"));
+  const shades = stacks.flatMap((stack) => ("shade" in stack && stack.shade) || "#00000000");
+  return shades.flatMap((shade) => {
+    const [red, green, blue, alpha] = [1, 3, 5, 7].map((at) =>
+      parseInt(shade.slice(at, at + 2), 16),
+    );
+    const over = (photo: number) =>
+      [red, green, blue].map((part) => Math.round(photo + ((part - photo) * alpha) / 255));
+    return [0, 255].map((photo) => `#${Buffer.from(over(photo)).toString("hex")}`);
+  });
 }
 
 describe.each(states)("$kind: $name", (state) => {
@@ -99,8 +114,9 @@ describe.each(states)("$kind: $name", (state) => {
       expect(Math.min(...texts.map(({ size }) => size))).toBeGreaterThanOrEqual(11);
       for (const scheme of ["light", "dark"] as const) {
         const { background, tones } = faceColors(backdrop, scheme);
+        const grounds = root.photoBehind ? shadedPhotos(root) : background;
         const ratios = texts.flatMap(({ tone }) =>
-          (tone === "onPill" ? [tones.pill] : background).map((ground) =>
+          (tone === "onPill" ? [tones.pill] : grounds).map((ground) =>
             contrast(tones[tone], ground),
           ),
         );
@@ -132,9 +148,13 @@ test.each(["latest", "trending"] as const)("tinted, %s has no photo or filled sh
   }
 });
 
-test("TalkBack hears Weather's hours and days, which are not links", () => {
+test("TalkBack hears Weather's hours and days, which are not links, once", () => {
   const tree = androidTree(stateOf("weather", "Fresh").face(androidBox(320, 220, 1)));
-  const label = tree.props.accessibilityLabel.replaceAll("\u00a0", " ");
+  // The library sets the outermost element's label on its container, and again on its click area.
+  expect(tree.props.accessibilityLabel).toBeUndefined();
+  const labels = androidNodes(tree).flatMap(({ props }) => props.accessibilityLabel ?? []);
+  expect(labels).toHaveLength(1);
+  const label = labels[0].replaceAll("\u00a0", " ");
   expect(label).toMatch(/^Weather\. Wed 1 PM, 46 degrees, Partly cloudy, Rain likely from 3 PM/);
   expect(label).toContain(". 3 PM, 44 degrees, Rain, 60% chance. ");
   expect(label).toContain(". Sunset, 4:28 PM. ");
@@ -155,6 +175,36 @@ test("Android scales a photo in its own shape, and then crops it", () => {
   expect(props.imageWidth / props.imageHeight).toBeCloseTo(3 / 2);
   expect(props.imageHeight).toBeGreaterThanOrEqual(props.height);
   expect(props.resizeMode).toBe("cover");
+});
+
+test("on iOS a headline may shrink a tenth rather than be cut, and 11-point text may not", () => {
+  const texts = iosNodes(iosTree(stateOf("latest", "Fresh").face(USUAL_BOXES.small), "small"))
+    .filter(({ type }) => type === "TextView")
+    .map((node) => [
+      modifierOf(node, "font")?.design,
+      modifierOf(node, "minimumScaleFactor")?.factor,
+    ]);
+  expect(texts).toEqual([
+    ["serif", 0.9],
+    ["default", undefined],
+    ["default", undefined],
+  ]);
+});
+
+test("on iOS a row with a least height does not shrink to it", () => {
+  const tree = iosTree(stateOf("latest", "Fresh").face(USUAL_BOXES.medium), "medium");
+  const rows = iosNodes(tree)
+    .map(({ props }) => props.modifiers ?? [])
+    .filter((modifiers) => modifiers.some(({ minHeight }) => minHeight === 36));
+  expect(rows.map((all) => all.slice(1, 3).map(({ $type }) => $type))).toEqual(
+    Array(2).fill(["frame", "fixedSize"]),
+  );
+});
+
+test.each(earlierProps)("iOS draws the $kind faces that 1.1.0 published", (entry) => {
+  for (const size of ["small", "medium"] as const) {
+    expect(iosText(renderIos(entry.props, size))).toEqual(entry[size]);
+  }
 });
 
 test.each([

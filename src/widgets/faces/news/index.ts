@@ -81,26 +81,29 @@ export const latestWidget: Widget<StoriesData> = {
 
 export const trendingWidget: Widget<StoriesData> = {
   expiresAt: ({ fetchedAt }) => fetchedAt + EXPIRES_AFTER_MS,
-  moments: ({ fetchedAt, stories }) => [
+  moments: ({ fetchedAt, stories, ranked }) => [
     fetchedAt + STALE_AFTER_MS,
-    ...stories.map(({ at }) => at + TRENDING_SPAN_MS),
+    ...(ranked ? [] : stories.map(({ at }) => at + TRENDING_SPAN_MS)),
   ],
   design({ stories, ranked, fetchedAt }, scene) {
     const stale = staleNote(fetchedAt, scene);
     const heading = headingOf("trending", scene);
     const label = widgetText.names.trending;
+    const rankOf = (story: Headline): number | undefined => (ranked ? story.rank : undefined);
     const lines = stories
       .filter(({ at }) => ranked || at + TRENDING_SPAN_MS > scene.now)
-      .map((story, index): StoryLine => ({
-        story,
-        mark: ranked ? index + 1 : "dot",
-        link: linkTo(story),
-        label: sentence([ranked && newsText.rank(index + 1), story.title]),
-      }));
+      .map((story): StoryLine => {
+        const rank = rankOf(story);
+        const spoken = sentence([!!rank && newsText.rank(rank), story.title]);
+        return { story, marker: rank ?? "dot", link: linkTo(story), label: spoken };
+      });
     if (lines.length === 0) return messageDesign("trending", widgetText.noStories, scene, stale);
     if (scene.box.size === "small") {
       const [{ story, link }] = lines;
-      const detail = ranked ? [widgetText.firstThisWeek, newsText.rank(1)] : [newsText.recent];
+      const rank = rankOf(story);
+      const detail = rank
+        ? [widgetText.rankThisWeek(rank), newsText.rank(rank)]
+        : [ranked ? newsText.mostRead : newsText.recent];
       const spoken = sentence([detail[0], story.title, stale?.[0]]);
       const layout = storyCardLayout({ story, heading, detail, stale, label: spoken });
       return { link, label, layout };

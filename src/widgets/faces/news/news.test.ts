@@ -1,15 +1,15 @@
+import { FEATURES } from "@/sample/features";
 import { EXAMPLE_CONTEXT, EXAMPLE_NOW, exampleData } from "@/scripts/widgets/example";
-import { DAY_MS, toIso } from "@/src/data/time/days";
-import { story } from "@/test/fakes/records";
+import { DAY_MS } from "@/src/data/time/days";
 
 import { faceOf } from "..";
-import { androidBox, type Box, iosBoxes, USUAL_BOXES } from "../../boxes";
-import { selectWidgetData, thumbnailKey, thumbnailsNeeded } from "../../select";
+import { androidBox, type Box, iosBoxes, USUAL_BOXES, usualAndroidBoxes } from "../../boxes";
 import { contentOf, heightOf, nodesOf } from "../face";
 
 const { small, medium } = USUAL_BOXES;
 const LONG =
   "School Committee weighs later start times for both high schools after a year of debate";
+const SHORT = Array<string>(7).fill("Otters are back in Heron Pond after 40 years");
 const ENDLESS = `${LONG}, and ${LONG}, and ${LONG}, and ${LONG}`;
 
 function shown(kind: "latest" | "trending", box: Box, titles: string[] = [], age = 0) {
@@ -20,6 +20,7 @@ function shown(kind: "latest" | "trending", box: Box, titles: string[] = [], age
   const nodes = nodesOf(face.root);
   return {
     nodes,
+    isPhotoBehind: !!face.root.photoBehind,
     links: contentOf(face).links,
     text: contentOf(face).text.map((text) => text.replaceAll("\u00a0", " ")),
     photos: nodes.flatMap((node) => (node.is === "image" ? node.file : [])),
@@ -37,25 +38,59 @@ test("small Latest is the newest headline under its photo, with whose news it is
   });
 });
 
-test("a long headline takes the photo's room, then the time's, then the name's, and only then is cut", () => {
-  expect(shown("latest", small, [LONG])).toMatchObject({
-    text: ["SAMPLE COURIER", LONG, "9:40 AM"],
-    photos: [],
-  });
+test("a long headline goes over its photo, then loses its time, then the name, and only then is cut", () => {
+  expect(shown("latest", small, [LONG]).text).toEqual([LONG, "Sample Courier", "9:40 AM"]);
+  expect(shown("trending", small, [LONG]).text).toEqual([LONG, "Trending", "· No. 1"]);
   const words = ENDLESS.split(" ");
-  const stages = words.map((_, index) => {
-    const { text, photos, headlines } = shown("latest", small, [
-      words.slice(0, index + 1).join(" "),
-    ]);
-    return `${photos.length} photo, ${text.length} texts${headlines[0].cut ? ", cut" : ""}`;
-  });
-  expect([...new Set(stages)]).toEqual([
-    "1 photo, 3 texts",
-    "0 photo, 3 texts",
-    "0 photo, 2 texts",
-    "0 photo, 1 texts",
-    "0 photo, 1 texts, cut",
+  const stagesIn = (box: Box) => {
+    const stages = words.map((_, index) => {
+      const title = words.slice(0, index + 1).join(" ");
+      const { text, photos, isPhotoBehind, headlines } = shown("latest", box, [title]);
+      const photo = isPhotoBehind ? "behind" : photos.length > 0 ? "above" : "none";
+      return `${photo}, ${text.length} texts${headlines[0].cut ? ", cut" : ""}`;
+    });
+    return [...new Set(stages)];
+  };
+  // Beside the name, the time takes no line of its own.
+  expect(stagesIn(small)).toEqual([
+    "above, 3 texts",
+    "behind, 3 texts",
+    "behind, 1 texts",
+    "behind, 1 texts, cut",
   ]);
+  expect(stagesIn({ ...small, isTinted: true })).toEqual([
+    "none, 3 texts",
+    "none, 2 texts",
+    "none, 1 texts",
+    "none, 1 texts, cut",
+  ]);
+});
+
+test.each([
+  ["the usual iPhone", USUAL_BOXES],
+  ["the smallest iPhone", iosBoxes(0, 0, 1)],
+  ["Android", usualAndroidBoxes()],
+  ["Android with large text", usualAndroidBoxes(1.3)],
+])("on %s, the sample city's headlines are whole, with the first one's photo", (_, boxes) => {
+  const titles = FEATURES.map(({ title }) => title);
+  for (const [kind, photo] of [
+    ["latest", /^0-/],
+    ["trending", /^3-/],
+  ] as const) {
+    for (const box of Object.values(boxes)) {
+      titles.forEach((_, index) => {
+        const { photos, headlines } = shown(kind, box, titles.slice(index, index + 7));
+        expect(photos[0]).toMatch(photo);
+        expect(headlines.filter(({ cut }) => cut)).toEqual([]);
+      });
+    }
+  }
+});
+
+test("the largest text gives up some size before a medium face loses its photo or cuts a headline", () => {
+  const { headlines, photos } = shown("latest", iosBoxes(390, 844, 2).medium, [LONG]);
+  expect([headlines[0].cut, photos]).toEqual([undefined, ["0-wide.jpg"]]);
+  expect(headlines[0].size).toBeGreaterThanOrEqual(18);
 });
 
 test.each([1.35, 2])("at %f× text the small headline is whole, and larger", (scale) => {
@@ -94,7 +129,7 @@ test("without a ranking Trending has no numerals, and its stories leave after se
 });
 
 test("medium Latest has Listen and stories with thumbnails, each a target a thumb can hit", () => {
-  const { text, photos, links, nodes } = shown("latest", medium);
+  const { text, photos, links, nodes } = shown("latest", medium, SHORT);
   expect(text.slice(0, 2)).toEqual(["SAMPLE COURIER", "Listen"]);
   expect(photos).toEqual(["0-square.jpg", "1-square.jpg"]);
   expect(links.slice(1).map((link) => link.slice(12))).toEqual([
@@ -105,7 +140,7 @@ test("medium Latest has Listen and stories with thumbnails, each a target a thum
   ]);
   const targets = nodes.filter((node) => "link" in node && node.link);
   expect(Math.min(...targets.map(heightOf))).toBeGreaterThanOrEqual(36);
-  expect(shown("latest", androidBox(320, 220, 1)).photos).toHaveLength(3);
+  expect(shown("latest", androidBox(320, 220, 1), SHORT).photos).toHaveLength(3);
 });
 
 test("a medium face gives up a row rather than cut a headline", () => {
@@ -116,44 +151,24 @@ test("a medium face gives up a row rather than cut a headline", () => {
   }
 });
 
-test("Trending ranks its headlines, with the first one's photo while they all stay whole", () => {
-  const { text, photos, nodes } = shown("trending", medium);
+test("Trending ranks its headlines, and gives up a row before the first one's photo", () => {
+  const { text, photos, nodes } = shown("trending", medium, SHORT);
   expect(text.filter((one) => one.length === 1)).toEqual(["1", "2", "3"]);
   expect(photos).toEqual(["3-wide.jpg"]);
   const targets = nodes.filter((node) => "link" in node && node.link);
   expect(Math.min(...targets.map(heightOf))).toBeGreaterThanOrEqual(36);
   const longer = shown("trending", medium, Array(3).fill(LONG.slice(0, 70)));
-  expect([longer.headlines.length, longer.photos]).toEqual([3, []]);
-  expect(shown("trending", androidBox(320, 220, 1)).headlines).toHaveLength(4);
+  expect([longer.headlines.length, longer.photos]).toEqual([2, ["3-wide.jpg"]]);
+  expect(shown("trending", androidBox(320, 220, 1), SHORT).headlines).toHaveLength(4);
 });
 
-describe("from the saved stories", () => {
-  const pictured = (place: number, changes = {}) =>
-    story(place, {
-      imageUrl: `large-${place}`,
-      thumbnailUrl: `small-${place}`,
-      trendingRank: 4 - place,
-      ...changes,
-    });
-  const stories = [
-    pictured(1, { sponsored: true, trendingRank: 1 }),
-    pictured(2, { trendingRank: 3 }),
-    pictured(3, { trendingRank: 2, thumbnailUrl: undefined }),
-  ];
-  const news = { stories, checkedAt: toIso(EXAMPLE_NOW) };
-
-  test("a sponsored story is left off", () => {
-    const data = selectWidgetData({ news, calendars: [], weather: null }, "UTC", new Map());
-    expect(data.latest?.stories.map(({ id }) => id)).toEqual(["2", "3"]);
-    expect(data.trending?.stories.map(({ id }) => id)).toEqual(["3", "2"]);
-  });
-
-  test("each photo comes from the smallest picture that covers it", () => {
-    expect(thumbnailsNeeded(news).map(thumbnailKey)).toEqual([
-      "wide large-2",
-      "wide large-3",
-      "square small-2",
-      "square large-3",
-    ]);
-  });
+test("a ranking that was stored without its ranks claims no number", () => {
+  const { stories, ...rest } = exampleData().trending;
+  const current = { ...rest, stories: stories.map((story) => ({ ...story, rank: undefined })) };
+  for (const box of [small, medium]) {
+    const scene = { ...EXAMPLE_CONTEXT, now: EXAMPLE_NOW, box };
+    const { text } = contentOf(faceOf("trending", { current, since: EXAMPLE_NOW }, scene));
+    expect(text).toEqual(expect.arrayContaining([stories[0].title, "Most read this week"]));
+    expect(text.filter((one) => /^(No\. )?\d/.test(one))).toEqual([]);
+  }
 });

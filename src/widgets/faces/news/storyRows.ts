@@ -1,16 +1,8 @@
-// The medium faces of Latest and Trending. Each drops photos, then details, then a row, and cuts
-// a headline only when it is alone and still too long.
+// The medium faces of Latest and Trending. Each keeps its first story's photo. It drops the other
+// photos, then the times, then a row, and cuts a headline only when it is alone and still too long.
 import type { Headline } from "../../data";
 import type { Layout, Room } from "../design";
-import {
-  column,
-  type FaceNode,
-  type ImageNode,
-  LINE_HEIGHT,
-  row,
-  type StackNode,
-  textHeight,
-} from "../face";
+import { column, type ImageNode, LINE_HEIGHT, row, type StackNode, textHeight } from "../face";
 import {
   enlargeRows,
   ifFits,
@@ -25,48 +17,51 @@ import { photoOf } from "./photos";
 
 const SIZE = 14;
 const SMALLEST = 13;
-const PHOTO_GAP = 12;
-const THUMBNAIL_SIDE = 48;
+const PHOTO_GAP = 10;
+const THUMBNAIL_SIDE = 46;
 const LARGEST_THUMBNAIL_SIDE = 56;
 const TALLEST_SIDE_PHOTO = 135;
-/** Headlines with nothing between them need more air, to be told apart. */
-const GAPS = { usual: 5, bare: 8 };
+/** Width and height of a wide photo that stands in its story's row. */
+const ROW_PHOTOS: Record<"large" | "small", [number, number]> = {
+  large: [90, 60],
+  small: [44, 44],
+};
+/** Headlines with neither a time nor a numeral to part them need the most air. */
+const GAPS = { numbered: 4, timed: 5, bare: 8 };
 
 export type StoryLine = {
   story: Headline;
   link: string;
   label: string;
   detail?: string[];
-  /** Trending marks each row: with its rank, or with a dot where there is no ranking. */
-  mark?: number | "dot";
+  /** At the left of a Trending row: its rank, or a dot where there is no ranking. */
+  marker?: number | "dot";
 };
 
-function markOf(mark: number | "dot", size: number, room: Room): StackNode {
-  const line = size + room.step;
-  if (mark === "dot") {
-    const top = Math.round(textHeight(line) / 2) - 2;
+function markerOf(marker: number | "dot", size: number, room: Room): StackNode {
+  const headlineSize = size + room.step;
+  if (marker === "dot") {
+    const top = Math.round(textHeight(headlineSize) / 2) - 2;
     const dot = { is: "bar", width: 5, height: 5, tone: "trending" } as const;
     return column([dot], { width: 12, padding: [top, 0, 0, 0] });
   }
-  const font = { ...headlineFont(line + 5), weight: "bold", tone: "trending" } as const;
-  return column([figure(`${mark}`, font)], { width: Math.ceil(font.size * 0.6) + 8 });
+  const font = { ...headlineFont(headlineSize + 5), weight: "bold", tone: "trending" } as const;
+  const digits = `${marker}`;
+  return column([figure(digits, font)], { width: Math.ceil(font.size * 0.6 * digits.length) + 8 });
 }
 
-type Dress = { size: number; photo?: ImageNode; hasDetail?: boolean; mostLines?: number };
+type RowOptions = { size: number; photo?: ImageNode; hasDetail?: boolean; mostLines?: number };
 
-function storyRow(line: StoryLine, room: Room, dress: Dress): Row {
-  const { size, photo, hasDetail, mostLines = Infinity } = dress;
-  const mark = line.mark ? markOf(line.mark, size, room) : undefined;
-  const width = room.width - (mark?.width ?? 0) - (photo ? photo.width + PHOTO_GAP : 0);
+function storyRow(line: StoryLine, room: Room, options: RowOptions): Row {
+  const { size, photo, hasDetail, mostLines = Infinity } = options;
+  const marker = line.marker ? markerOf(line.marker, size, room) : undefined;
+  const width = room.width - (marker?.width ?? 0) - (photo ? photo.width + PHOTO_GAP : 0);
   const title = cutTo(wrapped(line.story.title, headlineFont(size), room, width), mostLines);
   const detail = hasDetail && line.detail && whole(line.detail, DETAIL, room, width);
-  const words = column([title, detail], { grow: true });
-  const marked = mark ? row([mark, words], photo && { grow: true }) : words;
-  const content: FaceNode = photo
-    ? row([marked, photo], { gap: PHOTO_GAP, align: "center" })
-    : mark
-      ? marked
-      : column([title, detail]);
+  let content = column([title, detail]);
+  if (marker) content = row([marker, { ...content, grow: true }]);
+  if (photo)
+    content = row([{ ...content, grow: true }, photo], { gap: PHOTO_GAP, align: "center" });
   return { content, link: line.link, label: line.label };
 }
 
@@ -80,7 +75,14 @@ function bestSize(count: number, atSize: (size: number) => MeasuredRows): Measur
   return enlargeRows(rows, count === 1 ? 12 : 4, (points) => atSize(SIZE + points));
 }
 
-function cutHeadline(line: StoryLine, room: Room): StackNode | undefined {
+/** One headline that barely fits. Large text gives up half its gain, then the photo, then it is cut. */
+function loneHeadline(line: StoryLine, room: Room): StackNode | undefined {
+  for (const photo of [photoOf(line.story, "wide", room, ROW_PHOTOS.small), undefined]) {
+    for (let size = SMALLEST; size >= SMALLEST - room.step / 2; size--) {
+      const rows = ifFits(measureRows([storyRow(line, room, { size, photo })], room, 0));
+      if (rows) return spreadRows(rows, true);
+    }
+  }
   const height = room.height - room.margin;
   const mostLines = Math.floor(height / ((SMALLEST + room.step) * LINE_HEIGHT));
   if (mostLines < 3 && !room.isLast) return undefined;
@@ -109,12 +111,12 @@ function latestRows(shown: StoryLine[], room: Room, size: number, parts: Parts):
     });
   });
   const isBare = parts.details.slice(0, -1).includes(false);
-  return measureRows(rows, room, isBare ? GAPS.bare : GAPS.usual);
+  return measureRows(rows, room, isBare ? GAPS.bare : GAPS.timed);
 }
 
-/** All that fits around these whole headlines: times first and then photos, each from the top. */
+/** All that fits around these whole headlines and the first photo: times, then photos, from the top. */
 function partsThatFit(shown: StoryLine[], room: Room): Parts | undefined {
-  const parts = { details: shown.map(() => false), photos: shown.map(() => false) };
+  const parts = { details: shown.map(() => false), photos: shown.map((_, index) => index === 0) };
   const fits = (): boolean => latestRows(shown, room, SMALLEST, parts).spare >= 0;
   if (!fits()) return undefined;
   for (const part of [parts.details, parts.photos]) {
@@ -133,7 +135,7 @@ export const latestBody =
   (lines: StoryLine[]): Layout =>
   (room) => {
     const usualHeight = textHeight(SMALLEST + room.step, 2) + textHeight(DETAIL.size + room.step);
-    const usual = Math.max(1, Math.floor((room.height - 3) / (usualHeight + GAPS.usual)));
+    const usual = Math.max(1, Math.floor((room.height - 3) / (usualHeight + GAPS.timed)));
     for (let count = Math.min(mostRows(lines, room), usual + 1); count > 0; count--) {
       const shown = lines.slice(0, count);
       const all = { details: shown.map(() => true), photos: shown.map(() => true) };
@@ -144,7 +146,7 @@ export const latestBody =
       const rows = bestSize(count, (size) => latestRows(shown, room, size, parts));
       if (rows) return spreadRows(rows, count < lines.length);
     }
-    return cutHeadline(lines[0], room);
+    return loneHeadline(lines[0], room);
   };
 
 const trendingRows = (shown: StoryLine[], room: Room, lead?: ImageNode): MeasuredRows | undefined =>
@@ -152,7 +154,7 @@ const trendingRows = (shown: StoryLine[], room: Room, lead?: ImageNode): Measure
     const rows = shown.map((line, index) =>
       storyRow(line, room, { size, photo: index === 0 ? lead : undefined }),
     );
-    return measureRows(rows, room, GAPS.usual);
+    return measureRows(rows, room, GAPS.numbered);
   });
 
 function photoBesideRows(shown: StoryLine[], room: Room, hasMore: boolean): StackNode | undefined {
@@ -170,33 +172,24 @@ function photoBesideRows(shown: StoryLine[], room: Room, hasMore: boolean): Stac
   return undefined;
 }
 
+/** With no photo to show, these are the plain rows. */
 function photoInFirstRow(shown: StoryLine[], room: Room, hasMore: boolean): StackNode | undefined {
-  for (const width of [90, 66]) {
-    const photo = photoOf(shown[0].story, "wide", room, [width, (width * 2) / 3]);
-    const rows = photo && trendingRows(shown, room, photo);
+  for (const size of [ROW_PHOTOS.large, ROW_PHOTOS.small]) {
+    const rows = trendingRows(shown, room, photoOf(shown[0].story, "wide", room, size));
     if (rows) return spreadRows(rows, hasMore);
   }
   return undefined;
 }
 
-const trendingWithPhoto: typeof photoBesideRows = (shown, room, hasMore) =>
-  photoBesideRows(shown, room, hasMore) ?? photoInFirstRow(shown, room, hasMore);
-
-/** Marked headlines, and the first one's photo. */
+/** Numbered headlines, and the first one's photo. */
 export const trendingBody =
   (lines: StoryLine[]): Layout =>
   (room) => {
-    const most = mostRows(lines, room);
-    for (let count = most; count > 0; count--) {
+    for (let count = mostRows(lines, room); count > 0; count--) {
       const shown = lines.slice(0, count);
       const hasMore = count < lines.length;
-      const pictured = trendingWithPhoto(shown, room, hasMore);
-      if (pictured) return pictured;
-      const rows = trendingRows(shown, room);
-      if (!rows) continue;
-      // Past the first three, a further headline is not worth the photo.
-      const fewer = count > 3 && trendingWithPhoto(shown.slice(0, -1), room, true);
-      return fewer || spreadRows(rows, hasMore);
+      const body = photoBesideRows(shown, room, hasMore) ?? photoInFirstRow(shown, room, hasMore);
+      if (body) return body;
     }
-    return cutHeadline(lines[0], room);
+    return loneHeadline(lines[0], room);
   };
