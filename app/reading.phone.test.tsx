@@ -1,25 +1,27 @@
 import { launch, settle, startAppFreshEachTest, webView } from "@/test/fakes/app";
-import { finished, saveStories } from "@/test/fakes/phone";
+import { finished, saveStories, stalledFetch } from "@/test/fakes/phone";
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Image } from "expo-image";
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, Linking, Share } from "react-native";
 
 import { palettes } from "@/constants/theme";
 import { sampleFetch } from "@/sample/server";
+import { searchStories, searchTextOf } from "@/src/data/search/storySearch";
 import { toIso } from "@/src/data/time/days";
 import { clearAllData } from "@/src/services/app/clearAllData";
 import { articleRepository, city, database, refresher } from "@/src/services/app/environment";
 import { markStory } from "@/src/services/news/storyMarks";
 import { openURL } from "@/src/services/platform/openUrl";
-import { bodySlot } from "@/src/storage/news";
+import { bodySlot, newsSlot } from "@/src/storage/news";
 import { storyMarksSlot } from "@/src/storage/storyMarks";
 import { NOW, story } from "@/test/fakes/records";
 
 jest.mock("@/src/services/platform/openUrl", () => ({ openURL: jest.fn(async () => true) }));
 
 const OFFLINE = "Offline – showing saved stories";
+const HIDDEN = { includeHiddenElements: true };
 const arrivedAt = toIso(NOW);
 
 async function press(control): Promise<void> {
@@ -37,6 +39,11 @@ async function reportNews(change): Promise<void> {
 async function finishNewsRefresh(): Promise<void> {
   await reportNews({ running: false, failure: undefined });
   act(() => refresher.lastRefreshed.set(refresher.status.get()[0].source));
+  await settle();
+}
+
+async function search(query): Promise<void> {
+  fireEvent.changeText(screen.getByPlaceholderText("Search stories"), query);
   await settle();
 }
 
@@ -68,6 +75,16 @@ describe("cards", () => {
     expect(screen.getByText("Story 3")).toHaveStyle({ color: palettes.light.soft });
     expect(screen.getByText("Story 4")).toHaveStyle({ color: palettes.light.ink });
     expect(screen.getByText("The Test Courier (fictional)")).toBeTruthy();
+  });
+
+  test("name their section, under two lines of the excerpt", async () => {
+    const changes = { arrivedAt, section: "City Hall", excerpt: "A long excerpt" };
+    await saveStories([story(1), story(2, changes)]);
+    await launch("news");
+    expect(nameOf(2)).toBe("Story 2. New. City Hall. Today 9:58 AM");
+    expect(screen.getByText("A long excerpt", HIDDEN).props.numberOfLines).toBe(2);
+    await press(screen.getByText("City Hall"));
+    expect(webView().page).toContain('<p class="byline">City Hall · January');
   });
 
   test("an opened story is softer and no longer New, until all data is cleared", async () => {
@@ -170,26 +187,53 @@ describe("Search", () => {
     const searchArchive = jest.spyOn(articleRepository, "searchArchive");
     await saveStories([story(1)]);
     await launch("search");
-    fireEvent.changeText(screen.getByPlaceholderText("Search stories"), "story");
-    await settle();
+    await search("story");
     expect(screen.getByText("Only saved stories were searched")).toBeTruthy();
     expect(screen.getByText("Story 1")).toBeTruthy();
 
-    searchArchive.mockResolvedValueOnce({
-      stories: [story(1, { title: "Story 1, as a cache had it" }), story(900)],
-      more: true,
-    });
+    const older = { story: story(900), text: searchTextOf(story(900), null) };
+    searchArchive.mockResolvedValueOnce({ hits: searchStories([older], "story"), more: true });
     await finishNewsRefresh();
     expect(screen.getAllByText(/^Story/).map(({ props }) => props.children)).toEqual([
       "Story 1",
       "Story 900",
     ]);
+    expect(screen.getByText("2 stories")).toBeTruthy();
     expect(screen.getByText(/^The newsroom has more matches/)).toBeTruthy();
 
-    searchArchive.mockResolvedValueOnce({ stories: [], more: false });
+    searchArchive.mockResolvedValueOnce({ hits: [], more: false });
     await finishNewsRefresh();
     expect(screen.queryByText("Story 900")).toBeNull();
     expect(screen.getByText("1 story")).toBeTruthy();
+  });
+
+  test("headline matches come first under a count, and the rest show the match in bold", async () => {
+    await saveStories([story(1), story(2, { title: "Endings", excerpt: "In short" })]);
+    await launch("search");
+    await search("endings");
+    expect(screen.getByText("2 stories")).toBeTruthy();
+    const hints = screen.getAllByTestId("story-card").map(({ props }) => props.accessibilityHint);
+    expect(hints).toEqual(["In short", "Opening of 1. Ending of 1."]);
+    expect(screen.getByText("Ending", HIDDEN)).toHaveStyle({ fontWeight: "700" });
+    expect(screen.getByText("of 1.", HIDDEN)).not.toHaveStyle({ fontWeight: "700" });
+  });
+
+  test("a word that is only in the newsroom's markup gets one message", async () => {
+    jest.spyOn(articleRepository, "searchArchive").mockResolvedValueOnce({ hits: [], more: true });
+    await launch("search");
+    await search("paragraph");
+    expect(screen.getByText("No articles match")).toBeTruthy();
+    expect(screen.queryByText(/more matches|stories/)).toBeNull();
+  });
+
+  test("an older hit opens at once while the link hangs", async () => {
+    await launch("search");
+    globalThis.fetch = sampleFetch(() => NOW);
+    await search("greenway");
+    await settle();
+    globalThis.fetch = stalledFetch;
+    await press(screen.getAllByTestId("story-card")[0]);
+    expect(webView().page).toContain("This story is fictional");
   });
 
   test("the newsroom is asked once typing pauses, and never for one character", async () => {
@@ -213,10 +257,9 @@ describe("Search", () => {
     jest.spyOn(articleRepository, "searchArchive").mockReturnValueOnce(pending);
     await saveStories([story(1)]);
     await launch("search");
-    fireEvent.changeText(screen.getByPlaceholderText("Search stories"), "zzqx");
-    await settle();
+    await search("zzqx");
     expect(screen.queryByText("No articles match")).toBeNull();
-    reply({ stories: [], more: false });
+    reply({ hits: [], more: false });
     await settle();
     expect(screen.getByText("No articles match")).toBeTruthy();
   });
@@ -234,12 +277,62 @@ describe("the reader", () => {
     await settle();
   }
 
-  test("comes back when the system ends its process", async () => {
+  async function save(stories, html): Promise<void> {
+    await act(async () => {
+      if (html) await database.open().write(bodySlot(city, "1"), { html, prose: "", aside: "" });
+      await database.open().write(newsSlot(city), { stories });
+    });
+    await settle();
+  }
+
+  test("comes back at the same place when the system ends its process", async () => {
     await read("<p>The text</p>");
-    for (let round = 0; round < 2; round++) {
+    for (const offset of [0, 900]) {
+      act(() => webView().scrollTo(offset));
       act(() => webView().endProcess());
-      expect(webView().page).toContain("The text");
+      expect(webView()).toMatchObject({ offset, page: expect.stringContaining("The text") });
     }
+  });
+
+  test("a correction shows at the same place, is shared, and outlasts the story's trimming", async () => {
+    const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
+    await read("<p>The text</p>");
+    act(() => webView().scrollTo(1234));
+    await save([story(1, { title: "Put right", revision: "2" })], "<p>The correction</p>");
+    const corrected = { offset: 1234, page: expect.stringContaining("The correction") };
+    expect(webView()).toMatchObject(corrected);
+    await press(screen.getByLabelText("Share"));
+    expect(share.mock.calls[0][0].message).toContain("Put right");
+
+    const article = jest.spyOn(articleRepository, "article");
+    await save([story(2)]);
+    await finishNewsRefresh();
+    expect(webView()).toMatchObject(corrected);
+    expect(article).not.toHaveBeenCalled();
+  });
+
+  test("a link to another story starts at its top", async () => {
+    await read("<p>The text</p>");
+    act(() => webView().scrollTo(1234));
+    const [, openUrl] = jest.mocked(Linking.addEventListener).mock.calls.at(-1);
+    act(() => openUrl({ url: "localnews://story/2" }));
+    await settle();
+    expect(webView()).toMatchObject({ offset: 0, page: expect.stringContaining("Story 2") });
+  });
+
+  test("a story opened by its post id is marked under the id that it is saved by", async () => {
+    await saveStories([story(1, { id: "from-a-feed", postId: "4" })]);
+    await launch("story/4");
+    expect(await database.open().read(storyMarksSlot(city))).toMatchObject({
+      opened: ["from-a-feed"],
+    });
+  });
+
+  test("a feed's story opens when the refresh brings it", async () => {
+    await launch("story/from-a-feed");
+    await act(() => saveStories([story(1, { id: "from-a-feed" })]));
+    await settle();
+    expect(webView().page).toContain("Opening of from-a-feed");
   });
 
   test("a footnote stays, other sites open outside, and other schemes do nothing", async () => {

@@ -1,6 +1,9 @@
 import { expect } from "@playwright/test";
 
 import { postsAt } from "../sample/posts";
+import { pageOpenedAt, readerPage } from "../src/data/news/readerPage";
+import city from "../test/city";
+import { story } from "../test/fakes/records";
 import { button, firstLoad, test } from "./app";
 import { editNewsroom, reconnect, withContent } from "./newsroom";
 
@@ -97,7 +100,8 @@ test("a hit that is corrected or withdrawn after the search opens as it now is",
   await page.goto("/search");
   await page.getByRole("textbox").fill(post.title);
   const hit = card(page, post.title).last();
-  await expect(page.getByText(/^\d+ stor(y|ies)$/)).toBeVisible();
+  await expect(page.getByText("Searching the newsroom…")).toBeHidden();
+  await expect(hit).toBeVisible();
 
   newsroom.edits.set(post.id, withContent("<p>The corrected text.</p>"));
   await hit.click();
@@ -106,6 +110,59 @@ test("a hit that is corrected or withdrawn after the search opens as it now is",
   newsroom.hidden.add(post.id);
   await hit.click();
   await expect(page.getByText("This story is unavailable")).toBeVisible();
+});
+
+test("the reader keeps its place through dark mode and a correction", async ({ page }) => {
+  const newsroom = await editNewsroom(page);
+  const [post] = POSTS;
+  const paragraphs = Array.from({ length: 40 }, (_, place) => `<p>Part ${place} of the story.</p>`);
+  newsroom.edits.set(post.id, withContent(paragraphs.join("")));
+  await firstLoad(page);
+  await card(page, post.title).click();
+  await expect(reader(page).locator("img")).toHaveJSProperty("complete", true);
+  const middle = reader(page).getByText("Part 20 of");
+  await middle.scrollIntoViewIfNeeded();
+  const before = await middle.boundingBox();
+
+  await page.emulateMedia({ colorScheme: "dark" });
+  await expect(middle).toHaveCSS("color", "rgb(242, 243, 245)");
+  expect(await middle.boundingBox()).toEqual(before);
+
+  const corrected = withContent(paragraphs.join("").replace("20 of the", "20 of the corrected"));
+  newsroom.edits.set(post.id, (row) => ({
+    ...corrected(row),
+    modified_gmt: "2099-01-01T00:00:00",
+  }));
+  await reconnect(page);
+  await expect(middle).toContainText("corrected");
+  expect(await middle.boundingBox()).toEqual(before);
+});
+
+test.describe("a phone's page, with scripts off", () => {
+  test.use({ javaScriptEnabled: false });
+  const pageOf = (html) =>
+    readerPage(
+      { story: story(1, { summaryOnly: true }), body: { html, prose: "", aside: "" } },
+      "",
+      city.newsroom,
+      { fontScale: 1 },
+    );
+
+  test("opens at the place that it is given", async ({ page }) => {
+    const { html, fragment } = pageOpenedAt(pageOf("<p>Text</p>".repeat(99)), 1234);
+    await page.route("**/page", (route) => route.fulfill({ contentType: "text/html", body: html }));
+    await page.goto(`/page${fragment}`);
+    expect((await page.locator("h1").boundingBox()).y).toBe(-1234);
+  });
+
+  test("leaves space around a picture outside a figure, and above the full story", async ({
+    page,
+  }) => {
+    await page.setContent(pageOf('<p>Before<img alt="A map">after</p>Loose words'));
+    await expect(page.locator("img")).toHaveCSS("margin-top", "16px");
+    await expect(page.locator("img")).toHaveCSS("margin-bottom", "16px");
+    await expect(page.getByRole("link")).toHaveCSS("margin-top", "20px");
+  });
 });
 
 test("pictures and a search that failed offline return with the connection", async ({ page }) => {
@@ -122,7 +179,7 @@ test("pictures and a search that failed offline return with the connection", asy
 
   newsroom.isOffline = false;
   await reconnect(page);
-  await expect(page.getByText(/^\d+ stor(y|ies)$/)).toBeVisible();
+  await expect(page.getByText("Only saved stories were searched")).toBeHidden();
   await button(page, "Back").click();
   await expect.poll(() => picture.evaluate((image) => image.naturalWidth)).toBeGreaterThan(0);
 });

@@ -1,11 +1,12 @@
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 
-import { newestFirst, type Story } from "@/src/data/news/story";
 import { QUERY_LENGTH } from "@/src/data/search/search";
+import { mergeHits, type SearchHit } from "@/src/data/search/storySearch";
 import { articleRepository, city } from "@/src/services/app/environment";
 import { newsSlot } from "@/src/storage/news";
 
+import { useNews } from "./useNews";
 import { useNewsRefreshed } from "./useNewsRefreshed";
 
 const TYPING_PAUSE_MS = 350;
@@ -13,7 +14,10 @@ const TYPING_PAUSE_MS = 350;
 /** `partial`: the newsroom has more hits than were asked for. */
 export type SearchState = "tooShort" | "searching" | "savedOnly" | "partial" | "complete";
 
-export type Search = { state: SearchState; stories: Story[]; askAgain: () => void };
+export type Search = { state: SearchState; hits: SearchHit[]; askAgain: () => void };
+
+/** Hits hold whole stories' text, which is too much to keep or to compare at each keystroke. */
+const HITS_QUERY = { gcTime: 0, structuralSharing: false };
 
 /** Saved stories answer at once, and the newsroom's hits merge in. A late reply has another key. */
 export function useSearch(query: string): Search {
@@ -24,20 +28,26 @@ export function useSearch(query: string): Search {
     return () => clearTimeout(timer);
   }, [query]);
 
+  // The saved text is read while the resident is still typing. If that fails, the search reads it.
+  const news = useNews();
+  useEffect(() => {
+    if (news) articleRepository.prepareSearch().catch(() => undefined);
+  }, [news]);
+
   const saved = useQuery({
+    ...HITS_QUERY,
     // Under the index's own key, so that a refresh brings the results up to date.
     queryKey: [newsSlot(city).key, query],
     queryFn: () => articleRepository.searchSaved(query),
     placeholderData: keepPreviousData,
-    gcTime: 0,
     enabled: isLongEnough,
   });
   const { searchArchive } = articleRepository;
   const asksNewsroom = isLongEnough && settled === query && !!searchArchive;
   const archive = useQuery({
+    ...HITS_QUERY,
     queryKey: ["search", query],
     queryFn: () => searchArchive?.(query),
-    gcTime: 0,
     enabled: asksNewsroom,
   });
 
@@ -53,8 +63,7 @@ export function useSearch(query: string): Search {
     return searchArchive && archive.isPending ? "searching" : "savedOnly";
   }
 
-  if (!isLongEnough) return { state: "tooShort", stories: [], askAgain };
-  const hits = [...(archive.data?.stories ?? []), ...(saved.data ?? [])];
-  const stories = newestFirst([...new Map(hits.map((story) => [story.id, story])).values()]);
-  return { state: currentState(), stories, askAgain };
+  if (!isLongEnough) return { state: "tooShort", hits: [], askAgain };
+  const hits = mergeHits(saved.data ?? [], archive.data?.hits ?? []);
+  return { state: currentState(), hits, askAgain };
 }

@@ -6,7 +6,7 @@ import { openLink } from "@/src/services/links/externalLinks";
 import { useNews } from "./useNews";
 
 /** How the story `fromId` opens its links: another saved story in the reader, the rest outside. */
-export function useStoryLink(fromId: string): (address: string) => void {
+export function useStoryLink(fromId: string | undefined): (address: string) => void {
   const navigation = useNavigation();
   const news = useNews();
   return (address) => {

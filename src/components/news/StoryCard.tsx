@@ -1,13 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { Image } from "expo-image";
 import type { ReactElement } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { GAP, GUTTER, HEADLINE_MAX_SCALE, RADIUS } from "@/constants/theme";
+import { GAP, GUTTER, RADIUS } from "@/constants/theme";
 import AppText from "@/src/components/common/AppText";
 import Touch from "@/src/components/common/Touch";
 import type { Story } from "@/src/data/news/story";
 import { storyStatus } from "@/src/data/news/storyMarks";
+import type { SnippetPart } from "@/src/data/search/snippet";
 import { joinParts } from "@/src/data/text/text";
 import { formatAge } from "@/src/data/time/format";
 import { useColors } from "@/src/hooks/useColors";
@@ -16,15 +17,22 @@ import { openedFrom } from "@/src/hooks/useOpenedList";
 import { usePicture } from "@/src/hooks/usePicture";
 import { useStoryMarks } from "@/src/hooks/useStoryMarks";
 import { useTime } from "@/src/hooks/useTime";
+import { PICTURE_HEADERS } from "@/src/services/platform/network";
 
+import StoryExcerpt from "./StoryExcerpt";
 import StoryLabels, { labelsOf } from "./StoryLabels";
 
-// On iOS the image loader would send stored cookies unless the header is given.
-const HEADERS = Platform.select({ ios: { Cookie: "" } });
+type Props = {
+  story: Story;
+  /** The cards around it, which Listen from here goes on to. */
+  list: Story[];
+  lead?: boolean;
+  rank?: number;
+  /** Shown in place of the excerpt. */
+  snippet?: SnippetPart[];
+};
 
-type Props = { story: Story; list: Story[]; lead?: boolean; rank?: number };
-
-const StoryCard = ({ story, list, lead, rank }: Props): ReactElement => {
+const StoryCard = ({ story, list, lead, rank, snippet }: Props): ReactElement => {
   const navigation = useNavigation();
   const colors = useColors();
   const marks = useStoryMarks();
@@ -44,22 +52,12 @@ const StoryCard = ({ story, list, lead, rank }: Props): ReactElement => {
       >
         {title}
       </AppText>
-      {excerpt !== "" && (
-        <AppText
-          aria-hidden
-          kind="detail"
-          tone="soft"
-          maxScale={HEADLINE_MAX_SCALE}
-          numberOfLines={lead ? 2 : 1}
-        >
-          {excerpt}
-        </AppText>
-      )}
+      <StoryExcerpt excerpt={excerpt} snippet={snippet} />
     </>
   );
   const image = picture && (
     <Image
-      source={{ uri: picture.uri, headers: HEADERS }}
+      source={{ uri: picture.uri, headers: PICTURE_HEADERS }}
       recyclingKey={id}
       accessibilityLabel=""
       onError={picture.onError}
@@ -75,7 +73,7 @@ const StoryCard = ({ story, list, lead, rank }: Props): ReactElement => {
       testID="story-card"
       shortName={joinParts([title, ...labels.map(({ text }) => text), date], ". ")}
       // Said last and after a pause, so that a listener can move on before it.
-      accessibilityHint={excerpt}
+      accessibilityHint={snippet?.map(({ text }) => text).join("") ?? excerpt}
       onPress={open}
       style={[styles.card, { backgroundColor: colors.card }]}
     >

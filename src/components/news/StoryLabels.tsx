@@ -24,6 +24,7 @@ export function labelsOf(story: Story, status: StoryStatus, rank?: number): Labe
     STATUS_LABELS[status],
     story.sponsored ? { text: newsText.cardSponsored, tone: "trending" } : undefined,
     rank ? { text: newsText.rank(rank), tone: "trending" } : undefined,
+    story.section ? { text: story.section, tone: "soft" } : undefined,
   ];
   return labels.filter((label) => label !== undefined);
 }
@@ -33,8 +34,8 @@ const StoryLabels = ({ labels, date }: { labels: Label[]; date: string }): React
   const iconSize = 14 * useFontScale();
   return (
     <View style={[styles.row, styles.wrapping]}>
-      {labels.map(({ text, tone, icon }) => (
-        <View key={text} style={styles.row}>
+      {labels.map(({ text, tone, icon }, index) => (
+        <View key={index} style={[styles.row, styles.shrinking]}>
           {icon && (
             <Icon
               name={icon}
@@ -42,7 +43,11 @@ const StoryLabels = ({ labels, date }: { labels: Label[]; date: string }): React
               color={colors[tone]}
             />
           )}
-          <AppText kind="caption" tone={tone} style={tone !== "soft" && styles.strong}>
+          <AppText
+            kind="caption"
+            tone={tone}
+            style={[styles.shrinking, tone !== "soft" && styles.strong]}
+          >
             {text}
           </AppText>
           <AppText aria-hidden kind="caption" tone="soft">
@@ -60,6 +65,8 @@ const StoryLabels = ({ labels, date }: { labels: Label[]; date: string }): React
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", columnGap: 5 },
   wrapping: { flexWrap: "wrap" },
+  /** A section with a long name wraps inside the card. */
+  shrinking: { flexShrink: 1 },
   strong: { fontWeight: "700" },
 });
 

@@ -1,5 +1,7 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from "react";
 import { WebView } from "react-native-webview";
+
+import { pageOpenedAt } from "@/src/data/news/readerPage";
 
 export type PageProps = {
   html: string;
@@ -15,22 +17,31 @@ export type PageProps = {
  */
 const PAGE_URL = "http://reader.invalid/";
 
-/** Shows the page and nothing else. */
+/** Shows the page and nothing else. New `html`, as after a correction, opens at the same place. */
 const PageView = ({ html, background, onLink }: PageProps): ReactElement => {
-  // Once the system has ended a web view's process, it stays blank until it is replaced.
-  const [generation, setGeneration] = useState(0);
-  const remount = (): void => setGeneration((count) => count + 1);
+  const scrollOffset = useRef(0);
+  const [loaded, setLoaded] = useState({ html, offset: 0, count: 0 });
+  const reload = (): void =>
+    setLoaded({ html, offset: scrollOffset.current, count: loaded.count + 1 });
+  const reloadIfChanged = useEffectEvent(() => html !== loaded.html && reload());
+  useEffect(() => void reloadIfChanged(), [html]);
+  const page = pageOpenedAt(loaded.html, loaded.offset);
   return (
     <WebView
-      key={generation}
-      source={{ html, baseUrl: PAGE_URL }}
+      // In the same view, an address that differs only in its fragment may be taken for a jump.
+      key={loaded.count}
+      source={{ html: page.html, baseUrl: PAGE_URL + page.fragment }}
+      onScroll={({ nativeEvent }) => {
+        scrollOffset.current = nativeEvent.contentOffset.y;
+      }}
       // An address that is not on this list would be opened by the library, whatever its scheme.
       originWhitelist={["*"]}
       // Links ask for a new window, since Android loads whatever is not refused within 250 ms.
       onOpenWindow={({ nativeEvent }) => onLink(nativeEvent.targetUrl)}
       onShouldStartLoadWithRequest={({ url }) => url.split("#")[0] === PAGE_URL}
-      onContentProcessDidTerminate={remount}
-      onRenderProcessGone={remount}
+      // Once the system has ended a web view's process, it stays blank until it is replaced.
+      onContentProcessDidTerminate={reload}
+      onRenderProcessGone={reload}
       javaScriptEnabled={false}
       thirdPartyCookiesEnabled={false}
       allowsLinkPreview={false}

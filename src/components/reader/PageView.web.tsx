@@ -1,12 +1,18 @@
-import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from "react";
 
 import type { PageProps } from "./PageView";
 
 const PAGE_URL = "about:srcdoc";
 
-/** The frame runs no scripts. It shares our origin only so that we can hear its links. */
+/** A bare fragment would be resolved against the app's address. */
+const withJumpLinks = (html: string): string =>
+  html.replaceAll('<a href="#', `<a href="${PAGE_URL}#`);
+
+/** The frame runs no scripts. It shares our origin so that we can hear its links and correct it. */
 const PageView = ({ html, title, background, onLink }: PageProps): ReactElement => {
   const [frame, setFrame] = useState<HTMLIFrameElement | null>(null);
+  const [firstHtml] = useState(html);
+  const shownHtml = useRef(html);
 
   const followLink = useEffectEvent((event: MouseEvent) => {
     const link = (event.target as Element).closest("a");
@@ -24,22 +30,28 @@ const PageView = ({ html, title, background, onLink }: PageProps): ReactElement 
     const listener = (event: MouseEvent): void => followLink(event);
     let request = requestAnimationFrame(function listen() {
       page = frame?.contentDocument;
-      if (page?.URL.startsWith(PAGE_URL)) page.addEventListener("click", listener);
-      else request = requestAnimationFrame(listen);
+      if (!page?.URL.startsWith(PAGE_URL) || page.readyState === "loading") {
+        request = requestAnimationFrame(listen);
+        return;
+      }
+      page.addEventListener("click", listener);
+      // Only the text is replaced, since loading the frame again would lose the reader's place.
+      if (html === shownHtml.current) return;
+      shownHtml.current = html;
+      const corrected = new DOMParser().parseFromString(withJumpLinks(html), "text/html");
+      page.body.replaceChildren(...corrected.body.childNodes);
     });
     return () => {
       cancelAnimationFrame(request);
       page?.removeEventListener("click", listener);
     };
-  }, [frame]);
+  }, [frame, html]);
 
   return (
     <iframe
-      key={html}
       ref={setFrame}
       title={title}
-      // A bare fragment would be resolved against the app's address.
-      srcDoc={html.replaceAll('<a href="#', `<a href="${PAGE_URL}#`)}
+      srcDoc={withJumpLinks(firstHtml)}
       sandbox="allow-same-origin allow-popups allow-popups-to-escape-sandbox"
       referrerPolicy="no-referrer"
       style={{ flex: 1, border: 0, background }}

@@ -23,11 +23,10 @@ import { shareStory } from "@/src/services/platform/share";
 
 import PageView from "./PageView";
 
-const ReaderScreen = ({ route }: StaticScreenProps<{ id: string }>): ReactElement => {
-  const { id } = route.params;
+const Reader = ({ id }: { id: string }): ReactElement => {
   const { article, waiting, retry } = useArticle(id);
   const list = useOpenedList(id);
-  const openStoryLink = useStoryLink(id);
+  const openStoryLink = useStoryLink(article?.story.id);
   const colors = useColors();
   const fontScale = useFontScale();
   if (!article) {
@@ -44,8 +43,8 @@ const ReaderScreen = ({ route }: StaticScreenProps<{ id: string }>): ReactElemen
   }
   const { story } = article;
   const date = longDate(dayAt(Date.parse(story.publishedAt), city.timeZone));
-  const byline = joinParts([story.author, date.replaceAll(" ", "\u00a0")]);
-  const html = readerPage(article, byline, city.newsroom, { colors, fontScale, fonts });
+  const byline = joinParts([story.section, story.author, date.replaceAll(" ", "\u00a0")]);
+  const html = readerPage(article, byline, city.newsroom, { fontScale, fonts });
   const actions = (
     <>
       <IconButton
@@ -67,5 +66,10 @@ const ReaderScreen = ({ route }: StaticScreenProps<{ id: string }>): ReactElemen
     </Screen>
   );
 };
+
+/** A link can give this screen another story, which must not inherit the last one's text or place. */
+const ReaderScreen = ({ route }: StaticScreenProps<{ id: string }>): ReactElement => (
+  <Reader key={route.params.id} id={route.params.id} />
+);
 
 export default ReaderScreen;

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { newsText } from "@/constants/strings/news";
-import { GUTTER } from "@/constants/theme";
+import { GAP, GUTTER } from "@/constants/theme";
 import AppText from "@/src/components/common/AppText";
 import CardList from "@/src/components/common/CardList";
 import Empty from "@/src/components/common/Empty";
@@ -11,34 +11,50 @@ import Notice from "@/src/components/common/Notice";
 import Screen from "@/src/components/common/Screen";
 import StoryCard from "@/src/components/news/StoryCard";
 import { QUERY_LENGTH } from "@/src/data/search/search";
-import { useSearch } from "@/src/hooks/useSearch";
+import { snippetOf } from "@/src/data/search/snippet";
+import { type SearchState, useSearch } from "@/src/hooks/useSearch";
 
-const NOTES = {
+const NOTES: Partial<Record<SearchState, string>> = {
   tooShort: newsText.searchHint(QUERY_LENGTH.min),
   searching: newsText.searching,
   savedOnly: newsText.savedOnly,
   partial: newsText.moreMatches,
 };
 
-const SearchScreen = (): ReactElement => {
-  const [typed, setTyped] = useState("");
-  const query = typed.trim();
-  const { state, stories, askAgain } = useSearch(query);
+const Status = ({ state, count }: { state: SearchState; count: number }): ReactElement => {
   const hasAnswer = state !== "tooShort" && state !== "searching";
-  const note =
-    state === "complete" ? stories.length > 0 && newsText.matches(stories.length) : NOTES[state];
-  const Note = hasAnswer ? Notice : AppText;
-  const header = (
+  // WordPress counts matches in markup, so with no true hit its "more" is no reason to narrow.
+  const note = state === "partial" && count === 0 ? undefined : NOTES[state];
+  const Line = hasAnswer ? Notice : AppText;
+  return (
     <>
-      {note && <Note tone="soft">{note}</Note>}
-      {state !== "tooShort" && stories.length === 0 && (
+      <View style={styles.status}>
+        {count > 0 && (
+          <Line kind="detail" tone="soft">
+            {newsText.matches(count)}
+          </Line>
+        )}
+        {note && (
+          <Line kind="detail" tone="soft">
+            {note}
+          </Line>
+        )}
+      </View>
+      {state !== "tooShort" && count === 0 && (
         <Empty waiting={!hasAnswer} message={newsText.noMatches} />
       )}
     </>
   );
+};
+
+const SearchScreen = (): ReactElement => {
+  const [typed, setTyped] = useState("");
+  const query = typed.trim();
+  const { state, hits, askAgain } = useSearch(query);
+  const stories = hits.map(({ story }) => story);
   return (
     <Screen back bare title={newsText.search}>
-      <View style={{ paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 8 }}>
+      <View style={styles.field}>
         <Field
           label={newsText.search}
           placeholder={newsText.searchPlaceholder}
@@ -54,14 +70,27 @@ const SearchScreen = (): ReactElement => {
         />
       </View>
       <CardList
-        header={header}
+        header={<Status state={state} count={hits.length} />}
         scrollResetKey={query}
-        data={stories}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <StoryCard story={item} list={stories} />}
+        data={hits}
+        keyExtractor={({ story }) => story.id}
+        renderItem={({ item }) => (
+          <StoryCard story={item.story} list={stories} snippet={snippetOf(item)} />
+        )}
       />
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  field: { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: GAP },
+  // On one line where they fit, so that the cards do not move when "Searching" goes.
+  status: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: GAP,
+  },
+});
 
 export default SearchScreen;

@@ -2,7 +2,8 @@ import { newsText } from "@/constants/strings/news";
 
 import type { Newsroom } from "../city/city";
 import { escapeAttribute, escapeHtml } from "../text/text";
-import { developmentOrigin, imageDomains, showsPicture } from "./images";
+import { developmentOrigin, imageDomains } from "./images";
+import { showsPicture } from "./pictureIdentity";
 import { type ReaderLook, readerStyles } from "./readerStyles";
 import type { Article } from "./story";
 
@@ -63,4 +64,16 @@ export function readerPage(
 <title>${title}</title><base target="_blank"><style>${readerStyles(look)}</style></head>
 <body><article><h1>${title}</h1>${opening}<p class="byline">${escapeHtml(byline)}</p>
 ${leadPicture(article)}${text.slice(opening.length)}${fullStoryLink(article, newsroom)}</article></body></html>`;
+}
+
+const PLACE_ID = "reader-place";
+
+/**
+ * The page, made to open `offset` points down. With no scripts nothing can scroll it, so an empty
+ * element is put there, and the page's address is given a fragment that names it.
+ */
+export function pageOpenedAt(page: string, offset: number): { html: string; fragment: string } {
+  if (offset <= 0) return { html: page, fragment: "" };
+  const place = `<div id="${PLACE_ID}" style="position: absolute; top: ${Math.round(offset)}px; height: 1px; scroll-margin: 0"></div>`;
+  return { html: page.replace("<body>", `<body>${place}`), fragment: `#${PLACE_ID}` };
 }

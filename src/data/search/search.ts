@@ -1,4 +1,4 @@
-import type { Body, Story } from "../news/story";
+// How typed words are compared with text, for stories and for restaurants.
 import { foldCharacters } from "../text/foldCharacters";
 
 export const QUERY_LENGTH = { min: 2, max: 100 };
@@ -15,17 +15,13 @@ export function fold(text: string): string {
   return [parts.join(""), ...tails.filter(Boolean)].join("\n");
 }
 
-/** All of a story that a resident can see. */
-export const searchTextOf = (story: Story, body: Body | null): string =>
-  fold(
-    [story.title, story.author, story.excerpt, body?.imageCaption, body?.prose, body?.aside].join(
-      "\n",
-    ),
-  );
-
 /** Letters and digits of scripts that put spaces between their words. */
 const isWordCode = (code: number): boolean =>
   (code >= 97 && code <= 122) || (code >= 48 && code <= 57) || (code >= 0xc0 && code < 0x2000);
+
+/** The words of folded text: the runs of characters that `isWordCode` accepts. */
+export const wordsOf = (foldedText: string): string[] =>
+  foldedText.match(/[a-z0-9\xc0-\u1fff]+/g) ?? [];
 
 export const queryWords = (query: string): string[] =>
   foldCharacters(query)
@@ -33,12 +29,24 @@ export const queryWords = (query: string): string[] =>
     .map((word) => word.replace(/^[!-/:-@[-`{-~]+|[!-/:-@[-`{-~]+$|'/g, ""))
     .filter(Boolean);
 
-function startsAWord(text: string, word: string): boolean {
-  let at = text.indexOf(word);
-  while (at > 0 && isWordCode(text.charCodeAt(at - 1))) at = text.indexOf(word, at + 1);
-  return at >= 0;
+/** Where `word` next starts a word of the folded text, or -1. */
+export function findWordStart(foldedText: string, word: string, from: number): number {
+  let at = foldedText.indexOf(word, from);
+  while (at > 0 && isWordCode(foldedText.charCodeAt(at - 1))) at = foldedText.indexOf(word, at + 1);
+  return at;
+}
+
+/** Whether the folded text has this whole word, or its possessive, which is folded to an "s". */
+export function hasWholeWord(foldedText: string, word: string): boolean {
+  let at = findWordStart(foldedText, word, 0);
+  while (at >= 0) {
+    const end = at + word.length;
+    if (!isWordCode(foldedText.charCodeAt(foldedText[end] === "s" ? end + 1 : end))) return true;
+    at = findWordStart(foldedText, word, end);
+  }
+  return false;
 }
 
 /** Whether each of the query's words starts a word of the folded text. */
 export const matchesAll = (foldedText: string, words: string[]): boolean =>
-  words.every((word) => startsAWord(foldedText, word));
+  words.every((word) => findWordStart(foldedText, word, 0) >= 0);

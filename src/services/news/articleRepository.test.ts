@@ -1,12 +1,18 @@
+import { STORY_START, toQueuedStory } from "@/src/data/listening/playbackPosition";
 import type { KeyValueStore } from "@/src/storage/keyValueStore";
 import { memoryStore } from "@/src/storage/memoryStore";
 import { bodySlot } from "@/src/storage/news";
+import { playbackPositionSlot, queueProseSlot } from "@/src/storage/playbackPosition";
 import city from "@/test/city";
+import { story } from "@/test/fakes/records";
 import { feedCity, launch, type Phone } from "@/test/fixtures/launch";
 import { createProviders } from "@/test/fixtures/providers";
 
 const archiveHits = async (phone: Phone, query: string): Promise<string[] | undefined> =>
-  (await phone.articles.searchArchive?.(query))?.stories.map(({ id }) => id);
+  (await phone.articles.searchArchive?.(query))?.hits.map(({ story }) => story.id);
+
+const savedHits = async (phone: Phone, query: string): Promise<string[]> =>
+  (await phone.articles.searchSaved(query)).map(({ story }) => story.id);
 
 describe("the newsroom's search", () => {
   test("matches visible text, and its hits stay outside the saved stories", async () => {
@@ -40,7 +46,41 @@ describe("the newsroom's search", () => {
     [51, true],
   ])("with %i hits says that there are more: %s", async (count, more) => {
     const { articles } = launch(memoryStore(), createProviders(count).fetch);
-    expect(await articles.searchArchive?.("town")).toMatchObject({ more, stories: { length: 50 } });
+    expect(await articles.searchArchive?.("town")).toMatchObject({ more, hits: { length: 50 } });
+  });
+
+  describe("for a plural or a singular", () => {
+    function newsroomOf(count: number, text: string) {
+      const site = createProviders(count);
+      for (const post of site.posts) post.text = text;
+      site.posts[count - 2].text = "The library opens.";
+      site.posts[count - 1].text = "Two libraries close.";
+      const asked = () => site.requests.map(({ searchParams }) => searchParams.get("search"));
+      return { site, asked, phone: launch(memoryStore(), site.fetch) };
+    }
+
+    test.each(["library", "libraries"])("%s finds both", async (query) => {
+      const { phone } = newsroomOf(3, "A librarian.");
+      expect((await archiveHits(phone, query))?.sort()).toEqual(["1", "2"]);
+    });
+
+    test("keeps the typed word's hits when its stem is crowded out, or fails", async () => {
+      const { site, phone } = newsroomOf(60, "A librarian.");
+      expect(await phone.articles.searchArchive?.("library")).toMatchObject({
+        hits: [{ story: { id: "2" } }],
+        more: true,
+      });
+      site.intercept = (url) =>
+        url.searchParams.get("search") === "librar" && Promise.reject(new Error("Offline"));
+      expect(await archiveHits(phone, "library")).toEqual(["2"]);
+    });
+
+    test("asks once when the typed word fills the reply, or finds every form", async () => {
+      const { phone, asked } = newsroomOf(60, "A library.");
+      await archiveHits(phone, "library");
+      await archiveHits(phone, "open");
+      expect(asked().filter(Boolean)).toEqual(["library", "open"]);
+    });
   });
 
   test("is not offered by a feed", () => {
@@ -58,10 +98,93 @@ test("saved stories are found by author and excerpt, and by their text as correc
   };
   const phone = launch(memoryStore(), site.fetch);
   await phone.refresh();
-  expect(await phone.articles.searchSaved("harbor ferries")).toMatchObject([{ id: "2" }]);
+  expect(await savedHits(phone, "harbor ferries")).toEqual(["2"]);
+  await phone.articles.prepareSearch();
   site.posts[1] = { id: 1, text: "Corrected.", revision: 1 };
   await phone.refresh();
-  expect(await phone.articles.searchSaved("corrected")).toMatchObject([{ id: "1" }]);
+  expect(await savedHits(phone, "corrected")).toEqual(["1"]);
+  await phone.articles.prepareSearch();
+  expect([await savedHits(phone, "corrected"), await savedHits(phone, "town")]).toEqual([
+    ["1"],
+    ["2"],
+  ]);
+  await phone.database.wipe();
+  expect(await savedHits(phone, "town")).toEqual([]);
+});
+
+test("a keystroke reads nothing from storage, unless the last reading failed", async () => {
+  const disk = memoryStore();
+  const phone = launch(disk, createProviders(2).fetch);
+  await phone.refresh();
+  const read = jest.spyOn(disk, "multiGet").mockRejectedValueOnce(new Error("Busy"));
+  await expect(savedHits(phone, "to")).rejects.toThrow("Busy");
+  expect(await savedHits(phone, "tow")).toEqual(["2", "1"]);
+  read.mockClear();
+  expect(await savedHits(phone, "town")).toEqual(["2", "1"]);
+  expect(read).not.toHaveBeenCalled();
+});
+
+describe("a saved story that the newsroom has corrected since", () => {
+  async function afterSearch(revision: number) {
+    const site = createProviders(2);
+    const phone = launch(memoryStore(), site.fetch);
+    await phone.refresh();
+    site.posts.unshift({ id: 3, text: "The vote was close.", revision: 1 });
+    await phone.refresh();
+    site.posts[0] = { id: 3, text: "The vote was unanimous.", revision };
+    const found = await phone.articles.searchArchive?.("unanimous");
+    const proses = async () => [
+      (await phone.articles.article("3"))?.body.prose,
+      (await phone.articles.savedBody("3"))?.prose,
+    ];
+    return { site, phone, hits: found?.hits, proses };
+  }
+
+  test("is read and spoken as a search found it, and is still New", async () => {
+    const { site, hits, proses } = await afterSearch(2);
+    expect(hits).toMatchObject([{ story: { id: "3", arrivedAt: expect.any(String) } }]);
+    site.requests.length = 0;
+    expect(await proses()).toEqual(Array(2).fill("The vote was unanimous."));
+    expect(site.requests).toEqual([]);
+  });
+
+  test("gives way to the correction that a refresh saves next", async () => {
+    const { site, phone, proses } = await afterSearch(2);
+    site.posts[0] = { id: 3, text: "There was no vote.", revision: 3 };
+    await phone.refresh();
+    expect(await proses()).toEqual(Array(2).fill("There was no vote."));
+  });
+
+  test("is not undone by a stale reply to a search", async () => {
+    const stale = await afterSearch(0);
+    expect([stale.hits, await stale.proses()]).toEqual([[], Array(2).fill("The vote was close.")]);
+    const { site, phone, proses } = await afterSearch(2);
+    site.posts[0] = { id: 3, text: "The vote was close.", revision: 1 };
+    await archiveHits(phone, "vote");
+    expect(await proses()).toEqual(Array(2).fill("The vote was unanimous."));
+  });
+});
+
+describe("a story that only the playlist holds, offline after a relaunch", () => {
+  async function open(unsaved: boolean, ofCity = city) {
+    const phone = launch(memoryStore(), () => Promise.reject(new Error("Offline")), ofCity);
+    const queue = [{ ...toQueuedStory(story(7)), unsaved }];
+    const store = phone.database.open();
+    await store.write(playbackPositionSlot(ofCity), { queue, index: 0, ...STORY_START });
+    await store.write(queueProseSlot(ofCity), [{ id: "7", prose: "A <b> tag.\nThe end." }]);
+    return phone.articles.article("7");
+  }
+
+  test.each([city, feedCity])("shows its text from a $newsroom.kind newsroom", async (ofCity) => {
+    expect(await open(true, ofCity)).toMatchObject({
+      story: { title: "Story 7", publishedAt: story(7).publishedAt },
+      body: { html: "<p>A &lt;b&gt; tag.</p><p>The end.</p>" },
+    });
+  });
+
+  test("is not shown once a refresh has withdrawn it", async () => {
+    expect(await open(false, feedCity)).toBeNull();
+  });
 });
 
 describe.each([true, false])("after a search showed it, a story (saved: %s)", (isSaved) => {

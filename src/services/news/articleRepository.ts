@@ -2,36 +2,35 @@ import type { City } from "@/src/data/city/city";
 import { createGet, type Fetch, SourceError } from "@/src/data/network/http";
 import { toArticles } from "@/src/data/news/article";
 import { NO_NEWSPACK, type Sponsor } from "@/src/data/news/newspack";
-import {
-  type Article,
-  type Body,
-  excerptAsArticle,
-  newestFirst,
-  type Story,
-} from "@/src/data/news/story";
+import { isOlderRevision } from "@/src/data/news/revisions";
+import { type Article, type Body, excerptAsArticle, type Story } from "@/src/data/news/story";
 import { identifyPosts, isPostId, postIdOf } from "@/src/data/news/storyIdentity";
+import { storyWithId } from "@/src/data/news/storyLinks";
 import type { Posts } from "@/src/data/news/wordpress";
-import { matchesAll, queryWords, searchTextOf } from "@/src/data/search/search";
-import { yieldToUI } from "@/src/data/time/yieldToUI";
+import { type SearchHit, searchStories, searchTextOf } from "@/src/data/search/storySearch";
+import { stemmedQuery } from "@/src/data/search/wordForms";
 import type { Database } from "@/src/storage/database";
 import { bodySlot, newsroomStateSlot, newsSlot } from "@/src/storage/news";
 
 import { type Archive, NEWSROOM_KINDS } from "../refresh/newsrooms";
+import { readQueuedArticle } from "./queuedArticle";
+import { createSavedSearch, type SavedSearch } from "./savedSearch";
 
 const FETCHED_LIMIT = 200;
-const BODIES_PER_READ = 25;
 
 /** `more` says that the newsroom has more hits than were asked for. */
-export type SearchHits = { stories: Story[]; more: boolean };
+export type ArchiveHits = { hits: SearchHit[]; more: boolean };
 
-export type ArticleRepository = {
+export type ArticleRepository = SavedSearch & {
   /** A body from this phone alone, with no wait for the network. */
   savedBody(id: string): Promise<Body | null>;
-  /** A saved story, else one fetched by its id; `null` when the newsroom no longer has it. */
-  article(id: string): Promise<Article | null>;
-  searchSaved(query: string): Promise<Story[]>;
+  /**
+   * A saved story, else one fetched by its id; `null` when the newsroom no longer has it. Before
+   * the newsroom is asked, `showMeanwhile` is given whatever copy the phone has.
+   */
+  article(id: string, showMeanwhile?: (copy: Article) => void): Promise<Article | null>;
   /** The newsroom's own hits, held to the same rule as saved stories. Absent for a plain feed. */
-  searchArchive?: (query: string) => Promise<SearchHits>;
+  searchArchive?: (query: string) => Promise<ArchiveHits>;
 };
 
 /** Stories for the reader, the playlist and search. */
@@ -43,21 +42,32 @@ export function createArticleRepository(
 ): ArticleRepository {
   const { newsroom } = city;
   const { openArchive } = NEWSROOM_KINDS[newsroom.kind];
-  /** Stories fetched by a search or a link. They stay outside the saved 200. */
+  /**
+   * Stories fetched by a search or a link, which stay outside the saved 200. Each is the newest
+   * text that the app holds, since it is dropped when a refresh writes or removes the same story.
+   */
   const fetchedArticles = new Map<string, Article>();
-  /** With the story that each was made from, since a body is saved before its story. */
-  const searchTexts = new Map<string, { story: Story; text: string }>();
   const bodyPrefix = bodySlot(city, "").key;
 
   database.subscribe((key) => {
-    for (const copies of [fetchedArticles, searchTexts]) {
-      if (key === undefined) copies.clear();
-      else if (key.startsWith(bodyPrefix)) copies.delete(key.slice(bodyPrefix.length));
-    }
+    if (key === undefined) fetchedArticles.clear();
+    else if (key.startsWith(bodyPrefix)) fetchedArticles.delete(key.slice(bodyPrefix.length));
   });
 
   const savedStories = async (): Promise<Story[]> =>
     (await database.open().read(newsSlot(city))).stories;
+
+  /** Keeps a fetched story, and gives the newest copy of it unless that is the saved one. */
+  function keepFetched({ story, body }: Article, saved: Story | undefined): Article | undefined {
+    const earlier = fetchedArticles.get(story.id);
+    if (isOlderRevision(story, earlier?.story ?? saved)) return earlier;
+    const article = { story: { ...story, arrivedAt: saved?.arrivedAt }, body };
+    fetchedArticles.delete(story.id);
+    fetchedArticles.set(story.id, article);
+    const [oldestId] = fetchedArticles.keys();
+    if (fetchedArticles.size > FETCHED_LIMIT) fetchedArticles.delete(oldestId);
+    return article;
+  }
 
   async function fetchArticles(
     ask: (archive: Archive, sponsors: Sponsor[]) => Promise<Posts>,
@@ -68,19 +78,17 @@ export function createArticleRepository(
     const archive = openArchive(newsroom.url, createGet(fetch, store.signal));
     const { entries, more } = await ask(archive, newspack.sponsors);
     const posts = identifyPosts(entries, await savedStories(), newspack.corrections);
-    const articles = await toArticles(posts, { newsroom, now: now() });
-    for (const article of store.signal.aborted ? [] : articles) {
-      fetchedArticles.delete(article.story.id);
-      fetchedArticles.set(article.story.id, article);
-    }
-    for (const id of [...fetchedArticles.keys()].slice(0, -FETCHED_LIMIT)) {
-      fetchedArticles.delete(id);
-    }
+    const cleaned = await toArticles(posts, { newsroom, now: now() });
+    // Read again, since a refresh may have saved a correction while these were cleaned.
+    const saved = new Map((await savedStories()).map((story) => [story.id, story]));
+    const articles = (store.signal.aborted ? [] : cleaned).flatMap(
+      (article) => keepFetched(article, saved.get(article.story.id)) ?? [],
+    );
     return { articles, more };
   }
 
   /** Has the next refresh fetch a story again. Its body is left alone: it may be written by now. */
-  const markDamaged = (id: string): Promise<unknown> =>
+  const refetchAtNextRefresh = (id: string): Promise<unknown> =>
     database.open().update(newsSlot(city), (news) => {
       if (!news.stories.some((story) => story.id === id && story.cleanedWith)) return news;
       const stories = news.stories.map((story) =>
@@ -91,34 +99,47 @@ export function createArticleRepository(
 
   async function readBody(id: string): Promise<Body | null> {
     const body = await database.open().read(bodySlot(city, id));
-    if (!body) await markDamaged(id).catch(() => undefined);
+    if (!body) await refetchAtNextRefresh(id).catch(() => undefined);
     return body;
   }
 
-  async function searchArchive(query: string): Promise<SearchHits> {
-    const words = queryWords(query);
-    if (words.length === 0) return { stories: [], more: false };
-    const { articles, more } = await fetchArticles((archive, sponsors) =>
-      archive.search(query, sponsors),
+  async function searchArchive(query: string): Promise<ArchiveHits> {
+    const ask = (words: string): ReturnType<typeof fetchArticles> =>
+      fetchArticles((archive, sponsors) => archive.search(words, sponsors));
+    const typed = await ask(query);
+    // A stem also finds unrelated words, which could crowd out the typed ones if it were sent alone.
+    const stems = typed.more ? undefined : stemmedQuery(query);
+    const stemmed = stems ? await ask(stems).catch(() => typed) : typed;
+    const found = new Map(
+      [...typed.articles, ...stemmed.articles].map((one) => [one.story.id, one]),
     );
-    const hits = articles.filter(({ story, body }) => matchesAll(searchTextOf(story, body), words));
-    return { stories: newestFirst(hits.map(({ story }) => story)), more };
+    const stories = [...found.values()].map(({ story, body }) => ({
+      story,
+      text: searchTextOf(story, body),
+    }));
+    return { hits: searchStories(stories, query), more: stemmed.more };
   }
 
   return {
-    savedBody: async (id) => (await readBody(id)) ?? fetchedArticles.get(id)?.body ?? null,
+    ...createSavedSearch(city, database),
     searchArchive: openArchive ? searchArchive : undefined,
+    savedBody: async (id) => fetchedArticles.get(id)?.body ?? readBody(id),
 
-    async article(id) {
-      const story = (await savedStories()).find((one) => one.id === id || one.postId === id);
-      const body = story && (await readBody(story.id));
-      if (story && body) return { story, body };
-      const summary = story && excerptAsArticle(story);
-      const postId = story ? postIdOf(story) : id;
-      if (!postId || !isPostId(postId)) return summary ?? null;
-      // What a search fetched may have been corrected or withdrawn since, so it is only a fallback.
+    async article(id, showMeanwhile) {
+      const story = storyWithId(id, await savedStories());
       const storyId = story?.id ?? id;
-      const earlier = fetchedArticles.get(storyId);
+      const fetched = fetchedArticles.get(storyId);
+      if (story && fetched) return fetched;
+      const body = story && (await readBody(storyId));
+      if (story && body) return { story, body };
+
+      // No refresh keeps these copies up to date, so the newsroom is asked when it can be.
+      const summary = story && excerptAsArticle(story);
+      const copy =
+        fetched ?? summary ?? (await readQueuedArticle(database.open(), city, id, now()));
+      const postId = story ? postIdOf(story) : id;
+      if (!openArchive || !postId || !isPostId(postId)) return copy ?? null;
+      if (copy) showMeanwhile?.(copy);
       try {
         const { articles } = await fetchArticles((archive, sponsors) =>
           archive.postsByIds([postId], sponsors),
@@ -127,28 +148,9 @@ export function createArticleRepository(
         if (!found) fetchedArticles.delete(storyId);
         return found ?? summary ?? null;
       } catch (error) {
-        const fallback = earlier ?? summary;
-        if (fallback && error instanceof SourceError) return fallback;
+        if (copy && error instanceof SourceError) return copy;
         throw error;
       }
-    },
-
-    async searchSaved(query) {
-      const words = queryWords(query);
-      const stories = words.length > 0 ? await savedStories() : [];
-      const unread = stories.filter(({ id, fetchedAt, revision }) => {
-        const known = searchTexts.get(id)?.story;
-        return known?.fetchedAt !== fetchedAt || known.revision !== revision;
-      });
-      for (let start = 0; start < unread.length; start += BODIES_PER_READ) {
-        const batch = unread.slice(start, start + BODIES_PER_READ);
-        const bodies = await database.open().readMany(batch.map(({ id }) => bodySlot(city, id)));
-        batch.forEach((story, at) =>
-          searchTexts.set(story.id, { story, text: searchTextOf(story, bodies[at]) }),
-        );
-        await yieldToUI();
-      }
-      return stories.filter(({ id }) => matchesAll(searchTexts.get(id)?.text ?? "", words));
     },
   };
 }
