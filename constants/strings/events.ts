@@ -8,6 +8,7 @@ export const eventText = {
   untitled: "Untitled event",
   allDay: "All day",
   ended: "Ended",
+  startedAt: (time: string): string => `Started ${time}`,
   until: (time: string): string => `Until ${time}`,
   night: (weekday: string): string => `${weekday} night`,
   through: (start: string, end: string): string => `${start} through ${end}`,
@@ -25,7 +26,8 @@ export const eventText = {
   remindMe: "Remind Me",
   reminderOff: (when: string): string => `Off. Turn on to be reminded ${when}`,
   reminderOn: (when: string): string => `On. You will be reminded ${when}`,
-  reminderSent: (when: string): string => `Already sent ${when}`,
+  reminderElapsed: (when: string): string =>
+    `The reminder’s time has passed. Turn on to be reminded ${when}`,
   reminderRefused: "No reminder can be sent until notifications are allowed",
   atStart: (time: string): string => `when it starts, at ${time}`,
   onDayAt: (day: string, time: string): string => `${day} at ${time}`,

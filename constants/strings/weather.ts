@@ -26,7 +26,7 @@ export const weatherText = {
   timesIn: (zone: string): string => `Times in ${zone}`,
   lastUpdated: (when: string): string => `Last updated ${when}`,
   stale: "Stale – showing the saved forecast",
-  staleMark: "Stale",
+  staleLabel: "Stale",
   notLoaded: "No forecast yet – connect to load weather",
   ranOut: "The saved forecast has run out – connect to update it",
   credit: "Weather data by Open-Meteo.com",

@@ -23,7 +23,7 @@ import LinkedFact from "./LinkedFact";
 import RemindMe from "./RemindMe";
 
 const EventDetail = ({ event }: { event: ListedEvent }): ReactElement => {
-  const { clock } = useTime();
+  const { now, clock } = useTime();
   const { url } = event;
   const sources = event.calendars.map(({ source, name }) => {
     const kind = eventText.sources[source];
@@ -35,7 +35,7 @@ const EventDetail = ({ event }: { event: ListedEvent }): ReactElement => {
         {event.title}
       </AppText>
       <Card style={styles.facts}>
-        <LinkedFact name={eventText.when} value={{ text: fullWhen(event, clock) }} />
+        <LinkedFact name={eventText.when} value={{ text: fullWhen(event, now, clock) }} />
         <LinkedFact name={eventText.where} value={placeOf(event)} />
         <LinkedFact name={eventText.source} value={{ text: sources.join("\n") }} />
       </Card>

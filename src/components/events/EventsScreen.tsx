@@ -20,7 +20,7 @@ import {
 } from "@/src/data/events/agenda";
 import { placeOf } from "@/src/data/events/event";
 import { withHostsOnly } from "@/src/data/events/linkedText";
-import { hoursOn } from "@/src/data/events/when";
+import { hoursAsOf } from "@/src/data/events/when";
 import { joinParts } from "@/src/data/text/text";
 import type { Day } from "@/src/data/time/days";
 import { spokenDate } from "@/src/data/time/format";
@@ -43,13 +43,13 @@ type Filters = { source?: string; range?: string };
 const EventCard = ({ event, day }: { event: ListedEvent; day: Day }): ReactElement => {
   const navigation = useNavigation();
   const { now, clock } = useTime();
-  const ended = hasEnded(event, now);
+  const ended = hasEnded(event, now, clock.zone);
   const accent = event.source === "government" ? "meetings" : "events";
   const sources = event.sources.map((source) => eventText.sources[source]).join(", ");
   return (
     <ListCard
       title={event.title}
-      lead={joinParts([ended && eventText.ended, hoursOn(event, day, clock)])}
+      lead={hoursAsOf(event, day, now, clock)}
       tone={ended ? "soft" : accent}
       detail={joinParts([sources, withHostsOnly(placeOf(event))])}
       onPress={() => navigation.navigate("Event", { id: event.id })}

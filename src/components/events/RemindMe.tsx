@@ -9,12 +9,18 @@ import { dayAt } from "@/src/data/time/zone";
 import { type EventReminder, useReminder } from "@/src/hooks/useEvents";
 import { type Time, useTime } from "@/src/hooks/useTime";
 
+const WORDS = {
+  on: eventText.reminderOn,
+  off: eventText.reminderOff,
+  elapsed: eventText.reminderElapsed,
+};
+
 /** "tomorrow at 4:00 PM", on the city's clock like the event's own time. */
 function whenOf(at: number, event: ListedEvent, { now, clock }: Time): string {
   // An all-day event's reminder keeps the phone's morning.
   const zone = event.allDay ? clock.phoneZone : clock.zone;
   const time = formatTime(at, { ...clock, zone });
-  if (at === event.start && at > now) return eventText.atStart(time);
+  if (at === event.start) return eventText.atStart(time);
   const day = dayAt(at, zone);
   const near = nearDay(day, dayAt(now, zone))?.toLowerCase();
   return eventText.onDayAt(near ?? eventText.onDate(weekdayAndDate(day)), time);
@@ -25,15 +31,11 @@ function describe({ state, isRefused }: EventReminder, event: ListedEvent, time:
     case "cancelled":
       return eventText.cancelled;
     case "tooLate":
-      if (hasEnded(event, time.now)) return eventText.over;
+      if (hasEnded(event, time.now, time.clock.zone)) return eventText.over;
       return event.allDay ? eventText.allDayTooLate : eventText.started;
-    case "sent":
-      return eventText.reminderSent(whenOf(state.at, event, time));
-    case "on":
-    case "off": {
-      const words = state.status === "on" ? eventText.reminderOn : eventText.reminderOff;
-      return isRefused ? eventText.reminderRefused : words(whenOf(state.at, event, time));
-    }
+    default:
+      if (isRefused) return eventText.reminderRefused;
+      return WORDS[state.status](whenOf(state.at, event, time));
   }
 }
 
@@ -46,8 +48,8 @@ const RemindMe = ({ event }: { event: ListedEvent }): ReactElement => {
       <ToggleRow
         label={eventText.remindMe}
         details={[describe(reminder, event, time)]}
-        value={status === "on" || status === "sent"}
-        disabled={status !== "on" && status !== "off"}
+        value={status === "on"}
+        disabled={status === "cancelled" || status === "tooLate"}
         onChange={reminder.set}
       />
       {status === "on" && <OnTimeBanner />}

@@ -48,7 +48,7 @@ const WeatherChip = (): ReactElement | null => {
         )}
         {stale && (
           <AppText kind="caption" tone="soft" maxScale={1.2}>
-            {weatherText.staleMark}
+            {weatherText.staleLabel}
           </AppText>
         )}
       </View>

@@ -2,7 +2,14 @@ import city from "@/test/city";
 import { calendarsWith, event, NOW } from "@/test/fakes/records";
 
 import { DAY_MS, parseDay, toIso } from "../time/days";
-import { coversDays, groupByDay, inGroup, mergeCalendars, type EventRange } from "./agenda";
+import {
+  coversDays,
+  groupByDay,
+  hasEnded,
+  inGroup,
+  mergeCalendars,
+  type EventRange,
+} from "./agenda";
 import type { CityEvent } from "./event";
 import { fullWhen, hoursOn } from "./when";
 
@@ -68,6 +75,16 @@ test("all-day events come first and finished ones last, and midnight ends a day"
 });
 
 test.each([
+  ["01-06T18:00", "01-06T23:59", false],
+  ["01-06T18:00", "01-07T00:00", true],
+  ["01-06T23:30", "01-07T00:29", false],
+  ["01-06T23:30", "01-07T00:30", true],
+])("an event from %s with no end is known to be over at %s: %s", (start, time, expected) => {
+  const [one] = merge(timed("a", start));
+  expect(hasEnded(one, Date.parse(`2027-${time}-05:00`), zone)).toBe(expected);
+});
+
+test.each([
   ["today", [0]],
   ["tomorrow", [1]],
   ["week", [0, 1, 2, 3, 4, 5, 6]],
@@ -115,6 +132,6 @@ describe("an event's hours", () => {
     ["01-09T01:00", "Fri, Jan 8, 10:00 AM\nUntil Sat, Jan 9, 1:00 AM"],
     ["01-11T00:00", "Fri, Jan 8, 10:00 AM\nThrough Sunday night, Jan 10"],
   ])("in full, Friday 10:00 to %s reads %j", (end, expected) => {
-    expect(plain(fullWhen(merge(timed("a", "01-08T10:00", end))[0], clock))).toBe(expected);
+    expect(plain(fullWhen(merge(timed("a", "01-08T10:00", end))[0], NOW, clock))).toBe(expected);
   });
 });

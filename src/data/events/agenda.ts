@@ -30,7 +30,17 @@ function combine(first: CityEvent, second: CityEvent): CityEvent {
   const { location, locationLinks } = first.location ? first : second;
   const { description, descriptionLinks } = first.description ? first : second;
   const [endAt, url] = [first.endAt ?? second.endAt, first.url ?? second.url];
-  return { ...first, endAt, url, location, locationLinks, description, descriptionLinks };
+  const formerIds = [...(first.formerIds ?? []), ...(second.formerIds ?? [])];
+  return {
+    ...first,
+    endAt,
+    url,
+    location,
+    locationLinks,
+    description,
+    descriptionLinks,
+    formerIds,
+  };
 }
 
 const including = <T>(list: T[] = [], item: T): T[] =>
@@ -94,7 +104,9 @@ export const RANGES = {
 } as const;
 export type EventRange = keyof typeof RANGES;
 
-export const hasEnded = ({ over }: Span, now: number): boolean => over <= now;
+/** A meeting with no end time may still be going, so it has not ended until its day has. */
+export const hasEnded = (event: ListedEvent, now: number, zone: string): boolean =>
+  event.over <= now && (!!event.endAt || dayAt(now, zone) > event.lastDay);
 
 /** Each day of the range that has events: all-day ones first, and those that have ended last. */
 export function groupByDay(
@@ -103,7 +115,8 @@ export function groupByDay(
   now: number,
   zone: string,
 ): { day: Day; events: ListedEvent[] }[] {
-  const rank = (event: ListedEvent): number => (hasEnded(event, now) ? 2 : event.allDay ? 0 : 1);
+  const rank = (event: ListedEvent): number =>
+    hasEnded(event, now, zone) ? 2 : event.allDay ? 0 : 1;
   const today = dayAt(now, zone);
   const days = [];
   for (let day = today + RANGES[range][0]; day <= today + RANGES[range][1]; day++) {

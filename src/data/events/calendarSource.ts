@@ -1,11 +1,12 @@
 import type { Calendar } from "../city/city";
 import { getIfChanged, type ReplyVersion } from "../network/conditional";
-import { CALENDAR_TIME_LIMIT, type Get, type Reply, textOf, xmlOf } from "../network/http";
+import { CALENDAR_TIME_LIMIT, type Get, type Reply, xmlOf } from "../network/http";
 import { fingerprint, shorten } from "../text/text";
 import { yieldToUI } from "../time/yieldToUI";
 import { type CityEvent, descriptionOf, placeOf, type CalendarWindow } from "./event";
 import { readGranicus } from "./granicus";
 import { readIcal } from "./ical";
+import { icalTextOf } from "./icalText";
 import { shortenLinkedText } from "./linkedText";
 import type { Occurrence } from "./occurrence";
 
@@ -31,7 +32,7 @@ type CalendarKind = {
 };
 
 export const CALENDAR_KINDS: Record<Calendar["kind"], CalendarKind> = {
-  ical: { daysCovered: DAYS_KEPT, decode: textOf, read: readIcal },
+  ical: { daysCovered: DAYS_KEPT, decode: icalTextOf, read: readIcal },
   granicus: { daysCovered: 14, decode: xmlOf, read: readGranicus },
 };
 

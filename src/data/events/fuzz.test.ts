@@ -111,7 +111,7 @@ test.each([
       const listed = mergeCalendars([{ calendar, saved: { fetchedAt: "", events } }], zone);
       for (const event of listed.slice(0, 5)) {
         expect(event.start).toBeLessThan(Math.min(window.to, event.over));
-        expect(fullWhen(event, { zone, phoneZone: zone, hour12: true })).not.toMatch(
+        expect(fullWhen(event, NOW, { zone, phoneZone: zone, hour12: true })).not.toMatch(
           /NaN|undefined|-\d/,
         );
         expect(

@@ -1,6 +1,7 @@
 import { icalFile } from "@/test/fakes/calendarFiles";
 import { NOW } from "@/test/fakes/records";
 
+import { CALENDAR_KINDS } from "./calendarSource";
 import { windowAt } from "./event";
 import { readIcal } from "./ical";
 import { NoEventsError } from "./occurrence";
@@ -207,6 +208,39 @@ describe("an event", () => {
       "01-09",
       "01-10",
     ]);
+  });
+
+  const FIRST = "SUMMARY:Board\nDTSTART:20270110\nSEQUENCE:1";
+  const copy = (sequence: number, more: string) =>
+    `DTSTART:20270110\nSEQUENCE:${sequence}\n${more}`;
+
+  test.each([
+    ["a cancelled copy", [FIRST, copy(2, "STATUS:CANCELLED")], []],
+    ["one that comes first in the file", [copy(2, "STATUS:CANCELLED"), FIRST], []],
+    ["one with the same number", [FIRST, copy(1, "STATUS:CANCELLED")], []],
+    ["one with no start", [FIRST, "SEQUENCE:1\nSTATUS:CANCELLED"], []],
+    [
+      "its series' cancellation",
+      [`${FIRST}\nRRULE:FREQ=DAILY`, "SEQUENCE:2\nSTATUS:CANCELLED"],
+      [],
+    ],
+    ["a new title", [FIRST, copy(1, "SUMMARY:Postponed: Board")], ["Postponed: Board"]],
+    ["an older cancellation", [FIRST, copy(0, "STATUS:CANCELLED")], ["Board"]],
+    ["an older one with no start", [FIRST, "STATUS:CANCELLED"], ["Board"]],
+    ["a cancellation that is taken back", [copy(1, "STATUS:CANCELLED"), FIRST], ["Board"]],
+    ["another event at its time", [FIRST, copy(1, "SUMMARY:Choir")], ["Board", "Choir"]],
+  ])("that shares its UID with %s leaves %j", async (_, events, titles) => {
+    const found = await read(events.map((lines) => `UID:a\n${lines}`));
+    expect(found.map(({ title }) => title)).toEqual(titles);
+  });
+
+  test.each(["\r\n ", "\n\t"])("is whole wherever %j folds its bytes", async (fold) => {
+    const title = "Mayor’s café 🎉";
+    const [head, tail] = icalFile(["UID:a\nDTSTART:20270110\nSUMMARY:@"]).split("@");
+    const bytes = [...Buffer.from(title)].flatMap((byte) => [byte, ...Buffer.from(fold)]);
+    const file = Buffer.concat([Buffer.from(head), Buffer.from(bytes), Buffer.from(tail)]);
+    const text = await CALENDAR_KINDS.ical.decode({ bytes: file });
+    expect(await readIcal(text, URL, window)).toMatchObject([{ title }]);
   });
 
   test("has plain text, with its links beside it", async () => {

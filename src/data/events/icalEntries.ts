@@ -3,6 +3,7 @@ import { calendarProblemText } from "@/constants/strings/events";
 
 import { SourceError } from "../network/http";
 import { yieldToUI } from "../time/yieldToUI";
+import { isCancelled } from "./cancelled";
 import { blocksOf, lineOf, textOfLine, withoutAlarms } from "./icalLines";
 import {
   type IcalEntry,
@@ -20,9 +21,17 @@ import type { WallRange } from "./recurrence";
 const MAX_ONWARD = 50;
 
 /** The entries that share a UID. Some calendars give one UID to several different events. */
-export type Family = { singles: IcalEntry[]; series: IcalEntry[]; overrides: Override[] };
+export type Family = {
+  singles: IcalEntry[];
+  series: IcalEntry[];
+  overrides: Override[];
+  /** The `SEQUENCE` of a cancellation that names no start, and so is of the whole UID. */
+  cancelledSequence?: number;
+};
 
 export type OnSkip = (block: string, cause: string) => void;
+
+const sequenceOf = (block: string): number => Number(lineOf(block, "SEQUENCE")?.value) || 0;
 
 /** Most of a file is long past, so this reads as little as it can. */
 function mayBeNear({ block, start }: IcalEntry, read: StampReader, near: WallRange): boolean {
@@ -55,7 +64,8 @@ export async function readFamilies(
     const replaces = read(replacesLine, given?.zone);
     const start = given ?? replaces;
     if (!start) {
-      if (!isCancelledEntry(whole)) onSkip(whole, calendarProblemText.noStart);
+      if (isCancelledEntry(whole)) familyOf(whole).cancelledSequence = sequenceOf(whole);
+      else onSkip(whole, calendarProblemText.noStart);
       return;
     }
     readable++;
@@ -79,22 +89,29 @@ export async function readFamilies(
   return families;
 }
 
-const sequenceOf = ({ block }: IcalEntry): number => Number(lineOf(block, "SEQUENCE")?.value) || 0;
+const callsOff = (block: string): boolean =>
+  isCancelledEntry(block) || isCancelled({ title: textOfLine(block, "SUMMARY") });
 
-/** Of the copies of one thing, those with the highest `SEQUENCE`. */
+/**
+ * Of the copies of one thing, those with the highest `SEQUENCE`. Some calendars never raise it, so
+ * a copy that calls the event off also wins over its equals earlier in the file.
+ */
 function latestCopies<T>(
   all: T[],
   entryOf: (one: T) => IcalEntry,
   keyOf: (one: T) => unknown,
 ): T[] {
   if (all.length < 2) return all;
-  const copies = all.map((one) => ({ one, key: keyOf(one), sequence: sequenceOf(entryOf(one)) }));
-  const highest = new Map<unknown, number>();
-  for (const { key, sequence } of copies)
-    highest.set(key, Math.max(sequence, highest.get(key) ?? 0));
-  return copies
-    .filter(({ key, sequence }) => sequence >= (highest.get(key) ?? 0))
-    .map(({ one }) => one);
+  const latest = new Map<unknown, { sequence: number; copies: T[] }>();
+  for (const one of all) {
+    const { block } = entryOf(one);
+    const sequence = sequenceOf(block);
+    const best = latest.get(keyOf(one));
+    if (best && sequence < best.sequence) continue;
+    if (sequence === best?.sequence && !callsOff(block)) best.copies.push(one);
+    else latest.set(keyOf(one), { sequence, copies: [one] });
+  }
+  return [...latest.values()].flatMap(({ copies }) => copies);
 }
 
 /** A family's instances near the window, a list for each entry. One that passes a limit is skipped. */
@@ -104,6 +121,17 @@ export function* instancesOf(
   near: WallRange,
   onSkip: OnSkip,
 ): Generator<Instance[]> {
+  const { cancelledSequence } = family;
+  if (cancelledSequence !== undefined) {
+    const isReinstated = ({ block }: IcalEntry): boolean => sequenceOf(block) > cancelledSequence;
+    if (![...family.singles, ...family.series].some(isReinstated)) return;
+  }
+  // Single entries that start at different times are different events, whatever their UID.
+  const singles = latestCopies(
+    family.singles,
+    (entry) => entry,
+    ({ start }) => momentOf(start),
+  );
   const series = latestCopies(
     family.series,
     (entry) => entry,
@@ -120,25 +148,25 @@ export function* instancesOf(
     .slice(-MAX_ONWARD);
 
   let isReplaced: ((original: Stamp) => boolean) | undefined;
-  function stands({ start, original = start }: Instance): boolean {
+  function isNotReplaced({ start, original = start }: Instance): boolean {
     isReplaced ??= stampMatcher(
       overrides.map(({ replaces }) => replaces),
       original,
     );
     return !isReplaced(original);
   }
-  const alone = (entry: IcalEntry, original?: Stamp): Instance[] =>
+  const singleInstance = (entry: IcalEntry, original?: Stamp): Instance[] =>
     isCancelledEntry(entry.block)
       ? []
       : [{ entry, start: entry.start, lengthMs: lengthOf(entry, read), original }];
 
-  for (const entry of family.singles) yield alone(entry).filter(stands);
+  for (const entry of singles) yield singleInstance(entry).filter(isNotReplaced);
   for (const { entry, replaces } of overrides) {
-    if (mayBeNear(entry, read, near)) yield alone(entry, replaces);
+    if (mayBeNear(entry, read, near)) yield singleInstance(entry, replaces);
   }
   for (const entry of series) {
     try {
-      yield seriesInstances(entry, onward, read, near).filter(stands);
+      yield seriesInstances(entry, onward, read, near).filter(isNotReplaced);
     } catch (error) {
       if (!(error instanceof SourceError)) throw error;
       onSkip(entry.block, error.message);

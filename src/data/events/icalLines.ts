@@ -91,7 +91,7 @@ export function withoutAlarms(block: string): string {
 }
 
 /** A date or a date and time, as a clock reading. `suffix` is its "Z" or its offset. */
-type Reading = { wall: number; allDay: boolean; suffix?: string };
+type WallTime = { wall: number; allDay: boolean; suffix?: string };
 
 /** The number made by two digits, or NaN. */
 function pairAt(text: string, at: number): number {
@@ -101,7 +101,7 @@ function pairAt(text: string, at: number): number {
 }
 
 /** "20270110T093000", with or without "Z". Nearly every time is one, and on Hermes patterns are slow. */
-function parseUsualTime(value: string): Reading | undefined {
+function parseUsualTime(value: string): WallTime | undefined {
   const suffix = value.length === 16 ? value[15] : undefined;
   if (value[8] !== "T" || (value.length !== 15 && suffix !== "Z")) return undefined;
   const wall = wallTime(
@@ -115,7 +115,7 @@ function parseUsualTime(value: string): Reading | undefined {
   return Number.isNaN(wall) ? undefined : { wall, allDay: false, suffix };
 }
 
-function parseAnyTime(value: string): Reading | undefined {
+function parseAnyTime(value: string): WallTime | undefined {
   const parts = DATE.exec(value);
   if (!parts) return undefined;
   const [hour, minute, second] = [+(parts[4] ?? 0), +(parts[5] ?? 0), +(parts[6] ?? 0)];
@@ -123,5 +123,5 @@ function parseAnyTime(value: string): Reading | undefined {
   return Number.isNaN(wall) ? undefined : { wall, allDay: !parts[4], suffix: parts[7] };
 }
 
-export const parseWall = (value: string): Reading | undefined =>
+export const parseWall = (value: string): WallTime | undefined =>
   parseUsualTime(value) ?? parseAnyTime(value);

@@ -13,7 +13,7 @@ export type LinkedText = { text: string; links?: Link[] };
 const ANCHOR = /<a\s[^<>]*>|<\/a>/gi;
 const HREF = /\shref\s*=\s*(?:"([^"]*)"|'([^']*)'|([^\s>]+))/i;
 /** While tags are taken off, an anchor is held by a number between two of these non-characters. */
-const MARK = "\ufdd0";
+const ANCHOR_DELIMITER = "\ufdd0";
 
 const HOST = "(?:[a-z\\d-]{1,63}\\.){1,8}";
 const PATH = '[^\\s<>"]';
@@ -39,19 +39,23 @@ export function readLinkedText(
   const html = markup.includes("&lt;a ") ? decodeHTML(markup) : markup;
   if (!html.includes("</a>") && !html.includes("</A>")) return { text: toPlain(markup) };
   const urls: (string | undefined)[] = [];
-  const marked = html.replaceAll(MARK, "").replace(ANCHOR, (tag) => {
+  const delimited = html.replaceAll(ANCHOR_DELIMITER, "").replace(ANCHOR, (tag) => {
     const href = HREF.exec(tag)?.slice(1).join("");
-    return MARK + (urls.push(safeAddress(href && decodeHTML(href), base)) - 1) + MARK;
+    return (
+      ANCHOR_DELIMITER +
+      (urls.push(safeAddress(href && decodeHTML(href), base)) - 1) +
+      ANCHOR_DELIMITER
+    );
   });
 
-  const pieces = toPlain(marked).split(MARK);
+  const pieces = toPlain(delimited).split(ANCHOR_DELIMITER);
   const links: Link[] = [];
   let text = "";
   let gap = "";
   for (let index = 0; index < pieces.length; index += 2) {
     const piece = pieces[index];
     const words = piece.trim();
-    // The white space on both sides of a mark becomes one space or one line break.
+    // The white space on both sides of an anchor becomes one space or one line break.
     gap += words ? piece.slice(0, piece.indexOf(words[0])) : piece;
     if (!words) continue;
     if (text && gap) text += gap.includes("\n") ? "\n" : " ";
@@ -67,11 +71,11 @@ export function readLinkedText(
 export function shortenLinkedText({ text, links }: LinkedText, limit: number): LinkedText {
   const short = shorten(text, limit);
   const kept: Link[] = [];
-  let room = limit;
+  let charactersLeft = limit;
   for (const link of links ?? []) {
-    if (link.start >= short.length || link.url.length > room) continue;
+    if (link.start >= short.length || link.url.length > charactersLeft) continue;
     kept.push({ ...link, end: Math.min(link.end, short.length) });
-    room -= link.url.length;
+    charactersLeft -= link.url.length;
   }
   return { text: short, links: kept.length > 0 ? kept : undefined };
 }

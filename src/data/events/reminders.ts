@@ -26,7 +26,7 @@ export const reminderSchema = z.object({
   calendarName: z.string(),
   /** Its event is cancelled or no longer listed. It does not fire unless the event returns. */
   suspended: z.optional(z.boolean()),
-  /** It had fired by the time it was suspended. */
+  /** Its time had come before it was suspended. Whether the phone showed it cannot be known. */
   sent: z.optional(z.boolean()),
 });
 
@@ -72,32 +72,37 @@ export function reminderFor(event: ListedEvent, notifyAt: number): Reminder {
 export const isPending = ({ suspended, notifyAt }: Reminder, now: number): boolean =>
   !suspended && Date.parse(notifyAt) > now;
 
-const wasSent = (reminder: Reminder, now: number): boolean =>
+const hasComeDue = (reminder: Reminder, now: number): boolean =>
   reminder.suspended ? !!reminder.sent : !isPending(reminder, now);
 
 const suspend = (reminder: Reminder, now: number): Reminder => ({
   ...reminder,
   suspended: true,
-  sent: wasSent(reminder, now),
+  sent: hasComeDue(reminder, now),
 });
 
-/** The event's time has come, so the reminder no longer follows it. */
+/** The time that it last knew for its event has come. */
 const isPast = ({ allDay, day, startAt }: Reminder, now: number, zone: string): boolean =>
   allDay ? day < dayAt(now, zone) : Date.parse(startAt) <= now;
 
-/** By its id, present or former, else a duplicate of it that another calendar still lists. */
-function findEvent(reminder: Reminder, events: ListedEvent[]): ListedEvent | undefined {
-  const { eventId, startAt } = reminder;
-  return (
-    events.find(({ ids }) => ids.includes(eventId)) ??
-    events.find((one) => one.startAt === startAt && duplicateKey(one) === duplicateKey(reminder))
+/** For an event whose id is gone: a duplicate of it that another calendar still lists. */
+const findDuplicate = (reminder: Reminder, events: ListedEvent[]): ListedEvent | undefined =>
+  events.find(
+    (one) => one.startAt === reminder.startAt && duplicateKey(one) === duplicateKey(reminder),
   );
-}
 
-function followEvent(reminder: Reminder, agenda: Agenda, now: number, clock: Clock): Reminder {
-  const { zone, phoneZone } = clock;
-  if (isPast(reminder, now, zone)) return reminder;
-  const event = findEvent(reminder, agenda.events);
+/** `listed` is the event that has the reminder's id, or had it before. */
+function followEvent(
+  reminder: Reminder,
+  listed: ListedEvent | undefined,
+  agenda: Agenda,
+  now: number,
+  { zone, phoneZone }: Clock,
+): Reminder {
+  // A past reminder is needed again only if its event was postponed, or its time was a typing error.
+  const isStillToCome = listed && reminderTime(listed, now, phoneZone) !== undefined;
+  if (isPast(reminder, now, zone) && !isStillToCome) return reminder;
+  const event = listed ?? findDuplicate(reminder, agenda.events);
   if (!event) {
     const own = agenda.calendars.filter(({ calendar }) => calendar.name === reminder.calendarName);
     const isGone = coversDays(own, reminder.day, reminder.day, zone);
@@ -108,9 +113,11 @@ function followEvent(reminder: Reminder, agenda: Agenda, now: number, clock: Clo
   const hasMoved = event.startAt !== reminder.startAt;
   // A match by title is a guess, and no guess is worth a second notification.
   const isGuess = event.formerIds?.includes(reminder.eventId);
-  if (hasMoved && isGuess && wasSent(reminder, now)) return reminder;
+  const isSpent = hasComeDue(reminder, now) || isPast(reminder, now, zone);
+  if (hasMoved && isGuess && isSpent) return reminder;
   // An all-day reminder is worked out again in case the phone has changed zone.
-  const needsTime = hasMoved || ((reminder.suspended || event.allDay) && !wasSent(reminder, now));
+  const needsTime =
+    hasMoved || ((reminder.suspended || event.allDay) && !hasComeDue(reminder, now));
   const notifyAt = needsTime
     ? (reminderTime(event, now, phoneZone) ?? usualTime(event, phoneZone))
     : Date.parse(reminder.notifyAt);
@@ -124,7 +131,12 @@ export function followEvents(
   now: number,
   clock: Clock,
 ): Reminder[] {
-  const followed = reminders.map((reminder) => followEvent(reminder, agenda, now, clock));
+  if (reminders.length === 0) return reminders;
+  const eventsById = new Map<string, ListedEvent>();
+  for (const event of agenda.events) for (const id of event.ids) eventsById.set(id, event);
+  const followed = reminders.map((reminder) =>
+    followEvent(reminder, eventsById.get(reminder.eventId), agenda, now, clock),
+  );
   const past = followed
     .filter((reminder) => isPast(reminder, now, clock.zone))
     .sort((a, b) => b.day - a.day);
@@ -134,8 +146,14 @@ export function followEvents(
   return [...byEvent.values()].filter((reminder) => !forgotten.has(reminder));
 }
 
+/**
+ * `at` is when it fires, or would if turned on. "elapsed" is one whose time has passed before its
+ * event began: notifications may have been off, so the app never says that it was sent.
+ */
 export type ReminderState =
-  { status: "off" | "on" | "sent"; at: number } | { status: "cancelled" | "tooLate" };
+  | { status: "off" | "on" | "elapsed"; at: number }
+  | { status: "cancelled" }
+  | { status: "tooLate" };
 
 /** What Remind Me shows, given reminders that have followed their events. */
 export function reminderState(
@@ -149,9 +167,9 @@ export function reminderState(
     ({ eventId, startAt, suspended }) =>
       !suspended && startAt === event.startAt && event.ids.includes(eventId),
   );
-  if (reminder) {
-    return { status: wasSent(reminder, now) ? "sent" : "on", at: Date.parse(reminder.notifyAt) };
+  if (reminder && isPending(reminder, now)) {
+    return { status: "on", at: Date.parse(reminder.notifyAt) };
   }
   const at = reminderTime(event, now, phoneZone);
-  return at === undefined ? { status: "tooLate" } : { status: "off", at };
+  return at === undefined ? { status: "tooLate" } : { status: reminder ? "elapsed" : "off", at };
 }

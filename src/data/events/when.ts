@@ -1,5 +1,6 @@
 import { eventText } from "@/constants/strings/events";
 
+import { joinParts } from "../text/text";
 import { DAY_MS, type Day } from "../time/days";
 import {
   type Clock,
@@ -12,7 +13,7 @@ import {
 } from "../time/format";
 import { startOfDay } from "../time/zone";
 import type { Span } from "./event";
-import type { ListedEvent } from "./agenda";
+import { hasEnded, type ListedEvent } from "./agenda";
 
 /** Such an end is told as "through Sunday night": "Sun 12:00 AM" would be a day early. */
 export const endsAtMidnight = (span: Pick<Span, "over" | "lastDay">, zone: string): boolean =>
@@ -39,10 +40,19 @@ export function hoursOn(event: ListedEvent, day: Day, clock: Clock): string {
   return `${from} – ${endDay} ${formatTime(over, clock)}`;
 }
 
+/** Its hours, with what is known by now: "Ended · 6:00 PM – 8:00 PM", or "Started 6:00 PM". */
+export function hoursAsOf(event: ListedEvent, day: Day, now: number, clock: Clock): string {
+  const hours = hoursOn(event, day, clock);
+  if (hasEnded(event, now, clock.zone)) return joinParts([eventText.ended, hours]);
+  const isOpenEnded = !event.endAt && !event.allDay;
+  return isOpenEnded && event.start <= now ? eventText.startedAt(hours) : hours;
+}
+
 /** The whole of when an event is, a line for each part. */
-export function fullWhen(event: ListedEvent, clock: Clock): string {
+export function fullWhen(event: ListedEvent, now: number, clock: Clock): string {
   const { allDay, start, over, firstDay, lastDay } = event;
-  if (firstDay === lastDay) return `${spokenDate(firstDay)}\n${hoursOn(event, firstDay, clock)}`;
+  if (firstDay === lastDay)
+    return `${spokenDate(firstDay)}\n${hoursAsOf(event, firstDay, now, clock)}`;
   if (allDay) {
     return `${weekdayAndDate(firstDay)} – ${weekdayAndDate(lastDay)}\n${eventText.allDay}`;
   }

@@ -35,17 +35,20 @@ export function skyIcon(code: number | null, night = false): SkyIcon {
 export type Precipitation = "rain" | "snow" | "freezing";
 type Period = { code: number | null; tempC: number | null };
 
-/** A chance of precipitation often comes with a dry code, and then the temperature decides. */
+/** Whether the code says that rain, snow or the like is coming down. */
+export const isFalling = (code: number | null): boolean => code !== null && !isDry(code);
+
+/** Only a code says that rain is freezing. A chance with a dry code is of snow when it is cold. */
 function fallsIn({ code, tempC }: Period): Precipitation {
   const sky = skyOf(code);
   if (sky === "snow" || sky === "freezing") return sky;
-  if (tempC === null || tempC > 0) return "rain";
-  return code === null || isDry(code) ? "snow" : "freezing";
+  return !isFalling(code) && tempC !== null && tempC <= 0 ? "snow" : "rain";
 }
 
-/** What falls in these hours, if anything does: the most hazardous kind among them. */
+/** What falls in these hours: the most hazardous kind that their codes name, else a guess. */
 export function precipitationOf(hours: Period[]): Precipitation {
-  const kinds = hours.map(fallsIn);
+  const falling = hours.filter(({ code }) => isFalling(code));
+  const kinds = (falling.length > 0 ? falling : hours).map(fallsIn);
   return (["freezing", "snow"] as const).find((kind) => kinds.includes(kind)) ?? "rain";
 }
 

@@ -16,10 +16,13 @@ export async function addToCalendar(event: ListedEvent): Promise<void> {
     dtend: event.allDay ? date(event.lastDay + 1) : moment(event.over),
     summary: event.title,
     ...plainDetails(event),
-    url: event.url,
+    // ical.js escapes nothing in an address.
+    url: event.url?.replace(/\s/g, encodeURIComponent),
   };
   for (const [name, value] of Object.entries(properties)) {
-    if (value) entry.addPropertyWithValue(name, value);
+    // ical.js escapes "\n" but not "\r", which some calendar apps also take for the end of a line.
+    const safe = typeof value === "string" ? value.replace(/\r\n?/g, "\n") : value;
+    if (safe) entry.addPropertyWithValue(name, safe);
   }
   const calendar = new ICAL.Component("vcalendar");
   calendar.addPropertyWithValue("version", "2.0");
