@@ -43,18 +43,18 @@ export const weatherText = {
   },
 };
 
-/** What the Weather widget says. A list of wordings goes from longest to shortest. */
+/** What the Weather widget says. */
 export const weatherWidgetText = {
   forecast: "Forecast",
   storms: "Storms",
   chance: (percent: string): string => `${percent} chance`,
   highLow: (high: string, low: string): string => `H\u00a0${high} L\u00a0${low}`,
   feels: (temperature: string): string => `Feels ${temperature}`,
-  likelyFrom: (what: string, hour: string): string[] => [
-    `${what} likely from ${hour}`,
-    `${what} from ${hour}`,
-  ],
-  wetUntil: (what: string, hour: string): string[] => [`${what} until ${hour}`],
-  wetForHours: (what: string): string[] => [`${what} for hours`, what],
+  likely: (what: string): string => `${what} likely`,
+  from: (what: string, hour: string): string => `${what} from ${hour}`,
+  until: (what: string, hour: string): string => `${what} until ${hour}`,
+  forHours: (what: string): string => `${what} for hours`,
+  turnsTo: (what: string, next: string, hour: string): string =>
+    `${what}, then ${next.toLowerCase()} at ${hour}`,
   credit: "Open-Meteo.com",
 };

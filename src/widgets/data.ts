@@ -31,6 +31,7 @@ const widgetEventSchema = z.object({
   title: z.string(),
   place: z.optional(z.string()),
   isSchool: z.optional(z.boolean()),
+  titleHoldsTime: z.optional(z.boolean()),
   allDay: z.boolean(),
   hasEnd: z.boolean(),
   start: z.number(),

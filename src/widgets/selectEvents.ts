@@ -8,12 +8,15 @@ import {
   mergeCalendars,
 } from "@/src/data/events/agenda";
 import { isCancelled } from "@/src/data/events/cancelled";
-import { titleKey } from "@/src/data/events/event";
+import { placeOf, titleKey } from "@/src/data/events/event";
+import { withHostsOnly } from "@/src/data/events/linkedText";
+import { titleHoldsTime } from "@/src/data/events/titleTimes";
 import { shorten } from "@/src/data/text/text";
 import type { Day } from "@/src/data/time/days";
 import { dayAt } from "@/src/data/time/zone";
 
 import type { EventsData, WidgetEvent } from "./data";
+import { shorterPlaces } from "./faces/events/places";
 
 /** A week until the widget expires, and the week that its last face looks ahead to. */
 const DAYS_KEPT = 14;
@@ -31,12 +34,29 @@ function eventsKept(events: ListedEvent[], lastDay: Day): ListedEvent[] {
   return [...events.filter(({ firstDay }) => firstDay <= lastDay), ...later.values()];
 }
 
-function widgetEvent(event: ListedEvent): WidgetEvent {
-  const { id, title, allDay, start, over, firstDay, lastDay, location = "" } = event;
-  const place = shorten(location, PLACE_LENGTH) || undefined;
-  const isSchool = event.source === "school" || undefined;
-  const hasEnd = event.endAt !== undefined;
-  return { id, title, place, isSchool, allDay, hasEnd, start, over, firstDay, lastDay };
+/** The place as the Events tab shows it, or its venue alone if that is too long to keep. */
+function shortPlace(event: ListedEvent): string | undefined {
+  const place = withHostsOnly(placeOf(event));
+  if (place.length <= PLACE_LENGTH) return place || undefined;
+  const [venue, bareVenue] = shorterPlaces(place);
+  return venue.length <= PLACE_LENGTH ? venue : shorten(bareVenue, PLACE_LENGTH);
+}
+
+function widgetEvent(event: ListedEvent, zone: string): WidgetEvent {
+  const { id, title, allDay, start, over, firstDay, lastDay } = event;
+  return {
+    id,
+    title,
+    place: shortPlace(event),
+    isSchool: event.source === "school" || undefined,
+    titleHoldsTime: titleHoldsTime(event, zone) || undefined,
+    allDay,
+    hasEnd: event.endAt !== undefined,
+    start,
+    over,
+    firstDay,
+    lastDay,
+  };
 }
 
 /** Nothing until one of the group's calendars has been fetched. */
@@ -57,6 +77,8 @@ export function selectEventsData(
     fetchedAt,
     oldestAt: Math.min(fetchedAt, ...times),
     coveredDay: lastCoveredDay(calendars, zone),
-    events: eventsKept(coming, dayAt(fetchedAt, zone) + DAYS_KEPT).map(widgetEvent),
+    events: eventsKept(coming, dayAt(fetchedAt, zone) + DAYS_KEPT).map((event) =>
+      widgetEvent(event, zone),
+    ),
   };
 }

@@ -1,35 +1,33 @@
 import type { Box, Boxes } from "./boxes";
 import type { WidgetContext } from "./context";
 import type { WidgetData, WidgetRecord } from "./data";
-import { dataAt, faceOf, WIDGETS } from "./faces";
+import { dataAt, faceOf } from "./faces";
 import { fitDesign } from "./faces/design";
-import type { Face } from "./faces/face";
-import { expiredDesign, midnights } from "./faces/states";
+import { type Face, nodesOf } from "./faces/face";
+import { expiredDesign } from "./faces/states";
 import type { WidgetKind } from "./kinds";
 import { type Faces, packFaces } from "./renderers/packFaces";
+import { stepsOf } from "./timelineSteps";
 
 /** With the copy of the last one that the iOS adapter adds, this is 60. */
 const MAX_ENTRIES = 59;
 /** Under 200 KB a widget, with room for wide characters and for what the adapter adds. */
 const MAX_CHARACTERS = 160_000;
+/** The extension draws every entry ahead of time, under one memory limit. */
+const MAX_VIEWS = 1755;
 /** The widgets with photos or a pill, whose faces differ on a tinted home screen. */
 const TINTED_KINDS: WidgetKind[] = ["latest", "trending"];
 
 export type TimelineEntry = Faces & { at: number; json: string };
 
-function momentsOf<Kind extends WidgetKind>(
-  kind: Kind,
-  record: WidgetRecord<WidgetData[Kind]> | undefined,
-  now: number,
-  context: WidgetContext,
-): number[] {
-  const widget = WIDGETS[kind];
-  const all = [record?.current, record?.pending?.data].flatMap((data) =>
-    data ? [widget.expiresAt(data, context), ...widget.moments(data, now)] : [],
-  );
-  all.push(record?.pending?.at ?? now, ...midnights(now, context.clock.zone));
-  const later = all.filter((time) => time > now && time < Infinity);
-  return [now, ...new Set(later.sort((a, b) => a - b))];
+/** A link is a view of its own around its stack. */
+const viewsIn = ({ root }: Face): number =>
+  nodesOf(root).reduce((views, node) => views + ("link" in node && node.link ? 2 : 1), 0);
+
+/** How many more entries fit, if each is as large as the largest so far. */
+function entriesLeft(sizes: number[], limit: number): number {
+  const used = sizes.reduce((sum, size) => sum + size, 0);
+  return Math.floor((limit - used) / Math.max(1, ...sizes));
 }
 
 /** An entry for now and for each later moment at which a face changes. The last is true for ever. */
@@ -49,17 +47,30 @@ export function timelineOf<Kind extends WidgetKind>(
     return { at, ...faces, json: packFaces(faces, { small, medium }) };
   }
 
+  const stepFrom = stepsOf(kind, record, now, context);
   const entries: TimelineEntry[] = [];
+  const views: number[] = [];
+  const lengths: number[] = [];
   let characters = 0;
-  for (const at of momentsOf(kind, record, now, context)) {
-    const entry = entryOf(at, (box) => faceOf(kind, record, { ...context, now: at, box }));
+  for (let at = now; at < Infinity;) {
+    const left = Math.min(
+      MAX_ENTRIES - entries.length,
+      entriesLeft(views, MAX_VIEWS),
+      entriesLeft(lengths, MAX_CHARACTERS),
+    );
+    const { next, skipsChanges } = stepFrom(at, left - 1);
+    const scene = { ...context, now: at, until: skipsChanges ? next : undefined };
+    const entry = entryOf(at, (box) => faceOf(kind, record, { ...scene, box }));
+    at = next;
     if (entry.json === entries[entries.length - 1]?.json) continue;
     characters += entry.json.length;
     if (entries.length < MAX_ENTRIES && (characters < MAX_CHARACTERS || entries.length < 2)) {
       entries.push(entry);
+      views.push(viewsIn(entry.medium));
+      lengths.push(entry.json.length);
       continue;
     }
-    // There is more to say than fits, so the last entry owns up rather than going false.
+    // The timeline is full. iOS shows the last entry for ever, so it must be the expired face.
     const last = entries[entries.length - 1].at;
     const fetchedAt = dataAt(record, last)?.fetchedAt ?? now;
     const expired = (box: Box): Face =>

@@ -126,7 +126,10 @@ export const withAddresses = (linked: LinkedText): string =>
     .join("");
 
 /** For a card, where nothing can be tapped: a written web address is cut down to its host. */
-export const withHostsOnly = (linked: LinkedText): string =>
-  textRuns(linked)
+export function withHostsOnly(linked: LinkedText): string {
+  // Most places hold no address, and on Hermes the pattern that finds one is slow.
+  if (!/\.[a-z\d]/i.test(linked.text)) return linked.text;
+  return textRuns(linked)
     .map(({ text, url }) => (url && isWrittenOut(text, url) && domainOf(url)) || text)
     .join("");
+}

@@ -45,11 +45,14 @@ function fallsIn({ code, tempC }: Period): Precipitation {
   return !isFalling(code) && tempC !== null && tempC <= 0 ? "snow" : "rain";
 }
 
-/** What falls in these hours: the most hazardous kind that their codes name, else a guess. */
+/** What falls in these hours: the most hazardous kind that a code names, else that of most hours. */
 export function precipitationOf(hours: Period[]): Precipitation {
-  const falling = hours.filter(({ code }) => isFalling(code));
-  const kinds = (falling.length > 0 ? falling : hours).map(fallsIn);
-  return (["freezing", "snow"] as const).find((kind) => kinds.includes(kind)) ?? "rain";
+  const named = hours.filter(({ code }) => isFalling(code)).map(fallsIn);
+  if (named.length > 0) {
+    return (["freezing", "snow"] as const).find((kind) => named.includes(kind)) ?? "rain";
+  }
+  const snowy = hours.filter((hour) => fallsIn(hour) === "snow");
+  return snowy.length >= hours.length / 2 ? "snow" : "rain";
 }
 
 export const precipitationOfDay = ({ code, maxC, snowCm }: DayForecast): Precipitation =>

@@ -116,6 +116,12 @@ test("only the sky's code says that rain is freezing", () => {
   expect(precipitationOfDay(dayOf([61], {}, -3))).toBe("rain");
 });
 
+test("a chance with dry codes is of snow when half its hours are at freezing or below", () => {
+  const fallsAt = (...temps: number[]) =>
+    precipitationOf(temps.map((tempC) => ({ code: 3, tempC })));
+  expect([fallsAt(2, 0), fallsAt(4, 2, 0)]).toEqual(["snow", "rain"]);
+});
+
 test("gives an hour the icon of the hour that its percentage is for", () => {
   const [, noon, one] = hoursFrom(dayOutlook([...run(0, 12), 61]), at("11:30"), 3);
   expect([noon.code, one.code]).toEqual([61, 0]);

@@ -19,7 +19,12 @@ export const EXPIRES_AFTER_MS = 7 * DAY_MS;
 /** Any longer, and a weekday could be taken for this week's. */
 const WEEKDAY_SPAN_DAYS = 6;
 
-export type Scene = WidgetContext & { now: number; box: Box };
+export type Scene = WidgetContext & {
+  now: number;
+  box: Box;
+  /** Set when a timeline has no room for every change: the face must stay true until then. */
+  until?: number;
+};
 
 /** One widget's rules. Each is a pure function of its data. */
 export type Widget<Data> = {
@@ -28,6 +33,13 @@ export type Widget<Data> = {
   expiresAt(data: Data, context: WidgetContext): number;
   /** Every moment from `from` on at which the face may change, midnights aside. */
   moments(data: Data, from: number): number[];
+  /** For a widget that can have more changes than a timeline holds, and so heeds `until`. */
+  crowded?: {
+    /** The moments that cannot be passed over, midnights aside. */
+    fixedMoments(data: Data): number[];
+    /** When each of its rows ends. */
+    rowEndings(data: Data, from: number): number[];
+  };
 };
 
 export const HOME_LINKS: Record<WidgetKind, string> = {

@@ -7,7 +7,7 @@ import { dayOfMonth, shortDate, shortWeekday } from "@/src/data/time/format";
 import type { WidgetEvent } from "../../data";
 import type { FaceTone } from "../colors";
 import type { Room } from "../design";
-import { column, type FaceNode, nodesOf, row, type StackNode } from "../face";
+import { column, type FaceNode, nodesOf, row, type StackNode, type TextNode } from "../face";
 import {
   enlargeRows,
   ifFits,
@@ -31,24 +31,32 @@ import {
   wrapped,
 } from "../typography";
 import { WEEK_DAYS } from "./chooseEvents";
-import { dayHeading, venueOf, type When } from "./eventWords";
+import { dayHeading, type When } from "./eventWords";
+import { shorterPlaces } from "./places";
 
 const SIZE = 13;
 const BAR_WIDTH = 3;
+/** On either side of the bar. */
 const BAR_GAP = 7;
-const DATE_GAP = 6;
 /** A title has this many lines, if it needs them, before another row is added. */
 const TITLE_LINES = 2;
 const MOST_TITLE_LINES = 6;
 const LEAST_PLACE_WIDTH = 44;
 
-export type AgendaLine = { event: WidgetEvent; when: When; link: string; label: string };
+export type AgendaLine = {
+  event: WidgetEvent;
+  when: When;
+  /** For under a title that is shown whole, which may give the time itself. */
+  whenUnderTitle: When;
+  link: string;
+  label: string;
+};
 export type Agenda = { today: Day; tone: FaceTone };
 
 /** How rows are told their day: by a date at the left, a heading above, or their own words. */
 type DayStyle = "date" | "heading" | "words";
 
-const dateWidth = ({ step }: Room): number => 30 + Math.ceil(2.6 * step);
+const dateWidth = ({ step }: Room): number => 29 + Math.ceil(2.6 * step);
 
 function dayStyleOf(room: Room): DayStyle {
   const { size, redrawsOnTime, height } = room.box;
@@ -75,8 +83,8 @@ function dateColumn(day: Day | undefined, { today, tone }: Agenda, room: Room): 
 
 /** The time is the point of a row, so it is the place that gives way. */
 function detailOf(
-  { event, when }: AgendaLine,
-  wordings: string[],
+  { place, isSchool }: WidgetEvent,
+  when: When,
   tone: FaceTone,
   room: Room,
   width: number,
@@ -84,23 +92,27 @@ function detailOf(
   const now = when.isNow ? line(timeText.now, strong(DETAIL.size, tone), room) : undefined;
   const left = width - (now ? widthOfText(now, room) + 3 : 0);
   const lead = now ? "· " : "";
+  const wordings = dayStyleOf(room) === "words" ? when.withDay : when.underDay;
   const times = wordings.map((wording) => lead + wording);
   const after = (time: string | undefined, words: string): string =>
     time ? joinParts([time, words]) : lead + words;
   const { school } = eventText.sources;
-  const all = event.isSchool
+  const all = isSchool
     ? [...(times.length > 0 ? times : [undefined]).map((one) => after(one, school)), ...times]
     : times;
-  const time = now ? oneLine(all, DETAIL, room, left) : whole(all, DETAIL, room, left);
+  const time = (now || all.length === 0 ? oneLine : whole)(all, DETAIL, room, left);
 
-  // An address gives way to its venue, and only a medium row cuts that.
-  const { place } = event;
-  const places = place ? [place, venueOf(place)].map((one) => after(time?.text, one)) : [];
-  const spare = left - (time ? widthOfText(time, room) : 0);
-  const mayCut = !!place && room.box.size === "medium" && spare > LEAST_PLACE_WIDTH + 4 * room.step;
-  const detail =
-    oneLine(places, DETAIL, room, left) ??
-    (mayCut ? cutTo(wrapped(places[1], DETAIL, room, left), 1) : time);
+  function withPlace(full: string): TextNode | undefined {
+    const fitting = oneLine([after(time?.text, full)], DETAIL, room, left);
+    if (fitting) return fitting;
+    // An address gives way to its venue, and only a medium row cuts that.
+    const shorter = shorterPlaces(full).map((one) => after(time?.text, one));
+    const spare = left - (time ? widthOfText(time, room) : 0);
+    const mayCut = room.box.size === "medium" && spare > LEAST_PLACE_WIDTH + 4 * room.step;
+    const venue = oneLine(shorter, DETAIL, room, left);
+    return venue ?? (mayCut ? cutTo(wrapped(shorter[1], DETAIL, room, left), 1) : undefined);
+  }
+  const detail = (place && withPlace(place)) || time;
   return now || !detail ? row([now, column([detail], { grow: true })], { gap: 3 }) : detail;
 }
 
@@ -113,50 +125,41 @@ function agendaRows(
 ): MeasuredRows | undefined {
   const style = dayStyleOf(room);
   const isSmall = room.box.size === "small";
-  const dated = style === "date" ? dateWidth(room) + DATE_GAP : 0;
+  const dated = style === "date" ? dateWidth(room) + BAR_GAP : 0;
   const width = room.width - dated - BAR_WIDTH - BAR_GAP;
   const titles = shown.map(({ event }) => wrapped(event.title, strong(size), room, width));
   const isBarest = room.isLast && size <= SIZE;
   if (!isBarest && titles.some((title) => breaksWords(title, room, width))) return undefined;
 
-  const texts: StackNode[] = [];
-  const rows = shown.map((one, index): Row => {
-    const { event, when, link, label } = one;
+  function rowAt(index: number, titleLines: number): Row {
+    const { event, when, whenUnderTitle, link, label } = shown[index];
     const isNewDay = when.day !== shown[index - 1]?.when.day;
-    const wordings = style === "words" ? when.withDay : when.underDay;
-    const detail = detailOf(one, wordings, agenda.tone, room, width);
-    const text = column([cutTo(titles[index], TITLE_LINES), detail], { grow: true });
-    texts.push(text);
-    const bar = {
-      is: "bar",
-      width: BAR_WIDTH,
-      tone: event.isSchool ? "weather" : agenda.tone,
-    } as const;
-    let content = row([bar, text], { gap: BAR_GAP });
-    if (style === "date") {
-      const date = dateColumn(isNewDay ? when.day : undefined, agenda, room);
-      content = row([date, { ...content, grow: true }], { gap: DATE_GAP });
-    } else if (style === "heading" && isNewDay) {
+    const title = cutTo(titles[index], titleLines);
+    const detail = detailOf(event, title.cut ? when : whenUnderTitle, agenda.tone, room, width);
+    const date = style === "date" && dateColumn(isNewDay ? when.day : undefined, agenda, room);
+    const tone = event.isSchool ? "weather" : agenda.tone;
+    const bar = { is: "bar", width: BAR_WIDTH, tone } as const;
+    let content = row([date, bar, column([title, detail], { grow: true })], { gap: BAR_GAP });
+    if (style === "heading" && isNewDay) {
       const heading = whole([dayHeading(when.day), shortDate(when.day)], strong(DETAIL.size), room);
       content = column([heading, content], { gap: 3 });
     }
     return { content, label, link: isSmall ? undefined : link };
-  });
+  }
 
   const gap = isSmall ? 6 : 4;
+  const rows = shown.map((_, index) => rowAt(index, TITLE_LINES));
   let measured = measureRows(rows, room, gap);
   if (measured.spare < 0 && isBarest && shown.length === 1) {
-    texts[0].children[0] = cutTo(titles[0], 1);
-    return { ...measureRows(rows, room, gap), spare: 0 };
+    return { ...measureRows([rowAt(0, 1)], room, gap), spare: 0 };
   }
   for (let lines = TITLE_LINES + 1; lines <= MOST_TITLE_LINES; lines++) {
     titles.forEach((title, index) => {
       if (title.lines < lines || measured.spare <= 0) return;
-      const shorter = texts[index].children[0];
-      texts[index].children[0] = cutTo(title, lines);
-      const longer = ifFits(measureRows(rows, room, gap));
-      if (longer) measured = longer;
-      else texts[index].children[0] = shorter;
+      const longer = measured.rows.map((one, place) =>
+        place === index ? rowAt(index, lines) : one,
+      );
+      measured = ifFits(measureRows(longer, room, gap)) ?? measured;
     });
   }
   return measured;

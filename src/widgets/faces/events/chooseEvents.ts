@@ -36,18 +36,33 @@ function candidatesOf(events: WidgetEvent[]): Candidate[] {
 }
 
 /**
- * Up to `most` unfinished events, one per title, in the order in which they deserve a row: one-off
- * and weekly ones, soonest first, and then standing ones. `events` are in order of start.
+ * Up to `most` events that are unfinished at `time`, one per title, in the order in which they
+ * deserve a row: one-off and weekly ones, soonest first, and then standing ones. `events` are in
+ * order of start.
  */
-export function chooseEvents(events: WidgetEvent[], now: number, most: number): WidgetEvent[] {
+export function chooseEvents(events: WidgetEvent[], time: number, most: number): WidgetEvent[] {
   const chosen = new Map<string, WidgetEvent>();
   for (const wantsStanding of [false, true]) {
     for (const { event, title, isStanding } of candidatesOf(events)) {
       if (chosen.size === most) break;
-      if (isStanding === wantsStanding && event.over > now && !chosen.has(title)) {
+      if (isStanding === wantsStanding && event.over > time && !chosen.has(title)) {
         chosen.set(title, event);
       }
     }
   }
   return [...chosen.values()];
+}
+
+/** The moments from `from` to `to` at which one of the first `most` chosen events ends. */
+export function rowEndings(
+  events: WidgetEvent[],
+  from: number,
+  to: number,
+  most: number,
+): number[] {
+  const nextAfter = (time: number): number =>
+    Math.min(...chooseEvents(events, time, most).map(({ over }) => over));
+  const endings: number[] = [];
+  for (let time = nextAfter(from); time < to; time = nextAfter(time)) endings.push(time);
+  return endings;
 }

@@ -26,10 +26,6 @@ const isRun = ({ allDay, firstDay, lastDay, start, over }: WidgetEvent): boolean
 
 const capitalised = (words: string): string => words[0].toUpperCase() + words.slice(1);
 
-/** The name before an address's first comma, or before its street number. */
-export const venueOf = (place: string): string =>
-  place.split(", ")[0].replace(/^(\S+ .+?) \d+ [A-Z].*/, "$1");
-
 /** "Thu Jan 14" */
 export const dayHeading = (day: Day): string => `${shortWeekday(day)} ${shortDate(day)}`;
 
@@ -63,12 +59,15 @@ function untilLastDay(event: WidgetEvent, day: Day, today: Day): string | undefi
   );
 }
 
+/** A face that is not redrawn as each event starts gives their hours instead of "Now". */
+const saysNow = ({ box, until }: Scene): boolean => box.redrawsOnTime && until === undefined;
+
 /** What is left of an event that has begun is its end. A run of days is never "Now". */
-function whenBegun(event: WidgetEvent, today: Day, scene: Scene): When {
+function whenBegun(event: WidgetEvent, today: Day, scene: Scene, hasTimes: boolean): When {
   const { redrawsOnTime } = scene.box;
   const until = untilLastDay(event, today, today) ?? eventWidgetText.until(endTime(event, scene));
-  if (redrawsOnTime && !isRun(event)) {
-    const wordings = event.hasEnd ? [until] : [];
+  if (saysNow(scene) && !isRun(event)) {
+    const wordings = event.hasEnd && hasTimes ? [until] : [];
     return { day: today, isNow: true, underDay: wordings, withDay: wordings };
   }
   const underDay = [capitalised(until)];
@@ -78,15 +77,22 @@ function whenBegun(event: WidgetEvent, today: Day, scene: Scene): When {
   return { day: today, isNow: false, underDay, withDay: [...dated, ...underDay] };
 }
 
-function whenComing(event: WidgetEvent, day: Day, today: Day, scene: Scene): When {
+function whenComing(
+  event: WidgetEvent,
+  day: Day,
+  today: Day,
+  scene: Scene,
+  hasTimes: boolean,
+): When {
   const { clock, box } = scene;
   const { allDay, hasEnd, start } = event;
   const time = allDay ? eventWidgetText.allDay : formatTime(start, clock, true);
   const until = untilLastDay(event, day, today);
   let times = [time];
-  if (until) times = allDay ? [until] : [joinParts([time, until]), time];
+  if (!hasTimes) times = [until ?? ""];
+  else if (until) times = allDay ? [until] : [joinParts([time, until]), time];
   // Where "Now" cannot be said, the end tells whether it is still on.
-  else if (!box.redrawsOnTime && hasEnd && !allDay) times = [timeSpan(event, scene), time];
+  else if (!saysNow(scene) && hasEnd && !allDay) times = [timeSpan(event, scene), time];
 
   const after = (name: string, words: string): string =>
     joinParts([name, words], /\d$/.test(name) || allDay ? " · " : " ");
@@ -99,14 +105,16 @@ function whenComing(event: WidgetEvent, day: Day, today: Day, scene: Scene): Whe
   const isTomorrow = day === today + 1 && box.redrawsOnTime;
   const prefix = isLater ? shortWeekday(day) : isTomorrow && timeText.tomorrow;
   const prefixed = prefix ? times.map((words) => after(prefix, words)) : [];
-  return { day, isNow: false, underDay: [...prefixed, ...times.map(capitalised)], withDay };
+  const underDay = [...prefixed, ...times.filter(Boolean).map(capitalised)];
+  return { day, isNow: false, underDay, withDay };
 }
 
-export function whenOf(event: WidgetEvent, today: Day, scene: Scene): When {
+/** Without `hasTimes` it leaves out the clock times, for a title that gives them. */
+export function whenOf(event: WidgetEvent, today: Day, scene: Scene, hasTimes = true): When {
   const { allDay, hasEnd, start, firstDay, lastDay } = event;
-  const hasBegun = scene.box.redrawsOnTime ? start <= scene.now : firstDay < today && hasEnd;
-  if (hasBegun && (!allDay || lastDay > today)) return whenBegun(event, today, scene);
-  return whenComing(event, allDay ? Math.max(firstDay, today) : firstDay, today, scene);
+  const hasBegun = saysNow(scene) ? start <= scene.now : firstDay < today && hasEnd;
+  if (hasBegun && (!allDay || lastDay > today)) return whenBegun(event, today, scene, hasTimes);
+  return whenComing(event, allDay ? Math.max(firstDay, today) : firstDay, today, scene, hasTimes);
 }
 
 /** As a screen reader says it. */

@@ -3,7 +3,7 @@ import type { CityEvent } from "@/src/data/events/event";
 import { calendarsWith, event, NOW } from "@/test/fakes/records";
 
 import { faceOf } from "..";
-import { androidBox, type Box, USUAL_BOXES } from "../../boxes";
+import { androidBox, type Box, iosBoxes, USUAL_BOXES } from "../../boxes";
 import { selectWidgetData } from "../../select";
 import { contentOf, nodesOf } from "../face";
 
@@ -35,6 +35,7 @@ function shown(
     links: contentOf(face).links.map((link) =>
       decodeURIComponent(link.slice("localnews://".length)),
     ),
+    labels: nodesOf(face.root).flatMap((node) => node.label ?? []),
     bars: nodesOf(face.root).flatMap((node) => (node.is === "bar" ? node.tone : [])),
   };
 }
@@ -172,10 +173,72 @@ test("on Android, what began last night keeps a true date after midnight", () =>
   expect(words({ endAt: iso(7, "02:00") })).toEqual(["THU", "7", "Vigil", "Until 2 AM"]);
 });
 
-test("a place too long for its row keeps its venue and loses its address", () => {
-  const location = "Foundry Community Center 134 Commonwealth Avenue Sample City";
-  expect(shown([on(6, "16:00", "Chess", { location })]).text).toContain(
-    "4 PM · Foundry Community Center",
+test.each([
+  ["Foundry Community Center 134 Commonwealth Avenue Sample City", "Foundry Community Center"],
+  ["Municipal Office - 1840 Municipal Drive Lancaster PA 17601", "Municipal Office"],
+  ["https://us02web.zoom.test/j/8123456789?pwd=c2VjcmV0", "us02web.zoom.test"],
+  ["Online: https://meet.test/abc?pwd=c2VjcmV0", "Online: meet.test"],
+  [
+    "Library (ground floor, east), 330 Homer Street, Sample City, MA",
+    "Library (ground floor, east)",
+  ],
+  ["Hall [Room 204 West], 1000 Commonwealth Avenue, Sample City", "Hall [Room 204 West]"],
+  ["Wells Screening Room (ground floor, within Media Services)", "Wells Screening Room"],
+  ["Annex (second floor, past the lifts and through the doors on the left)", "Annex"],
+])("the place %s is shown as %s", (location, place) => {
+  const { text, labels } = shown([on(6, "16:00", "Chess", { location })]);
+  expect(text).toContain(`4 PM · ${place}`);
+  expect(labels.join()).not.toContain("pwd");
+});
+
+describe("a title that holds its own time", () => {
+  const detailOf = (title: string, changes = {}, box: Box = medium, now = NOW) =>
+    shown([on(6, "14:00", title, { location: "Hall", ...changes })], box, now).text.at(-1);
+
+  test.each([
+    "Board - 2:00 pm",
+    "Party 2-4PM",
+    "2 to 4:30 p.m. Party",
+    "Meet at 2pm for a walk",
+    "Tour (14:00)",
+  ])("%s is not followed by the time again", (title) => expect(detailOf(title)).toBe("Hall"));
+
+  test.each(["Grades 2-4", "Room 2 meeting", "Doors at 1:30 PM", "Talk 2:30", "The 2 AM Club"])(
+    "%s does not hold it",
+    (title) => expect(detailOf(title)).toBe("2 PM · Hall"),
+  );
+
+  test("keeps its day and its Now, and is not called all day", () => {
+    const title = "Party 2-4PM";
+    const end = { endAt: iso(6, "16:00") };
+    expect(detailOf(title, end, small)).toBe("Today · Hall");
+    expect(detailOf(title, end, TALL)).toBe("Hall");
+    expect(detailOf(title, end, medium, Date.parse(time(6, "14:30")))).toBe("· Hall");
+    expect(detailOf(title, { allDay: true, startAt: "2027-01-06" })).toBe("Hall");
+  });
+
+  test("is followed by it when the title is cut", () => {
+    expect(detailOf(`${"Long words ".repeat(40)}2 PM`)).toBe("2 PM · Hall");
+  });
+});
+
+test.each([
+  ["a small iPhone", iosBoxes(320, 568, 1).small, "4 this week"],
+  ["large text", iosBoxes(390, 844, 1.3).small, "4 this week"],
+  ["a narrow Android face", androidBox(130, 220, 1), "4 by Jan 12"],
+])("small Meetings gives the week's count with %s", (_, box, count) => {
+  const meetings = [7, 8, 11, 12, 13].map((date) =>
+    on(date, "19:00", `Board ${date}`, { source: "government" }),
+  );
+  expect(shown(meetings, box).text[1]).toBe(count);
+});
+
+test("one calendar that has not been read for a day makes the widget stale", () => {
+  const events = [on(6, "19:00", "Concert")];
+  const [cityHall, community] = calendarsWith(events);
+  const school = calendarsWith(events, Date.parse(time(5, "09:40")))[2];
+  expect(shown(events, medium, NOW, [cityHall, community, school]).text[1]).toBe(
+    "Updated Tue 9:40 AM",
   );
 });
 

@@ -3,7 +3,7 @@ import { widgetText } from "@/constants/strings/widgets";
 import { overlapsDays } from "@/src/data/events/agenda";
 import { appLink, paths } from "@/src/data/links/appLinks";
 import type { Day } from "@/src/data/time/days";
-import { shortDate } from "@/src/data/time/format";
+import { shortDate, zoneLabel } from "@/src/data/time/format";
 import { dayAt } from "@/src/data/time/zone";
 
 import type { EventsData } from "../../data";
@@ -22,12 +22,14 @@ import {
   type Widget,
 } from "../states";
 import { agendaBody, type AgendaLine } from "./agendaRows";
-import { chooseEvents, WEEK_DAYS } from "./chooseEvents";
+import { chooseEvents, rowEndings, WEEK_DAYS } from "./chooseEvents";
 import { spokenWhen, whenOf } from "./eventWords";
 
 type Kind = "events" | "meetings";
 
 const GROUPS = { events: "community", meetings: "government" } as const;
+/** The most that an iPhone's widget has room for. */
+const TIMELINE_ROWS = 3;
 
 /** Nothing unless every calendar concerned is known up to `last`. */
 function countUpTo(last: Day, today: Day, data: EventsData, scene: Scene): number | undefined {
@@ -43,11 +45,11 @@ function countUpTo(last: Day, today: Day, data: EventsData, scene: Scene): numbe
 }
 
 /** Today's count for Events and the week's for Meetings, or a date where "today" could go false. */
-function captionOf(kind: Kind, data: EventsData, today: Day, scene: Scene): string[] {
+function countOf(kind: Kind, data: EventsData, today: Day, scene: Scene): string[] | undefined {
   const { box } = scene;
   const last = kind === "events" && box.redrawsOnTime ? today : today + WEEK_DAYS - 1;
   const count = countUpTo(last, today, data, scene);
-  if (!count) return [];
+  if (!count) return undefined;
   if (!box.redrawsOnTime) return [eventWidgetText.by(count, shortDate(last))];
   return [kind === "events" ? eventWidgetText.today(count) : eventWidgetText.thisWeek(count)];
 }
@@ -69,7 +71,7 @@ function agendaLayout(
   return (room) => {
     let link = HOME_LINKS[kind];
     const root = listLayout(header, (rest) => {
-      const body = agendaBody(lines, { today, tone: kind }, rest);
+      const body = agendaBody(lines, { today, tone: header.heading.tone }, rest);
       if (body) link = linkFor(kind, body.shown, today, scene);
       return body?.node;
     })(room);
@@ -90,33 +92,48 @@ export const eventsWidget = (kind: Kind): Widget<EventsData> => ({
       .flatMap(({ start, over }) => [start, over]),
   ],
 
+  crowded: {
+    fixedMoments: ({ oldestAt }) => [oldestAt + STALE_AFTER_MS],
+    rowEndings: ({ events, fetchedAt }, from) =>
+      rowEndings(events, from, fetchedAt + EXPIRES_AFTER_MS, TIMELINE_ROWS),
+  },
+
   design(data, scene) {
     if (!data.hasCalendars) return messageDesign(kind, eventWidgetText.noCalendar, scene);
-    const { now, clock, box } = scene;
+    const { now, until, clock, box } = scene;
     const today = dayAt(now, clock.zone);
     const stale = staleNote(data.oldestAt, scene);
     const isEmptyWeek = countUpTo(today + WEEK_DAYS - 1, today, data, scene) === 0;
     const none = eventWidgetText.noneThisWeek[kind];
 
+    // A face that stands for hours leaves out what ends before it does.
+    const lastShownAt = until === undefined ? now : until - 1;
     // One more than can fit, which tells the layout that there is more to show.
-    const chosen = chooseEvents(data.events, now, Math.floor(box.height / TARGET_HEIGHT));
+    const chosen = chooseEvents(data.events, lastShownAt, Math.floor(box.height / TARGET_HEIGHT));
     if (chosen.length === 0) {
       if (isEmptyWeek) return messageDesign(kind, none, scene, stale);
       return expiredDesign(kind, data.oldestAt, scene);
     }
     const lines = chosen.map((event): AgendaLine => {
       const when = whenOf(event, today, scene);
+      // Away from the city, the row's own time is the one that names the zone.
+      const isTimeInTitle = event.titleHoldsTime && !zoneLabel(event.start, clock);
+      const whenUnderTitle = isTimeInTitle ? whenOf(event, today, scene, false) : when;
       const school = event.isSchool && eventText.sources.school;
-      const label = sentence([event.title, spokenWhen(when), school, event.place]);
-      return { event, when, label, link: appLink(paths.event(event.id)) };
+      const label = sentence([event.title, spokenWhen(whenUnderTitle), school, event.place]);
+      return { event, when, whenUnderTitle, label, link: appLink(paths.event(event.id)) };
     });
     const label = widgetText.names[kind];
     const link = HOME_LINKS[kind];
+    // "Updated …" takes the count's place, and a face that stands for hours would outlast its count.
+    const count = stale || until !== undefined ? undefined : countOf(kind, data, today, scene);
+    // Small Meetings gives the count a line of its own if it does not fit beside the heading.
+    const keepsCount = kind === "meetings" && box.size === "small";
     const header: Header = {
       heading: headingOf(kind, scene),
       ...(box.size === "medium" && { link, name: label }),
-      notices: [isEmptyWeek ? [none] : undefined, stale],
-      caption: captionOf(kind, data, today, scene),
+      notices: [isEmptyWeek ? [none] : undefined, stale, keepsCount ? count : undefined],
+      caption: keepsCount ? undefined : count,
     };
     return { link, label, layout: agendaLayout(kind, header, lines, today, scene) };
   },

@@ -2,7 +2,7 @@ import { EXAMPLE_CONTEXT, EXAMPLE_NOW, exampleData } from "@/scripts/widgets/exa
 import type { WeatherSnapshot } from "@/src/data/weather/snapshot";
 
 import { faceOf } from "..";
-import { androidBox, type Box, USUAL_BOXES } from "../../boxes";
+import { androidBox, type Box, iosBoxes, USUAL_BOXES } from "../../boxes";
 import { contentOf, nodesOf } from "../face";
 
 const { small, medium } = USUAL_BOXES;
@@ -30,7 +30,8 @@ test("sunset has one of the six cells, in its place, until it has passed", () =>
 
 test.each([
   ["a dry code at -13°F", -25, 3, "Snow likely from 3 PM"],
-  ["rain below freezing", -2, 61, "Freezing rain likely from 3 PM"],
+  ["rain below freezing", -2, 61, "Rain likely from 3 PM"],
+  ["freezing rain", -2, 66, "Freezing rain likely from 3 PM"],
   ["thunder", 20, 95, "Storms likely from 3 PM"],
   ["rain", 8, 61, "Rain likely from 3 PM"],
 ])("what falls is named rightly for %s", (_, tempC, code, words) => {
@@ -38,6 +39,35 @@ test.each([
     for (const hour of hourly) Object.assign(hour, { tempC, code });
   });
   expect(text).toContain(`Wed 1 PM · ${words}`);
+});
+
+/** The code and chance of each hour from 1 PM, the first being the sky now. The rest are clear. */
+const withHours =
+  (...hours: [code: number, chance: number][]) =>
+  ({ current, hourly }: WeatherSnapshot) => {
+    current.code = hours[0][0];
+    hourly.forEach((hour, row) => ([hour.code, hour.precipProb] = hours[row - 14] ?? [0, 0]));
+  };
+
+// prettier-ignore
+test.each([
+  ["Rain likely until 5 PM", [[0, 50], [0, 50], [0, 50], [0, 50]]],
+  ["Rain likely for hours", Array(12).fill([3, 70])],
+  ["Rain until 4 PM", [[61, 45], [61, 45], [63, 80]]],
+  ["Rain until 3 PM", [[61, 10], [3, 60], [3, 20]]],
+  ["Rain for hours", Array(12).fill([80, 30])],
+  ["Snow until 2 PM", [[71, 90]]],
+  ["Rain, then snow at 3 PM", [[61, 90], [3, 90], [73, 90]]],
+  ["Storms, then rain at 2 PM", [[95, 90], [61, 90]]],
+])("the useful line is %s", (words, hours) => {
+  expect(shown(androidBox(624, 115, 1), "13:10", withHours(...hours)).text).toContain(
+    `Wed 1 PM · ${words}`,
+  );
+});
+
+test("a chance is still only likely on the smallest face", () => {
+  const { text } = shown(iosBoxes(320, 568, 1).small, "13:10", withHours([0, 0], [66, 90]));
+  expect(text).toContain("Freezing rain likely from 2 PM");
 });
 
 test("an even chance is likely, and anything less is not", () => {

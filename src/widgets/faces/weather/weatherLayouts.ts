@@ -26,10 +26,15 @@ const LEAST_FIGURE = 26;
 /** Boxes taller than this have room for the coming days. */
 const TALL = 170;
 
-type Reading = { temperature: TextNode; sky: IconNode; width: number };
+type TemperatureAndIcon = { temperature: TextNode; sky: IconNode; width: number };
 
 /** The temperature and its icon, as large as the width and `most` allow. */
-function readingOf(words: WeatherWords, room: Room, width: number, most: number): Reading {
+function temperatureAndIcon(
+  words: WeatherWords,
+  room: Room,
+  width: number,
+  most: number,
+): TemperatureAndIcon {
   const at = (size: number): TextNode =>
     figure(words.figure, { size, weight: "light", tone: "ink" });
   const perPoint = widthOfText(at(100), room) / 100 + ICON_SHARE;
@@ -59,20 +64,20 @@ export const smallWeather =
       const free = heightInside(room) - heightOf(name) - heightOf(foot);
       const most = Math.floor(Math.min(room.width > 150 ? 56 : 46, (free - 1) / LINE_HEIGHT));
       if (most < LEAST_FIGURE && lines.length > 0) continue;
-      const { temperature, sky } = readingOf(words, room, room.width, most);
-      const reading = row([temperature, SPACER, sky], { align: "center" });
-      const left = free - heightOf(reading) - 6;
+      const { temperature, sky } = temperatureAndIcon(words, room, room.width, most);
+      const figures = row([temperature, SPACER, sky], { align: "center" });
+      const left = free - heightOf(figures) - 6;
       // One day alone would only crowd a small face.
       const hasRoom = left > (room.height > TALL ? 0 : 44 + 2 * room.step);
       const days = hasRoom && dayRows(words.days(), room, left);
       if (days)
         return framed(
-          [name, reading, foot, SPACER, days, left > heightOf(days) + 24 && SPACER],
+          [name, figures, foot, SPACER, days, left > heightOf(days) + 24 && SPACER],
           room,
           label,
         );
       if (left > room.height / 4 && !room.isLast) return undefined;
-      return framed([name, left > room.height / 5 && SPACER, reading, SPACER, foot], room, label);
+      return framed([name, left > room.height / 5 && SPACER, figures, SPACER, foot], room, label);
     }
     return undefined;
   };
@@ -85,7 +90,7 @@ function summary(
   most: number,
   hasFigures: boolean,
 ): StackNode {
-  const { temperature, sky, width } = readingOf(words, room, room.width * 0.46, most);
+  const { temperature, sky, width } = temperatureAndIcon(words, room, room.width * 0.46, most);
   const right = room.width - width - GAP;
   const { highLow = "", feels, names } = words;
   const named = oneLine([joinParts([names[names.length - 1], words.line[0]])], LINE, room, right);

@@ -16,9 +16,7 @@ import {
   describeSky,
   formatChance,
   formatTemperature,
-  precipitationOf,
   skyIcon,
-  skyOf,
 } from "@/src/data/weather/conditions";
 import {
   type Conditions,
@@ -32,8 +30,8 @@ import type { DayForecast } from "@/src/data/weather/snapshot";
 import type { Backdrop } from "../colors";
 import type { FaceIcon } from "../face";
 import type { Scene } from "../states";
+import { precipitationLine } from "./precipitationLine";
 
-const LIKELY_PERCENT = 50;
 const WORTH_SHOWING_PERCENT = 20;
 const HOURS_SCANNED = 12;
 const CELLS = 6;
@@ -63,6 +61,7 @@ export type WeatherWords = {
   figure: string;
   icon: FaceIcon;
   backdrop: Backdrop;
+  /** Wordings of what is most worth knowing: coming rain, or else the sky. */
   line: string[];
   highLow?: string;
   feels?: string;
@@ -77,26 +76,11 @@ export type WeatherWords = {
 const { degrees, range } = weatherText.spoken;
 const spoken = (parts: (string | undefined)[]): string => joinParts(parts, ", ");
 
-const isWet = ({ chance }: Hour): boolean => (chance ?? 0) >= LIKELY_PERCENT;
-
 const chanceNote = (chance: number | null): string | undefined =>
   (chance ?? 0) >= WORTH_SHOWING_PERCENT ? formatChance(chance) : undefined;
 
 const backdropOf = (code: number | null, night = false): Backdrop =>
   night ? "night" : (code ?? 0) >= OVERCAST_CODE ? "overcast" : "day";
-
-/** The one thing worth knowing about the next hours. */
-function usefulLine(hours: Hour[], sky: string, { clock }: Scene): string[] {
-  const first = hours.findIndex(isWet);
-  if (first < 0) return [sky];
-  const dry = hours.findIndex((hour, index) => index > first && !isWet(hour));
-  const wet = hours.slice(first, dry < 0 ? undefined : dry);
-  const isStormy = wet.some(({ code }) => skyOf(code) === "thunder");
-  const what = isStormy ? weatherWidgetText.storms : weatherText.skies[precipitationOf(wet)];
-  const at = (index: number): string => formatTime(hours[index].start, clock, true);
-  if (first > 0) return weatherWidgetText.likelyFrom(what, at(first));
-  return dry < 0 ? weatherWidgetText.wetForHours(what) : weatherWidgetText.wetUntil(what, at(dry));
-}
 
 /** The hour under way and those after it, with a sunrise or sunset that falls among them. */
 function hourCells(outlook: Outlook, hours: Hour[], { now, clock, units }: Scene): Cell[] {
@@ -160,12 +144,12 @@ function comingDays(outlook: Outlook, today: Day, { units }: Scene): ComingDay[]
   });
 }
 
-type Shared = Pick<WeatherWords, "days"> & { today: Day; high: string; low: string };
+type DayWords = Pick<WeatherWords, "days"> & { today: Day; high: string; low: string };
 
 function hourlyWords(
   outlook: Outlook,
   { tempC, feelsC, code, night, observed }: Conditions,
-  { today, high, low, days }: Shared,
+  { today, high, low, days }: DayWords,
   scene: Scene,
 ): WeatherWords {
   const { now, clock, box, units } = scene;
@@ -176,7 +160,7 @@ function hourlyWords(
     : [weatherWidgetText.forecast];
   const names = box.redrawsOnTime ? current : [hour];
   const sky = describeSky(code, night);
-  const line = usefulLine(hours, sky, scene);
+  const line = [precipitationLine(hours, clock) ?? sky];
   const figure = formatTemperature(tempC, units);
   const hasRange = outlook.days.has(today);
   return {
@@ -200,8 +184,8 @@ function hourlyWords(
   };
 }
 
-function dailyWords({ code, precipProb }: DayForecast, shared: Shared): WeatherWords {
-  const { today, high, low, days } = shared;
+function dailyWords({ code, precipProb }: DayForecast, dayWords: DayWords): WeatherWords {
+  const { today, high, low, days } = dayWords;
   const sky = describeSky(code);
   const date = `${shortWeekday(today)} ${dayOfMonth(today)}`;
   const names = [`${weatherWidgetText.forecast} ${date}`, date];
@@ -223,13 +207,13 @@ function dailyWords({ code, precipProb }: DayForecast, shared: Shared): WeatherW
 export function weatherWords(outlook: Outlook, scene: Scene): WeatherWords | undefined {
   const today = dayAt(scene.now, scene.clock.zone);
   const forecast = outlook.days.get(today);
-  const shared = {
+  const dayWords = {
     today,
     high: formatTemperature(forecast?.maxC ?? null, scene.units),
     low: formatTemperature(forecast?.minC ?? null, scene.units),
     days: () => comingDays(outlook, today, scene),
   };
   const conditions = conditionsAt(outlook, scene.now);
-  if (conditions) return hourlyWords(outlook, conditions, shared, scene);
-  return forecast && dailyWords(forecast, shared);
+  if (conditions) return hourlyWords(outlook, conditions, dayWords, scene);
+  return forecast && dailyWords(forecast, dayWords);
 }

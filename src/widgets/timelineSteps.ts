@@ -1,0 +1,71 @@
+// Decides when each entry of a timeline gives way to the next. A busy calendar changes more often
+// than a timeline has entries, so its later faces each stand for a few hours.
+import { DAY_MS } from "@/src/data/time/days";
+
+import type { WidgetContext } from "./context";
+import type { WidgetData, WidgetRecord } from "./data";
+import { WIDGETS } from "./faces";
+import { midnights } from "./faces/states";
+import type { WidgetKind } from "./kinds";
+
+/** Kept back from a first day that would use them all: about three a day for the rest of the week. */
+const LATER_ENTRIES = 18;
+
+/** `next` is `Infinity` for the last entry. One that `skipsChanges` must stay true until then. */
+export type Step = { next: number; skipsChanges: boolean };
+/** The step from an entry at `at`, when the timeline has room for `entriesLeft` after it. */
+export type StepFrom = (at: number, entriesLeft: number) => Step;
+
+const after = (moments: number[], time: number): number[] => moments.filter((one) => one > time);
+
+/** Shares the entries that the fixed moments leave among the rows' endings, evenly. */
+function crowdedStep(fixed: number[], endings: number[], entriesLeft: number): number {
+  const [nextFixed = Infinity] = fixed;
+  const near = endings.filter((time) => time < nextFixed);
+  const share = Math.ceil(((entriesLeft - fixed.length) * near.length) / endings.length);
+  return share > 0 ? near[Math.ceil(near.length / share) - 1] : nextFixed;
+}
+
+export function stepsOf<Kind extends WidgetKind>(
+  kind: Kind,
+  record: WidgetRecord<WidgetData[Kind]> | undefined,
+  now: number,
+  context: WidgetContext,
+): StepFrom {
+  type Data = WidgetData[Kind];
+  const { moments, expiresAt, crowded } = WIDGETS[kind];
+  const pendingAt = record?.pending?.at ?? Infinity;
+  const periods = [
+    { data: record?.current, from: now, to: pendingAt },
+    { data: record?.pending?.data, from: Math.max(now, pendingAt), to: Infinity },
+  ];
+
+  /** In order, from the current data and then the pending data, each while it is shown. */
+  function collect(momentsOf: (data: Data, from: number) => number[]): number[] {
+    const all = periods.flatMap(({ data, from, to }) => {
+      if (!data) return [];
+      const end = Math.min(to, expiresAt(data, context));
+      return momentsOf(data, from).filter((time) => time > from && time <= end);
+    });
+    return [...new Set([...all, pendingAt])].sort((a, b) => a - b).filter(Number.isFinite);
+  }
+  const always = (data: Data): number[] => [
+    expiresAt(data, context),
+    ...midnights(now, context.clock.zone),
+  ];
+
+  const changes = collect((data, from) => [...always(data), ...moments(data, from)]);
+  const fixed = collect((data) => [...always(data), ...(crowded?.fixedMoments(data) ?? [])]);
+  let endings: number[] | undefined;
+
+  return (at, entriesLeft) => {
+    const ahead = after(changes, at);
+    const isFirstDay = at < now + DAY_MS && entriesLeft > LATER_ENTRIES;
+    if (!crowded || isFirstDay || ahead.length <= entriesLeft) {
+      return { next: ahead[0] ?? Infinity, skipsChanges: false };
+    }
+    endings ??= collect(crowded.rowEndings);
+    const next = crowdedStep(after(fixed, at), after(endings, at), entriesLeft);
+    return { next, skipsChanges: true };
+  };
+}
