@@ -34,11 +34,17 @@ test("after Clear all data the tabs load again, with no filter left", async ({ p
   await expect(page.getByText(story.title)).toBeVisible();
 });
 
-test("311's four categories stand two by two", async ({ page }) => {
+test("311's four categories stand two by two, and a long location shows whole", async ({
+  page,
+}) => {
   await page.goto("/report");
   const [trash, other] = [radio(page, "Missed trash"), radio(page, "Other")];
   const { y, width } = await trash.boundingBox();
   expect(await other.boundingBox()).toMatchObject({ y, width });
+
+  const location = page.getByRole("textbox", { name: "Location" });
+  await location.fill("Elm St, outside the library ".repeat(5));
+  expect(await location.evaluate((field) => field.scrollHeight - field.clientHeight)).toBe(0);
 });
 
 test("at 200% text a spin's pick comes into view, and a tap beside a switch counts", async ({
@@ -58,8 +64,11 @@ test("at 200% text a spin's pick comes into view, and a tap beside a switch coun
   await expect(favourites).toBeChecked();
 });
 
-test("a spin with no match brings its message into view, above the mini-bar", async ({ page }) => {
+test("at 200% text a spin with no match scrolls to its message, above the mini-bar", async ({
+  page,
+}) => {
   await page.setViewportSize({ width: 320, height: 568 });
+  await enlargeText(page);
   await firstLoad(page);
   await page.getByRole("button", { name: /^Listen/ }).click();
   await openTab(page, "Dining");

@@ -1,11 +1,14 @@
 import type { ReactElement, Ref } from "react";
-import { StyleSheet, TextInput, type TextInputProps } from "react-native";
+import { Platform, StyleSheet, TextInput, type TextInputProps } from "react-native";
 
 import { RADIUS, TOUCH_TARGET } from "@/constants/theme";
 import { useColors } from "@/src/hooks/useColors";
 import { SYSTEM_SCALES_TEXT, useFontScale } from "@/src/hooks/useFontScale";
 
 import Notice from "./Notice";
+
+/** A phone's multiline field grows with its text. A browser's must be told to. */
+const GROWS = Platform.select<object>({ web: { fieldSizing: "content" } });
 
 type Props = TextInputProps & {
   label: string;
@@ -28,7 +31,7 @@ const Field = ({ label, error, tall, ...input }: Props): ReactElement => {
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.soft}
-        style={[styles.input, tall && styles.tall, look]}
+        style={[styles.input, input.multiline && GROWS, tall && styles.tall, look]}
         {...input}
       />
       {error && <Notice tone="trending">{error}</Notice>}
