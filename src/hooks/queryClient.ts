@@ -8,6 +8,7 @@ export const queryClient = new QueryClient({
 });
 
 database.subscribe((key) => {
+  // No key means that Clear all data has wiped every record.
   if (key === undefined) return void queryClient.resetQueries();
   const filter = { queryKey: [key] };
   if (!queryClient.getQueryState(filter.queryKey)) return;

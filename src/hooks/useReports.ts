@@ -22,7 +22,7 @@ export { deleteReport } from "@/src/services/reports/reports";
 
 export type Reports = {
   reports: Report[];
-  /** What is left to do for the report last sent. It outlasts the visit to the city's site. */
+  /** What is left to do for the report last sent. It still shows on return from the city's site. */
   nextStep?: string;
   send(report: Report): Promise<void>;
   dismissNextStep(): void;

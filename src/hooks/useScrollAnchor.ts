@@ -26,17 +26,19 @@ export function useScrollAnchor<T>(
     return { key: keyOf(items[index]), index, viewOffset: scrolled - top, resetKey };
   }
 
-  return function holdPlace() {
+  return function keepScrollAnchor() {
     const list = ref.current;
     if (!list) return;
     const items = list.props.data ?? [];
-    const held = anchor.current;
+    const saved = anchor.current;
     const index =
-      held && held.resetKey === resetKey ? items.findIndex((item) => keyOf(item) === held.key) : -1;
-    if (held && index >= 0 && index !== held.index) {
-      held.index = index;
+      saved && saved.resetKey === resetKey
+        ? items.findIndex((item) => keyOf(item) === saved.key)
+        : -1;
+    if (saved && index >= 0 && index !== saved.index) {
+      saved.index = index;
       isRestoring.current = true;
-      void list.scrollToIndex({ index, viewOffset: held.viewOffset, animated: false }).then(() => {
+      void list.scrollToIndex({ index, viewOffset: saved.viewOffset, animated: false }).then(() => {
         isRestoring.current = false;
       });
     } else if (!isRestoring.current) {

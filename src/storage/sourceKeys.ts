@@ -4,12 +4,12 @@ import type { City } from "@/src/data/city/city";
 import { withoutScheme } from "@/src/data/network/address";
 import { fingerprint } from "@/src/data/text/text";
 
-const names = new Map<string, string>();
+const keysByAddress = new Map<string, string>();
 
 export function sourceKey(address: string): string {
-  const name = names.get(address) ?? fingerprint(withoutScheme(address));
-  names.set(address, name);
-  return name;
+  const key = keysByAddress.get(address) ?? fingerprint(withoutScheme(address));
+  keysByAddress.set(address, key);
+  return key;
 }
 
 /** Tells this city's records from those of a city that the app was built for before. */

@@ -8,7 +8,7 @@ type Tabs = {
   More: undefined;
 };
 
-type Plain =
+type ScreenWithoutParams =
   | "Search"
   | "Listen"
   | "Player"
@@ -23,7 +23,9 @@ declare global {
   namespace ReactNavigation {
     /** The screens of app/navigators.tsx, declared here so that no screen has to import it. */
     interface RootParamList
-      extends Record<Plain, undefined>, Record<"Reader" | "Event" | "Restaurant", { id: string }> {
+      extends
+        Record<ScreenWithoutParams, undefined>,
+        Record<"Reader" | "Event" | "Restaurant", { id: string }> {
       Tabs: NavigatorScreenParams<Tabs> | undefined;
     }
   }

@@ -30,12 +30,12 @@ const AppText = ({
   const limit = maxScale ?? MAX_SCALES[kind];
   const scale = SYSTEM_SCALES_TEXT ? 1 : Math.min(fontScale, limit ?? Infinity);
   const base = textStyles[kind];
-  const look = {
+  const scaledStyle = {
     color: color ?? colors[tone],
     fontSize: base.fontSize * scale,
     lineHeight: base.lineHeight * scale,
   };
-  return <Text maxFontSizeMultiplier={limit} style={[base, look, style]} {...rest} />;
+  return <Text maxFontSizeMultiplier={limit} style={[base, scaledStyle, style]} {...rest} />;
 };
 
 export default AppText;

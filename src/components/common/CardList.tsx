@@ -25,7 +25,7 @@ type Props<T> = Pick<FlashListProps<T>, "data" | "renderItem" | "getItemType"> &
   /** Scrolls with the list, so that large text never leaves the list without room. */
   header: ReactNode;
   refresh?: Refresh;
-  /** When this changes the list is another list, and starts at its top. */
+  /** When this changes, as with a new search or filter, the list scrolls to its top. */
   scrollResetKey?: string;
   ref?: Ref<CardListRef>;
 };
@@ -33,18 +33,18 @@ type Props<T> = Pick<FlashListProps<T>, "data" | "renderItem" | "getItemType"> &
 const Gap = (): ReactElement => <View style={styles.gap} />;
 
 /**
- * A cell's size is reported late, and FlashList throws if the list has shrunk past the cell by
- * then. So the report goes to the cell as it is now, or nowhere.
+ * `onLayout` fires late, and FlashList throws if the list has shrunk past the cell by then. So this
+ * calls the cell's current `onLayout`, or nothing once the cell is unmounted.
  */
 const Cell = ({ onLayout, ...props }: ViewProps): ReactElement => {
-  const report = useRef(onLayout);
+  const latestOnLayout = useRef(onLayout);
   useLayoutEffect(() => {
-    report.current = onLayout;
+    latestOnLayout.current = onLayout;
     return () => {
-      report.current = undefined;
+      latestOnLayout.current = undefined;
     };
   }, [onLayout]);
-  return <View {...props} onLayout={(event) => report.current?.(event)} />;
+  return <View {...props} onLayout={(event) => latestOnLayout.current?.(event)} />;
 };
 
 const CardList = <T,>({
@@ -55,9 +55,9 @@ const CardList = <T,>({
   ...props
 }: Props<T>): ReactElement => {
   const list = useRef<FlashListRef<T>>(null);
-  // FlashList's own figure moves when the header changes size, though nothing has scrolled.
+  // FlashList's own scroll offset changes when the header changes size, though nothing has scrolled.
   const scrollOffset = useRef(0);
-  const holdPlace = useScrollAnchor(list, props.keyExtractor, scrollResetKey);
+  const keepScrollAnchor = useScrollAnchor(list, props.keyExtractor, scrollResetKey);
   useScrollToTop(list);
   useEffect(() => list.current?.scrollToTop(), [scrollResetKey]);
   useImperativeHandle(ref, () => ({
@@ -80,9 +80,9 @@ const CardList = <T,>({
       maintainVisibleContentPosition={{ disabled: true }}
       onScroll={({ nativeEvent }) => {
         scrollOffset.current = nativeEvent.contentOffset.y;
-        holdPlace();
+        keepScrollAnchor();
       }}
-      onCommitLayoutEffect={holdPlace}
+      onCommitLayoutEffect={keepScrollAnchor}
       refreshing={refresh?.pulled}
       onRefresh={refresh?.refresh}
     />

@@ -12,7 +12,7 @@ import Touch from "./Touch";
 /** The most letters that four options can have and still fit across a small phone. */
 const LETTERS_ACROSS = 20;
 
-/** One of a few, side by side. They wrap when the text is large. */
+/** A segmented control. Its options wrap when the text is large. */
 const Choices = <T,>({ label, options, value, onChange }: ChoiceProps<T>): ReactElement => {
   const colors = useColors();
   const hasLargeText = useHasLargeText();

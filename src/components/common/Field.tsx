@@ -20,7 +20,7 @@ type Props = TextInputProps & {
 const Field = ({ label, error, tall, ...input }: Props): ReactElement => {
   const colors = useColors();
   const fontScale = useFontScale();
-  const look = {
+  const themedStyle = {
     color: colors.ink,
     backgroundColor: colors.card,
     borderColor: error ? colors.trending : colors.line,
@@ -31,7 +31,7 @@ const Field = ({ label, error, tall, ...input }: Props): ReactElement => {
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.soft}
-        style={[styles.input, input.multiline && GROWS, tall && styles.tall, look]}
+        style={[styles.input, input.multiline && GROWS, tall && styles.tall, themedStyle]}
         {...input}
       />
       {error && <Notice tone="trending">{error}</Notice>}

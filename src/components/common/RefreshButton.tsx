@@ -9,7 +9,7 @@ import Icon from "./Icon";
 import Touch from "./Touch";
 
 /** A refresh that ends sooner than this would seem not to have happened. */
-const LEAST_SPIN_MS = 700;
+const MIN_SPIN_MS = 700;
 
 /** Pull to refresh, for those who cannot pull. */
 const RefreshButton = ({ refresh }: { refresh: Refresh }): ReactElement => {
@@ -17,7 +17,7 @@ const RefreshButton = ({ refresh }: { refresh: Refresh }): ReactElement => {
   const [justPressed, setJustPressed] = useState(false);
   useEffect(() => {
     if (!justPressed) return;
-    const timer = setTimeout(() => setJustPressed(false), LEAST_SPIN_MS);
+    const timer = setTimeout(() => setJustPressed(false), MIN_SPIN_MS);
     return () => clearTimeout(timer);
   }, [justPressed]);
   const busy = justPressed || refresh.pulled;

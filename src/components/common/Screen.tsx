@@ -15,8 +15,9 @@ type Props = HeaderProps & {
   back?: boolean;
   /** Stays under the header, in view wherever the content is scrolled to. */
   banner?: ReactNode;
+  /** The background colour. */
   ground?: Tone;
-  /** The children scroll by themselves. */
+  /** No ScrollView around the children, which are a list or a web view with their own. */
   bare?: boolean;
   refresh?: Refresh;
   children: ReactNode;
@@ -42,7 +43,7 @@ const Screen = ({
     if (back) navigation.setOptions({ title });
   }, [back, navigation, title]);
 
-  const pull = refresh && (
+  const refreshControl = refresh && (
     <RefreshControl refreshing={refresh.pulled} onRefresh={refresh.refresh} />
   );
   return (
@@ -55,7 +56,7 @@ const Screen = ({
         {!back && <ScreenHeader {...header} />}
         <View style={styles.banner}>
           {banner}
-          {/* With the gap, this leaves a margin only when the banner draws something. */}
+          {/* An empty last child: `gap` then adds a margin only when there is a banner. */}
           <View />
         </View>
         {bare ? (
@@ -65,7 +66,7 @@ const Screen = ({
             ref={scrollView}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
-            refreshControl={pull}
+            refreshControl={refreshControl}
             contentContainerStyle={styles.content}
           >
             {children}

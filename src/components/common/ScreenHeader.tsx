@@ -33,7 +33,7 @@ const ScreenHeader = ({ title, subtitle, leading, actions }: HeaderProps): React
         {leading}
         <View style={styles.titles}>
           {title && (
-            // It is large already, and every line of it is taken from the content for good.
+            // The title hardly scales: the header never scrolls, so it would crowd the content.
             <AppText
               kind={isNarrow ? "lead" : "title"}
               role="heading"

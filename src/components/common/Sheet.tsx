@@ -16,7 +16,7 @@ const Sheet = ({ title, onClose, children }: Props): ReactElement => {
   const { bottom, left, right } = useSafeAreaInsets();
   return (
     <Modal transparent animationType="fade" aria-label={title} onRequestClose={onClose}>
-      <View style={[styles.shade, { paddingLeft: left, paddingRight: right }]}>
+      <View style={[styles.backdrop, { paddingLeft: left, paddingRight: right }]}>
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.outside} />
         <View style={[styles.sheet, { backgroundColor: page, paddingBottom: bottom }]}>
           <View style={styles.head}>
@@ -33,7 +33,7 @@ const Sheet = ({ title, onClose, children }: Props): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  shade: { flex: 1, backgroundColor: "rgba(0,0,0,0.5)" },
+  backdrop: { flex: 1, backgroundColor: "rgba(0,0,0,0.5)" },
   outside: { flex: 1 },
   sheet: {
     maxHeight: "85%",

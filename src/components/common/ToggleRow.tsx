@@ -8,7 +8,7 @@ import Card from "./Card";
 
 /** Visible on the cards of both themes. */
 const OFF_TRACK = "#8A8F9A";
-/** White, as on iOS. Left alone, the others colour it with an accent that is not the app's. */
+/** White, as on iOS. By default Android and the web give it an accent that is not the app's. */
 const THUMB = Platform.select<object>({
   android: { thumbColor: brand.ink },
   web: { activeThumbColor: brand.ink },
@@ -23,16 +23,16 @@ type Props = {
 };
 
 const ToggleRow = ({ label, details = [], value, disabled, onChange }: Props): ReactElement => {
-  // The words and the room around the switch are larger targets for it. It alone is the control.
-  const target: PressableProps = {
+  // A tap anywhere on the row toggles it, but a screen reader is given only the switch.
+  const rowPress: PressableProps = {
     accessible: false,
     tabIndex: -1,
     onPress: () => disabled || onChange(!value),
   };
   return (
     <Card style={styles.row}>
-      <Pressable {...target} style={StyleSheet.absoluteFill} />
-      <Pressable {...target} style={styles.words}>
+      <Pressable {...rowPress} style={StyleSheet.absoluteFill} />
+      <Pressable {...rowPress} style={styles.labels}>
         <AppText kind="row" maxScale={1.6}>
           {label}
         </AppText>
@@ -56,7 +56,7 @@ const ToggleRow = ({ label, details = [], value, disabled, onChange }: Props): R
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: GAP, paddingVertical: 10 },
-  words: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: "center" },
+  labels: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: "center" },
 });
 
 export default ToggleRow;

@@ -13,8 +13,8 @@ import { TOUCH_TARGET } from "@/constants/theme";
 type Props = Omit<PressableProps, "style"> & {
   style?: StyleProp<ViewStyle>;
   /**
-   * For a control that shows more than its name. Mark the rest `aria-hidden`: a browser names it
-   * from its text, since voice control there expects a label to hold all that is visible.
+   * The accessible name of a control that shows other text too; make that text `aria-hidden`. It is
+   * not set in a browser, where voice control expects a label to hold all the visible text.
    */
   shortName?: string;
 };

@@ -12,23 +12,23 @@ type Props = { pick: Restaurant; onLayout: ViewProps["onLayout"] };
 
 /** Flips the pick into view, unless the resident has asked for less motion. */
 const SpinResult = ({ pick, onLayout }: Props): ReactElement => {
-  const [turn] = useState(() => new Animated.Value(0));
+  const [progress] = useState(() => new Animated.Value(0));
   useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then((still) =>
-      Animated.timing(turn, {
+    void AccessibilityInfo.isReduceMotionEnabled().then((isReduced) =>
+      Animated.timing(progress, {
         toValue: 1,
-        duration: still ? 0 : 700,
+        duration: isReduced ? 0 : 700,
         useNativeDriver: Platform.OS !== "web",
       }).start(),
     );
-  }, [turn]);
-  const rotateX = turn.interpolate({ inputRange: [0, 1], outputRange: ["450deg", "0deg"] });
+  }, [progress]);
+  const rotateX = progress.interpolate({ inputRange: [0, 1], outputRange: ["450deg", "0deg"] });
   return (
     <View style={{ gap: GAP }} onLayout={onLayout}>
       <Notice kind="strong" tone="trending">
         {diningText.picked(pick.name)}
       </Notice>
-      <Animated.View style={{ opacity: turn, transform: [{ rotateX }] }}>
+      <Animated.View style={{ opacity: progress, transform: [{ rotateX }] }}>
         <RestaurantCard restaurant={pick} />
       </Animated.View>
     </View>

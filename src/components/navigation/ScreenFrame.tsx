@@ -16,7 +16,7 @@ type Props = {
   children: ReactNode;
 };
 
-/** Around every screen. */
+/** Wraps every screen in its background and an error boundary. */
 const ScreenFrame = ({ footer, children }: Props): ReactElement => {
   const navigation = useNavigation();
   const isFocused = useIsFocused();

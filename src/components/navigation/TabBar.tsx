@@ -52,7 +52,7 @@ const TabBar = (props: BottomTabBarProps): ReactElement => (
 );
 
 const styles = StyleSheet.create({
-  // It may use the tab's padding.
+  // A long label may spread into the tab's padding, so that it is not cut off.
   label: { fontSize: 13, fontWeight: "400", maxWidth: "120%" },
   selected: { fontWeight: "700" },
 });

@@ -1,7 +1,7 @@
 import type { NativeStackNavigationOptions } from "@react-navigation/native-stack";
 import type { ViewStyle } from "react-native";
 
-/** On phones the system's own stack needs no help. */
+/** Empty on phones. stackOptions.web.tsx has what a browser needs. */
 export const platformStackOptions: NativeStackNavigationOptions = {};
 
 export const coveredScreenStyle: ViewStyle = {};

@@ -24,9 +24,9 @@ const ReportForm = (options: ReportFormOptions): ReactElement => {
 
   /** Focus brings the first error into view. */
   function onSubmit(): void {
-    const found = submit();
-    if (found.description) description.current?.focus();
-    else if (found.location) location.current?.focus();
+    const invalid = submit();
+    if (invalid.description) description.current?.focus();
+    else if (invalid.location) location.current?.focus();
   }
 
   return (

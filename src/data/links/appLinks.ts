@@ -1,6 +1,6 @@
 export const SCHEME = "localnews";
 
-/** Paths that widgets and notifications open. `app/linking.ts` says where each one leads. */
+/** Paths that widgets and notifications open. `app/navigators.tsx` says where each one leads. */
 export const paths = {
   news: "news",
   trending: "news?list=trending",

@@ -25,7 +25,7 @@ import type { PlannedNotification, TimedType } from "./plannedNotification";
 
 const ALERT_CHANCE = 50;
 const WEEKEND_STARTS_MS = 17 * HOUR_MS;
-const TITLES_NAMED = 3;
+const MAX_TITLES = 3;
 
 export type NotificationInputs = {
   city: City;
@@ -44,13 +44,19 @@ type ContentWriter = (
   at: number,
 ) => NotificationContent | undefined;
 
-function covers(inputs: NotificationInputs, first: Day, last: Day, group?: EventGroup): boolean {
-  const concerned = calendarsOf(inputs.calendars, group);
-  return concerned.length > 0 && coversDays(concerned, first, last, inputs.clock.zone);
+/** Whether the saved calendars span these days, so that a count of their events is true. */
+function calendarsCover(
+  inputs: NotificationInputs,
+  first: Day,
+  last: Day,
+  group?: EventGroup,
+): boolean {
+  const calendars = calendarsOf(inputs.calendars, group);
+  return calendars.length > 0 && coversDays(calendars, first, last, inputs.clock.zone);
 }
 
 /** No notification names or counts a paid story or a cancelled event. */
-export const announceable = (inputs: NotificationInputs): NotificationInputs => ({
+export const withoutSponsoredOrCancelled = (inputs: NotificationInputs): NotificationInputs => ({
   ...inputs,
   stories: inputs.stories.filter(({ sponsored }) => !sponsored),
   events: inputs.events.filter((event) => !isCancelled(event)),
@@ -60,7 +66,7 @@ const newsIsFresh = ({ newsCheckedAt }: NotificationInputs, at: number): boolean
   newsCheckedAt !== undefined && newsCheckedAt <= at && at - newsCheckedAt <= DAY_MS;
 
 const titlesOf = (items: { title: string }[]): string[] =>
-  [...new Set(items.map(({ title }) => title))].slice(0, TITLES_NAMED);
+  [...new Set(items.map(({ title }) => title))].slice(0, MAX_TITLES);
 
 function chanceOf(forecast: DayForecast): string | undefined {
   if (forecast.precipProb === null) return undefined;
@@ -88,7 +94,7 @@ export const CONTENT_BY_TYPE: Record<TimedType, ContentWriter> = {
     const body = joinParts([
       weather && text.today(weather),
       newsIsFresh(inputs, at) && inputs.stories[0]?.title,
-      covers(inputs, day, day) && text.eventsToday(count),
+      calendarsCover(inputs, day, day) && text.eventsToday(count),
     ]);
     return { body: body || text.goodMorning, link: paths.news };
   },
@@ -105,7 +111,7 @@ export const CONTENT_BY_TYPE: Record<TimedType, ContentWriter> = {
       (event) =>
         inGroup(event, "government") && overlapsDays(event, day, day + 6) && event.over > at,
     );
-    const body = covers(inputs, day, day + 6, "government")
+    const body = calendarsCover(inputs, day, day + 6, "government")
       ? text.meetings(meetings.length, titlesOf(meetings))
       : text.meetingsInGeneral;
     return { body, link: paths.events("government") };
@@ -121,7 +127,7 @@ export const CONTENT_BY_TYPE: Record<TimedType, ContentWriter> = {
     const events = inputs.events.filter(
       (event) => inGroup(event, "community") && event.over > from && event.firstDay <= day + 3,
     );
-    const body = covers(inputs, day + 1, day + 3, "community")
+    const body = calendarsCover(inputs, day + 1, day + 3, "community")
       ? text.weekend(events.length, titlesOf(events))
       : text.weekendInGeneral;
     return { body, link: paths.events("community") };

@@ -6,7 +6,12 @@ import type { Settings } from "../settings/settings";
 import { type Day, DAY_MS, dayToIso, HOUR_MS, weekdayOf } from "../time/days";
 import type { Clock } from "../time/format";
 import { dayAt, fromWall } from "../time/zone";
-import { announceable, type NotificationInputs, reminderBody, CONTENT_BY_TYPE } from "./content";
+import {
+  withoutSponsoredOrCancelled,
+  type NotificationInputs,
+  reminderBody,
+  CONTENT_BY_TYPE,
+} from "./content";
 import { type PlannedNotification, SCHEDULE, type TimedType } from "./plannedNotification";
 
 /** iOS keeps 64 and drops the rest. */
@@ -58,9 +63,9 @@ export function planNotifications(
   now: number,
 ): PlannedNotification[] {
   const soonestFirst = (a: PlannedNotification, b: PlannedNotification): number => a.at - b.at;
-  const announced = announceable(inputs);
+  const filtered = withoutSponsoredOrCancelled(inputs);
   const notifications = (Object.keys(SCHEDULE) as TimedType[])
-    .flatMap((type) => (toggles[type] ? notificationsOf(type, announced, now) : []))
+    .flatMap((type) => (toggles[type] ? notificationsOf(type, filtered, now) : []))
     .sort(soonestFirst);
   const reminded = reminders
     .filter((reminder) => isPending(reminder, now))

@@ -50,11 +50,11 @@ export function handOff(
   const { description, location } = report;
   const values = { category: reportText.categories[report.category], description, location };
   const fields = ["category", "description", "location"] as const;
-  const carried = fields.flatMap((field) =>
+  const prefilled = fields.flatMap((field) =>
     prefill[field] ? [[prefill[field], values[field]]] : [],
   );
   return {
-    url: carried.length > 0 ? withQuery(url, Object.fromEntries(carried)) : url,
-    copy: carried.length < fields.length ? reportText.clipboard(values) : undefined,
+    url: prefilled.length > 0 ? withQuery(url, Object.fromEntries(prefilled)) : url,
+    copy: prefilled.length < fields.length ? reportText.clipboard(values) : undefined,
   };
 }

@@ -13,7 +13,7 @@ const zoneNames = new Map<string, string>();
 
 const twoDigits = (value: number): string => (value < 10 ? `0${value}` : `${value}`);
 
-/** The city's zone, such as "EST", when the phone's clock reads otherwise; else "". */
+/** The city's zone, such as "EST", when the phone is at another offset; else "". */
 export function zoneLabel(time: number, { zone, phoneZone }: Clock): string {
   const offset = offsetAt(time, zone);
   if (offset === offsetAt(time, phoneZone)) return "";
@@ -23,7 +23,7 @@ export function zoneLabel(time: number, { zone, phoneZone }: Clock): string {
   return name;
 }
 
-function reading(time: number, clock: Clock, dropZeroMinutes: boolean): string {
+function clockText(time: number, clock: Clock, dropZeroMinutes: boolean): string {
   const wall = new Date(toWall(time, clock.zone));
   const [hour, minute] = [wall.getUTCHours(), wall.getUTCMinutes()];
   if (!clock.hour12) return `${twoDigits(hour)}:${twoDigits(minute)}`;
@@ -34,11 +34,11 @@ function reading(time: number, clock: Clock, dropZeroMinutes: boolean): string {
 /** "9:40 AM", with the zone when it is not the phone's. `brief` makes "4:00 PM" into "4 PM". */
 export function formatTime(time: number, clock: Clock, brief = false): string {
   const label = zoneLabel(time, clock);
-  return reading(time, clock, brief) + (label && NO_BREAK + label);
+  return clockText(time, clock, brief) + (label && NO_BREAK + label);
 }
 
 /** "3 PM", for a row of hours whose zone is given once. */
-export const formatHour = (time: number, clock: Clock): string => reading(time, clock, true);
+export const formatHour = (time: number, clock: Clock): string => clockText(time, clock, true);
 
 export const longWeekday = (day: Day): string => timeText.weekdays[weekdayOf(day)];
 export const shortWeekday = (day: Day): string => longWeekday(day).slice(0, 3);

@@ -7,7 +7,7 @@ let sliceStart = 0;
 /**
  * Awaited between the steps of long work, so that taps and renders get their turn.
  *
- * It waits in React's own queue, behind both. A timer would wait for the next frame, and on Android
+ * It uses React's scheduler at low priority. A timer would wait for the next frame, and on Android
  * for the app's return to the screen. React Native's `setImmediate` lets nothing else run.
  */
 export function yieldToUI(): Promise<void> | undefined {

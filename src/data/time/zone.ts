@@ -9,17 +9,18 @@ type Span = { before: number; changesAt: number; after: number };
 
 const spansByZone = new Map<string, Map<number, Span>>();
 
-const askSystem = (zone: string, time: number): number =>
+const systemOffsetAt = (zone: string, time: number): number =>
   tzOffset(zone, new Date(time)) * MINUTE_MS;
 
+/** Finds the minute at which the offset changes, if it does, by binary search. */
 function measureSpan(zone: string, start: number): Span {
   let low = start;
   let high = start + SPAN_MS;
-  const before = askSystem(zone, low);
-  const after = askSystem(zone, high);
+  const before = systemOffsetAt(zone, low);
+  const after = systemOffsetAt(zone, high);
   while (before !== after && high - low > MINUTE_MS) {
     const middle = low + Math.floor((high - low) / 2 / MINUTE_MS) * MINUTE_MS;
-    if (askSystem(zone, middle) === before) low = middle;
+    if (systemOffsetAt(zone, middle) === before) low = middle;
     else high = middle;
   }
   return { before, changesAt: high, after };
@@ -37,12 +38,15 @@ export function offsetAt(time: number, zone: string): number {
 
 /** `tzOffset` alone would take any text that holds "-05:00" for a zone. */
 export const isIanaZone = (name: string): boolean =>
-  /^[a-z]\w*(\/[\w+-]+)*$/i.test(name) && !Number.isNaN(askSystem(name, 0));
+  /^[a-z]\w*(\/[\w+-]+)*$/i.test(name) && !Number.isNaN(systemOffsetAt(name, 0));
 
 /** What the zone's clocks read at `time`, as if it were UTC. */
 export const toWall = (time: number, zone: string): number => time + offsetAt(time, zone);
 
-/** As in RFC 5545: a repeated reading means its first moment, and a skipped one moves forward. */
+/**
+ * Undoes `toWall`. As in RFC 5545, a time that a clock change repeats is its first occurrence, and
+ * one that it skips moves forward.
+ */
 export function fromWall(wall: number, zone: string): number {
   const earlier = wall - offsetAt(wall - DAY_MS, zone);
   if (toWall(earlier, zone) === wall) return earlier;

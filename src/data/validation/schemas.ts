@@ -1,5 +1,6 @@
 import * as z from "zod/mini";
 
+/** A date and time, as text that `Date.parse` reads. */
 export const instant = z.string().check(z.refine((text) => !Number.isNaN(Date.parse(text))));
 
 /** A list in which one bad entry is dropped alone. */

@@ -14,7 +14,7 @@ export function showToast(message: string): void {
   timer = setTimeout(() => toast.set(undefined), SHOWN_FOR_MS);
 }
 
-/** For a resident's own change: a failed save is always shown. */
+/** Shows a toast if a resident's change cannot be saved. Never rejects. */
 export function toastIfNotSaved(saving: Promise<unknown>): Promise<void> {
   return saving.then(
     () => undefined,

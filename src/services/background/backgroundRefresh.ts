@@ -11,7 +11,7 @@ export const TASK_NAME = "refresh-city";
 export const TASK_INTERVAL_MINUTES = 30;
 
 /** Both systems allow 30 seconds, and thumbnails and publishing need some of them. */
-const PATIENCE_MS = 20_000;
+const REFRESH_WAIT_MS = 20_000;
 
 let running: Promise<void> | undefined;
 
@@ -27,13 +27,17 @@ async function run(): Promise<void> {
   }
 
   const refreshing = refresher.refresh([], "background").then(() => true);
-  const hasEnded = await withTimeout(PATIENCE_MS, refreshing);
+  const hasEnded = await withTimeout(REFRESH_WAIT_MS, refreshing);
   await publish();
   if (hasEnded) return;
-  // The process may outlive the wake. A resident who has opened the app by then needs no telling.
+  // If the process outlives the task, a late result is published too. Not once the app is open,
+  // where Breaking News would announce what the resident can see.
   void refreshing.then(() => (AppState.currentState === "active" ? undefined : publish()));
 }
 
-/** Shared by both entry points: Android ends a cold-started runtime soon after either returns. */
+/**
+ * The periodic task and Android's widget task wait for one shared run, since Android ends a
+ * cold-started runtime soon after either returns.
+ */
 export const refreshInBackground = (): Promise<void> =>
   (running ??= run().finally(() => (running = undefined)));

@@ -1,4 +1,4 @@
-// Handing things to other apps.
+// Opens links and directions in other apps, and copies text.
 import { setStringAsync } from "expo-clipboard";
 
 import { commonText } from "@/constants/strings/common";
@@ -11,15 +11,15 @@ import { directionsLink } from "../platform/maps";
 import { openURL } from "../platform/openUrl";
 import { showToast } from "../app/toast";
 
-const worked = (attempt: Promise<unknown>): Promise<boolean> =>
+const succeeds = (attempt: Promise<unknown>): Promise<boolean> =>
   attempt.then(
     (result) => result !== false,
     () => false,
   );
 
-export const copyText = (text: string): Promise<boolean> => worked(setStringAsync(text));
+export const copyText = (text: string): Promise<boolean> => succeeds(setStringAsync(text));
 
-export const tryOpening = (address: string): Promise<boolean> => worked(openURL(address));
+export const tryOpening = (address: string): Promise<boolean> => succeeds(openURL(address));
 
 /** Opens `http(s)`, `mailto` and `tel` links, and nothing else. */
 export async function openLink(raw: string): Promise<void> {

@@ -46,12 +46,12 @@ export const registerBreakingNews = (): void => void pushService.onMessage(annou
 export async function syncPushToken(store: Store): Promise<void> {
   const { notif, pushToken } = await store.read(settingsSlot);
   if (notif.breaking === !!pushToken) return;
-  const asking = notif.breaking ? pushService.register() : pushService.unregister();
-  const token = (await asking.catch(() => null)) ?? undefined;
+  const request = notif.breaking ? pushService.register() : pushService.unregister();
+  const token = (await request.catch(() => null)) ?? undefined;
   await store.update(settingsSlot, (settings) => ({ ...settings, pushToken: token }));
 }
 
-/** Plays the sender: tells of the newest story that a background refresh has brought, unless paid for. */
+/** Stands in for a push server: sends a background refresh's newest unsponsored story. */
 export async function announceNewestStory(
   store: Store,
   before: Story[],
@@ -60,7 +60,8 @@ export async function announceNewestStory(
   const { breakingSince = 0 } = await store.read(settingsSlot);
   const newest = latestOf(after).find(({ sponsored }) => !sponsored);
   if (!newest?.arrivedAt || before.some(({ id }) => id === newest.id)) return;
-  // A time in the future was noted on a wrong clock, and says nothing.
+  // Stories from before the toggle was turned on are skipped. If that time is in the future, the
+  // phone's clock was wrong then, so it is ignored.
   const isBacklog = Date.parse(newest.publishedAt) < breakingSince && breakingSince <= now();
   if (!isBacklog) await localPush.emit({ articleId: newest.id, title: newest.title });
 }

@@ -19,6 +19,7 @@ const LATE_DELIVERY_MS = HOUR_MS;
 
 export type NotificationPlan = {
   notifications: PlannedNotification[];
+  /** True for one that is due but not yet delivered, which must not be cancelled. */
   isStillWanted(pending: PendingNotification): boolean;
 };
 

@@ -19,7 +19,7 @@ export async function reconcile(
   for (const one of pending) {
     if (!plannedIds.has(one.id) && !plan.isStillWanted(one)) await scheduler.cancel(one.id);
   }
-  // An alarm stays as inexact as it was set, so a new permission changes every one.
+  // An inexact alarm stays inexact, so when exact alarms are allowed each is scheduled again.
   const isOnTime = scheduler.isOnTime();
   for (const notification of plan.notifications) {
     if (signal.aborted) return;
@@ -27,7 +27,7 @@ export async function reconcile(
     if (pendingIds.has(notification.id) && scheduled.get(notification.id) === version) continue;
     await scheduler.schedule(notification).then(
       () => scheduled.set(notification.id, version),
-      // iOS refuses a moment that has just passed, and keeps the older version.
+      // iOS refuses a time that has just passed and keeps the older version, so that is cancelled.
       () => scheduler.cancel(notification.id),
     );
   }

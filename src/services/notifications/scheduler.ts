@@ -34,7 +34,7 @@ const ensureChannels = (): Promise<unknown> =>
       }),
     ),
   ).catch((error: unknown) => {
-    // One failure must not cost every later notification.
+    // Not cached, so that the next notification tries again.
     channels = undefined;
     throw error;
   }));

@@ -4,7 +4,7 @@ import { commonText } from "@/constants/strings/common";
 
 import { DOUBLE_TAP_MS, type Question } from "./question";
 
-/** The system's alert. Its buttons cannot be disabled, so too quick an answer brings it back. */
+/** The system's alert. Its buttons cannot be disabled, so a double tap's answer reopens it. */
 export function showAlert(question: Question): Promise<boolean> {
   const shownAt = Date.now();
   return new Promise((resolve) => {

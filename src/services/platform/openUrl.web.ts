@@ -1,9 +1,9 @@
 import { Linking } from "react-native";
 
-/** Opens a new tab with no referrer and no way back. Gives false if the browser blocked it. */
+/** Opens a new tab with no referrer or `opener`. Gives false if the browser blocked it. */
 export async function openURL(address: string): Promise<unknown> {
   if (!address.startsWith("http")) return Linking.openURL(address);
-  // Asked for `noreferrer` itself, `window.open` would give null even when it worked.
+  // With `noreferrer`, `window.open` always gives null, so a link is clicked in a blank tab.
   const tab = window.open();
   if (!tab) return false;
   tab.opener = null;
