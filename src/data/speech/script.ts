@@ -1,63 +1,126 @@
 // Turns a story into the sentences that are spoken, each as written and as said. See docs/speech.md.
+import { newsText } from "@/constants/strings/news";
+
 import type { City } from "../city/city";
-import { countWords, cutPoint } from "../text/text";
+import { sentencesOf } from "../text/sentences";
+import { countWords, cutPoint, hasWords, joinParts, shorten } from "../text/text";
+import { briefSentences, type ScriptBody, type ScriptStory, spokenParagraphs } from "./paragraphs";
+import { findDateline, isSamePlace } from "./printStyle/datelines";
+import { sayPrintStyle } from "./printStyle/printStyle";
+import { respell } from "./pronunciations";
 import { withoutUnspoken } from "./unspoken";
-import {
-  proseAfterTitle,
-  type ScriptBody,
-  type ScriptStory,
-  storySentences,
-} from "./writtenSentences";
+import { withoutCommands } from "./voiceCommands";
 
 export type Sentence = {
+  /** What the player shows. */
   written: string;
+  /** What the voice is given. It is never empty, nor over `MAX_SAID_LENGTH`. */
   said: string;
+  /** The title is paragraph 0. */
   paragraph: number;
   isHeading: boolean;
   pauseAfterMs: number;
 };
-export type Script = { sentences: Sentence[]; briefLength: number };
+
+export type Script = {
+  /** The first is the title. */
+  sentences: Sentence[];
+  /** How many of them In brief plays. */
+  briefLength: number;
+};
+
 type ScriptCity = Pick<City, "name" | "pronunciations">;
+type Wording = Pick<Sentence, "written" | "said">;
 
-const MAX_SAID_LENGTH = 3000;
+/** Android's engine refuses a longer utterance. */
+export const MAX_SAID_LENGTH = 3000;
 
-export function sayText(text: string, _city: ScriptCity): string {
-  return withoutUnspoken(text) || text;
+const AFTER_TITLE_MS = 500;
+const BETWEEN_PARAGRAPHS_MS = 250;
+const AROUND_HEADING_MS = 600;
+
+/** Commands are removed last, so that a pronunciation cannot bring one in. */
+const say = (text: string, city: ScriptCity): string =>
+  withoutCommands(respell(sayPrintStyle(text), city.pronunciations));
+
+/** One piece of text for the voice: a title, a cue or the voice preview. */
+export const sayText = (text: string, city: ScriptCity): string =>
+  shorten(say(withoutUnspoken(text), city), MAX_SAID_LENGTH) || newsText.untitled;
+
+/** A dateline is said as its place alone, and the city's own is left out. */
+function sayOpening(written: string, city: ScriptCity, isRoundup: boolean): string {
+  const dateline = findDateline(written, city.name);
+  if (!dateline) return say(written, city);
+  const { place, rest } = dateline;
+  const isSaid = place !== "" && (isRoundup || !isSamePlace(place, city.name));
+  return joinParts([isSaid && say(place, city).replace(/\.?$/, "."), say(rest, city)], " ");
 }
 
-export function storyScript(story: ScriptStory, body: ScriptBody, _city: ScriptCity): Script {
-  const all = storySentences(story, body);
-  const sentences: Sentence[] = [];
-  let briefLength = 0;
-  all.sentences.forEach((sentence, index) => {
-    for (let rest = sentence.written; rest !== "";) {
-      const written = rest.slice(0, cutPoint(rest, MAX_SAID_LENGTH));
-      sentences.push({ ...sentence, written, said: written, pauseAfterMs: 0 });
-      rest = rest.slice(written.length).trimStart();
-    }
-    if (index < all.briefLength) briefLength = sentences.length;
+/** A sentence is one utterance, unless it is too long for the voice or has nothing to say. */
+function utterancesOf(written: string, sayPiece: (text: string) => string): Wording[] {
+  const said = written.length > MAX_SAID_LENGTH ? undefined : sayPiece(written);
+  if (said === "") return [];
+  if (said !== undefined && (said.length <= MAX_SAID_LENGTH || written.length === 1)) {
+    return [{ written, said: shorten(said, MAX_SAID_LENGTH) }];
+  }
+  const middle = cutPoint(written, Math.ceil(written.length / 2));
+  return [written.slice(0, middle), written.slice(middle).trimStart()].flatMap((half) =>
+    utterancesOf(half, sayPiece),
+  );
+}
+
+function pauseBetween(sentence: Sentence, next: Sentence | undefined): number {
+  if (sentence.paragraph === 0) return AFTER_TITLE_MS;
+  if (!next || next.paragraph === sentence.paragraph) return 0;
+  return sentence.isHeading || next.isHeading ? AROUND_HEADING_MS : BETWEEN_PARAGRAPHS_MS;
+}
+
+export function storyScript(story: ScriptStory, body: ScriptBody, city: ScriptCity): Script {
+  const paragraphs = spokenParagraphs(story, body)
+    .map(({ text, kind }) => ({ text: withoutUnspoken(text), kind }))
+    .filter(({ text }) => hasWords(text));
+  // With news from several places, the city's own name is needed to tell its item from the others.
+  const isRoundup = paragraphs.filter(({ text }) => findDateline(text, city.name)).length > 1;
+
+  const title = {
+    written: withoutUnspoken(story.title) || story.title,
+    said: sayText(story.title, city),
+  };
+  const sentences: Sentence[] = [{ ...title, paragraph: 0, isHeading: false, pauseAfterMs: 0 }];
+  let briefLength = 1;
+  let leftInBrief = briefSentences(paragraphs).length;
+  paragraphs.forEach(({ text, kind }, index) => {
+    sentencesOf(text).forEach((sentence, place) => {
+      const sayPiece = (piece: string): string =>
+        place === 0 ? sayOpening(piece, city, isRoundup) : say(piece, city);
+      for (const { written, said } of utterancesOf(sentence, sayPiece)) {
+        sentences.push({
+          written,
+          said,
+          paragraph: index + 1,
+          isHeading: kind === "heading",
+          pauseAfterMs: 0,
+        });
+      }
+      if (leftInBrief-- > 0) briefLength = sentences.length;
+    });
   });
   sentences.forEach((sentence, index) => {
-    const next = sentences[index + 1];
-    if (index === 0) sentence.pauseAfterMs = 500;
-    else if (next && next.paragraph !== sentence.paragraph) {
-      sentence.pauseAfterMs = sentence.isHeading || next.isHeading ? 600 : 250;
-    }
+    sentence.pauseAfterMs = pauseBetween(sentence, sentences[index + 1]);
   });
   return { sentences, briefLength };
 }
 
+/** For the minutes on the Listen card. It runs as each story is cleaned, so it builds no script. */
 export function countSpokenWords(
   story: ScriptStory,
   body: ScriptBody,
 ): { wordCount: number; briefWordCount: number } {
-  const { sentences, briefLength } = storySentences(story, {
-    ...body,
-    prose: body.prose.slice(0, 800),
-  });
-  const brief = sentences.slice(0, briefLength).map(({ written }) => written);
+  const paragraphs = spokenParagraphs(story, body);
+  const countWithTitle = (texts: string[]): number =>
+    countWords(joinParts([story.title, ...texts], " "));
   return {
-    wordCount: countWords(story.title) + countWords(proseAfterTitle(story.title, body.prose)),
-    briefWordCount: countWords(brief.join(" ")),
+    wordCount: countWithTitle(paragraphs.map(({ text }) => text)),
+    briefWordCount: countWithTitle(briefSentences(paragraphs)),
   };
 }

@@ -1,45 +1,60 @@
 // When in doubt a sentence runs on: the voice still pauses there, whereas a wrong split is heard.
+import { isKnownAbbreviation, isTitle } from "../speech/printStyle/abbreviations";
 
-/** After `?"` or `!"` the sentence often goes on to say who spoke. */
-const STOP = /(?:\.["”’')\]]{0,3}|[!?]) (?=["“‘'([]?[A-Z0-9À-Þ])/g;
+const STOP = /[.!?]["”’')\]]{0,3} (?=["“‘'([]?[A-Z0-9À-Þ])/g;
 const LONGEST_ABBREVIATION = 12;
-const ABBREVIATIONS = new Set(
+/** Those that the voice is given as written. The tables of print style have the rest. */
+const OTHER_ABBREVIATIONS = new Set(
   (
-    "Mr Mrs Ms Mx Messrs Dr Prof Rev Fr Sr Jr Esq Gov Sen Sens Rep Reps Gen Col Maj Capt Lieut Adm " +
-    "Det Ofc Dep Supt Hon Pres Asst Atty Sec Amb Dir Comm Cong Coun Ald Dist " +
-    "Ave Apt Ste Rte Ter Terr Cir Ext Dept Inc Corp Co Bros Assn Assoc Univ Inst Elem Admin " +
-    "Jan Feb Mar Apr Jun Jul Aug Sep Sept Oct Nov Dec Mon Tue Tues Wed Thu Thur Thurs Fri Sat Sun " +
-    "Ala Ariz Ark Calif Colo Conn Del Fla Ga Ill Ind Kan Ky La Mass Mich Minn Miss Mo Mont Neb Nev " +
-    "Okla Ore Pa Penn Tenn Va Wash Wis Wyo No Nos Vol Fig Art Sect Chap " +
+    "Mr Mrs Ms Mx Messrs Esq Comm Cong Coun Ext Inst Elem Admin Fig Art Sect Chap " +
     "vs etc approx est ext vol fig pp ft oz lb lbs sq mi min hr hrs dept"
   ).split(" "),
 );
 /** Single letters with dots, as in "p.m.", or a capital and no vowel, as in "Blvd". */
 const SHORT_FORM = /^(?:(?:[A-Za-z]{1,2}\.)*[A-Za-z]|[A-Z][b-df-hj-np-tv-xz]+|[HP]k?wy)$/;
 
+/** These start a sentence, even after a dot that also ends an abbreviation. */
+const OPENING_WORD =
+  /^[“"]?(?:The|This|That|These|Those|There|He|She|It|They|We|You|His|Her|Its|Their|But|And|If|When|After|In|On|At|For|An?)(?:['’][a-z]+)? (?![A-Z]\.)/;
+/** An initial, or a word that leads into a name, as in "Mr. He" and "Lee vs. The City". */
+const LEADS_INTO_NAME = /^(?:[A-Za-z]|Mrs?|Ms|Mx|[Vv]s|e\.g|i\.e)$/;
+
 function isAbbreviation(word: string): boolean {
   const capitalised = word[0] + word.slice(1).toLowerCase();
   return (
-    ABBREVIATIONS.has(capitalised) || SHORT_FORM.test(word) || /^(?:MRS?|MS|DR|ST)$/.test(word)
+    isKnownAbbreviation(`${capitalised}.`) ||
+    OTHER_ABBREVIATIONS.has(capitalised) ||
+    SHORT_FORM.test(word)
   );
 }
 
-function endsSentence(line: string, stop: number): boolean {
-  if (line[stop] !== ".") return true;
+/** `next` is where the following sentence would start. */
+function endsSentence(line: string, stop: number, next: number): boolean {
+  const opensAnother = (): boolean => OPENING_WORD.test(line.slice(next, next + 16));
+  // After `?"` or `!"` the sentence often goes on to say who spoke.
+  if (line[stop] !== ".") return next === stop + 2 || opensAnother();
   const before = line.slice(Math.max(stop - LONGEST_ABBREVIATION, 0), stop);
   // Neither an ellipsis nor an item's number ends one.
   if (/(?:\. ?|^\d{1,2})$/.test(before)) return false;
   const word = /(?:^|[^\w.’'À-ÿ])'?([A-Za-z.]+)$/.exec(before)?.[1];
-  return !word || !isAbbreviation(word);
+  if (!word || !isAbbreviation(word)) return true;
+  // "Dr." after a name is a street's.
+  const isDoctor = word === "Dr" && !/[A-Z]\w* Dr$/.test(line.slice(Math.max(stop - 20, 0), stop));
+  return !isDoctor && !LEADS_INTO_NAME.test(word) && !isTitle(`${word}.`) && opensAnother();
 }
 
-/** The sentences of one tidy line, which give the line back when joined by spaces. */
-export function sentencesOf(line: string): string[] {
+/**
+ * The sentences of one tidy line, which give the line back when joined by spaces.
+ * With a `limit`, only that many are looked for.
+ */
+export function sentencesOf(line: string, limit = Infinity): string[] {
   const sentences: string[] = [];
   let start = 0;
+  STOP.lastIndex = 0;
   for (let stop = STOP.exec(line); stop; stop = STOP.exec(line)) {
-    if (!endsSentence(line, stop.index)) continue;
+    if (!endsSentence(line, stop.index, STOP.lastIndex)) continue;
     sentences.push(line.slice(start, STOP.lastIndex - 1));
+    if (sentences.length === limit) return sentences;
     start = STOP.lastIndex;
   }
   sentences.push(line.slice(start));

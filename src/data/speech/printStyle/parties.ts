@@ -1,0 +1,56 @@
+// "Ann Field, D-Millbrook," is "Ann Field, Democrat of Millbrook,".
+import { followsNameAndComma, isName, stopAfter, wordBefore } from "./context";
+import { anyOf, type Rule } from "./rule";
+import { stateNamed } from "./states";
+
+const PARTIES: Record<string, string> = { D: "Democrat", R: "Republican", I: "independent" };
+
+/** As in "D-Day", "R-Rated" and "D-III". */
+const NOT_A_PLACE = new RegExp(
+  `^(?:[IVX]+|[A-Z]|${anyOf("Day Rated Value Link Line List League Team Backs Bonds? Beams? Pass")})\\.?$`,
+);
+const MENTIONS_OFFICE = new RegExp(
+  `\\b${anyOf(
+    "Reps? Sens? Gov Del Representatives? Senators? Governor Congress\\w+ Assembly\\w+ Council\\w+ " +
+      "Speaker Leader Mayor President Commissioner",
+  )}\\b`,
+);
+
+const PLACE_WORD = "(?:(?:St|Mt|Ft)\\. )?[A-Z][A-Za-zÀ-ÿ’'-]*";
+const STATE_WITH_DOTS = "[A-Z]\\. ?[A-Z]a?\\b\\.?";
+const PLACE = `${STATE_WITH_DOTS}|\\d+(?:st|nd|rd|th)(?: ${PLACE_WORD})*|${PLACE_WORD}(?:(?: |/ ?)${PLACE_WORD})*\\.?`;
+
+function sayPlace(place: string): string {
+  if (/^\d/.test(place)) return `the ${place}`;
+  const state = stateNamed(place.replace(". ", "."));
+  // A district that spans counties, as in "R-Lehigh/Bucks".
+  return state ?? place.replace(/\/ ?(?=[^/]*$)/, " and ").replace(/\/ ?/g, ", ");
+}
+
+const followsNameInBrackets = (before: string): boolean =>
+  before.endsWith("(") && isName(wordBefore(before.slice(0, -1)));
+
+export const PARTY_LABELS: Rule[] = [
+  {
+    needs: ["D-", "R-", "I-", "D–", "R–", "I–"],
+    form: new RegExp(`\\b([DRI])[-–](${PLACE})`, "g"),
+    say([, party, place], { before, after }) {
+      const followsName = followsNameAndComma(before) || followsNameInBrackets(before);
+      if (!followsName || NOT_A_PLACE.test(place.split(" ")[0].replace(/^[A-Z]\..*/, "state")))
+        return undefined;
+      const isClosed = place.endsWith(".") || /^(?:[,;)]|$)/.test(after);
+      if (!isClosed && !MENTIONS_OFFICE.test(before)) return undefined;
+      const said = sayPlace(place);
+      return `${PARTIES[party]} of ${said}${said.endsWith(".") ? "" : stopAfter(place, after, true)}`;
+    },
+  },
+  {
+    // Without an office, "(R)" may mean "right" or a trademark.
+    needs: ["(D)", "(R)", "(I)"],
+    form: /\(([DRI])\)/g,
+    say: ([, party], { before }) =>
+      isName(wordBefore(before)) && MENTIONS_OFFICE.test(before)
+        ? `(${PARTIES[party]})`
+        : undefined,
+  },
+];
