@@ -1,15 +1,15 @@
 import type { Restaurant } from "@/src/data/dining/restaurant";
 import { mergeCalendars } from "@/src/data/events/agenda";
 import type { CityEvent } from "@/src/data/events/event";
-import { speechChunks } from "@/src/data/news/speech";
 import { type Story, trendingOf } from "@/src/data/news/story";
+import { storyScript } from "@/src/data/speech/script";
 import type { WeatherSnapshot } from "@/src/data/weather/snapshot";
 import { bodySlot } from "@/src/storage/news";
 
 import type { Advice, CityReport, Problem } from "./readCity";
 
 export type CityResult = {
-  articles: (Story & { bodyHtml: string; speech: string[] })[];
+  articles: (Story & { bodyHtml: string; sentences: string[]; speech: string[] })[];
   trending: string[];
   events: CityEvent[];
   weather: WeatherSnapshot | null;
@@ -25,11 +25,15 @@ export async function resultOf(report: CityReport, now: number): Promise<CityRes
   const { stories } = saved.news;
   const bodies = await database.open().readMany(stories.map(({ id }) => bodySlot(city, id)));
   return {
-    articles: stories.map((story, place) => ({
-      ...story,
-      bodyHtml: bodies[place]?.html ?? "",
-      speech: speechChunks(story.title, bodies[place]?.prose ?? ""),
-    })),
+    articles: stories.map((story, place) => {
+      const { sentences } = storyScript(story, bodies[place] ?? { prose: "" }, city);
+      return {
+        ...story,
+        bodyHtml: bodies[place]?.html ?? "",
+        sentences: sentences.map(({ written }) => written),
+        speech: sentences.map(({ said }) => said),
+      };
+    }),
     trending: trendingOf(stories, now).stories.map(({ id }) => id),
     events: mergeCalendars(saved.calendars, city.timeZone).map(
       ({ id, title, startAt, endAt, allDay, location, description, source, url }) => ({

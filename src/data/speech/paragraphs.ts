@@ -1,6 +1,7 @@
 // Which of a story's words are spoken, in full and in brief. Nothing here changes them for the ear.
+import { isOpinion } from "../news/categories";
 import type { Body, Story } from "../news/story";
-import { sentencesOf } from "../text/sentences";
+import { sentencesOf, wholeSentencesOf } from "../text/sentences";
 import { countWords, hasWords } from "../text/text";
 
 export type ScriptStory = Pick<Story, "title" | "section" | "sponsored" | "summaryOnly">;
@@ -11,10 +12,6 @@ export type Paragraph = { text: string; kind: "label" | "heading" | "prose" };
 
 const BRIEF_WORDS = 40;
 const BRIEF_SENTENCES = 3;
-
-/** Sections that hold someone's view, which a listener could otherwise take for news. */
-const OPINION_SECTION =
-  /\b(?:opinions?|op[- ]?eds?|editorials?|commentary|commentaries|columns?|columnists?|viewpoints?|perspectives?|endorsements?|letters? to the editor)\b|^letters?$/i;
 
 const CUT_MARK = / ?[[(]?(?:…|\.\.\.)[\])]?$/;
 
@@ -31,13 +28,16 @@ function proseAfterTitle(title: string, prose: string): string {
 
 /** Ends a summary at its last whole sentence. One that has none is kept, as all there is to say. */
 function withoutCutSentence(paragraphs: Paragraph[]): Paragraph[] {
-  const last = paragraphs[paragraphs.length - 1];
-  const mark = CUT_MARK.exec(last?.text.slice(-6) ?? "")?.[0];
-  if (!mark) return paragraphs;
-  // The words that are added stand alone only if the sentence before them is whole.
-  const whole = sentencesOf(`${last.text.slice(0, -mark.length)} The end`).slice(0, -1);
-  const kept = [...paragraphs.slice(0, -1), { ...last, text: whole.join(" ") }];
-  return kept.some(({ text, kind }) => kind === "prose" && text !== "") ? kept : paragraphs;
+  // A correction, or a line that names an underwriter, may follow the cut.
+  const cut = paragraphs.findLastIndex(({ text }) => CUT_MARK.test(text.slice(-6)));
+  if (cut < 0 || cut < paragraphs.length - 3) return paragraphs;
+  const { text, kind } = paragraphs[cut];
+  const whole = wholeSentencesOf(text.replace(CUT_MARK, "")).join(" ");
+  const hasSentence =
+    whole !== "" || paragraphs.slice(0, cut).some((earlier) => earlier.kind === "prose");
+  return hasSentence
+    ? paragraphs.map((other, index) => (index === cut ? { text: whole, kind } : other))
+    : paragraphs;
 }
 
 /** What is spoken after the title. */
@@ -53,7 +53,7 @@ export function spokenParagraphs(
     if (story.sponsored && line === 0) return { text, kind: "label" };
     return { text, kind: headingLines.has(line) ? "heading" : "prose" };
   });
-  if (story.section && OPINION_SECTION.test(story.section)) {
+  if (story.section && isOpinion(story.section)) {
     paragraphs.unshift({ text: `${story.section}.`, kind: "label" });
   }
   return story.summaryOnly ? withoutCutSentence(paragraphs) : paragraphs;

@@ -5,7 +5,7 @@ import type { City } from "../city/city";
 import { sentencesOf } from "../text/sentences";
 import { countWords, cutPoint, hasWords, joinParts, shorten } from "../text/text";
 import { briefSentences, type ScriptBody, type ScriptStory, spokenParagraphs } from "./paragraphs";
-import { findDateline, isSamePlace } from "./printStyle/datelines";
+import { findDateline } from "./printStyle/datelines";
 import { sayPrintStyle } from "./printStyle/printStyle";
 import { respell } from "./pronunciations";
 import { withoutUnspoken } from "./unspoken";
@@ -49,10 +49,11 @@ export const sayText = (text: string, city: ScriptCity): string =>
 
 /** A dateline is said as its place alone, and the city's own is left out. */
 function sayOpening(written: string, city: ScriptCity, isRoundup: boolean): string {
-  const dateline = findDateline(written, city.name);
+  const dateline = findDateline(written);
   if (!dateline) return say(written, city);
   const { place, rest } = dateline;
-  const isSaid = place !== "" && (isRoundup || !isSamePlace(place, city.name));
+  const isCity = place.toLowerCase() === city.name.split(",")[0].toLowerCase();
+  const isSaid = place !== "" && (isRoundup || !isCity);
   return joinParts([isSaid && say(place, city).replace(/\.?$/, "."), say(rest, city)], " ");
 }
 
@@ -80,7 +81,7 @@ export function storyScript(story: ScriptStory, body: ScriptBody, city: ScriptCi
     .map(({ text, kind }) => ({ text: withoutUnspoken(text), kind }))
     .filter(({ text }) => hasWords(text));
   // With news from several places, the city's own name is needed to tell its item from the others.
-  const isRoundup = paragraphs.filter(({ text }) => findDateline(text, city.name)).length > 1;
+  const isRoundup = paragraphs.filter(({ text }) => findDateline(text)).length > 1;
 
   const title = {
     written: withoutUnspoken(story.title) || story.title,

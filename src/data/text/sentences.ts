@@ -1,5 +1,5 @@
 // When in doubt a sentence runs on: the voice still pauses there, whereas a wrong split is heard.
-import { isKnownAbbreviation, isTitle } from "../speech/printStyle/abbreviations";
+import { isKnownAbbreviation } from "../speech/printStyle/abbreviations";
 
 const STOP = /[.!?]["”’')\]]{0,3} (?=["“‘'([]?[A-Z0-9À-Þ])/g;
 const LONGEST_ABBREVIATION = 12;
@@ -13,11 +13,18 @@ const OTHER_ABBREVIATIONS = new Set(
 /** Single letters with dots, as in "p.m.", or a capital and no vowel, as in "Blvd". */
 const SHORT_FORM = /^(?:(?:[A-Za-z]{1,2}\.)*[A-Za-z]|[A-Z][b-df-hj-np-tv-xz]+|[HP]k?wy)$/;
 
-/** These start a sentence, even after a dot that also ends an abbreviation. */
-const OPENING_WORD =
-  /^[“"]?(?:The|This|That|These|Those|There|He|She|It|They|We|You|His|Her|Its|Their|But|And|If|When|After|In|On|At|For|An?)(?:['’][a-z]+)? (?![A-Z]\.)/;
-/** An initial, or a word that leads into a name, as in "Mr. He" and "Lee vs. The City". */
-const LEADS_INTO_NAME = /^(?:[A-Za-z]|Mrs?|Ms|Mx|[Vv]s|e\.g|i\.e)$/;
+/**
+ * These start a sentence, even after a dot that also ends an abbreviation. The second group is also
+ * capitalised inside a heading, as in "Elm St. In Bad Shape".
+ */
+const OPENING_WORD = new RegExp(
+  "^[“\"]?(?:(?:The|This|That|These|Those|There|Then|He|She|It|They|We|You|His|Her|Its|Their)(?:['’][a-z]+)? |" +
+    "(?:A|An|And|But|If|When|After|As|At|By|For|In|On|All|Both|Some|Others|No) [a-z\\d])",
+);
+/** An initial, or a word that leads into a name, as in "Lee vs. The City". */
+const LEADS_INTO_NAME = /^(?:[A-Za-z]|[Vv]s|e\.g|i\.e)$/;
+/** "He" and "You" are surnames too. "Dr." after a name is a street's. */
+const BEFORE_SURNAME = /(?:\b(?:Mrs?|Ms|Prof)|(?:^|\b[a-z]+,? )Dr)\. (?:He|You)/;
 
 function isAbbreviation(word: string): boolean {
   const capitalised = word[0] + word.slice(1).toLowerCase();
@@ -38,9 +45,8 @@ function endsSentence(line: string, stop: number, next: number): boolean {
   if (/(?:\. ?|^\d{1,2})$/.test(before)) return false;
   const word = /(?:^|[^\w.’'À-ÿ])'?([A-Za-z.]+)$/.exec(before)?.[1];
   if (!word || !isAbbreviation(word)) return true;
-  // "Dr." after a name is a street's.
-  const isDoctor = word === "Dr" && !/[A-Z]\w* Dr$/.test(line.slice(Math.max(stop - 20, 0), stop));
-  return !isDoctor && !LEADS_INTO_NAME.test(word) && !isTitle(`${word}.`) && opensAnother();
+  if (LEADS_INTO_NAME.test(word) || !opensAnother()) return false;
+  return !BEFORE_SURNAME.test(line.slice(Math.max(stop - 20, 0), next + 3));
 }
 
 /**
@@ -59,4 +65,11 @@ export function sentencesOf(line: string, limit = Infinity): string[] {
   }
   sentences.push(line.slice(start));
   return sentences;
+}
+
+/** Without a last sentence that breaks off. One that ends in an abbreviation may have. */
+export function wholeSentencesOf(line: string): string[] {
+  if (/[!?]["”’')\]]*$/.test(line.slice(-4))) return sentencesOf(line);
+  // The added word stands alone only if the sentence before it has ended.
+  return sentencesOf(`${line} X`).slice(0, -1);
 }

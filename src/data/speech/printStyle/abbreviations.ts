@@ -39,11 +39,8 @@ const MEANINGS = meaningsIn([
   ...OTHER_ABBREVIATIONS,
 ]);
 
-const TITLE_MEANINGS = meaningsIn(TITLES);
-
-/** Both take the word with its dot. */
+/** Takes the word with its dot. */
 export const isKnownAbbreviation = (word: string): boolean => MEANINGS.has(word);
-export const isTitle = (word: string): boolean => TITLE_MEANINGS.has(word);
 
 export const ABBREVIATIONS: Rule[] = [
   {

@@ -17,7 +17,7 @@ const SMALL_WORD = anyOf(
   "a an the this that these those each every all both some any no its his her their our my your " +
     "he she it they we you who which what when where while if unless because since although though " +
     "and or but nor so yet than then as not also only just even still now here there however " +
-    "meanwhile yes well oh thanks hello sorry please " +
+    "meanwhile yes well oh thanks hello sorry please ask meet visit said says former " +
     "about above across after against along amid among around at before behind below between beyond " +
     "by despite down during for from in inside into like near of off on onto out outside over past " +
     "per plus through throughout to toward towards under until up upon versus via with within without " +
@@ -47,9 +47,13 @@ export function followsNameAndComma(before: string): boolean {
   return word.endsWith(",") && isName(word.slice(0, -1));
 }
 
+/** As in "Bo Marsh (" before "R-Ohio". */
+export const followsNameAndBracket = (before: string): boolean =>
+  before.endsWith("(") && isName(wordBefore(before.slice(0, -1)));
+
 /** As in " Reyes", " “Bo” Marsh" or " de Soto". */
 export const precedesName = (after: string): boolean =>
-  /^ [“"‘']?(?:[A-ZÀ-Þ]|(?:de|del|da|di|van|von|al|el)(?: la| der)?[ -][A-Z])/.test(after);
+  /^\]? [“"‘'[]?(?:[A-ZÀ-Þ]|(?:de|del|da|di|van|von|al|el)(?: la| der)?[ -][A-Z])/.test(after);
 
 /** The sentence goes on after the dot, so the dot marks an abbreviation and not a whole word. */
 export const sentenceGoesOn = (after: string): boolean => /^(?:[,;:/–-]|['’]s| [a-z&])/.test(after);
@@ -72,37 +76,34 @@ export function stopAfter(form: string, after: string, mayEndSentence = false): 
   return endsText || startsAnother ? "." : "";
 }
 
-/** Words that follow an amount without being what it describes, as in "$5 apiece". */
+/** Words that follow an amount without being what it describes, as in "$5 apiece" and "$5 raised". */
 const NOT_DESCRIBED = new RegExp(
-  `^(?:[a-z]{3,}ly|${anyOf(
+  `^(?:\\d+|[a-z]+[^e]ed|[a-z]{3,}ly|[a-z]*wide|${anyOf(
     "more less apiece total worth back ago away apart short higher lower cheaper extra alone instead " +
-      "tall high long wide deep thick spent paid lost won given sent left set went came comes goes " +
-      "covers includes remains represents including according",
+      "overall upfront cash tall high long deep thick one two three four five ten several again " +
+      "spent paid lost won given sent left set went came due goes covers includes remains including",
   )})$`,
-);
-/** Words that an amount describes even with no "a" or "the" before it, as in "buy $5 tickets". */
-const OFTEN_DESCRIBED = new RegExp(
-  `^(?:[\\w-]+ )?${anyOf(
-    "bill bond budget card check contract deal deficit donation fee fine fund gap gift grant " +
-      "increase loan lot override plan prize project rebate renovation scholarship settlement " +
-      "shortfall ticket upgrade voucher",
-  )}s?\\b`,
   "i",
 );
 const ADJECTIVE = `(?:[a-z]+(?:ed|ing|al|ly)|[a-z]+-[a-z-]+|new|full|extra|entire|first|flat|record|recent|current)`;
 const AFTER_DETERMINER = new RegExp(
-  `(?:\\b(?:an?|the|this|its|his|her|their|our|another|each|every)|\\w['’]s|s['’])(?: ${ADJECTIVE},?){0,3} $`,
+  `(?:\\b${anyOf("an? the this its his her their our another each every two three four five")}|\\w['’]s|s['’])(?: ${ADJECTIVE},?){0,3} $`,
   "i",
 );
 
-/** Whether an amount describes the next word, which makes its unit singular: "a 5 dollar fee". */
-export function describesNextWord({ before, after }: Context): boolean {
-  if (/^-(?!plus)[a-z]/.test(after) || /^(?:an?|An?)$/.test(wordBefore(before))) return true;
+/** The next word, if an amount could describe it, or else "". */
+export function possibleNoun(after: string): string {
   const next = wordAfter(after);
-  if (next === "" || /^\d+$|^[a-z]+[^e]ed$/.test(next)) return false;
-  if (IS_SMALL_WORD.test(next) || IS_DATE_WORD.test(next) || NOT_DESCRIBED.test(next)) return false;
-  return OFTEN_DESCRIBED.test(after.slice(1)) || AFTER_DETERMINER.test(before);
+  return IS_SMALL_WORD.test(next) || IS_DATE_WORD.test(next) || NOT_DESCRIBED.test(next)
+    ? ""
+    : next;
 }
+
+/** Whether an amount describes the next word, which makes its unit singular: "a 5 dollar fee". */
+export const describesNextWord = ({ before, after }: Context): boolean =>
+  /^-(?!plus)[a-z]/.test(after) ||
+  /^(?:an?|An?)$/.test(wordBefore(before)) ||
+  (possibleNoun(after) !== "" && AFTER_DETERMINER.test(before));
 
 /** The word that stands for a range's dash. */
 export const rangeWord = (before: string): string => (/\bbetween $/i.test(before) ? "and" : "to");

@@ -1,22 +1,29 @@
 // The place that opens a story, as in "MILLBROOK, Mass. (AP) — The council met."
+import { anyOf } from "./rule";
 import { stateNamed } from "./states";
 
 export type Dateline = {
-  /** In ordinary capitals. Empty when only an agency is named. */
+  /** Empty when only an agency is named. */
   place: string;
-  /** The sentence after the dash. */
+  /** The text after the dash. */
   rest: string;
 };
 
 const PLACE = "[A-ZÀ-Þ][A-Za-zÀ-ÿ.’'-]*(?: [A-ZÀ-Þ][A-Za-zÀ-ÿ.’'-]*){0,4}";
 const AGENCY =
-  "\\((?:[A-Z]{2,}[^()\\d]{0,25}|Reuters|[A-Z][\\w ]{0,25} (?:News|Service|Press|Wire))\\)";
-/** A hyphen with no space before it joins words, and a small letter after the dash goes on with a sentence. */
+  "\\((?:[A-Z]{2,}[^()\\d]{0,25}|Reuters|press release|[A-Z][\\w ]{0,25} (?:News|Service|Press|Wire|Newswire))\\)";
+/** A hyphen with no space by it joins words, and a small letter after the dash goes on with a sentence. */
 const DATELINE = new RegExp(
-  `^(?:(${PLACE})(?:, (${PLACE}))?)?( ?${AGENCY})?(?: ?(?:[—–―]|--)| -|-(?= )) ?(?![ a-z-])`,
+  `^(?:(${PLACE})(?:, ${PLACE} County)?(?:, (${PLACE}))?)?( ?${AGENCY})?(?: ?(?:[—–―]|--)| -|-(?= )) ?(?![ a-z-])`,
 );
-/** As in "UPDATE (AP) —". */
-const LABEL = /^(?:UPDATED?|CORRECTION|BREAKING|EDITOR|NOTE|OPINION|VIDEO|WATCH)\b/;
+/** Capitals before a dash that are not a place. */
+const LABEL = new RegExp(
+  `\\b${anyOf(
+    "UPDATED? CORRECTION CLARIFICATION BREAKING DEVELOPING EXCLUSIVE EDITOR NOTE OPINION ANALYSIS " +
+      "VIDEO WATCH LISTEN PHOTOS? RELATED WARNING ALERT REMINDER CANCELL?ED POSTPONED CLOSED FREE " +
+      "WHAT WHEN WHERE COST TICKETS GO \\w+DAY",
+  )}\\b`,
+);
 
 const inOrdinaryCapitals = (place: string): string =>
   place.replace(/[A-ZÀ-Þ]{2,}/g, (word) => word[0] + word.slice(1).toLowerCase());
@@ -25,19 +32,24 @@ const isState = (region: string): boolean =>
   /^D\.?C\.?$/.test(region) ||
   !!(stateNamed(region.replace(". ", ".")) ?? stateNamed(inOrdinaryCapitals(region)));
 
-/** Capitals alone, as in "NAACP —", may not be a place, so they count only for the city itself. */
-export function findDateline(sentence: string, cityName: string): Dateline | undefined {
-  const match = DATELINE.exec(sentence);
+export function findDateline(line: string): Dateline | undefined {
+  const match = DATELINE.exec(line);
   if (!match) return undefined;
   const [whole, place = "", region, agency] = match;
+  const rest = line.slice(whole.length);
   const isInCapitals = /[A-ZÀ-Þ]{2}\.?$/.test(place);
+  if (LABEL.test(place)) return undefined;
+  // With no state or agency it may be an acronym, such as "NAACP", so its capitals are kept.
+  if (!region && !agency) return isInCapitals ? { place, rest } : undefined;
   // "Ann Field, Ohio —" may start an item in a list of people.
-  const hasState = !!region && isState(region) && (isInCapitals || region.endsWith("."));
-  const isCity = !region && isInCapitals && isSamePlace(place, cityName);
-  if (LABEL.test(place) || !(hasState || isCity || (agency && (isInCapitals || !place))))
-    return undefined;
-  return { place: inOrdinaryCapitals(place), rest: sentence.slice(whole.length) };
+  const isSure = agency
+    ? isInCapitals || !place || !!region
+    : isState(region) && (isInCapitals || region.endsWith("."));
+  return isSure ? { place: inOrdinaryCapitals(place), rest } : undefined;
 }
 
-export const isSamePlace = (place: string, cityName: string): boolean =>
-  place.toLowerCase() === cityName.split(",")[0].toLowerCase();
+/** For an excerpt. A short word in capitals, such as "FEMA", is more likely a name, and stays. */
+export function withoutDateline(line: string): string {
+  const dateline = findDateline(line);
+  return dateline && !/^[A-Z]{2,4}$/.test(dateline.place) ? dateline.rest : line;
+}

@@ -40,7 +40,7 @@ export const MONTHS_AND_DAYS: AbbreviationTable[] = [
     // These are also people's names.
     words: { "Jan.": "January", "Mar.": "March", "Jun.": "June", "Jul.": "July" },
     when: ({ before, after }) =>
-      /^ ?\d/.test(after) ||
+      /^ ?\d+\b(?! (?:others|people|more|of them)\b)|^ \d+[a-z]/.test(after) ||
       sentenceGoesOn(after) ||
       BESIDE_DATE_WORD.test(before) ||
       /(?:\bmid-|\b(?:early|late|last|next) )$/.test(before),

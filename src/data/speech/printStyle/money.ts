@@ -1,6 +1,6 @@
 // "$4.2M" is "4.2 million dollars", and "a $5 fee" is "a 5 dollar fee".
-import { describesNextWord, NUMBER, rangeWord } from "./context";
-import type { Context, Rule } from "./rule";
+import { describesNextWord, NUMBER, possibleNoun, rangeWord } from "./context";
+import { anyOf, type Context, type Rule } from "./rule";
 
 const SCALES: Record<string, string> = {
   k: "thousand",
@@ -40,6 +40,19 @@ function inFigures({ figure, scale }: Amount): string {
 const hasCents = (amount: Amount): boolean => /\.\d\d$/.test(inFigures(amount));
 const valueOf = ({ figure }: Amount): number => Number(figure.replaceAll(",", ""));
 
+/** After an amount, another word in -s or -ing may be a verb: "$5 buys", "spent $5 fixing". */
+const PRICED_THING = new RegExp(
+  `^(?:.*(?:[^sg]|ss|[^n]g)|${anyOf(
+    "bills bonds bonus bonuses cards checks donations fees fines gifts grants loans meals payments " +
+      "prizes rebates scholarships \\S*shirts tickets vouchers",
+  )})$`,
+  "i",
+);
+
+/** A price needs no "a" or "the" before it, as in "buy $5 tickets" and the headline "$4M roof leaks". */
+const isPrice = (context: Context): boolean =>
+  describesNextWord(context) || PRICED_THING.test(possibleNoun(context.after));
+
 function withUnit(amount: Amount, isSingular: boolean): string {
   const count = (figure: string, unit: string): string =>
     `${figure} ${unit}${isSingular || figure === "1" ? "" : "s"}`;
@@ -54,7 +67,7 @@ const sharesScale = (low: Amount, high: Amount): boolean =>
   !low.scale && !!high.scale && valueOf(low) < valueOf(high);
 
 function sayRange(low: Amount, link: string, high: Amount, context: Context): string {
-  const isSingular = describesNextWord(context);
+  const isSingular = isPrice(context);
   const isDash = !/[a-z]/.test(link);
   const isAlike = !low.scale === !high.scale && !hasCents(low) && !hasCents(high);
   // In "it rose $10 to $15" each needs its own unit.
@@ -78,7 +91,7 @@ export const MONEY: Rule[] = [
       const low = { figure, scale };
       const said = link
         ? sayRange(low, link.replace("$", ""), { figure: highFigure, scale: highScale }, context)
-        : withUnit(low, dollars ? !dollars.endsWith("s") : describesNextWord(context));
+        : withUnit(low, dollars ? !dollars.endsWith("s") : isPrice(context));
       if (period) return `${said} per ${PERIODS.get(period) ?? period}`;
       return plus ? `${said} plus` : said;
     },

@@ -1,29 +1,34 @@
 // Numbers joined by a dash: a vote, a score, a range, a span of years, or none of these.
-import { isName, NUMBER, rangeWord, wordBefore } from "./context";
+import { followsNameAndBracket, isName, NUMBER, rangeWord, wordBefore } from "./context";
 import { anyOf, type Context, type Rule } from "./rule";
 
 /** After one of these the numbers are a name, as in "Ordinance 24-31". */
 const AFTER_LABEL = new RegExp(
   `(?:\\b${anyOf(
-    "Act Amendment Article Bill Case Chapter Class Code District Division Docket Flight Form Law " +
-      "Local Measure Model Order Ordinance Permit Petition Policy Precinct Proposition Question " +
-      "Region Resolution Room Route Rule Section Title Unit Ward [HS]B [Nn]umber",
+    "Act Amendment Apartment Article Bill Case Chapter Class Code District Division Flight Form Item " +
+      "Law Local Measure Order Ordinance Permit Petition Policy Proposition Question Region " +
+      "Resolution Route Rule Suite Title Unit Ward [HS]B [Dd]ocket [Nn]umber [Rr]oom [Ss]ection",
   )} |#)$`,
 );
 
-/** Before one of these the numbers are a height, a formation or a figure of speech. */
+/** Before one of these the numbers are a height, a formation, a figure of speech or shots made. */
 const BEFORE_NOT_RANGE = new RegExp(
-  `^(?:,? (?:and )?\\d{3}[ -](?:pound|lb)| ${anyOf(
+  `^(?:,? (?:and )?\\d{3}[ -](?:pound|lb)| (?:from|at) the (?:line|field|floor|plate)| ${anyOf(
     "guard forward center senior junior sophomore freshman quarterback receiver lineman " +
       "linebacker pitcher right-hander left-hander frame tall " +
       "defense zone formation count pitch fastball double punch finish vision hindsight raffle " +
-      "attacks store",
+      "store shooting passing passes",
   )}\\b(?! citizens))`,
 );
 const AFTER_HEIGHT = /\b(?:stands|standing|listed at) $/;
 
 /** Said as two numbers, unless the words beside them show a score. */
 const IDIOMS = new Set(["24-7", "50-50", "20-20"]);
+
+/** The attacks of 2001, and not ages 9 to 11. */
+const isSeptember11 = ({ before, after }: Context): boolean =>
+  /^ (?:attacks|terror\w*|memorial|anniversary|victims|commission)\b/i.test(after) ||
+  (/\b(?:on|after|since|before) $/i.test(before) && !/^ [a-z]{3,}s\b/.test(after));
 
 const CONTEST_VERB = anyOf(
   "vot(?:e|es|ed|ing) approv(?:e|es|ed) pass(?:es|ed)? fail(?:s|ed)? reject(?:s|ed)? adopt(?:s|ed) " +
@@ -33,15 +38,18 @@ const CONTEST_VERB = anyOf(
     "led leads? leading trail(?:s|ed|ing) tied? ties tying edg(?:es|ed) top(?:s|ped) downed routed " +
     "upset swept blanked outscor(?:ed|ing) outshot outrebounded shut rallied prevailed triumphed " +
     "crushed outlasted dominated cruised rolled stunned dropped took ended finished " +
-    "scored? final margin tally ahead up down made",
+    "scored? ahead past over against",
 );
 const CONTEST_NOUN = anyOf(
   "votes? decision ruling majority opinion margin split tie deadlock approval verdict " +
     "wins? victory victories loss defeat lead advantage deficit edge score final draw shutout rout " +
-    "upset triumph sweep run blowout thriller game halftime",
+    "upset triumph sweep run blowout thriller game half halftime tally",
 );
 const MENTIONS_CONTEST = new RegExp(`\\b(?:${CONTEST_VERB}|${CONTEST_NOUN})\\b`, "i");
-const BEFORE_CONTEST_NOUN = new RegExp(`^(?: [\\w-]+)? ${CONTEST_NOUN}\\b`, "i");
+const BEFORE_CONTEST_NOUN = new RegExp(
+  `^(?: (?!in |on |at |for |after |during )[\\w-]+){0,2} ${CONTEST_NOUN}\\b`,
+  "i",
+);
 /** As in "beat the Otters 24-7". */
 const AFTER_CONTEST_VERB = new RegExp(
   `\\b${CONTEST_VERB}(?: the| by| of| was)?(?: [A-Z]\\S*)*,? $`,
@@ -53,8 +61,12 @@ const AFTER_RECORD =
 const BEFORE_RECORD =
   /^ (?:record|mark|start|season|overall|on the (?:season|year)|(?:this|last) season|in (?:the )?(?:league|conference|district))\b/;
 
+/** As in "the vote was 5-2" and "it was 2-0". */
+const AFTER_RESULT_IS = new RegExp(`\\b(?:[Ii]t|tied|odds|ratio|${CONTEST_NOUN})\\b[^,]{0,30} $`);
+
 /** After these even falling numbers are a range, as in "open 9-5". */
-const AFTER_RANGE_WORD = /\b(?:from|between|open|hours|ages?|aged|grades?|pages|\w+days?),? $/i;
+const AFTER_RANGE_WORD =
+  /\b(?:from|between|open|hours|ages?|aged|grades?|pages|works?|\w+days?),? $/i;
 
 const valueOf = (figure: string): number => parseFloat(figure.replaceAll(",", ""));
 
@@ -68,14 +80,27 @@ function endYear(start: string, end: string): number | undefined {
 
 function isRecord({ before, after }: Context): boolean {
   if (BEFORE_RECORD.test(after) && !/^ season-/.test(after)) return true;
-  // As in "the Otters (10-2)".
-  const isInBrackets = before.endsWith("(") && /^(?:\)|, \d+-\d)/.test(after);
-  if (isInBrackets) return isName(wordBefore(before.slice(0, -1))) && !/ vot/.test(before);
-  return AFTER_RECORD.test(before) && !BEFORE_CONTEST_NOUN.test(after) && !/\bvote /.test(before);
+  if (/\bvote /.test(before)) return false;
+  // As in "the Otters (10-2, 5-1)".
+  const opening = before.replace(/\(\d+(?:-\d+| and \d+), $/, "(");
+  if (followsNameAndBracket(opening) && /^(?:\)|, \d+-\d| [A-Z])/.test(after)) return true;
+  return AFTER_RECORD.test(before) && !BEFORE_CONTEST_NOUN.test(after);
 }
 
-const isContest = ({ before, after }: Context): boolean =>
-  MENTIONS_CONTEST.test(before) || MENTIONS_CONTEST.test(after);
+/** Rising numbers are a range, and others a vote or a score, unless the words beside them cast doubt. */
+function isSaidWithTo(isRising: boolean, { before, after }: Context): boolean {
+  if (AFTER_RANGE_WORD.test(before) || BEFORE_CONTEST_NOUN.test(after)) return true;
+  // "Eastgate 14-7" is a score, but "Engine 14-7" is a name.
+  if (isName(wordBefore(before)) && before.trim().includes(" ")) {
+    const isCount = isRising && /^(?:-[a-z]| [a-z]{3,}s\b| percent| people)/.test(after);
+    return isCount || MENTIONS_CONTEST.test(before) || MENTIONS_CONTEST.test(after);
+  }
+  if (isRising) return true;
+  // "She is 6-2" may be a height or a record. So may "the 6-2 Otters", and "37-11 Main St." is a house.
+  const isDescription =
+    /(?:\b(?:is|are|was|were|at)|['’]s) $/.test(before) && !AFTER_RESULT_IS.test(before);
+  return !isDescription && !/^ [A-Z\d](?!\w+day)/.test(after);
+}
 
 function sayPair(first: string, second: string, context: Context): string | undefined {
   const { before, after } = context;
@@ -89,16 +114,14 @@ function sayPair(first: string, second: string, context: Context): string | unde
   if (IDIOMS.has(`${first}-${second}`) && (first === second || !isPlainlyScore)) {
     return `${first} ${second}`;
   }
+  if (first === "9" && second === "11" && isSeptember11(context)) return "9 11";
   const isSmall = /^\d{1,2}$/.test(first) && /^\d{1,2}$/.test(second);
   if (isSmall && (BEFORE_NOT_RANGE.test(after) || AFTER_HEIGHT.test(before))) return undefined;
   if (/^\d{1,3}$/.test(first) && isRecord(context)) return `${first} and ${second}`;
   // A phone number without its area code, or a ZIP code with its last four digits.
   if (/^(?:\d{3}|\d{5})$/.test(first) && /^\d{4}$/.test(second) && !second.endsWith("00"))
     return undefined;
-  const isRising = valueOf(first) < valueOf(second);
-  return isRising || AFTER_RANGE_WORD.test(before) || isContest(context)
-    ? range(second)
-    : undefined;
+  return isSaidWithTo(valueOf(first) < valueOf(second), context) ? range(second) : undefined;
 }
 
 const FIGURE = `${NUMBER}(?:%|st|nd|rd|th|s)?`;

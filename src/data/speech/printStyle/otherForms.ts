@@ -38,7 +38,7 @@ export const OTHER_ABBREVIATIONS: AbbreviationTable[] = [
     words: {
       Assn: "Association",
       Bldg: "Building",
-      Bros: "Brothers",
+      "Bros.": "Brothers",
       "Corp.": "Corporation",
       Dept: "Department",
       "Inc.": "Incorporated",

@@ -1,5 +1,11 @@
 // "Ann Field, D-Millbrook," is "Ann Field, Democrat of Millbrook,".
-import { followsNameAndComma, isName, stopAfter, wordBefore } from "./context";
+import {
+  followsNameAndBracket,
+  followsNameAndComma,
+  isName,
+  stopAfter,
+  wordBefore,
+} from "./context";
 import { anyOf, type Rule } from "./rule";
 import { stateNamed } from "./states";
 
@@ -7,7 +13,7 @@ const PARTIES: Record<string, string> = { D: "Democrat", R: "Republican", I: "in
 
 /** As in "D-Day", "R-Rated" and "D-III". */
 const NOT_A_PLACE = new RegExp(
-  `^(?:[IVX]+|[A-Z]|${anyOf("Day Rated Value Link Line List League Team Backs Bonds? Beams? Pass")})\\.?$`,
+  `^(?:(?:[IV]+|[A-Z])\\.?$|${anyOf("Day Rated Value Link Line List League Team Backs Bonds? Beams? Pass")}\\b)`,
 );
 const MENTIONS_OFFICE = new RegExp(
   `\\b${anyOf(
@@ -27,19 +33,15 @@ function sayPlace(place: string): string {
   return state ?? place.replace(/\/ ?(?=[^/]*$)/, " and ").replace(/\/ ?/g, ", ");
 }
 
-const followsNameInBrackets = (before: string): boolean =>
-  before.endsWith("(") && isName(wordBefore(before.slice(0, -1)));
-
 export const PARTY_LABELS: Rule[] = [
   {
     needs: ["D-", "R-", "I-", "D–", "R–", "I–"],
     form: new RegExp(`\\b([DRI])[-–](${PLACE})`, "g"),
     say([, party, place], { before, after }) {
-      const followsName = followsNameAndComma(before) || followsNameInBrackets(before);
-      if (!followsName || NOT_A_PLACE.test(place.split(" ")[0].replace(/^[A-Z]\..*/, "state")))
-        return undefined;
+      if (!/(?:, |\()$/.test(before) || NOT_A_PLACE.test(place)) return undefined;
+      const followsName = followsNameAndComma(before) || followsNameAndBracket(before);
       const isClosed = place.endsWith(".") || /^(?:[,;)]|$)/.test(after);
-      if (!isClosed && !MENTIONS_OFFICE.test(before)) return undefined;
+      if (!(followsName && isClosed) && !MENTIONS_OFFICE.test(before)) return undefined;
       const said = sayPlace(place);
       return `${PARTIES[party]} of ${said}${said.endsWith(".") ? "" : stopAfter(place, after, true)}`;
     },

@@ -58,7 +58,7 @@ const STATES = [
 
 /** These are also words, names or initials: "went to Mass.", "N.C. Wyeth". */
 const AMBIGUOUS = new RegExp(
-  `^(?:${anyOf("Ala Ark Conn Del Ill Ind Kan La Mass Miss Mo Mont Ore Pa Penn Tex Wash")}|[NRS]\\.[A-Z])\\.$`,
+  `^(?:${anyOf("Ala Ark Conn Del Ill Ind Kan La Mass Md Miss Mo Mont Ore Pa Penn Tex Wash")}|[NRS]\\.[A-Z])\\.$`,
 );
 
 const NAMES = new Map(STATES.flatMap((row) => row.map((spelling) => [spelling, row[0]])));
@@ -74,10 +74,14 @@ const BEFORE_STATE_BODY = new RegExp(
       "Attorney Secretary Department Dept Board Commission National Lottery Turnpike Democrats? Republicans? GOP",
   )}\\b`,
 );
-export const precedesStateBody = (after: string): boolean => BEFORE_STATE_BODY.test(after);
+const precedesStateBody = (after: string): boolean => BEFORE_STATE_BODY.test(after);
+
+/** As in "across Pa." and "western Mass." */
+const AFTER_REGION_WORD = /\b(?:across|throughout|central|upstate|(?:north|south|east|west)\w*) $/i;
 
 const isState = ({ before, after }: Context): boolean =>
   followsNameAndComma(before) ||
+  AFTER_REGION_WORD.test(before) ||
   precedesStateBody(after) ||
   /^(?:[,;]|['’]s| [a-z]| \d{5}\b)/.test(after);
 
@@ -95,6 +99,11 @@ export const STATE_ABBREVIATIONS: AbbreviationTable[] = [
   },
   { words: wordsOf((word) => !AMBIGUOUS.test(word)) },
   { words: wordsOf((word) => AMBIGUOUS.test(word) && word !== "Del."), when: isState },
+  { words: wordsOf((word) => /^.\..\.$/.test(word)), when: ({ after }) => !precedesName(after) },
+  {
+    words: wordsOf((word) => AMBIGUOUS.test(word) && word !== "Mass."),
+    when: ({ before, after }) => /\b[Ii]n $/.test(before) && !precedesName(after),
+  },
   {
     // Before a name it may be "Delegate".
     words: { "Del.": "Delaware" },

@@ -51,6 +51,7 @@ const IS_COMMON_STREET = new RegExp(
 const IS_UNIVERSITY = new RegExp(
   `^${anyOf("Penn Kent Ball Boise Fresno Wichita Appalachian Carolina Dakota Diego Jose Mexico")}$`,
 );
+const ABOUT_ROADS = /\b(?:close[ds]?|reopen\w*|traffic|lanes?|sidewalks?|\w*pav\w+|bridge|crash)\b/;
 /** As in "Superintendent Dr. Lee". */
 const IS_ROLE = new RegExp(
   `^${anyOf(
@@ -71,6 +72,8 @@ const AFTER_ON_NAME = new RegExp(
 
 function followsStreetName(before: string): boolean {
   const word = wordBefore(before);
+  // One street's name has ended, as in "on Elm St. Dr. Lee saw it."
+  if (/^(?:St|Dr|Ave|Rd|Blvd)\.$/.test(word)) return false;
   // "May St." and "A St." are streets, though "May" and "A" are not names elsewhere.
   return (
     isName(word) || IS_COMMON_STREET.test(word) || AFTER_ADDRESS.test(before) || word === "May"
@@ -86,7 +89,8 @@ function isStreet({ before, after }: Context): boolean {
   const isPlainlyStreet = (): boolean =>
     IS_COMMON_STREET.test(name) || AFTER_ADDRESS.test(before) || AFTER_ON_NAME.test(before);
   if (!endsName(after)) return !IS_SAINT.test(wordAfter(after)) && isPlainlyStreet();
-  return !(stateNamed(name) || IS_UNIVERSITY.test(name)) || isPlainlyStreet();
+  const mayBeState = !!stateNamed(name) || IS_UNIVERSITY.test(name);
+  return !mayBeState || isPlainlyStreet() || ABOUT_ROADS.test(before + after);
 }
 
 function isSaint({ before, after }: Context): boolean {
@@ -108,8 +112,11 @@ const isDrive = ({ before, after }: Context): boolean =>
 function isDoctor({ before, after }: Context): boolean {
   if (!precedesName(after)) return false;
   if (!followsStreetName(before) || IS_ROLE.test(wordBefore(before))) return true;
-  // A first name and a last.
-  return /^ [A-Z]\S* [A-Z]/.test(after) && !AFTER_ON_NAME.test(before);
+  if (AFTER_ON_NAME.test(before)) return false;
+  const isFullName = /^ [A-Z]\S* [A-Z]\S*(?: [a-z]|[,.]|$)/.test(after);
+  // In "Surgeon Dr. Lee said", no sentence can have ended at the dot.
+  const followsOnlyNames = !/ [a-z]/.test(before) && /^ \S+(?: [a-z]|[,.])/.test(after);
+  return isFullName || followsOnlyNames;
 }
 
 const STREET_TYPE = anyOf(
@@ -163,7 +170,6 @@ export const STREETS: AbbreviationTable[] = [
   },
   {
     words: { Mt: "Mount", Ft: "Fort" },
-    when: ({ before, after }) =>
-      precedesName(after) && !/(?:Sq\.?|\d) Ft|(?:Sq\.?|\d) $/.test(before),
+    when: ({ before, after }) => precedesName(after) && !/(?:Sq\.?|\d) $/.test(before),
   },
 ];

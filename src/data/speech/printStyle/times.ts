@@ -1,5 +1,5 @@
 // "10 a.m.-2 p.m." is "10 AM to 2 PM".
-import { rangeWord, stopAfter, wordBefore } from "./context";
+import { rangeWord, stopAfter, WEEKDAY, wordBefore } from "./context";
 import type { Rule } from "./rule";
 
 const CLOCK = "(?:1[0-2]|0?[1-9])(?:[:.][0-5]\\d)?";
@@ -14,7 +14,7 @@ export const TIMES: Rule[] = [
   {
     needs: ["-", "–", "—"],
     form: new RegExp(
-      `\\b(${CLOCK}(?: ?${HALF_OF_DAY})?|${NAMED_HOUR})${DASH}(?=${CLOCK} ?${HALF_OF_DAY}|(\\d\\d?(?::\\d\\d)?\\b|${NAMED_HOUR}))`,
+      `\\b(${CLOCK}(?: ?${HALF_OF_DAY}(?: ${WEEKDAY})?)?|${NAMED_HOUR})${DASH}(?=${CLOCK} ?${HALF_OF_DAY}|(\\d\\d?(?::\\d\\d)?\\b|${NAMED_HOUR}))`,
       "g",
     ),
     say([form, start, bareEnd], { before }) {
