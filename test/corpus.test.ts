@@ -1,6 +1,6 @@
 // Real feeds, calendars and forecasts. They are their publishers' and so are kept out of the
-// repository: set CORPUS to a folder that holds them with their expected.json, and more of
-// the same in `more/`.
+// repository: set CORPUS to a folder that holds them with their expected.json, more of the same in
+// `more/`, and American local papers' feeds in `local/feeds/`.
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 
@@ -8,8 +8,9 @@ import { readIcal } from "@/src/data/events/ical";
 import { type Reply, textOf, xmlOf } from "@/src/data/network/http";
 import { toArticles } from "@/src/data/news/article";
 import type { Entry } from "@/src/data/news/entry";
-import { readFeed } from "@/src/data/news/feed";
-import { speechChunks } from "@/src/data/news/speech";
+import { parseFeed } from "@/src/data/news/feed";
+import type { Article } from "@/src/data/news/story";
+import { storyScript } from "@/src/data/speech/script";
 import { toIso } from "@/src/data/time/days";
 import { formatTime } from "@/src/data/time/format";
 import { readForecast } from "@/src/data/weather/openMeteo";
@@ -46,7 +47,9 @@ const reply = (path: string): Reply => ({
   bytes: new Uint8Array(readFileSync(join(folder ?? "", path))),
 });
 const entriesOf = async (path: string): Promise<Entry[]> =>
-  readFeed(await xmlOf(reply(path)), ADDRESS, zone);
+  (await parseFeed(await xmlOf(reply(path)), ADDRESS, zone)).entries;
+const spokenIn = ({ story, body }: Article): string[] =>
+  storyScript(story, body, city).sentences.map(({ written }) => written);
 
 if (!folder) {
   test.skip("the corpus, when CORPUS names its folder", () => undefined);
@@ -74,15 +77,15 @@ if (!folder) {
     });
 
     test("leaves no script, frame, tracker or boilerplate", async () => {
-      const reading = { newsroom: city.newsroom, now: Date.now() };
-      const articles = await toArticles(await entriesOf(name), reading);
+      const context = { newsroom: city.newsroom, now: Date.now() };
+      const articles = await toArticles(await entriesOf(name), context);
       expect(articles.length).toBeGreaterThan(0);
       for (const { story, body } of articles) {
         expect(MARKUP.exec(body.html)?.[0]).toBeUndefined();
         expect(TRACKER.exec(body.html)?.[0]).toBeUndefined();
-        expect(
-          speechChunks(story.title, body.prose).filter((chunk) => BOILERPLATE.test(chunk)),
-        ).toEqual([]);
+        expect(spokenIn({ story, body }).filter((sentence) => BOILERPLATE.test(sentence))).toEqual(
+          [],
+        );
       }
     });
   });

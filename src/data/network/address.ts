@@ -4,7 +4,8 @@ const PLAIN = /^https?:\/\/([a-z0-9.-]+)(?::\d+)?(?:[/?#]|$)/;
 const PLAIN_CONTACT = /^(?:mailto|tel):[\w.@+-]+$/;
 
 /** Such an address would add lines of its own to shared text, or to a calendar file. */
-export const hasLineBreak = (address: string): boolean => /[\n-\r\u0085\u2028\u2029]/.test(address);
+export const hasLineBreak = (address: string): boolean =>
+  !/^.*$/.test(address) || address.includes("\u0085");
 
 /** An absolute `http(s)`, `mailto` or `tel` address, or nothing. */
 export function safeAddress(raw: string | undefined, base?: string): string | undefined {

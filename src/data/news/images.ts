@@ -4,7 +4,18 @@ import type { Attributes } from "./cleaning/readHtml";
 import { choosePictures, LEAD_PIXELS, type PictureSize, platformCopies } from "./pictureSizes";
 
 /** Where each publishing platform keeps its papers' pictures. See docs/city.md. */
-const PLATFORM_HOSTS = [...["i0.wp.com", "i1.wp.com", "i2.wp.com", "files.wordpress.com"]];
+const PLATFORM_HOSTS = [
+  ...["i0.wp.com", "i1.wp.com", "i2.wp.com", "files.wordpress.com"],
+  ...["substackcdn.com", "substack-post-media.s3.amazonaws.com"],
+  ...["images.squarespace-cdn.com", "static1.squarespace.com"],
+  ...["vip.townnews.com", "vip.tn-cloud.net"],
+  "storage.ghost.io",
+  "static.wixstatic.com",
+  "gannett-cdn.com",
+  "npr.brightspotcdn.com",
+  "vmcdn.ca",
+  "creativecirclecdn.com",
+];
 
 const LARGEST_SPACER_PIXELS = 2;
 const LARGEST_ICON_PIXELS = 32;

@@ -36,45 +36,55 @@ export function choosePictures(sizes: PictureSize[]): Pick<Entry, "images" | "th
   };
 }
 
-/** The size that BLOX's own pages ask for. */
-const BLOX_LEAD_PIXELS = 750;
-const BLOX_SIZE = /^(https?:\/\/[^/]+\.townnews\.com\/.*[?&]resize=)(\d+)(?:%2C|,)(\d+)(.*)$/;
-const GHOST_ORIGINAL = /^(.*\/content\/images)(\/\d{4}\/\d\d\/[^/]+\.(?:jpe?g|png|webp))$/i;
-const SQUARESPACE_SIZE = /^(https?:\/\/[^/]+\.squarespace(?:-cdn)?\.com\/.*[?&]format=)\d+w$/;
-/** WordPress's square thumbnail. A file named for a larger or oblong size may be the original. */
-const WORDPRESS_THUMBNAIL = /^(.*\/uploads\/.*)-(1?\d\d)x\2(\.\w+)$/;
 /** An original whose size is not given is taken to be larger than any copy. */
 const ORIGINAL_PIXELS = 10_000;
 
-/**
- * The picture and the other sizes that its platform serves. Feeds name one size only: BLOX's is too
- * small for the lead card, and Ghost's and Squarespace's are far too large for a thumbnail.
- */
+const copyAt = (url: string, width: number, height = 0): PictureSize => ({ url, width, height });
+
+/** A platform's picture addresses, and the copies that it serves, from the parts of one. */
+const PLATFORM_COPIES: [RegExp, (parts: string[]) => PictureSize[]][] = [
+  // BLOX names a copy that is too small for the lead card.
+  [
+    /^(https?:\/\/[^/]+\.townnews\.com\/.*[?&]resize=)([1-9]\d*)(?:%2C|,)(\d+)(.*)$/,
+    ([url, start, width, height, end]) => {
+      const leadHeight = Math.round((750 * +height) / +width);
+      return [
+        copyAt(url, +width, +height),
+        copyAt(`${start}750%2C${leadHeight}${end}`, 750, leadHeight),
+      ];
+    },
+  ],
+  // So does WordPress, with its square thumbnail. A larger or oblong size may be an original's name.
+  [
+    /^(.*\/uploads\/.*)-(1?\d\d)x\2(\.\w+)$/,
+    ([url, name, , ending]) => [
+      copyAt(name + ending, ORIGINAL_PIXELS),
+      copyAt(url, THUMBNAIL_PIXELS, THUMBNAIL_PIXELS),
+    ],
+  ],
+  // Ghost, Squarespace and Gannett name a copy that is far too large for a thumbnail.
+  [
+    /^(.*\/content\/images)(\/\d{4}\/\d\d\/[^/]+\.(?:jpe?g|png|webp))$/,
+    ([url, folder, file]) => [
+      copyAt(url, ORIGINAL_PIXELS),
+      copyAt(`${folder}/size/w600${file}`, 600),
+    ],
+  ],
+  [
+    /^(https?:\/\/[^/]+\.squarespace(?:-cdn)?\.com\/.*[?&]format=)\d+w$/,
+    ([url, start]) => [copyAt(url, ORIGINAL_PIXELS), copyAt(`${start}300w`, 300)],
+  ],
+  [
+    /^https?:\/\/www\.gannett-cdn\.com\/[^?]+$/,
+    ([url]) => [copyAt(url, ORIGINAL_PIXELS), copyAt(`${url}?width=300`, 300)],
+  ],
+];
+
+/** A feed names one size of a picture. This gives it with the others that its platform serves. */
 export function platformCopies(picture: PictureSize): PictureSize[] {
-  const { url } = picture;
-  const copy = (address: string, width: number, height = 0): PictureSize => ({
-    url: address,
-    width,
-    height,
-  });
-  const blox = BLOX_SIZE.exec(url);
-  if (blox) {
-    const [, start, width, height, end] = blox;
-    const scaled = (newWidth: number): PictureSize => {
-      const newHeight = Math.round((newWidth * +height) / +width);
-      return copy(`${start}${newWidth}%2C${newHeight}${end}`, newWidth, newHeight);
-    };
-    return [copy(url, +width, +height), scaled(BLOX_LEAD_PIXELS)];
+  for (const [pattern, copiesOf] of PLATFORM_COPIES) {
+    const parts = pattern.exec(picture.url);
+    if (parts) return copiesOf(parts);
   }
-  const ghost = GHOST_ORIGINAL.exec(url);
-  if (ghost) return [copy(url, ORIGINAL_PIXELS), copy(`${ghost[1]}/size/w600${ghost[2]}`, 600)];
-  const squarespace = SQUARESPACE_SIZE.exec(url);
-  if (squarespace) return [copy(url, ORIGINAL_PIXELS), copy(`${squarespace[1]}300w`, 300)];
-  const wordPress = WORDPRESS_THUMBNAIL.exec(url);
-  if (wordPress)
-    return [
-      copy(wordPress[1] + wordPress[3], ORIGINAL_PIXELS),
-      copy(url, THUMBNAIL_PIXELS, THUMBNAIL_PIXELS),
-    ];
   return [picture];
 }

@@ -10,6 +10,7 @@ const GROUPS = new Set(["author", "media:group", "media:content", "media:group/m
 /** What is kept of the feed's own fields, which are children of the root or of RSS's channel. */
 const FEED_FIELDS = new Set(["author", "link", "lastbuilddate", "updated", "generator"]);
 
+/** An element of an item. A group's children are named by their path, and `text` is trimmed. */
 export type Field = { name: string; attributes: XmlAttributes; text: string };
 
 export type XmlItems = {
@@ -61,7 +62,12 @@ export async function readXmlItems(xml: string): Promise<XmlItems> {
       if (inner > 0) {
         inner--;
         if (name !== "br") open[open.length - 1].text += `</${name}>`;
-      } else if (!open.pop() && item) {
+        return;
+      }
+      const field = open.pop();
+      if (field) {
+        field.text = field.text.trim();
+      } else if (item) {
         items.push(item);
         item = undefined;
       }
@@ -75,11 +81,11 @@ export function fieldOf(item: Field[], ...names: string[]): Field | undefined {
   for (const name of names) {
     for (let index = 0; index < item.length; index++) {
       const field = item[index];
-      if (field.name === name && field.text.trim() !== "") return field;
+      if (field.name === name && field.text !== "") return field;
     }
   }
   return undefined;
 }
 
 export const fieldText = (item: Field[], ...names: string[]): string =>
-  fieldOf(item, ...names)?.text.trim() ?? "";
+  fieldOf(item, ...names)?.text ?? "";
