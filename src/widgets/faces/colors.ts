@@ -25,13 +25,23 @@ export const PHOTO_SHADES = {
 /** The colours that weather icons have besides their tone. */
 export const ICON_COLORS = { sun: "#FFD54A", water: "#9FDCFF" } as const;
 
-/** A sky is the same in both themes. Anything softer than white would be too faint by day. */
-export function faceColors(backdrop: Backdrop, scheme: Scheme): FaceColors {
+function cardColors(scheme: Scheme): FaceColors {
   const { card, page: _, ...palette } = palettes[scheme];
   const tones = { ...palette, pill: brand.fill, onPill: brand.ink, onPhoto: WHITE } as const;
-  if (backdrop === "card") return { background: [card, card], tones };
-  return {
-    background: SKIES[backdrop],
-    tones: { ...tones, ink: WHITE, soft: WHITE, line: "#FFFFFF33", weather: "#BFE6FF" },
-  };
+  return { background: [card, card], tones };
 }
+
+const CARDS = { light: cardColors("light"), dark: cardColors("dark") };
+
+/** Anything softer than white would be too faint by day. */
+const SKY_TONES: FaceColors["tones"] = {
+  ...CARDS.dark.tones,
+  ink: WHITE,
+  soft: WHITE,
+  line: "#FFFFFF33",
+  weather: "#BFE6FF",
+};
+
+/** A sky is the same in both themes. */
+export const faceColors = (backdrop: Backdrop, scheme: Scheme): FaceColors =>
+  backdrop === "card" ? CARDS[scheme] : { background: SKIES[backdrop], tones: SKY_TONES };

@@ -121,22 +121,27 @@ export function heightOf(node: FaceNode): number {
     case "spacer":
       return 0;
     default: {
-      const { children, padding, gap = 0, height = 0, minHeight = 0 } = node;
-      let content = node.is === "row" ? 0 : gap * Math.max(0, children.length - 1);
-      for (const child of children) {
-        const own = heightOf(child);
-        content = node.is === "row" ? Math.max(content, own) : content + own;
+      // A timeline calls this thousands of times, and Hermes is slow at iterators and `Math.max`.
+      const { children, padding } = node;
+      const isRow = node.is === "row";
+      let height = isRow || !children.length ? 0 : (node.gap ?? 0) * (children.length - 1);
+      for (let index = 0; index < children.length; index++) {
+        const own = heightOf(children[index]);
+        if (!isRow) height += own;
+        else if (own > height) height = own;
       }
-      return Math.max(height, minHeight, content + (padding ? padding[0] + padding[2] : 0));
+      if (padding) height += padding[0] + padding[2];
+      const least = node.height ?? node.minHeight ?? 0;
+      return least > height ? least : height;
     }
   }
 }
 
 export function nodesOf(node: FaceNode, found: FaceNode[] = []): FaceNode[] {
   found.push(node);
-  if (!("children" in node)) return found;
+  if (node.is !== "row" && node.is !== "column") return found;
   if (node.photoBehind) found.push(node.photoBehind);
-  for (const child of node.children) nodesOf(child, found);
+  for (let index = 0; index < node.children.length; index++) nodesOf(node.children[index], found);
   return found;
 }
 

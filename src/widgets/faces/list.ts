@@ -77,7 +77,7 @@ function headerRow(header: Header, room: Room): { node: StackNode; gapUnder: num
   const inner = Math.max(text, action ? heightOf(action.node) : 0);
   const top = room.margin - (action ? 4 : 1);
   const height = Math.max(link ? TARGET_HEIGHT : 0, top + Math.round(inner) + 5);
-  const label = sentence([header.name, ...notices.map(([words]) => words), caption?.[0]]);
+  const label = sentence([header.name, ...notices.map((wordings) => wordings[0]), caption?.[0]]);
   const words = column([title, ...under], {
     gap: 1,
     height,

@@ -1,7 +1,7 @@
 // What all five widgets have in common: their names, and the faces for no data and old data.
 import { widgetText } from "@/constants/strings/widgets";
 import { appLink, paths } from "@/src/data/links/appLinks";
-import { DAY_MS } from "@/src/data/time/days";
+import { type Day, DAY_MS } from "@/src/data/time/days";
 import { formatTime, shortDate, shortWeekday } from "@/src/data/time/format";
 import { dayAt, startOfDay } from "@/src/data/time/zone";
 
@@ -33,6 +33,8 @@ export type Widget<Data> = {
   expiresAt(data: Data, context: WidgetContext): number;
   /** Every moment from `from` on at which the face may change, midnights aside. */
   moments(data: Data, from: number): number[];
+  /** The only days on whose start the face changes. Without this, every midnight is tried. */
+  changingDays?(data: Data, zone: string): Day[];
   /** For a widget that can have more changes than a timeline holds, and so heeds `until`. */
   crowded?: {
     /** The moments that cannot be passed over, midnights aside. */
@@ -71,10 +73,14 @@ export function headingOf(kind: WidgetKind, { newsroomName, box }: Scene): Headi
 function updatedNote(fetchedAt: number, { now, clock, box }: Scene): string[] {
   const day = dayAt(fetchedAt, clock.zone);
   const date = widgetText.updated(shortDate(day));
-  if (dayAt(now, clock.zone) - day > WEEKDAY_SPAN_DAYS) return [date];
+  if (dayAt(now, clock.zone) >= datedNoteDay(fetchedAt, clock.zone)) return [date];
   const full = widgetText.updated(`${shortWeekday(day)} ${formatTime(fetchedAt, clock)}`);
   return [full, box.redrawsOnTime ? widgetText.updated(shortWeekday(day)) : date];
 }
+
+/** The day from which the note on old data gives a date in place of a weekday. */
+export const datedNoteDay = (fetchedAt: number, zone: string): Day =>
+  dayAt(fetchedAt, zone) + WEEKDAY_SPAN_DAYS + 1;
 
 export const staleNote = (
   fetchedAt: number,

@@ -73,10 +73,11 @@ function pack(node: FaceNode, tones: Set<FaceTone>, hasLabels: boolean): PackedN
       return [node.is];
     default: {
       if (node.fill) tones.add(node.fill);
-      const label = hasLabels ? node.label : undefined;
       const children = node.children.map((child) => pack(child, tones, hasLabels));
+      const options: Partial<StackNode> = { ...node };
       // JSON leaves out what is undefined.
-      const options = { ...node, is: undefined, children: undefined, label };
+      options.is = options.children = undefined;
+      if (!hasLabels) options.label = undefined;
       return [node.is, children, options];
     }
   }
@@ -84,8 +85,9 @@ function pack(node: FaceNode, tones: Set<FaceTone>, hasLabels: boolean): PackedN
 
 function colorsOf(backdrop: Backdrop, scheme: Scheme, used: Set<FaceTone>): FaceColors {
   const { background, tones } = faceColors(backdrop, scheme);
-  const kept = Object.fromEntries([...used].map((tone) => [tone, tones[tone]]));
-  return { background, tones: kept as FaceColors["tones"] };
+  const kept = {} as FaceColors["tones"];
+  used.forEach((tone) => (kept[tone] = tones[tone]));
+  return { background, tones: kept };
 }
 
 export function packFaces(faces: Faces, tinted?: Faces): string {

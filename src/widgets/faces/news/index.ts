@@ -13,6 +13,7 @@ import type { Room } from "../design";
 import { heightOf, icon, row, sentence, SPACER } from "../face";
 import { type Action, listLayout } from "../list";
 import {
+  datedNoteDay,
   EXPIRES_AFTER_MS,
   headingOf,
   HOME_LINKS,
@@ -58,6 +59,11 @@ function listenPill(room: Room): Action {
 export const latestWidget: Widget<StoriesData> = {
   expiresAt: () => Infinity,
   moments: ({ fetchedAt }) => [fetchedAt + STALE_AFTER_MS],
+  changingDays: ({ fetchedAt, stories }, zone) => [
+    datedNoteDay(fetchedAt, zone),
+    // A story has its time on its own day, "Yesterday" on the next, and then its date.
+    ...stories.flatMap(({ at }) => [0, 1, 2].map((later) => dayAt(at, zone) + later)),
+  ],
   design({ stories, fetchedAt }, scene) {
     const stale = staleNote(fetchedAt, scene);
     const heading = headingOf("latest", scene);
@@ -85,6 +91,7 @@ export const trendingWidget: Widget<StoriesData> = {
     fetchedAt + STALE_AFTER_MS,
     ...(ranked ? [] : stories.map(({ at }) => at + TRENDING_SPAN_MS)),
   ],
+  changingDays: ({ fetchedAt }, zone) => [datedNoteDay(fetchedAt, zone)],
   design({ stories, ranked, fetchedAt }, scene) {
     const stale = staleNote(fetchedAt, scene);
     const heading = headingOf("trending", scene);

@@ -10,7 +10,7 @@ export function photoOf(
   story: Headline,
   shape: ThumbnailShape,
   room: Room,
-  [width, height]: [number, number],
+  { width, height }: { width: number; height: number },
   radius = PHOTO_RADIUS,
 ): ImageNode | undefined {
   const file = shape === "wide" ? story.wideImage : story.image;

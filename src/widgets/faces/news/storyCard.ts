@@ -53,12 +53,13 @@ function largestHeadline(
   title: string,
   room: Room,
   height: number,
-  [largest, smallest]: [number, number],
+  largest: number,
+  smallest = SMALLEST + 1,
 ): TextNode | undefined {
   for (let size = largest; size >= smallest; size--) {
     const node = wrapped(title, headlineFont(size), room);
-    const isReadable = size <= SMALLEST || !breaksWords(node, room, room.width);
-    if (heightOf(node) <= height && isReadable) return node;
+    if (heightOf(node) > height) continue;
+    if (size <= SMALLEST || !breaksWords(node, room, room.width)) return node;
   }
   return undefined;
 }
@@ -100,8 +101,8 @@ function underPhoto(card: StoryCard, photo: ImageNode, room: Room): StackNode | 
     height - taken - Math.max(LEAST_PHOTO_HEIGHT, share * height);
   const { title } = card.story;
   const fitting =
-    largestHeadline(title, room, leaving(PHOTO.good), [largestWithPhoto(room), SMALLEST + 1]) ??
-    largestHeadline(title, room, leaving(PHOTO.least), [SMALLEST, SMALLEST]);
+    largestHeadline(title, room, leaving(PHOTO.good), largestWithPhoto(room)) ??
+    largestHeadline(title, room, leaving(PHOTO.least), SMALLEST, SMALLEST);
   if (!fitting) return undefined;
   // A point is a small price for a line's worth of photo.
   const smaller = wrapped(
@@ -137,7 +138,7 @@ function fitHeadline(
   for (const frame of frames) {
     const height = room.height - heightOf(frame());
     const smallest = frame === barest ? reduced : SMALLEST;
-    const headline = enlarge(height) ?? largestHeadline(title, room, height, [SMALLEST, smallest]);
+    const headline = enlarge(height) ?? largestHeadline(title, room, height, SMALLEST, smallest);
     if (headline) return frame(headline);
   }
   const headline = wrapped(title, headlineFont(reduced), room);
@@ -168,9 +169,13 @@ function overPhoto(card: StoryCard, photo: ImageNode, room: Room): StackNode | u
     [nameText(card, room), ...stale],
     stale,
   ];
-  const sizes: [number, number] = [largestWithPhoto(room), SMALLEST + 1];
   const root = fitHeadline(title, room, feet.map(frame), (height) =>
-    largestHeadline(title, room, height - PHOTO.least * room.height + margin, sizes),
+    largestHeadline(
+      title,
+      room,
+      height - PHOTO.least * room.height + margin,
+      largestWithPhoto(room),
+    ),
   );
   for (const node of root ? nodesOf(root) : []) if (node.is === "text") node.tone = "onPhoto";
   return root;
@@ -197,7 +202,7 @@ function withoutPhoto(card: StoryCard, room: Room): StackNode | undefined {
   const frames = [frame(name, [detail, ...stale]), frame(name, stale), frame(false, stale)];
   return fitHeadline(title, room, frames, (height) => {
     const largest = Math.min(LARGEST, Math.round(height / 3)) - step;
-    return largestHeadline(title, room, height, [largest, SMALLEST + 1]);
+    return largestHeadline(title, room, height, largest);
   });
 }
 
@@ -207,7 +212,7 @@ export const storyCardLayout =
     const smallest = wrapped(card.story.title, headlineFont(SMALLEST), room);
     // A word that is broken across lines is harder to read than a smaller one.
     if (!room.isLast && breaksWords(smallest, room, room.width)) return undefined;
-    const picture = photoOf(card.story, "wide", room, [room.box.width, room.height], 0);
+    const picture = photoOf(card.story, "wide", room, room.box, 0);
     const photo = picture && ({ ...picture, isFullWidth: true } as const);
     const root = photo
       ? (underPhoto(card, photo, photoRoom(room)) ?? overPhoto(card, photo, photoRoom(room)))

@@ -21,11 +21,8 @@ const PHOTO_GAP = 10;
 const THUMBNAIL_SIDE = 46;
 const LARGEST_THUMBNAIL_SIDE = 56;
 const TALLEST_SIDE_PHOTO = 135;
-/** Width and height of a wide photo that stands in its story's row. */
-const ROW_PHOTOS: Record<"large" | "small", [number, number]> = {
-  large: [90, 60],
-  small: [44, 44],
-};
+/** A wide photo that stands in its story's row is cropped to one of these. */
+const ROW_PHOTOS = { large: { width: 90, height: 60 }, small: { width: 44, height: 44 } };
 /** Headlines with neither a time nor a numeral to part them need the most air. */
 const GAPS = { numbered: 4, timed: 5, bare: 8 };
 
@@ -70,8 +67,9 @@ const mostRows = (lines: StoryLine[], room: Room): number =>
 
 /** At the usual size, a point smaller if they need it, or larger if they leave the box loose. */
 function bestSize(count: number, atSize: (size: number) => MeasuredRows): MeasuredRows | undefined {
-  const rows = ifFits(atSize(SIZE));
-  if (!rows) return ifFits(atSize(SMALLEST));
+  const smallest = ifFits(atSize(SMALLEST));
+  const rows = smallest && ifFits(atSize(SIZE));
+  if (!rows) return smallest;
   return enlargeRows(rows, count === 1 ? 12 : 4, (points) => atSize(SIZE + points));
 }
 
@@ -95,14 +93,14 @@ type Parts = { details: boolean[]; photos: boolean[] };
 
 function latestRows(shown: StoryLine[], room: Room, size: number, parts: Parts): MeasuredRows {
   const side = Math.min(THUMBNAIL_SIDE + 2 * (size - SIZE), LARGEST_THUMBNAIL_SIDE);
-  const alone: [number, number] = [
-    Math.round(room.width / 4),
-    Math.min(room.height - room.margin, 110),
-  ];
+  const alone = {
+    width: Math.round(room.width / 4),
+    height: Math.min(room.height - room.margin, 110),
+  };
   const rows = shown.map((line, index) => {
     const photo =
       (shown.length === 1 && photoOf(line.story, "wide", room, alone)) ||
-      photoOf(line.story, "square", room, [side, side]);
+      photoOf(line.story, "square", room, { width: side, height: side });
     const hasDetail = parts.details[index];
     return storyRow(line, room, {
       size,
@@ -163,7 +161,7 @@ function photoBesideRows(shown: StoryLine[], room: Room, hasMore: boolean): Stac
   if (height < TARGET_HEIGHT || (height > TALLEST_SIDE_PHOTO && shown.length > 1)) return undefined;
   for (const share of [0.3, 0.22]) {
     const width = Math.round(room.width * share);
-    const photo = photoOf(story, "wide", room, [width, height]);
+    const photo = photoOf(story, "wide", room, { width, height });
     const rows = photo && trendingRows(shown, { ...room, width: room.width - width - PHOTO_GAP });
     if (!rows) continue;
     const list: StackNode = { ...spreadRows(rows, hasMore), grow: true };
