@@ -1,4 +1,5 @@
-// Draws every widget, state, size and theme on one PNG, or prints the timelines with --json.
+// Draws every widget, state, size and theme on one PNG, and an overview on another, or prints
+// the timelines with --json.
 import path from "node:path";
 import { parseArgs } from "node:util";
 
@@ -43,8 +44,13 @@ async function main(): Promise<void> {
     return console.log(JSON.stringify(report));
   }
   const { COLUMNS, sheetOf } = await import("./widgets/sheet");
-  const html = sheetOf(statesOf(data, now, context), Object.values(COLUMNS));
-  await save([{ file: path.join(ROOT, "dist/widgets.png"), html, scale: 1 }]);
+  const { overviewOf } = await import("./widgets/overview");
+  const states = statesOf(data, now, context);
+  const sheet = sheetOf(states, Object.values(COLUMNS));
+  await save([
+    { file: path.join(ROOT, "dist/widgets.png"), html: sheet, scale: 1 },
+    { file: path.join(ROOT, "dist/widgets-overview.png"), html: overviewOf(states), scale: 1 },
+  ]);
 }
 
 main().catch((error: unknown) => {
