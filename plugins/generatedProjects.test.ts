@@ -343,6 +343,12 @@ describe("patched native code", () => {
     ["BaseAudioPlayer.kt", /updateOnAudioFocusChanged\(true, !hasAudioFocus\)/],
     ["TrackPlayer.swift", /oldDeviceUnavailable[^}]*RemoteDuck[^}]*"permanent": true/],
     ["SpeechModule.kt", /if \(voice == appliedVoice\) return/],
+    [
+      "SpeechModule.kt",
+      /in delayedGetVoices\) \{[^}]*runCatching \{ getVoices\(\) \}\.getOrDefault/,
+    ],
+    ["SpeechModule.kt", /isDefault = it\.name == defaultName/],
+    ["RNWidgetUtil.java", /"resizeRatio".*"hsResizeRatio"/],
     ["TimelineProvider.swift", /entries\.isEmpty[^}]*placeholder/],
     ["RNWidget.java", /\.setPackage\([^}]*PendingIntent\.getActivity/],
     ["RNWidgetUtil.java", /smallestScreenWidthDp < 600/],

@@ -26,6 +26,8 @@ export type Device = {
   tappedNotification?: PendingNotification;
   /** The utterances that the voice has begun, in order. */
   spoken: string[];
+  /** The id of the voice that was last named, if any. */
+  voiceId?: string;
   /** What the lock screen shows. */
   nowPlaying?: { title?: string };
   /** Every error and warning that the app has reported. */

@@ -109,6 +109,16 @@ export class Phone {
     }
   }
 
+  /** Drags the slider that is in view, and lets go. */
+  async slideTo(value: number): Promise<void> {
+    for (const event of ["SlidingStart", "ValueChange", "SlidingComplete"]) {
+      const slider = this.views().find(({ name }) => name === "RNCSlider");
+      if (!slider) throw new Error("No slider is in view");
+      this.running().fabric.dispatch(slider, `topRNCSlider${event}`, { value });
+      await this.wait(STEP_MS);
+    }
+  }
+
   /** Android's Back button, or a swipe from the edge on iOS. */
   async goBack(): Promise<void> {
     const app = this.running();
