@@ -13,7 +13,7 @@ import {
   wordPressSite,
 } from "./findSources";
 
-const instead = (found: FoundSource[]): string[] =>
+const addressesToWrite = (found: FoundSource[]): string[] =>
   found.map(
     ({ kind, url }, index) =>
       `${index === 0 ? "Write instead" : "Or"}: "kind": "${kind}", "url": ${JSON.stringify(url)}`,
@@ -24,7 +24,7 @@ async function feedAdvice(url: string, linked: FoundSource[], get: Get): Promise
   const { platform, feedUrl } = (await findPlatform(url, get)) ?? {};
   const links = linked.filter(({ kind }) => kind === "feed").map((feed) => feed.url);
   const feeds = [...new Set(feedUrl ? [feedUrl, ...links] : links)];
-  const fixes = instead(feeds.map((feed) => ({ kind: "feed", url: feed })));
+  const fixes = addressesToWrite(feeds.map((feed) => ({ kind: "feed", url: feed })));
   if (!platform) return fixes;
   const usual = platform.feedPath && `Its feed is usually at /${platform.feedPath}.`;
   const none = ["No feed answered.", platform.hint ?? usual, "Ask the newsroom for its address."];
@@ -35,17 +35,21 @@ async function feedAdvice(url: string, linked: FoundSource[], get: Get): Promise
 }
 
 /** WordPress gives more than its feed, so it comes first. */
-async function newsroomAddress({ newsroom }: City, failed: boolean, get: Get): Promise<string[]> {
+async function newsroomAddressAdvice(
+  { newsroom }: City,
+  failed: boolean,
+  get: Get,
+): Promise<string[]> {
   const { kind, url } = newsroom;
   const site = await findWordPress(url, get);
   const isRight = kind === "wordpress" && site === url.replace(/\/$/, "");
-  if (site) return isRight ? [] : instead([{ kind: "wordpress", url: site }]);
+  if (site) return isRight ? [] : addressesToWrite([{ kind: "wordpress", url: site }]);
   if (!failed && (kind === "feed" || wordPressSite(url) === url.replace(/\/$/, ""))) return [];
   const found = await findSources(url, get);
   const own = found.find((one) => one.url === url);
   if (!own) return feedAdvice(url, found, get);
   if (own.kind !== "feed") return ['This is a calendar. It belongs under "calendars".'];
-  return kind === "feed" ? [] : instead([own]);
+  return kind === "feed" ? [] : addressesToWrite([own]);
 }
 
 export async function newsroomAdvice(
@@ -54,7 +58,7 @@ export async function newsroomAdvice(
   failed: boolean,
   get: Get,
 ): Promise<string[]> {
-  const advice = await newsroomAddress(city, failed, get);
+  const advice = await newsroomAddressAdvice(city, failed, get);
   const short = stories.filter(({ summaryOnly }) => summaryOnly).length;
   if (short > stories.length / 2) {
     advice.push(
@@ -83,7 +87,7 @@ export async function calendarAdvice(
   const others = found.filter(
     (one) => one.kind !== "feed" && (one.url !== url || one.kind !== kind),
   );
-  if (others.length > 0) return instead(others);
+  if (others.length > 0) return addressesToWrite(others);
   if (state.saved) return ["It has nothing ahead. Check that it is the calendar still in use."];
   return found.some((one) => one.url === url && one.kind === "feed")
     ? ["This RSS feed gives no event times. Look on the calendar's page for an iCalendar link."]

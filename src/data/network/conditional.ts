@@ -45,17 +45,17 @@ function validatorsOf({ headers }: Reply): ReplyVersion["validators"] {
 }
 
 /**
- * Asks conditionally. There is no `reply` when the source answers 304, or sends the `known` bytes
+ * Asks conditionally. There is no `reply` when the source answers 304, or sends the `saved` bytes
  * again. Save `version` only once the reply has been read and stored.
  */
 export async function getIfChanged(
   get: Get,
   url: string,
-  known: ReplyVersion | undefined,
+  saved: ReplyVersion | undefined,
   timeLimit?: TimeLimit,
 ): Promise<{ reply?: Reply; version: ReplyVersion }> {
-  const reply = await get(url, { headers: known?.validators, timeLimit });
-  if (known && reply.status === 304) return { version: known };
+  const reply = await get(url, { headers: saved?.validators, timeLimit });
+  if (saved && reply.status === 304) return { version: saved };
   const version = { validators: validatorsOf(reply), digest: await digestOf(reply.bytes) };
-  return version.digest === known?.digest ? { version } : { reply, version };
+  return version.digest === saved?.digest ? { version } : { reply, version };
 }

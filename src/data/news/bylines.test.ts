@@ -13,14 +13,16 @@ test.each([
   ["AJ SAMPLE, AP", "AJ Sample, AP"],
   ["WXZZ STAFF", "WXZZ Staff"],
   ["SPECIAL TO THE PEOPLE'S COURIER", "Special to the People's Courier"],
-  ["By STAFF", "STAFF"],
+  ["By STAFF", "Staff"],
+  ["PAT SAMPLE/The Courier", "Pat Sample/The Courier"],
+  ["Pat Sample | Twitter: @pat | Email: pat@city.test", "Pat Sample"],
 ])("tidies %j", (written, byline) => {
   expect(joinAuthors([written])).toBe(byline);
 });
 
 test.each([
   ...["Pat Sample, Staff Writer", "LSU Sports Desk", "Site Staff", "Staff Writer", "Byron Sample"],
-  ...["Courier", "Courier.com", "Channel 4 News", "pat sample", "山田"],
+  ...["Courier", "WXYZ", "Courier.com", "Channel 4 News", "pat sample", "山田"],
 ])("keeps %j", (byline) => {
   expect(joinAuthors([byline])).toBe(byline);
 });

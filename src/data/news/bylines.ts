@@ -3,7 +3,7 @@ import { shorten } from "../text/text";
 
 const BYLINE_LENGTH = 300;
 const EMAIL = /^[<(]?[^@]+@[^@.]+\.[^@]+$/;
-const HANDLE = /^\(?@[\w.]+\)?,?$/;
+const HANDLE_OR_LABEL = /^(?:\(?@[\w.]+\)?,?|(?:twitter|e-?mail):)$/i;
 const OPENING_BY = /^(?:(?:story|written|posted) )?by(?::|\s|$)\s*/i;
 const STRAY_MARKS = /^[\s,;:/–—-]+|[\s,;:/–—-]+$/g;
 const JOB_TITLE =
@@ -14,8 +14,9 @@ const LOGIN = /^(?:[a-z][a-z.-]*|[\w.-]*[\d_][\w.-]*)$/;
 const ROLE_ACCOUNT =
   /^(?:(?:(?:site|web|wp|super|system|news)[ -]?)?(?:admin|administrator|master|user)|editor|author|unknown|anonymous \(not verified\))$/i;
 
-/** One word in capitals is an acronym ("LSU Sports Desk"). Two or more together are a name. */
-const WORDS_IN_CAPITALS = /(?:(?:^|\s)(?:Mc|De|La)?[A-ZÀ-Þ][A-ZÀ-Þ.,'’-]*(?=\s|$)){2,}/g;
+/** One short word in capitals is an acronym ("LSU Sports Desk"). Two or more together are a name. */
+const WORDS_IN_CAPITALS =
+  /(?:(?:^|\s)(?:Mc|De|La)?[A-ZÀ-Þ][A-ZÀ-Þ.,'’-]*(?=[\s/]|$)){2,}|^[A-Z]{5,}$/g;
 const STAYS_IN_CAPITALS = /^(?:AP|UPI|USA|I+|IV|[A-Z]J|(?![JSDM]R$|ST$)[^AEIOUYÀ-Þ]+)$/;
 const SMALL_WORD = / (?:And|Of|To|For)(?: The)?(?= )|['’]S\b/g;
 
@@ -34,7 +35,7 @@ const withoutCapitals = (byline: string): string =>
 /** Feeds write "desk@example.org (City Desk)", "City Desk <desk@example.org>" or "City Desk @desk". */
 function withoutAddresses(text: string): string {
   const words = text.trim().split(" ");
-  const kept = words.filter((word) => !EMAIL.test(word) && !HANDLE.test(word));
+  const kept = words.filter((word) => !EMAIL.test(word) && !HANDLE_OR_LABEL.test(word));
   return kept.length < words.length ? kept.join(" ").replace(/^\((.*)\)$/, "$1") : kept.join(" ");
 }
 

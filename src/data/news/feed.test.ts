@@ -190,3 +190,10 @@ test("passes over an author's avatar, and asks BLOX for a picture that fills the
     `${picture}300%2C200`,
   ]);
 });
+
+test("takes the first date that is a date", async () => {
+  const [entry] = await read(
+    "<item><pubDate>1 Jan 1970</pubDate><updated>2027-01-07</updated><dc:date>2027-01-06</dc:date></item>",
+  );
+  expect(entry.published).toBe(Date.parse("2027-01-06T05:00:00Z"));
+});

@@ -12,6 +12,7 @@ import { isIconOrTracker } from "./images";
 import { choosePictures, platformCopies } from "./pictureSizes";
 
 const PICTURE_FIELDS = new Set(["media:content", "media:thumbnail", "enclosure"]);
+const DATE_FIELDS = ["pubdate", "published", "dc:date", "updated"];
 const AUTHOR_FIELDS = ["dc:creator", "author/name", "author"];
 
 /** What an item inherits from its feed. `sites` are the home pages that the feed belongs to. */
@@ -59,6 +60,12 @@ function authorOf(fields: Field[]): string | undefined {
     author ??= joinAuthors(fields.filter((field) => field.name === name).map(({ text }) => text));
   }
   return author;
+}
+
+function dateOf(item: Field[], zone: string): number | undefined {
+  let date: number | undefined;
+  for (const name of DATE_FIELDS) date ??= parseFeedDate(fieldText(item, name), zone);
+  return date;
 }
 
 /** RSS names a category in its text, and Atom in an attribute. */
@@ -120,7 +127,6 @@ export function entryOfItem(item: Field[], feed: FeedContext): Entry {
   const credit = htmlOf(mediaField(item, "media:credit", lead), feed);
   const html = content || summary || description;
   const caption = joinParts([html !== description && description, credit && `(${credit})`], " ");
-  const date = fieldText(item, "pubdate", "published", "dc:date", "updated");
   return {
     id: feedIdOf(guid || link || title || summary || html),
     guid,
@@ -129,7 +135,7 @@ export function entryOfItem(item: Field[], feed: FeedContext): Entry {
     url,
     baseUrl: bodyBase === feed.url ? undefined : bodyBase,
     author: authorOf(item) ?? feed.author,
-    published: parseFeedDate(date, feed.zone),
+    published: dateOf(item, feed.zone),
     categories: categoriesOf(item),
     html,
     summaryHtml: content ? summary : undefined,
