@@ -113,7 +113,7 @@ test.each(["events", "meetings"] as const)(
             const shown = own.find(({ title }) => row.label!.startsWith(`${title}. `));
             expect(shown?.over).toBeGreaterThan(time);
             const days = daysBetween(time, shown!.start);
-            const running = !shown!.allDay && shown!.start <= time;
+            const running = !shown!.allDay && shown!.start <= time && time < now + DAY_MS;
             expect(/\. Now\b/.test(row.label!)).toBe(running);
             expect(/\. Today\b/.test(row.label!)).toBe(!running && days === 0);
             expect(/\. Tomorrow\b/.test(row.label!)).toBe(days === 1);

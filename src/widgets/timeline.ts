@@ -1,7 +1,7 @@
 import type { Box, Boxes } from "./boxes";
 import type { WidgetContext } from "./context";
 import type { WidgetData, WidgetRecord } from "./data";
-import { dataAt, faceOf } from "./faces";
+import { dataAt, faceOf, WIDGETS } from "./faces";
 import { fitDesign } from "./faces/design";
 import { type Face, nodesOf } from "./faces/face";
 import { expiredDesign } from "./faces/states";
@@ -66,7 +66,7 @@ export function timelineOf<Kind extends WidgetKind>(
     characters += entry.json.length;
     if (entries.length < MAX_ENTRIES && (characters < MAX_CHARACTERS || entries.length < 2)) {
       entries.push(entry);
-      views.push(viewsIn(entry.medium));
+      if (WIDGETS[kind].fixedMoments) views.push(viewsIn(entry.medium));
       lengths.push(entry.json.length);
       continue;
     }

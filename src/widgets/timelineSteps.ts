@@ -18,11 +18,12 @@ export type StepFrom = (at: number, entriesLeft: number) => Step;
 
 const after = (moments: number[], time: number): number[] => moments.filter((one) => one > time);
 
-/** Shares the entries that the fixed moments leave among the rows' endings, evenly. */
-function crowdedStep(fixed: number[], endings: number[], entriesLeft: number): number {
+/** Shares the entries that the fixed moments leave evenly among the other changes. */
+function nextWhenCrowded(changes: number[], fixed: number[], entriesLeft: number): number {
   const [nextFixed = Infinity] = fixed;
-  const near = endings.filter((time) => time < nextFixed);
-  const share = Math.ceil(((entriesLeft - fixed.length) * near.length) / endings.length);
+  const near = changes.filter((time) => time < nextFixed);
+  const spare = entriesLeft - fixed.length;
+  const share = Math.ceil((spare * near.length) / (changes.length - fixed.length));
   return share > 0 ? near[Math.ceil(near.length / share) - 1] : nextFixed;
 }
 
@@ -33,7 +34,7 @@ export function stepsOf<Kind extends WidgetKind>(
   context: WidgetContext,
 ): StepFrom {
   type Data = WidgetData[Kind];
-  const { moments, expiresAt, crowded } = WIDGETS[kind];
+  const { moments, expiresAt, fixedMoments } = WIDGETS[kind];
   const pendingAt = record?.pending?.at ?? Infinity;
   const periods = [
     { data: record?.current, from: now, to: pendingAt },
@@ -55,17 +56,14 @@ export function stepsOf<Kind extends WidgetKind>(
   ];
 
   const changes = collect((data, from) => [...always(data), ...moments(data, from)]);
-  const fixed = collect((data) => [...always(data), ...(crowded?.fixedMoments(data) ?? [])]);
-  let endings: number[] | undefined;
+  const fixed = collect((data) => [...always(data), ...(fixedMoments?.(data) ?? [])]);
 
   return (at, entriesLeft) => {
     const ahead = after(changes, at);
     const isFirstDay = at < now + DAY_MS && entriesLeft > LATER_ENTRIES;
-    if (!crowded || isFirstDay || ahead.length <= entriesLeft) {
+    if (!fixedMoments || isFirstDay || ahead.length <= entriesLeft) {
       return { next: ahead[0] ?? Infinity, skipsChanges: false };
     }
-    endings ??= collect(crowded.rowEndings);
-    const next = crowdedStep(after(fixed, at), after(endings, at), entriesLeft);
-    return { next, skipsChanges: true };
+    return { next: nextWhenCrowded(ahead, after(fixed, at), entriesLeft), skipsChanges: true };
   };
 }

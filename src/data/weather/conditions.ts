@@ -8,14 +8,18 @@ export type SkyIcon = Exclude<Sky, "mainlyClear"> | "clearNight" | "partlyCloudy
 
 /** The last WMO code of each kind of weather. */
 // prettier-ignore
-const SKIES: [number, Sky][] = [
+const LAST_CODES: [number, Sky][] = [
   [0, "clear"], [1, "mainlyClear"], [2, "partlyCloudy"], [3, "overcast"], [48, "fog"],
   [55, "drizzle"], [57, "freezing"], [65, "rain"], [67, "freezing"], [77, "snow"],
   [82, "showers"], [86, "snow"], [99, "thunder"],
 ];
+/** A widget's timeline asks thousands of times. */
+const SKY_BY_CODE = Array.from(
+  { length: 100 },
+  (_, code) => LAST_CODES.find(([last]) => code <= last)?.[1],
+);
 
-export const skyOf = (code: number | null): Sky =>
-  (code !== null && SKIES.find(([last]) => code <= last)?.[1]) || "unknown";
+export const skyOf = (code: number | null): Sky => SKY_BY_CODE[code ?? -1] ?? "unknown";
 
 export function describeSky(code: number | null, night = false): string {
   const sky = skyOf(code);

@@ -35,13 +35,11 @@ export type Widget<Data> = {
   moments(data: Data, from: number): number[];
   /** The only days on whose start the face changes. Without this, every midnight is tried. */
   changingDays?(data: Data, zone: string): Day[];
-  /** For a widget that can have more changes than a timeline holds, and so heeds `until`. */
-  crowded?: {
-    /** The moments that cannot be passed over, midnights aside. */
-    fixedMoments(data: Data): number[];
-    /** When each of its rows ends. */
-    rowEndings(data: Data, from: number): number[];
-  };
+  /**
+   * Only for a widget that can change more often than a timeline has entries, and so heeds the
+   * scene's `until`: those of its moments that cannot be passed over.
+   */
+  fixedMoments?(data: Data): number[];
 };
 
 export const HOME_LINKS: Record<WidgetKind, string> = {

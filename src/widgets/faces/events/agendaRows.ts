@@ -87,10 +87,9 @@ function detailOf(
   when: When,
   tone: FaceTone,
   room: Room,
-  width: number,
 ): FaceNode {
   const now = when.isNow ? line(timeText.now, strong(DETAIL.size, tone), room) : undefined;
-  const left = width - (now ? widthOfText(now, room) + 3 : 0);
+  const left = textWidth(room) - (now ? widthOfText(now, room) + 3 : 0);
   const lead = now ? "· " : "";
   const wordings = dayStyleOf(room) === "words" ? when.withDay : when.underDay;
   const times = wordings.map((wording) => lead + wording);
@@ -116,17 +115,25 @@ function detailOf(
   return now || !detail ? row([now, column([detail], { grow: true })], { gap: 3 }) : detail;
 }
 
+/** What is left of a row for its title and detail. */
+function textWidth(room: Room): number {
+  const dated = dayStyleOf(room) === "date" ? dateWidth(room) + BAR_GAP : 0;
+  return room.width - dated - BAR_WIDTH - BAR_GAP;
+}
+
+type DetailFor = (event: WidgetEvent, when: When) => FaceNode;
+
 /** These lines as rows, with spare lines going round the titles from the top. */
 function agendaRows(
   shown: AgendaLine[],
   agenda: Agenda,
   room: Room,
   size: number,
+  detailFor: DetailFor,
 ): MeasuredRows | undefined {
   const style = dayStyleOf(room);
   const isSmall = room.box.size === "small";
-  const dated = style === "date" ? dateWidth(room) + BAR_GAP : 0;
-  const width = room.width - dated - BAR_WIDTH - BAR_GAP;
+  const width = textWidth(room);
   const titles = shown.map(({ event }) => wrapped(event.title, strong(size), room, width));
   const isBarest = room.isLast && size <= SIZE;
   if (!isBarest && titles.some((title) => breaksWords(title, room, width))) return undefined;
@@ -135,7 +142,7 @@ function agendaRows(
     const { event, when, whenUnderTitle, link, label } = shown[index];
     const isNewDay = when.day !== shown[index - 1]?.when.day;
     const title = cutTo(titles[index], titleLines);
-    const detail = detailOf(event, title.cut ? when : whenUnderTitle, agenda.tone, room, width);
+    const detail = detailFor(event, title.cut ? when : whenUnderTitle);
     const date = style === "date" && dateColumn(isNewDay ? when.day : undefined, agenda, room);
     const tone = event.isSchool ? "weather" : agenda.tone;
     const bar = { is: "bar", width: BAR_WIDTH, tone } as const;
@@ -179,12 +186,20 @@ export function agendaBody(
   agenda: Agenda,
   room: Room,
 ): { node: StackNode; shown: AgendaLine[] } | undefined {
+  // Rows are tried at several counts and sizes, and a row's detail is the same in all of them.
+  const details = new Map<When, FaceNode>();
+  const detailFor: DetailFor = (event, when) => {
+    const detail = details.get(when) ?? detailOf(event, when, agenda.tone, room);
+    details.set(when, detail);
+    return detail;
+  };
   const most = Math.min(lines.length, Math.floor(room.height / TARGET_HEIGHT));
   for (let count = Math.max(1, most); count > 0; count--) {
     const shown = lines.slice(0, count).sort(inTimeOrder);
-    const rows = ifFits(agendaRows(shown, agenda, room, SIZE));
+    const rows = ifFits(agendaRows(shown, agenda, room, SIZE, detailFor));
     // A point smaller is worth a further row, but not one that is cut.
-    const tight = !rows && count > 1 && ifFits(agendaRows(shown, agenda, room, SIZE - 1));
+    const tight =
+      !rows && count > 1 && ifFits(agendaRows(shown, agenda, room, SIZE - 1, detailFor));
     if (tight && cutTitles(tight) === 0)
       return { node: spreadRows(tight, count < lines.length), shown };
     // A small face cuts titles to show two events, but not to show more.
@@ -193,7 +208,7 @@ export function agendaBody(
     if (count === 1 && room.step > 4 && cutTitles(rows) > 0) return undefined;
     const hasMore = count < lines.length;
     const enlarged = enlargeRows(rows, hasMore && count === 1 ? 8 : 2, (points) => {
-      const larger = agendaRows(shown, agenda, room, SIZE + points);
+      const larger = agendaRows(shown, agenda, room, SIZE + points, detailFor);
       return larger && cutTitles(larger) <= cutTitles(rows) ? larger : undefined;
     });
     // Smaller text with another row is of more use than a box that is half empty.

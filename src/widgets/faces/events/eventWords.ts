@@ -21,6 +21,13 @@ export type When = {
   withDay: string[];
 };
 
+export type WhenOptions = {
+  /** The face is redrawn as each event starts. Any other gives an event's hours instead of "Now". */
+  saysNow: boolean;
+  /** False under a title that gives the clock times itself. */
+  givesTimes: boolean;
+};
+
 const isRun = ({ allDay, firstDay, lastDay, start, over }: WidgetEvent): boolean =>
   allDay ? lastDay > firstDay : over - start > DAY_MS;
 
@@ -59,15 +66,17 @@ function untilLastDay(event: WidgetEvent, day: Day, today: Day): string | undefi
   );
 }
 
-/** A face that is not redrawn as each event starts gives their hours instead of "Now". */
-const saysNow = ({ box, until }: Scene): boolean => box.redrawsOnTime && until === undefined;
-
 /** What is left of an event that has begun is its end. A run of days is never "Now". */
-function whenBegun(event: WidgetEvent, today: Day, scene: Scene, hasTimes: boolean): When {
+function whenBegun(
+  event: WidgetEvent,
+  today: Day,
+  scene: Scene,
+  { saysNow, givesTimes }: WhenOptions,
+): When {
   const { redrawsOnTime } = scene.box;
   const until = untilLastDay(event, today, today) ?? eventWidgetText.until(endTime(event, scene));
-  if (saysNow(scene) && !isRun(event)) {
-    const wordings = event.hasEnd && hasTimes ? [until] : [];
+  if (saysNow && !isRun(event)) {
+    const wordings = event.hasEnd && givesTimes ? [until] : [];
     return { day: today, isNow: true, underDay: wordings, withDay: wordings };
   }
   const underDay = [capitalised(until)];
@@ -82,17 +91,17 @@ function whenComing(
   day: Day,
   today: Day,
   scene: Scene,
-  hasTimes: boolean,
+  { saysNow, givesTimes }: WhenOptions,
 ): When {
   const { clock, box } = scene;
   const { allDay, hasEnd, start } = event;
   const time = allDay ? eventWidgetText.allDay : formatTime(start, clock, true);
   const until = untilLastDay(event, day, today);
   let times = [time];
-  if (!hasTimes) times = [until ?? ""];
+  if (!givesTimes) times = [until ?? ""];
   else if (until) times = allDay ? [until] : [joinParts([time, until]), time];
   // Where "Now" cannot be said, the end tells whether it is still on.
-  else if (!saysNow(scene) && hasEnd && !allDay) times = [timeSpan(event, scene), time];
+  else if (!saysNow && hasEnd && !allDay) times = [timeSpan(event, scene), time];
 
   const after = (name: string, words: string): string =>
     joinParts([name, words], /\d$/.test(name) || allDay ? " · " : " ");
@@ -109,12 +118,11 @@ function whenComing(
   return { day, isNow: false, underDay, withDay };
 }
 
-/** Without `hasTimes` it leaves out the clock times, for a title that gives them. */
-export function whenOf(event: WidgetEvent, today: Day, scene: Scene, hasTimes = true): When {
+export function whenOf(event: WidgetEvent, today: Day, scene: Scene, options: WhenOptions): When {
   const { allDay, hasEnd, start, firstDay, lastDay } = event;
-  const hasBegun = saysNow(scene) ? start <= scene.now : firstDay < today && hasEnd;
-  if (hasBegun && (!allDay || lastDay > today)) return whenBegun(event, today, scene, hasTimes);
-  return whenComing(event, allDay ? Math.max(firstDay, today) : firstDay, today, scene, hasTimes);
+  const hasBegun = options.saysNow ? start <= scene.now : firstDay < today && hasEnd;
+  if (hasBegun && (!allDay || lastDay > today)) return whenBegun(event, today, scene, options);
+  return whenComing(event, allDay ? Math.max(firstDay, today) : firstDay, today, scene, options);
 }
 
 /** As a screen reader says it. */

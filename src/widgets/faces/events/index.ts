@@ -28,8 +28,8 @@ import { spokenWhen, whenOf } from "./eventWords";
 type Kind = "events" | "meetings";
 
 const GROUPS = { events: "community", meetings: "government" } as const;
-/** The most that an iPhone's widget has room for. */
-const TIMELINE_ROWS = 3;
+/** An iPhone's widget has three rows at most, and `design` chooses one event more. */
+const MOST_CHOSEN_ON_IOS = 4;
 
 /** Nothing unless every calendar concerned is known up to `last`. */
 function countUpTo(last: Day, today: Day, data: EventsData, scene: Scene): number | undefined {
@@ -85,24 +85,24 @@ export const eventsWidget = (kind: Kind): Widget<EventsData> => ({
   expiresAt: ({ fetchedAt, hasCalendars }) =>
     hasCalendars ? fetchedAt + EXPIRES_AFTER_MS : Infinity,
 
-  moments: ({ events, fetchedAt, oldestAt }, from) => [
-    oldestAt + STALE_AFTER_MS,
-    ...events
-      .filter(({ start, over }) => over >= from && start < fetchedAt + EXPIRES_AFTER_MS)
-      .flatMap(({ start, over }) => [start, over]),
-  ],
-
-  crowded: {
-    fixedMoments: ({ oldestAt }) => [oldestAt + STALE_AFTER_MS],
-    rowEndings: ({ events, fetchedAt }, from) =>
-      rowEndings(events, from, fetchedAt + EXPIRES_AFTER_MS, TIMELINE_ROWS),
+  moments({ events, fetchedAt, oldestAt }, from) {
+    const staleAt = oldestAt + STALE_AFTER_MS;
+    // Once it is stale the face has no "Now" and no count, so it changes only when a row ends.
+    const endings = rowEndings(events, from, fetchedAt + EXPIRES_AFTER_MS, MOST_CHOSEN_ON_IOS);
+    const startsAndEnds = events.flatMap(({ start, over }) => [start, over]);
+    return [staleAt, ...startsAndEnds.filter((time) => time < staleAt), ...endings];
   },
+
+  fixedMoments: ({ oldestAt }) => [oldestAt + STALE_AFTER_MS],
 
   design(data, scene) {
     if (!data.hasCalendars) return messageDesign(kind, eventWidgetText.noCalendar, scene);
     const { now, until, clock, box } = scene;
     const today = dayAt(now, clock.zone);
     const stale = staleNote(data.oldestAt, scene);
+    // "Now" and the count change so often that a timeline has room for only a day of them.
+    const isLive = !stale && until === undefined;
+    const options = { saysNow: isLive && box.redrawsOnTime, givesTimes: true };
     const isEmptyWeek = countUpTo(today + WEEK_DAYS - 1, today, data, scene) === 0;
     const none = eventWidgetText.noneThisWeek[kind];
 
@@ -115,18 +115,19 @@ export const eventsWidget = (kind: Kind): Widget<EventsData> => ({
       return expiredDesign(kind, data.oldestAt, scene);
     }
     const lines = chosen.map((event): AgendaLine => {
-      const when = whenOf(event, today, scene);
+      const when = whenOf(event, today, scene, options);
       // Away from the city, the row's own time is the one that names the zone.
       const isTimeInTitle = event.titleHoldsTime && !zoneLabel(event.start, clock);
-      const whenUnderTitle = isTimeInTitle ? whenOf(event, today, scene, false) : when;
+      const whenUnderTitle = isTimeInTitle
+        ? whenOf(event, today, scene, { ...options, givesTimes: false })
+        : when;
       const school = event.isSchool && eventText.sources.school;
       const label = sentence([event.title, spokenWhen(whenUnderTitle), school, event.place]);
       return { event, when, whenUnderTitle, label, link: appLink(paths.event(event.id)) };
     });
     const label = widgetText.names[kind];
     const link = HOME_LINKS[kind];
-    // "Updated …" takes the count's place, and a face that stands for hours would outlast its count.
-    const count = stale || until !== undefined ? undefined : countOf(kind, data, today, scene);
+    const count = isLive ? countOf(kind, data, today, scene) : undefined;
     // Small Meetings gives the count a line of its own if it does not fit beside the heading.
     const keepsCount = kind === "meetings" && box.size === "small";
     const header: Header = {

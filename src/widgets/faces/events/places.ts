@@ -9,6 +9,7 @@ const ADDRESS_START = /, | (?:- )?\d+ [A-Z]/g;
  * Brackets stay whole or go whole, so "Hall (ground floor, east)" is never cut at its comma.
  */
 export function shorterPlaces(place: string): [venue: string, bareVenue: string] {
+  if (!/[,\d([]/.test(place)) return [place, place];
   const masked = place.replace(BRACKETED, (bracketed) => "_".repeat(bracketed.length));
   // After one word, a number belongs to the name: "Room 204 West".
   const firstSpace = masked.indexOf(" ");
