@@ -1,6 +1,7 @@
 // Decides when each entry of a timeline gives way to the next. A busy calendar changes more often
 // than a timeline has entries, so its later faces each stand for a few hours.
 import { DAY_MS } from "@/src/data/time/days";
+import { startOfDay } from "@/src/data/time/zone";
 
 import type { WidgetContext } from "./context";
 import type { WidgetData, WidgetRecord } from "./data";
@@ -34,7 +35,8 @@ export function stepsOf<Kind extends WidgetKind>(
   context: WidgetContext,
 ): StepFrom {
   type Data = WidgetData[Kind];
-  const { moments, expiresAt, fixedMoments } = WIDGETS[kind];
+  const { moments, changingDays, expiresAt, fixedMoments } = WIDGETS[kind];
+  const { zone } = context.clock;
   const pendingAt = record?.pending?.at ?? Infinity;
   const periods = [
     { data: record?.current, from: now, to: pendingAt },
@@ -50,13 +52,13 @@ export function stepsOf<Kind extends WidgetKind>(
     });
     return [...new Set([...all, pendingAt])].sort((a, b) => a - b).filter(Number.isFinite);
   }
-  const always = (data: Data): number[] => [
+  const expiryAndMidnights = (data: Data): number[] => [
     expiresAt(data, context),
-    ...midnights(now, context.clock.zone),
+    ...(changingDays?.(data, zone).map((day) => startOfDay(day, zone)) ?? midnights(now, zone)),
   ];
 
-  const changes = collect((data, from) => [...always(data), ...moments(data, from)]);
-  const fixed = collect((data) => [...always(data), ...(fixedMoments?.(data) ?? [])]);
+  const changes = collect((data, from) => [...expiryAndMidnights(data), ...moments(data, from)]);
+  const fixed = collect((data) => [...expiryAndMidnights(data), ...(fixedMoments?.(data) ?? [])]);
 
   return (at, entriesLeft) => {
     const ahead = after(changes, at);

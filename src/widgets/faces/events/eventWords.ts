@@ -97,14 +97,15 @@ function whenComing(
   const { allDay, hasEnd, start } = event;
   const time = allDay ? eventWidgetText.allDay : formatTime(start, clock, true);
   const until = untilLastDay(event, day, today);
+  // Where "Now" cannot be said, the end tells whether it is still on.
+  const needsEnd = !box.redrawsOnTime || (!saysNow && day === today);
   let times = [time];
   if (!givesTimes) times = [until ?? ""];
   else if (until) times = allDay ? [until] : [joinParts([time, until]), time];
-  // Where "Now" cannot be said, the end tells whether it is still on.
-  else if (!saysNow && hasEnd && !allDay) times = [timeSpan(event, scene), time];
+  else if (needsEnd && hasEnd && !allDay) times = [timeSpan(event, scene), time];
 
   const after = (name: string, words: string): string =>
-    joinParts([name, words], /\d$/.test(name) || allDay ? " · " : " ");
+    words ? name + (allDay || /\d$/.test(name) ? " · " : " ") + words : name;
   const names = dayNames(day, today, scene);
   const withDay = times.flatMap((words) => names.map((name) => after(name, words)));
   if (allDay) withDay.push(names[names.length - 1]);

@@ -5,6 +5,8 @@ import { DETAIL, type Font, line, strong, widthOfText } from "../typography";
 import type { Cell, ComingDay } from "./weatherWords";
 
 const VALUE = strong(12);
+/** "Sunrise" or "Sunset", in a temperature's place. */
+const SUN_WORD = strong(DETAIL.size);
 const LOW: Font = { ...DETAIL, size: 12 };
 const BAR_HEIGHT = 4;
 const LEAST_BAR_WIDTH = 40;
@@ -22,10 +24,13 @@ export const cellOfDay = ({ name, icon, high, low, label }: ComingDay): Cell => 
 
 /** As many of the cells as fit side by side. */
 export function cellStrip(cells: Cell[], room: Room, hasNotes: boolean): StackNode | undefined {
-  const names = cells.map(({ name }) => name);
-  const valueFont = ({ value }: Cell): Font => (/\d/.test(value) ? VALUE : strong(DETAIL.size));
-  const values = cells.map((cell) => widest([cell.value], valueFont(cell), room));
-  const cellWidth = Math.max(widest(names, DETAIL, room) + 2, ...values);
+  const valueFont = ({ value }: Cell): Font => (value.endsWith("°") ? VALUE : SUN_WORD);
+  let cellWidth = 0;
+  for (const cell of cells) {
+    const nameWidth = widthOfText(line(cell.name, DETAIL, room), room) + 2;
+    const valueWidth = widthOfText(line(cell.value, valueFont(cell), room), room);
+    cellWidth = Math.max(cellWidth, nameWidth, valueWidth);
+  }
   const columns = cells
     .slice(0, Math.floor(room.width / cellWidth))
     .map((cell) =>
