@@ -1,9 +1,9 @@
-import type { ReactElement } from "react";
+import { type ComponentProps, Fragment, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { IconName } from "@/constants/icons";
 import { newsText } from "@/constants/strings/news";
-import type { Tone } from "@/constants/theme";
+import { HEADLINE_MAX_SCALE, type Tone } from "@/constants/theme";
 import AppText from "@/src/components/common/AppText";
 import Icon from "@/src/components/common/Icon";
 import type { Story } from "@/src/data/news/story";
@@ -29,35 +29,33 @@ export function labelsOf(story: Story, status: StoryStatus, rank?: number): Labe
   return labels.filter((label) => label !== undefined);
 }
 
+const Caption = (props: ComponentProps<typeof AppText>): ReactElement => (
+  <AppText kind="caption" tone="soft" maxScale={HEADLINE_MAX_SCALE} {...props} />
+);
+
 const StoryLabels = ({ labels, date }: { labels: Label[]; date: string }): ReactElement => {
   const colors = useColors();
-  const iconSize = 14 * useFontScale();
+  const iconSize = 14 * Math.min(useFontScale(), HEADLINE_MAX_SCALE);
   return (
     <View style={[styles.row, styles.wrapping]}>
       {labels.map(({ text, tone, icon }, index) => (
-        <View key={index} style={[styles.row, styles.shrinking]}>
-          {icon && (
-            <Icon
-              name={icon}
-              size={icon === "dot" ? iconSize * 0.7 : iconSize}
-              color={colors[tone]}
-            />
-          )}
-          <AppText
-            kind="caption"
-            tone={tone}
-            style={[styles.shrinking, tone !== "soft" && styles.strong]}
-          >
-            {text}
-          </AppText>
-          <AppText aria-hidden kind="caption" tone="soft">
-            ·
-          </AppText>
-        </View>
+        <Fragment key={index}>
+          <View style={[styles.row, styles.shrinking]}>
+            {icon && (
+              <Icon
+                name={icon}
+                size={icon === "dot" ? iconSize * 0.7 : iconSize}
+                color={colors[tone]}
+              />
+            )}
+            <Caption tone={tone} style={[styles.shrinking, tone !== "soft" && styles.strong]}>
+              {text}
+            </Caption>
+          </View>
+          <Caption aria-hidden>·</Caption>
+        </Fragment>
       ))}
-      <AppText kind="caption" tone="soft">
-        {date}
-      </AppText>
+      <Caption>{date}</Caption>
     </View>
   );
 };

@@ -25,19 +25,21 @@ const Status = ({ state, count }: { state: SearchState; count: number }): ReactE
   const hasAnswer = state !== "tooShort" && state !== "searching";
   // WordPress counts matches in markup, so with no true hit its "more" is no reason to narrow.
   const note = state === "partial" && count === 0 ? undefined : NOTES[state];
-  const Line = hasAnswer ? Notice : AppText;
+  const Note = hasAnswer ? Notice : AppText;
+  // A second announcement would cut the first short, so a note is said in place of the count.
+  const Count = note ? AppText : Notice;
   return (
     <>
       <View style={styles.status}>
         {count > 0 && (
-          <Line kind="detail" tone="soft">
+          <Count kind="detail" tone="soft">
             {newsText.matches(count)}
-          </Line>
+          </Count>
         )}
         {note && (
-          <Line kind="detail" tone="soft">
+          <Note kind="detail" tone="soft">
             {note}
-          </Line>
+          </Note>
         )}
       </View>
       {state !== "tooShort" && count === 0 && (
