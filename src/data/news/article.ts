@@ -9,24 +9,24 @@ import { plainLine } from "../text/plainText";
 import { sentencesOf } from "../text/sentences";
 import { countWords, escapeHtml, hasWords, joinParts, shorten, tidy } from "../text/text";
 import { yieldToUI } from "../time/yieldToUI";
+import { joinAuthors } from "./bylines";
+import { isFiledAsPaid, sectionOf } from "./categories";
 import { endsInEllipsis } from "./cleaning/boilerplate";
 import { type Cleaned, cleanHtml, type CleanOptions } from "./cleaning/clean";
+import { excerptOf } from "./excerpt";
 import type { Entry, ParseContext } from "./entry";
 import { imageGate } from "./images";
-import { leadPicture } from "./leadPicture";
-import type { Article, Body } from "./story";
+import { featuredPicture, leadPicture } from "./leadPicture";
+import type { Article, Story } from "./story";
 import { datesOf } from "./storyDates";
 
 /** Raised when the cleaning rules change, so that saved stories are cleaned again. */
 export const CLEANING_VERSION = 5;
 
-const EXCERPT_LENGTH = 200;
 const MADE_TITLE_LENGTH = 120;
 const TITLE_LENGTH = 500;
 /** A longer text that trails off in a bare ellipsis was written that way. */
 const LONGEST_SUMMARY = 800;
-/** Such an excerpt is only the body's opening words. */
-const CUT_BY_WORDPRESS = /\[&(?:hellip|#8230);\]/;
 const LABELLED_CORRECTION = /^\W*(?:correction|clarification|update|editor)/i;
 
 type Text = Pick<Cleaned, "html" | "prose" | "aside" | "headings">;
@@ -40,28 +40,32 @@ function optionsFor(
   return { url, title, baseUrl, newsroomName, removeClasses, gate };
 }
 
-const opening = (prose: string, length: number): string =>
-  shorten(prose.slice(0, length + 1).replaceAll("\n", " "), length);
-
 function madeTitle(prose: string): string {
   const firstLine = prose.slice(0, 2 * MADE_TITLE_LENGTH).split("\n", 1)[0];
   return shorten(sentencesOf(firstLine)[0], MADE_TITLE_LENGTH) || newsText.untitled;
 }
 
-const isCutShort = ({ prose, endsInReadMore }: Cleaned): boolean =>
+const isCutShort = ({ prose, endsInReadMore, isGated }: Cleaned): boolean =>
   endsInReadMore ||
+  isGated ||
   (endsInEllipsis(prose) && (prose.endsWith("]") || prose.length <= LONGEST_SUMMARY));
 
-/** An excerpt that the site made from the body may hold what is not the story, or is not spoken. */
-function excerptOf(body: Cleaned, summary: Cleaned | undefined): string {
-  if (!summary?.prose) return opening(body.prose, EXCERPT_LENGTH);
-  const excerpt = opening(summary.prose, EXCERPT_LENGTH);
-  if (!body.prose) return excerpt;
-  const holdsExtras = [...body.removed, ...body.aside.split("\n")].some((piece) => {
-    const words = tidy(piece.trim().slice(0, 30));
-    return words.length > 3 && excerpt.includes(words);
-  });
-  return holdsExtras || isCutShort(summary) ? opening(body.prose, EXCERPT_LENGTH) : excerpt;
+/** A "By …" line is truer than the account that posted the story, unless that names them too. */
+function authorOf({ author }: Entry, byline: string | undefined): string | undefined {
+  const written = byline && joinAuthors([byline]);
+  return written && !author?.includes(written) ? written : author;
+}
+
+/** The summary that stands in for a body with no text, unless WordPress made it from what was removed. */
+async function cleanSummary(
+  entry: Entry,
+  body: Cleaned,
+  options: CleanOptions,
+): Promise<Cleaned | undefined> {
+  if (!entry.summaryHtml) return undefined;
+  const summary = await cleanHtml(entry.summaryHtml, options);
+  const opening = summary.prose.slice(0, 30);
+  return opening && tidy(body.removed.join(" ")).includes(opening) ? undefined : summary;
 }
 
 function withSummaryAsText(body: Text, summary: Text): Text {
@@ -83,7 +87,7 @@ const note = (kind: string, text: string): Text => ({
   headings: kind === "subtitle" ? [0] : [],
 });
 
-/** The body, with what the newsroom keeps outside it: sponsors and subtitle, then corrections. */
+/** The body, after its sponsors and subtitle and before its corrections and underwriters. */
 async function wholeText(entry: Entry, body: Text, options: CleanOptions): Promise<Text> {
   const texts: Text[] = [];
   if (entry.sponsors) texts.push(note("sponsored", cleaningText.sponsored(entry.sponsors)));
@@ -96,6 +100,9 @@ async function wholeText(entry: Entry, body: Text, options: CleanOptions): Promi
     const labelled = html.replace(/^(?:<p>)?/, (tag) => tag + (label && `<b>${label}</b>`));
     const boxed = `<div class="correction">${labelled}</div>`;
     texts.push({ html: boxed, prose: label + prose, aside, headings: [] });
+  }
+  if (entry.underwriters?.length) {
+    texts.push(note("underwriter", cleaningText.underwritten(entry.underwriters)));
   }
   return texts.reduce(joinTexts);
 }
@@ -111,44 +118,54 @@ function joinTexts(first: Text, second: Text): Text {
 }
 
 function reportLostWords(title: string, body: Cleaned, { onProblem }: ParseContext): void {
-  if (!onProblem || body.removed.length === 0) return;
+  if (!onProblem || body.isGated || body.removed.length === 0) return;
   const lost = body.removed.join(" ").split(/\s+/).filter(hasWords).length;
   const kept = countWords(body.prose) + countWords(body.aside);
   if (lost > kept) onProblem(cleaningText.lostWords(title, lost, lost + kept));
 }
 
 export async function toArticle(entry: Entry, context: ParseContext): Promise<Article> {
+  const { newsroom } = context;
   const options = optionsFor(entry, context);
-  const body = await cleanHtml(entry.html, options);
-  const { summaryHtml } = entry;
-  const isNeeded = summaryHtml && !(body.prose && CUT_BY_WORDPRESS.test(summaryHtml.slice(-20)));
-  const summary = isNeeded ? await cleanHtml(summaryHtml, options) : undefined;
+  const featured = featuredPicture(entry, options.gate);
+  const body = await cleanHtml(entry.html, { ...options, featured });
   const hasText = body.prose !== "" || body.aside !== "";
-  const main = hasText || !summary ? body : withSummaryAsText(body, summary);
+  const summary = hasText ? undefined : await cleanSummary(entry, body, options);
+  const main = summary ? withSummaryAsText(body, summary) : body;
   reportLostWords(entry.title || entry.url, body, context);
   if (!entry.title && !main.html) throw new SourceError(problemText.emptyStory);
 
-  const { html, prose, aside, ...text } = await wholeText(entry, main, options);
-  const { imageCaption, imageAlt, ...pictureUrls } = leadPicture(entry, body.pictures, options);
-  const title = shorten(entry.title, TITLE_LENGTH) || madeTitle(prose);
-  const story = {
+  const sponsors = entry.sponsors ?? (isFiledAsPaid(entry, newsroom) ? [] : undefined);
+  const { html, prose, aside, headings } = await wholeText({ ...entry, sponsors }, main, options);
+  const { imageUrl, thumbnailUrl, imageCaption, imageAlt } = leadPicture(
+    featured,
+    body.leadPicture,
+    options,
+  );
+  const story: Story = {
     id: entry.id,
-    title,
+    title: shorten(entry.title, TITLE_LENGTH) || madeTitle(prose),
     url: entry.url,
-    author: entry.author,
+    author: authorOf(entry, body.byline ?? summary?.byline),
     ...datesOf(entry, context),
-    excerpt: excerptOf(body, summary),
-    ...pictureUrls,
-    sponsored: entry.sponsors && true,
+    section: sectionOf(entry, newsroom),
+    excerpt: excerptOf(entry.title, main.prose, main.headings),
+    imageUrl,
+    thumbnailUrl,
+    sponsored: sponsors && true,
     summaryOnly: entry.summaryOnly || !hasText || isCutShort(body) || undefined,
     revision: entry.revision,
   };
-  const searched = withCaption(aside, imageCaption);
-  const headings = text.headings.length > 0 ? text.headings : undefined;
-  const counts = countSpokenWords(story, { prose, headings });
   return {
-    story: { ...story, ...counts },
-    body: { html, prose, headings, aside: searched, imageCaption, imageAlt },
+    story: { ...story, ...countSpokenWords(story, { prose, headings }) },
+    body: {
+      html,
+      prose,
+      headings: headings.length > 0 ? headings : undefined,
+      aside: withCaption(aside, imageCaption),
+      imageCaption,
+      imageAlt,
+    },
   };
 }
 

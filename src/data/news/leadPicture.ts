@@ -1,11 +1,13 @@
 import { plainLine } from "../text/plainText";
 import { shorten, tidy } from "../text/text";
 import type { CleanOptions } from "./cleaning/clean";
-import type { Picture } from "./cleaning/draft";
+import type { DescribedPicture, Picture } from "./cleaning/pictures";
 import type { Entry } from "./entry";
-import { isSamePicture, isTracker, thumbnailSource } from "./images";
+import { type ImageGate, isIconOrTracker, thumbnailSource } from "./images";
 
 const CAPTION_LENGTH = 1000;
+
+export type FeaturedPicture = DescribedPicture & { thumbnail?: string };
 
 export type LeadPicture = {
   imageUrl?: string;
@@ -14,27 +16,38 @@ export type LeadPicture = {
   imageAlt?: string;
 };
 
-/** The entry's best picture that may be loaded, else the body's first, with what is said about it. */
-export function leadPicture(entry: Entry, pictures: Picture[], options: CleanOptions): LeadPicture {
-  const allowed = (address?: string): string | undefined =>
-    address && !isTracker(address) ? options.gate(address) : undefined;
-  const best = allowed(entry.images[0]);
-  let featured = best;
-  for (const image of entry.images.slice(1)) featured ??= allowed(image);
+const allowedAddress = (address: string | undefined, gate: ImageGate): string | undefined =>
+  address && !isIconOrTracker(address) ? gate(address) : undefined;
 
-  const imageUrl = featured ?? pictures[0]?.source;
-  if (!imageUrl) return {};
-  const inBody = featured
-    ? pictures.find(({ source }) => isSamePicture(source, imageUrl))
-    : pictures[0];
-  // The entry's caption and thumbnail are its best picture's, and no other's.
-  const { thumbnail, imageCaptionHtml = "", imageAlt = "" }: Partial<Entry> = best ? entry : {};
-  const caption = plainLine(imageCaptionHtml) || tidy(inBody?.caption ?? "");
+/** The best picture that the newsroom gave beside the body, of those that may be loaded. */
+export function featuredPicture(entry: Entry, gate: ImageGate): FeaturedPicture | undefined {
+  for (const [place, address] of entry.images.entries()) {
+    const source = allowedAddress(address, gate);
+    if (!source) continue;
+    // The entry's caption and thumbnail are its best picture's, and no other's.
+    if (place > 0) return { source, caption: "", alt: "" };
+    return {
+      source,
+      caption: shorten(plainLine(entry.imageCaptionHtml ?? ""), CAPTION_LENGTH),
+      alt: tidy(entry.imageAlt ?? ""),
+      thumbnail: allowedAddress(entry.thumbnail, gate),
+    };
+  }
+  return undefined;
+}
+
+/** The featured picture, with whatever it lacks taken from the body's copy; else that copy. */
+export function leadPicture(
+  featured: FeaturedPicture | undefined,
+  inBody: Picture | undefined,
+  { gate, baseUrl }: CleanOptions,
+): LeadPicture {
   return {
-    imageUrl,
+    imageUrl: (featured ?? inBody)?.source,
     thumbnailUrl:
-      allowed(thumbnail) ?? allowed(inBody && thumbnailSource(inBody.attributes, options.baseUrl)),
-    imageCaption: shorten(caption, CAPTION_LENGTH) || undefined,
-    imageAlt: tidy(imageAlt) || inBody?.alt || undefined,
+      featured?.thumbnail ??
+      allowedAddress(inBody && thumbnailSource(inBody.attributes, baseUrl), gate),
+    imageCaption: featured?.caption || shorten(inBody?.caption ?? "", CAPTION_LENGTH) || undefined,
+    imageAlt: featured?.alt || inBody?.alt || undefined,
   };
 }

@@ -15,7 +15,7 @@ export const leadsToStory = (href: string, story: StoryDetails): boolean =>
   addressKey(href) === addressKey(story.url);
 
 const leadsToOtherStory = ({ href }: Link, story: StoryDetails): boolean =>
-  domainOf(href) === domainOf(story.url) &&
+  `.${domainOf(href)}`.endsWith(`.${domainOf(story.url)}`) &&
   !/\.(?:pdf|docx?|xlsx?|csv)(?:\?|$)/i.test(addressKey(href));
 
 const READ_MORE =
@@ -61,24 +61,44 @@ export function isFeedFooter({ text, links }: Line, story: StoryDetails): boolea
 const isHomePage = ({ href }: Link): boolean => !/[/?]/.test(addressKey(href));
 
 const CROSS_REFERENCE_LABEL =
-  /^\W*(?:related(?: (?:story|stories|posts?|articles?|coverage))?|read (?:also|next)|also read)\s*:\W*$/i;
+  /^\W*(?:related(?: (?:story|stories|posts?|articles?|coverage))?|read (?:also|next)|also read|categor(?:y|ies)|tags?|tagged|filed under|posted in)\s*:\W*$/i;
 
-/** "Related: <a link to another of the newsroom's stories>" */
+/** "Related:" or "Categories:", then only links to the newsroom's other pages. */
 const isCrossReference = ({ ownText, links }: Line, story: StoryDetails): boolean =>
-  ownText.length < 30 &&
+  ownText.includes(":") &&
+  ownText.length < LONGEST_ADDED &&
   CROSS_REFERENCE_LABEL.test(ownText) &&
   links.every((link) => leadsToOtherStory(link, story));
 
-const isPermalink = ({ text }: Line): boolean => text.length < 15 && /^\W*permalink$/i.test(text);
+const SHARING_PAGE =
+  /^https?:\/\/(?:www\.)?(?:facebook\.com\/(?:sharer|share\.php|dialog\/)|(?:twitter|x)\.com\/(?:intent|share\b)|bsky\.app\/intent|pinterest\.com\/pin\/create|linkedin\.com\/(?:shareArticle|sharing)|reddit\.com\/submit|addtoany\.com\/)/;
 
-const JOURNALISM = "(?:journalism|newsroom|reporting|news)";
+export const isShareLink = ({ href }: Link): boolean => SHARING_PAGE.test(href);
+
+const LONGEST_TOOLBAR = 100;
+
+/** "Permalink | Comments", or a share bar with no class to name it. */
+function isToolbar(line: Line, story: StoryDetails): boolean {
+  if (line.text.length > LONGEST_TOOLBAR || hasOwnProse(line)) return false;
+  const isPermalink = ({ text }: Link): boolean => /^\W*permalink\W*$/i.test(text);
+  const isComments = ({ text, href }: Link): boolean =>
+    /^\W*(?:\d+ |leave a |no )?comments?\W*$/i.test(text) &&
+    (leadsToStory(href, story) || line.links.some(isPermalink));
+  return line.links.every((link) => isPermalink(link) || isComments(link) || isShareLink(link));
+}
+
+const JOURNALISM = "(?:journalism|newsroom|reporting|news)(?! (?:program|class|club|students?))";
 const OURS = "(?:our|local|independent|nonprofit|community)";
 const APPEAL = new RegExp(
   `\\b(?:support(?:ing|s)?|fund|sustain|keep|(?:donat|contribut|gift)\\w* to) (?:${OURS},? )+${JOURNALISM}\\b|` +
-    `\\b${OURS} ${JOURNALISM} (?:depends|relies|needs|is (?:funded|supported|made possible))|` +
-    "\\b(?:readers|listeners) like you\\b",
+    `\\b${OURS} ${JOURNALISM} (?:depends|relies|needs|is (?:funded|supported|made possible))`,
   "i",
 );
+const RELIES_ON_READERS =
+  /\b(?:(?:rel(?:y|ies)|depends?|count) on|(?:funded|supported|powered|possible) by|support (?:of|from)|thanks to) (?:\w+ )?(?:readers|listeners) like you\b/i;
+/** A letter to the editor says "we" and "our" too, but asks for one of these. */
+const OTHER_CAUSE =
+  /\b(?:school|library|church|shelter|pantry|hospital|museum|scholarship|PT[AO])\b/i;
 const TO_THE_READER = /\b(?:please|consider|you|your|today|now)\b|^(?:support|donate|help|keep)\b/i;
 const REPORTED = /["“]|\b(?:said|says|told|wrote|asked|urged|according)\b/;
 /** One sentence on another subject keeps its whole paragraph. */
@@ -99,8 +119,14 @@ const shortName = ({ newsroomName }: StoryDetails): string => newsroomName.repla
 /** The newsroom asking its readers for money, and not a story that reports such a request. */
 function asksForSupport(text: string, story: StoryDetails): boolean {
   const named = text.indexOf(shortName(story));
-  const byName = named > 0 && /\b(?:support|donat\w+ to)(?: the)? $/i.test(text.slice(0, named));
-  return (byName || APPEAL.test(text)) && TO_THE_READER.test(text) && !REPORTED.test(text);
+  const byName =
+    named > 0 &&
+    /\b(?:support|donat\w+ to)(?: the)? $/i.test(text.slice(0, named)) &&
+    // "The Courier Hill School" only starts with the newsroom's name.
+    !/^ [A-Z]/.test(text.slice(named + shortName(story).length));
+  const asks =
+    byName || APPEAL.test(text) || (RELIES_ON_READERS.test(text) && !OTHER_CAUSE.test(text));
+  return asks && TO_THE_READER.test(text) && !REPORTED.test(text);
 }
 
 function isAppeal({ text, links, style }: Line, story: StoryDetails): boolean {
@@ -109,7 +135,7 @@ function isAppeal({ text, links, style }: Line, story: StoryDetails): boolean {
   if (!giving || !asksForSupport(text, story)) return false;
   const isOwn =
     domainOf(giving.href) === domainOf(story.url) ||
-    /\b(?:our|we|us)\b/i.test(text) ||
+    (/\b(?:our|we|us)\b/i.test(text) && !OTHER_CAUSE.test(text)) ||
     text.includes(shortName(story));
   return isOwn && sentencesOf(text).every((sentence) => ABOUT_THE_APPEAL.test(sentence));
 }
@@ -117,10 +143,10 @@ function isAppeal({ text, links, style }: Line, story: StoryDetails): boolean {
 const LONE_LABEL =
   /^\W*(?:advertisement|story continues below(?: advertisement)?|(?:share|like) this:)\W*$/i;
 
-/** A line between the story's own: a permalink, a pointer to another story, an appeal or an ad's label. */
+/** A line between the story's own: a toolbar, a cross-reference, an appeal or an ad's label. */
 export const isAddedLine = (line: Line, story: StoryDetails): boolean =>
   line.links.length > 0
-    ? isPermalink(line) || isCrossReference(line, story) || isAppeal(line, story)
+    ? isToolbar(line, story) || isCrossReference(line, story) || isAppeal(line, story)
     : line.text.length < 40 && !(line.style & NESTED) && LONE_LABEL.test(line.text);
 
 const STORIES_TITLE =
@@ -144,7 +170,12 @@ const LABEL_START =
 const LABEL_REST =
   "this|story|stories|posts?|articles?|news|coverage|content|links|also|like|more|next|us|now|" +
   "today|for you|a member";
-const BOX_LABEL = new RegExp(`^\\W*(?:${LABEL_START})(?: (?:${LABEL_REST}))*\\W*$`, "i");
+/** Drupal prints the labels of its editing form. */
+const FORM_LABEL = "upload(?: \\w+){0,2}|(?:\\w+ )?(?:body|(?:image|photo|file|attachment)s?):";
+const BOX_LABEL = new RegExp(
+  `^\\W*(?:(?:${LABEL_START})(?: (?:${LABEL_REST}))*|${FORM_LABEL})\\W*$`,
+  "i",
+);
 
 /** Whether a line says anything beyond its links and the label of a box, such as "Share this". */
 export function hasOwnProse({ ownText }: Line): boolean {

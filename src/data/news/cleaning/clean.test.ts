@@ -35,6 +35,8 @@ describe("removes", () => {
     '<a href="/budget/">Läs vidare →</a>',
     '<img src="https://city.test/a.gif" width="1" height="1"><img src="https://pixel.wp.com/b.gif">',
     '<img src="/spacer.gif"><img src="/avatar/7.png"><img src="https://www.facebook.com/tr?id=1">',
+    '<p>We depend on readers like you. <a href="https://pay.test/donate">Give</a> to our newsroom.</p>',
+    "<p>[adrotate banner=3]</p>[contact_form id=4] [gallery columns=2] [poll id='3']",
     '[gallery ids="4,5"] [box color=red][/box] [vc_raw_html]JTNDcA==[/vc_raw_html]',
   ])("%s", async (added) => {
     const { body } = await articleOf(`<p>Story.</p>${added}`);
@@ -88,7 +90,6 @@ describe("shows and speaks", () => {
     [`<div class="newsletter">${"<p>It snowed.</p>".repeat(6)}<p>Join our mailing list.</p></div>`],
     ['<p id="related-papers"><a href="/a">The agenda.</a></p>'],
     ['<p><a href="/budget/">Budget</a> follows <a href="/audit/">Audit</a>.</p>'],
-    [`<table><tr><th>Lee.<th>Cho.<tr><td>${"I would fix the roads. ".repeat(7)}<td>No.</table>`],
     ['<blockquote>Please <a href="/donate">support local news</a>.</blockquote>'],
     ['<p>Please <a href="/bill">support local news</a> by backing the bill.</p>'],
     ["<p>The post about coyotes appeared first on a parents’ forum.</p>"],
@@ -96,6 +97,18 @@ describe("shows and speaks", () => {
     ["<ul><li>Advertisement.</li></ul>"],
     ["<p>Photos by the students hang in the hall.</p><p>Video: Council debates the levy.</p>"],
     ["<p>It is the usual split. (Monday/Wednesday)</p><p>Newton North/Newton South</p>"],
+    ["<p>It was significant [at p=0.05], the study [where n=30] found.</p>"],
+    ['<img src="/a.jpg"><h3>Mill Ward / River Park.</h3>'],
+    ['<img src="/a.jpg"><p><b>Mill Ward / River Park</b></p>'],
+    ['<img src="/a.jpg"><p>Ward Two / Ward Three</p>'],
+    ['<p>Our school relies on readers like you. Please <a href="/donate">give</a> today.</p>'],
+    [
+      '<p>We hope Courier readers like you will <a href="https://pta.test/give">give</a> today.</p>',
+    ],
+    ['<div class="donate"><p>We ask readers like you to give to the school today.</p></div>'],
+    ['<p>Please <a href="/give">support our journalism program</a> today.</p>'],
+    ['<p>Please <a href="https://pta.test/give">support our news</a> at our school.</p>'],
+    ['<p>Please <a href="https://pta.test/give">support the Courier Hill School</a> today.</p>'],
     ["<p>He said “[the] plan [sic] is [video] ready” [/joke].</p>"],
     ['<h3><button>Who pays?</button></h3><div role="tabpanel" hidden>The state.</div>'],
     ['<button role="tab">Ward 1.</button><button role="tab">Ward 2.</button>'],
@@ -118,6 +131,16 @@ describe("shows and speaks", () => {
     );
     expect(body.prose).toBe("Is it free?\nYes\nAnn’s tips.\nCome early");
     expect(body.html).toContain('<img src="https://city.test/a.jpg"');
+  });
+
+  test("paragraphs that only a line break parts, and a bold line as a heading", async () => {
+    const { body } = await articleOf(
+      "<p><b>The vote</b></p><p>It passed.<br>“Good,” said Dr.<br>Lee.</p><p><b>Come early.</b></p><b>Lee</b><br>was late.",
+    );
+    expect(body.prose).toBe(
+      "The vote\nIt passed.\n“Good,” said Dr. Lee.\nCome early.\nLee was late.",
+    );
+    expect(body.headings).toEqual([0]);
   });
 
   test("a stop after headings and list items", async () => {
@@ -150,7 +173,6 @@ describe("shows but does not speak", () => {
     ["<p>(Ann Lee/The Courier)</p>", "(Ann Lee/The Courier)"],
     ['<img src="/a.jpg"><p>Ann Lee / The Courier</p>', "Ann Lee / The Courier"],
     ["<table><tr><td><p>Ward one</p></td><td>9</td></tr></table>", "Ward one 9"],
-    ["<table><tr><th>Plan<tr><td>It adds a bike lane.</table>", "Plan It adds a bike lane."],
     [
       '<blockquote class="wp-block-pullquote">Every vote counts.</blockquote>',
       "Every vote counts.",
@@ -191,6 +213,7 @@ describe("the reader's HTML", () => {
   test.each([
     ['<A STYLE="color:red" onclick="x()" HREF="/a">A</A>', '<a href="https://city.test/a">A</a>'],
     ['<a href="javascript:x()">A</a> <a href="#">B</a>', "A B"],
+    ['<a href="https://a.test/&#10;URL:x">A</a> <a href="/b\r\nc">B</a>', "A B"],
     ['<ol style="list-style-type:upper-roman"><li>A', '<ol type="I"><li>A</li></ol>'],
     ['<ol type="x" start="&quot;"><li>A', "<ol><li>A</li></ol>"],
     ['<p>One <a href="/tw', "<p>One </p>"],
@@ -221,10 +244,6 @@ describe("the reader's HTML", () => {
       '<a href="https://other.test/a.jpg" class="unspoken">Picture: Hall</a>',
     ],
     ['<iframe class="wp-embedded-content" src="/a/embed"></iframe>A', "A"],
-    [
-      '<img src="/a.jpg">Again<img src="/a.jpg">',
-      '<img src="https://city.test/a.jpg" alt="">Again<img src="https://city.test/a.jpg" alt="">',
-    ],
     ['<img src="/a.jpg">Advertisement', '<img src="https://city.test/a.jpg" alt="">Advertisement'],
     ["https://video.test/1", '<a href="https://video.test/1">https://video.test/1</a>'],
     [

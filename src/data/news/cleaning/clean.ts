@@ -2,23 +2,30 @@
 import { newsText } from "@/constants/strings/news";
 import { problemText } from "@/constants/strings/problems";
 
-import { domainOf, safeAddress, webAddress } from "../../network/address";
+import { domainOf, hostOf, safeAddress, webAddress } from "../../network/address";
 import { SourceError } from "../../network/http";
 import { escapeAttribute, escapeHtml, tidy } from "../../text/text";
-import { type ImageGate, isPictureFile, isTracker, pictureSource } from "../images";
+import { type ImageGate, isIconOrTracker, pictureSource } from "../images";
+import { isPictureFile } from "../pictureIdentity";
 import {
   hasOwnProse,
   isAppealBox,
+  isShareLink,
   isStoryList,
   leadsToStory,
   type StoryDetails,
 } from "./boilerplate";
-import { Draft, type DraftPosition, type Picture } from "./draft";
-import { type Link, readsAsProse, makeUnspoken, textOf } from "./line";
+import { chartAddress } from "./charts";
+import { dropCutWord } from "./cutWord";
+import { Draft, type DraftPosition } from "./draft";
+import { type Link, textOf } from "./line";
+import { takeOpeningByline } from "./openingByline";
+import { type DescribedPicture, type Picture, pictureHtml, showPicturesOnce } from "./pictures";
 import { type Attributes, type HtmlHandler, NO_ATTRIBUTES, readHtml } from "./readHtml";
 import { type Role, roleOf } from "./roles";
 import { withoutShortcodes } from "./shortcodes";
 import { LINK_OR_DATE, CAPTION, HEADING, PLAIN, PREFORMATTED, type Style, UNSPOKEN } from "./style";
+import { finishTable, flatten, type Table } from "./tables";
 import { ruleFor, type TagRule } from "./tags";
 import { keptAttributes, SPACE, type Tag, writeHtml } from "./writeHtml";
 
@@ -29,6 +36,8 @@ export type CleanOptions = StoryDetails & {
   baseUrl: string;
   gate: ImageGate;
   removeClasses: string[];
+  /** The lead picture that the newsroom gave beside the body. */
+  featured?: DescribedPicture;
 };
 
 export type Cleaned = {
@@ -36,11 +45,16 @@ export type Cleaned = {
   prose: string;
   aside: string;
   headings: number[];
-  pictures: Picture[];
+  /** The body's copy of the lead picture. */
+  leadPicture?: Picture;
+  /** The words after "By" in a line that opened the text. */
+  byline?: string;
   /** The pieces of text that were taken out, apart from a feed's footer. */
   removed: string[];
   /** It ended with a "read more" link to the story itself. */
   endsInReadMore: boolean;
+  /** A request to sign in or pay stood in for the rest of it. */
+  isGated: boolean;
 };
 
 /** An element whose end tag is still to come. */
@@ -49,18 +63,23 @@ type OpenElement = Tag &
 
 const FOOTNOTE_NUMBER = /^\s*(?:\[?(?:\d{1,3}|[ivx]{1,4}|[*†‡]{1,3})\]?|↩.?)\s*$/;
 
+/** What the Drupal sites of many weeklies write on every picture. */
+const PLACEHOLDER_ALT = "Article Image Alt Text";
+
 class Cleaner implements HtmlHandler {
   readonly draft: Draft;
   hasJumps = false;
+  isGated = false;
   private innermost: OpenElement | undefined;
-  /** The tags of each open table. */
-  private readonly tables: Tag[][] = [];
+  private readonly openTables: Table[] = [];
   /** For each open element that is being left out, whether it holds words and not code. */
   private readonly skipped: boolean[] = [];
   private style: Style = PLAIN;
   private link: Link | undefined;
   /** A player whose address is still to come, in a `source` inside it. */
   private awaitsSource = false;
+  /** That of the last chart that became a link. */
+  private chartHost = "";
 
   constructor(private readonly options: CleanOptions) {
     this.draft = new Draft(options);
@@ -78,13 +97,17 @@ class Cleaner implements HtmlHandler {
     const role = rule.removed
       ? "removed"
       : roleOf(rule, attributes, inHeading, this.options.removeClasses);
-    if (role === "removed" || rule.embed) {
+    if (role === "gate") this.isGated = true;
+    if (role === "removed" || role === "gate") {
       this.awaitsSource = false;
-      if (role !== "removed") this.addEmbed(attributes);
-      else if (rule.block) draft.addBreak();
+      if (rule.block) draft.addBreak();
+      skipped.push(holdsWords);
+    } else if (rule.embed) {
+      this.addEmbed(attributes);
       skipped.push(holdsWords);
     } else {
       this.enter(effectiveRule(rule, attributes, inHeading), role, attributes);
+      if (rule.box && attributes !== NO_ATTRIBUTES) this.addChart(attributes);
     }
   }
 
@@ -115,7 +138,8 @@ class Cleaner implements HtmlHandler {
     if (element.name || element.id) draft.parts[draft.parts.length] = element;
     if (!rule.block) return;
     draft.endLine(rule.stop, element);
-    if (rule.name === "table") this.endTable(element);
+    const table = rule.name === "table" && this.openTables.pop();
+    if (table) finishTable(table, draft.lines);
     else if (rule.box) this.endBox(element);
   }
 
@@ -145,8 +169,8 @@ class Cleaner implements HtmlHandler {
     }
     if (name === "a") this.startLink(element, attributes.href);
     else if (name === "table") this.startTable(element, attributes);
-    else if (rule.tablePart) this.joinTable(element);
-    if (role === "caption" || role === "unspoken" || role === "verse") applyTreatment(element);
+    else if (rule.tablePart) this.addToTable(element, attributes);
+    if (role !== "content") applyTreatment(element);
 
     if (outerStyle & PREFORMATTED && name === "code") element.style |= UNSPOKEN;
     const { style } = element;
@@ -187,29 +211,23 @@ class Cleaner implements HtmlHandler {
     draft.line.links.push(link);
   }
 
-  private startTable(table: OpenElement, { role }: Attributes): void {
-    if (role === "presentation" || role === "none") table.name = "div";
-    this.tables.push([table]);
+  private startTable(element: OpenElement, attributes: Attributes): void {
+    const { openTables } = this;
+    if (openTables.length > 0) openTables[openTables.length - 1].holdsTable = true;
+    openTables.push({
+      parts: [],
+      isTableBlock: element.role === "table" || element.parent?.role === "table",
+      holdsTable: false,
+      isUnspoken: (element.style & UNSPOKEN) !== 0,
+    });
+    this.addToTable(element, attributes);
   }
 
-  private joinTable(element: OpenElement): void {
-    if (this.tables.length > 0) this.tables[this.tables.length - 1].push(element);
-    else flatten(element);
-  }
-
-  /** A table of data is shown but not spoken. One that only lays out a page becomes plain blocks. */
-  private endTable(table: OpenElement): void {
-    const tags = this.tables.pop() ?? [];
-    const lines = this.draft.lines.slice(table.firstLine);
-    const count = (name: string): number => tags.filter((tag) => tag.name === name).length;
-    const hasHeaders = count("th") > 0;
-    const isOneColumn = !hasHeaders && count("td") <= count("tr");
-    const isLayout =
-      table.name === "div" ||
-      isOneColumn ||
-      (!(table.style & UNSPOKEN) && readsAsProse(lines, hasHeaders));
-    if (isLayout) tags.forEach(flatten);
-    else lines.forEach(makeUnspoken);
+  private addToTable(tag: OpenElement, attributes: Attributes): void {
+    const table: Table | undefined = this.openTables[this.openTables.length - 1];
+    const inHead = tag.parent?.parent?.name === "thead";
+    if (table) table.parts.push({ tag, attributes, firstLine: tag.firstLine, inHead });
+    else flatten(tag);
   }
 
   private endBox(box: OpenElement): void {
@@ -220,6 +238,8 @@ class Cleaner implements HtmlHandler {
       const hasOwnPicture = draft.pictures.slice(firstPicture).some(({ isBanner }) => !isBanner);
       const isEmpty = !hasOwnPicture && !lines.some(hasOwnProse);
       if (isEmpty || (role === "appeal" && isAppealBox(lines, options))) draft.removeBlock(box);
+    } else if (role === "trimmed") {
+      dropCutWord(draft, box);
     } else if (rule.name === "ul" && firstLine > 0 && draft.lines.length > firstLine) {
       if (!isStoryList(draft.lines, firstLine - 1, options)) return;
       draft.removeBlock(box);
@@ -231,13 +251,29 @@ class Cleaner implements HtmlHandler {
     const { draft, options, link } = this;
     if (isEmoji(attributes)) return this.text(tidy(attributes.alt ?? ""));
     const address = pictureSource(attributes, options.baseUrl);
-    if (!address || isTracker(address, attributes)) return;
-    const alt = tidy(attributes.alt ?? "");
+    if (!address || isIconOrTracker(address, attributes) || (link && isShareLink(link))) return;
+    const alt = attributes.alt === PLACEHOLDER_ALT ? "" : tidy(attributes.alt ?? "");
     const source = options.gate(address);
+    // A chart's box holds a picture of it for browsers that run no scripts.
+    if (!source && this.chartHost === hostOf(address)) return;
     if (!source) return this.addMediaLink(address, newsText.pictureLink(alt || domainOf(address)));
-    const isBanner = link !== undefined && !isPictureFile(link.href);
-    const html = `<img src="${escapeAttribute(source)}" alt="${escapeAttribute(alt)}">`;
-    draft.addMedia(source, html, { source, alt, attributes, isBanner, caption: "" });
+    draft.addMedia(source, pictureHtml(source, alt), {
+      source,
+      alt,
+      caption: "",
+      captionLines: [],
+      attributes,
+      isBanner: link !== undefined && !isPictureFile(link.href),
+      part: draft.parts.length,
+      spokenLinesBefore: draft.spokenLineCount,
+    });
+  }
+
+  private addChart(attributes: Attributes): void {
+    const address = chartAddress(attributes);
+    if (!address) return;
+    this.chartHost = hostOf(address);
+    this.addMediaLink(address, newsText.embedLink(domainOf(address)));
   }
 
   private addEmbed(attributes: Attributes): void {
@@ -246,7 +282,7 @@ class Cleaner implements HtmlHandler {
     this.awaitsSource = !written;
     // WordPress puts a plain link to the same page just before each of its own embeds.
     const linkedAlready = attributes.class?.includes("wp-embedded-content");
-    if (!address || linkedAlready || isTracker(address, attributes)) return;
+    if (!address || linkedAlready || isIconOrTracker(address, attributes)) return;
     this.addMediaLink(
       address,
       newsText.embedLink(tidy(attributes.title ?? "") || domainOf(address)),
@@ -273,32 +309,42 @@ const isEmoji = ({ class: classes = "" }: Attributes): boolean =>
   (classes.includes("emoji") || classes.includes("smiley")) &&
   /\b(?:wp-smiley|emoji)\b/.test(classes);
 
-function flatten(tag: Tag): void {
-  tag.name = "div";
-  tag.attributes = "";
-}
+/** The treatments that have a class in the reader's styles, and what each does to the text. */
+const TREATMENT_STYLES: Partial<Record<Role, Style>> = {
+  unspoken: UNSPOKEN,
+  caption: UNSPOKEN | CAPTION,
+  subtitle: HEADING,
+  verse: PLAIN,
+};
 
 function applyTreatment(element: OpenElement): void {
-  if (element.role !== "verse") element.style |= UNSPOKEN;
-  if (element.role === "caption") element.style |= CAPTION;
-  if (element.rule.empty || element.name === "figcaption" || element.name === "caption") return;
-  // The class styles the element, and gives it the same treatment if it is cleaned again.
+  const { role, rule } = element;
+  const style = TREATMENT_STYLES[role];
+  if (style === undefined) return;
+  element.style |= style;
+  if (rule.empty || rule.name === "figcaption" || rule.name === "caption") return;
+  // Drupal's captions are in a `blockquote`, which the reader would draw as a quotation.
+  if (role === "caption" && rule.name === "blockquote") element.name = "div";
   element.name ||= "span";
-  element.attributes += ` class="${element.role}"`;
+  element.attributes += ` class="${role}"`;
 }
 
 export async function cleanHtml(html: string, options: CleanOptions): Promise<Cleaned> {
   if (html.length > MAX_HTML_LENGTH) throw new SourceError(problemText.longStory(MAX_HTML_LENGTH));
   const cleaner = new Cleaner(options);
   await readHtml(withoutShortcodes(html), cleaner);
-  const { draft, hasJumps } = cleaner;
+  const { draft, hasJumps, isGated } = cleaner;
   draft.endLine();
-  const { parts, lines, pictures, removed, endsInReadMore } = draft;
+  const { parts, lines, removed, endsInReadMore } = draft;
+  const byline = takeOpeningByline(draft);
+  const leadPicture = showPicturesOnce(draft, options.featured);
   return {
     html: await writeHtml(parts, hasJumps),
     ...textOf(lines),
-    pictures,
+    leadPicture,
+    byline,
     removed,
     endsInReadMore,
+    isGated,
   };
 }

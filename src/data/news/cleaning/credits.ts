@@ -26,13 +26,19 @@ const namesOnly = (text: string): boolean =>
     return !ordinary || LINKING_WORDS.has(ordinary[1]);
   });
 
+/** "Ward Two / Ward Three" pairs two things of a kind, and names no photographer. */
+function repeatsWord(text: string): boolean {
+  const words = text.split(/[ /]+/);
+  return new Set(words).size < words.length;
+}
+
 /** "Ann Lee/The Courier" is a credit only where one is `expected`: in brackets, or under a picture. */
 function isCredit(text: string, expected: boolean): boolean {
   if (text.length > LONGEST_CREDIT || (text[0] >= "a" && text[0] <= "z" && !expected)) return false;
   if (WHOLE.test(text)) return true;
   const leadIn = LEAD_IN.exec(text);
   if (leadIn) return namesOnly(text.slice(leadIn[0].length));
-  return expected && NAME_AND_OUTLET.test(text) && namesOnly(text);
+  return expected && NAME_AND_OUTLET.test(text) && namesOnly(text) && !repeatsWord(text);
 }
 
 /**

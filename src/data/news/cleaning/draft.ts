@@ -6,20 +6,19 @@ import { escapeAttribute, escapeHtml, hasWords } from "../../text/text";
 import { isAddedLine, isFeedFooter, readMoreLink, type StoryDetails } from "./boilerplate";
 import { creditStart } from "./credits";
 import { collapseSpaces, emptyLine, type Line, makeUnspoken } from "./line";
-import type { Attributes } from "./readHtml";
+import type { Picture } from "./pictures";
 import type { Role } from "./roles";
-import { BOLD, LINK_OR_DATE, CAPTION, PREFORMATTED, type Style, UNSPOKEN } from "./style";
+import {
+  BOLD,
+  HEADING,
+  NESTED,
+  LINK_OR_DATE,
+  CAPTION,
+  PREFORMATTED,
+  type Style,
+  UNSPOKEN,
+} from "./style";
 import { BREAK, type Part, RULE, SPACE } from "./writeHtml";
-
-export type Picture = {
-  source: string;
-  alt: string;
-  /** With its credit. */
-  caption: string;
-  attributes: Attributes;
-  /** It links to another page, as an advertisement or a teaser does. */
-  isBanner: boolean;
-};
 
 /** How far the draft had got when an element opened. */
 export type DraftPosition = { firstPart: number; firstLine: number; firstPicture: number };
@@ -35,6 +34,7 @@ export class Draft {
   readonly pictures: Picture[] = [];
   readonly removed: string[] = [];
   line = emptyLine(0);
+  spokenLineCount = 0;
   /** The last thing said was a link to the rest of the story. */
   endsInReadMore = false;
   /** The last picture or embed, while nothing but its caption has followed it. */
@@ -118,6 +118,23 @@ export class Draft {
     this.eraseParts(line.firstPart, line.endPart);
   }
 
+  /** The indexes of the parts that hold a line's words. Those are escaped, so they have no "<". */
+  textParts({ firstPart, endPart }: Line): number[] {
+    const indexes: number[] = [];
+    for (let index = firstPart; index < endPart; index++) {
+      const part = this.parts[index];
+      if (typeof part === "string" && part.trim() !== "" && !part.includes("<"))
+        indexes.push(index);
+    }
+    return indexes;
+  }
+
+  /** Removes a kept line's words, and leaves its pictures. */
+  eraseText(line: Line): void {
+    for (const index of this.textParts(line)) this.parts[index] = "";
+    line.text = line.aside = "";
+  }
+
   private isLineEmpty(): boolean {
     const { text, aside, hasMedia } = this.line;
     return text === "" && aside === "" && !hasMedia;
@@ -154,7 +171,8 @@ export class Draft {
 
   private setCreditAside(line: Line): void {
     const { text } = line;
-    const start = creditStart(text, this.media !== undefined);
+    const isPlainLine = !line.isBold && !(line.style & (HEADING | NESTED));
+    const start = creditStart(text, this.media !== undefined && isPlainLine);
     if (start < 0) return;
     line.text = text.slice(start);
     makeUnspoken(line);
@@ -165,9 +183,9 @@ export class Draft {
   private keepLine(line: Line): void {
     line.endPart = this.parts.length;
     this.lines.push(line);
-    const picture = this.media?.picture;
+    if (line.text !== "") this.spokenLineCount++;
     if (line.text !== "" || (line.aside !== "" && !(line.style & CAPTION))) this.media = undefined;
-    else if (picture && line.aside !== "") picture.caption += ` ${line.aside}`;
+    else if (line.aside !== "") line.captionOf = this.media?.picture ?? null;
   }
 }
 

@@ -1,5 +1,7 @@
+import { sentencesOf } from "../../text/sentences";
+import type { Picture } from "./pictures";
 import type { Role } from "./roles";
-import { HEADING, PLAIN, type Style } from "./style";
+import { HEADING, NESTED, PLAIN, type Style } from "./style";
 
 export type Link = {
   href: string;
@@ -33,6 +35,8 @@ export type Line = {
   needsStop: boolean;
   /** Only a line break parts it from the line before. */
   afterBreak: boolean;
+  /** The picture whose caption or credit it is. */
+  captionOf: Picture | null;
 };
 
 export const emptyLine = (firstPart: number): Line => ({
@@ -44,6 +48,7 @@ export const emptyLine = (firstPart: number): Line => ({
   isBold: true,
   needsStop: false,
   afterBreak: false,
+  captionOf: null,
   links: [],
   firstPart,
   endPart: firstPart,
@@ -69,6 +74,8 @@ export function makeUnspoken(line: Line): void {
 
 export const endsInStop = (text: string): boolean => /[.!?:;,…]["”’)\]]*$/.test(text.slice(-4));
 
+export const withStop = (text: string): string => (endsInStop(text) ? text : `${text}.`);
+
 /** A bullet or a label, as in "When: Friday". */
 const ITEM_START = /^(?:[•·*–-] |\d{1,2}[.)] |[A-Z][\w ]{0,20}: )/;
 
@@ -77,8 +84,16 @@ function continuesParagraph(before: Line, line: Line): boolean {
   if (!line.afterBreak || before.text === "" || ITEM_START.test(line.text.slice(0, 24))) {
     return false;
   }
+  if (sentencesOf(`${before.text.slice(-20)} ${line.text.slice(0, 2)}`).length > 1) return false;
   return !before.isBold || line.isBold || /^[a-z]/.test(line.text[0]);
 }
+
+const LONGEST_BOLD_HEADING = 80;
+
+/** Editors often make a heading by setting a short line in bold. */
+const isHeading = ({ style, isBold, text }: Line): boolean =>
+  (style & HEADING) !== 0 ||
+  (isBold && !(style & NESTED) && text.length <= LONGEST_BOLD_HEADING && !endsInStop(text));
 
 /** The spoken and the unspoken text, each a paragraph to a line, and which spoken lines are headings. */
 export function textOf(lines: Line[]): { prose: string; aside: string; headings: number[] } {
@@ -92,23 +107,13 @@ export function textOf(lines: Line[]): { prose: string; aside: string; headings:
     if (line.text === "") continue;
     const continues = prose !== "" && continuesParagraph(lines[index - 1], line);
     if (prose !== "") prose += continues ? " " : "\n";
-    if (!continues && line.style & HEADING) headings.push(lineNumber);
+    if (!continues && isHeading(line)) headings.push(lineNumber);
+    // A bold name that runs on into its sentence was no heading after all.
+    if (continues && !isHeading(line) && headings[headings.length - 1] === lineNumber - 1) {
+      headings.pop();
+    }
     if (!continues) lineNumber++;
-    prose += line.needsStop && !endsInStop(line.text) ? `${line.text}.` : line.text;
+    prose += line.needsStop ? withStop(line.text) : line.text;
   }
   return { prose, aside: aside.join("\n"), headings };
-}
-
-const PARAGRAPH_LENGTH = 150;
-
-/** Whether a table lays out headings and sentences, as a newsletter does, and is not data. */
-export function readsAsProse(lines: Line[], hasHeaders: boolean): boolean {
-  let balance = 0;
-  for (const { text, style } of lines) {
-    // Under column headers a sentence is still data, and only whole paragraphs are not.
-    const isSentence = !hasHeaders && endsInStop(text) && text.split(" ", 4).length > 3;
-    balance +=
-      style & HEADING || isSentence || text.length > PARAGRAPH_LENGTH ? text.length : -text.length;
-  }
-  return balance >= 0;
 }

@@ -17,7 +17,7 @@ const PIECE_LENGTH = 4096;
 const ATTRIBUTE_NAMES = [
   "id", "name", "class", "style", "role", "hidden", "aria-expanded", "aria-controls", "href",
   "src", "srcset", "data", "data-src", "data-srcset", "data-lazy-src", "data-lazy-srcset",
-  "data-original", "alt", "title", "width", "height",
+  "data-original", "data-pym-src", "data-id", "alt", "title", "width", "height",
   "type", "start", "reversed", "value", "colspan", "rowspan",
 ] as const;
 type AttributeName = (typeof ATTRIBUTE_NAMES)[number];

@@ -13,6 +13,9 @@ const setting = (names: string): RegExp =>
 const HEADING = setting("title|heading|text");
 const SOURCE = setting("src|link|mp3|mp4");
 
+const QUOTED_SETTING = new RegExp(`=${QUOTE}`);
+const WORDPRESS_CODE = /^(?:audio|caption|embed|gallery|playlist|video)$|_/;
+
 /** The heading, picture or player that a code holds in its settings. */
 function contentOf(name: string, settings: string): string {
   if (/audio|video|image$/.test(name)) {
@@ -33,16 +36,29 @@ function mayHoldCode(html: string): boolean {
   return false;
 }
 
+/** Whether the text from `start` to `end` is a paragraph by itself. */
+const standsAlone = (html: string, start: number, end: number): boolean =>
+  (start === 0 || html.endsWith("<p>", start)) &&
+  (end === html.length || html.startsWith("</p>", end));
+
 export function withoutShortcodes(html: string): string {
   if (!mayHoldCode(html)) return html;
   const opened = new Set(["embed"]);
+  const closers = new Set(html.match(/\[\/[\w-]+\]/g));
   let inSample = false;
-  return html.replace(CODE, (whole, slash: string, name?: string, settings = "") => {
+  return html.replace(CODE, (whole, slash: string, name: string | undefined, settings = "", at) => {
     if (!name) inSample = whole[1] !== "/";
     if (!name || inSample) return whole;
     if (HOLDS_CODE.test(name)) return `<${slash}template>`;
     const fromBuilder = BUILDER.test(name);
-    if (/^\s+[\w-]+=\S/.test(settings)) opened.add(name);
+    // An editor's "[at p=0.05]" has a setting too, so a code needs one more sign.
+    const isOpener =
+      /^\s+[\w-]+=\S/.test(settings) &&
+      (WORDPRESS_CODE.test(name) ||
+        QUOTED_SETTING.test(settings) ||
+        closers.has(`[/${name}]`) ||
+        standsAlone(html, at, at + whole.length));
+    if (isOpener) opened.add(name);
     else if (!fromBuilder && !((slash || name === "embed") && opened.has(name))) return whole;
     const gap = fromBuilder && !INSIDE_A_SENTENCE.test(name) ? "<br><br>" : "";
     return gap + (settings && contentOf(name, settings));

@@ -1,0 +1,93 @@
+// Shows the lead picture once, with its caption, and each of a gallery's pictures once.
+import { escapeAttribute, escapeHtml, joinParts } from "../../text/text";
+import { pictureKey } from "../pictureIdentity";
+import type { Draft } from "./draft";
+import type { Line } from "./line";
+import type { Attributes } from "./readHtml";
+
+/** The caption includes the credit. */
+export type DescribedPicture = { source: string; alt: string; caption: string };
+
+export type Picture = DescribedPicture & {
+  attributes: Attributes;
+  /** It links to another page, as an advertisement or a teaser does. */
+  isBanner: boolean;
+  /** The index of its `img` among the draft's parts. */
+  part: number;
+  /** The same for all the pictures of a gallery, since nothing is spoken between them. */
+  spokenLinesBefore: number;
+  captionLines: Line[];
+};
+
+export const pictureHtml = (source: string, alt: string): string =>
+  `<img src="${escapeAttribute(source)}" alt="${escapeAttribute(alt)}">`;
+
+/** A copy with a caption, else the wider. One with no stated width is not a thumbnail. */
+function betterCopy(first: Picture, second: Picture): Picture {
+  if (!first.caption !== !second.caption) return first.caption ? first : second;
+  const widthOf = ({ attributes }: Picture): number => Number(attributes.width) || Infinity;
+  return widthOf(second) > widthOf(first) ? second : first;
+}
+
+/** Gives a picture the alt text and the words of a caption that it does not have yet. */
+function describe(draft: Draft, picture: Picture, { alt, caption }: DescribedPicture): void {
+  picture.alt ||= alt;
+  const own = picture.caption;
+  const added = own.includes(caption) ? "" : caption.replace(own, "").trim();
+  picture.caption = joinParts([own, added], " ");
+  const lastLine: Line | undefined = picture.captionLines[picture.captionLines.length - 1];
+  let html = pictureHtml(picture.source, picture.alt);
+  if (lastLine && added) {
+    lastLine.aside += ` ${added}`;
+    draft.parts[draft.textParts(lastLine).pop() ?? picture.part] += ` ${escapeHtml(added)}`;
+  } else if (!lastLine && picture.caption) {
+    html += `<span class="caption lead-caption">${escapeHtml(picture.caption)}</span>`;
+  }
+  draft.parts[picture.part] = html;
+}
+
+function keepBestCopy(draft: Draft, copies: Picture[]): Picture {
+  const best = copies.reduce(betterCopy);
+  for (const copy of copies) {
+    if (copy === best) continue;
+    describe(draft, best, copy);
+    draft.parts[copy.part] = "";
+    for (const line of copy.captionLines) draft.eraseText(line);
+  }
+  return best;
+}
+
+/**
+ * Removes repeated pictures from a finished draft, and gives its copy of the lead picture, if any.
+ * With no `featured` picture from the newsroom, the first in the body leads.
+ */
+export function showPicturesOnce(draft: Draft, featured?: DescribedPicture): Picture | undefined {
+  const { pictures, lines } = draft;
+  if (pictures.length === 0) return undefined;
+  for (const line of lines) {
+    if (!line.captionOf) continue;
+    line.captionOf.captionLines.push(line);
+    line.captionOf.caption = joinParts([line.captionOf.caption, line.aside], " ");
+  }
+
+  const leadKey = pictureKey((featured ?? pictures[0]).source);
+  const groups = new Map<string, Picture[]>();
+  for (const picture of pictures) {
+    const key = pictureKey(picture.source);
+    // Away from a gallery a picture may be meant twice, as a candidate's is beside each answer.
+    const group = key === leadKey ? key : `${picture.spokenLinesBefore} ${key}`;
+    if (!groups.get(group)?.push(picture)) groups.set(group, [picture]);
+  }
+
+  let lead: Picture | undefined;
+  groups.forEach((copies, group) => {
+    const best = keepBestCopy(draft, copies);
+    if (group === leadKey) lead = best;
+  });
+  if (lead && featured) {
+    const { caption } = featured;
+    const isShown = lines.some(({ text, aside }) => text === caption || aside.includes(caption));
+    describe(draft, lead, isShown ? { ...featured, caption: "" } : featured);
+  }
+  return lead;
+}
