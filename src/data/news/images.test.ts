@@ -60,6 +60,8 @@ test.each([
 test.each([
   [{ src: "/uploads/a-75x75.jpg" }, "/uploads/a.jpg"],
   [{ src: "/uploads/a-75x75.jpg", class: "headshot" }, "/uploads/a-75x75.jpg"],
+  [{ src: "/files/a-75x75.jpg" }, "/files/a-75x75.jpg"],
+  [{ src: "/uploads/a-250x250.jpg" }, "/uploads/a-250x250.jpg"],
   [{ src: "/uploads/a-160x90.jpg" }, "/uploads/a-160x90.jpg"],
   [{ src: "/s.jpg", srcset: "/s.jpg 336w, /l.jpg 2560w, /m.jpg 768w" }, "/m.jpg"],
   [{ src: "/l.jpg", srcset: "/l.jpg 2560w, /m.jpg 768w", width: "1200" }, "/l.jpg"],

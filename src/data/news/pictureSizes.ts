@@ -56,7 +56,7 @@ const PLATFORM_COPIES: [RegExp, (parts: string[]) => PictureSize[]][] = [
   ],
   // So does WordPress, with its square thumbnail. A larger or oblong size may be an original's name.
   [
-    /^(.*\/uploads\/.*)-(1?\d\d)x\2(\.\w+)$/,
+    /^(?=.*\/uploads\/)(.*)-(1?\d\d)x\2(\.\w+)$/,
     ([url, name, , ending]) => [
       copyAt(name + ending, ORIGINAL_PIXELS),
       copyAt(url, THUMBNAIL_PIXELS, THUMBNAIL_PIXELS),
