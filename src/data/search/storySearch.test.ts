@@ -64,6 +64,7 @@ describe.each([false, true])("with an index: %s", (isIndexed) => {
     ["uses", "Write to us", false],
     ["loses", "Los Angeles", false],
     ["bus", "BU won", false],
+    ["20s", "On Jan. 20", false],
     ["day", "daies", false],
     ["3.5", "3 of 5", false],
     ["?!", "Really?!", false],

@@ -35,8 +35,8 @@ const REGULAR_ENDINGS: [RegExp, string][] = [
   [/(..)ies$/, "$1y"],
   // "Buses", "taxes" and "heroes" lose two letters; "uses", "roses" and "toes" do not.
   [/(ss|[^aeiou]us|[xz]|[cs]h|..o)es$/, "$1"],
-  // "Ads" and "fees" are plurals; "bus", "gas" and "class" are not.
-  [/(.[^aeious]|..[aeiou])s$/, "$1"],
+  // "Ads" and "fees" are plurals; "bus", "class" and "1990s" are not.
+  [/(.[^aeious\d]|..[aeiou])s$/, "$1"],
 ];
 
 /** Without its "s", each of these is an unrelated word. */
