@@ -1,7 +1,7 @@
 // Real feeds, calendars and forecasts. They are their publishers' and so are kept out of the
 // repository: set CORPUS to a folder that holds them with their expected.json, more of the same in
 // `more/`, and American local papers' feeds in `local/feeds/`.
-import { readFileSync } from "node:fs";
+import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 
 import { readIcal } from "@/src/data/events/ical";
@@ -40,6 +40,14 @@ const TRACKER =
   /(?:src|href)="[^"]*(?:feedburner\.com\/~|(?:pixel|stats|feeds)\.(?:wp|wordpress)\.com|doubleclick|cpx\.golem)/;
 const BOILERPLATE =
   /appeared first on|proviene da|dök först upp|Continue reading|Share this|https?:\/\//;
+const FURNITURE =
+  /Permalink|Upload a file|Tweets by|Categories:|Read More|Like on Facebook|Article Image Alt Text/i;
+const UNTIDY_BYLINE = /[|@]|^by\b|^admin$|\w\d$|[A-Z]{2} [A-Z]{2}/;
+/** The local papers that give only summaries, and those that give only whole stories. */
+const SUMMARIES = /avoyelles|franklin|reveille|^nola|pressherald|shreveport|advertiser|lens|uptown/;
+const WHOLE_STORIES = /bizneworleans|heraldguide|louisianaweekly|loyola|vermillion|wbrz/;
+/** Papers that keep pictures on a host of their own, which their city.json would name. */
+const OWN_IMAGE_HOSTS = ["d23xispzx43ico.cloudfront.net", "dcer237tfveol.cloudfront.net"];
 
 const reply = (path: string): Reply => ({
   status: 200,
@@ -86,6 +94,56 @@ if (!folder) {
         expect(spokenIn({ story, body }).filter((sentence) => BOILERPLATE.test(sentence))).toEqual(
           [],
         );
+      }
+    });
+  });
+
+  describe.each(readdirSync(join(folder, "local/feeds")))("the local paper %s", (name) => {
+    const refusedHosts: string[] = [];
+    let entries: Entry[];
+    let articles: Article[];
+    beforeAll(async () => {
+      entries = await entriesOf(`local/feeds/${name}`);
+      articles = await toArticles(entries, {
+        newsroom: { ...city.newsroom, imageHosts: OWN_IMAGE_HOSTS },
+        now: Date.now(),
+        onImageRefused: (host) => refusedHosts.push(host),
+      });
+    });
+
+    test("gives every item a dated card, with a tidy byline and section", () => {
+      expect(articles).toHaveLength(
+        textOf(reply(`local/feeds/${name}`)).split("<item>").length - 1,
+      );
+      for (const { story } of articles) {
+        expect(story.publishedAt).toMatch(/^20(19|20|21)/);
+        expect(story.url).not.toMatch(/feedproxy|rssfeeds/);
+        expect(story.author ?? "").not.toMatch(UNTIDY_BYLINE);
+        expect(story.section ?? "").not.toMatch(/^(News|Featured|Showcase|Advertiser.*)$/);
+        expect(story.excerpt).toMatch(/^(?!By )./);
+      }
+    });
+
+    test("loses no picture", () => {
+      const hasPicture = ({ images, html }: Entry): boolean =>
+        images.length > 0 || /<img\s(?![^>]*width="1")/.test(html);
+      expect(articles.map(({ story }) => !!story.imageUrl)).toEqual(entries.map(hasPicture));
+      expect(refusedHosts).toEqual([]);
+    });
+
+    test("says which stories are summaries, and which are paid", () => {
+      articles.forEach(({ story }, place) => {
+        if (SUMMARIES.test(name)) expect(story.summaryOnly).toBe(true);
+        if (WHOLE_STORIES.test(name)) expect(story.summaryOnly).toBeUndefined();
+        expect(!!story.sponsored).toBe(name === "uptownmessenger.xml" && place === 0);
+      });
+    });
+
+    test("shows and speaks no furniture", () => {
+      for (const article of articles) {
+        const { html } = article.body;
+        for (const pattern of [MARKUP, TRACKER, FURNITURE]) expect(html).not.toMatch(pattern);
+        expect(spokenIn(article).join(" ")).not.toMatch(BOILERPLATE);
       }
     });
   });

@@ -14,6 +14,7 @@ const PAGES: Record<string, string> = {
   "/story": '<link rel="https://api.w.org/" href="/sample/news/wp-json/">',
   "/blog": '<link rel="alternate" type="application/rss+xml" href="/full.xml"><a href="/gone.ics">',
   "/full.xml": feedOf("<description>The fair opens at noon.</description>"),
+  "/paid.xml": feedOf("<category>Advertorial</category><category>Arts</category>"),
   "/titles.xml": feedOf(""),
   "/events": '<a href="/sample/community.ics">Subscribe</a><a href="/full.xml" type="rss">',
   "/old.ics":
@@ -55,6 +56,7 @@ test.each([
   ["feed", "/blog", instead("feed", "/full.xml")],
   ["feed", "/sample/community.ics", "This is a calendar"],
   ["feed", "/titles.xml", "1 of 1 stories have no text"],
+  ["feed", "/paid.xml", "1 story, 0 with a picture, 1 sponsored\n  Sections: Arts"],
   ["feed", "/full.xml", "WP Popular Posts"],
 ] as const)("a newsroom of kind %s at %s is told: %s", async (kind, path, advice) => {
   expect(await report([kind, path])).toContain(advice);
