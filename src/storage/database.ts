@@ -1,23 +1,19 @@
 import PQueue from "p-queue";
 import type * as z from "zod/mini";
 
+import { retryMakingRoom } from "./fullDisk";
+import { CACHE_PREFIX, COPY_SUFFIX, isCacheKey, PERSONAL_PREFIX } from "./keys";
 import type { KeyValueStore } from "./keyValueStore";
 import { withLargeValues } from "./largeValues";
 import { migrate, MIGRATED_KEY, MIGRATIONS } from "./migrations";
 import { countUnknown, keepUnknown } from "./unknownData";
-
-/** Every record's key starts with this. A change to what is stored goes in `migrations.ts`. */
-const FORMAT = "v1";
-const CACHE = `${FORMAT}/cache/`;
-export const BODY_PREFIX = `${CACHE}body/`;
-const COPY = "#copy";
-const BODIES_DROPPED_AT_ONCE = 10;
 
 /** A stored record, declared once. `empty` is what a missing or unreadable one reads as. */
 export type Slot<T> = {
   key: string;
   schema: z.ZodMiniType<T>;
   empty: T;
+  /** It is also written under a second key, so that damage to one copy loses nothing. */
   twice?: boolean;
   /** For a personal list, the field that tells its entries apart. */
   idField?: string;
@@ -25,7 +21,7 @@ export type Slot<T> = {
 
 /** Can be fetched again, so it gives way when the disk is full. */
 export const cacheSlot = <T>(name: string, schema: z.ZodMiniType<T>, empty: T): Slot<T> => ({
-  key: CACHE + name,
+  key: CACHE_PREFIX + name,
   schema,
   empty,
 });
@@ -37,7 +33,7 @@ export const personalSlot = <T>(
   empty: T,
   idField?: string,
 ): Slot<T> => ({
-  key: `${FORMAT}/personal/${name}`,
+  key: PERSONAL_PREFIX + name,
   schema,
   empty,
   twice: true,
@@ -68,11 +64,6 @@ export type Database = {
 
 type Decoded<T> = { stored: unknown; value: T };
 
-const isCache = (key: string): boolean => key.startsWith(CACHE);
-
-/** WordPress numbers its posts in order, so these are usually the oldest. */
-const lowestIdFirst = (a: string, b: string): number => a.length - b.length || (a < b ? -1 : 1);
-
 function decode<T>(slot: Slot<T>, text: string | null | undefined): Decoded<T> | undefined {
   try {
     const stored: unknown = JSON.parse(text ?? "");
@@ -99,10 +90,10 @@ export function createDatabase(rows: KeyValueStore, migrations = MIGRATIONS): Da
 
   /** The first copy is written first, so it wins unless more of it is unreadable. */
   async function readPersonal<T>(slot: Slot<T>): Promise<Decoded<T> | undefined> {
-    const texts = new Map(await disk.multiGet([slot.key, slot.key + COPY]));
+    const texts = new Map(await disk.multiGet([slot.key, slot.key + COPY_SUFFIX]));
     const first = decode(slot, texts.get(slot.key));
-    if (texts.get(slot.key) === texts.get(slot.key + COPY)) return first;
-    const copy = decode(slot, texts.get(slot.key + COPY));
+    if (texts.get(slot.key) === texts.get(slot.key + COPY_SUFFIX)) return first;
+    const copy = decode(slot, texts.get(slot.key + COPY_SUFFIX));
     if (!first || !copy) return first ?? copy;
     const damageTo = ({ stored, value }: Decoded<T>): number => countUnknown(stored, value);
     return damageTo(copy) < damageTo(first) ? copy : first;
@@ -110,13 +101,15 @@ export function createDatabase(rows: KeyValueStore, migrations = MIGRATIONS): Da
 
   async function readMany<T>(slots: Slot<T>[]): Promise<T[]> {
     await migrated();
-    const cacheKeys = slots.map(({ key }) => key).filter(isCache);
+    const cacheKeys = slots.map(({ key }) => key).filter(isCacheKey);
     const texts = new Map(cacheKeys.length > 0 ? await disk.multiGet(cacheKeys) : []);
     const values: T[] = [];
     for (const slot of slots) {
-      let found = isCache(slot.key) ? decode(slot, texts.get(slot.key)) : await readPersonal(slot);
-      if (!found && slot.twice && isCache(slot.key)) {
-        found = decode(slot, (await disk.multiGet([slot.key + COPY]))[0]?.[1]);
+      let found = isCacheKey(slot.key)
+        ? decode(slot, texts.get(slot.key))
+        : await readPersonal(slot);
+      if (!found && slot.twice && isCacheKey(slot.key)) {
+        found = decode(slot, (await disk.multiGet([slot.key + COPY_SUFFIX]))[0]?.[1]);
       }
       values.push(found ? found.value : slot.empty);
     }
@@ -126,25 +119,10 @@ export function createDatabase(rows: KeyValueStore, migrations = MIGRATIONS): Da
   const read = async <T>(slot: Slot<T>): Promise<T> => (await readMany([slot]))[0];
 
   async function encode<T>(slot: Slot<T>, value: T): Promise<string> {
-    const before = isCache(slot.key) ? undefined : await readPersonal(slot);
+    const before = isCacheKey(slot.key) ? undefined : await readPersonal(slot);
     return JSON.stringify(
       before ? keepUnknown(before.stored, before.value, value, slot.idField) : value,
     );
-  }
-
-  /** On a full disk the cache gives way a little at a time: old bodies first, and the rest last. */
-  async function setMakingRoom(pairs: [string, string][]): Promise<void> {
-    try {
-      await disk.multiSet(pairs);
-    } catch (error) {
-      const cached = (await disk.getAllKeys()).filter(isCache);
-      if (cached.length === 0) throw error;
-      const bodies = cached.filter((key) => key.startsWith(BODY_PREFIX)).sort(lowestIdFirst);
-      const dropped = bodies.length > 0 ? bodies.slice(0, BODIES_DROPPED_AT_ONCE) : cached;
-      await disk.multiRemove(dropped);
-      dropped.forEach(announce);
-      await setMakingRoom(pairs);
-    }
   }
 
   async function put<T>(records: [Slot<T>, T][]): Promise<void> {
@@ -153,9 +131,15 @@ export function createDatabase(rows: KeyValueStore, migrations = MIGRATIONS): Da
     for (const [slot, value] of records) {
       const text = await encode(slot, value);
       pairs.push([slot.key, text]);
-      if (slot.twice) pairs.push([slot.key + COPY, text]);
+      if (slot.twice) pairs.push([slot.key + COPY_SUFFIX, text]);
     }
-    await (isCache(records[0][0].key) ? disk.multiSet(pairs) : setMakingRoom(pairs));
+    try {
+      await disk.multiSet(pairs);
+    } catch (error) {
+      const changed = await retryMakingRoom(disk, pairs);
+      if (!changed) throw error;
+      changed.forEach((key) => announce(key));
+    }
     isEmpty = false;
     for (const [{ key }] of records) announce(key);
   }

@@ -5,8 +5,8 @@ import type { KeyValueStore } from "./keyValueStore";
 /** At three bytes a character, still under 2 MB. */
 export const PART_LENGTH = 600_000;
 const PARTS = "parts/";
-/** No JSON starts with this. */
-const LIST_MARK = "@";
+/** Starts a row that lists its parts. No JSON starts with this. */
+const PART_LIST_PREFIX = "@";
 
 const isHighSurrogate = (code: number): boolean => code >= 0xd800 && code <= 0xdbff;
 
@@ -40,8 +40,8 @@ export function withLargeValues(disk: KeyValueStore): KeyValueStore {
   }
 
   async function join(text: string | null): Promise<string | null> {
-    if (!text?.startsWith(LIST_MARK)) return text;
-    const keys = text.slice(LIST_MARK.length).split("\n");
+    if (!text?.startsWith(PART_LIST_PREFIX)) return text;
+    const keys = text.slice(PART_LIST_PREFIX.length).split("\n");
     const parts = new Map(await disk.multiGet(keys));
     return keys.every((key) => parts.get(key)) ? keys.map((key) => parts.get(key)).join("") : null;
   }
@@ -66,7 +66,7 @@ export function withLargeValues(disk: KeyValueStore): KeyValueStore {
           taken.add(name);
           return [name, part];
         });
-        return [...parts, [key, LIST_MARK + parts.map(([name]) => name).join("\n")]];
+        return [...parts, [key, PART_LIST_PREFIX + parts.map(([name]) => name).join("\n")]];
       });
       await disk.multiSet(rows);
       await removeRows(replaced);

@@ -2,7 +2,8 @@ import * as z from "zod/mini";
 
 import type { City } from "@/src/data/city/city";
 import { replyVersionSchema } from "@/src/data/network/conditional";
-import { newspackSchema } from "@/src/data/news/newspack";
+import { feedAgeSchema } from "@/src/data/news/feedAge";
+import { siteListsSchema } from "@/src/data/news/siteLists";
 import { type Body, bodySchema, storySchema } from "@/src/data/news/story";
 import { instant, listOf, maybe } from "@/src/data/validation/schemas";
 
@@ -14,6 +15,8 @@ const newsSchema = z.object({
   stories: listOf(storySchema),
   checkedAt: maybe(instant),
   rankedAt: maybe(instant),
+  /** A story that arrives is "New" only if it was published after this time. */
+  newsSince: maybe(z.number()),
 });
 export type SavedNews = z.infer<typeof newsSchema>;
 
@@ -28,22 +31,32 @@ export const newsSlot = (city: City): Slot<SavedNews> => ({
 export const bodySlot = (city: City, id: string): Slot<Body | null> =>
   cacheSlot<Body | null>(`body/${cityKey(city)}/${id}`, bodySchema, null);
 
+/** What tells a refresh that the newsroom has not changed: a feed's validators, or the API's token. */
+const newsroomVersionSchema = z.object({
+  at: instant,
+  feed: maybe(replyVersionSchema),
+  changeToken: maybe(z.string()),
+  /** Set when something was missed: how many more refreshes try for it before the token counts. */
+  retriesLeft: maybe(z.number()),
+});
+export type NewsroomVersion = z.infer<typeof newsroomVersionSchema>;
+
+const unlistedStorySchema = z.object({ id: z.string(), url: z.string(), answered: z.boolean() });
+export type UnlistedStory = z.infer<typeof unlistedStorySchema>;
+
 const newsroomStateSchema = z.object({
-  /** Some refresh has fetched all that the newsroom listed, so the first load is over. */
-  loaded: maybe(z.boolean()),
-  /** The last refresh left nothing to fetch. */
-  complete: maybe(z.boolean()),
+  /** The stories with this digest are in step with that version. Any change to them ends it. */
+  inStep: maybe(z.object({ stories: z.string(), with: newsroomVersionSchema })),
   /** Revisions of stories that cannot be shown, so that they are not fetched or cleaned again. */
   unshowable: maybe(z.array(z.string())),
-  /** Posts that failed when asked for alone. */
+  /** Posts that failed alone, longest ago first. They are fetched after the others. */
   failedIds: maybe(z.array(z.string())),
-  feedVersion: maybe(replyVersionSchema),
-  /** WordPress's change mark, and when its whole listing was last read. */
-  changeMark: maybe(z.string()),
-  listedAt: maybe(instant),
-  /** When the API was last found closed, until it next answers. */
-  apiClosedAt: maybe(instant),
-  newspack: maybe(newspackSchema),
+  lists: maybe(siteListsSchema),
+  /** When the API began to refuse, and when it last did. */
+  apiClosed: maybe(z.object({ since: z.number(), triedAt: z.number() })),
+  feedAge: maybe(feedAgeSchema),
+  /** Stories that the feed has dropped early, and whether their pages have answered since. */
+  unlisted: maybe(listOf(unlistedStorySchema)),
 });
 export type NewsroomState = z.infer<typeof newsroomStateSchema>;
 

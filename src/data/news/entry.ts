@@ -32,6 +32,8 @@ export type Entry = {
   underwriters?: string[];
   /** Plain text, in the newsroom's order. A feed lists its tags here too, after its categories. */
   categories?: string[];
+  /** The ids of a post's categories, tags and own sponsors, which the site's lists give names to. */
+  termIds?: number[];
   /** Corrections that the newsroom keeps outside the body. */
   correctionsHtml?: string[];
   /** The source gave a summary in place of the story. */

@@ -5,107 +5,160 @@ import { foldCharacters } from "../text/foldCharacters";
 import { plainLine } from "../text/plainText";
 import { parseFeedDate } from "../time/feedDates";
 import { listOf, maybe } from "../validation/schemas";
+import type { Entry } from "./entry";
+import { slugOf } from "./wordpressAddress";
+
+const CORRECTION_TITLE = "Correction for ";
+const CORRECTION_SLUG = "correction-for-";
 
 const termIds = z.catch(z.array(z.number()), []);
+const text = maybe(z.string());
 const rendered = z.object({ rendered: z.string() });
 
 /** A sponsor pays for the posts that have its own term, or one of its categories or tags. */
-const sponsorSchema = z.object({
+export const sponsorSchema = z.object({
   name: z.string(),
   ownTerm: z.optional(z.number()),
   categories: termIds,
   tags: termIds,
+  /** It funds the staff's reporting, and does not advertise. */
+  underwrites: z.boolean(),
 });
-const correctionSchema = z.object({
-  /** The headline that it corrects, as `headlineKey` spells it. */
-  headline: z.string(),
+export const correctionSchema = z.object({
+  /** The headline and the slug of the story that it corrects, as `nameKey` spells them. */
+  storyNames: z.array(z.string()),
   html: z.string(),
   published: z.optional(z.number()),
-});
-export const newspackSchema = z.object({
-  sponsors: listOf(sponsorSchema),
-  corrections: listOf(correctionSchema),
 });
 
 export type Sponsor = z.infer<typeof sponsorSchema>;
 export type Correction = z.infer<typeof correctionSchema>;
-export type Newspack = z.infer<typeof newspackSchema>;
-export const NO_NEWSPACK: Newspack = { sponsors: [], corrections: [] };
 
-export const postTermsShape = { categories: termIds, tags: termIds, newspack_spnsrs_tax: termIds };
-export type PostTerms = Record<keyof typeof postTermsShape, number[]>;
+/** The fields of a post that say who paid for it. */
+export const fundingSchema = z.object({
+  categories: termIds,
+  tags: termIds,
+  /** Its own sponsors' terms. Absent on a site without Newspack Sponsors. */
+  newspack_spnsrs_tax: maybe(z.array(z.number())),
+  /** An advertisement's byline, on recent versions of Newspack. */
+  newspack_byline_sponsors: maybe(
+    z.object({
+      show_authors: maybe(z.boolean()),
+      sponsors: maybe(listOf(z.object({ name: z.string() }))),
+    }),
+  ),
+  meta: maybe(z.object({ newspack_sponsor_sponsorship_scope: text })),
+});
+type Funding = z.infer<typeof fundingSchema>;
 
 const sponsorRows = listOf(
   z.object({
     title: rendered,
     categories: termIds,
     tags: termIds,
-    meta: maybe(z.object({ newspack_sponsor_only_direct: maybe(z.boolean()) })),
+    meta: maybe(
+      z.object({
+        newspack_sponsor_only_direct: maybe(z.boolean()),
+        newspack_sponsor_sponsorship_scope: text,
+      }),
+    ),
   }),
 );
 const termRows = listOf(z.object({ id: z.number(), name: z.string() }));
 const correctionRows = listOf(
-  z.object({ title: rendered, content: rendered, date_gmt: maybe(z.string()) }),
+  z.object({ title: rendered, slug: text, content: rendered, date_gmt: text }),
 );
+
+/** Without case or punctuation, which WordPress restyles differently in different places. */
+const nameKey = (markup: string): string =>
+  foldCharacters(plainLine(markup)).replace(/[\0-/:-@[-`{-\xbf]+/g, "");
 
 /** Each sponsor has a term of the same name, by which it is assigned to single posts. */
 export function readSponsors(rows: unknown[], terms: unknown[]): Sponsor[] {
-  const ownTerms = new Map(termRows.parse(terms).map(({ id, name }) => [headlineKey(name), id]));
+  const ownTerms = new Map(termRows.parse(terms).map(({ id, name }) => [nameKey(name), id]));
   return sponsorRows.parse(rows).map(({ title, categories, tags, meta }) => ({
     name: plainLine(title.rendered),
-    ownTerm: ownTerms.get(headlineKey(title.rendered)),
+    ownTerm: ownTerms.get(nameKey(title.rendered)),
     categories: meta?.newspack_sponsor_only_direct ? [] : categories,
     tags: meta?.newspack_sponsor_only_direct ? [] : tags,
+    underwrites: meta?.newspack_sponsor_sponsorship_scope === "underwritten",
   }));
 }
 
-/** The names of a paid story's sponsors, or nothing for a story that is not paid for. */
-export function sponsorsOf(post: PostTerms, sponsors: Sponsor[]): string[] | undefined {
-  const paying = sponsors.filter(
+/** Who advertises in a post, or else underwrites it. The post's own scope overrides its sponsors'. */
+export function fundersOf(
+  post: Funding,
+  sponsors: Sponsor[] = [],
+): Pick<Entry, "sponsors" | "underwriters"> {
+  const ownTerms = post.newspack_spnsrs_tax ?? [];
+  const funders = sponsors.filter(
     ({ ownTerm, categories, tags }) =>
-      post.newspack_spnsrs_tax.some((id) => id === ownTerm) ||
+      ownTerms.some((id) => id === ownTerm) ||
       post.categories.some((id) => categories.includes(id)) ||
       post.tags.some((id) => tags.includes(id)),
   );
-  if (paying.length === 0 && post.newspack_spnsrs_tax.length === 0) return undefined;
-  return paying.map(({ name }) => name).filter(Boolean);
+  const namesOf = (named: { name: string }[]): string[] => [
+    ...new Set(named.map(({ name }) => plainLine(name)).filter(Boolean)),
+  ];
+  const scope = post.meta?.newspack_sponsor_sponsorship_scope;
+  const inByline = post.newspack_byline_sponsors?.sponsors ?? [];
+  const advertisers = funders.filter(({ underwrites }) => scope === "native" || !underwrites);
+  // A sponsor that is not in the list is taken for an advertiser, which is the safer mistake.
+  const hasUnlisted = ownTerms.some((id) => !funders.some(({ ownTerm }) => ownTerm === id));
+  if (scope !== "underwritten" && (hasUnlisted || inByline.length + advertisers.length > 0)) {
+    return { sponsors: namesOf(inByline.length > 0 ? inByline : advertisers) };
+  }
+  return funders.length > 0 ? { underwriters: namesOf(funders) } : {};
 }
 
-/** Without punctuation, which WordPress restyles differently in different places. */
-const headlineKey = (markup: string): string =>
-  foldCharacters(plainLine(markup)).replace(/[\0-/:-@[-`{-\xbf]+/g, "");
+/** Whether only the list of sponsors could show that a post is an advertisement. */
+export const needsSponsorList = (post: Funding): boolean =>
+  !!post.newspack_spnsrs_tax &&
+  post.categories.length + post.tags.length > 0 &&
+  !fundersOf(post).sponsors;
 
 /** Oldest first, as they are printed. */
 export const readCorrections = (rows: unknown[]): Correction[] =>
   correctionRows
     .parse(rows)
-    .filter(({ title }) => title.rendered.startsWith("Correction for "))
-    .map(({ title, content, date_gmt }) => ({
-      headline: headlineKey(title.rendered.slice("Correction for ".length)),
-      html: content.rendered,
-      published: parseFeedDate(date_gmt ?? "", "UTC"),
-    }))
+    .filter(({ title }) => title.rendered.startsWith(CORRECTION_TITLE))
+    .map(({ title, slug = "", content, date_gmt }) => {
+      const headline = nameKey(title.rendered.slice(CORRECTION_TITLE.length));
+      const storySlug = slug.slice(CORRECTION_SLUG.length);
+      // WordPress adds "-2" to the slug of a second correction. "Ward 2" ends so by itself.
+      const isNumbered = nameKey(storySlug) !== headline;
+      const names = [storySlug, isNumbered ? storySlug.replace(/-\d+$/, "") : ""].map(nameKey);
+      return {
+        storyNames: [...new Set([headline, ...names])].filter(Boolean),
+        html: content.rendered,
+        published: parseFeedDate(date_gmt ?? "", "UTC"),
+      };
+    })
     .reverse();
 
-export type Headline = { id: string; title: string; published?: number };
-
 /**
- * Each story's corrections, by its id. A correction names only a headline, so when several stories
- * share one ("Police log") it goes to the last that was published before it.
+ * Each story's corrections, by its id. A correction names only a headline and a slug, which
+ * stories can share ("Police log"), so it goes to the last that was published before it.
  */
 export function assignCorrections(
   corrections: Correction[],
-  stories: Headline[],
+  stories: Pick<Entry, "id" | "title" | "url" | "published">[],
 ): Map<string, string[]> {
-  const assigned = new Map<string, string[]>();
-  if (corrections.length === 0) return assigned;
   const newestFirst = stories
-    .map(({ id, title, published = 0 }) => ({ id, published, headline: headlineKey(title) }))
+    .map(({ id, title, url, published = 0 }) => ({
+      id,
+      published,
+      headline: nameKey(title),
+      slug: nameKey(slugOf(url) ?? ""),
+    }))
     .sort((a, b) => b.published - a.published);
-  for (const { headline, html, published = Infinity } of corrections) {
-    const namesakes = newestFirst.filter((story) => story.headline === headline);
-    const story =
-      namesakes.length === 1 ? namesakes[0] : namesakes.find((one) => one.published <= published);
+  const assigned = new Map<string, string[]>();
+  for (const { storyNames, html, published = Infinity } of corrections) {
+    const story = newestFirst.find(
+      (one) =>
+        one.published <= published &&
+        (storyNames.includes(one.headline) || storyNames.includes(one.slug)),
+    );
     if (story) assigned.set(story.id, [...(assigned.get(story.id) ?? []), html]);
   }
   return assigned;

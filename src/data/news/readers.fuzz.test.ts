@@ -64,9 +64,10 @@ test("WordPress replies whose fields hold anything", () => {
       );
       return expectToCope(() =>
         Promise.all([
-          site.postsByIds(["1"], []),
+          site.postsByIds(["1"], {}),
           site.heads(1),
           site.sponsors(),
+          site.categories(),
           site.corrections(),
         ]),
       );

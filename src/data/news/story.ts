@@ -39,8 +39,12 @@ export const storySchema = z.object({
   revision: z.optional(z.string()),
   /** Stands for the cleaning rules that made its body. */
   cleanedWith: z.optional(z.string()),
-  /** WordPress's id for a story that was first saved from the site's feed, under another. */
+  /** WordPress's id for the post. Earlier releases left it out where `id` is the same. */
   postId: z.optional(z.string()),
+  /** The id that a feed last gave it, which is `id` until its guid or link changes. */
+  feedId: z.optional(z.string()),
+  /** Its WordPress categories, tags and sponsors, to tell when a change in their lists affects it. */
+  termIds: z.optional(z.array(z.number())),
 });
 
 export const bodySchema = z.object({

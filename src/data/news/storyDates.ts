@@ -33,3 +33,9 @@ export function redate(story: Story, now: number): Story {
   if (Date.parse(publishedAt) <= now) return story;
   return { ...story, publishedAt: toIso(now), pendingDate: pendingDate ?? publishedAt };
 }
+
+/** The time of the newest story, passing over any with a mistaken future date if it can. */
+export function newestTimeOf(newestFirst: Story[]): number | undefined {
+  const newest = newestFirst.find(({ pendingDate }) => !pendingDate) ?? newestFirst[0];
+  return newest && ownTimeOf(newest);
+}

@@ -1,78 +1,136 @@
 // A saved story's id never changes, because marks, links and the playlist's place are keyed by it.
-// These find the saved story that an entry is, whatever the source now calls it.
+// This finds the saved story that an entry is, whatever its source now calls it.
 import { addressKey } from "../network/address";
+import { plainLine } from "../text/plainText";
+import { fingerprint } from "../text/text";
 import type { Entry } from "./entry";
-import { assignCorrections, type Correction, type Headline } from "./newspack";
 import type { Story } from "./story";
 import { ownTimeOf } from "./storyDates";
 
+/** How many letters of an excerpt are its opening words, and how much HTML they are sought in. */
+const OPENING_LENGTH = 60;
+const OPENING_HTML_LENGTH = 5000;
+
 export const isPostId = (id: string): boolean => /^\d+$/.test(id);
 
-/** WordPress's id for the story. One that has only ever come from a feed has none. */
+/** WordPress's id for the story, if it is known. */
 export const postIdOf = ({ id, postId }: Story): string | undefined =>
   postId ?? (isPostId(id) ? id : undefined);
 
-/** An entry under the id that it is saved by, with WordPress's own id when that is another. */
-export type IncomingEntry = Entry & Pick<Story, "postId">;
+/** Whether WordPress's API gave the saved text. Only then is the post id certain. */
+export const isFromApi = (story: Story): boolean => !story.feedId && !!postIdOf(story);
 
-export type StoryFinder = (entry: Entry) => Story | undefined;
+/** An entry under the id that it is saved by, and the saved story that it is, if any. */
+export type IdentifiedEntry = Entry & Pick<Story, "feedId"> & { saved?: Story };
 
-const indexBy = (
-  stories: Story[],
-  keyOf: (story: Story) => string | undefined,
-): Map<string | undefined, Story> => new Map(stories.map((story) => [keyOf(story), story]));
+/** What an entry and a story are compared by. `feedId` is absent for what the API gave. */
+type Facts = { postId?: string; feedId?: string; address: string; time?: number; title: string };
+type Listed = Facts & { entry: Entry };
+type Saved = Facts & { story: Story };
 
-const datedTitle = (time: number | undefined, title: string): string => `${time} ${title}`;
+/** An entry is the saved story that has the same `keyOf`, if that is also confirmed. */
+type Clue = {
+  keyOf(facts: Facts): string | number | undefined;
+  confirm?(listed: Listed, saved: Saved): boolean;
+};
 
-/** On one WordPress site an address is one story, and so is a title at one second. */
-function findByAddress(stories: Story[]): StoryFinder {
-  const byAddress = indexBy(stories, ({ url }) => addressKey(url));
-  const byTitle = indexBy(stories, (story) => datedTitle(ownTimeOf(story), story.title));
-  return ({ url, title, published }) =>
-    byAddress.get(addressKey(url)) ?? byTitle.get(datedTitle(published, title));
+const lettersOf = (text: string): string => text.replace(/[\s…]+/g, "");
+
+function opensAlike({ entry }: Listed, { story }: Saved): boolean {
+  const opening = lettersOf(story.excerpt).slice(0, OPENING_LENGTH);
+  const holdsOpening = (html = ""): boolean =>
+    lettersOf(plainLine(html.slice(0, OPENING_HTML_LENGTH))).includes(opening);
+  return opening !== "" && (holdsOpening(entry.summaryHtml) || holdsOpening(entry.html));
 }
 
-/** For posts from WordPress's API, which may have been saved from the site's feed. */
-function postFinder(stories: Story[]): StoryFinder {
-  const byPostId = indexBy(stories, postIdOf);
-  const fromFeed = findByAddress(stories.filter((story) => !postIdOf(story)));
-  return (entry) => byPostId.get(entry.id) ?? fromFeed(entry);
+const areFromApi = (listed: Listed, saved: Saved): boolean => !listed.feedId && !saved.feedId;
+
+const isSameEdition = (listed: Listed, saved: Saved): boolean =>
+  listed.time === saved.time || opensAlike(listed, saved);
+
+/** Surest first. When in doubt none fits, since a doubled card is better than a lost story. */
+function cluesFor(isShared: (address: string) => boolean): Clue[] {
+  return [
+    { keyOf: ({ postId }) => postId, confirm: areFromApi },
+    // Unchanged stories come next, so that a wrong id or a reused guid cannot take one.
+    { keyOf: ({ address, time, title }) => `${address} ${time} ${title}` },
+    // A feed's `?p=` can be left over from another site, so something else must agree with it.
+    {
+      keyOf: ({ postId }) => postId,
+      confirm: (a, b) => a.title === b.title || a.address === b.address || isSameEdition(a, b),
+    },
+    { keyOf: ({ feedId }) => feedId },
+    // A column such as the police log can have one address for all its editions.
+    {
+      keyOf: ({ address }) => (isShared(address) ? undefined : address),
+      confirm: (a, b) => isSameEdition(a, b) || (a.time === undefined && a.title === b.title),
+    },
+    { keyOf: ({ time, title }) => `${time} ${title}` },
+    { keyOf: ({ time }) => time, confirm: opensAlike },
+    // An undated story is saved under the time that it was first seen.
+    { keyOf: ({ title }) => title, confirm: (a, b) => a.time === undefined && opensAlike(a, b) },
+  ];
 }
 
-export const headlinesOf = (stories: Story[]): Headline[] =>
-  stories.map((story) => ({ id: story.id, title: story.title, published: ownTimeOf(story) }));
+function groupBy<T extends Facts>(all: T[], keyOf: Clue["keyOf"]): Map<unknown, T[]> {
+  const groups = new Map<unknown, T[]>();
+  for (const facts of all) {
+    const key = keyOf(facts);
+    const group = groups.get(key);
+    if (group) group.push(facts);
+    else if (key !== undefined) groups.set(key, [facts]);
+  }
+  return groups;
+}
 
-/** Gives posts the ids that they are saved under, and their corrections. */
-export function identifyPosts(
-  posts: Entry[],
-  saved: Story[],
-  corrections: Correction[],
-): IncomingEntry[] {
-  const find = postFinder(saved);
-  const entries = posts.map((post) => {
-    const id = find(post)?.id ?? post.id;
-    return { ...post, id, postId: id === post.id ? undefined : post.id };
+const factsOfStory = (story: Story): Saved => ({
+  story,
+  postId: postIdOf(story),
+  feedId: isFromApi(story) ? undefined : (story.feedId ?? story.id),
+  address: addressKey(story.url),
+  time: ownTimeOf(story),
+  title: story.title,
+});
+
+const factsOfEntry = (entry: Entry): Listed => ({
+  entry,
+  postId: entry.postId,
+  feedId: isPostId(entry.id) ? undefined : entry.id,
+  address: addressKey(entry.url),
+  time: entry.published,
+  title: entry.title,
+});
+
+/** Pairs the entries of one reply, each listed once, with saved stories. No story is two entries. */
+export function identify(entries: Entry[], stories: Story[]): IdentifiedEntry[] {
+  const [listed, saved] = [entries.map(factsOfEntry), stories.map(factsOfStory)];
+  const byAddress = [listed, saved].map((all) => groupBy<Facts>(all, ({ address }) => address));
+  const isShared = (address: string): boolean =>
+    byAddress.some((groups) => (groups.get(address)?.length ?? 0) > 1);
+  const found = new Map<Listed, Story>();
+  const unclaimed = new Set(saved);
+
+  for (const { keyOf, confirm = (): boolean => true } of cluesFor(isShared)) {
+    const unpaired = listed.filter((one) => !found.has(one));
+    if (unpaired.length === 0) break;
+    const candidates = groupBy([...unclaimed], keyOf);
+    for (const one of unpaired) {
+      const match = candidates.get(keyOf(one))?.find((other) => {
+        const isOtherPost = areFromApi(one, other) && one.postId !== other.postId;
+        return unclaimed.has(other) && !isOtherPost && confirm(one, other);
+      });
+      if (!match) continue;
+      found.set(one, match.story);
+      unclaimed.delete(match);
+    }
+  }
+
+  const savedIds = new Set(stories.map(({ id }) => id));
+  return listed.map((one) => {
+    const { entry, feedId, time, title } = one;
+    const story = found.get(one);
+    // A new story can have the guid or link that another was first saved under.
+    const newId = savedIds.has(entry.id) ? fingerprint(`${entry.id} ${time} ${title}`) : entry.id;
+    return { ...entry, id: story?.id ?? newId, feedId, saved: story };
   });
-  const ids = new Set(entries.map(({ id }) => id));
-  const others = headlinesOf(saved.filter(({ id }) => !ids.has(id)));
-  const assigned = assignCorrections(corrections, [...entries, ...others]);
-  return entries.map((entry) => ({ ...entry, correctionsHtml: assigned.get(entry.id) }));
-}
-
-/** For items of a WordPress site's own feed, which may have been saved from its API. */
-export function siteFeedFinder(stories: Story[]): StoryFinder {
-  const byId = indexBy(stories, ({ id }) => id);
-  const byAddress = findByAddress(stories);
-  return (entry) => byId.get(entry.id) ?? byAddress(entry);
-}
-
-/** For items of any feed. Some give every item one link, so an address alone proves nothing. */
-export function feedFinder(stories: Story[]): StoryFinder {
-  const byId = indexBy(stories, ({ id }) => id);
-  const byPage = indexBy(stories, ({ url, title }) => `${addressKey(url)} ${title}`);
-  return ({ id, url, title, published }) => {
-    const twin = byPage.get(`${addressKey(url)} ${title}`);
-    const isTwin = twin && (published === undefined || published === ownTimeOf(twin));
-    return isTwin ? twin : byId.get(id);
-  };
 }

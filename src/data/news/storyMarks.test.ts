@@ -16,20 +16,25 @@ test("opening ends New, and Heard outranks it", () => {
   expect(storyStatus(arrived(0), { heard: ["1"], opened: ["1"] }, NOW)).toBe("heard");
 });
 
-test("a story is marked once, and only if it is saved", () => {
+test("a story is marked once", () => {
   const marks = withMark(NO_MARKS, "heard", "1", [story(1)]);
   expect(marks).toEqual({ heard: ["1"], opened: [] });
   expect(withMark(marks, "heard", "1", [story(1)])).toBe(marks);
-  expect(withMark(marks, "opened", "2", [story(1)])).toBe(marks);
 });
 
-test("however many stories pass through, the marks are those of the saved ones", () => {
+test("a story that is opened from Search before it arrives is not New when it does", () => {
+  const opened = withMark(NO_MARKS, "opened", "1", [story(2)]);
+  const marks = withMark(opened, "opened", "2", [story(2)]);
+  expect(storyStatus(arrived(0), marks, NOW)).toBe("opened");
+});
+
+test("however many stories pass through, the marks are those of the saved ones and 20 more", () => {
   let marks = NO_MARKS;
   let saved = [];
   for (let place = 0; place < 500; place++) {
     saved = [...saved, story(place)].slice(-200);
     marks = withMark(withMark(marks, "opened", `${place}`, saved), "heard", `${place}`, saved);
   }
-  const ids = saved.map(({ id }) => id);
+  const ids = Array.from({ length: 220 }, (_, place) => `${280 + place}`);
   expect(marks).toEqual({ heard: ids, opened: ids });
 });

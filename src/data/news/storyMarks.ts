@@ -4,10 +4,12 @@ import { DAY_MS } from "../time/days";
 import type { Story } from "./story";
 
 const NEW_FOR_MS = 7 * DAY_MS;
+/** A story that is opened from Search or a link may be saved only by the next refresh. */
+const UNSAVED_MARKS_KEPT = 20;
 
 const ids = z.array(z.string());
 
-/** The ids of the saved stories that the resident has heard, and of those opened in the reader. */
+/** The ids of the stories that the resident has heard, and of those opened in the reader. */
 export const storyMarksSchema = z.object({ heard: ids, opened: ids });
 
 export type StoryMarks = z.infer<typeof storyMarksSchema>;
@@ -22,16 +24,19 @@ export function storyStatus(story: Story, marks: StoryMarks, now: number): Story
   return story.arrivedAt && now - Date.parse(story.publishedAt) < NEW_FOR_MS ? "new" : "unmarked";
 }
 
-/** Only saved stories keep a mark, which bounds the record. */
+/** Adds a mark, and forgets those of stories that are not saved, but for the last few. */
 export function withMark(
   marks: StoryMarks,
   mark: StoryMark,
   id: string,
   saved: Story[],
 ): StoryMarks {
+  if (marks[mark].includes(id)) return marks;
   const savedIds = new Set(saved.map((story) => story.id));
-  if (!savedIds.has(id) || marks[mark].includes(id)) return marks;
-  const isSaved = (one: string): boolean => savedIds.has(one);
-  const kept = { heard: marks.heard.filter(isSaved), opened: marks.opened.filter(isSaved) };
-  return { ...kept, [mark]: [...kept[mark], id] };
+  function prune(marked: string[]): string[] {
+    const lastUnsaved = marked.filter((one) => !savedIds.has(one)).slice(-UNSAVED_MARKS_KEPT);
+    return marked.filter((one) => savedIds.has(one) || lastUnsaved.includes(one));
+  }
+  const added = { ...marks, [mark]: [...marks[mark], id] };
+  return { heard: prune(added.heard), opened: prune(added.opened) };
 }

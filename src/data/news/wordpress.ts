@@ -1,17 +1,30 @@
+import * as z from "zod/mini";
+
 import { problemText } from "@/constants/strings/problems";
 
 import { webAddress, withQuery } from "../network/address";
-import { FormatError, type Get, jsonOf, StatusError } from "../network/http";
+import { FormatError, type Get, jsonOf } from "../network/http";
 import { yieldToUI } from "../time/yieldToUI";
 import { listOf } from "../validation/schemas";
+import { createCoAuthorLookup } from "./coAuthors";
 import type { Entry } from "./entry";
-import { type Correction, readCorrections, readSponsors, type Sponsor } from "./newspack";
+import {
+  type Correction,
+  needsSponsorList,
+  readCorrections,
+  readSponsors,
+  type Sponsor,
+} from "./newspack";
+import { readCategories, type SiteLists } from "./siteLists";
 import { RANKING_LIMIT } from "./story";
+import { apiUrl } from "./wordpressAddress";
+import { hasStatus, isApiClosed } from "./wordpressErrors";
 import {
   entryOfPost,
   type Head,
   HEAD_QUERY,
   headSchema,
+  type Post,
   postSchema,
   WHOLE_POST_QUERY,
 } from "./wordpressPost";
@@ -20,7 +33,10 @@ export const MAX_PAGE_SIZE = 100;
 /** Matches in markup crowd the reply, so a search asks for more than it will show. */
 const SEARCH_SIZE = 50;
 /** More than one, since a post with a mistaken future date would always come first. */
-const CHANGE_MARK_SIZE = 5;
+const LAST_EDITED_SIZE = 5;
+const MAX_CATEGORY_PAGES = 10;
+
+const coAuthorRows = listOf(z.object({ display_name: z.string() }));
 
 type Query = Record<string, string | number>;
 /** `total` counts the matches on every page, and is NaN when the site does not say. */
@@ -29,39 +45,32 @@ type Rows = { rows: unknown[]; total: number };
 export type Heads = { heads: Head[]; total: number };
 export type Posts = {
   entries: Entry[];
-  lockedIds: string[];
-  malformedIds: string[];
+  /** Posts that have been given a password. */
+  locked: Head[];
   /** The site has more matches than were asked for. */
   more: boolean;
 };
 
 export type WordPress = {
   /** A few hundred bytes that differ whenever a post was published, edited or withdrawn. */
-  changeMark(): Promise<Heads>;
+  lastEdited(): Promise<Heads>;
   /** One page of the published posts, newest first. Pages count from 1. */
   heads(size: number, page?: number): Promise<Heads>;
   headsByIds(ids: string[]): Promise<Heads>;
   headsBySlug(slug: string): Promise<Heads>;
-  postsByIds(ids: string[], sponsors: Sponsor[]): Promise<Posts>;
-  search(query: string, sponsors: Sponsor[]): Promise<Posts>;
+  postsByIds(ids: string[], lists: SiteLists): Promise<Posts>;
+  search(query: string, lists: SiteLists): Promise<Posts>;
   /** Most read first. This and the next two are empty on a site without their plugin. */
   ranking(): Promise<Head[]>;
   sponsors(): Promise<Sponsor[]>;
   corrections(): Promise<Correction[]>;
+  categories(): Promise<NonNullable<SiteLists["categories"]>>;
 };
 
-export const hasStatus = (error: unknown, ...statuses: number[]): boolean =>
-  error instanceof StatusError && statuses.includes(error.status);
-
-/** Whether the site answered, but not as an open API does. */
-export const isApiClosed = (error: unknown): boolean =>
-  error instanceof FormatError || hasStatus(error, 400, 401, 403, 404, 405, 406, 410);
-
-const siteRoot = (site: string): string => site.replace(/\/+$/, "");
-
-/** The one form of the feed's address that works whatever the site's permalinks. */
-export const siteFeedUrl = (site: string, page: number): string =>
-  withQuery(`${siteRoot(site)}/`, page === 1 ? { feed: "rss2" } : { feed: "rss2", paged: page });
+function emptyIfClosed(error: unknown): never[] {
+  if (isApiClosed(error)) return [];
+  throw error;
+}
 
 /**
  * WordPress matches the punctuation that was stored, which is not the punctuation shown, and reads
@@ -83,7 +92,7 @@ export function wordPress(
   onProblem?: (message: string) => void,
 ): WordPress {
   async function list(route: string, query: Query): Promise<Rows> {
-    const reply = await get(withQuery(`${siteRoot(site)}/wp-json${route}`, query));
+    const reply = await get(withQuery(apiUrl(site, route), query));
     await yieldToUI();
     const rows = jsonOf(reply);
     if (!Array.isArray(rows)) throw new FormatError("a list of posts");
@@ -107,38 +116,71 @@ export function wordPress(
     return { heads: listOf(headSchema).parse(rows), total };
   }
 
-  async function posts(query: Query, sponsors: Sponsor[]): Promise<Posts> {
+  async function fetchSponsors(): Promise<Sponsor[]> {
+    const rows = await listOfPlugin("/wp/v2/newspack_spnsrs_cpt", {
+      per_page: MAX_PAGE_SIZE,
+      _fields:
+        "title,categories,tags,meta.newspack_sponsor_only_direct,meta.newspack_sponsor_sponsorship_scope",
+    });
+    if (rows.length === 0) return [];
+    const termQuery = { per_page: MAX_PAGE_SIZE, _fields: "id,name" };
+    return readSponsors(rows, await listOfPlugin("/wp/v2/newspack_spnsrs_tax", termQuery));
+  }
+
+  let askingSponsors: Promise<Sponsor[]> | undefined;
+  const sponsors = (): Promise<Sponsor[]> => (askingSponsors ??= fetchSponsors());
+
+  const coAuthorsOf = createCoAuthorLookup(async (id) => {
+    const { rows } = await list("/coauthors/v1/coauthors", {
+      post_id: id,
+      _fields: "display_name",
+    });
+    return coAuthorRows.parse(rows).map(({ display_name }) => display_name);
+  });
+
+  async function posts(query: Query, lists: SiteLists): Promise<Posts> {
     const { rows, total } = await listPosts({ ...query, ...WHOLE_POST_QUERY });
     const more = Number.isNaN(total) ? rows.length === query.per_page : total > rows.length;
-    const found: Posts = { entries: [], lockedIds: [], malformedIds: [], more };
+    const locked: Head[] = [];
+    const open: { post: Post; url: string }[] = [];
     for (const row of rows) {
       const { data: post } = postSchema.safeParse(row);
       const url = webAddress(post?.link);
-      if (post?.content.protected) found.lockedIds.push(post.id);
-      else if (post && url) found.entries.push(entryOfPost(post, url, sponsors));
+      if (post?.content.protected) locked.push(post);
+      else if (post && url) open.push({ post, url });
       else {
         const id = headSchema.safeParse(row).data?.id;
-        if (id) found.malformedIds.push(id);
         onProblem?.(problemText.skipped(id ?? problemText.unnamed, problemText.brokenPost));
       }
       await yieldToUI();
     }
-    return found;
+    // Until the list of sponsors has come, such posts fail with it: one may be an advertisement.
+    if (!lists.sponsors && open.some(({ post }) => needsSponsorList(post))) {
+      lists = { ...lists, sponsors: await sponsors().catch(emptyIfClosed) };
+    }
+    const coAuthors = await Promise.all(open.map(({ post }) => coAuthorsOf(post)));
+    const entries: Entry[] = [];
+    for (const [place, { post, url }] of open.entries()) {
+      entries.push(entryOfPost(post, url, lists, coAuthors[place]));
+      await yieldToUI();
+    }
+    return { entries, locked, more };
   }
 
   const byIds = (ids: string[]): Query => ({ include: ids.join(","), per_page: ids.length });
 
   return {
-    changeMark: () => heads({ orderby: "modified", per_page: CHANGE_MARK_SIZE }),
+    lastEdited: () => heads({ orderby: "modified", per_page: LAST_EDITED_SIZE }),
     heads: (size, page = 1) => heads({ per_page: size, page }),
     headsByIds: (ids) => heads(byIds(ids)),
     headsBySlug: (slug) => heads({ slug }),
-    postsByIds: (ids, sponsors) => posts(byIds(ids), sponsors),
+    postsByIds: (ids, lists) => posts(byIds(ids), lists),
+    sponsors,
 
-    async search(query, sponsors) {
+    async search(query, lists) {
       const search = searchTermsOf(query);
-      if (!search) return { entries: [], lockedIds: [], malformedIds: [], more: false };
-      return posts({ search, orderby: "relevance", per_page: SEARCH_SIZE }, sponsors);
+      if (!search) return { entries: [], locked: [], more: false };
+      return posts({ search, orderby: "relevance", per_page: SEARCH_SIZE }, lists);
     },
 
     async ranking() {
@@ -147,18 +189,17 @@ export function wordPress(
       return listOf(headSchema).parse(rows).slice(0, RANKING_LIMIT);
     },
 
-    async sponsors() {
-      const rows = await listOfPlugin("/wp/v2/newspack_spnsrs_cpt", {
-        per_page: MAX_PAGE_SIZE,
-        _fields: "title,categories,tags,meta.newspack_sponsor_only_direct",
-      });
-      if (rows.length === 0) return [];
-      const termQuery = { per_page: MAX_PAGE_SIZE, _fields: "id,name" };
-      return readSponsors(rows, await listOfPlugin("/wp/v2/newspack_spnsrs_tax", termQuery));
+    async categories() {
+      const page = (number: number): Promise<Rows> =>
+        list("/wp/v2/categories", { per_page: MAX_PAGE_SIZE, page: number, _fields: "id,name" });
+      const first = await page(1);
+      const count = Math.min(Math.ceil(first.total / MAX_PAGE_SIZE), MAX_CATEGORY_PAGES);
+      const later = await Promise.all(Array.from({ length: count - 1 }, (_, at) => page(at + 2)));
+      return readCategories([first, ...later].flatMap(({ rows }) => rows));
     },
 
     async corrections() {
-      const query = { per_page: MAX_PAGE_SIZE, _fields: "title,content,date_gmt" };
+      const query = { per_page: MAX_PAGE_SIZE, _fields: "title,slug,content,date_gmt" };
       return readCorrections(await listOfPlugin("/wp/v2/newspack_correction", query));
     },
   };

@@ -6,7 +6,7 @@ const entryOf = (fields: object): Entry =>
   entryOfPost(
     postSchema.parse({ id: 1, link: LINK, content: { rendered: "" }, meta: [], ...fields }),
     LINK,
-    [],
+    {},
   );
 
 describe("the byline is the first that is there", () => {
@@ -83,4 +83,49 @@ test("a subtitle is plain text", () => {
   expect(entryOf({ meta: { newspack_post_subtitle: "<em>Now</em> &amp; then" } }).subtitle).toBe(
     "Now & then",
   );
+});
+
+describe("Newspack's settings for the lead picture", () => {
+  const picture = { source_url: "/a.jpg", caption: { rendered: "The library's." } };
+  const withMeta = (meta: object): Entry =>
+    entryOf({ meta, _embedded: { "wp:featuredmedia": [picture] } });
+
+  test.each([
+    [true, "The story's.", "The story's."],
+    [false, "The story's.", "The library's."],
+    [true, " ", "The library's."],
+  ])(
+    "with its own caption enabled: %s, and written as %j, give %j",
+    (enabled, caption, expected) => {
+      const meta = {
+        newspack_post_featured_image_caption_enabled: enabled,
+        newspack_post_featured_image_caption: caption,
+      };
+      expect(withMeta(meta).imageCaptionHtml).toBe(expected);
+    },
+  );
+
+  test("can hide it", () => {
+    expect(withMeta({ newspack_featured_image_position: "hidden" }).images).toEqual([]);
+    expect(withMeta({ newspack_featured_image_position: "behind" }).images).toHaveLength(1);
+  });
+});
+
+test.each([
+  [false, undefined],
+  [true, "City Desk"],
+])(
+  "an advertisement names its own sponsor, and with show_authors %s has the byline %s",
+  (show_authors, author) => {
+    const newspack_byline_sponsors = { show_authors, sponsors: [{ name: "Mill &amp; Co" }] };
+    const entry = entryOf({ newspack_byline_sponsors, authors: [{ display_name: "City Desk" }] });
+    expect([entry.author, entry.sponsors]).toEqual([author, ["Mill & Co"]]);
+  },
+);
+
+test("a post in a section that a fund underwrites names the fund, and is not paid for", () => {
+  const post = postSchema.parse({ id: 1, link: LINK, content: { rendered: "" }, categories: [7] });
+  const fund = { name: "Schools Fund", categories: [7], tags: [], underwrites: true };
+  const { sponsors, underwriters } = entryOfPost(post, LINK, { sponsors: [fund] });
+  expect([sponsors, underwriters]).toEqual([undefined, ["Schools Fund"]]);
 });

@@ -6,8 +6,9 @@ import { parseFeedDate } from "../time/feedDates";
 import { listOf, maybe } from "../validation/schemas";
 import { joinAuthors } from "./bylines";
 import type { Entry } from "./entry";
-import { postTermsShape, type Sponsor, sponsorsOf } from "./newspack";
+import { fundersOf, fundingSchema } from "./newspack";
 import { choosePictures } from "./pictureSizes";
+import { categoryNames, type SiteLists } from "./siteLists";
 
 /** A site without the plugin that a field comes from just leaves it out. */
 export const WHOLE_POST_QUERY = {
@@ -15,7 +16,9 @@ export const WHOLE_POST_QUERY = {
   _fields: [
     "id,date_gmt,modified_gmt,link,title,excerpt,content,categories,tags,newspack_spnsrs_tax",
     "meta._newspack_byline,meta._newspack_byline_active,meta.newspack_post_subtitle",
-    "authors,yoast_head_json.author",
+    "meta.newspack_sponsor_sponsorship_scope,newspack_byline_sponsors",
+    "meta.newspack_post_featured_image_caption,meta.newspack_post_featured_image_caption_enabled",
+    "meta.newspack_featured_image_position,authors,coauthors,yoast_head_json.author",
     // Without these two `_links`, WordPress leaves out what was to be embedded.
     "_links.author,_links.wp:featuredmedia,_embedded",
   ].join(","),
@@ -46,7 +49,7 @@ export const headSchema = z.object({
 });
 
 export const postSchema = z.extend(headSchema, {
-  ...postTermsShape,
+  ...fundingSchema.shape,
   link: z.string(),
   date_gmt: text,
   title: maybe(rendered),
@@ -57,9 +60,15 @@ export const postSchema = z.extend(headSchema, {
       _newspack_byline: text,
       _newspack_byline_active: maybe(z.boolean()),
       newspack_post_subtitle: text,
+      newspack_sponsor_sponsorship_scope: text,
+      newspack_post_featured_image_caption: text,
+      newspack_post_featured_image_caption_enabled: maybe(z.boolean()),
+      newspack_featured_image_position: text,
     }),
   ),
   authors: maybe(listOf(z.object({ display_name: z.string() }))),
+  /** Co-Authors Plus's terms, one for each author, on sites that show them. */
+  coauthors: maybe(z.array(z.number())),
   yoast_head_json: maybe(z.object({ author: text })),
   // An embed can be absent, or an error object.
   _embedded: maybe(
@@ -72,22 +81,32 @@ export const postSchema = z.extend(headSchema, {
 
 /** A post's id, and the time it last changed. */
 export type Head = z.infer<typeof headSchema>;
-type Post = z.infer<typeof postSchema>;
+export type Post = z.infer<typeof postSchema>;
 
-/** The embed comes last, because it names whoever uploaded the story. */
-function bylineOf({ meta, authors = [], yoast_head_json, _embedded }: Post): string | undefined {
+/** The byline that a plugin has put in the post itself. */
+export function pluginBylineOf({ meta, authors = [], yoast_head_json }: Post): string | undefined {
   const custom = (meta?._newspack_byline_active && meta._newspack_byline) || "";
   return (
     joinAuthors([custom.replace(/\[Author id=\d+\]|\[\/Author\]/g, "")]) ??
     joinAuthors(authors.map(({ display_name }) => display_name)) ??
-    joinAuthors([yoast_head_json?.author ?? ""]) ??
-    joinAuthors(_embedded?.author?.map(({ name }) => name) ?? [])
+    joinAuthors([yoast_head_json?.author ?? ""])
   );
 }
 
-function pictureOf({ _embedded }: Post, base: string): Pick<Entry, "images"> & Partial<Entry> {
+/** The embed comes last, because it names whoever uploaded the story. */
+function bylineOf(post: Post, coAuthors: string[]): string | undefined {
+  // The site's own page shows an advertisement's sponsor in place of its author.
+  if (post.newspack_byline_sponsors?.show_authors === false) return undefined;
+  const uploaders = post._embedded?.author?.map(({ name }) => name) ?? [];
+  return pluginBylineOf(post) ?? joinAuthors(coAuthors.length > 0 ? coAuthors : uploaders);
+}
+
+function pictureOf(
+  { meta, _embedded }: Post,
+  base: string,
+): Pick<Entry, "images"> & Partial<Entry> {
   const media = _embedded?.["wp:featuredmedia"]?.[0];
-  if (!media) return { images: [] };
+  if (!media || meta?.newspack_featured_image_position === "hidden") return { images: [] };
   const { width = 0, height = 0, sizes = {} } = media.media_details ?? {};
   const copies = [{ source_url: media.source_url, width, height }, ...Object.values(sizes)];
   const { images, thumbnail } = choosePictures(
@@ -96,21 +115,32 @@ function pictureOf({ _embedded }: Post, base: string): Pick<Entry, "images"> & P
       return copy && url ? [{ url, width: copy.width, height: copy.height }] : [];
     }),
   );
+  const ownCaption =
+    meta?.newspack_post_featured_image_caption_enabled &&
+    meta.newspack_post_featured_image_caption?.trim();
   return {
     images: images.slice(0, 1),
     thumbnail,
-    imageCaptionHtml: media.caption?.rendered || undefined,
+    imageCaptionHtml: ownCaption || media.caption?.rendered || undefined,
     imageAlt: plainLine(media.alt_text ?? "") || undefined,
   };
 }
 
-export const entryOfPost = (post: Post, url: string, sponsors: Sponsor[]): Entry => ({
+export const entryOfPost = (
+  post: Post,
+  url: string,
+  lists: SiteLists,
+  coAuthors: string[] = [],
+): Entry => ({
   id: post.id,
+  postId: post.id,
   title: plainLine(post.title?.rendered ?? ""),
   subtitle: plainLine(post.meta?.newspack_post_subtitle ?? "") || undefined,
   url,
-  author: bylineOf(post),
-  sponsors: sponsorsOf(post, sponsors),
+  author: bylineOf(post, coAuthors),
+  ...fundersOf(post, lists.sponsors),
+  categories: categoryNames(post.categories, lists),
+  termIds: [...post.categories, ...post.tags, ...(post.newspack_spnsrs_tax ?? [])],
   published: parseFeedDate(post.date_gmt ?? "", "UTC"),
   html: post.content.rendered,
   summaryHtml: post.excerpt?.rendered,

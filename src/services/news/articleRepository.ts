@@ -1,10 +1,10 @@
 import type { City } from "@/src/data/city/city";
 import { createGet, type Fetch, SourceError } from "@/src/data/network/http";
 import { toArticles } from "@/src/data/news/article";
-import { NO_NEWSPACK, type Sponsor } from "@/src/data/news/newspack";
+import { identifyPosts, type SiteLists } from "@/src/data/news/siteLists";
 import { isOlderRevision } from "@/src/data/news/revisions";
 import { type Article, type Body, excerptAsArticle, type Story } from "@/src/data/news/story";
-import { identifyPosts, isPostId, postIdOf } from "@/src/data/news/storyIdentity";
+import { isPostId, postIdOf } from "@/src/data/news/storyIdentity";
 import { storyWithId } from "@/src/data/news/storyLinks";
 import type { Posts } from "@/src/data/news/wordpress";
 import { type SearchHit, searchStories, searchTextOf } from "@/src/data/search/storySearch";
@@ -70,14 +70,14 @@ export function createArticleRepository(
   }
 
   async function fetchArticles(
-    ask: (archive: Archive, sponsors: Sponsor[]) => Promise<Posts>,
+    ask: (archive: Archive, lists: SiteLists) => Promise<Posts>,
   ): Promise<{ articles: Article[]; more: boolean }> {
     if (!openArchive) return { articles: [], more: false };
     const store = database.open();
-    const { newspack = NO_NEWSPACK } = await store.read(newsroomStateSlot(city));
+    const { lists = {} } = await store.read(newsroomStateSlot(city));
     const archive = openArchive(newsroom.url, createGet(fetch, store.signal));
-    const { entries, more } = await ask(archive, newspack.sponsors);
-    const posts = identifyPosts(entries, await savedStories(), newspack.corrections);
+    const { entries, more } = await ask(archive, lists);
+    const posts = identifyPosts(entries, await savedStories(), lists);
     const cleaned = await toArticles(posts, { newsroom, now: now() });
     // Read again, since a refresh may have saved a correction while these were cleaned.
     const saved = new Map((await savedStories()).map((story) => [story.id, story]));
@@ -105,7 +105,7 @@ export function createArticleRepository(
 
   async function searchArchive(query: string): Promise<ArchiveHits> {
     const ask = (words: string): ReturnType<typeof fetchArticles> =>
-      fetchArticles((archive, sponsors) => archive.search(words, sponsors));
+      fetchArticles((archive, lists) => archive.search(words, lists));
     const typed = await ask(query);
     // A stem also finds unrelated words, which could crowd out the typed ones if it were sent alone.
     const stems = typed.more ? undefined : stemmedQuery(query);
@@ -141,8 +141,8 @@ export function createArticleRepository(
       if (!openArchive || !postId || !isPostId(postId)) return copy ?? null;
       if (copy) showMeanwhile?.(copy);
       try {
-        const { articles } = await fetchArticles((archive, sponsors) =>
-          archive.postsByIds([postId], sponsors),
+        const { articles } = await fetchArticles((archive, lists) =>
+          archive.postsByIds([postId], lists),
         );
         const found = articles.find((article) => article.story.id === storyId);
         if (!found) fetchedArticles.delete(storyId);

@@ -1,36 +1,52 @@
+// An RSS or Atom newsroom, or a WordPress site's own feed while it stands in for the API.
 import { problemText } from "@/constants/strings/problems";
 import { getIfChanged, type ReplyVersion } from "@/src/data/network/conditional";
-import { ConnectionError, type Reply, serverTimeOf, xmlOf } from "@/src/data/network/http";
+import {
+  ConnectionError,
+  type Get,
+  type Reply,
+  serverTimeOf,
+  SourceError,
+  xmlOf,
+} from "@/src/data/network/http";
 import type { Entry } from "@/src/data/news/entry";
-import { isLocked, readFeed } from "@/src/data/news/feed";
+import { isLocked, parseFeed, readFirstEntries } from "@/src/data/news/feed";
+import { type FeedAge, feedAgeOf, isOlderCopy } from "@/src/data/news/feedAge";
 import { type Story, STORY_LIMIT } from "@/src/data/news/story";
 import { ownTimeOf } from "@/src/data/news/storyDates";
-import { feedFinder, type StoryFinder } from "@/src/data/news/storyIdentity";
+import { type IdentifiedEntry, identify, isFromApi } from "@/src/data/news/storyIdentity";
+import { hasStatus } from "@/src/data/news/wordpressErrors";
 import { fingerprint } from "@/src/data/text/text";
-import { DAY_MS } from "@/src/data/time/days";
+import { DAY_MS, toIso } from "@/src/data/time/days";
 import { yieldToUI } from "@/src/data/time/yieldToUI";
+import type { NewsroomVersion } from "@/src/storage/news";
 
+import type { NewsCache } from "./newsCache";
 import type { RefreshJob } from "./refreshJob";
-import { type NewsCacheWriter, openNewsCacheWriter } from "./newsCacheWriter";
+import { dropRetracted, unlistedStories } from "./retractions";
 
-const FIRST_BATCH_SIZE = 10;
+const FIRST_BATCH_SIZE = 5;
+const BATCH_SIZE = 25;
 
-/** `entries` is absent when the feed has not changed, and `version` when it was cut short. */
-export type FeedPage = { entries?: Entry[]; version?: ReplyVersion; serverTime?: number };
+/** A feed that has not changed has no `entries`. One that was cut short has no `version`. */
+type FeedPage = { entries: Entry[]; age?: FeedAge; serverTime?: number; version?: ReplyVersion };
 
 /** Reads a feed, or as much of it as arrived before it stalled. */
-export async function fetchFeed(
+async function fetchPage(
   job: RefreshJob,
   url: string,
   known?: ReplyVersion,
+  get: Get = job.get,
 ): Promise<FeedPage> {
-  const read = async (reply: Reply): Promise<FeedPage> => ({
-    entries: await readFeed(await xmlOf(reply), url, job.city.timeZone),
-    serverTime: serverTimeOf(reply.headers),
-  });
+  async function read(reply: Reply, version?: ReplyVersion): Promise<FeedPage> {
+    const feed = await parseFeed(await xmlOf(reply), url, job.city.timeZone);
+    const serverTime = serverTimeOf(reply.headers);
+    const age = feedAgeOf(feed, reply.headers, serverTime ?? job.now);
+    return { entries: feed.entries, age, serverTime, version: feed.isWhole ? version : undefined };
+  }
   try {
-    const { reply, version } = await getIfChanged(job.get, url, known);
-    return reply ? { ...(await read(reply)), version } : { version };
+    const { reply, version } = await getIfChanged(get, url, known);
+    return reply ? await read(reply, version) : { entries: [], version };
   } catch (error) {
     if (!(error instanceof ConnectionError) || !error.partial) throw error;
     const page = await read(error.partial).catch(() => Promise.reject(error));
@@ -39,59 +55,112 @@ export async function fetchFeed(
   }
 }
 
-type MergeOptions = {
-  find: StoryFinder;
-  /** What to save for a new or changed entry. Nothing leaves the saved story as it is. */
-  revise?: (entry: Entry, saved: Story | undefined) => Promise<Entry | undefined>;
-};
+/** A page's entries, newest first. Of an item that is listed twice, the newer copy is kept. */
+function identifyPage(entries: Entry[], stories: Story[], now: number): IdentifiedEntry[] {
+  const newestCopies = new Map<string, Entry>();
+  for (const entry of entries) {
+    const other = newestCopies.get(entry.id);
+    if (!other || (entry.published ?? 0) > (other.published ?? 0))
+      newestCopies.set(entry.id, entry);
+  }
+  return identify([...newestCopies.values()], stories)
+    .map((entry, place) => {
+      const time = entry.published ?? (entry.saved ? ownTimeOf(entry.saved) : now);
+      return { entry, place, time };
+    })
+    .sort((a, b) => b.time - a.time || a.place - b.place)
+    .map(({ entry }) => entry);
+}
 
-/** Saves a feed's new and changed stories, newest first. Absence from a feed deletes nothing. */
-export async function mergeFeed(
+/** Saves the new and changed entries. What WordPress's API gave is fuller, and is left as it is. */
+async function saveChanged(
   { now }: RefreshJob,
-  cache: NewsCacheWriter,
-  { entries = [], serverTime = now }: FeedPage,
-  { find, revise = async (entry) => entry }: MergeOptions,
+  cache: NewsCache,
+  entries: IdentifiedEntry[],
+  serverTime = now,
 ): Promise<void> {
   // An undated story is dated when first seen: by the server's clock if the phone's is far out.
   const firstSeen = Math.abs(serverTime - now) > DAY_MS ? serverTime : undefined;
-  const newestFirst = entries
-    .map((entry, place) => {
-      const saved = find(entry);
-      return { entry, saved, place, time: entry.published ?? (saved ? ownTimeOf(saved) : now) };
-    })
-    .sort((a, b) => b.time - a.time || a.place - b.place);
-
-  const seen = new Set<string>();
-  const changed: Entry[] = [];
-  for (const { entry, saved } of newestFirst) {
-    const id = saved?.id ?? entry.id;
-    if (isLocked(entry)) cache.remove(id);
-    // Of a story that is listed twice, the newer copy is kept.
-    if (isLocked(entry) || seen.has(id) || seen.size === STORY_LIMIT) continue;
-    seen.add(id);
-    await yieldToUI();
-    const revision = fingerprint(JSON.stringify(entry));
-    if (saved?.revision === revision && cache.holds(saved)) continue;
-    if (cache.isUnshowable(id, revision)) continue;
-    const published = entry.published ?? (saved ? undefined : firstSeen);
-    const revised = await revise({ ...entry, id, revision, published }, saved);
-    if (revised) changed.push(revised);
-    if (seen.size === FIRST_BATCH_SIZE) await saveChanged();
-  }
-  await saveChanged();
-
-  async function saveChanged(): Promise<void> {
+  const changed: IdentifiedEntry[] = [];
+  async function flush(): Promise<void> {
     for (const { id, revision } of await cache.save(changed.splice(0))) {
-      cache.markUnshowable(id, revision);
+      cache.noteUnshowable(id, revision);
     }
   }
+  for (const [place, { saved, ...entry }] of entries.slice(0, STORY_LIMIT).entries()) {
+    if (place === FIRST_BATCH_SIZE || changed.length === BATCH_SIZE) await flush();
+    await yieldToUI();
+    const revision = fingerprint(JSON.stringify(entry));
+    if (saved && (isFromApi(saved) || (saved.revision === revision && cache.holds(saved))))
+      continue;
+    const published = entry.published ?? (saved ? undefined : firstSeen);
+    if (isLocked(entry)) cache.remove(entry.id);
+    else if (!cache.isUnshowable(entry.id, revision)) {
+      changed.push({ ...entry, saved, revision, published });
+    }
+  }
+  await flush();
 }
 
-export async function refreshFeed(job: RefreshJob): Promise<void> {
-  const cache = await openNewsCacheWriter(job);
-  const known = cache.wasUpToDate ? cache.state.feedVersion : undefined;
-  const page = await fetchFeed(job, job.city.newsroom.url, known);
-  await mergeFeed(job, cache, page, { find: feedFinder(cache.stories()) });
-  await cache.recleanRest();
-  await cache.finish({ feedVersion: page.version, complete: !!page.version });
+/** Reads on until it meets the saved stories or has 200. Says whether it got that far. */
+async function readLaterPages(
+  job: RefreshJob,
+  cache: NewsCache,
+  firstPage: IdentifiedEntry[],
+  urls: string[],
+): Promise<boolean> {
+  const seen = new Set<string>();
+  let entries = firstPage;
+  try {
+    for (const url of urls) {
+      // A page cache that ignores `paged` gives the first page again.
+      if (entries.every(({ id }) => seen.has(id))) break;
+      for (const { id } of entries) seen.add(id);
+      if (seen.size >= STORY_LIMIT || (cache.inStepWith && entries[entries.length - 1].saved))
+        break;
+      const page = await fetchPage(job, url);
+      entries = identifyPage(page.entries, cache.stories(), job.now);
+      await saveChanged(job, cache, entries, page.serverTime);
+      if (!page.version) return false;
+    }
+  } catch (error) {
+    if (!(error instanceof SourceError)) throw error;
+    // Past the last page, WordPress answers 404.
+    if (hasStatus(error, 404)) return true;
+    job.onProblem?.(problemText.incomplete(error.message));
+    return false;
+  }
+  return true;
+}
+
+export async function refreshFromFeed(
+  job: RefreshJob,
+  cache: NewsCache,
+  [url, ...laterPages]: string[] = [job.city.newsroom.url],
+): Promise<NewsroomVersion | undefined> {
+  const { state, inStepWith } = cache;
+  const isFirstLoad = cache.stories().length === 0;
+
+  /** On a first load, a long feed's first cards need not wait for the rest to be parsed. */
+  const getAndShowFirst: Get = async (...request) => {
+    const reply = await job.get(...request);
+    const entries = await readFirstEntries(reply, url, job.city.timeZone);
+    const first = identifyPage(entries, [], job.now).slice(0, FIRST_BATCH_SIZE);
+    await saveChanged(job, cache, first, serverTimeOf(reply.headers));
+    return reply;
+  };
+
+  const page = await fetchPage(job, url, inStepWith?.feed, isFirstLoad ? getAndShowFirst : job.get);
+  const entries = identifyPage(page.entries, cache.stories(), job.now);
+  const unlisted = unlistedStories(entries, cache.stories(), state.unlisted);
+  if (!isFirstLoad && isOlderCopy(page.age, state.feedAge)) {
+    // WordPress's dates also go back when its newest post is retracted, so that post's page decides.
+    await dropRetracted(job, cache, unlisted);
+    return inStepWith;
+  }
+  if (entries.length > 0) Object.assign(state, { feedAge: page.age, unlisted });
+  await saveChanged(job, cache, entries, page.serverTime);
+  const isWhole = await readLaterPages(job, cache, entries, laterPages);
+  await dropRetracted(job, cache, state.unlisted ?? []);
+  return isWhole && page.version ? { at: toIso(job.now), feed: page.version } : undefined;
 }

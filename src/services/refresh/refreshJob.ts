@@ -1,5 +1,6 @@
+import { problemText } from "@/constants/strings/problems";
 import type { City } from "@/src/data/city/city";
-import type { Get } from "@/src/data/network/http";
+import { type Get, SourceError } from "@/src/data/network/http";
 import type { Store } from "@/src/storage/database";
 
 /** What one source's refresh works with. It throws to say that the source failed. */
@@ -36,3 +37,18 @@ export function isFresh(fetchedAt: string | undefined, now: number, maxAgeMs: nu
   const ageMs = now - Date.parse(fetchedAt ?? "");
   return ageMs >= 0 && ageMs < maxAgeMs;
 }
+
+/** The phone would not save something, as when its disk is full. */
+export class WriteError extends Error {}
+
+/** For a part that the news can do without: its failure is reported, and gives nothing. */
+export const optional = <T>(
+  job: RefreshJob,
+  name: string,
+  work: Promise<T>,
+): Promise<T | undefined> =>
+  work.catch((error: unknown) => {
+    if (!(error instanceof SourceError)) throw error;
+    job.onProblem?.(problemText.partFailed(name, error.message));
+    return undefined;
+  });

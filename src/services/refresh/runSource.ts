@@ -4,7 +4,7 @@ import { DAY_MS, MINUTE_MS } from "@/src/data/time/days";
 import type { Store } from "@/src/storage/database";
 import { retryAfterSlot } from "@/src/storage/retryAfter";
 
-import type { RefreshJob, Source } from "./refreshJob";
+import { type RefreshJob, type Source, WriteError } from "./refreshJob";
 
 const MAX_RETRY_AFTER_MS = DAY_MS;
 
@@ -14,18 +14,16 @@ const MAX_RETRY_AFTER_MS = DAY_MS;
  */
 export type Failure = { cause: "source" | "storage" | "app"; message: string };
 
-class WriteError extends Error {}
-
-/** Marks the errors that come from writing, so that no other is blamed on a full disk. */
-function markingWriteErrors(store: Store): Store {
-  const mark = (error: unknown): never => {
+/** Gives failed writes their own kind of error, so that no other is blamed on a full disk. */
+function withWriteErrors(store: Store): Store {
+  const rethrow = (error: unknown): never => {
     throw new WriteError(messageOf(error));
   };
   return {
     ...store,
-    write: (slot, value) => store.write(slot, value).catch(mark),
-    writeMany: (records) => store.writeMany(records).catch(mark),
-    update: (slot, change) => store.update(slot, change).catch(mark),
+    write: (slot, value) => store.write(slot, value).catch(rethrow),
+    writeMany: (records) => store.writeMany(records).catch(rethrow),
+    update: (slot, change) => store.update(slot, change).catch(rethrow),
   };
 }
 
@@ -42,7 +40,7 @@ export async function runSource(
   { pulled, clock }: { pulled: boolean; clock: () => number },
 ): Promise<Failure | undefined> {
   const { now } = job;
-  const store = markingWriteErrors(job.store);
+  const store = withWriteErrors(job.store);
   const slot = retryAfterSlot(source.key);
   let refusal: StatusError | undefined;
 

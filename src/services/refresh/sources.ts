@@ -8,6 +8,7 @@ import { weatherSlot } from "@/src/storage/weather";
 
 import { type CalendarFactory, calendarSource } from "./calendarRefresh";
 import { isFresh, type Source } from "./refreshJob";
+import { refreshNews } from "./newsCache";
 import { NEWSROOM_KINDS } from "./newsrooms";
 
 const NEWS_MAX_AGE_MS = 5 * MINUTE_MS;
@@ -19,7 +20,7 @@ export function sourcesOf(city: City, openCalendar: CalendarFactory): Source[] {
     topic: "news",
     isDue: async ({ store, now }) =>
       !isFresh((await store.read(newsSlot(city))).checkedAt, now, NEWS_MAX_AGE_MS),
-    refresh: NEWSROOM_KINDS[city.newsroom.kind].refresh,
+    refresh: (job) => refreshNews(job, NEWSROOM_KINDS[city.newsroom.kind].refresh),
   };
   const weather: Source = {
     key: "weather",

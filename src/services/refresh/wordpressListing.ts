@@ -1,84 +1,86 @@
 // What a WordPress site has published, and what it has withdrawn.
 import { SourceError } from "@/src/data/network/http";
-import { type Story, STORY_LIMIT } from "@/src/data/news/story";
-import { postIdOf } from "@/src/data/news/storyIdentity";
-import { hasStatus, type Heads, MAX_PAGE_SIZE, type WordPress } from "@/src/data/news/wordpress";
+import { STORY_LIMIT, trimStories } from "@/src/data/news/story";
+import { isFromApi, postIdOf } from "@/src/data/news/storyIdentity";
+import { type Heads, MAX_PAGE_SIZE, type WordPress } from "@/src/data/news/wordpress";
+import { slugOf } from "@/src/data/news/wordpressAddress";
+import { hasStatus } from "@/src/data/news/wordpressErrors";
 import type { Head } from "@/src/data/news/wordpressPost";
 
-const MIN_PAGE_SIZE = MAX_PAGE_SIZE / 4;
+import type { NewsCache } from "./newsCache";
+import type { PostUpdater } from "./wordpressPosts";
 
-/** `complete` is false for a short or repeated page. `error` is what ended the listing early. */
-export type Listing = { heads: Head[]; complete: boolean; error?: SourceError };
+const MIN_PAGE_SIZE = MAX_PAGE_SIZE / 4;
+/** Membership plugins hide rows that the total still counts. With more missing, a page was short. */
+const HIDDEN_ROWS_ALLOWED = 5;
+
+/** `error` is what ended the listing early. */
+export type Listing = { heads: Head[]; isWhole: boolean; error?: SourceError };
 
 /** The newest 200, of which `newest` is the start. A page that fails is asked for in halves. */
 export async function listPosts(site: WordPress, newest: Heads): Promise<Listing> {
   const heads = new Map(newest.heads.map((head) => [head.id, head]));
-  let expected = Math.min(newest.total || STORY_LIMIT, STORY_LIMIT);
-  let size = MAX_PAGE_SIZE;
-  for (let read = 0; read < expected && heads.size < expected;) {
+  const expected = Math.min(newest.total || STORY_LIMIT, STORY_LIMIT);
+  for (let read = 0, size = MAX_PAGE_SIZE; read < expected && heads.size < expected;) {
     try {
       const page = await site.heads(size, read / size + 1);
       for (const head of page.heads) heads.set(head.id, head);
-      read += page.heads.length;
-      if (page.heads.length === size) continue;
+      read += size;
     } catch (error) {
       if (!(error instanceof SourceError)) throw error;
       // WordPress answers 400 past the last page.
-      if (!hasStatus(error, 400) || read === 0) {
-        size /= 2;
-        if (size >= MIN_PAGE_SIZE) continue;
-        return { heads: [...heads.values()], complete: false, error };
-      }
+      if (hasStatus(error, 400) && read > 0) break;
+      size /= 2;
+      if (size < MIN_PAGE_SIZE) return { heads: [...heads.values()], isWhole: false, error };
     }
-    if (!newest.total) expected = read;
-    break;
   }
-  return { heads: [...heads.values()], complete: heads.size >= expected };
+  const isWhole = !newest.total || expected - heads.size <= HIDDEN_ROWS_ALLOWED;
+  return { heads: [...heads.values()], isWhole };
 }
 
-/** Whether a reply is about these ids and whole. A page cache may answer with any other page. */
-const answersFor = (ids: string[], { heads, total }: Heads): boolean =>
-  heads.every(({ id }) => ids.includes(id)) && !(total > heads.length);
+/** Gives the ids that are gone. Only a reply with no rows shows that: any other may be cut short. */
+async function askByIds(site: WordPress, ids: string[], published: Head[]): Promise<string[]> {
+  if (ids.length === 0) return [];
+  if (ids.length <= MAX_PAGE_SIZE) {
+    const { heads, total } = await site.headsByIds(ids);
+    // A page cache may answer with any other page.
+    if (!heads.every(({ id }) => ids.includes(id))) return [];
+    published.push(...heads);
+    const missing = ids.filter((id) => !heads.some((head) => head.id === id));
+    if (heads.length > 0) return askByIds(site, missing, published);
+    if (!total) return ids;
+    if (total >= ids.length) return [];
+  }
+  // Too many for one request, or a hidden post is counted among them.
+  const half = Math.ceil(ids.length / 2);
+  const gone = await askByIds(site, ids.slice(0, half), published);
+  return gone.concat(await askByIds(site, ids.slice(half), published));
+}
 
-/** Asks until a reply returns none of the ids, so that one which was cut short withdraws nothing. */
-async function askByIds(
+/** Asks after the saved stories that the listing lacks, and removes those that are gone. */
+export async function dropWithdrawn(
   site: WordPress,
-  ids: string[],
-): Promise<{ heads: Head[]; gone: string[] }> {
-  const first = await site.headsByIds(ids);
-  if (!answersFor(ids, first)) return { heads: [], gone: [] };
-  const missing = ids.filter((id) => !first.heads.some((head) => head.id === id));
-  if (missing.length === 0 || first.heads.length === 0)
-    return { heads: first.heads, gone: missing };
-  const second = await site.headsByIds(missing);
-  return { heads: first.heads, gone: answersFor([], second) ? missing : [] };
-}
+  cache: NewsCache,
+  posts: PostUpdater,
+  listed: Head[],
+): Promise<void> {
+  const listedIds = new Set(listed.map(({ id }) => id));
+  const savedIds = trimStories(cache.stories()).flatMap((story) => postIdOf(story) ?? []);
+  const unlistedIds = [...new Set(savedIds)].filter((id) => !listedIds.has(id));
+  const published: Head[] = [];
+  const gone = await askByIds(site, unlistedIds, published);
+  await posts.update(published);
 
-/** For a story that only the feed gave, the post's id or slug is read from its address. */
-function askByAddress(site: WordPress, url: string): Promise<Heads> | undefined {
-  const id = /[?&]p=(\d+)/.exec(url)?.[1];
-  if (id) return site.headsByIds([id]);
-  const slug = new URL(url).pathname.split("/").filter(Boolean).pop() ?? "";
-  return /^[\w%-]+$/.test(slug) && /\D/.test(slug) ? site.headsBySlug(slug) : undefined;
-}
-
-/** Asks after saved stories that the listing lacks. `heads` are those that are still published. */
-export async function findWithdrawn(
-  site: WordPress,
-  unlisted: Story[],
-): Promise<{ heads: Head[]; withdrawn: Story[] }> {
-  const heads: Head[] = [];
-  const withdrawn: Story[] = [];
-  const ids = unlisted.flatMap((story) => postIdOf(story) ?? []);
-  for (let start = 0; start < ids.length; start += MAX_PAGE_SIZE) {
-    const answer = await askByIds(site, ids.slice(start, start + MAX_PAGE_SIZE));
-    heads.push(...answer.heads);
-    withdrawn.push(...unlisted.filter((story) => answer.gone.includes(postIdOf(story) ?? "")));
+  for (const story of trimStories(cache.stories())) {
+    const postId = postIdOf(story) ?? "";
+    // The feed gave this story and no post has matched it, so its post id may be wrong or missing.
+    const slug = isFromApi(story) || posts.failures.has(postId) ? undefined : slugOf(story.url);
+    if (slug) {
+      const { heads, total } = await site.headsBySlug(slug);
+      if (heads.length > 1 || total > heads.length) continue;
+      // Either it is gone, or its post is already saved as another story.
+      if (posts.outdated(heads).length === 0) cache.remove(story.id);
+      await posts.update(heads);
+    } else if (gone.includes(postId)) cache.remove(story.id);
   }
-  for (const story of unlisted.filter((one) => !postIdOf(one))) {
-    const answer = await askByAddress(site, story.url);
-    if (answer && answersFor([], answer)) withdrawn.push(story);
-    else if (answer?.heads.length === 1) heads.push(...answer.heads);
-  }
-  return { heads, withdrawn };
 }

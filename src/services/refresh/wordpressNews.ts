@@ -1,164 +1,144 @@
 import { problemText } from "@/constants/strings/problems";
 import { FormatError, SourceError } from "@/src/data/network/http";
-import { type Newspack, NO_NEWSPACK } from "@/src/data/news/newspack";
-import { trimStories } from "@/src/data/news/story";
-import { postIdOf } from "@/src/data/news/storyIdentity";
-import { type Heads, isApiClosed, type WordPress, wordPress } from "@/src/data/news/wordpress";
+import { type Heads, type WordPress, wordPress } from "@/src/data/news/wordpress";
+import { siteFeedUrl } from "@/src/data/news/wordpressAddress";
+import { isApiClosed } from "@/src/data/news/wordpressErrors";
 import type { Head } from "@/src/data/news/wordpressPost";
 import { HOUR_MS, toIso } from "@/src/data/time/days";
 
-import { isFresh, type RefreshJob } from "./refreshJob";
-import { type NewsCacheWriter, openNewsCacheWriter } from "./newsCacheWriter";
-import { addFromSiteFeed, refreshFromSiteFeed } from "./siteFeedNews";
-import { findWithdrawn, listPosts } from "./wordpressListing";
-import { createPostUpdater, type PostUpdater } from "./wordpressPosts";
+import { refreshFromFeed } from "./feedNews";
+import type { NewsCache, NewsRefresh } from "./newsCache";
+import { isFresh, optional, type RefreshJob, WriteError } from "./refreshJob";
+import { dropWithdrawn, listPosts } from "./wordpressListing";
+import { createPostUpdater, type PostUpdater, storiesByPostId } from "./wordpressPosts";
 
 const NEWEST_COUNT = 10;
-/** The change mark misses a new ranking, sponsor or correction, so it is trusted only this long. */
-const CHANGE_MARK_TRUST_MS = 6 * HOUR_MS;
-/** How long background refreshes go straight to the feed. Each refusal can be a whole web page. */
-const CLOSED_API_REST_MS = 6 * HOUR_MS;
+/** The change token misses a new ranking, sponsor or correction, so it is trusted only this long. */
+const TOKEN_TRUST_MS = 6 * HOUR_MS;
+/** How many wakes try again for what a refresh missed. A lasting fault must not cost every wake. */
+const RETRIES = 3;
+const MAX_API_REST_MS = 6 * HOUR_MS;
+/** A site's feed holds 10 stories a page, unless the site says otherwise. */
+const MAX_FEED_PAGES = 40;
 
-type Refresh = { job: RefreshJob; site: WordPress; cache: NewsCacheWriter };
-
-/** For a part that the news can do without: its failure is reported, and gives nothing. */
-async function optional<T>(
+/** The newest heads, and the lists that must be known before any story is cleaned. */
+async function fetchOpening(
   job: RefreshJob,
-  name: string,
-  work: Promise<T>,
-): Promise<T | undefined> {
-  try {
-    return await work;
-  } catch (error) {
-    if (!(error instanceof SourceError)) throw error;
-    job.onProblem?.(problemText.partFailed(name, error.message));
-    return undefined;
-  }
-}
-
-/** The newest heads, with what must be known before any story is cleaned. */
-async function fetchOpening({ job, site, cache }: Refresh): Promise<[Heads, Newspack]> {
-  const saved = cache.state.newspack ?? NO_NEWSPACK;
-  const [sponsors, corrections] = [site.sponsors(), site.corrections()];
-  // When the site is down these fail too, unread: one error says it all.
-  void Promise.allSettled([sponsors, corrections]);
+  site: WordPress,
+  { state }: NewsCache,
+): Promise<{ newest: Heads; hasLists: boolean }> {
+  const asking = [site.sponsors(), site.corrections(), site.categories()] as const;
+  const answers = Promise.allSettled(asking);
   const newest = await site.heads(NEWEST_COUNT);
   if (newest.heads.length === 0) throw new SourceError(problemText.noStories);
-  return [
-    newest,
-    {
-      sponsors: (await optional(job, problemText.sponsors, sponsors)) ?? saved.sponsors,
-      corrections: (await optional(job, problemText.corrections, corrections)) ?? saved.corrections,
-    },
-  ];
+  const saved = state.lists ?? {};
+  state.lists = {
+    sponsors: (await optional(job, problemText.sponsors, asking[0])) ?? saved.sponsors,
+    corrections: (await optional(job, problemText.corrections, asking[1])) ?? saved.corrections,
+    categories: (await optional(job, problemText.categories, asking[2])) ?? saved.categories,
+  };
+  // A list that the site refuses will be refused next time too.
+  const hasLists = (await answers).every((one) => "value" in one || isApiClosed(one.reason));
+  return { newest, hasLists };
 }
 
-/** All that follows the newest stories. Says whether the whole listing is now saved. */
+/** All that follows the newest stories. Gives the listing, if it was whole. */
 async function fetchRest(
-  { job, site, cache }: Refresh,
+  job: RefreshJob,
+  site: WordPress,
+  cache: NewsCache,
   posts: PostUpdater,
   newest: Heads,
-): Promise<boolean> {
+): Promise<Head[] | undefined> {
   const [listing, ranking] = await Promise.all([
     listPosts(site, newest),
     optional(job, problemText.ranking, site.ranking()),
   ]);
-  const listed = new Set(listing.heads.map(({ id }) => id));
-  const heads: Head[] = [...listing.heads, ...(ranking ?? []).filter(({ id }) => !listed.has(id))];
-  function applyRanking(): void {
-    const ids = new Map(cache.stories().map((story) => [postIdOf(story), story.id]));
-    if (ranking) cache.rank(ranking.map(({ id }) => ids.get(id) ?? id));
-  }
-
   try {
-    await posts.update(heads);
-    if (listing.error) throw listing.error;
-    applyRanking();
-    const unlisted = trimStories(cache.stories()).filter(
-      (story) => !listed.has(postIdOf(story) ?? ""),
-    );
-    const { heads: stillPublished, withdrawn } = await findWithdrawn(site, unlisted);
-    for (const { id } of withdrawn) cache.remove(id);
-    await posts.update(stillPublished);
-    await posts.retryFailed([...heads, ...stillPublished]);
+    await posts.update(listing.heads);
+    await posts.update(ranking ?? []);
   } finally {
-    applyRanking();
+    const saved = storiesByPostId(cache);
+    if (ranking) cache.rank(ranking.map(({ id }) => saved.get(id)?.id ?? id));
   }
-  return (
-    listing.complete && posts.outdated(listing.heads).every(({ id }) => posts.failures.has(id))
-  );
-}
-
-/** The change mark that the saved stories now match, if any. Without one, the next wake lists all. */
-function markToKeep(
-  oldMark: string | undefined,
-  mark: Heads | undefined,
-  newest: Heads,
-  posts: PostUpdater,
-): string | undefined {
-  // An older post that fails can wait, and is not worth a listing at every wake.
-  if (newest.heads.some(({ id }) => posts.failures.has(id))) return undefined;
-  // Withdrawing a story that came since the old mark would bring the site back to that mark.
-  if (!mark) return posts.savedAny() ? undefined : oldMark;
-  // A page cache can serve the listing as it was before the mark.
-  return Object.is(mark.total, newest.total) ? JSON.stringify(mark) : undefined;
+  if (listing.error) throw listing.error;
+  await dropWithdrawn(site, cache, posts, listing.heads);
+  cache.state.failedIds = cache.state.failedIds?.filter((id) => posts.failures.has(id));
+  return listing.isWhole ? listing.heads : undefined;
 }
 
 /** Lists ids and revisions, then fetches only the differences, saving each batch as it comes. */
-async function refreshFromApi(refresh: Refresh): Promise<void> {
-  const { job, site, cache } = refresh;
-  const { state } = cache;
-  // Only a background refresh makes do with the mark, so only it needs one.
-  const marking = job.background ? site.changeMark() : undefined;
-  const isTrusted = cache.wasUpToDate && isFresh(state.listedAt, job.now, CHANGE_MARK_TRUST_MS);
-  if (job.background && isTrusted) {
-    if (JSON.stringify(await marking) === state.changeMark) return cache.finish({});
-    // If the system ends this wake early, the next one need not wait for the mark.
-    await cache.remember({ complete: false });
+const refreshFromApi: NewsRefresh = async (job, cache) => {
+  const site = wordPress(job.city.newsroom.url, job.get, job.onProblem);
+  const askingEdits = site.lastEdited();
+  // Nothing awaits it if the next request fails, and one error says it all.
+  askingEdits.catch(() => undefined);
+  const { inStepWith: before } = cache;
+  if (job.background) {
+    const isUnchanged = JSON.stringify(await askingEdits) === before?.changeToken;
+    const isTrusted = isFresh(before?.at, job.now, TOKEN_TRUST_MS) && !before?.retriesLeft;
+    if (isUnchanged && isTrusted) return before;
   }
 
-  const [mark, [newest, newspack]] = await Promise.all([marking, fetchOpening(refresh)]);
-  await cache.remember({ newspack, apiClosedAt: undefined });
-  const posts = createPostUpdater(job, site, cache, newspack);
-  const failedIds = (): string[] => [...posts.failures.keys()];
-  let complete = false;
+  const { newest, hasLists } = await fetchOpening(job, site, cache);
+  const posts = createPostUpdater(job, site, cache);
+  const wanted = posts.outdated(newest.heads).length;
+  let listed: Head[] | undefined;
   try {
     await posts.update(newest.heads);
-    complete = await fetchRest(refresh, posts, newest);
+    if (wanted === 0) job.onNewestSaved?.();
+    listed = await fetchRest(job, site, cache, posts, newest);
   } catch (error) {
-    if (!(error instanceof SourceError)) throw error;
+    if (!(error instanceof SourceError || error instanceof WriteError)) throw error;
     // With the newest stories in hand the refresh has succeeded, and the rest comes next time.
-    if (!posts.savedAny() && posts.outdated(newest.heads.slice(0, 1)).length > 0) {
-      await cache.remember({ failedIds: failedIds() });
-      throw error;
-    }
+    const lacking = posts.outdated(newest.heads);
+    if (lacking.length === wanted && lacking[0] === newest.heads[0]) throw error;
     job.onProblem?.(problemText.incomplete(error.message));
+    return undefined;
   }
   // A PHP notice that spoils the JSON of one post leaves the feed readable.
   if (newest.heads.some(({ id }) => posts.failures.get(id) instanceof FormatError)) {
-    await optional(job, problemText.feed, addFromSiteFeed(job, cache));
+    const firstPage = [siteFeedUrl(job.city.newsroom.url, 1)];
+    await optional(job, problemText.feed, refreshFromFeed(job, cache, firstPage));
   }
   if (cache.stories().length === 0) throw new SourceError(problemText.noReadableStories);
-  if (complete) await cache.recleanRest();
-  const changeMark = markToKeep(state.changeMark, mark, newest, posts);
-  const listedAt = toIso(job.now);
-  await cache.finish({ complete, changeMark, listedAt, failedIds: failedIds() });
-}
 
-export async function refreshWordPress(job: RefreshJob): Promise<void> {
-  const site = wordPress(job.city.newsroom.url, job.get, job.onProblem);
-  const cache = await openNewsCacheWriter(job);
-  if (job.background && isFresh(cache.state.apiClosedAt, job.now, CLOSED_API_REST_MS)) {
-    return refreshFromSiteFeed(job, cache);
-  }
+  const edits = await optional(job, problemText.posts, askingEdits);
+  if (!edits) return undefined;
+  // A page cache can serve a listing from before the last edit. An old post that fails can wait.
+  const listedEdits = edits.heads.filter(({ id }) => listed?.some((head) => head.id === id));
+  const isComplete =
+    hasLists &&
+    listed &&
+    Object.is(edits.total, newest.total) &&
+    posts.outdated([...newest.heads, ...listedEdits]).length === 0;
+  const changeToken = JSON.stringify(edits);
+  const retries = changeToken === before?.changeToken ? before.retriesLeft : undefined;
+  const retriesLeft = retries === undefined ? RETRIES : Math.max(retries - 1, 0);
+  return { at: toIso(job.now), changeToken, retriesLeft: isComplete ? undefined : retriesLeft };
+};
+
+export const refreshWordPress: NewsRefresh = async (job, cache) => {
+  const pages = Array.from({ length: MAX_FEED_PAGES }, (_, page) =>
+    siteFeedUrl(job.city.newsroom.url, page + 1),
+  );
+  const readFeed = (): ReturnType<NewsRefresh> => refreshFromFeed(job, cache, pages);
+  // A refusal can be a whole web page. So the background leaves the API alone for as long again as
+  // it has been closed, which after one refusal is no time.
+  const { since = job.now, triedAt = job.now } = cache.state.apiClosed ?? {};
+  const restMs = Math.min(triedAt - since, MAX_API_REST_MS);
+  if (job.background && isFresh(toIso(triedAt), job.now, restMs)) return readFeed();
   try {
-    await refreshFromApi({ job, site, cache });
+    const version = await refreshFromApi(job, cache);
+    cache.state.apiClosed = undefined;
+    return version;
   } catch (apiError) {
     if (!(apiError instanceof SourceError) || !isApiClosed(apiError)) throw apiError;
-    await refreshFromSiteFeed(job, cache).catch((error: unknown) => {
+    const version = await readFeed().catch((error: unknown) => {
       throw error instanceof SourceError ? apiError : error;
     });
-    await cache.remember({ apiClosedAt: toIso(job.now) });
+    cache.state.apiClosed = { since, triedAt: job.now };
     job.onProblem?.(problemText.feedStandsIn(apiError.message));
+    return version;
   }
-}
+};

@@ -1,112 +1,92 @@
 import { problemText } from "@/constants/strings/problems";
-import type { SourceError } from "@/src/data/network/http";
-import { assignCorrections, type Newspack } from "@/src/data/news/newspack";
+import { SourceError } from "@/src/data/network/http";
+import { correctionsOf, identifyPosts, listsDigest } from "@/src/data/news/siteLists";
 import type { Story } from "@/src/data/news/story";
-import { headlinesOf, identifyPosts, postIdOf } from "@/src/data/news/storyIdentity";
+import { isFromApi, postIdOf } from "@/src/data/news/storyIdentity";
 import type { WordPress } from "@/src/data/news/wordpress";
 import type { Head } from "@/src/data/news/wordpressPost";
-import { fingerprint } from "@/src/data/text/text";
 
-import type { RefreshJob } from "./refreshJob";
-import type { NewsCacheWriter } from "./newsCacheWriter";
+import type { NewsCache } from "./newsCache";
 import { createBatchFetcher } from "./postBatches";
+import { optional, type RefreshJob } from "./refreshJob";
 
 /** Brings saved stories up to the revisions that WordPress lists. */
 export type PostUpdater = {
   /** Those of the heads whose posts are not saved as they now stand. */
   outdated(heads: Head[]): Head[];
-  /** Fetches what is outdated, in order, except the posts that failed in an earlier refresh. */
+  /** Fetches what is outdated, in order. Posts that failed in an earlier refresh come last. */
   update(heads: Head[]): Promise<void>;
-  /** Tries those again, starting with one at a time. */
-  retryFailed(heads: Head[]): Promise<void>;
-  /** The posts that failed alone, longest ago first, with this refresh's errors. */
-  failures: Map<string, SourceError | undefined>;
-  savedAny(): boolean;
+  /** The posts that failed in this refresh. */
+  failures: Map<string, SourceError>;
 };
 
-export function createPostUpdater(
-  job: RefreshJob,
-  site: WordPress,
-  cache: NewsCacheWriter,
-  { sponsors, corrections }: Newspack,
-): PostUpdater {
-  const failures: PostUpdater["failures"] = new Map(
-    cache.state.failedIds?.map((id) => [id, undefined]),
+export const storiesByPostId = (cache: NewsCache): Map<string | undefined, Story> =>
+  new Map(
+    cache
+      .stories()
+      .filter(isFromApi)
+      .map((story) => [postIdOf(story), story]),
   );
-  const asked = new Map<string, Head>();
-  const sectionSponsors = sponsors.filter((one) => one.categories.length + one.tags.length > 0);
-  let savedAny = false;
 
-  /** A new sponsor of a section, or a correction, changes a story but not its `modified_gmt`. */
-  const revisionOf = (modified = "", correctionsHtml: string[] = []): string =>
-    sectionSponsors.length + correctionsHtml.length === 0
-      ? modified
-      : `${modified} ${fingerprint(JSON.stringify([sectionSponsors, correctionsHtml]))}`;
+export function createPostUpdater(job: RefreshJob, site: WordPress, cache: NewsCache): PostUpdater {
+  const { state } = cache;
+  const { lists = {}, failedIds: failedBefore = [] } = state;
+  const failures: PostUpdater["failures"] = new Map();
+  /** The `modified_gmt` that each post was listed with. A post is asked for once in a refresh. */
+  const asked = new Map<string, string>();
 
   function outdated(heads: Head[]): Head[] {
-    const stories = cache.stories();
-    const byPostId = new Map(stories.map((story) => [postIdOf(story), story]));
-    const assigned = assignCorrections(corrections, headlinesOf(stories));
-    const isCurrent = (story: Story | undefined, modified: string | undefined): boolean =>
-      !!story &&
-      cache.holds(story) &&
-      (!modified || story.revision === revisionOf(modified, assigned.get(story.id)));
-    return heads.filter(
-      ({ id, modified_gmt }) =>
-        !isCurrent(byPostId.get(id), modified_gmt) && !cache.isUnshowable(id, modified_gmt),
-    );
+    const saved = storiesByPostId(cache);
+    const corrections = correctionsOf(lists, cache.stories());
+    return heads.filter(({ id, modified_gmt = "" }) => {
+      const story = saved.get(id);
+      // A stale listing gives an earlier time than the saved one, which is no reason to fetch.
+      const isCurrent =
+        story?.revision &&
+        story.revision >= modified_gmt &&
+        story.revision.endsWith(listsDigest(lists, story.termIds, corrections.get(story.id))) &&
+        cache.holds(story);
+      return !isCurrent && !cache.isUnshowable(id, modified_gmt);
+    });
+  }
+
+  function onFailure(id: string, error: SourceError): void {
+    failures.set(id, error);
+    state.failedIds = [...(state.failedIds ?? []).filter((other) => other !== id), id];
+    job.onProblem?.(problemText.skipped(id, error.message));
   }
 
   async function fetchBatch(ids: string[]): Promise<void> {
-    const { entries, lockedIds, malformedIds } = await site.postsByIds(ids, sponsors);
-    const stories = cache.stories();
-    for (const story of stories) {
-      if (lockedIds.includes(postIdOf(story) ?? "")) cache.remove(story.id);
+    const reply = await site.postsByIds(ids, lists);
+    // A page cache can answer with other posts, or with a copy from before the listed edit.
+    const isAsListed = (id: string, modified = ""): boolean =>
+      ids.includes(id) && modified >= (asked.get(id) ?? "");
+    const entries = reply.entries.filter(({ id, revision }) => isAsListed(id, revision));
+    const locked = reply.locked.filter(({ id, modified_gmt }) => isAsListed(id, modified_gmt));
+    const answered = [...entries, ...locked].map(({ id }) => id);
+    const missing = new SourceError(problemText.postMissing);
+    if (answered.length === 0) throw missing;
+
+    const refused = await cache.save(identifyPosts(entries, cache.stories(), lists));
+    for (const { id } of locked) cache.remove(storiesByPostId(cache).get(id)?.id ?? id);
+    for (const id of [...locked.map((head) => head.id), ...refused.map(({ postId }) => postId)]) {
+      if (id) cache.noteUnshowable(id, asked.get(id));
     }
-    const refused = await cache.save(
-      identifyPosts(entries, stories, corrections).map((entry) => ({
-        ...entry,
-        revision: revisionOf(entry.revision, entry.correctionsHtml),
-      })),
-    );
-    const refusedIds = refused.map(({ id, postId }) => postId ?? id);
-    for (const id of [...lockedIds, ...malformedIds, ...refusedIds]) {
-      cache.markUnshowable(id, asked.get(id)?.modified_gmt);
-    }
-    for (const id of ids) failures.delete(id);
-    savedAny ||= entries.length > refused.length;
+    state.failedIds = state.failedIds?.filter((id) => !answered.includes(id));
+    for (const id of ids) if (!answered.includes(id)) onFailure(id, missing);
   }
 
-  const batchOptions = {
-    fetchBatch,
-    checkSite: () => site.heads(1),
-    onLoneFailure(id: string, error: SourceError): void {
-      failures.delete(id);
-      failures.set(id, error);
-      job.onProblem?.(problemText.skipped(id, error.message));
-    },
-  };
-  const fetchInBatches = createBatchFetcher(batchOptions);
+  const options = { fetchBatch, checkSite: () => site.heads(1), onLoneFailure: onFailure };
+  const fetchInBatches = createBatchFetcher(options);
 
-  /** Each post is asked for once in a refresh, even if the reply then lacks it. */
-  function takeUnasked(heads: Head[]): string[] {
-    const unasked = new Map(heads.filter(({ id }) => !asked.has(id)).map((one) => [one.id, one]));
-    for (const [id, head] of unasked) asked.set(id, head);
-    return [...unasked.keys()];
+  async function update(heads: Head[]): Promise<void> {
+    const wanted = outdated(heads.filter(({ id }) => !asked.has(id)));
+    for (const { id, modified_gmt = "" } of wanted) asked.set(id, modified_gmt);
+    const ids = new Set(wanted.map(({ id }) => id));
+    await fetchInBatches([...ids].filter((id) => !failedBefore.includes(id)));
+    const retry = createBatchFetcher({ ...options, firstSize: 1 });
+    await optional(job, problemText.posts, retry(failedBefore.filter((id) => ids.has(id))));
   }
 
-  return {
-    outdated,
-    failures,
-    savedAny: () => savedAny,
-    update: (heads) =>
-      fetchInBatches(takeUnasked(outdated(heads).filter(({ id }) => !failures.has(id)))),
-
-    async retryFailed(heads) {
-      const wanted = new Map(outdated(heads).map((head) => [head.id, head]));
-      for (const id of failures.keys()) if (!wanted.has(id)) failures.delete(id);
-      const ids = takeUnasked([...failures.keys()].flatMap((id) => wanted.get(id) ?? []));
-      await createBatchFetcher({ ...batchOptions, firstSize: 1 })(ids);
-    },
-  };
+  return { outdated, update, failures };
 }

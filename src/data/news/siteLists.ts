@@ -1,0 +1,66 @@
+// WordPress keeps the names of categories, and Newspack its sponsors and corrections, in lists of
+// their own. They change a story without changing its `modified_gmt`.
+import * as z from "zod/mini";
+
+import { plainLine } from "../text/plainText";
+import { fingerprint } from "../text/text";
+import { listOf, maybe } from "../validation/schemas";
+import type { Entry } from "./entry";
+import { assignCorrections, correctionSchema, sponsorSchema } from "./newspack";
+import type { Story } from "./story";
+import { ownTimeOf } from "./storyDates";
+import { type IdentifiedEntry, identify } from "./storyIdentity";
+
+const categoriesSchema = listOf(z.object({ id: z.number(), name: z.string() }));
+
+/** A list is absent until the site has given it. */
+export const siteListsSchema = z.object({
+  sponsors: maybe(listOf(sponsorSchema)),
+  corrections: maybe(listOf(correctionSchema)),
+  categories: maybe(categoriesSchema),
+});
+export type SiteLists = z.infer<typeof siteListsSchema>;
+
+export const readCategories = (rows: unknown[]): NonNullable<SiteLists["categories"]> =>
+  categoriesSchema
+    .parse(rows)
+    .map(({ id, name }) => ({ id, name: name.includes("&") ? plainLine(name) : name }));
+
+export const categoryNames = (ids: number[], { categories = [] }: SiteLists): string[] =>
+  ids.flatMap((id) => categories.find((category) => category.id === id)?.name ?? []);
+
+/** Ends a post's revision. It differs when a list changes in a way that bears on that post. */
+export function listsDigest(
+  lists: SiteLists,
+  termIds: number[] = [],
+  correctionsHtml: string[] = [],
+): string {
+  const sponsors = (lists.sponsors ?? []).filter(({ ownTerm, categories, tags }) =>
+    termIds.some((id) => id === ownTerm || categories.includes(id) || tags.includes(id)),
+  );
+  return fingerprint(JSON.stringify([sponsors, categoryNames(termIds, lists), correctionsHtml]));
+}
+
+/** The corrections of saved stories and of `entries`, by story id. */
+export function correctionsOf(
+  { corrections = [] }: SiteLists,
+  stories: Story[],
+  entries: Entry[] = [],
+): Map<string, string[]> {
+  if (corrections.length === 0) return new Map();
+  const others = stories
+    .filter((story) => !entries.some(({ id }) => id === story.id))
+    .map((story) => ({ ...story, published: ownTimeOf(story) }));
+  return assignCorrections(corrections, [...entries, ...others]);
+}
+
+/** Gives posts the ids that they are saved under, their corrections and their whole revisions. */
+export function identifyPosts(posts: Entry[], saved: Story[], lists: SiteLists): IdentifiedEntry[] {
+  const entries = identify(posts, saved);
+  const corrections = correctionsOf(lists, saved, entries);
+  return entries.map((entry) => {
+    const correctionsHtml = corrections.get(entry.id);
+    const digest = listsDigest(lists, entry.termIds, correctionsHtml);
+    return { ...entry, correctionsHtml, revision: `${entry.revision ?? ""} ${digest}` };
+  });
+}

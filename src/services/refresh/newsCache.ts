@@ -1,0 +1,170 @@
+import { CLEANING_VERSION, toArticles } from "@/src/data/news/article";
+import type { ParseContext } from "@/src/data/news/entry";
+import {
+  latestOf,
+  newestFirst,
+  RANKING_LIMIT,
+  type Story,
+  STORY_LIMIT,
+  TRENDING_SPAN_MS,
+  trimStories,
+} from "@/src/data/news/story";
+import { newestTimeOf, ownTimeOf, redate } from "@/src/data/news/storyDates";
+import type { IdentifiedEntry } from "@/src/data/news/storyIdentity";
+import { fingerprint } from "@/src/data/text/text";
+import { toIso } from "@/src/data/time/days";
+import { yieldToUI } from "@/src/data/time/yieldToUI";
+import type { Slot } from "@/src/storage/database";
+import { BODY_PREFIX } from "@/src/storage/keys";
+import {
+  bodySlot,
+  type NewsroomState,
+  newsroomStateSlot,
+  type NewsroomVersion,
+  newsSlot,
+} from "@/src/storage/news";
+
+import { isFresh, type RefreshJob } from "./refreshJob";
+
+const UNSHOWABLE_LIMIT = STORY_LIMIT + RANKING_LIMIT;
+
+/** The saved stories, as one refresh changes them. */
+export type NewsCache = {
+  /** The version of the newsroom that the stories matched when this refresh began, if any. */
+  inStepWith?: NewsroomVersion;
+  /** Changes to it are saved for the next refresh, even if this one fails. */
+  state: NewsroomState;
+  /** Newest first, with any that this refresh has pushed past the limit: they may yet be ranked. */
+  stories(): Story[];
+  /** Whether the story's body is on disk, and was cleaned by the present rules. */
+  holds(story: Story): boolean;
+  /** A revision that is locked or cannot be cleaned is noted, so that it is not tried again. */
+  noteUnshowable(sourceId: string, revision?: string): void;
+  isUnshowable(sourceId: string, revision?: string): boolean;
+  /** Cleans and saves entries, and gives back those that could not be cleaned. */
+  save(entries: IdentifiedEntry[]): Promise<IdentifiedEntry[]>;
+  remove(id: string): void;
+  /** Replaces all ranks at once, most read first. */
+  rank(ids: string[]): void;
+};
+
+/** Fills the cache from one kind of newsroom. Gives the version that it now matches, if whole. */
+export type NewsRefresh = (
+  job: RefreshJob,
+  cache: NewsCache,
+) => Promise<NewsroomVersion | undefined>;
+
+/** Opens the cache for `refresh`, and afterwards saves its state and removes unlisted bodies. */
+export async function refreshNews(job: RefreshJob, refresh: NewsRefresh): Promise<void> {
+  const { store, city, now, onProblem, onImageRefused } = job;
+  const { newsroom } = city;
+  const readBodyKeys = async (): Promise<Set<string>> =>
+    new Set((await store.keys()).filter((key) => key.startsWith(BODY_PREFIX)));
+  let [index, state, bodyKeys] = await Promise.all([
+    store.read(newsSlot(city)),
+    store.read(newsroomStateSlot(city)).then((saved) => ({ ...saved })),
+    readBodyKeys(),
+  ]);
+  let savedState = JSON.stringify(state);
+  const { imageHosts, removeClasses, sponsoredCategories } = newsroom;
+  const rules = fingerprint(
+    JSON.stringify([CLEANING_VERSION, imageHosts, removeClasses, sponsoredCategories]),
+  );
+  const stories = new Map(index.stories.map((story) => [story.id, redate(story, now)]));
+  const context: ParseContext = { newsroom, now, known: stories, onProblem, onImageRefused };
+  /** A story of this time or before belongs to the first load, or fills a gap: it is not "New". */
+  const newsSince = index.newsSince ?? newestTimeOf(index.stories);
+
+  const listed = (): Story[] => trimStories([...stories.values()]);
+  const bodyKeyOf = (id: string): string => bodySlot(city, id).key;
+  const holds = ({ id, cleanedWith }: Story): boolean =>
+    cleanedWith === rules && bodyKeys.has(bodyKeyOf(id));
+  const unshowableKey = (id: string, revision = ""): string => `${id} ${revision} ${rules}`;
+  /** Differs once a story is written, lost or due to be cleaned again, which ends `inStep`. */
+  const digestStories = (): string =>
+    fingerprint(rules + listed().map((story) => holds(story) && story.id + story.revision));
+
+  /** Bodies go before the index, so that no listed story is ever without its text. */
+  async function write(changes: Partial<typeof index>, bodies: [Slot<unknown>, unknown][] = []) {
+    await yieldToUI();
+    const next = { ...index, ...changes, stories: listed() };
+    await store.writeMany([...bodies, [newsSlot(city), next]]);
+    index = next;
+    const expected = new Set([...bodyKeys, ...bodies.map(([{ key }]) => key)]);
+    bodyKeys = await readBodyKeys();
+    // On a full disk, the database has dropped the oldest stories to make room.
+    for (const id of stories.keys()) {
+      if (expected.has(bodyKeyOf(id)) && !bodyKeys.has(bodyKeyOf(id))) stories.delete(id);
+    }
+  }
+
+  async function writeState(): Promise<void> {
+    if (JSON.stringify(state) !== savedState) await store.write(newsroomStateSlot(city), state);
+    savedState = JSON.stringify(state);
+  }
+
+  async function save(entries: IdentifiedEntry[]): Promise<IdentifiedEntry[]> {
+    const articles = await toArticles(entries, context);
+    if (articles.length === 0) return entries;
+    await writeState();
+    const refused = new Map(entries.map((entry) => [entry.id, entry]));
+    const before = new Map(stories);
+    for (const { story } of articles) {
+      const { postId, feedId, termIds, saved } = refused.get(story.id) ?? {};
+      const isNews = !saved && ownTimeOf(story) > (newsSince ?? Infinity);
+      const arrivedAt = isNews ? toIso(now) : saved?.arrivedAt;
+      const history = { arrivedAt, trendingRank: saved?.trendingRank, cleanedWith: rules };
+      stories.set(story.id, { ...story, ...history, postId, feedId, termIds });
+      refused.delete(story.id);
+    }
+    await write(
+      { checkedAt: toIso(now), newsSince: newsSince ?? newestTimeOf(listed()) },
+      articles.map(({ story, body }) => [bodySlot(city, story.id), body]),
+    ).catch((error: unknown) => {
+      stories.clear();
+      before.forEach((story, id) => stories.set(id, story));
+      throw error;
+    });
+    job.onNewestSaved?.();
+    return [...refused.values()];
+  }
+
+  function rank(ids: string[], rankedAt?: string): void {
+    const order = ids.filter((id) => stories.has(id));
+    for (const [id, story] of stories) {
+      stories.set(id, { ...story, trendingRank: order.indexOf(id) + 1 || undefined });
+    }
+    index = { ...index, rankedAt };
+  }
+
+  // Before any request, so that a corrected clock mends the dates even offline.
+  if (index.stories.some((story) => stories.get(story.id) !== story)) await write({});
+  try {
+    const version = await refresh(job, {
+      inStepWith: state.inStep?.stories === digestStories() ? state.inStep.with : undefined,
+      state,
+      stories: () => newestFirst([...stories.values()]),
+      holds,
+      noteUnshowable(id, revision) {
+        const keys = [...(state.unshowable ?? []), unshowableKey(id, revision)];
+        state.unshowable = keys.slice(-UNSHOWABLE_LIMIT);
+      },
+      isUnshowable: (id, revision) => !!state.unshowable?.includes(unshowableKey(id, revision)),
+      save,
+      remove: (id) => void stories.delete(id),
+      rank: (ids) => rank(ids, toIso(now)),
+    });
+    // A ranking that cannot be read is kept, until it is no longer about this week.
+    if (!isFresh(index.rankedAt, now, TRENDING_SPAN_MS)) rank([]);
+    // Once nothing is missing, even a backdated story is news if it is not older than them all.
+    const isLoaded = version && version.retriesLeft === undefined && !state.failedIds?.length;
+    const oldest = isLoaded ? latestOf(listed()).pop() : undefined;
+    await write({ checkedAt: toIso(now), ...(oldest && { newsSince: ownTimeOf(oldest) - 1 }) });
+    state.inStep = version && { stories: digestStories(), with: version };
+  } finally {
+    const listedKeys = new Set(index.stories.map(({ id }) => bodyKeyOf(id)));
+    const unlisted = [...(await readBodyKeys())].filter((key) => !listedKeys.has(key));
+    if (unlisted.length > 0) await store.remove(unlisted);
+    await writeState();
+  }
+}

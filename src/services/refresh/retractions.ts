@@ -1,0 +1,48 @@
+// A feed drops stories for many reasons, so one goes only when its own page is gone too.
+import { SourceError, StatusError } from "@/src/data/network/http";
+import type { Story } from "@/src/data/news/story";
+import { ownTimeOf } from "@/src/data/news/storyDates";
+import { type IdentifiedEntry, isFromApi } from "@/src/data/news/storyIdentity";
+import { hasStatus } from "@/src/data/news/wordpressErrors";
+import type { UnlistedStory } from "@/src/storage/news";
+
+import type { NewsCache } from "./newsCache";
+import type { RefreshJob } from "./refreshJob";
+
+const ASKED_PER_REFRESH = 10;
+
+/** The saved stories that a feed does not list, though it lists an older one. */
+export function unlistedStories(
+  entries: IdentifiedEntry[],
+  stories: Story[],
+  before: UnlistedStory[] = [],
+): UnlistedStory[] {
+  const listed = new Set(entries.map(({ id }) => id));
+  const oldest = entries.reduce(
+    (time, { published = time }) => Math.min(time, published),
+    Infinity,
+  );
+  return stories
+    .filter((story) => !listed.has(story.id) && !isFromApi(story) && ownTimeOf(story) > oldest)
+    .map(({ id, url }) => before.find((one) => one.id === id) ?? { id, url, answered: false });
+}
+
+/** Asks for each story's page, until it has once answered. */
+export async function dropRetracted(
+  { get, city }: RefreshJob,
+  cache: NewsCache,
+  unlisted: UnlistedStory[],
+): Promise<void> {
+  const [scheme] = city.newsroom.url.split(":");
+  for (const story of unlisted.filter(({ answered }) => !answered).slice(0, ASKED_PER_REFRESH)) {
+    try {
+      // Old feeds give `http:` links, which phones refuse to fetch.
+      await get(story.url.replace(/^http(?=:)/, scheme), { method: "HEAD" });
+      story.answered = true;
+    } catch (error) {
+      if (!(error instanceof SourceError)) throw error;
+      if (hasStatus(error, 404, 410)) cache.remove(story.id);
+      else story.answered = error instanceof StatusError && error.status < 429;
+    }
+  }
+}
