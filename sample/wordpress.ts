@@ -13,6 +13,11 @@ const stamp = (time: number): string => toIso(time).slice(0, 19);
 const refusal = (code: string, message: string, status = 400): Reply =>
   json({ code, message, data: { status } }, status);
 
+/** Each desk files its posts under a category of its own. */
+const categoryOf = ({ desk, sponsor }: Post): string =>
+  sponsor ? "Sponsored" : desk.replace(/ Desk$/, "");
+const CATEGORIES = [...new Set(postsAt(0).map(categoryOf))];
+
 function embedsOf({ picture }: Post, site: string): Record<string, Resource[]> {
   // The embed names whoever uploaded the post. The byline is in `authors`.
   const author = [{ id: 1, name: "Web Editor" }];
@@ -61,9 +66,10 @@ const NEWSPACK_LISTS: Partial<Record<string, (post: Post) => Resource | "" | und
       meta: { newspack_sponsor_only_direct: false },
     },
   "/wp/v2/newspack_spnsrs_tax": ({ id, sponsor }) => sponsor && { id, name: sponsor },
-  "/wp/v2/newspack_correction": ({ id, title, correction, published }) =>
+  "/wp/v2/newspack_correction": ({ id, title, slug, correction, published }) =>
     correction && {
       id: id + 2000,
+      slug: `correction-for-${slug}`,
       date_gmt: stamp(published + HOUR_MS),
       title: { rendered: `Correction for ${title}` },
       content: { rendered: `<p>${correction}</p>\n`, protected: false },
@@ -97,7 +103,7 @@ function resourceOf(post: Post, site: string, query: URLSearchParams): Resource 
     title: { rendered: post.title },
     content: { rendered: post.isSummary ? teaserOf(post, link) : post.html, protected: false },
     excerpt: { rendered: `<p>${post.lead}</p>\n`, protected: false },
-    categories: [1],
+    categories: [CATEGORIES.indexOf(categoryOf(post)) + 1],
     tags: [],
     meta: { newspack_post_subtitle: post.subtitle ?? "" },
     newspack_spnsrs_tax: post.sponsor ? [post.id] : [],
@@ -173,6 +179,9 @@ export function restApi(route: string, url: URL, site: string, now: number): Rep
   if (route === "/wordpress-popular-posts/v1/popular-posts") {
     const ranked = MOST_READ.slice(0, Number(query.get("limit") ?? 10));
     return json(ranked.map((place) => resourceOf(posts[place], site, query)));
+  }
+  if (route === "/wp/v2/categories") {
+    return json(CATEGORIES.map((name, place) => ({ id: place + 1, name })));
   }
   const rowOf = NEWSPACK_LISTS[route];
   if (rowOf) {
