@@ -185,6 +185,7 @@ describe("a dateline", () => {
     ["NORTH TESTVILLE, Mass. — It rained.", "North Testville. It rained."],
     ["TESTVILLE, Mass. — It rained.", "It rained."],
     ["TESTVILLE — It rained.", "It rained."],
+    ["TESTVILLE — eBay came.", "eBay came."],
     ["(NNPA Newswire) — It rained.", "It rained."],
     ["A wet week\nTESTVILLE — It rained.", "A wet week|It rained."],
     ["TESTVILLE, Mass. —\nIt rained.", "It rained."],
@@ -200,6 +201,7 @@ describe("a dateline", () => {
     "SMITH, Ann — Born in May.",
     "Ann Field, Ohio — First prize.",
     "Testville — Our view.",
+    "Smoky Joe BBQ — The Torpedo",
     "It rained. TESTVILLE — It snowed.",
   ])("is not: %s", (prose) => expect(said(prose).join(" ")).toBe(prose));
 });

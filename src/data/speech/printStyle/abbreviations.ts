@@ -45,7 +45,7 @@ export const isKnownAbbreviation = (word: string): boolean => MEANINGS.has(word)
 export const ABBREVIATIONS: Rule[] = [
   {
     form: /\b[A-Z](?:\.[A-Z])*[A-Za-z]{0,5}(?:\.|\b)/g,
-    say([word], context) {
+    say: ([word], context) => {
       const meaning = MEANINGS.get(word)?.find(({ when }) => when?.(context) ?? true);
       // Part of a longer word or an address, as in "Dept.gov".
       if (!meaning || /^[A-Za-zÀ-ÿ]/.test(context.after)) return undefined;

@@ -63,7 +63,8 @@ const CARRIES_ON = new RegExp(
   `^ (?:${DATE_WORD}|[ECMP][SD]?T|[NS]\\.?[EW]|${anyOf(
     "Eastern Central Mountain Pacific Christmas Thanksgiving Election New " +
       "North South East West N S E W Suite Ste Apt Unit Room Extension Ext " +
-      "Bridge Station School Elementary Park Garage Corridor Market Church Exit Fire",
+      "Bridge Station School Elementary Park Garage Corridor Market Church Exit Fire " +
+      "Day Center High Memorial Library Boulevard Blvd Drive Avenue Ave Street Way Highway Parkway",
   )})\\b`,
 );
 export const carriesOn = (after: string): boolean => CARRIES_ON.test(after);
@@ -72,7 +73,11 @@ export const carriesOn = (after: string): boolean => CARRIES_ON.test(after);
 export function stopAfter(form: string, after: string, mayEndSentence = false): string {
   if (!form.endsWith(".")) return "";
   const endsText = /^["”’')\]]*$/.test(after);
-  const startsAnother = mayEndSentence && /^["”’]? [“"]?[A-Z]/.test(after) && !carriesOn(after);
+  // In a headline every long word has a capital, so one there starts no sentence.
+  const startsAnother =
+    mayEndSentence &&
+    /^["”’]? [“"]?[A-Z].* (?!the |and |for )[a-z]{3}/.test(after) &&
+    !carriesOn(after);
   return endsText || startsAnother ? "." : "";
 }
 
@@ -80,7 +85,7 @@ export function stopAfter(form: string, after: string, mayEndSentence = false): 
 const NOT_DESCRIBED = new RegExp(
   `^(?:\\d+|[a-z]+[^e]ed|[a-z]{3,}ly|[a-z]*wide|${anyOf(
     "more less apiece total worth back ago away apart short higher lower cheaper extra alone instead " +
-      "overall upfront cash tall high long deep thick one two three four five ten several again " +
+      "overall upfront cash round one two three four five ten several again " +
       "spent paid lost won given sent left set went came due goes covers includes remains including",
   )})$`,
   "i",
@@ -93,7 +98,9 @@ const AFTER_DETERMINER = new RegExp(
 
 /** The next word, if an amount could describe it, or else "". */
 export function possibleNoun(after: string): string {
-  const next = wordAfter(after);
+  const next = wordAfter(
+    after.replace(/^ (?:proposed|planned|revised|amended|projected)(?= )/, ""),
+  );
   return IS_SMALL_WORD.test(next) || IS_DATE_WORD.test(next) || NOT_DESCRIBED.test(next)
     ? ""
     : next;

@@ -14,7 +14,7 @@ const AGENCY =
   "\\((?:[A-Z]{2,}[^()\\d]{0,25}|Reuters|press release|[A-Z][\\w ]{0,25} (?:News|Service|Press|Wire|Newswire))\\)";
 /** A hyphen with no space by it joins words, and a small letter after the dash goes on with a sentence. */
 const DATELINE = new RegExp(
-  `^(?:(${PLACE})(?:, ${PLACE} County)?(?:, (${PLACE}))?)?( ?${AGENCY})?(?: ?(?:[—–―]|--)| -|-(?= )) ?(?![ a-z-])`,
+  `^(?:(${PLACE})(?:, ${PLACE} County)?(?:, (${PLACE}))?)?( ?${AGENCY})?(?: ?(?:[—–―]|--)| -|-(?= )) ?(?![ -]|[a-z](?![A-Z]))`,
 );
 /** Capitals before a dash that are not a place. */
 const LABEL = new RegExp(
@@ -37,7 +37,8 @@ export function findDateline(line: string): Dateline | undefined {
   if (!match) return undefined;
   const [whole, place = "", region, agency] = match;
   const rest = line.slice(whole.length);
-  const isInCapitals = /[A-ZÀ-Þ]{2}\.?$/.test(place);
+  // A prefix keeps its small letter, as in "McALLEN".
+  const isInCapitals = /[A-ZÀ-Þ]{2}/.test(place) && !/[a-z](?![A-Z])/.test(place);
   if (LABEL.test(place)) return undefined;
   // With no state or agency it may be an acronym, such as "NAACP", so its capitals are kept.
   if (!region && !agency) return isInCapitals ? { place, rest } : undefined;

@@ -56,7 +56,7 @@ export const MONTHS_AND_DAYS: AbbreviationTable[] = [
       "Sun.": "Sunday",
     },
     when: ({ before, after }) =>
-      sentenceGoesOn(after) ||
+      (sentenceGoesOn(after) && !/\b[Tt]he $/.test(before)) ||
       BEFORE_DATE.test(after) ||
       BESIDE_DATE_WORD.test(before) ||
       AFTER_TIME_WORD.test(before),
@@ -80,7 +80,7 @@ const IS_MONTH = new RegExp(`(?:^|[-–])${MONTH}$`);
 export const DATES: Rule[] = [
   {
     form: new RegExp(`\\b(${DAY})(?:(?:[-–]| [-–] )(${DAY})|(${MORE_DAYS}))?${NOT_A_DAY}`, "g"),
-    say([days, first, last], { before }) {
+    say: ([days, first, last], { before }) => {
       const month = wordBefore(before);
       if (!IS_MONTH.test(month)) return undefined;
       const beforeMonth = before.slice(0, -month.length - 1);
@@ -98,7 +98,7 @@ export const DATE_RANGES: Rule[] = [
   {
     needs: ["-", "–"],
     form: new RegExp(`(?:[-–]| [-–] )(?=(${MONTH})\\b|${WEEKDAY})`, "g"),
-    say([dash, month], { before }) {
+    say: ([dash, month], { before }) => {
       const start = STARTS_RANGE.exec(before.slice(-26))?.[0];
       if (!start) return undefined;
       // "Saturday - May 5" is one date.

@@ -5,6 +5,7 @@ import type { Rule } from "./rule";
 /** Each is written here without dots, and said for one and for several. */
 const UNITS: Record<string, [one: string, several: string]> = {
   "sq ft": ["square foot", "square feet"],
+  "Sq Ft": ["square foot", "square feet"],
   "sq mi": ["square mile", "square miles"],
   "sq yd": ["square yard", "square yards"],
   "sq km": ["square kilometer", "square kilometers"],
@@ -66,7 +67,7 @@ const UNIT = Object.keys({ ...UNITS, ...RATES })
   .sort((a, b) => b.length - a.length)
   .map((unit) => unit.replace(" ", "\\.?[ -]?"))
   .join("|");
-const keyOf = (unit: string): string => unit.replace(/^(sq|cu|fl)\W*/, "$1 ");
+const keyOf = (unit: string): string => unit.replace(/^(sq|cu|fl)\W*/i, "$1 ");
 
 export const MEASURES: Rule[] = [
   {
@@ -74,7 +75,7 @@ export const MEASURES: Rule[] = [
       `\\b((?:${NUMBER}[-–])?${NUMBER}(?: million)?)([ -]?)(${UNIT})(?![\\w/])\\.?`,
       "g",
     ),
-    say([form, figure, link, unit], context) {
+    say: ([form, figure, link, unit], context) => {
       const rate = RATES[unit];
       const [one, several] = rate ?? UNITS[keyOf(unit)];
       const isSingular = figure === "1" || (!rate && (link === "-" || describesNextWord(context)));
@@ -85,7 +86,7 @@ export const MEASURES: Rule[] = [
     // "in." is also a word that ends a sentence, as in "They let 5 in."
     needs: ["in."],
     form: new RegExp(`\\b(${NUMBER})([ -])in\\.`, "g"),
-    say([form, figure, link], context) {
+    say: ([form, figure, link], context) => {
       if (!sentenceGoesOn(context.after) && !/\bf(?:ee|oo)t,? $/.test(context.before))
         return undefined;
       const isSingular = figure === "1" || link === "-" || describesNextWord(context);

@@ -49,9 +49,14 @@ const PRICED_THING = new RegExp(
   "i",
 );
 
+/** After these it is a sum, whatever follows: "about $500 remain". */
+const AFTER_SUM_WORD =
+  /\b(?:about|nearly|almost|roughly|than|only|just|least|some|is|are|was|were) $/i;
+
 /** A price needs no "a" or "the" before it, as in "buy $5 tickets" and the headline "$4M roof leaks". */
 const isPrice = (context: Context): boolean =>
-  describesNextWord(context) || PRICED_THING.test(possibleNoun(context.after));
+  describesNextWord(context) ||
+  (PRICED_THING.test(possibleNoun(context.after)) && !AFTER_SUM_WORD.test(context.before));
 
 function withUnit(amount: Amount, isSingular: boolean): string {
   const count = (figure: string, unit: string): string =>
@@ -85,7 +90,7 @@ export const MONEY: Rule[] = [
       `\\$${AMOUNT}(?:([-–]\\$?| [-–] \\$| (?:to|and|or) \\$)${AMOUNT})?( dollars?\\b)?(?:/([a-z]+)|(\\+))?`,
       "g",
     ),
-    say([, figure, scale, link, highFigure, highScale, dollars, period, plus], context) {
+    say: ([, figure, scale, link, highFigure, highScale, dollars, period, plus], context) => {
       // As in "C$5" and "$20s".
       if (/[A-Za-z]$/.test(context.before) || /^\w/.test(context.after)) return undefined;
       const low = { figure, scale };
@@ -95,5 +100,11 @@ export const MONEY: Rule[] = [
       if (period) return `${said} per ${PERIODS.get(period) ?? period}`;
       return plus ? `${said} plus` : said;
     },
+  },
+  {
+    needs: ["¢"],
+    form: /\b(\d+)¢/g,
+    say: ([, cents], context) =>
+      `${cents} ${cents === "1" || describesNextWord(context) ? "cent" : "cents"}`,
   },
 ];

@@ -57,16 +57,18 @@ const AFTER_CONTEST_VERB = new RegExp(
 
 /** A team's wins and losses, which are said with "and". */
 const AFTER_RECORD =
-  /\b(?:record (?:of|is|was|to|at)|(?:improv\w+|fell|falls|dropp?\w*|mov\w+) to|went|is now|are now|started) $/i;
+  /\b(?:record (?:of|is|was|to|at)|(?:improv\w+|fell|falls|dropp?\w*|mov\w+) to|went|going|a combined|is now|are now|started) $/i;
 const BEFORE_RECORD =
-  /^ (?:record|mark|start|season|overall|on the (?:season|year)|(?:this|last) season|in (?:the )?(?:league|conference|district))\b/;
+  /^ (?:record|mark|start|season|overall|on the (?:season|year)|(?:this|last) season|in (?:the )?(?:league|conference|district|regular season))\b/;
 
 /** As in "the vote was 5-2" and "it was 2-0". */
-const AFTER_RESULT_IS = new RegExp(`\\b(?:[Ii]t|tied|odds|ratio|${CONTEST_NOUN})\\b[^,]{0,30} $`);
+const AFTER_RESULT_IS = new RegExp(
+  `\\b(?:[Ii]t|tied|odds|ratio|range|${CONTEST_NOUN})\\b[^,]{0,30} $`,
+);
 
 /** After these even falling numbers are a range, as in "open 9-5". */
 const AFTER_RANGE_WORD =
-  /\b(?:from|between|open|hours|ages?|aged|grades?|pages|works?|\w+days?),? $/i;
+  /\b(?:from|between|open|hours|ages?|aged|grades?|pages|works?|\w+days?)(?:,| are| is)? $/i;
 
 const valueOf = (figure: string): number => parseFloat(figure.replaceAll(",", ""));
 
@@ -88,18 +90,19 @@ function isRecord({ before, after }: Context): boolean {
 }
 
 /** Rising numbers are a range, and others a vote or a score, unless the words beside them cast doubt. */
-function isSaidWithTo(isRising: boolean, { before, after }: Context): boolean {
+function isSaidWithTo(first: number, second: number, { before, after }: Context): boolean {
+  const isRising = first < second;
   if (AFTER_RANGE_WORD.test(before) || BEFORE_CONTEST_NOUN.test(after)) return true;
   // "Eastgate 14-7" is a score, but "Engine 14-7" is a name.
   if (isName(wordBefore(before)) && before.trim().includes(" ")) {
     const isCount = isRising && /^(?:-[a-z]| [a-z]{3,}s\b| percent| people)/.test(after);
     return isCount || MENTIONS_CONTEST.test(before) || MENTIONS_CONTEST.test(after);
   }
-  if (isRising) return true;
-  // "She is 6-2" may be a height or a record. So may "the 6-2 Otters", and "37-11 Main St." is a house.
-  const isDescription =
-    /(?:\b(?:is|are|was|were|at)|['’]s) $/.test(before) && !AFTER_RESULT_IS.test(before);
-  return !isDescription && !/^ [A-Z\d](?!\w+day)/.test(after);
+  if (isRising && (first >= 100 || /^(?:-| [a-z])/.test(after))) return true;
+  // "She is 6-2" may be a height or a record.
+  if (/(?:\b(?:is|are|was|were|at)|['’]s) $/.test(before)) return AFTER_RESULT_IS.test(before);
+  // So may "the 6-2 Otters", and "37-11 Main St." is a house.
+  return isRising || !/^ [A-Z\d](?!\w+day)/.test(after);
 }
 
 function sayPair(first: string, second: string, context: Context): string | undefined {
@@ -118,10 +121,12 @@ function sayPair(first: string, second: string, context: Context): string | unde
   const isSmall = /^\d{1,2}$/.test(first) && /^\d{1,2}$/.test(second);
   if (isSmall && (BEFORE_NOT_RANGE.test(after) || AFTER_HEIGHT.test(before))) return undefined;
   if (/^\d{1,3}$/.test(first) && isRecord(context)) return `${first} and ${second}`;
+  // As in "a 1-800 number".
+  if (first === "1" && /^8\d\d$/.test(second)) return undefined;
   // A phone number without its area code, or a ZIP code with its last four digits.
   if (/^(?:\d{3}|\d{5})$/.test(first) && /^\d{4}$/.test(second) && !second.endsWith("00"))
     return undefined;
-  return isSaidWithTo(valueOf(first) < valueOf(second), context) ? range(second) : undefined;
+  return isSaidWithTo(valueOf(first), valueOf(second), context) ? range(second) : undefined;
 }
 
 const FIGURE = `${NUMBER}(?:%|st|nd|rd|th|s)?`;
@@ -130,7 +135,7 @@ export const NUMBER_PAIRS: Rule[] = [
   {
     needs: ["-", "–"],
     form: new RegExp(`\\b(${FIGURE})[-–](${FIGURE})(?:[-–](\\d+))?`, "g"),
-    say([, first, second, third], context) {
+    say: ([, first, second, third], context) => {
       const { before, after } = context;
       // Part of a longer name or number, as in "F-16-2" or "1:30-2".
       if (/[\w][-–:/.]$/.test(before) || /^(?:\w|[-–:/.]\d)/.test(after)) return undefined;

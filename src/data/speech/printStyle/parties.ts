@@ -37,11 +37,14 @@ export const PARTY_LABELS: Rule[] = [
   {
     needs: ["D-", "R-", "I-", "D–", "R–", "I–"],
     form: new RegExp(`\\b([DRI])[-–](${PLACE})`, "g"),
-    say([, party, place], { before, after }) {
-      if (!/(?:, |\()$/.test(before) || NOT_A_PLACE.test(place)) return undefined;
-      const followsName = followsNameAndComma(before) || followsNameAndBracket(before);
+    say: ([, party, place], { before, after }) => {
+      if (NOT_A_PLACE.test(place)) return undefined;
       const isClosed = place.endsWith(".") || /^(?:[,;)]|$)/.test(after);
-      if (!(followsName && isClosed) && !MENTIONS_OFFICE.test(before)) return undefined;
+      // An office makes up for a missing comma, or for a surname that is also a word, such as May.
+      const isLabel = MENTIONS_OFFICE.test(before)
+        ? /[A-ZÀ-Þ]\S*(?:, | \()$/.test(before)
+        : isClosed && (followsNameAndComma(before) || followsNameAndBracket(before));
+      if (!isLabel) return undefined;
       const said = sayPlace(place);
       return `${PARTIES[party]} of ${said}${said.endsWith(".") ? "" : stopAfter(place, after, true)}`;
     },

@@ -10,7 +10,7 @@ const DIALS = anyOf(
 );
 /** As in "called 911", "a call to 911" and "Lifeline at 988". */
 const AFTER_DIALING = new RegExp(
-  `\\b(?:${DIALS}(?: (?:to|into))?|(?:hot|life|help)line(?: at| is|,|:)?|(?:told|reported (?:it )?to)) \\(?$`,
+  `\\b(?:${DIALS}(?: (?:to|into))?|(?:hot|life|help)line(?: at| is|,|:)?|told|phone with|report\\w*(?: [a-z]+){0,3} to) \\(?$`,
   "i",
 );
 /** As in "a 911 dispatcher". */
@@ -48,24 +48,28 @@ const inDigits = (number: string): string =>
 const standsAlone = ({ before, after }: Context): boolean =>
   !/[\w$#/–-]$|\d[.,]$/.test(before) && !/^(?:[\w%]|[-–.,/]\d)/.test(after);
 
-const MENTIONS_PHONE = new RegExp(`\\b(?:${DIALS}|tel|telephone|fax|hotline|reached)\\b`, "i");
+const MENTIONS_PHONE = new RegExp(
+  `\\b(?:${DIALS}|tel|telephone|fax|hotline|reached|info|information)\\b(?:.* (?:at|to|is|or)|[.:])? $`,
+  "i",
+);
 
 export const PHONE_NUMBERS: Rule[] = [
   {
     // 617-555-0142, (617) 555-0142, 1-800-555-HELP
     form: /(?:\+?1[-. ])?(?:\(\d{3}\)[ -]?|\d{3}[-–./ ])\d{3}[-–.](?:\d{4}|[A-Z]{4})|1-8\d\d-(?=[A-Z])/g,
-    say([number], context) {
+    say: ([number], context) => {
       if (number.endsWith("-")) return `${inDigits(number)}, `;
       return standsAlone(context) ? inDigits(number) : undefined;
     },
   },
   {
-    // Without an area code it looks like a range, such as "500-1000 people".
+    // A local number, or one to text. Both look like a range, such as "500-1000 people".
     needs: ["-"],
-    form: /[2-9]\d\d-(\d{4})/g,
-    say([number, line], context) {
-      const isRange = line.endsWith("00") && /^ [a-z]+s\b|^ people/.test(context.after);
-      const isPhone = line[0] === "0" || (MENTIONS_PHONE.test(context.before) && !isRange);
+    form: /[2-9]\d\d-(\d{3,4})/g,
+    say: ([number, line], context) => {
+      const isCount =
+        /^ (?:[a-z]{3,}s|people|vote)\b/.test(context.after) && !/^ \w+days\b/.test(context.after);
+      const isPhone = line[0] === "0" || (MENTIONS_PHONE.test(context.before) && !isCount);
       return isPhone && standsAlone(context) ? inDigits(number) : undefined;
     },
   },

@@ -7,33 +7,30 @@ import { NUMBER_PAIRS } from "./numberPairs";
 import { OTHER_FORMS } from "./otherForms";
 import { PARTY_LABELS } from "./parties";
 import { PHONE_NUMBERS } from "./phoneNumbers";
-import { applyRule } from "./rule";
+import { applyRule, type Rule } from "./rule";
 import { STATE_FORMS } from "./states";
 import { TIMES } from "./times";
 
 /** In order: each rule sees what those before it have said. */
-const RULES = [
-  ...PHONE_NUMBERS,
-  ...MONEY,
-  ...MEASURES,
-  ...PARTY_LABELS,
-  ...STATE_FORMS,
-  ...OTHER_FORMS,
-  ...ABBREVIATIONS,
-  ...DATES,
-  ...DATE_RANGES,
-  ...TIMES,
-  ...NUMBER_PAIRS,
+const KINDS: { rules: Rule[]; needsDigit: boolean }[] = [
+  { rules: PHONE_NUMBERS, needsDigit: true },
+  { rules: MONEY, needsDigit: true },
+  { rules: MEASURES, needsDigit: true },
+  { rules: PARTY_LABELS, needsDigit: false },
+  { rules: STATE_FORMS, needsDigit: false },
+  { rules: OTHER_FORMS, needsDigit: false },
+  { rules: ABBREVIATIONS, needsDigit: false },
+  { rules: DATES, needsDigit: true },
+  { rules: DATE_RANGES, needsDigit: false },
+  { rules: TIMES, needsDigit: true },
+  { rules: NUMBER_PAIRS, needsDigit: true },
 ];
 
-/** Most sentences have no digit, and so need only these. */
-const RULES_FOR_WORDS = [
-  ...PARTY_LABELS,
-  ...STATE_FORMS,
-  ...OTHER_FORMS,
-  ...ABBREVIATIONS,
-  ...DATE_RANGES,
-];
-
-export const sayPrintStyle = (sentence: string): string =>
-  (/\d/.test(sentence) ? RULES : RULES_FOR_WORDS).reduce(applyRule, sentence);
+export function sayPrintStyle(sentence: string): string {
+  const hasDigit = /\d/.test(sentence);
+  let said = sentence;
+  for (const { rules, needsDigit } of KINDS) {
+    if (hasDigit || !needsDigit) said = rules.reduce(applyRule, said);
+  }
+  return said;
+}

@@ -67,10 +67,10 @@ const NAMES = new Map(STATES.flatMap((row) => row.map((spelling) => [spelling, r
 export const stateNamed = (spelling: string): string | undefined =>
   NAMES.get(spelling) ?? NAMES.get(`${spelling}.`);
 
-/** As in "Mass. Gov. Reyes" and "the Pa. House". */
+/** As in "Mass. Gov. Reyes", "the Pa. House" and "Mass. Ave." */
 const BEFORE_STATE_BODY = new RegExp(
   `^ ${anyOf(
-    "Gov Governor Lt Sens? Senator Reps? House Senate Legislature Assembly State Supreme Superior " +
+    "Ave Gov Governor Lt Sens? Senator Reps? House Senate Legislature Assembly State Supreme Superior " +
       "Attorney Secretary Department Dept Board Commission National Lottery Turnpike Democrats? Republicans? GOP",
   )}\\b`,
 );
@@ -120,7 +120,7 @@ export const STATE_FORMS: Rule[] = [
     // Without a ZIP code, "PA" and "MD" may be someone's profession.
     needs: [", "],
     form: /, ([A-Z][A-Za-z.]+) (\d{5})\b(?!-)/g,
-    say([, spelling, zip]) {
+    say: ([, spelling, zip]) => {
       const state = stateNamed(spelling);
       return state && `, ${state} ${zip.split("").join(" ")}`;
     },

@@ -170,6 +170,6 @@ export const STREETS: AbbreviationTable[] = [
   },
   {
     words: { Mt: "Mount", Ft: "Fort" },
-    when: ({ before, after }) => precedesName(after) && !/(?:Sq\.?|\d) $/.test(before),
+    when: ({ before, after }) => precedesName(after) && !/\d $/.test(before),
   },
 ];

@@ -17,7 +17,7 @@ export const TIMES: Rule[] = [
       `\\b(${CLOCK}(?: ?${HALF_OF_DAY}(?: ${WEEKDAY})?)?|${NAMED_HOUR})${DASH}(?=${CLOCK} ?${HALF_OF_DAY}|(\\d\\d?(?::\\d\\d)?\\b|${NAMED_HOUR}))`,
       "g",
     ),
-    say([form, start, bareEnd], { before }) {
+    say: ([form, start, bareEnd], { before }) => {
       const isBareStart = /^\d+$/.test(start);
       // "Room 5 - 7 p.m." names a room, and "7 p.m. - 5 bands" says what is on.
       if (
@@ -35,7 +35,7 @@ export const TIMES: Rule[] = [
   {
     needs: ["m.", "M.", "am", "pm", ".m"],
     form: new RegExp(`\\b(${CLOCK}) ?(${HALF_OF_DAY})`, "g"),
-    say([, clock, half], { before, after }) {
+    say: ([, clock, half], { before, after }) => {
       // In "the 7 p.m. Mass" the capital starts no sentence.
       const stop = stopAfter(half, after, !/^(?:the|an?)$/i.test(wordBefore(before)));
       return `${clock} ${half[0].toUpperCase()}M${stop}`;

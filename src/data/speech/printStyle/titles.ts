@@ -75,12 +75,15 @@ export const TITLES: AbbreviationTable[] = [
   },
 ];
 
+const endsInName = (before: string): boolean =>
+  isName(wordBefore(before)) || followsNameAndComma(before);
+
 export const NAME_SUFFIXES: AbbreviationTable[] = [
+  { words: { Jr: "Junior" }, when: ({ before }) => endsInName(before), mayEndSentence: true },
   { words: { Jr: "Junior" } },
   {
     // Before a name it may be "Sister".
     words: { Sr: "Senior" },
-    when: ({ before, after }) =>
-      isName(wordBefore(before).replace(/,$/, "")) && !precedesName(after),
+    when: ({ before, after }) => endsInName(before) && !precedesName(after),
   },
 ];
