@@ -3,17 +3,17 @@ import { DAY_MS, type Day, dayToIso, HOUR_MS, toIso, weekdayOf } from "@/src/dat
 import { dayAt } from "@/src/data/time/zone";
 
 import { reply, type Reply, ZONE } from "./reply";
-import { type Fixture, MEETINGS } from "./schedule";
+import { type WeeklyEvent, MEETINGS } from "./schedule";
 
-type Occurrence = Fixture & { id: number; day: Day };
+type Occurrence = WeeklyEvent & { id: number; day: Day };
 
 const NOTICE = "This event is fictional.";
 
-function occurrences(fixtures: Fixture[], now: number, daysAhead: number): Occurrence[] {
+function occurrences(weekly: WeeklyEvent[], now: number, daysAhead: number): Occurrence[] {
   const today = dayAt(now, ZONE);
   return Array.from({ length: daysAhead + 1 }, (_, ahead) => today + ahead).flatMap((day) =>
-    fixtures.flatMap((fixture, place) =>
-      fixture.weekday === weekdayOf(day) ? { ...fixture, day, id: day * 100 + place } : [],
+    weekly.flatMap((one, place) =>
+      one.weekday === weekdayOf(day) ? { ...one, day, id: day * 100 + place } : [],
     ),
   );
 }
@@ -30,8 +30,8 @@ function icalTimes({ day, hours }: Occurrence): string[] {
   );
 }
 
-export function icalFeed(name: string, fixtures: Fixture[], base: string, now: number): Reply {
-  const events = occurrences(fixtures, now, 45).flatMap((event) => [
+export function icalFeed(name: string, weekly: WeeklyEvent[], base: string, now: number): Reply {
+  const events = occurrences(weekly, now, 45).flatMap((event) => [
     "BEGIN:VEVENT",
     `UID:${name}-${event.id}@example.org`,
     `DTSTAMP:${compact(dayAt(now, ZONE) * DAY_MS)}Z`,

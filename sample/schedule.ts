@@ -1,7 +1,7 @@
 // What happens each week. Tying events to weekdays keeps an event's id and date from day to day.
 
 /** `weekday` 0 is Sunday. `hours` are the start and end on the city's clock; none means all day. */
-export type Fixture = {
+export type WeeklyEvent = {
   weekday: number;
   title: string;
   hours?: [number, number];
@@ -10,7 +10,7 @@ export type Fixture = {
 };
 
 // prettier-ignore
-export const MEETINGS: Fixture[] = [
+export const MEETINGS: WeeklyEvent[] = [
   { weekday: 1, title: "City Council", hours: [19, 21], about: "Public comment comes first, then the greenway contract." },
   { weekday: 2, title: "Planning Board", hours: [18.5, 20], about: "A hearing on parking at the old foundry." },
   { weekday: 3, title: "School Committee", hours: [19, 21], about: "Bus routes for the later start time." },
@@ -18,7 +18,7 @@ export const MEETINGS: Fixture[] = [
 ];
 
 // prettier-ignore
-export const COMMUNITY: Fixture[] = [
+export const COMMUNITY: WeeklyEvent[] = [
   { weekday: 0, title: "Otter Walk", hours: [9, 10.5], place: "Heron Pond boardwalk", about: "An easy mile with a naturalist. Binoculars are lent." },
   { weekday: 0, title: "Chamber Music by Candlelight", hours: [19, 21], place: "Millbrook Meeting House", about: "Three string quartets. Pay what you like." },
   { weekday: 1, title: "Chess for All Ages", hours: [18, 20], place: "Main Library", about: "Boards and patient teachers are provided." },
@@ -32,7 +32,7 @@ export const COMMUNITY: Fixture[] = [
 ];
 
 // prettier-ignore
-export const SCHOOL: Fixture[] = [
+export const SCHOOL: WeeklyEvent[] = [
   { weekday: 2, title: "Varsity Basketball", hours: [16, 17.5], place: "High School gym", about: "A home game. Students get in free." },
   { weekday: 4, title: "Family Science Night", hours: [18, 19.5], place: "North End Elementary", about: "Experiments run by the fifth grade." },
   { weekday: 5, title: "School Book Swap", place: "All elementary schools", about: "Bring a book and take another home." },

@@ -8,10 +8,10 @@ import { DAY_MS, dayToIso, toIso } from "../time/days";
 import { yieldToUI } from "../time/yieldToUI";
 import { fromWall } from "../time/zone";
 import { touches, type CalendarWindow } from "./event";
-import { instancesOf, type OnSkip, readFamilies } from "./icalEntries";
+import { instancesOf, type OnSkip, readUidGroups } from "./icalEntries";
 import { lineOf, textOfLine, unescapeText } from "./icalLines";
 import { type IcalEntry, type Instance, SLACK_MS } from "./icalSeries";
-import { dateOf, momentOf, stampReader } from "./icalStamps";
+import { dateOf, momentOf, timeReader } from "./icalTimes";
 import { readLinkedText } from "./linkedText";
 import { checkEventCount, NoEventsError, type Occurrence } from "./occurrence";
 
@@ -109,15 +109,15 @@ export async function readIcal(
   onProblem?: (message: string) => void,
 ): Promise<Occurrence[]> {
   checkIsWhole(text);
-  const read = stampReader(text, window.zone);
+  const read = timeReader(text, window.zone);
   const near = { from: window.from - SLACK_MS, to: window.to + SLACK_MS };
   const onSkip: OnSkip = (block, cause) =>
     onProblem?.(problemText.skipped(titleOf(block) || problemText.unnamed, cause));
 
   const occurrences: Occurrence[] = [];
   const detailsOf = detailsReader(url);
-  for (const [uid, family] of await readFamilies(text, read, near, onSkip)) {
-    for (const instances of instancesOf(family, read, near, onSkip)) {
+  for (const [uid, group] of await readUidGroups(text, read, near, onSkip)) {
+    for (const instances of instancesOf(group, read, near, onSkip)) {
       for (const instance of instances.filter((one) => isInWindow(one, window))) {
         occurrences.push(toOccurrence(uid, instance, detailsOf(instance.entry)));
       }

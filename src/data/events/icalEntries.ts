@@ -13,7 +13,7 @@ import {
   type Override,
   seriesInstances,
 } from "./icalSeries";
-import { momentOf, type Stamp, stampMatcher, type StampReader } from "./icalStamps";
+import { momentOf, type IcalTime, occurrenceMatcher, type TimeReader } from "./icalTimes";
 import { NoEventsError } from "./occurrence";
 import type { WallRange } from "./recurrence";
 
@@ -21,7 +21,7 @@ import type { WallRange } from "./recurrence";
 const MAX_ONWARD = 50;
 
 /** The entries that share a UID. Some calendars give one UID to several different events. */
-export type Family = {
+export type UidGroup = {
   singles: IcalEntry[];
   series: IcalEntry[];
   overrides: Override[];
@@ -34,26 +34,26 @@ export type OnSkip = (block: string, cause: string) => void;
 const sequenceOf = (block: string): number => Number(lineOf(block, "SEQUENCE")?.value) || 0;
 
 /** Most of a file is long past, so this reads as little as it can. */
-function mayBeNear({ block, start }: IcalEntry, read: StampReader, near: WallRange): boolean {
+function mayBeNear({ block, start }: IcalEntry, read: TimeReader, near: WallRange): boolean {
   if (start.wall >= near.from) return start.wall <= near.to;
   const end = read(lineOf(block, "DTEND"), start.zone);
   return end ? end.wall >= near.from : block.includes("\nDURATION");
 }
 
-export async function readFamilies(
+export async function readUidGroups(
   text: string,
-  read: StampReader,
+  read: TimeReader,
   near: WallRange,
   onSkip: OnSkip,
-): Promise<Map<string, Family>> {
-  const families = new Map<string, Family>();
+): Promise<Map<string, UidGroup>> {
+  const groups = new Map<string, UidGroup>();
   let readable = 0;
 
-  function familyOf(block: string): Family {
+  function groupOf(block: string): UidGroup {
     const uid = textOfLine(block, "UID") || textOfLine(block, "SUMMARY");
-    const family = families.get(uid) ?? { singles: [], series: [], overrides: [] };
-    families.set(uid, family);
-    return family;
+    const group = groups.get(uid) ?? { singles: [], series: [], overrides: [] };
+    groups.set(uid, group);
+    return group;
   }
 
   function add(whole: string): void {
@@ -64,7 +64,7 @@ export async function readFamilies(
     const replaces = read(replacesLine, given?.zone);
     const start = given ?? replaces;
     if (!start) {
-      if (isCancelledEntry(whole)) familyOf(whole).cancelledSequence = sequenceOf(whole);
+      if (isCancelledEntry(whole)) groupOf(whole).cancelledSequence = sequenceOf(whole);
       else onSkip(whole, calendarProblemText.noStart);
       return;
     }
@@ -73,11 +73,11 @@ export async function readFamilies(
     if (!replaces && !isSeries && !mayBeNear({ block: whole, start }, read, near)) return;
 
     const entry = { block: withoutAlarms(whole), start };
-    const family = familyOf(entry.block);
+    const group = groupOf(entry.block);
     if (replaces) {
       const onward = /THISANDFUTURE/i.test(replacesLine?.parameters ?? "");
-      family.overrides.push({ entry, replaces, onward });
-    } else (isSeries ? family.series : family.singles).push(entry);
+      group.overrides.push({ entry, replaces, onward });
+    } else (isSeries ? group.series : group.singles).push(entry);
   }
 
   for (const block of blocksOf(text, "VEVENT")) {
@@ -86,7 +86,7 @@ export async function readFamilies(
     if (rest) await rest;
   }
   if (readable === 0) throw new NoEventsError();
-  return families;
+  return groups;
 }
 
 const callsOff = (block: string): boolean =>
@@ -114,31 +114,31 @@ function latestCopies<T>(
   return [...latest.values()].flatMap(({ copies }) => copies);
 }
 
-/** A family's instances near the window, a list for each entry. One that passes a limit is skipped. */
+/** A group's instances near the window, a list for each entry. One that passes a limit is skipped. */
 export function* instancesOf(
-  family: Family,
-  read: StampReader,
+  group: UidGroup,
+  read: TimeReader,
   near: WallRange,
   onSkip: OnSkip,
 ): Generator<Instance[]> {
-  const { cancelledSequence } = family;
+  const { cancelledSequence } = group;
   if (cancelledSequence !== undefined) {
     const isReinstated = ({ block }: IcalEntry): boolean => sequenceOf(block) > cancelledSequence;
-    if (![...family.singles, ...family.series].some(isReinstated)) return;
+    if (![...group.singles, ...group.series].some(isReinstated)) return;
   }
   // Single entries that start at different times are different events, whatever their UID.
   const singles = latestCopies(
-    family.singles,
+    group.singles,
     (entry) => entry,
     ({ start }) => momentOf(start),
   );
   const series = latestCopies(
-    family.series,
+    group.series,
     (entry) => entry,
     () => "series",
   );
   const overrides = latestCopies(
-    family.overrides,
+    group.overrides,
     ({ entry }) => entry,
     ({ replaces }) => momentOf(replaces),
   );
@@ -147,15 +147,15 @@ export function* instancesOf(
     .sort((a, b) => a.replaces.wall - b.replaces.wall)
     .slice(-MAX_ONWARD);
 
-  let isReplaced: ((original: Stamp) => boolean) | undefined;
+  let isReplaced: ((original: IcalTime) => boolean) | undefined;
   function isNotReplaced({ start, original = start }: Instance): boolean {
-    isReplaced ??= stampMatcher(
+    isReplaced ??= occurrenceMatcher(
       overrides.map(({ replaces }) => replaces),
       original,
     );
     return !isReplaced(original);
   }
-  const singleInstance = (entry: IcalEntry, original?: Stamp): Instance[] =>
+  const singleInstance = (entry: IcalEntry, original?: IcalTime): Instance[] =>
     isCancelledEntry(entry.block)
       ? []
       : [{ entry, start: entry.start, lengthMs: lengthOf(entry, read), original }];

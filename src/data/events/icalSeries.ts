@@ -4,7 +4,7 @@ import { calendarProblemText } from "@/constants/strings/events";
 import { SourceError } from "../network/http";
 import { DAY_MS } from "../time/days";
 import { lineOf, linesOf, textOfLine } from "./icalLines";
-import { dateOf, momentOf, type Stamp, stampMatcher, type StampReader } from "./icalStamps";
+import { dateOf, momentOf, type IcalTime, occurrenceMatcher, type TimeReader } from "./icalTimes";
 import { expandRule, MAX_OCCURRENCES, type WallRange } from "./recurrence";
 import { parseRepeatRule, untilOf } from "./repeatRule";
 
@@ -14,13 +14,13 @@ const LAST_WALL = Date.UTC(9999, 11, 30);
 const DURATION = /^\+?P(?:(\d+)W)?(?:(\d+)D)?T?(?:(\d+)H)?(?:(\d+)M)?(?:(\d+)S)?$/i;
 
 /** One `VEVENT` that has a start. */
-export type IcalEntry = { block: string; start: Stamp };
+export type IcalEntry = { block: string; start: IcalTime };
 
 /** One time that an entry happens. `original` is its place in a series, wherever it has moved. */
-export type Instance = { entry: IcalEntry; start: Stamp; lengthMs: number; original?: Stamp };
+export type Instance = { entry: IcalEntry; start: IcalTime; lengthMs: number; original?: IcalTime };
 
 /** An entry that takes the place of an occurrence, or with `onward` of all later ones too. */
-export type Override = { entry: IcalEntry; replaces: Stamp; onward: boolean };
+export type Override = { entry: IcalEntry; replaces: IcalTime; onward: boolean };
 
 export const isCancelledEntry = (block: string): boolean =>
   /^cancel/i.test(textOfLine(block, "STATUS"));
@@ -36,10 +36,10 @@ function durationOf({ block, start }: IcalEntry): number {
 }
 
 /** For an all-day start it is measured on the clock, so that every day has 24 hours. */
-const distance = (start: Stamp, end: Stamp): number =>
+const distance = (start: IcalTime, end: IcalTime): number =>
   start.allDay ? end.wall - start.wall : momentOf(end) - momentOf(start);
 
-export function lengthOf(entry: IcalEntry, read: StampReader): number {
+export function lengthOf(entry: IcalEntry, read: TimeReader): number {
   const { block, start } = entry;
   const end = read(lineOf(block, "DTEND"), start.zone);
   const lengthMs = end
@@ -48,13 +48,13 @@ export function lengthOf(entry: IcalEntry, read: StampReader): number {
   return start.allDay ? Math.max(1, Math.ceil(lengthMs / DAY_MS)) * DAY_MS : Math.max(0, lengthMs);
 }
 
-/** A stamp as a reading of the series' own clock. A plain date takes the series' time of day. */
-function wallInSeries(stamp: Stamp, start: Stamp): number {
-  if (!stamp.allDay && !start.allDay) return start.zone.toWall(momentOf(stamp));
-  return start.wall + (dateOf(stamp, start.zone) - Math.floor(start.wall / DAY_MS)) * DAY_MS;
+/** A time as a reading of the series' own clock. A plain date takes the series' time of day. */
+function wallInSeries(time: IcalTime, start: IcalTime): number {
+  if (!time.allDay && !start.allDay) return start.zone.toWall(momentOf(time));
+  return start.wall + (dateOf(time, start.zone) - Math.floor(start.wall / DAY_MS)) * DAY_MS;
 }
 
-function ruleWalls({ block, start }: IcalEntry, read: StampReader, range: WallRange): number[] {
+function ruleWalls({ block, start }: IcalEntry, read: TimeReader, range: WallRange): number[] {
   const text = lineOf(block, "RRULE")?.value ?? "";
   const until = read({ parameters: "", value: untilOf(text) }, start.zone);
   // Most series in a file ended long ago, and the rest of their rules need not be read.
@@ -66,31 +66,31 @@ function ruleWalls({ block, start }: IcalEntry, read: StampReader, range: WallRa
 }
 
 /** The dates in a series' `RDATE` or `EXDATE` lines that are near the range. */
-function listedStamps(
+function listedTimes(
   series: IcalEntry,
   name: string,
-  read: StampReader,
+  read: TimeReader,
   range: WallRange,
-): Stamp[] {
+): IcalTime[] {
   const [from, to] = [range.from - SLACK_MS, range.to + SLACK_MS];
   const [firstYear, lastYear] = [from, to].map((wall) => new Date(wall).getUTCFullYear());
-  const stamps: Stamp[] = [];
+  const times: IcalTime[] = [];
   for (const { parameters, value } of linesOf(series.block, name)) {
     for (const item of value.split(",")) {
       // A list can run to thousands, and most of it is ruled out by its year.
       const year = parseInt(item.trim().slice(0, 4), 10);
       if (year < firstYear || year > lastYear) continue;
-      const stamp = read({ parameters, value: item.split("/")[0].trim() }, series.start.zone);
-      if (stamp && stamp.wall >= from && stamp.wall <= to) stamps.push(stamp);
+      const time = read({ parameters, value: item.split("/")[0].trim() }, series.start.zone);
+      if (time && time.wall >= from && time.wall <= to) times.push(time);
     }
   }
-  return stamps;
+  return times;
 }
 
 /** The starts of a series within the range, less those that its `EXDATE`s take out. */
-function startsOf(series: IcalEntry, read: StampReader, range: WallRange): Stamp[] {
+function startsOf(series: IcalEntry, read: TimeReader, range: WallRange): IcalTime[] {
   const { start } = series;
-  const added = listedStamps(series, "RDATE", read, range).map((one) => wallInSeries(one, start));
+  const added = listedTimes(series, "RDATE", read, range).map((one) => wallInSeries(one, start));
   const walls = [...new Set([start.wall, ...added, ...ruleWalls(series, read, range)])].filter(
     (wall) => wall >= range.from && wall <= range.to,
   );
@@ -98,15 +98,15 @@ function startsOf(series: IcalEntry, read: StampReader, range: WallRange): Stamp
   if (walls.length > MAX_OCCURRENCES) {
     throw new SourceError(calendarProblemText.manyOccurrences(MAX_OCCURRENCES));
   }
-  const isExcluded = stampMatcher(listedStamps(series, "EXDATE", read, range), start);
-  return walls.map((wall) => ({ ...start, wall })).filter((stamp) => !isExcluded(stamp));
+  const isExcluded = occurrenceMatcher(listedTimes(series, "EXDATE", read, range), start);
+  return walls.map((wall) => ({ ...start, wall })).filter((time) => !isExcluded(time));
 }
 
 /** A series' instances near the range. Each change "to this and all later" begins a new stretch. */
 export function seriesInstances(
   series: IcalEntry,
   onward: Override[],
-  read: StampReader,
+  read: TimeReader,
   near: WallRange,
 ): Instance[] {
   const stretches = [

@@ -21,7 +21,7 @@ const MAX_AGE_MS = 25 * MINUTE_MS;
 /** With no validator every fetch is of the whole file, so the background makes about six a day. */
 const UNVALIDATED_MAX_AGE_MS = 3 * HOUR_MS;
 const NIGHT = { fromHour: 22, toHour: 5 };
-const EMPTY_BELIEVED_AFTER_MS = DAY_MS;
+const EMPTY_ACCEPTED_AFTER_MS = DAY_MS;
 
 export type CalendarFactory = (calendar: Calendar, get: Get) => CalendarSource;
 
@@ -50,14 +50,14 @@ function unvalidatedMaxAgeMs(now: number, zone: string): number {
 }
 
 /** An empty calendar and a broken site answer alike, so coming events are not given up at once. */
-async function believeEmpty(
+async function acceptEmptyReply(
   calendar: Calendar,
   { saved, check }: Stored,
   { store, now, city }: RefreshJob,
 ): Promise<boolean> {
   if (!saved?.events.some((event) => spanOf(event, city.timeZone).over > now)) return true;
   const emptyForMs = now - Date.parse(check.emptySince ?? "");
-  if (emptyForMs >= 0) return emptyForMs >= EMPTY_BELIEVED_AFTER_MS;
+  if (emptyForMs >= 0) return emptyForMs >= EMPTY_ACCEPTED_AFTER_MS;
   await store.write(calendarCheckSlot(calendar), { ...check, emptySince: toIso(now) });
   return false;
 }
@@ -83,7 +83,7 @@ async function refreshCalendar(
     .load(windowAt(now, zone, DAYS_KEPT), wasReadToday ? check.version : undefined, onProblem)
     .catch(async (error: unknown): Promise<CalendarReply> => {
       if (!(error instanceof NoEventsError)) throw error;
-      const isEmpty = await believeEmpty(calendar, stored, job);
+      const isEmpty = await acceptEmptyReply(calendar, stored, job);
       if (!isEmpty) throw error;
       return { events: [] };
     });

@@ -51,7 +51,7 @@ export type AgendaLine = {
   link: string;
   label: string;
 };
-export type Agenda = { today: Day; tone: FaceTone };
+export type AgendaStyle = { today: Day; tone: FaceTone };
 
 /** How rows are told their day: by a date at the left, a heading above, or their own words. */
 type DayStyle = "date" | "heading" | "words";
@@ -65,7 +65,7 @@ function dayStyleOf(room: Room): DayStyle {
   return !redrawsOnTime && height > 170 ? "heading" : "words";
 }
 
-function dateColumn(day: Day | undefined, { today, tone }: Agenda, room: Room): StackNode {
+function dateColumn(day: Day | undefined, { today, tone }: AgendaStyle, room: Room): StackNode {
   const options = { width: dateWidth(room), align: "center" } as const;
   if (day === undefined) return column([], options);
   const isToday = day === today && room.box.redrawsOnTime;
@@ -126,7 +126,7 @@ type DetailFor = (event: WidgetEvent, when: When) => FaceNode;
 /** These lines as rows, with spare lines going round the titles from the top. */
 function agendaRows(
   shown: AgendaLine[],
-  agenda: Agenda,
+  agenda: AgendaStyle,
   room: Room,
   size: number,
   detailFor: DetailFor,
@@ -135,8 +135,8 @@ function agendaRows(
   const isSmall = room.box.size === "small";
   const width = textWidth(room);
   const titles = shown.map(({ event }) => wrapped(event.title, strong(size), room, width));
-  const isBarest = room.isLast && size <= SIZE;
-  if (!isBarest && titles.some((title) => breaksWords(title, room, width))) return undefined;
+  const isSmallestText = room.isLast && size <= SIZE;
+  if (!isSmallestText && titles.some((title) => breaksWords(title, room, width))) return undefined;
 
   function rowAt(index: number, titleLines: number): Row {
     const { event, when, whenUnderTitle, link, label } = shown[index];
@@ -157,7 +157,7 @@ function agendaRows(
   const gap = isSmall ? 6 : 4;
   const rows = shown.map((_, index) => rowAt(index, TITLE_LINES));
   let measured = measureRows(rows, room, gap);
-  if (measured.spare < 0 && isBarest && shown.length === 1) {
+  if (measured.spare < 0 && isSmallestText && shown.length === 1) {
     return { ...measureRows([rowAt(0, 1)], room, gap), spare: 0 };
   }
   for (let lines = TITLE_LINES + 1; lines <= MOST_TITLE_LINES; lines++) {
@@ -172,7 +172,7 @@ function agendaRows(
   return measured;
 }
 
-const cutTitles = ({ rows }: MeasuredRows): number =>
+const countCutTitles = ({ rows }: MeasuredRows): number =>
   rows
     .flatMap(({ content }) => nodesOf(content))
     .filter((node) => "cut" in node && node.weight === "semibold").length;
@@ -183,7 +183,7 @@ const inTimeOrder = (a: AgendaLine, b: AgendaLine): number =>
 /** As many of `lines` as fit, which come in the order that they deserve a row. */
 export function agendaBody(
   lines: AgendaLine[],
-  agenda: Agenda,
+  agenda: AgendaStyle,
   room: Room,
 ): { node: StackNode; shown: AgendaLine[] } | undefined {
   // Rows are tried at several counts and sizes, and a row's detail is the same in all of them.
@@ -200,16 +200,16 @@ export function agendaBody(
     // A point smaller is worth a further row, but not one that is cut.
     const tight =
       !rows && count > 1 && ifFits(agendaRows(shown, agenda, room, SIZE - 1, detailFor));
-    if (tight && cutTitles(tight) === 0)
+    if (tight && countCutTitles(tight) === 0)
       return { node: spreadRows(tight, count < lines.length), shown };
     // A small face cuts titles to show two events, but not to show more.
-    if (!rows || (room.box.size === "small" && count > 2 && cutTitles(rows) > 0)) continue;
+    if (!rows || (room.box.size === "small" && count > 2 && countCutTitles(rows) > 0)) continue;
     // The largest text gives up some of its size before the only title is cut.
-    if (count === 1 && room.step > 4 && cutTitles(rows) > 0) return undefined;
+    if (count === 1 && room.step > 4 && countCutTitles(rows) > 0) return undefined;
     const hasMore = count < lines.length;
     const enlarged = enlargeRows(rows, hasMore && count === 1 ? 8 : 2, (points) => {
       const larger = agendaRows(shown, agenda, room, SIZE + points, detailFor);
-      return larger && cutTitles(larger) <= cutTitles(rows) ? larger : undefined;
+      return larger && countCutTitles(larger) <= countCutTitles(rows) ? larger : undefined;
     });
     // Smaller text with another row is of more use than a box that is half empty.
     if (hasMore && !room.isLast && isSparse(enlarged, room)) return undefined;

@@ -6,23 +6,23 @@ import { ianaZoneFor } from "./zoneNames";
 const UTC = fixedZone(0);
 
 /** A clock reading and where it was taken. A plain date has `allDay` set. */
-export type Stamp = { wall: number; zone: Zone; allDay: boolean };
+export type IcalTime = { wall: number; zone: Zone; allDay: boolean };
 
 /** `floating` is the zone of a time that names none. */
-export type StampReader = (line: IcalLine | undefined, floating?: Zone) => Stamp | undefined;
+export type TimeReader = (line: IcalLine | undefined, floating?: Zone) => IcalTime | undefined;
 
-export const momentOf = ({ wall, zone }: Stamp): number => zone.fromWall(wall);
+export const momentOf = ({ wall, zone }: IcalTime): number => zone.fromWall(wall);
 
-/** The date that a stamp stands for in an all-day series kept in `seriesZone`. */
-export function dateOf(stamp: Stamp, seriesZone = stamp.zone): Day {
-  const day = Math.floor(stamp.wall / DAY_MS);
-  const time = stamp.wall - day * DAY_MS;
+/** The date that a time stands for in an all-day series kept in `seriesZone`. */
+export function dateOf(time: IcalTime, seriesZone = time.zone): Day {
+  const day = Math.floor(time.wall / DAY_MS);
+  const timeOfDayMs = time.wall - day * DAY_MS;
   // A UTC time at either edge of its day means that date; any other is a local time, converted.
-  const isConverted = stamp.zone === UTC && time > 0 && time < DAY_MS - MINUTE_MS;
-  return isConverted ? Math.floor(seriesZone.toWall(stamp.wall) / DAY_MS) : day;
+  const isConverted = time.zone === UTC && timeOfDayMs > 0 && timeOfDayMs < DAY_MS - MINUTE_MS;
+  return isConverted ? Math.floor(seriesZone.toWall(time.wall) / DAY_MS) : day;
 }
 
-export function stampReader(calendar: string, cityZone: string): StampReader {
+export function timeReader(calendar: string, cityZone: string): TimeReader {
   const fileZone = namedZone(ianaZoneFor(textOfLine(calendar, "X-WR-TIMEZONE")) ?? cityZone);
   const findZone = zoneFinder(calendar);
   const zones = new Map<string, Zone | undefined>();
@@ -45,12 +45,15 @@ export function stampReader(calendar: string, cityZone: string): StampReader {
   };
 }
 
-/** Whether any of the stamps names an occurrence of the series that begins at `start`. */
-export function stampMatcher(stamps: Stamp[], start: Stamp): (occurrence: Stamp) => boolean {
+/** Whether any of the times names an occurrence of the series that begins at `start`. */
+export function occurrenceMatcher(
+  times: IcalTime[],
+  start: IcalTime,
+): (occurrence: IcalTime) => boolean {
   // Exchange names an all-day occurrence by a midnight; others name a timed one by its date.
-  const isDate = ({ allDay }: Stamp): boolean => allDay || start.allDay;
-  const dates = new Set(stamps.filter(isDate).map((stamp) => dateOf(stamp, start.zone)));
-  const moments = new Set(stamps.filter((stamp) => !isDate(stamp)).map(momentOf));
+  const isDate = ({ allDay }: IcalTime): boolean => allDay || start.allDay;
+  const dates = new Set(times.filter(isDate).map((time) => dateOf(time, start.zone)));
+  const moments = new Set(times.filter((time) => !isDate(time)).map(momentOf));
   return (occurrence) =>
     dates.has(Math.floor(occurrence.wall / DAY_MS)) ||
     (moments.size > 0 && moments.has(momentOf(occurrence)));
