@@ -15,12 +15,10 @@ export const homeContextOf = (city: City): WidgetContext =>
 /** As if every picture had loaded. None is fetched: the sheet draws a stand-in. */
 export function widgetDataOf(saved: SavedSources, city: City): Partial<WidgetData> {
   const requests = thumbnailsNeeded(saved.news);
-  const addresses = [...new Set(requests.map(({ address }) => address))];
+  const storyWith = (address: string): number =>
+    saved.news.stories.findIndex((one) => [one.imageUrl, one.thumbnailUrl].includes(address));
   const thumbnails = new Map(
-    requests.map((one) => [
-      thumbnailKey(one),
-      `${addresses.indexOf(one.address)}-${one.shape}.jpg`,
-    ]),
+    requests.map((one) => [thumbnailKey(one), `${storyWith(one.address)}-${one.shape}.jpg`]),
   );
   return selectWidgetData(saved, city.timeZone, thumbnails);
 }

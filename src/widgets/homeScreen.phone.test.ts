@@ -162,6 +162,16 @@ describe("thumbnails", () => {
     expect(left).toEqual([2, 2, 0]);
   });
 
+  test("a redraw between making the pictures and using them does not delete them", async () => {
+    servePictures();
+    await saveStories([story(1, { imageUrl: "https://city.test/960x540.jpg" })]);
+    const store = database.open();
+    const publisher = newPublisher(async () => undefined);
+    await finished(publisher.prepareThumbnails(store));
+    await finished(publisher.republish(store));
+    expect(disk.files.size).toBe(2);
+  });
+
   test("a picture that arrives after Clear all data is not kept", async () => {
     const controller = new AbortController();
     const get = async () => {

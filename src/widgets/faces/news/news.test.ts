@@ -1,10 +1,11 @@
 import { FEATURES } from "@/sample/features";
 import { EXAMPLE_CONTEXT, EXAMPLE_NOW, exampleData } from "@/scripts/widgets/example";
 import { DAY_MS } from "@/src/data/time/days";
+import { dayAt, startOfDay } from "@/src/data/time/zone";
 
-import { faceOf } from "..";
+import { faceOf, WIDGETS } from "..";
 import { androidBox, type Box, iosBoxes, USUAL_BOXES, usualAndroidBoxes } from "../../boxes";
-import { contentOf, heightOf, nodesOf } from "../face";
+import { contentOf, heightOf, nodesOf, type StackNode } from "../face";
 
 const { small, medium } = USUAL_BOXES;
 const LONG =
@@ -171,4 +172,35 @@ test("a ranking that was stored without its ranks claims no number", () => {
     expect(text).toEqual(expect.arrayContaining([stories[0].title, "Most read this week"]));
     expect(text.filter((one) => /^(No\. )?\d/.test(one))).toEqual([]);
   }
+});
+
+test("a rank of two digits has room for both", () => {
+  const widthFor = (rank: number) => {
+    const { stories, ...rest } = exampleData().trending;
+    const current = { ...rest, stories: [{ ...stories[0], rank }, stories[1]] };
+    const scene = { ...EXAMPLE_CONTEXT, now: EXAMPLE_NOW, box: medium };
+    const { root } = faceOf("trending", { current, since: EXAMPLE_NOW }, scene);
+    const nodes = nodesOf(root);
+    const numeral = nodes.findIndex((node) => node.is === "text" && node.text === `${rank}`);
+    return (nodes[numeral - 1] as StackNode).width!;
+  };
+  expect(widthFor(12) - widthFor(2)).toBeGreaterThanOrEqual(10);
+});
+
+test.each([
+  ["latest", [0, 1, 2, 7]],
+  ["trending", [7]],
+] as const)("%s names exactly the midnights at which its face changes", (kind, expected) => {
+  const { zone } = EXAMPLE_CONTEXT.clock;
+  const all = exampleData()[kind];
+  const current = { ...all, stories: all.stories.slice(0, 1) };
+  const faceAt = (now: number) =>
+    JSON.stringify(faceOf(kind, { current, since: 0 }, { ...EXAMPLE_CONTEXT, now, box: medium }));
+  const today = dayAt(EXAMPLE_NOW, zone);
+  // From before the story's own day, which a phone whose clock is behind would show.
+  const changing = Array.from({ length: 14 }, (_, index) => today - 2 + index).filter(
+    (day) => faceAt(startOfDay(day, zone) - 1) !== faceAt(startOfDay(day, zone)),
+  );
+  expect(changing.map((day) => day - today)).toEqual(expected);
+  expect(WIDGETS[kind].changingDays!(current, zone).sort()).toEqual(changing);
 });
