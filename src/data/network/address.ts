@@ -2,6 +2,8 @@
 const PLAIN = /^https?:\/\/([a-z0-9.-]+)(?::\d+)?(?:[/?#]|$)/;
 /** One that `URL` would give back as it is. */
 const PLAIN_CONTACT = /^(?:mailto|tel):[\w.@+-]+$/;
+const TRACKING_PARAMETER =
+  /^(?:utm_|(?:fbclid|gclid|mc_cid|mc_eid|cmpid)=|(?:ref|src|source)=rss$)/;
 
 /** Such an address would add lines of its own to shared text, or to a calendar file. */
 export const hasLineBreak = (address: string): boolean =>
@@ -39,7 +41,7 @@ export const withoutScheme = (address: string): string => address.replace(/^http
 /** The same for every spelling of one page's address, whatever tracking was added to it. */
 export function addressKey(address: string): string {
   const [, page, query = ""] = /^([^?#]*)(?:\?([^#]*))?/.exec(withoutScheme(address)) ?? [];
-  const parameters = query.split("&").filter((pair) => pair && !pair.startsWith("utm_"));
+  const parameters = query.split("&").filter((pair) => pair && !TRACKING_PARAMETER.test(pair));
   return [page.replace(/^www\.|\/$/g, "").toLowerCase(), ...parameters].join("?");
 }
 

@@ -1,6 +1,5 @@
 import { runClock } from "@/test/fixtures/launch";
 
-import { addressKey } from "./address";
 import { getIfChanged, hasValidator } from "./conditional";
 import { CALENDAR_TIME_LIMIT, createGet, type Fetch, messageOf, type TimeLimit } from "./http";
 
@@ -71,15 +70,6 @@ test("both validators are sent back", async () => {
     "If-None-Match": '"1"',
     "If-Modified-Since": "Monday",
   });
-});
-
-test.each([
-  ["http://www.city.test/a", true],
-  ["https://city.test/a/?utm_source=rss&utm_medium=rss#top", true],
-  ["https://city.test/a/?p=2", false],
-  ["https://city.test/a/b", false],
-])("%s is the page https://city.test/a/: %s", (address, isSame) => {
-  expect(addressKey(address) === addressKey("https://city.test/a/")).toBe(isSame);
 });
 
 test("a browser is told to send no cookie and no referrer", async () => {

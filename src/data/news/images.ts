@@ -61,8 +61,6 @@ export function isIconOrTracker(address: string, attributes: Attributes = {}): b
   );
 }
 
-export const isTracker = isIconOrTracker;
-
 const srcsetOf = (attributes: Attributes): string =>
   (attributes["data-lazy-srcset"] ?? attributes["data-srcset"] ?? attributes.srcset ?? "").trim();
 
@@ -128,5 +126,3 @@ export function imageGate(
     return undefined;
   };
 }
-
-export { isPictureFile, isSamePicture, showsPicture } from "./pictureIdentity";
