@@ -14,11 +14,12 @@ const TEXT = "A sentence of the town's news. ".repeat(60);
 const marksSlot = storyMarksSlot(city);
 const sizeOf = (records: Map<string, string>) => [...records].flat().join("").length;
 
-/** 40 stories that the feed gave first, so that their ids are in no order. */
+/** 40 stories that a feed with no post ids gave first, so that their ids are in no order. */
 async function loaded() {
   const records = new Map<string, string>();
   const site = createProviders(40);
   site.posts.forEach((post) => (post.text = TEXT));
+  site.guidOffset = NaN;
   const limits = { room: Infinity, refuses: (_key: string) => false };
   const disk: KeyValueStore = {
     ...memoryStore(records),

@@ -95,3 +95,8 @@ test("an unchanged story is not taken by an entry with a wrong post id", () => {
   ];
   expect(idsOf(posts, stories)).toEqual(["4", "first"]);
 });
+
+test("a new story is saved under its post id, unless another has that", () => {
+  const entries = [entry({ postId: "4" }), entry({ id: "third", postId: "4" })];
+  expect(idsOf(entries)).toEqual(["4", "third"]);
+});

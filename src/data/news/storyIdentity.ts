@@ -125,12 +125,15 @@ export function identify(entries: Entry[], stories: Story[]): IdentifiedEntry[] 
     }
   }
 
-  const savedIds = new Set(stories.map(({ id }) => id));
+  const takenIds = new Set(stories.map(({ id }) => id));
   return listed.map((one) => {
-    const { entry, feedId, time, title } = one;
+    const { entry, postId, feedId, time, title } = one;
     const story = found.get(one);
-    // A new story can have the guid or link that another was first saved under.
-    const newId = savedIds.has(entry.id) ? fingerprint(`${entry.id} ${time} ${title}`) : entry.id;
-    return { ...entry, id: story?.id ?? newId, feedId, saved: story };
+    // The post id is best, since the API and the feed agree on it. But a new story can have the
+    // number, guid or link that another was first saved under.
+    const freeId = [postId, entry.id].find((id) => id && !takenIds.has(id));
+    const id = story?.id ?? freeId ?? fingerprint(`${entry.id} ${time} ${title}`);
+    takenIds.add(id);
+    return { ...entry, id, feedId, saved: story };
   });
 }
