@@ -18,6 +18,7 @@ const generated = new Map([
   [fonts.GLYPH_MAP, generateJson("glyph-map", fonts.usedGlyphs())],
   [fonts.FULL_ICON_FONT, fonts.iconFontFile()],
   [fonts.FULL_HEADLINE_FONT, fonts.headlineFontFile()],
+  [fonts.FULL_PROSE_FONT, fonts.proseFontFile()],
 ]);
 
 const config = getDefaultConfig(__dirname);

@@ -1,3 +1,4 @@
+import proseFont from "@expo-google-fonts/source-serif-4/400Regular/SourceSerif4_400Regular.ttf";
 import headlineFont from "@expo-google-fonts/source-serif-4/700Bold/SourceSerif4_700Bold.ttf";
 import iconFont from "@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf";
 import { DarkTheme, DefaultTheme } from "@react-navigation/native";
@@ -10,7 +11,7 @@ import { useColorScheme } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { ICON_FONT } from "@/constants/icons";
-import { HEADLINE_FONT } from "@/constants/theme";
+import { HEADLINE_FONT, PROSE_FONT } from "@/constants/theme";
 import { queryClient } from "@/src/hooks/queryClient";
 import { useColors } from "@/src/hooks/useColors";
 import { city } from "@/src/services/app/environment";
@@ -23,6 +24,7 @@ const App = (): ReactElement => {
   const { page, card, ink, line, news } = useColors();
   const [fontsLoaded, fontError] = useFonts({
     [HEADLINE_FONT]: headlineFont,
+    [PROSE_FONT]: proseFont,
     [ICON_FONT]: iconFont,
   });
   useEffect(() => startForeground(), []);

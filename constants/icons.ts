@@ -38,6 +38,7 @@ export const ICONS = {
   calendarAdd: "calendar-plus",
   add: "plus",
   refresh: "refresh",
+  choices: "tune-variant",
   speaker: "volume-high",
   clear: "weather-sunny",
   clearNight: "weather-night",

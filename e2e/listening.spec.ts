@@ -1,6 +1,8 @@
 import { expect } from "@playwright/test";
 
+import { postsAt } from "../sample/posts";
 import { button, enlargeText, firstLoad, test } from "./app";
+import { editNewsroom, withContent } from "./newsroom";
 
 const lastSpoken = (page) => page.evaluate(() => window.spoken.at(-1)?.text);
 
@@ -62,9 +64,45 @@ test("the player shows the date, what is next and the time left, and opens the r
   await expect(button(page, "Listen")).toBeVisible();
 });
 
+test("the player follows the voice through 10,000 words, drawing only what is near", async ({
+  page,
+}) => {
+  const sentences = Array.from(
+    { length: 1000 },
+    (_, place) => `Line ${place + 1} of a very long and entirely fictional story.`,
+  );
+  const html = sentences
+    .map((text, place) => (place % 4 === 3 ? `${text}</p><p>` : `${text} `))
+    .join("");
+  (await editNewsroom(page)).edits.set(postsAt(0)[0].id, withContent(`<p>${html}</p>`));
+  await startListening(page);
+  await openPlayer(page);
+  const marked = page.locator("[aria-current=true]");
+  await page.getByText(sentences[2]).click();
+  await expect.poll(() => lastSpoken(page)).toBe(sentences[2]);
+  await expect(marked).toHaveText(sentences[2]);
+  expect(await page.getByText(/^Line \d+ /).count()).toBeLessThan(100);
+
+  const slider = page.getByRole("slider", { name: "Place in the story" });
+  await slider.click();
+  await expect.poll(() => lastSpoken(page)).toMatch(/^Line (49|50)\d /);
+  await expect(marked).toHaveText(await lastSpoken(page));
+  await expect(marked).toBeInViewport({ ratio: 1 });
+
+  await marked.hover();
+  await page.mouse.wheel(0, 900);
+  await expect(marked).not.toBeInViewport();
+  const next = await hearOne(page);
+  await expect(page.getByText(next)).not.toBeInViewport();
+  await slider.press("ArrowRight");
+  await expect(marked).toBeInViewport({ ratio: 1, timeout: 2000 });
+});
+
 test("a list that has ended says Finished to a screen reader", async ({ page }) => {
   await startListening(page);
   for (let skips = 0; skips < 20; skips++) await button(page, "Skip forward").click();
+  await expect.poll(() => lastSpoken(page)).toBe("That's all the news.");
+  await page.evaluate(() => window.voice.finish());
   await page.getByRole("button", { name: /, Finished\. Open player$/ }).click();
   await expect(page.getByRole("img", { name: "Finished" })).toBeVisible();
   await expect(button(page, "Skip forward")).toBeDisabled();
@@ -124,6 +162,9 @@ for (const [width, height] of [
     await expect(skip).toBeInViewport({ ratio: 1 });
     expect(await skip.boundingBox()).toEqual(place);
 
+    await button(page, "Accent, speed and stories").click();
+    await page.getByRole("radio", { name: "In brief" }).click();
+    await button(page, "Cancel").click();
     await button(page, "Minimise player").click();
     await expect(button(page, "Retry")).toBeInViewport({ ratio: 1 });
     const banner = await page.getByText(/^The voice is not working/).boundingBox();

@@ -14,9 +14,11 @@ export const GLYPH_MAP = `${ICON_LIBRARY}/glyphmaps/${ICON_FONT}.json`;
 export const FULL_ICON_FONT = `${ICON_LIBRARY}/Fonts/${ICON_FONT}.ttf`;
 export const FULL_HEADLINE_FONT =
   "@expo-google-fonts/source-serif-4/700Bold/SourceSerif4_700Bold.ttf";
+export const FULL_PROSE_FONT =
+  "@expo-google-fonts/source-serif-4/400Regular/SourceSerif4_400Regular.ttf";
 
 /** Latin letters and accents, punctuation and signs. The system's face draws any other script. */
-const HEADLINE_RANGES = [
+const SERIF_RANGES = [
   [0x20, 0x36f],
   [0x1e00, 0x1eff],
   [0x2000, 0x2212],
@@ -41,13 +43,16 @@ export const usedGlyphs = (): Record<string, number> =>
 
 export const iconFontFile = (): string => subsetFile(FULL_ICON_FONT, Object.values(usedGlyphs()));
 
-export const headlineFontFile = (): string =>
+const serifFontFile = (font: string): string =>
   subsetFile(
-    FULL_HEADLINE_FONT,
-    HEADLINE_RANGES.flatMap(([first, last]) =>
+    font,
+    SERIF_RANGES.flatMap(([first, last]) =>
       Array.from({ length: last - first + 1 }, (_, offset) => first + offset),
     ),
   );
+
+export const headlineFontFile = (): string => serifFontFile(FULL_HEADLINE_FONT);
+export const proseFontFile = (): string => serifFontFile(FULL_PROSE_FONT);
 
 function readerFont(style: string): string {
   const file = installed(`@fontsource/source-serif-4/files/source-serif-4-latin-${style}.woff2`);

@@ -1,5 +1,5 @@
 import { listenText } from "@/constants/strings/listening";
-import { chooseQueue } from "@/src/data/listening/chooseQueue";
+import { belongsToCard, chooseQueue } from "@/src/data/listening/chooseQueue";
 import { minutesLeft } from "@/src/data/listening/minutesLeft";
 import type { ListName, PlaybackPosition } from "@/src/data/listening/playbackPosition";
 import type { Story } from "@/src/data/news/story";
@@ -7,7 +7,7 @@ import { joinParts } from "@/src/data/text/text";
 import { commands, listen } from "@/src/services/listening/listening";
 import { isPausable } from "@/src/services/listening/playback";
 
-import { usePlayback } from "./usePlayback";
+import { usePlayer } from "./usePlayer";
 import { useSettings } from "./useSettings";
 import { useStoryMarks } from "./useStoryMarks";
 import { useTime } from "./useTime";
@@ -16,33 +16,39 @@ type ListenCardState = { details: string; pauses: boolean; onPress: () => void }
 
 /** What a tap on the Listen card will do, and the line that says so. */
 export function useListenCard(list: ListName, stories: Story[]): ListenCardState {
-  const playback = usePlayback();
+  const { playback } = usePlayer();
   const marks = useStoryMarks();
-  const { speed, playlistLength } = useSettings();
+  const settings = useSettings();
   const { now } = useTime();
 
-  function describe(position: PlaybackPosition, count: (stories: number) => string): string {
-    const minutes = minutesLeft(position, speed);
-    const left = position.queue.length - position.index;
-    return joinParts([count(left), minutes !== undefined && listenText.minutes(minutes)]);
-  }
+  const describe = (position: PlaybackPosition, count: (stories: number) => string): string =>
+    joinParts([
+      count(position.queue.length - position.index),
+      listenText.minutes(minutesLeft(position, settings)),
+    ]);
 
-  if (isPausable(playback)) {
-    const details = playback.heldFor
-      ? listenText.checking
-      : joinParts([listenText.pause, describe(playback, listenText.storiesLeft)]);
+  if (isPausable(playback) && belongsToCard(playback, list)) {
+    const details =
+      playback.state === "waiting"
+        ? listenText.checking
+        : joinParts([listenText.pause, describe(playback, listenText.storiesLeft)]);
     return { details, pauses: true, onPress: commands.pause };
   }
 
-  const paused = playback.state === "paused" ? playback : undefined;
-  const heard = marks?.heard ?? [];
-  const { kind, position } = chooseQueue({ list, stories, heard, playlistLength, paused, now });
+  const onPress = (): void => void listen(list);
+  // Blank until it is known what has been heard, rather than a count that is not true.
+  if (!marks) return { details: "\u00a0", pauses: false, onPress };
+
+  const segment = { list, stories, marks, playlistLength: settings.playlistLength, now };
+  const { kind, position } = chooseQueue(
+    segment,
+    playback.state === "paused" ? playback : undefined,
+  );
   const details = {
-    all: describe(position, listenText.stories),
-    unheard: describe(position, listenText.unheard),
-    again: listenText.allHeard,
+    all: describe(position, settings.inBrief ? listenText.storiesInBrief : listenText.stories),
+    unheard: describe(position, settings.inBrief ? listenText.storiesInBrief : listenText.unheard),
+    replay: listenText.allHeard,
     resume: joinParts([listenText.resume, describe(position, listenText.storiesLeft)]),
   }[kind];
-  // Blank for the moment that the marks take to read, rather than a count that is not true.
-  return { details: marks ? details : "\u00a0", pauses: false, onPress: () => void listen(list) };
+  return { details, pauses: false, onPress };
 }

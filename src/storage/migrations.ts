@@ -1,3 +1,4 @@
+import { addWordCounts } from "./addWordCounts";
 import type { KeyValueStore } from "./keyValueStore";
 
 /** Brings stored data one step up to date. It can be cut short, so it must be safe to run twice. */
@@ -15,7 +16,7 @@ async function dropUnreadableRows(disk: KeyValueStore): Promise<void> {
 }
 
 /** In order. Add to the end, and never change one that has been released. */
-export const MIGRATIONS: Migration[] = [dropUnreadableRows];
+export const MIGRATIONS: Migration[] = [dropUnreadableRows, addWordCounts];
 
 /** Runs the migrations that are still to do. Gives whether the disk was empty. */
 export async function migrate(disk: KeyValueStore, migrations: Migration[]): Promise<boolean> {

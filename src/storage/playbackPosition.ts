@@ -9,11 +9,14 @@ import {
 import { cacheSlot, type Slot } from "./database";
 import { cityKey } from "./sourceKeys";
 
-const queueProseSchema = z.array(z.object({ id: z.string(), prose: z.string() }));
+const queueProseSchema = z.array(
+  z.object({ id: z.string(), prose: z.string(), headings: z.optional(z.array(z.number())) }),
+);
+export type StoryProse = z.infer<typeof queueProseSchema>[number];
 
 export const playbackPositionSlot = (city: City): Slot<PlaybackPosition | null> =>
   cacheSlot<PlaybackPosition | null>(`place/${cityKey(city)}`, playbackPositionSchema, null);
 
 /** The queue's own copy of its text, for stories that came from Search or are trimmed later. */
-export const queueProseSlot = (city: City): Slot<z.infer<typeof queueProseSchema>> =>
+export const queueProseSlot = (city: City): Slot<StoryProse[]> =>
   cacheSlot(`queue-prose/${cityKey(city)}`, queueProseSchema, []);

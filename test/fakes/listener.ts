@@ -5,7 +5,7 @@ import type { Fetch } from "@/src/data/network/http";
 import { withMark } from "@/src/data/news/storyMarks";
 import { toast } from "@/src/services/app/toast";
 import { createListeningService } from "@/src/services/listening/listeningService";
-import { isActive } from "@/src/services/listening/playback";
+import { isSpeaking } from "@/src/services/listening/playback";
 import type { Utterance, VoiceProblem } from "@/src/services/listening/ports";
 import { createArticleRepository } from "@/src/services/news/articleRepository";
 import { createRefresher } from "@/src/services/refresh/refresher";
@@ -111,7 +111,7 @@ export function launch(phone: Phone, { restores = true } = {}) {
       utterance.onDone();
     }
     await pass();
-    for (let waits = 0; waits < 30 && !voice.current && isActive(playback()); waits++)
+    for (let waits = 0; waits < 30 && !voice.current && isSpeaking(playback()); waits++)
       await pass(100);
   }
 
@@ -134,7 +134,7 @@ export function launch(phone: Phone, { restores = true } = {}) {
     /** With no words given, to the end of the list. */
     async hearUntil(words?: string) {
       await pass();
-      while (isActive(playback()) && (!words || voice.current?.text !== words)) await hearOne();
+      while (isSpeaking(playback()) && (!words || voice.current?.text !== words)) await hearOne();
     },
     kill() {
       isAlive = false;

@@ -19,6 +19,8 @@ export const engine = {
   listings: 0,
   /** Listed after the usual four. */
   moreVoices: [] as Voice[],
+  /** Still listed, but no longer on the phone. */
+  removedIds: [] as string[],
   said: [] as Said[],
   /** A real engine queues, so more than one entry means that two would be heard in a row. */
   queue: [] as Said[],
@@ -33,6 +35,7 @@ export const engine = {
       failed: false,
       listings: 0,
       moreVoices: [],
+      removedIds: [],
       said: [],
       queue: [],
     }),
@@ -45,7 +48,9 @@ export async function getAvailableVoicesAsync(): Promise<Voice[]> {
 }
 
 export function speak(text: string, options: SpeechOptions): void {
-  const voice = VOICES.find(({ identifier }) => identifier === options.voice);
+  const voice = [...VOICES, ...engine.moreVoices].find(
+    ({ identifier }) => identifier === options.voice && !engine.removedIds.includes(identifier),
+  );
   // iOS gives no callback for a failure, or for a voice that it does not know.
   if (isIos && (engine.dead || (options.voice && !voice))) return;
   engine.failed ||= engine.dead;

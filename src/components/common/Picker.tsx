@@ -53,7 +53,10 @@ const Picker = <T,>({
       <Touch
         aria-label={`${choice.label}: ${shown}`}
         onPress={() => setOpen(true)}
-        style={[styles.button, onBrand ? styles.outlined : { backgroundColor: colors.card }]}
+        style={[
+          styles.button,
+          onBrand ? styles.outlined : [styles.filled, { backgroundColor: colors.card }],
+        ]}
       >
         <AppText kind="caption" tone="soft" color={color}>
           {choice.label}
@@ -80,13 +83,12 @@ const Picker = <T,>({
 const styles = StyleSheet.create({
   button: {
     flexGrow: 1,
-    minWidth: 130,
     maxWidth: "100%",
-    paddingHorizontal: 14,
     paddingVertical: 8,
     borderRadius: RADIUS,
   },
-  outlined: { borderWidth: 1, borderColor: brand.faint },
+  filled: { minWidth: 130, paddingHorizontal: 14 },
+  outlined: { flexShrink: 1, paddingHorizontal: 12, borderWidth: 1, borderColor: brand.faint },
   list: { borderRadius: RADIUS, paddingVertical: 4 },
   option: {
     flexDirection: "row",

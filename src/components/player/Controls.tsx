@@ -5,9 +5,7 @@ import { listenText } from "@/constants/strings/listening";
 import { brand } from "@/constants/theme";
 import Icon from "@/src/components/common/Icon";
 import Touch from "@/src/components/common/Touch";
-import { usePlayback } from "@/src/hooks/usePlayback";
-import { commands, listen } from "@/src/services/listening/listening";
-import { hasPosition, isPausable } from "@/src/services/listening/playback";
+import { usePlayer } from "@/src/hooks/usePlayer";
 
 type ControlProps = Omit<ComponentProps<typeof Icon>, "color"> & {
   label: string;
@@ -22,29 +20,27 @@ const Control = ({ label, onPress, disabled, ...icon }: ControlProps): ReactElem
 );
 
 const Controls = ({ skipSize, playSize }: { skipSize: number; playSize: number }): ReactElement => {
-  const playback = usePlayback();
-  const pauses = isPausable(playback);
-  const isIdle = playback.state === "idle";
+  const { story, pauses, isUnderWay, commands } = usePlayer();
   return (
     <>
       <Control
         name="skipBack"
         label={listenText.skipBack}
         onPress={commands.previous}
-        disabled={isIdle}
+        disabled={!story}
         size={skipSize}
       />
       <Control
         name={pauses ? "pause" : "play"}
         label={pauses ? listenText.pause : listenText.play}
-        onPress={isIdle && !pauses ? () => void listen("latest") : commands.toggle}
+        onPress={commands.toggle}
         size={playSize}
       />
       <Control
         name="skipForward"
         label={listenText.skipForward}
         onPress={commands.next}
-        disabled={!hasPosition(playback)}
+        disabled={!story || !isUnderWay}
         size={skipSize}
       />
     </>

@@ -7,8 +7,7 @@ import { listenText } from "@/constants/strings/listening";
 import { brand, GUTTER } from "@/constants/theme";
 import AppText from "@/src/components/common/AppText";
 import Touch from "@/src/components/common/Touch";
-import { usePlayback } from "@/src/hooks/usePlayback";
-import { positionLabel, spokenPositionLabel } from "@/src/services/listening/playback";
+import { usePlayer } from "@/src/hooks/usePlayer";
 
 import Controls from "./Controls";
 import ProblemBanner from "./ProblemBanner";
@@ -16,21 +15,15 @@ import ProblemBanner from "./ProblemBanner";
 const MiniBar = ({ inset = 0 }: { inset?: number }): ReactElement => {
   const navigation = useNavigation();
   const { left, right } = useSafeAreaInsets();
-  const playback = usePlayback();
-  const { state, queue, index, problem } = playback;
-  if (state === "idle") return <View style={{ height: inset }} />;
-  const { title } = queue[index];
+  const { story, pauses, title, labels } = usePlayer();
+  if (!story && !pauses) return <View style={{ height: inset }} />;
   return (
     <View style={[styles.bar, { paddingBottom: inset, paddingLeft: left, paddingRight: right }]}>
-      {problem && (
-        <View style={styles.problem}>
-          <ProblemBanner problem={problem} />
-        </View>
-      )}
+      <ProblemBanner style={styles.problem} />
       <View style={styles.row}>
         <View style={styles.words}>
           <Touch
-            aria-label={listenText.openPlayer(title, spokenPositionLabel(playback))}
+            aria-label={listenText.openPlayer(title, labels.spoken)}
             onPress={() => navigation.navigate("Player")}
             style={styles.story}
           >
@@ -46,7 +39,7 @@ const MiniBar = ({ inset = 0 }: { inset?: number }): ReactElement => {
             color={brand.ink}
             maxScale={1.3}
           >
-            {positionLabel(playback)}
+            {labels.shown}
           </AppText>
         </View>
         <Controls skipSize={28} playSize={34} />
@@ -57,7 +50,7 @@ const MiniBar = ({ inset = 0 }: { inset?: number }): ReactElement => {
 
 const styles = StyleSheet.create({
   bar: { backgroundColor: brand.fill },
-  problem: { paddingTop: 8, paddingHorizontal: 8 },
+  problem: { marginTop: 8, marginHorizontal: 8 },
   row: { flexDirection: "row", alignItems: "center", paddingRight: 4 },
   words: { flex: 1 },
   story: { paddingLeft: GUTTER, paddingTop: 8, paddingBottom: 28 },

@@ -1,12 +1,14 @@
 import { saveStories, startFreshEachTest, wait } from "@/test/fakes/phone";
 
+import Slider from "@react-native-community/slider";
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { StyleSheet } from "react-native";
+import { AccessibilityInfo, StyleSheet } from "react-native";
 import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 
+import { brand } from "@/constants/theme";
 import ListenCard from "@/src/components/news/ListenCard";
 import { queryClient } from "@/src/hooks/queryClient";
 import { changeVoice, listen } from "@/src/services/listening/listening";
@@ -20,7 +22,9 @@ import PlayerScreen from "./PlayerScreen";
 
 const Stack = createNativeStackNavigator();
 const SIDEWAYS = { top: 0, bottom: 0, left: 47, right: 48 };
-const stories = Array.from({ length: 12 }, (_, place) => story(place + 1, { wordCount: 320 }));
+const stories = Array.from({ length: 12 }, (_, place) =>
+  story(place + 1, { wordCount: 320, briefWordCount: 73 }),
+);
 
 async function run(step: () => unknown = () => undefined): Promise<void> {
   await act(async () => void step());
@@ -65,9 +69,72 @@ test("the card is one stop that counts what is unheard, at the chosen length and
   expect([engine.saying(), details()]).toEqual([undefined, "Resume · 10 left · 16 min"]);
 });
 
-test("the card gives no minutes for stories without a word count", async () => {
-  await show(<ListenCard stories={[story(1)]} list="latest" />);
-  expect(details()).toBe("1 story");
+test("in brief, the card says so and counts the openings", async () => {
+  await run(() => changeSettings({ inBrief: true }));
+  await show(<ListenCard stories={stories} list="latest" />);
+  expect(details()).toBe("12 in brief · 6 min");
+});
+
+test("the card offers its own list while the other segment plays", async () => {
+  await run(() => listen("latest"));
+  await show(<ListenCard stories={stories.slice(0, 2)} list="trending" />);
+  expect(details()).toBe("2 stories · 4 min");
+});
+
+describe("the player", () => {
+  const slider = () => screen.getByRole("slider", { name: "Place in the story" });
+  const step = (actionName: string) =>
+    run(() => fireEvent(slider(), "accessibilityAction", { nativeEvent: { actionName } }));
+
+  async function open(): Promise<void> {
+    await run(() => listen("latest"));
+    await show(<PlayerScreen />);
+  }
+
+  test("goes to a tapped sentence, and marks it", async () => {
+    await open();
+    await run(() => fireEvent.press(screen.getByText("Ending of 1.")));
+    expect(engine.saying()).toBe("Ending of 1.");
+    expect(screen.getByText("Ending of 1.")).toHaveStyle({ backgroundColor: brand.highlight });
+    expect(screen.getByText("Opening of 1.")).not.toHaveStyle({ backgroundColor: brand.highlight });
+  });
+
+  test("steps its slider by sentence, within the story", async () => {
+    await open();
+    await step("decrement");
+    await step("increment");
+    expect(engine.saying()).toBe("Opening of 1.");
+    await step("increment");
+    await step("increment");
+    expect(slider().props["aria-valuetext"]).toBe("Sentence 2 of 2");
+    expect(engine.said.map(({ text }) => text)).toEqual([
+      "Story 1",
+      "Opening of 1.",
+      "Ending of 1.",
+    ]);
+  });
+
+  test("does not move the thumb under a finger", async () => {
+    await open();
+    await step("increment");
+    const thumb = () => screen.UNSAFE_getByType(Slider);
+    await run(() => thumb().props.onSlidingStart(1));
+    await run(engine.finish);
+    expect([engine.saying(), thumb().props.value]).toEqual(["Ending of 1.", 1]);
+    await run(() => thumb().props.onSlidingComplete(0));
+    expect([engine.saying(), thumb().props.value]).toEqual(["Story 1", 0]);
+  });
+
+  test("gives a screen reader no progress while the voice speaks", async () => {
+    jest
+      .mocked(AccessibilityInfo.isScreenReaderEnabled)
+      .mockResolvedValueOnce(true)
+      .mockResolvedValueOnce(true);
+    await open();
+    expect(slider().props["aria-valuetext"]).toBeUndefined();
+    await run(() => fireEvent.press(screen.getByLabelText("Pause")));
+    expect(slider().props["aria-valuetext"]).toBe("Title");
+  });
 });
 
 test("an empty list has no card", async () => {

@@ -1,6 +1,10 @@
+import { cueText } from "@/constants/strings/listening";
+
 import { latestOf, type Story } from "../news/story";
+import { type StoryMarks, storyStatus } from "../news/storyMarks";
 import { HOUR_MS } from "../time/days";
 import {
+  currentStory,
   type ListName,
   pauseLengthMs,
   type PlaybackPosition,
@@ -10,46 +14,58 @@ import {
 
 const RESUME_WITHIN_MS = 12 * HOUR_MS;
 
-export type QueueInputs = {
+/** A segment of the News tab, as Listen sees it. */
+export type Segment = {
   list: ListName;
-  /** That list's stories, in its order. */
+  /** In the list's order. */
   stories: Story[];
-  heard: string[];
+  marks: StoryMarks;
   playlistLength: number;
-  paused?: PlaybackPosition;
   now: number;
 };
 
 export type QueueChoice = {
-  /** `all` and `unheard` differ only in whether any of the first stories has been heard. */
-  kind: "all" | "unheard" | "again" | "resume";
+  /** `all` and `unheard` differ only in whether any of the top stories has been heard. */
+  kind: "all" | "unheard" | "replay" | "resume";
   position: PlaybackPosition;
-  /** Everything that it would play has been heard, or there is nothing to play. */
-  nothingNew: boolean;
+  /** Said before the first title. */
+  cue?: string;
 };
 
+/** All that Listen has to offer: unheard stories at the top of the list, and any marked New. */
+export const unheardStories = ({ stories, marks, playlistLength, now }: Segment): Story[] =>
+  stories.filter((story, place) => {
+    const status = storyStatus(story, marks, now);
+    return status === "new" || (place < playlistLength && status !== "heard");
+  });
+
+/** A fresh list of what is unheard; failing that, a replay of the top stories, which may be none. */
+export function newQueue(segment: Segment): PlaybackPosition {
+  const { list, stories, playlistLength } = segment;
+  const unheard = unheardStories(segment);
+  const isReplay = unheard.length === 0;
+  const queue = (isReplay ? stories : unheard).slice(0, playlistLength).map(toQueuedStory);
+  const leftOutIds = unheard.slice(playlistLength).map(({ id }) => id);
+  return { ...STORY_START, queue, list, isReplay, leftOutIds, index: 0 };
+}
+
+/** A segment's card pauses and resumes its own list, and any Listen from here. */
+export const belongsToCard = (position: PlaybackPosition, list: ListName): boolean =>
+  (position.list ?? list) === list;
+
 /** What Listen plays. The card, the link, the widget and the assistant all ask here. */
-export function chooseQueue(inputs: QueueInputs): QueueChoice {
-  const { list, stories, playlistLength, paused, now } = inputs;
-  const heard = new Set(inputs.heard);
-  const isUnheard = ({ id }: { id: string }): boolean => !heard.has(id);
-  const first = stories.slice(0, playlistLength);
-  const unheard = first.filter(isUnheard);
-
-  if (paused?.list === list && pauseLengthMs(paused, now) < RESUME_WITHIN_MS) {
-    const { queue, index } = paused;
-    if (isUnheard(queue[index])) {
-      const left = queue.filter((story, place) => place <= index || isUnheard(story));
-      return { kind: "resume", position: { ...paused, queue: left }, nothingNew: false };
-    }
-    // A second hearing is resumed only while there is no news to come before it.
-    if (unheard.length === 0) return { kind: "resume", position: paused, nothingNew: true };
+export function chooseQueue(segment: Segment, paused?: PlaybackPosition): QueueChoice {
+  const { list, stories, marks, playlistLength, now } = segment;
+  const position = newQueue(segment);
+  const isRecent = paused && currentStory(paused) && pauseLengthMs(paused, now) < RESUME_WITHIN_MS;
+  if (isRecent && belongsToCard(paused, list)) {
+    const hasNewsSince = paused.isReplay && !position.isReplay;
+    if (hasNewsSince) return { kind: "unheard", position, cue: cueText.somethingNew };
+    return { kind: "resume", position: paused };
   }
-
-  const nothingNew = unheard.length === 0;
-  const queue = (nothingNew ? first : unheard).map(toQueuedStory);
-  const kind = nothingNew ? "again" : unheard.length === first.length ? "all" : "unheard";
-  return { kind, position: { ...STORY_START, queue, list, index: 0, playedAt: now }, nothingNew };
+  if (position.isReplay) return { kind: "replay", position };
+  const someHeard = stories.slice(0, playlistLength).some(({ id }) => marks.heard.includes(id));
+  return { kind: someHeard ? "unheard" : "all", position };
 }
 
 /** Listen from here: the story, then what follows it in the list that it came from, else Latest. */
@@ -59,10 +75,10 @@ export function queueFrom(
   saved: Story[],
   playlistLength: number,
 ): PlaybackPosition {
-  const isIt = ({ id }: Story): boolean => id === story.id;
-  const stories = openedList.some(isIt) ? openedList : latestOf(saved);
+  const isChosen = ({ id }: Story): boolean => id === story.id;
+  const stories = openedList.some(isChosen) ? openedList : latestOf(saved);
   const savedIds = new Set(saved.map(({ id }) => id));
-  const queue = [story, ...stories.slice(stories.findIndex(isIt) + 1)]
+  const queue = [story, ...stories.slice(stories.findIndex(isChosen) + 1)]
     .slice(0, playlistLength)
     .map((one) => ({ ...toQueuedStory(one), unsaved: !savedIds.has(one.id) }));
   return { ...STORY_START, queue, index: 0 };

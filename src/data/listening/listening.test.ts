@@ -4,9 +4,12 @@ import { DAY_MS, HOUR_MS, toIso } from "../time/days";
 import { chooseQueue, queueFrom } from "./chooseQueue";
 import { minutesLeft } from "./minutesLeft";
 import { nextCue } from "./nextCue";
-import { findSentence, STORY_START, toQueuedStory } from "./playbackPosition";
+import { locateSentence, passagesOf } from "./passages";
+import { STORY_START, toQueuedStory } from "./playbackPosition";
+import { findSentence } from "./sentencePosition";
 import { updateQueue } from "./updateQueue";
 
+const REPLAY = { isReplay: true };
 const range = (from: number, to: number) =>
   Array.from({ length: to - from + 1 }, (_, place) => from + place);
 const stories = (ids: number[]) => ids.map((id) => story(id));
@@ -24,30 +27,40 @@ const at = (ids: number[], index: number, changes = {}) => ({
 const drawn = ({ queue, index }) =>
   queue.map(({ id }, place) => (place === index ? `[${id}]` : id)).join(" ");
 
+const segmentOf = (list, heard: number[], playlistLength: number, opened: string[] = []) => ({
+  list: "latest",
+  stories: list,
+  marks: { heard: heard.map(String), opened },
+  playlistLength,
+  now: NOW,
+});
+const scriptOf = (written: string[]) => ({ sentences: written.map((one) => ({ written: one })) });
+
 describe("Listen", () => {
   const playedAgo = (milliseconds: number) => ({ playedAt: NOW - milliseconds });
 
   test.each([
     ["nothing heard", [], undefined, "all", "[1] 2 3 4"],
     ["some heard", [1, 3], undefined, "unheard", "[2] 4"],
-    ["the first stories all heard", [1, 2, 3, 4], undefined, "again", "[1] 2 3 4"],
+    ["the first stories all heard", [1, 2, 3, 4], undefined, "replay", "[1] 2 3 4"],
     ["a pause", [1], at([1, 2, 3], 1, playedAgo(12 * HOUR_MS - 1)), "resume", "1 [2] 3"],
     ["a pause of 12 hours", [1], at([1, 2, 3], 1, playedAgo(12 * HOUR_MS)), "unheard", "[2] 3 4"],
     ["a pause dated far ahead", [1], at([1, 2], 1, playedAgo(-DAY_MS)), "unheard", "[2] 3 4"],
     ["a pause in Trending", [], at([3, 2], 0, { list: "trending" }), "all", "[1] 2 3 4"],
-    ["a pause in a second hearing", [1, 2, 3, 4], at([1, 2, 3], 1), "resume", "1 [2] 3"],
-    ["news since that second hearing", [2, 3, 4], at([2, 1, 3], 0), "unheard", "[1]"],
-    ["a pause in news that broke into one", [2, 3, 4], at([2, 1, 3], 1), "resume", "2 [1]"],
+    ["a pause in Listen from here", [], at([5, 6], 0, { list: undefined }), "resume", "[5] 6"],
+    ["a pause in a story that was gone back to", [1], at([1, 2], 0), "resume", "[1] 2"],
+    ["a pause in a replay", [1, 2, 3, 4], at([1, 2, 3], 1, REPLAY), "resume", "1 [2] 3"],
+    ["news since that replay", [2, 3, 4], at([2, 3], 0, REPLAY), "unheard", "[1]"],
+    ["a pause before the first load", [], at([], 0), "all", "[1] 2 3 4"],
   ])("with %s", (_, heard, paused, kind, queue) => {
-    const choice = chooseQueue({
-      list: "latest",
-      stories: stories(range(1, 6)),
-      heard: heard.map(String),
-      playlistLength: 4,
-      paused,
-      now: NOW,
-    });
+    const choice = chooseQueue(segmentOf(stories(range(1, 6)), heard, 4), paused);
     expect([choice.kind, drawn(choice.position)]).toEqual([kind, queue]);
+  });
+
+  test("reaches below the top stories only for those marked New", () => {
+    const arrived = [3, 4, 5].map((id) => story(id, { arrivedAt: toIso(NOW) }));
+    const segment = segmentOf([...stories([1, 2]), ...arrived, story(6)], [1, 2, 3], 2, ["4"]);
+    expect(drawn(chooseQueue(segment).position)).toBe("[5]");
   });
 });
 
@@ -61,20 +74,16 @@ test.each([
 
 describe("a refresh", () => {
   const update = (position, saved: number[], heard: number[] = [], isSpeaking = true) =>
-    updateQueue(
-      position,
-      { saved: stories(saved), heard: heard.map(String), playlistLength: 5 },
-      isSpeaking,
-    );
+    updateQueue(position, stories(saved), segmentOf(stories(saved), heard, 5), isSpeaking);
 
   test.each([
     ["puts arrivals next", at([3, 4, 5], 1), range(1, 5), [3], "3 [4] 1 2 5"],
-    ["lets the end give way", at(range(3, 7), 0), range(1, 7), [], "[3] 1 2 4 5"],
-    ["makes room on the last story", at(range(3, 7), 4), range(1, 7), range(3, 6), "5 6 [7] 1 2"],
+    ["cuts what is to come", at(range(3, 7), 0), range(1, 7), [], "[3] 1 2 4 5 6"],
+    ["keeps what was played", at(range(3, 7), 4), range(1, 7), [4, 5, 6], "3 4 5 6 [7] 1 2"],
     ["grows a first load", at([1, 2], 0), range(1, 9), [], "[1] 2 3 4 5"],
     ["keeps batches in order", at([9, 1, 2], 0), range(1, 4).concat(9), [], "[9] 1 2 3 4"],
     ["adds nothing heard", at([2], 0), range(1, 3), [1, 3], "[2]"],
-    ["puts news before a second hearing", at([1, 2], 0), range(1, 3), [1, 2], "[1] 3 2"],
+    ["adds nothing to a replay", at([1, 2], 0, REPLAY), range(1, 3), [1, 2], "[1] 2"],
     ["drops what was withdrawn", at(range(1, 4), 2), [2, 3], [], "2 [3]"],
     ["lets a withdrawn story finish", at([1, 2], 0), [2], [], "[1] 2"],
     [
@@ -117,28 +126,48 @@ test.each([
   ["reworded", ["Title", "The pool opens in June.", "One.", "Two."], 1],
   ["repeated", ["Title", "The pool opens in May.", "A.", "B.", "C.", "The pool opens in May."], 1],
   ["cut", ["Title", "The end is near.", "Two.", "Three."], 2],
+  ["split in two", ["Title", "One.", "Two.", "The", "pool opens in May."], 3],
   ["cut with all after it", ["Title", "One."], 1],
   ["made the title", ["The pool opens in May.", "One.", "Two."], 2],
 ])("the listener's sentence is found when it was %s", (_, chunks, sentence) => {
   const position = at([1], 0, { sentence: 2, sentenceText: "The pool opens in May." });
-  expect(findSentence(chunks, position)).toBe(sentence);
+  expect(findSentence(scriptOf(chunks), position)).toBe(sentence);
 });
 
 test.each([
-  ["the whole list", [1650, 1650], {}, 1, 20],
-  ["a faster voice", [1650, 1650], {}, 1.25, 16],
-  ["what is left", [1650, 1650, 1650], { index: 1, progress: 0.5 }, 1, 15],
-  ["a story with no count", [1650, undefined], {}, 1, 20],
-  ["a few words", [5], {}, 1, 1],
-  ["no counts", [undefined], {}, 1, undefined],
-])("the minutes for %s", (_, counts, changes, speed, minutes) => {
-  const queue = counts.map((wordCount) => ({ id: "1", title: "", wordCount }));
-  expect(minutesLeft({ ...at([], 0), queue, ...changes }, speed)).toBe(minutes);
+  ["the whole list", {}, {}, 30],
+  ["a faster voice", {}, { speed: 1.25 }, 24],
+  ["what is left", { index: 1, progress: 0.5 }, {}, 15],
+  ["a few words", { index: 2, progress: 0.999 }, {}, 1],
+  ["In brief", {}, { inBrief: true }, 6],
+  ["In brief, past the opening", { progress: 0.5 }, { inBrief: true }, 4],
+  ["In brief, with this story in full", { progress: 0.5, playsInFull: true }, { inBrief: true }, 9],
+])("the minutes for %s", (_, changes, settings, minutes) => {
+  const queue = Array(3).fill({ id: "1", title: "", wordCount: 1650, briefWordCount: 330 });
+  expect(minutesLeft({ ...at([], 0), queue, ...changes }, { speed: 1, ...settings })).toBe(minutes);
 });
 
-test("the minutes count the cues, which are most of a list of headlines", () => {
-  const queue = Array(30).fill({ id: "1", title: "", wordCount: 11, summaryOnly: true });
-  expect(minutesLeft({ ...at([], 0), queue }, 1)).toBe(5);
+test("the minutes count the cues, which are much of a list of headlines", () => {
+  const queue = Array(30).fill({ id: "1", title: "", wordCount: 11 });
+  expect(minutesLeft({ ...at([], 0), queue }, { speed: 1 })).toBe(4);
+});
+
+test("the player's rows are paragraphs of at most ten sentences, without the title", () => {
+  const sentences = [0, 1, 1, ...Array(12).fill(2)].map((paragraph) => ({
+    paragraph,
+    written: "Words.",
+  }));
+  const passages = passagesOf({ sentences });
+  expect(passages.map((row) => [row.start, row.sentences.length])).toEqual([
+    [1, 2],
+    [3, 10],
+    [13, 2],
+  ]);
+  expect([0, 3, 14].map((sentence) => locateSentence(passages, sentence))).toEqual([
+    undefined,
+    { row: 1, from: 0, to: 0.1 },
+    { row: 2, from: 0.5, to: 1 },
+  ]);
 });
 
 test.each([

@@ -5,11 +5,16 @@ import type { Story } from "../news/story";
 const queuedStorySchema = z.object({
   id: z.string(),
   title: z.string(),
+  url: z.optional(z.string()),
   imageUrl: z.optional(z.string()),
   publishedAt: z.optional(z.string()),
-  wordCount: z.optional(z.number()),
+  section: z.optional(z.string()),
+  sponsored: z.optional(z.boolean()),
   summaryOnly: z.optional(z.boolean()),
-  /** Known to be outside the saved stories, so that its absence from them is no withdrawal. */
+  wordCount: z.optional(z.number()),
+  briefWordCount: z.optional(z.number()),
+  revision: z.optional(z.string()),
+  /** It came from Search or was trimmed, so its absence from the saved stories is no withdrawal. */
   unsaved: z.optional(z.boolean()),
 });
 
@@ -19,14 +24,21 @@ export const playbackPositionSchema = z.object({
   queue: z.array(queuedStorySchema),
   /** The segment whose Listen card chose the queue. Absent for Listen from here. */
   list: z.optional(listSchema),
+  /** Every story had been heard when the queue was chosen. */
+  isReplay: z.optional(z.boolean()),
+  /** Unheard stories that did not fit in the playlist length. They wait for the next list. */
+  leftOutIds: z.optional(z.array(z.string())),
   index: z.number(),
   /** 0 is the title. */
   sentence: z.number(),
-  /** Finds the sentence again after a correction has moved it. */
+  /** As written. It finds the sentence again after a correction has moved it. */
   sentenceText: z.optional(z.string()),
+  /** Time spoken in this story, which decides what Skip back does. */
   positionSec: z.number(),
-  /** How much of the story has been heard, from 0 to 1. */
+  /** The share of the story's sentences that come before this one; 1 once the story is over. */
   progress: z.number(),
+  /** The listener moved past the opening, so this story plays to its end even when In brief is on. */
+  playsInFull: z.optional(z.boolean()),
   /** When the voice last spoke. */
   playedAt: z.optional(z.number()),
 });
@@ -37,38 +49,23 @@ export type ListName = z.infer<typeof listSchema>;
 /** Where the listener is, saved at each sentence since the process can end without warning. */
 export type PlaybackPosition = z.infer<typeof playbackPositionSchema>;
 
-export const STORY_START = { sentence: 0, sentenceText: undefined, positionSec: 0, progress: 0 };
+export const STORY_START = {
+  sentence: 0,
+  sentenceText: undefined,
+  positionSec: 0,
+  progress: 0,
+  playsInFull: undefined,
+};
 
-export function toQueuedStory(story: Story): QueuedStory {
-  const { id, title, imageUrl, publishedAt, wordCount, summaryOnly } = story;
-  return { id, title, imageUrl, publishedAt, wordCount, summaryOnly };
-}
+/** The schema keeps its own fields and drops the rest. */
+export const toQueuedStory = (story: Story): QueuedStory => queuedStorySchema.parse(story);
 
-/** Infinite when it is not known. */
+export const currentStory = ({ queue, index }: PlaybackPosition): QueuedStory | undefined =>
+  queue.at(index);
+
+/** Infinite for a queue that has not been played yet. */
 export const pauseLengthMs = ({ playedAt }: PlaybackPosition, now: number): number =>
   playedAt === undefined ? Infinity : Math.abs(now - playedAt);
 
 /** The story has been spoken to its end, and only the cues that follow it are left. */
 export const isStoryOver = ({ progress }: PlaybackPosition): boolean => progress === 1;
-
-const wordsOf = (text: string): Set<string> => new Set(text.toLowerCase().split(" "));
-
-/** The share of their words that two sentences have in common, from 0 to 1. */
-function likeness(one: Set<string>, other: Set<string>): number {
-  const shared = [...one].filter((word) => other.has(word)).length;
-  return shared / Math.max(one.size, other.size);
-}
-
-/** Where the listener's sentence is in the body as it now stands: it may be moved or reworded. */
-export function findSentence(chunks: string[], position: PlaybackPosition): number {
-  const { sentence, sentenceText } = position;
-  if (sentenceText === undefined || chunks[sentence] === sentenceText) return sentence;
-  const words = wordsOf(sentenceText);
-  const [best] = chunks
-    .map((chunk, index) => ({ index, score: likeness(words, wordsOf(chunk)) }))
-    .filter(({ index, score }) => index > 0 && score >= 0.5)
-    .sort(
-      (a, b) => b.score - a.score || Math.abs(a.index - sentence) - Math.abs(b.index - sentence),
-    );
-  return best?.index ?? Math.max(1, Math.min(sentence, chunks.length - 1));
-}

@@ -1,17 +1,11 @@
-import { latestOf, type Story, STORY_LIMIT } from "../news/story";
+import { type Story, STORY_LIMIT } from "../news/story";
+import { type Segment, unheardStories } from "./chooseQueue";
 import {
   type PlaybackPosition,
   type QueuedStory,
   STORY_START,
   toQueuedStory,
 } from "./playbackPosition";
-
-export type SavedInputs = {
-  /** Every saved story, newest first. */
-  saved: Story[];
-  heard: string[];
-  playlistLength: number;
-};
 
 /** The story as it now stands, or nothing once the newsroom has withdrawn it. */
 function currentVersion(queued: QueuedStory, saved: Story[]): QueuedStory[] {
@@ -24,31 +18,21 @@ function currentVersion(queued: QueuedStory, saved: Story[]): QueuedStory[] {
   return wasTrimmed ? [{ ...queued, unsaved: true }] : [];
 }
 
-/** Unheard stories join what is still to come in Latest's order, which puts arrivals next. */
-function withArrivals(position: PlaybackPosition, inputs: SavedInputs): PlaybackPosition {
-  const { queue, index } = position;
-  const { saved, heard, playlistLength } = inputs;
-  const latest = latestOf(saved);
-  const places = new Map(latest.map(({ id }, place) => [id, place]));
+/**
+ * Unheard stories join what is still to come in Latest's order, which puts arrivals next. Played
+ * stories stay in the queue, so the position never runs backwards and a skipped one cannot return.
+ */
+function withArrivals(position: PlaybackPosition, latest: Segment): PlaybackPosition {
+  const { queue, index, leftOutIds = [] } = position;
+  const unheard = unheardStories(latest);
+  const knownIds = new Set([...queue.map(({ id }) => id), ...leftOutIds]);
+  const arrivals = unheard.filter(({ id }) => !knownIds.has(id)).map(toQueuedStory);
+  const places = new Map(latest.stories.map(({ id }, place) => [id, place]));
   const placeOf = ({ id }: QueuedStory): number => places.get(id) ?? STORY_LIMIT;
-  const isUnheard = ({ id }: { id: string }): boolean => !heard.includes(id);
-  const arrivals = latest
-    .slice(0, playlistLength)
-    .filter((story) => isUnheard(story) && !queue.some(({ id }) => id === story.id))
-    .map(toQueuedStory);
-  const toCome = [...arrivals, ...queue.slice(index + 1)];
-  if (arrivals.length > 0) {
-    toCome.sort((a, b) => Number(isUnheard(b)) - Number(isUnheard(a)) || placeOf(a) - placeOf(b));
-  }
-
-  // The end gives way, but never news that Listen would offer: for that, played stories make room.
-  const offered = toCome.filter((story) => isUnheard(story) && placeOf(story) < playlistLength);
-  const dropped = Math.min(index, Math.max(0, index + 1 + offered.length - playlistLength));
-  return {
-    ...position,
-    queue: [...queue.slice(dropped, index + 1), ...toCome].slice(0, playlistLength),
-    index: index - dropped,
-  };
+  const toCome = [...arrivals, ...queue.slice(index + 1)].sort((a, b) => placeOf(a) - placeOf(b));
+  const kept = [...queue.slice(0, index + 1), ...toCome.slice(0, latest.playlistLength)];
+  const leftOut = unheard.filter(({ id }) => !kept.some((story) => story.id === id));
+  return { ...position, queue: kept, leftOutIds: leftOut.map(({ id }) => id) };
 }
 
 /**
@@ -57,25 +41,25 @@ function withArrivals(position: PlaybackPosition, inputs: SavedInputs): Playback
  */
 export function updateQueue(
   position: PlaybackPosition,
-  inputs: SavedInputs,
+  saved: Story[],
+  segment: Segment,
   isSpeaking: boolean,
 ): PlaybackPosition {
-  const { queue, index, list } = position;
-  // An empty index is a cache that made way on a full disk, and says nothing of the newsroom.
-  if (inputs.saved.length === 0) return position;
+  const { queue, index, list, isReplay } = position;
+  // No saved stories at all is a cache that made way on a full disk, and not a withdrawal.
+  if (saved.length === 0) return position;
   const update = (stories: QueuedStory[]): QueuedStory[] =>
-    stories.flatMap((story) => currentVersion(story, inputs.saved));
+    stories.flatMap((story) => currentVersion(story, saved));
   const played = update(queue.slice(0, index));
-  const [current] = update([queue[index]]);
-  const kept = {
+  const asQueued = queue.slice(index, index + 1);
+  const corrected = update(asQueued);
+  const current = corrected.length === 0 && isSpeaking ? asQueued : corrected;
+  const updated = {
     ...position,
-    queue: [...played, current ?? queue[index], ...update(queue.slice(index + 1))],
+    ...(current.length === 0 && STORY_START),
+    queue: [...played, ...current, ...update(queue.slice(index + 1))],
     index: played.length,
   };
-  const filled = list === "latest" ? withArrivals(kept, inputs) : kept;
-  if (current || isSpeaking) return filled;
-  const left = filled.queue.filter((_, place) => place !== filled.index);
-  const movedOn = { ...filled, ...STORY_START, queue: left };
-  // The withdrawn story has freed a place.
-  return left[filled.index] ? updateQueue(movedOn, inputs, false) : movedOn;
+  // A replay takes in nothing: it gives way to the news as a whole.
+  return list === "latest" && !isReplay ? withArrivals(updated, segment) : updated;
 }

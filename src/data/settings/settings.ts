@@ -24,6 +24,8 @@ export const settingsSchema = z.object({
   accent: z.catch(z.enum(ACCENTS), "us"),
   speed: z.catch(z.literal(SPEEDS), 1),
   playlistLength: z.catch(z.literal(PLAYLIST_LENGTHS), 20),
+  /** Listen plays only each story's opening. */
+  inBrief: off,
   notif: z.catch(togglesSchema, ALL_OFF),
   pushToken: maybe(z.string()),
   lastBreakingId: maybe(z.string()),

@@ -10,17 +10,24 @@ import { connectRemote, mediaSession } from "./mediaSession";
 import type { VoiceChoice } from "./ports";
 import { deviceVoice } from "./voice";
 
-export const { playlist, commands, listen, listenFrom, listenToLatest, restorePosition } =
-  createListeningService({
-    city,
-    voice: deviceVoice,
-    session: mediaSession,
-    database,
-    articleRepository,
-    refresher,
-    now,
-    markHeard: (id) => markStory(id, "heard"),
-  });
+export const {
+  playlist,
+  commands,
+  listen,
+  listenFrom,
+  listenToLatest,
+  readScript,
+  restorePosition,
+} = createListeningService({
+  city,
+  voice: deviceVoice,
+  session: mediaSession,
+  database,
+  articleRepository,
+  refresher,
+  now,
+  markHeard: (id) => markStory(id, "heard"),
+});
 
 /** Called at the entry file's module scope. */
 export const registerListening = (): void => connectRemote(commands);

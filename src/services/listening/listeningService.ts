@@ -1,9 +1,21 @@
+import PQueue from "p-queue";
+
 import { cueText, listenText } from "@/constants/strings/listening";
 import type { City } from "@/src/data/city/city";
-import { chooseQueue, type QueueChoice, queueFrom } from "@/src/data/listening/chooseQueue";
-import type { ListName } from "@/src/data/listening/playbackPosition";
-import { type SavedInputs, updateQueue } from "@/src/data/listening/updateQueue";
+import {
+  belongsToCard,
+  chooseQueue,
+  newQueue,
+  type QueueChoice,
+  queueFrom,
+  type Segment,
+  unheardStories,
+} from "@/src/data/listening/chooseQueue";
+import { currentStory, type ListName } from "@/src/data/listening/playbackPosition";
+import { updateQueue } from "@/src/data/listening/updateQueue";
 import { latestOf, type Story, trendingOf } from "@/src/data/news/story";
+import { NO_MARKS } from "@/src/data/news/storyMarks";
+import { DEFAULT_SETTINGS } from "@/src/data/settings/settings";
 import { withTimeout } from "@/src/data/time/withTimeout";
 import type { Database, Slot } from "@/src/storage/database";
 import { newsSlot } from "@/src/storage/news";
@@ -14,13 +26,13 @@ import { storyMarksSlot } from "@/src/storage/storyMarks";
 import { showToast, toast } from "../app/toast";
 import type { ArticleRepository } from "../news/articleRepository";
 import type { Refresher } from "../refresh/refresher";
-import { hasPosition, isActive, isPausable, nowPlayingOf } from "./playback";
+import { isPausable, isSpeaking, isUnderWay, nowPlayingOf } from "./playback";
 import { createPlaylist, type Playlist } from "./playlist";
 import type { MediaSession, RemoteCommands, Voice } from "./ports";
-import { createQueueStorage } from "./queueStorage";
+import { createQueueStorage, type QueueStorage } from "./queueStorage";
 import { remoteCommands } from "./remote";
 
-const REFRESH_WAIT_MS = 5000;
+const LINK_WAIT_MS = 5000;
 
 export type ListeningOptions = {
   city: City;
@@ -34,11 +46,11 @@ export type ListeningOptions = {
   markHeard: (id: string) => Promise<void>;
 };
 
-export type ListeningService = {
+export type ListeningService = Pick<QueueStorage, "readScript"> & {
   playlist: Playlist;
   /** Play, pause and skip, for the screens as for the lock screen and the car. */
   commands: RemoteCommands;
-  /** The Listen card. It changes nothing while something plays. */
+  /** The Listen card. It changes nothing while its own list plays. */
   listen(list: ListName): Promise<void>;
   /** The `listen` link: Listen for Latest, which first looks for news if it has none. */
   listenToLatest(): Promise<void>;
@@ -50,11 +62,11 @@ export type ListeningService = {
 export function createListeningService(options: ListeningOptions): ListeningService {
   const { city, voice, session, database, refresher, now } = options;
   const storage = createQueueStorage(city, database, options.articleRepository);
-  const news = newsSlot(city);
-  let marking: Promise<unknown> = Promise.resolve();
+  const tasks = new PQueue({ concurrency: 1 });
+  let savingHeard: Promise<unknown> = Promise.resolve();
   let restoring: Promise<void> | undefined;
-  /** Whether the news or the settings have changed since they were last read. */
-  let hasChanged = false;
+  /** As last read. Any change to the stories or settings reads it again while a list is under way. */
+  let saved = { stories: [] as Story[], marks: NO_MARKS, settings: DEFAULT_SETTINGS };
 
   const read = <T>(slot: Slot<T>): Promise<T> =>
     database
@@ -62,14 +74,28 @@ export function createListeningService(options: ListeningOptions): ListeningServ
       .read(slot)
       .catch(() => slot.empty);
 
+  const segmentOf = (list: ListName = "latest"): Segment => ({
+    list,
+    stories: list === "latest" ? latestOf(saved.stories) : trendingOf(saved.stories, now()).stories,
+    marks: saved.marks,
+    playlistLength: saved.settings.playlistLength,
+    now: now(),
+  });
+
   const playlist = createPlaylist({
+    city,
     voice,
     session,
     now,
-    timeZone: city.timeZone,
     readVoice: () => read(settingsSlot).then(({ accent, speed }) => ({ accent, speed })),
-    readProse: storage.readProse,
-    onHeard: ({ id }) => void (marking = Promise.all([marking, options.markHeard(id)])),
+    readScript: storage.readScript,
+    isInBrief: () => saved.settings.inBrief,
+    countMoreStories() {
+      const { list, queue } = playback.get();
+      const isQueued = ({ id }: Story): boolean => queue.some((story) => story.id === id);
+      return unheardStories(segmentOf(list)).filter((story) => !isQueued(story)).length;
+    },
+    onHeard: ({ id }) => void (savingHeard = Promise.all([savingHeard, options.markHeard(id)])),
     onSkipped: () => showToast(listenText.skipped),
     onStopped: () => commands.outputStopped(),
   });
@@ -77,40 +103,59 @@ export function createListeningService(options: ListeningOptions): ListeningServ
 
   function play(): void {
     const { state, list = "latest" } = playback.get();
-    if (state === "ended") void listen(list);
-    else playlist.resume();
+    if (state === "idle" || state === "ended") void listen(list);
+    else if (currentStory(playback.get())) playlist.resume();
+    // Paused while it waited for the first load.
+    else void listenToLatest();
   }
   const toggle = (): void => (isPausable(playback.get()) ? commands.pause() : play());
-  const commands = remoteCommands(playlist, { play, toggle }, now);
+  const commands = remoteCommands(playlist, { play, toggle, listenToLatest }, now);
 
   playback.subscribe(() => {
-    const nowPlaying = nowPlayingOf(playback.get(), city.newsroom.name);
-    if (nowPlaying) session.show(nowPlaying);
+    if (playback.get().state !== "idle") {
+      session.show(nowPlayingOf(playback.get(), city.newsroom.name));
+    }
     storage.save(playback.get());
     // The playlist has gone back to the story that it skipped.
     if (playback.get().problem && toast.get() === listenText.skipped) toast.set(undefined);
   });
 
   database.subscribe((key) => {
-    if (key !== news.key && key !== settingsSlot.key) return;
-    hasChanged = true;
-    if (hasPosition(playback.get())) void readAndUpdate();
+    if (key === newsSlot(city).key && toast.get() === listenText.nothingToPlay) {
+      toast.set(undefined);
+    }
+    if (key !== newsSlot(city).key && key !== settingsSlot.key) return;
+    // A task that is still reading may be about to start a list from the old data.
+    if (isUnderWay(playback.get()) || tasks.pending > 0) void withSavedData();
   });
 
-  /** Reads what is saved and brings the queue up to date. Gives nothing if the data was cleared. */
-  async function readAndUpdate(): Promise<SavedInputs | undefined> {
+  /**
+   * Reads what is saved, brings the queue up to date, and then acts, unless the data was cleared
+   * meanwhile. One at a time, so that a slow read never overwrites a later one.
+   */
+  function withSavedData(action?: () => void): Promise<void> {
     const { signal } = database.open();
-    hasChanged = false;
-    const [{ stories }, { heard }, { playlistLength }] = await Promise.all([
-      read(news),
-      marking.then(() => read(storyMarksSlot(city))),
-      read(settingsSlot),
-    ]);
-    if (signal.aborted) return undefined;
-    const inputs = { saved: stories, heard, playlistLength };
+    return tasks.add(async () => {
+      const [{ stories }, marks, settings] = await Promise.all([
+        read(newsSlot(city)),
+        savingHeard.then(() => read(storyMarksSlot(city))),
+        read(settingsSlot),
+      ]);
+      if (signal.aborted) return;
+      saved = { stories, marks, settings };
+      if (isUnderWay(playback.get())) updatePlaylist();
+      action?.();
+    });
+  }
+
+  function updatePlaylist(): void {
     const current = playback.get();
-    if (hasPosition(current)) playlist.update(updateQueue(current, inputs, isActive(current)));
-    return inputs;
+    const segment = segmentOf(current.list);
+    const fresh = current.isReplay ? newQueue(segment) : undefined;
+    const position = updateQueue(current, saved.stories, segment, isSpeaking(current));
+    // Turning In brief off and on again applies to the current story too.
+    const playsInFull = saved.settings.inBrief ? position.playsInFull : undefined;
+    playlist.update({ ...position, playsInFull }, fresh?.isReplay ? undefined : fresh);
   }
 
   async function restorePosition(): Promise<void> {
@@ -118,82 +163,67 @@ export function createListeningService(options: ListeningOptions): ListeningServ
     const position = await read(playbackPositionSlot(city));
     if (!position || signal.aborted) return;
     playlist.restore(position);
-    await readAndUpdate();
+    await withSavedData();
   }
 
-  async function choose(list: ListName): Promise<QueueChoice | undefined> {
+  /** Acts on what the card for `list` would play, unless that is playing already. */
+  async function withChoice(list: ListName, action: (choice: QueueChoice) => void): Promise<void> {
     // From a cold start, the link can come before the saved place has been read.
     await (restoring ??= restorePosition());
-    const inputs = await readAndUpdate();
-    if (!inputs) return undefined;
-    const stories =
-      list === "latest" ? latestOf(inputs.saved) : trendingOf(inputs.saved, now()).stories;
-    const paused = playback.get().state === "paused" ? playback.get() : undefined;
-    return chooseQueue({ ...inputs, list, stories, paused, now: now() });
-  }
-
-  function start({ position }: QueueChoice, cue?: string): void {
-    if (position.queue.length === 0) {
-      playlist.pause();
-      return showToast(listenText.nothingToPlay);
-    }
-    playlist.start(position, cue);
-    if (hasChanged) void readAndUpdate();
-  }
-
-  async function listen(list: ListName): Promise<void> {
-    const choice = await choose(list);
-    if (!choice || isActive(playback.get())) return;
-    start(choice);
-    if (list === "latest" && choice.nothingNew) void waitForNews().then(giveWayToNews);
-  }
-
-  /** The voice often beats the refresh, and then "all heard" was only true of what had been saved. */
-  async function giveWayToNews(): Promise<void> {
-    const choice = await choose("latest");
-    const current = playback.get();
-    if (!choice || choice.nothingNew || !isActive(current) || current.list !== "latest") return;
-    const { id } = current.queue[current.index];
-    if (!choice.position.queue.some((story) => story.id === id))
-      start(choice, cueText.somethingNew);
-  }
-
-  /** Until something unheard is saved, or the refresh is over. */
-  async function waitForNews(): Promise<void> {
-    let unsubscribe = (): void => undefined;
-    const arrival = new Promise<void>((resolve) => {
-      unsubscribe = database.subscribe(async (key) => {
-        if (key !== news.key) return;
-        const choice = await choose("latest");
-        if (!choice?.nothingNew) resolve();
-      });
+    await withSavedData(() => {
+      const current = playback.get();
+      if (isPausable(current) && belongsToCard(current, list)) return;
+      action(chooseQueue(segmentOf(list), current.state === "paused" ? current : undefined));
     });
-    await Promise.race([arrival, refresher.refresh(["news"])]);
-    unsubscribe();
+  }
+
+  function start({ position, cue }: Omit<QueueChoice, "kind">): void {
+    if (currentStory(position)) return playlist.start(position, cue);
+    if (playback.get().state === "waiting") playlist.close();
+    showToast(listenText.nothingToPlay);
+  }
+
+  function listen(list: ListName): Promise<void> {
+    return withChoice(list, (choice) => {
+      start(choice);
+      // "All heard" was only true of the saved stories.
+      if (choice.position.isReplay) void refresher.refresh(["news"]);
+    });
+  }
+
+  /** News that is saved meanwhile ends the wait by itself, in `playlist.update`. */
+  async function waitForNews(): Promise<void> {
+    const isWaiting = (): boolean => playback.get().state === "waiting";
+    if (currentStory(playback.get())) await withTimeout(LINK_WAIT_MS, refresher.refresh(["news"]));
+    else {
+      // With nothing to fall back on, a first load that fails at once is given a second chance.
+      const timeUp = new Promise((resolve) => setTimeout(resolve, LINK_WAIT_MS));
+      await Promise.all([refresher.refresh(["news"]), timeUp]);
+      if (isWaiting()) await refresher.refresh(["news"]);
+    }
+    await withSavedData(() => {
+      if (isWaiting()) start({ position: playback.get(), cue: cueText.nothingNew });
+    });
+  }
+
+  function listenToLatest(): Promise<void> {
+    return withChoice("latest", (choice) => {
+      if (!choice.position.isReplay) return start(choice);
+      playlist.wait(choice.position);
+      void waitForNews();
+    });
   }
 
   return {
     playlist,
     commands,
     listen,
+    listenToLatest,
+    readScript: storage.readScript,
     restorePosition: () => (restoring = restorePosition()),
-
-    async listenToLatest() {
-      const choice = await choose("latest");
-      if (!choice || isPausable(playback.get())) return;
-      if (!choice.nothingNew) return start(choice);
-      playlist.holdForRefresh();
-      const waiting = waitForNews();
-      await (choice.position.queue.length > 0 ? withTimeout(REFRESH_WAIT_MS, waiting) : waiting);
-      const refreshed = await choose("latest");
-      if (!refreshed || playback.get().heldFor !== "refresh") return;
-      start(refreshed, refreshed.nothingNew ? cueText.nothingNew : undefined);
-      if (refreshed.nothingNew) void waiting.then(giveWayToNews);
-    },
-
-    async listenFrom(story, openedList = []) {
-      const inputs = await readAndUpdate();
-      if (inputs) playlist.start(queueFrom(story, openedList, inputs.saved, inputs.playlistLength));
-    },
+    listenFrom: (story, openedList = []) =>
+      withSavedData(() =>
+        playlist.start(queueFrom(story, openedList, saved.stories, saved.settings.playlistLength)),
+      ),
   };
 }

@@ -1,12 +1,14 @@
 import { cueText } from "@/constants/strings/listening";
+import type { City } from "@/src/data/city/city";
 import { nextCue } from "@/src/data/listening/nextCue";
 import {
-  findSentence,
   isStoryOver,
+  type PlaybackPosition,
   type QueuedStory,
   STORY_START,
 } from "@/src/data/listening/playbackPosition";
-import { speechChunks } from "@/src/data/news/speech";
+import { findSentence, positionAt } from "@/src/data/listening/sentencePosition";
+import { sayText, type Script } from "@/src/data/speech/script";
 
 import type { Playback, PlaybackProblem } from "./playback";
 import type { Voice } from "./ports";
@@ -18,19 +20,28 @@ const BETWEEN_STORIES_MS = 700;
 export type NarratorOptions = {
   speaker: Speaker;
   voice: Voice;
-  timeZone: string;
+  city: City;
   now: () => number;
-  readProse: (story: QueuedStory) => Promise<string>;
+  readScript: (story: QueuedStory) => Promise<Script>;
+  isInBrief: () => boolean;
+  /** How many unheard stories Listen has to offer beyond this queue. */
+  countMoreStories: () => number;
   getPlayback: () => Playback;
   change: (changes: Partial<Playback>) => void;
   onHeard: (story: QueuedStory) => void;
   /** A sentence of a body was spoken, so both the voice and the text are working. */
   onSentence: () => void;
+  /** A replay has reached a sentence's end with news waiting. */
+  onNews: (news: PlaybackPosition) => void;
   onError: (problem: PlaybackProblem) => void;
   onEnd: () => void;
 };
 
-export type Opening = { cue?: string; repeatTitle?: boolean };
+export type Opening = {
+  cue?: string;
+  /** A new list, or a return after a long pause: the story is named before its sentence. */
+  isNewTrip?: boolean;
+};
 
 export type Narrator = {
   /** Speaks from the current place to the end of the queue. */
@@ -41,9 +52,10 @@ export type Narrator = {
 
 /** The order in which things are said: title, body, and the cues that join one story to the next. */
 export function createNarrator(options: NarratorOptions): Narrator {
-  const { speaker, now, getPlayback, change, onError } = options;
+  const { speaker, city, now, getPlayback, change, onError } = options;
   /** When `positionSec` was last brought up to date, while the story is being spoken. */
   let countingSince: number | undefined;
+  let hasMentionedWebsite = false;
 
   const storyAt = (offset: number): QueuedStory =>
     getPlayback().queue[getPlayback().index + offset];
@@ -57,77 +69,92 @@ export function createNarrator(options: NarratorOptions): Narrator {
     if (getPlayback().state !== "playing") change({ state: "playing" });
   }
 
+  /** Every utterance is begun through this, so a replay gives way between any two of them. */
+  function unlessNews(step: () => void): void {
+    const { news } = getPlayback();
+    if (news) options.onNews(news);
+    else step();
+  }
+
   function sayStoryText(text: string, onDone: () => void): void {
     const onStart = (): void => {
       countingSince ??= now();
       showPlaying();
     };
-    speaker.say(text, { onStart, onDone, onError });
+    unlessNews(() => speaker.say(text, { onStart, onDone, onError }));
   }
 
   /** A cue that fails is no story's failure: the title after it will show if the voice is dead. */
   function sayCue(cue: string | undefined, then: () => void): void {
     if (cue === undefined) return then();
-    speaker.say(cue, { onStart: showPlaying, onDone: then, onError: then });
+    unlessNews(() => speaker.say(cue, { onStart: showPlaying, onDone: then, onError: then }));
   }
 
   /** The title needs no body, so the first words wait for neither the disk nor the network. */
   function sayTitle(): void {
-    const { title } = storyAt(0);
-    sayStoryText(speechChunks(title, "")[0], () => {
-      if (getPlayback().sentence === 0) change({ sentence: 1 });
+    sayStoryText(sayText(storyAt(0).title, city), () => {
+      if (getPlayback().sentence === 0) change({ sentence: 1, sentenceText: undefined });
       speaker.wait(AFTER_TITLE_MS, sayBody);
     });
   }
 
   function sayBody(): void {
-    const story = storyAt(0);
     speaker.after(
-      options.readProse(story).then((prose) => speechChunks(story.title, prose)),
-      (chunks) => saySentence(chunks, findSentence(chunks, getPlayback())),
+      options.readScript(storyAt(0)),
+      (script) => saySentence(script, findSentence(script, getPlayback())),
       () => onError("text"),
     );
   }
 
-  function saySentence(chunks: string[], sentence: number): void {
-    if (sentence >= chunks.length) {
-      options.onHeard(storyAt(0));
-      change({ progress: 1 });
-      return sayEnding();
-    }
+  function saySentence(script: Script, sentence: number, pauseBeforeMs = 0): void {
+    if (sentence >= script.sentences.length) return endStory();
     const positionSec = secondsSpoken();
     countingSince &&= now();
-    const sentenceText = chunks[sentence];
-    change({ sentence, sentenceText, positionSec, progress: sentence / chunks.length });
-    sayStoryText(sentenceText, () => {
-      options.onSentence();
-      saySentence(chunks, sentence + 1);
+    change({ ...positionAt(script, sentence), positionSec });
+    const { said, pauseAfterMs } = script.sentences[sentence];
+    speaker.wait(pauseBeforeMs, () =>
+      sayStoryText(said, () => {
+        options.onSentence();
+        const isBrief = options.isInBrief() && !getPlayback().playsInFull;
+        if (isBrief && sentence + 1 >= script.briefLength) endStory();
+        else saySentence(script, sentence + 1, pauseAfterMs);
+      }),
+    );
+  }
+
+  function endStory(): void {
+    options.onHeard(storyAt(0));
+    change({ progress: 1 });
+    const mentionsWebsite = storyAt(0).summaryOnly && !hasMentionedWebsite;
+    if (mentionsWebsite) hasMentionedWebsite = true;
+    sayCue(mentionsWebsite ? cueText.moreOnWebsite : undefined, () => {
+      options.voice.prepare();
+      speaker.wait(BETWEEN_STORIES_MS, sayNextOrClose);
     });
   }
 
-  function sayEnding(): void {
-    sayCue(storyAt(0).summaryOnly ? cueText.moreOnWebsite : undefined, () => {
-      options.voice.prepare();
-      speaker.wait(BETWEEN_STORIES_MS, () => {
-        if (storyAt(1)) return sayNextStory();
-        // A story can still arrive while this is being said.
-        sayCue(cueText.end, () => (storyAt(1) ? sayNextStory() : options.onEnd()));
-      });
-    });
+  function sayNextOrClose(): void {
+    if (storyAt(1)) return sayNextStory();
+    const count = options.countMoreStories();
+    // A story can still arrive while the closing words are being said.
+    sayCue(count > 0 ? cueText.moreStories(count) : cueText.end, () =>
+      unlessNews(storyAt(1) ? sayNextStory : options.onEnd),
+    );
   }
 
   function sayNextStory(): void {
     countingSince = undefined;
     change({ ...STORY_START, index: getPlayback().index + 1 });
-    sayCue(nextCue(storyAt(0), now(), options.timeZone), sayTitle);
+    sayCue(nextCue(storyAt(0), now(), city.timeZone), sayTitle);
   }
 
   return {
-    start({ cue, repeatTitle }) {
+    start({ cue, isNewTrip }) {
+      if (isNewTrip) hasMentionedWebsite = false;
       speaker.start(() =>
         sayCue(cue, () => {
-          if (isStoryOver(getPlayback())) sayEnding();
-          else if (getPlayback().sentence === 0 || repeatTitle) sayTitle();
+          if (isStoryOver(getPlayback())) sayNextOrClose();
+          else if (getPlayback().sentence === 0 || isNewTrip) sayTitle();
           else sayBody();
         }),
       );

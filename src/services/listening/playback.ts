@@ -1,5 +1,6 @@
 import { listenText } from "@/constants/strings/listening";
 import {
+  currentStory,
   isStoryOver,
   type PlaybackPosition,
   STORY_START,
@@ -11,53 +12,57 @@ import type { NowPlaying, VoiceProblem } from "./ports";
 /** `text`: the story's body is neither on the phone nor to be had from the newsroom. */
 export type PlaybackProblem = VoiceProblem | "text";
 
-/** The spec's PlaybackState. */
+/**
+ * The spec's PlaybackState, and `waiting`: the `listen` link holds the media session in silence
+ * while it looks for news. Its queue is the replay that it falls back on, or empty on a first load.
+ */
 export type Playback = PlaybackPosition & {
-  state: "idle" | "loading" | "playing" | "paused" | "ended";
+  state: "idle" | "waiting" | "loading" | "playing" | "paused" | "ended";
   /** Why it paused by itself. */
   problem?: PlaybackProblem;
-  /** The session is held for something other than the queue: a voice's sample, or a refresh. */
-  heldFor?: "preview" | "refresh";
+  /** Unheard stories that have arrived during a replay. They take over at the sentence's end. */
+  news?: PlaybackPosition;
 };
 
-export const IDLE: Playback = {
-  ...STORY_START,
-  state: "idle",
-  queue: [],
-  list: undefined,
-  index: 0,
-  playedAt: undefined,
-};
+export const IDLE: Playback = { ...STORY_START, state: "idle", queue: [], index: 0 };
 
-export const isActive = ({ state }: Playback): boolean =>
+export const isSpeaking = ({ state }: Playback): boolean =>
   state === "loading" || state === "playing";
 
 /** Speaking, or waiting to: the buttons offer Pause. */
 export const isPausable = (playback: Playback): boolean =>
-  isActive(playback) || playback.heldFor === "refresh";
+  isSpeaking(playback) || playback.state === "waiting";
 
-export const hasPosition = ({ state }: Playback): boolean => state !== "idle" && state !== "ended";
+/** A list has been started, and has neither ended nor been closed. */
+export const isUnderWay = ({ state }: Playback): boolean => state !== "idle" && state !== "ended";
 
 /** Where a restart should carry on. */
 export function positionToSave(playback: Playback): PlaybackPosition | null {
-  if (!hasPosition(playback)) return null;
-  const { state: _state, problem: _problem, heldFor: _heldFor, ...position } = playback;
-  if (!isStoryOver(position)) return position;
-  const index = position.index + 1;
-  return position.queue[index] ? { ...position, ...STORY_START, index } : null;
+  if (!isUnderWay(playback)) return null;
+  const { state: _state, problem: _problem, news: _news, ...position } = playback;
+  const next = { ...position, ...STORY_START, index: position.index + 1 };
+  const toSave = isStoryOver(position) ? next : position;
+  return currentStory(toSave) ? toSave : null;
 }
 
-export const positionLabel = ({ state, queue, index }: Playback): string =>
-  state === "ended" ? listenText.finished : listenText.position(index + 1, queue.length);
+export const titleOf = (playback: Playback): string =>
+  playback.state === "waiting"
+    ? listenText.checking
+    : (currentStory(playback)?.title ?? listenText.nothingPlaying);
 
-export const spokenPositionLabel = ({ state, queue, index }: Playback): string =>
-  state === "ended" ? listenText.finished : listenText.spokenPosition(index + 1, queue.length);
-
-export function nowPlayingOf(playback: Playback, newsroom: string): NowPlaying | undefined {
-  const { heldFor, queue, index } = playback;
-  if (heldFor === "preview") return { title: listenText.preview, subtitle: newsroom };
-  if (heldFor === "refresh") return { title: listenText.checking, subtitle: newsroom };
-  const story = queue[index];
-  const subtitle = joinParts([positionLabel(playback), newsroom]);
-  return story && { title: story.title, subtitle, artwork: story.imageUrl };
+/** "3/20" to show, and "story 3 of 20" for a screen reader. Empty when there is no story. */
+export function positionLabels(playback: Playback): { shown: string; spoken: string } {
+  const { state, queue, index } = playback;
+  if (state === "ended") return { shown: listenText.finished, spoken: listenText.finished };
+  if (state === "waiting" || !currentStory(playback)) return { shown: "", spoken: "" };
+  return {
+    shown: listenText.position(index + 1, queue.length),
+    spoken: listenText.spokenPosition(index + 1, queue.length),
+  };
 }
+
+export const nowPlayingOf = (playback: Playback, newsroom: string): NowPlaying => ({
+  title: titleOf(playback),
+  subtitle: joinParts([positionLabels(playback).shown, newsroom]),
+  artwork: currentStory(playback)?.imageUrl,
+});

@@ -2,8 +2,10 @@ import fc from "fast-check";
 
 import { cueText } from "@/constants/strings/listening";
 import { STORY_START } from "@/src/data/listening/playbackPosition";
+import { storyScript } from "@/src/data/speech/script";
+import city from "@/test/city";
 
-import { isActive } from "./playback";
+import { isSpeaking } from "./playback";
 import { createPlaylist } from "./playlist";
 import type { Utterance } from "./ports";
 import { remoteCommands } from "./remote";
@@ -12,7 +14,9 @@ const QUEUE = ["a", "b", "c", "d"].map((id) => ({ id, title: id }));
 const REMOTE = ["play", "pause", "next", "previous", "stop"] as const;
 const SYSTEM = ["interrupted", "interruptionEnded", "outputStopped"] as const;
 const CALLBACKS = ["onStart", "onDone", "onDone", "onError", "onStopped"] as const;
-const OTHERS = ["start", "close", "restartSentence", "preview"] as const;
+const OTHERS = ["start", "close", "restartSentence", "preview", "seek", "wait"] as const;
+
+const scriptOf = (id) => storyScript({ title: id }, { prose: `${id} body` }, city);
 
 const step = fc.record({
   action: fc.constantFrom(...REMOTE, ...SYSTEM, ...CALLBACKS, ...CALLBACKS, ...OTHERS),
@@ -36,10 +40,12 @@ function rig() {
       pause: () => (phone.playing = false),
       release: () => (phone.playing = false),
     },
-    timeZone: "UTC",
+    city,
+    isInBrief: () => false,
+    countMoreStories: () => 0,
     now: () => Date.now(),
     readVoice: async () => ({ accent: "us", speed: 1 }),
-    readProse: async ({ id }) => (id === "c" ? Promise.reject(new Error("Gone")) : `${id} body`),
+    readScript: async ({ id }) => (id === "c" ? Promise.reject(new Error("Gone")) : scriptOf(id)),
     onHeard: () => undefined,
     onStopped: () => playlist.pause(),
     onSkipped: () => undefined,
@@ -54,10 +60,14 @@ test("any order of commands and late callbacks leaves voice, session and state a
     async (steps) => {
       const { heard, phone, playlist } = rig();
       const commands = {
-        ...remoteCommands(playlist, { play: playlist.resume, toggle: playlist.pause }, () =>
-          Date.now(),
+        ...remoteCommands(
+          playlist,
+          { play: playlist.resume, toggle: playlist.pause, listenToLatest: playlist.resume },
+          () => Date.now(),
         ),
         start: () => playlist.start({ ...STORY_START, queue: QUEUE, index: 0 }),
+        wait: () => playlist.wait({ ...STORY_START, queue: QUEUE, index: 0 }),
+        seek: () => playlist.seek(scriptOf(QUEUE[playlist.playback.get().index].id), 1),
         close: playlist.close,
         restartSentence: playlist.restartSentence,
         preview: () => playlist.preview("sample", () => undefined),
@@ -78,9 +88,9 @@ test("any order of commands and late callbacks leaves voice, session and state a
       const playback = playlist.playback.get();
       const { state, queue, index } = playback;
       expect(state === "idle" || index in queue).toBe(true);
-      expect(phone.playing).toBe(!!phone.speaking);
+      expect(phone.playing).toBe(!!phone.speaking || state === "waiting");
       const id = queue[index]?.id;
-      const fitting = isActive(playback)
+      const fitting = isSpeaking(playback)
         ? [id, `${id} body`, cueText.next, cueText.end]
         : [undefined, "sample"];
       expect(fitting).toContain(phone.speaking?.text);

@@ -1,37 +1,53 @@
+import { cueText, listenText } from "@/constants/strings/listening";
 import {
+  currentStory,
   isStoryOver,
   pauseLengthMs,
   type PlaybackPosition,
   STORY_START,
 } from "@/src/data/listening/playbackPosition";
+import { positionAt } from "@/src/data/listening/sentencePosition";
+import { sayText, type Script } from "@/src/data/speech/script";
 import { MINUTE_MS } from "@/src/data/time/days";
 
 import { type Observable, observable } from "../app/observable";
 import { createNarrator, type NarratorOptions, type Opening } from "./narrator";
-import { hasPosition, IDLE, isActive, type Playback, type PlaybackProblem } from "./playback";
+import {
+  IDLE,
+  isPausable,
+  isSpeaking,
+  isUnderWay,
+  type Playback,
+  type PlaybackProblem,
+} from "./playback";
 import type { VoiceProblem } from "./ports";
 import { createSpeaker, type SpeakerOptions } from "./speaker";
 
 const RESTART_AFTER_SECONDS = 5;
-const REPEAT_TITLE_AFTER_MS = 5 * MINUTE_MS;
+const NEW_TRIP_AFTER_MS = 5 * MINUTE_MS;
 const FAILURES_IN_A_ROW = 3;
 
 export type PlaylistOptions = SpeakerOptions &
-  Pick<NarratorOptions, "timeZone" | "now" | "readProse" | "onHeard"> & {
-    onSkipped: () => void;
-  };
+  Pick<
+    NarratorOptions,
+    "city" | "now" | "readScript" | "isInBrief" | "countMoreStories" | "onHeard"
+  > & { onSkipped: () => void };
 
 export type Playlist = {
   playback: Observable<Playback>;
   start(position: PlaybackPosition, cue?: string): void;
+  /** Takes the session in silence, since a phone that is locked during the wait would refuse it. */
+  wait(fallback: PlaybackPosition): void;
   /** Shows a saved place, paused, unless there is a queue already. */
   restore(position: PlaybackPosition): void;
   /** Takes the queue as a refresh has changed it, without a break in the speech. */
-  update(position: PlaybackPosition): void;
+  update(position: PlaybackPosition, news: PlaybackPosition | undefined): void;
   resume(): void;
   pause(): void;
   next(): void;
   previous(): void;
+  /** Goes to a sentence of the current story, and keeps playing or paused. */
+  seek(script: Script, sentence: number): void;
   /** Pauses and gives up the media session, but keeps the place. */
   stop(): void;
   close(): void;
@@ -39,17 +55,16 @@ export type Playlist = {
   restartSentence(): void;
   /** Speaks a sample through the same session, pausing whatever was playing. */
   preview(text: string, onError: (problem: VoiceProblem) => void): void;
-  /** Takes the session in silence until the next command, since a locked phone would refuse it. */
-  holdForRefresh(): void;
 };
 
 /** The one state machine behind the screens, the lock screen and the car. */
 export function createPlaylist(options: PlaylistOptions): Playlist {
-  const { session, now } = options;
+  const { session, city, now } = options;
   const playback = observable(IDLE);
   const speaker = createSpeaker(options);
+  let isPreviewing = false;
   /** Where each of the stories that have just failed was left. */
-  let failures: PlaybackPosition[] = [];
+  let failures: Playback[] = [];
   const forgetFailures = (): void => void (failures = []);
   const narrator = createNarrator({
     ...options,
@@ -61,37 +76,57 @@ export function createPlaylist(options: PlaylistOptions): Playlist {
       options.onHeard(story);
     },
     onSentence: forgetFailures,
+    onNews: (news) => start(news, cueText.somethingNew),
     onError: fail,
     onEnd: () => moveTo(playback.get().queue.length),
   });
 
   function change(changes: Partial<Playback>): void {
     const before = playback.get();
-    const isSpeaking = before.state === "playing" || changes.state === "playing";
-    playback.set({ ...before, ...changes, ...(isSpeaking && { playedAt: now() }) });
+    const hasSound = before.state === "playing" || changes.state === "playing";
+    playback.set({ ...before, ...changes, ...(hasSound && { playedAt: now() }) });
   }
 
-  /** Every command comes through here, so voice, session and state always agree. */
-  function enter(changes: Partial<Playback>, opening: Opening = {}): void {
-    const positionSec = narrator.stop();
-    change({ positionSec, problem: undefined, heldFor: undefined, ...changes });
-    const { state, heldFor } = playback.get();
-    if (heldFor) void session.play();
-    else if (state === "idle") session.release();
+  /** Every command ends here, so that the voice and the media session agree with the state. */
+  function followState(opening: Opening = {}): void {
+    const { state } = playback.get();
+    isPreviewing = false;
+    if (state === "idle") session.release();
+    else if (state === "waiting") void session.play();
     else if (state === "paused" || state === "ended") session.pause(state);
     else narrator.start(opening);
   }
 
-  function moveTo(index: number, state = playback.get().state): void {
-    if (index < playback.get().queue.length) enter({ ...STORY_START, index, state });
-    else enter({ state: "ended", progress: 1 });
+  /** A command within the same queue. */
+  function enter(changes: Partial<Playback>): void {
+    change({ positionSec: narrator.stop(), problem: undefined, ...changes });
+    followState();
+  }
+
+  /** A command that replaces the queue. */
+  function load(position: PlaybackPosition, state: Playback["state"], opening?: Opening): void {
+    forgetFailures();
+    narrator.stop();
+    playback.set({ playedAt: now(), ...position, state, problem: undefined });
+    followState(opening);
   }
 
   function start(position: PlaybackPosition, cue?: string): void {
-    forgetFailures();
-    const repeatTitle = !!cue || pauseLengthMs(position, now()) > REPEAT_TITLE_AFTER_MS;
-    const cleared = { problem: undefined, heldFor: undefined };
-    enter({ ...IDLE, ...position, ...cleared, state: "loading" }, { cue, repeatTitle });
+    const isNewTrip = !!cue || pauseLengthMs(position, now()) > NEW_TRIP_AFTER_MS;
+    load(position, "loading", { cue, isNewTrip });
+  }
+
+  const close = (): void => load(IDLE, "idle");
+
+  /** A move keeps playing or paused. It ends a wait, and after the end it plays again. */
+  const stateAfterMove = (): Playback["state"] => {
+    const { state } = playback.get();
+    return state === "waiting" || state === "ended" ? "loading" : state;
+  };
+
+  function moveTo(index: number, state = stateAfterMove()): void {
+    if (index < playback.get().queue.length) enter({ ...STORY_START, index, state });
+    else enter({ state: "ended", progress: 1 });
   }
 
   function fail(problem: PlaybackProblem): void {
@@ -103,17 +138,17 @@ export function createPlaylist(options: PlaylistOptions): Playlist {
     }
     // Retry begins where the first of them failed, so that nothing is missed.
     const [first] = failures.flatMap((failure) => {
-      const { sentence, sentenceText, positionSec, progress } = failure;
-      const place = queue.findIndex(({ id }) => id === failure.queue[failure.index].id);
-      return place < 0 ? [] : [{ index: place, sentence, sentenceText, positionSec, progress }];
+      const { sentence, sentenceText, positionSec, progress, playsInFull } = failure;
+      const index = queue.findIndex(({ id }) => id === currentStory(failure)?.id);
+      return index < 0 ? [] : { index, sentence, sentenceText, positionSec, progress, playsInFull };
     });
     enter({ ...first, state: "paused", problem });
   }
 
   function pause(): void {
     const current = playback.get();
-    if (current.heldFor) return enter({});
-    if (!isActive(current)) return;
+    if (isPreviewing) return enter({});
+    if (!isPausable(current)) return;
     if (isStoryOver(current)) moveTo(current.index + 1, "paused");
     else enter({ state: "paused" });
   }
@@ -122,40 +157,55 @@ export function createPlaylist(options: PlaylistOptions): Playlist {
     playback,
     start,
     pause,
-    close: () => enter(IDLE),
-    holdForRefresh: () => enter({ heldFor: "refresh" }),
+    close,
+    wait: (fallback) => load(fallback, "waiting"),
 
     restore(position) {
-      if (playback.get().state !== "idle" || !position.queue[position.index]) return;
+      if (playback.get().state !== "idle" || !currentStory(position)) return;
       change({ ...position, state: "paused" });
     },
 
-    update(position) {
-      if (position.queue[position.index]) return change(position);
-      // All that was left has been withdrawn.
-      if (playback.get().heldFor) change(IDLE);
-      else enter(IDLE);
+    update(position, news) {
+      if (news && playback.get().state === "waiting") return start(news);
+      const isAllWithdrawn = currentStory(playback.get()) && !currentStory(position);
+      if (isAllWithdrawn) close();
+      else change({ ...position, news });
     },
 
     resume() {
-      if (playback.get().state === "paused") start(playback.get());
+      if (playback.get().state === "paused" && currentStory(playback.get())) start(playback.get());
     },
 
     next() {
       const current = playback.get();
-      if (!hasPosition(current)) return;
       const { queue, index, sentence, problem } = current;
+      if (!isUnderWay(current) || !currentStory(current)) return;
       if (sentence > 0 && !problem) options.onHeard(queue[index]);
       forgetFailures();
-      moveTo(index + 1);
+      // Silence after the last story would sound like a dead voice, so the closing words come first.
+      const needsClosing = index + 1 === queue.length && isSpeaking(current);
+      if (needsClosing && !isStoryOver(current)) enter({ progress: 1 });
+      else moveTo(index + 1);
     },
 
     previous() {
       const { state, index } = playback.get();
+      if (!currentStory(playback.get())) return;
       forgetFailures();
-      if (state === "idle") return;
-      if (state === "ended") return moveTo(index, "loading");
-      moveTo(narrator.stop() > RESTART_AFTER_SECONDS ? index : Math.max(0, index - 1));
+      const restarts = narrator.stop() > RESTART_AFTER_SECONDS || state === "ended";
+      moveTo(restarts ? index : Math.max(0, index - 1));
+    },
+
+    seek(script, sentence) {
+      if (!currentStory(playback.get())) return;
+      forgetFailures();
+      enter({
+        ...positionAt(script, sentence),
+        state: stateAfterMove(),
+        // Past the first sentence, Skip back restarts the story, however little has been spoken.
+        positionSec: sentence > 1 ? RESTART_AFTER_SECONDS + 1 : 0,
+        ...(options.isInBrief() && sentence >= script.briefLength && { playsInFull: true }),
+      });
     },
 
     stop() {
@@ -164,14 +214,15 @@ export function createPlaylist(options: PlaylistOptions): Playlist {
     },
 
     restartSentence() {
-      if (isActive(playback.get())) enter({});
+      if (isSpeaking(playback.get())) enter({});
     },
 
     preview(text, onError) {
       pause();
-      enter({ heldFor: "preview" });
+      isPreviewing = true;
+      session.show({ title: listenText.preview, subtitle: city.newsroom.name });
       speaker.start(() =>
-        speaker.say(text, {
+        speaker.say(sayText(text, city), {
           onStart: () => undefined,
           onDone: pause,
           onError(problem) {

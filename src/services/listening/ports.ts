@@ -1,7 +1,12 @@
 // What listening needs from the platform. Each side has one small adapter.
+import type { SpeechOptions } from "expo-speech";
+
 import type { Accent, Speed } from "@/src/data/settings/settings";
 
 export type VoiceChoice = { accent: Accent; speed: Speed };
+
+/** How a platform is asked for a voice. `fallback` is used if `preferred` does not start. */
+export type VoiceOptions = { preferred: SpeechOptions; fallback?: SpeechOptions };
 
 /** `tap`: a browser that will not speak until the page has been touched. */
 export type VoiceProblem = "voice" | "tap";

@@ -1,14 +1,19 @@
 import type { City } from "@/src/data/city/city";
 import type { PlaybackPosition, QueuedStory } from "@/src/data/listening/playbackPosition";
+import { type Script, storyScript } from "@/src/data/speech/script";
 import type { Database } from "@/src/storage/database";
-import { playbackPositionSlot, queueProseSlot } from "@/src/storage/playbackPosition";
+import {
+  playbackPositionSlot,
+  queueProseSlot,
+  type StoryProse,
+} from "@/src/storage/playbackPosition";
 
 import type { ArticleRepository } from "../news/articleRepository";
 import { type Playback, positionToSave } from "./playback";
 
 export type QueueStorage = {
   /** From the phone if it can be, else from the newsroom. Rejects when neither has it. */
-  readProse(story: QueuedStory): Promise<string>;
+  readScript(story: QueuedStory): Promise<Script>;
   /** Called at every change. It writes only what differs from the last time. */
   save(playback: Playback): void;
 };
@@ -26,14 +31,16 @@ export function createQueueStorage(
   const proseSlot = queueProseSlot(city);
   let savedPosition = JSON.stringify(null);
   let copiedIds = "";
+  /** The voice and the player both ask for the current story's script, and again at each move. */
+  let last: { source: string; script: Script } | undefined;
 
   /** The saved body comes first, since it has the corrections. */
-  async function proseOnPhone(queue: QueuedStory[]): Promise<{ id: string; prose: string }[]> {
+  async function proseOnPhone(queue: QueuedStory[]): Promise<StoryProse[]> {
     const bodies = await Promise.all(queue.map(({ id }) => articleRepository.savedBody(id)));
     const copies = bodies.every(Boolean) ? [] : await database.open().read(proseSlot);
     return queue.flatMap(({ id }, place) => {
-      const prose = (bodies[place] ?? copies.find((copy) => copy.id === id))?.prose;
-      return prose === undefined ? [] : [{ id, prose }];
+      const body = bodies[place] ?? copies.find((copy) => copy.id === id);
+      return body ? [{ id, prose: body.prose, headings: body.headings }] : [];
     });
   }
 
@@ -57,19 +64,22 @@ export function createQueueStorage(
   }
 
   return {
-    async readProse(story) {
+    async readScript(story) {
       const [found] = await proseOnPhone([story]);
-      const prose = found?.prose ?? (await articleRepository.article(story.id))?.body.prose;
-      if (prose === undefined) throw new Error("The story is no longer available");
-      return prose;
+      const body = found ?? (await articleRepository.article(story.id))?.body;
+      if (!body) throw new Error("The story is no longer available");
+      const source = JSON.stringify([story, body.prose]);
+      if (source !== last?.source) last = { source, script: storyScript(story, body, city) };
+      return last.script;
     },
 
     save(playback) {
       savePosition(positionToSave(playback));
       // Only once the voice has begun: neither launch nor the first words wait for bodies.
       if (playback.state === "playing") copyProse(playback.queue).catch(ignoreFailure);
-      if (playback.state !== "idle" || playback.heldFor) return;
+      if (playback.state !== "idle") return;
       copiedIds = "";
+      last = undefined;
       database.open().remove([proseSlot.key]).catch(ignoreFailure);
     },
   };

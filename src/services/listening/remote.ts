@@ -1,21 +1,22 @@
-import { isActive } from "./playback";
+import { isPausable } from "./playback";
 import type { Playlist } from "./playlist";
 import type { RemoteCommands } from "./ports";
 
 /** iOS reports a call twice, as a stopped output and as an interruption, in either order. */
 const SAME_EVENT_MS = 1000;
 
-type Buttons = Pick<RemoteCommands, "play" | "toggle">;
+type Buttons = Pick<RemoteCommands, "play" | "toggle"> & { listenToLatest(): unknown };
 
 /** Buttons and interruptions. Speech resumes only if an interruption is what paused it. */
 export function remoteCommands(
   playlist: Playlist,
-  buttons: Buttons,
+  { play, toggle, listenToLatest }: Buttons,
   now: () => number,
 ): RemoteCommands {
   const { playback, next, previous } = playlist;
   let stoppedAt = -Infinity;
   let interruptedAt: number | undefined;
+  let wasWaiting = false;
 
   function forgetInterruption(): void {
     stoppedAt = -Infinity;
@@ -23,11 +24,15 @@ export function remoteCommands(
   }
 
   playback.subscribe(() => {
-    if (playback.get().state !== "paused") forgetInterruption();
+    const { state } = playback.get();
+    if (state === "paused") return;
+    forgetInterruption();
+    wasWaiting = state === "waiting";
   });
 
   return {
-    ...buttons,
+    play,
+    toggle,
     next,
     previous,
 
@@ -43,20 +48,22 @@ export function remoteCommands(
 
     interrupted() {
       const lastPaused = Math.max(stoppedAt, interruptedAt ?? -Infinity);
-      const isCause = isActive(playback.get()) || now() - lastPaused <= SAME_EVENT_MS;
+      const isCause = isPausable(playback.get()) || now() - lastPaused <= SAME_EVENT_MS;
       playlist.pause();
       // iOS never ends some interruptions, and a later call must not resume on their behalf.
       interruptedAt = isCause ? now() : undefined;
     },
 
     interruptionEnded() {
-      if (interruptedAt !== undefined) playlist.resume();
+      if (interruptedAt === undefined) return;
+      if (wasWaiting) listenToLatest();
+      else playlist.resume();
     },
 
     outputStopped() {
-      const wasActive = isActive(playback.get());
+      const wasPausable = isPausable(playback.get());
       playlist.pause();
-      if (wasActive) {
+      if (wasPausable) {
         stoppedAt = now();
       } else if (interruptedAt !== undefined && now() - interruptedAt > SAME_EVENT_MS) {
         // Unplugged during the call: resuming would speak from the loudspeaker.

@@ -66,7 +66,9 @@ export function createSpeaker({ voice, session, readVoice, onStopped }: SpeakerO
 
     wait(milliseconds, then) {
       beginTurn();
-      timer = setTimeout(then, milliseconds);
+      // Even a timer of 0 would wait for the next frame.
+      if (milliseconds === 0) then();
+      else timer = setTimeout(then, milliseconds);
     },
 
     after(work, then, onError) {

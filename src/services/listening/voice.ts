@@ -4,9 +4,10 @@ import { withTimeout } from "@/src/data/time/withTimeout";
 import { type Accent, ACCENTS } from "@/src/data/settings/settings";
 
 import { observable } from "../app/observable";
+import { bestVoice, voiceFor } from "./bestVoice";
 import { needsTap } from "./needsTap";
 import type { Utterance, Voice } from "./ports";
-import { LIST_IS_STEADY, voiceOptions } from "./voiceOptions";
+import { voiceOptions } from "./voiceOptions";
 
 const START_WITHIN_MS = 8000;
 /** A browser with no voices never answers. */
@@ -19,20 +20,13 @@ const END_GRACE_MS = 10_000;
 /** The accents that have a voice, once the list has loaded. */
 export const installedAccents = observable<Accent[] | undefined>(undefined);
 
-let known: Speech.Voice[] = [];
-/** Settles once `known` is fit to use. Absent when the voices must be listed again. */
+let listedVoices: Speech.Voice[] = [];
+/** Settles once `listedVoices` is fit to use. Absent when the voices must be listed again. */
 let listing: Promise<void> | undefined;
+/** Voices that were listed but did not start. Trying one again would cost seconds of silence. */
+const silentVoiceIds = new Set<string>();
 let speaking: Utterance | undefined;
 let watchdog: ReturnType<typeof setTimeout> | undefined;
-
-/** Only voices on the device: a network voice would send the story away. */
-function bestVoice(voices: Speech.Voice[], accent?: Accent): Speech.Voice | undefined {
-  const language = new RegExp(accent ? `^en[-_]${accent}\\b` : "^en(?![a-z])", "i");
-  const matching = voices.filter(
-    (voice) => language.test(voice.language) && (voice as Speech.WebVoice).localService !== false,
-  );
-  return matching.find(({ quality }) => quality === "Enhanced") ?? matching[0];
-}
 
 /** Android's first list can be empty while its engine starts, which would cost the title its accent. */
 async function listVoices(): Promise<Speech.Voice[]> {
@@ -45,14 +39,13 @@ async function listVoices(): Promise<Speech.Voice[]> {
 export async function loadVoices(): Promise<void> {
   const voices = await withTimeout(LIST_WAIT_MS, listVoices()).catch(() => undefined);
   if (!voices?.length) return;
-  known = voices;
+  listedVoices = voices;
   const accents = ACCENTS.filter((accent) => bestVoice(voices, accent));
   if (accents.join() !== installedAccents.get()?.join()) installedAccents.set(accents);
 }
 
-function prepare(): void {
-  listing = LIST_IS_STEADY && known.length > 0 ? Promise.resolve() : loadVoices();
-}
+/** Once a story: voices come and go, and asking is also what restarts Android's failed engine. */
+const prepare = (): void => void (listing = loadVoices());
 
 function stop(): void {
   clearTimeout(watchdog);
@@ -73,19 +66,28 @@ async function speak(utterance: Utterance): Promise<void> {
     utterance.onError(needsTap() ? "tap" : "voice");
   });
   // iOS reports no errors at all, so silence has to count as one.
-  const expectWithin = (milliseconds: number): void => {
+  const expectWithin = (milliseconds: number, onSilence = fail): void => {
     clearTimeout(watchdog);
-    watchdog = setTimeout(fail, milliseconds);
+    watchdog = setTimeout(onSilence, milliseconds);
   };
   expectWithin(START_WITHIN_MS);
 
   // Waiting for the list also waits for Android's engine, whose `stop` misses what came earlier.
   await (listing ??= loadVoices());
   if (speaking !== utterance) return;
-  const voice = bestVoice(known, accent) ?? bestVoice(known, "us") ?? bestVoice(known);
-  if (!voice && known.length > 0) return fail();
+  const voice = voiceFor(listedVoices, accent);
+  if (!voice && listedVoices.length > 0) return fail();
+  const { preferred, fallback } = voiceOptions(voice, speed);
+  const isSilent = !!voice && silentVoiceIds.has(voice.identifier);
+  if (voice && fallback && !isSilent) {
+    expectWithin(START_WITHIN_MS, () => {
+      silentVoiceIds.add(voice.identifier);
+      // As a copy, so that late callbacks from this attempt are ignored.
+      void speak({ ...utterance });
+    });
+  }
   Speech.speak(text, {
-    ...voiceOptions(voice, speed),
+    ...((isSilent && fallback) || preferred),
     onStart: ifCurrent(() => {
       expectWithin(END_GRACE_MS + (text.length * MS_PER_CHARACTER) / speed);
       utterance.onStart();

@@ -1,12 +1,10 @@
-import type { SpeechOptions, Voice } from "expo-speech";
+import type { Voice } from "expo-speech";
 
 import type { Speed } from "@/src/data/settings/settings";
 
-/** A browser takes a voice's id and a plain multiplier. Its list can change at any time. */
-export const LIST_IS_STEADY = false;
+import type { VoiceOptions } from "./ports";
 
-export const voiceOptions = (voice: Voice | undefined, speed: Speed): SpeechOptions => ({
-  voice: voice?.identifier,
-  language: voice?.language ?? "en-US",
-  rate: speed,
+/** A browser takes a voice's id and a plain multiplier. */
+export const voiceOptions = (voice: Voice | undefined, speed: Speed): VoiceOptions => ({
+  preferred: { voice: voice?.identifier, language: voice?.language ?? "en-US", rate: speed },
 });

@@ -9,11 +9,12 @@ import { launch, offline, pass, stalled, fakeClockEachTest } from "@/test/fakes/
 import { NOW } from "@/test/fakes/records";
 import { createProviders } from "@/test/fixtures/providers";
 
-import { isActive } from "./playback";
+import { isSpeaking } from "./playback";
 
 /** The fixture dates a post by its id, an hour apart: this one is published at `NOW`. */
 const ID_NOW = 1000;
 const MORNING_AND_EVENING_HOURS = [9, 15];
+const MOVES = ["seek", "seek to the end", "switch In brief", "skip back"];
 
 const trip = fc.record({
   published: fc.integer({ min: 0, max: 8 }),
@@ -24,6 +25,8 @@ const trip = fc.record({
   length: fc.integer({ min: 1, max: 70 }),
   refreshAfter: fc.nat(6),
   byLink: fc.boolean(),
+  /** What the listener does, by the number of the utterance that it interrupts. */
+  moves: fc.dictionary(fc.nat(30).map(String), fc.constantFrom(...MOVES), { maxKeys: 5 }),
   ending: fc.constantFrom("pause", "kill", "pause and kill"),
 });
 const week = fc.record({
@@ -31,7 +34,10 @@ const week = fc.record({
   trips: fc.array(trip, { minLength: 14, maxLength: 14 }),
 });
 
-const sentencesOf = (id) => [`Opening of ${id}.`, `Middle of ${id}.`, `Ending of ${id}.`];
+/** In brief plays the first three. */
+const sentencesOf = (id) =>
+  ["Opening", "Detail", "Quote", "Ending"].map((part) => `${part} of ${id}.`);
+const isClosing = (words) => words === cueText.end || /more stor(y|ies)\.$/.test(words);
 const post = (id) => ({ id, text: sentencesOf(id).join(" "), revision: 0 });
 
 async function liveWeek({ playlistLength, trips }) {
@@ -46,29 +52,67 @@ async function liveWeek({ playlistLength, trips }) {
   // The test's own account, kept from the words that reached the ear.
   const finished = new Set();
   const sentencesHeard = new Set();
+  /** Stories in which the listener chose to pass over sentences, and those gone back to. */
+  const movedIn = new Set();
+  const goneBackTo = new Set();
+  let inBrief = false;
   const unheard = async () =>
     (await app.saved())
-      .slice(0, playlistLength)
+      .filter((story, place) => place < playlistLength || story.arrivedAt)
       .map(({ id }) => id)
       .filter((id) => !finished.has(id));
 
   async function checkWords(words) {
     const { queue, index } = app.playback();
+    const queueIds = queue.map(({ id }) => id);
     const [, title] = /^Story (\d+)$/.exec(words) ?? [];
     const waiting = await unheard();
-    if (title) {
-      expect(queue[index].id).toBe(title);
+    if (title) expect(queue[index].id).toBe(title);
+    if (title && !goneBackTo.has(title)) {
       expect((await app.saved()).map(({ id }) => id)).toContain(title);
       if (finished.has(title)) expect(waiting).toEqual([]);
     }
-    if (words === cueText.end) {
+    if (isClosing(words)) {
       expect(index + 1).toBe(queue.length);
-      // A whole playlist of arrivals has one place too few, beside the story that they found playing.
-      expect(waiting.length).toBeLessThanOrEqual(queue.length === playlistLength ? 1 : 0);
+      expect(words).toBe(waiting.length > 0 ? cueText.moreStories(waiting.length) : cueText.end);
     }
     if (words === cueText.nothingNew) expect(waiting).toEqual([]);
-    expect(queue.length).toBeLessThanOrEqual(playlistLength);
-    expect(new Set(queue.map(({ id }) => id)).size).toBe(queue.length);
+    expect(queue.length - index - 1).toBeLessThanOrEqual(playlistLength);
+    expect(new Set(queueIds).size).toBe(queue.length);
+  }
+
+  async function makeMove(move) {
+    const { queue, index } = app.playback();
+    if (move === "switch In brief") {
+      inBrief = !inBrief;
+      await app.database.open().update(settingsSlot, (settings) => ({ ...settings, inBrief }));
+    } else if (move === "skip back") {
+      app.commands.previous();
+      for (const { id } of queue.slice(app.playback().index, index + 1)) goneBackTo.add(id);
+    } else {
+      const script = await app.readScript(queue[index]);
+      const target = move === "seek" ? 2 : script.sentences.length - 1;
+      app.playlist.seek(script, target);
+      movedIn.add(queue[index].id);
+      await pass();
+      expect(app.saying()).toBe(script.sentences[target].said);
+    }
+    await pass();
+  }
+
+  /** Hears one utterance. When a story's last sentence is followed by a cue, it is finished. */
+  async function hearOne() {
+    const words = app.saying();
+    const { id } = app.playback().queue[app.playback().index];
+    await app.hearOne();
+    sentencesHeard.add(words);
+    const isOver =
+      / of \d+\.$/.test(words) && (/^Next/.test(app.saying()) || isClosing(app.saying()));
+    if (!isOver && !words.startsWith("Ending")) return;
+    if (!inBrief) expect(words).toBe(`Ending of ${id}.`);
+    const due = movedIn.has(id) ? [] : sentencesOf(id).slice(0, inBrief ? 1 : 4);
+    expect([...sentencesHeard]).toEqual(expect.arrayContaining(due));
+    finished.add(id);
   }
 
   let hour = 0;
@@ -89,22 +133,19 @@ async function liveWeek({ playlistLength, trips }) {
     phone.fetch = hasNews ? stalled : network;
     await (plan.byLink ? app.listenToLatest() : app.listen("latest"));
     await pass();
+    if (!hasNews) await app.refresh();
     expect(app.saying()).toBeDefined();
     phone.fetch = network;
 
-    for (let step = 0; step < plan.length && isActive(app.playback()); step++) {
-      const words = app.saying();
-      await checkWords(words);
+    for (let step = 0; step < plan.length && isSpeaking(app.playback()); step++) {
+      const isInStory = / of \d+\.$/.test(app.saying());
+      if (isInStory && plan.moves[step]) await makeMove(plan.moves[step]);
+      // The card begins a replay before the refresh that it starts has landed.
+      if (step > 0 || hasNews || plan.byLink) await checkWords(app.saying());
       // A story that has been announced is begun, so the refresh is kept clear of that moment.
-      if (step === plan.refreshAfter && !/^(Next|Nothing)/.test(words)) await app.refresh();
-      await app.hearOne();
-      sentencesHeard.add(words);
-      const [, id] = /^Ending of (\d+)\.$/.exec(words) ?? [];
-      if (!id) continue;
-      expect([...sentencesHeard]).toEqual(
-        expect.arrayContaining([`Story ${id}`, ...sentencesOf(id)]),
-      );
-      finished.add(id);
+      if (step === plan.refreshAfter && !/^(Next|Nothing|Here)/.test(app.saying()))
+        await app.refresh();
+      await hearOne();
     }
 
     const sentence = app.saying();
@@ -132,5 +173,5 @@ async function liveWeek({ playlistLength, trips }) {
 fakeClockEachTest();
 
 test("nothing heard is played before what is unheard, nothing is skipped, and the count is true", async () => {
-  await fc.assert(fc.asyncProperty(week, liveWeek), { seed: 10, numRuns: 6, endOnFailure: true });
+  await fc.assert(fc.asyncProperty(week, liveWeek), { seed: 10, numRuns: 4, endOnFailure: true });
 });

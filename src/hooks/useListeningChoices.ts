@@ -1,22 +1,32 @@
 import { useEffect } from "react";
 
 import { listenText } from "@/constants/strings/listening";
-import { type Accent, ACCENTS, type Speed, SPEEDS } from "@/src/data/settings/settings";
+import {
+  type Accent,
+  ACCENTS,
+  PLAYLIST_LENGTHS,
+  type Settings,
+  type Speed,
+  SPEEDS,
+} from "@/src/data/settings/settings";
 import { changeVoice } from "@/src/services/listening/listening";
 import { installedAccents, loadVoices } from "@/src/services/listening/voice";
+import { changeSettings } from "@/src/services/settings/settings";
 import type { ChoiceProps } from "@/src/types/choices";
 
 import { useObservable } from "./useObservable";
 import { useSettings } from "./useSettings";
 
-type VoiceChoices = {
+type ListeningChoices = {
   accent: ChoiceProps<Accent>;
   speed: ChoiceProps<Speed>;
+  inBrief: ChoiceProps<boolean>;
+  playlistLength: ChoiceProps<Settings["playlistLength"]>;
   someMissing: boolean;
 };
 
-/** The accent and speed controls, for the player and for Listening settings. */
-export function useVoiceChoices(): VoiceChoices {
+/** The controls of the player and of Listening settings. */
+export function useListeningChoices(): ListeningChoices {
   const settings = useSettings();
   const installed = useObservable(installedAccents);
   useEffect(() => void loadVoices(), []);
@@ -37,6 +47,21 @@ export function useVoiceChoices(): VoiceChoices {
       value: settings.speed,
       onChange: (speed) => void changeVoice({ speed }),
       options: SPEEDS.map((value) => ({ value, label: listenText.times(value) })),
+    },
+    inBrief: {
+      label: listenText.storyLength,
+      value: settings.inBrief,
+      onChange: (inBrief) => void changeSettings({ inBrief }),
+      options: [
+        { value: false, label: listenText.inFull },
+        { value: true, label: listenText.inBrief },
+      ],
+    },
+    playlistLength: {
+      label: listenText.playlistLength,
+      value: settings.playlistLength,
+      onChange: (playlistLength) => void changeSettings({ playlistLength }),
+      options: PLAYLIST_LENGTHS.map((value) => ({ value, label: listenText.stories(value) })),
     },
   };
 }

@@ -1,0 +1,85 @@
+import Slider from "@react-native-community/slider";
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { listenText } from "@/constants/strings/listening";
+import { brand, TOUCH_TARGET } from "@/constants/theme";
+import { useScreenReader } from "@/src/hooks/useScreenReader";
+
+const STEPS: Record<string, number | undefined> = {
+  increment: 1,
+  decrement: -1,
+  ArrowRight: 1,
+  ArrowUp: 1,
+  ArrowLeft: -1,
+  ArrowDown: -1,
+};
+
+type Props = {
+  sentence: number;
+  count: number;
+  isPlaying: boolean;
+  onSelect: (sentence: number) => void;
+};
+
+/**
+ * Screen readers get the frame, not the library's slider: the systems step that by a share of its
+ * length, where a listener needs one sentence.
+ */
+const SentenceSlider = ({ sentence, count, isPlaying, onSelect }: Props): ReactElement => {
+  // While a finger holds the thumb, the voice must not move it.
+  const [heldAt, setHeldAt] = useState<number>();
+  const last = count - 1;
+  const isDisabled = last < 1;
+  // A value that changed with each sentence would be announced over the voice.
+  const isQuiet = useScreenReader() && isPlaying;
+
+  function step(name: string): void {
+    const target = sentence + (STEPS[name] ?? 0);
+    if (target !== sentence && target >= 0 && target <= last) onSelect(target);
+  }
+
+  return (
+    <View
+      accessible
+      role="slider"
+      tabIndex={0}
+      aria-label={listenText.slider}
+      aria-disabled={isDisabled}
+      {...(!isQuiet && {
+        "aria-valuemin": 0,
+        "aria-valuemax": Math.max(last, 0),
+        "aria-valuenow": sentence,
+        "aria-valuetext": listenText.sliderValue(sentence, Math.max(last, 0)),
+      })}
+      accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
+      onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName)}
+      {...{
+        onKeyDown: ({ nativeEvent }: { nativeEvent: { key: string } }) => step(nativeEvent.key),
+      }}
+    >
+      <View aria-hidden>
+        <Slider
+          tapToSeek
+          step={1}
+          value={heldAt ?? sentence}
+          maximumValue={Math.max(last, 1)}
+          disabled={isDisabled}
+          onSlidingStart={() => setHeldAt(sentence)}
+          onSlidingComplete={(value) => {
+            setHeldAt(undefined);
+            onSelect(Math.min(Math.round(value), last));
+          }}
+          thumbTintColor={brand.ink}
+          minimumTrackTintColor={brand.ink}
+          maximumTrackTintColor={brand.faint}
+          style={styles.slider}
+        />
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({ slider: { height: TOUCH_TARGET } });
+
+export default SentenceSlider;

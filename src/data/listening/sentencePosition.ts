@@ -1,0 +1,41 @@
+// Between a saved position and a sentence of the story's script.
+import type { Script } from "../speech/script";
+import type { PlaybackPosition } from "./playbackPosition";
+
+type SentencePosition = Pick<PlaybackPosition, "sentence" | "sentenceText" | "progress">;
+
+/** The least share of words in common for a sentence to count as a rewording of another. */
+const LEAST_LIKENESS = 0.5;
+
+export const positionAt = ({ sentences }: Script, sentence: number): SentencePosition => ({
+  sentence,
+  sentenceText: sentences[sentence].written,
+  progress: sentence / sentences.length,
+});
+
+const wordsOf = (text: string): Set<string> => new Set(text.toLowerCase().split(" "));
+
+/** The share of their words that two sentences have in common, from 0 to 1. */
+function likeness(one: Set<string>, other: Set<string>): number {
+  const shared = [...one].filter((word) => other.has(word)).length;
+  return shared / Math.max(one.size, other.size);
+}
+
+/** Where the listener's sentence is in the script as it now stands: it may be moved or reworded. */
+export function findSentence({ sentences }: Script, position: SentencePosition): number {
+  const { sentence, sentenceText } = position;
+  if (sentence === 0 || !sentenceText || sentences[sentence]?.written === sentenceText) {
+    return sentence;
+  }
+  const words = wordsOf(sentenceText);
+  // When the sentence has been split in two, its first part is the place.
+  const scoreOf = (text: string): number =>
+    sentenceText.startsWith(text) ? 1 : likeness(words, wordsOf(text));
+  const [best] = sentences
+    .map(({ written }, index) => ({ index, score: scoreOf(written) }))
+    .filter(({ index, score }) => index > 0 && score >= LEAST_LIKENESS)
+    .sort(
+      (a, b) => b.score - a.score || Math.abs(a.index - sentence) - Math.abs(b.index - sentence),
+    );
+  return best?.index ?? Math.max(1, Math.min(sentence, sentences.length - 1));
+}
