@@ -10,12 +10,9 @@ async function follow() {
   const offsets: number[] = [];
   const list = {
     current: {
-      computeVisibleIndices: () => ({ startIndex: 0, endIndex: 1 }),
       getLayout: (row: number) => ({ y: row * 200, height: 200 }),
       getFirstItemOffset: () => 0,
       getWindowSize: () => ({ height: 400 }),
-      scrollToTop: () => undefined,
-      scrollToIndex: async () => undefined,
       scrollToOffset: ({ offset }) => offsets.push(offset),
     },
   };
@@ -23,7 +20,6 @@ async function follow() {
     initialProps: 0,
   });
   await act(async () => undefined);
-  await act(async () => hook.result.current.onLoad());
   const speak = async (sentence: number) => {
     hook.rerender(sentence);
     await act(async () => undefined);

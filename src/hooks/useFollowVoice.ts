@@ -6,63 +6,65 @@ import { locateSentence, type Passage } from "@/src/data/listening/passages";
 import { useScreenReader } from "./useScreenReader";
 
 const IDLE_BEFORE_FOLLOWING_MS = 5000;
-/** A sentence is placed by its share of the letters, which can be a line out. */
+/** A sentence is placed by its share of the row's letters, which can be a line out. */
 const LEAST_MARGIN = 40;
 
+type List = FlashListRef<Passage>;
+
 type Following = {
-  /** The list has measured its rows. */
-  onLoad(): void;
+  /** Call at each layout: rows that were out of view had only estimated heights. */
+  follow(): void;
   /** The resident is scrolling: following stops until a few idle seconds have passed. */
   hold(): void;
   release(): void;
 };
 
+/** The offset that centres the sentence, or shows its start when it is taller than the list. */
+function offsetOf(list: List, passages: Passage[], sentence: number): number {
+  const place = locateSentence(passages, sentence);
+  const row = place && list.getLayout(place.row);
+  if (!place || !row) return 0;
+  const top = list.getFirstItemOffset() + row.y + row.height * place.from;
+  const spare = list.getWindowSize().height - row.height * (place.to - place.from);
+  return Math.max(0, Math.round(top - Math.max(spare / 2, LEAST_MARGIN)));
+}
+
 /** Keeps the sentence being spoken in view. With a screen reader on, nothing moves. */
 export function useFollowVoice(
-  list: RefObject<FlashListRef<Passage> | null>,
+  list: RefObject<List | null>,
   passages: Passage[],
   sentence: number,
 ): Following {
   const hasScreenReader = useScreenReader();
-  const [isLoaded, setIsLoaded] = useState(false);
   const [isHeld, setIsHeld] = useState(false);
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  /** Where the list was last sent. Unknown once the resident has scrolled it. */
+  const sentTo = useRef<number | undefined>(0);
+
+  function follow(): void {
+    if (!list.current || isHeld || hasScreenReader !== false) return;
+    const offset = offsetOf(list.current, passages, sentence);
+    if (offset === sentTo.current) return;
+    const distance = Math.abs(offset - (sentTo.current ?? Infinity));
+    sentTo.current = offset;
+    // A glide over a long way would draw every row that it passes.
+    list.current.scrollToOffset({
+      offset,
+      animated: distance < list.current.getWindowSize().height,
+    });
+  }
+
+  useEffect(follow);
   useEffect(() => () => clearTimeout(timer.current), []);
 
-  useEffect(() => {
-    if (!list.current || !isLoaded || isHeld || hasScreenReader) return;
-    void scrollToSentence(list.current, passages, sentence);
-  }, [list, passages, sentence, isLoaded, isHeld, hasScreenReader]);
-
   return {
-    onLoad: () => setIsLoaded(true),
+    follow,
     hold() {
+      sentTo.current = undefined;
       setIsHeld(true);
       clearTimeout(timer.current);
       timer.current = setTimeout(() => setIsHeld(false), IDLE_BEFORE_FOLLOWING_MS);
     },
     release: () => setIsHeld(false),
   };
-}
-
-/** Centres the sentence, or shows its start when it is taller than the list. */
-async function scrollToSentence(
-  list: FlashListRef<Passage>,
-  passages: Passage[],
-  sentence: number,
-): Promise<void> {
-  const place = locateSentence(passages, sentence);
-  if (!place) return list.scrollToTop();
-  // A row that is out of view has only an estimated height, until the list has been there.
-  const { startIndex, endIndex } = list.computeVisibleIndices();
-  const isNear = place.row >= startIndex - 1 && place.row <= endIndex + 1;
-  if (!isNear) await list.scrollToIndex({ index: place.row });
-  const row = list.getLayout(place.row);
-  if (!row) return;
-  const top = list.getFirstItemOffset() + row.y + row.height * place.from;
-  const room = list.getWindowSize().height - row.height * (place.to - place.from);
-  list.scrollToOffset({
-    offset: Math.max(0, top - Math.max(room / 2, LEAST_MARGIN)),
-    animated: isNear,
-  });
 }

@@ -1,9 +1,9 @@
 import { useEffect, useState } from "react";
 import { AccessibilityInfo } from "react-native";
 
-/** Whether VoiceOver or TalkBack is on. */
-export function useScreenReader(): boolean {
-  const [isOn, setIsOn] = useState(false);
+/** Whether VoiceOver or TalkBack is on; `undefined` until the system has answered. */
+export function useScreenReader(): boolean | undefined {
+  const [isOn, setIsOn] = useState<boolean>();
   useEffect(() => {
     void AccessibilityInfo.isScreenReaderEnabled().then(setIsOn);
     const subscription = AccessibilityInfo.addEventListener("screenReaderChanged", setIsOn);

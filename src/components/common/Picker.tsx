@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS,
   },
   filled: { minWidth: 130, paddingHorizontal: 14 },
-  outlined: { flexShrink: 1, paddingHorizontal: 12, borderWidth: 1, borderColor: brand.faint },
+  outlined: { minWidth: 92, paddingHorizontal: 12, borderWidth: 1, borderColor: brand.faint },
   list: { borderRadius: RADIUS, paddingVertical: 4 },
   option: {
     flexDirection: "row",

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { brand, COLUMN_WIDTH, GAP } from "@/constants/theme";
 import Picker from "@/src/components/common/Picker";
 import Toast from "@/src/components/navigation/Toast";
+import { useFontScale } from "@/src/hooks/useFontScale";
 import { useHasLargeText } from "@/src/hooks/useHasLargeText";
 import { useListeningChoices } from "@/src/hooks/useListeningChoices";
 import { usePlayer } from "@/src/hooks/usePlayer";
@@ -20,7 +21,8 @@ import StoryWords, { type StoryWordsRef } from "./StoryWords";
 import UpNext from "./UpNext";
 
 const TALL_SCREEN_HEIGHT = 700;
-const PICKERS_WIDTH = 320;
+/** With margins, at the default text size. */
+const PICKERS_WIDTH = 350;
 /** About five lines. A longer title would leave the words no room if it stayed above them. */
 const LONGEST_FIXED_TITLE = 140;
 
@@ -28,9 +30,15 @@ const Pickers = (): ReactElement => {
   const { accent, speed, inBrief } = useListeningChoices();
   return (
     <View style={styles.pickers}>
-      <Picker onBrand {...accent} />
-      <Picker onBrand {...speed} />
-      <Picker onBrand {...inBrief} />
+      <View style={styles.fill}>
+        <Picker onBrand {...accent} />
+      </View>
+      <View>
+        <Picker onBrand {...speed} />
+      </View>
+      <View>
+        <Picker onBrand {...inBrief} />
+      </View>
     </View>
   );
 };
@@ -39,13 +47,14 @@ const Pickers = (): ReactElement => {
 const PlayerScreen = (): ReactElement => {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
+  const fontScale = useFontScale();
   const hasLargeText = useHasLargeText();
   const { story, title, pauses, commands } = usePlayer();
   const { script, sentence } = useScript();
   const isTall = height >= TALL_SCREEN_HEIGHT;
   const isSideways = width > height && !isTall;
   const panelWidth = (width - left - right) / (isSideways ? 2 : 1);
-  const hasPickers = !hasLargeText && panelWidth >= PICKERS_WIDTH;
+  const hasPickers = panelWidth >= PICKERS_WIDTH * fontScale;
   const isTitleFixed = isTall && !hasLargeText && title.length <= LONGEST_FIXED_TITLE;
   const insets = { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right };
   const words = useRef<StoryWordsRef>(null);

@@ -64,7 +64,7 @@ const StoryWords = ({ script, current, onSelect, header, ref }: Props): ReactEle
       ListHeaderComponent={header}
       contentContainerStyle={styles.content}
       maintainVisibleContentPosition={{ disabled: true }}
-      onLoad={following.onLoad}
+      onCommitLayoutEffect={following.follow}
       onScrollBeginDrag={following.hold}
       onScrollEndDrag={following.hold}
     />
