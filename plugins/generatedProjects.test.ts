@@ -241,6 +241,10 @@ describe("the Android project", () => {
     expect(read(`${MAIN}/res/values/colors.xml`)).toContain('name="colorPrimary"');
   });
 
+  test("has a day and night theme, from which the reader's web view takes dark mode", () => {
+    expect(read(`${MAIN}/res/values/styles.xml`)).toMatch(/name="AppTheme" parent="[\w.]*DayNight/);
+  });
+
   test("has room for the stories, and no backup", () => {
     expect(read("android/gradle.properties")).toMatch(/^AsyncStorage_db_size_in_MB=50$/m);
     expect(application().$["android:allowBackup"]).toBe("false");
