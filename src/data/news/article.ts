@@ -20,7 +20,7 @@ import { featuredPicture, leadPicture } from "./leadPicture";
 import type { Article, Story } from "./story";
 import { datesOf } from "./storyDates";
 
-/** Raised when the cleaning rules change, so that saved stories are cleaned again. */
+/** Raised when the cleaning rules change, so that saved stories are fetched and cleaned again. */
 export const CLEANING_VERSION = 5;
 
 const MADE_TITLE_LENGTH = 120;
@@ -31,13 +31,12 @@ const LABELLED_CORRECTION = /^\W*(?:correction|clarification|update|editor)/i;
 
 type Text = Pick<Cleaned, "html" | "prose" | "aside" | "headings">;
 
-function optionsFor(
-  { url, title, baseUrl = url }: Pick<Entry, "url" | "title" | "baseUrl">,
-  { newsroom, onImageRefused }: ParseContext,
-): CleanOptions {
-  const { name: newsroomName, removeClasses } = newsroom;
-  const gate = imageGate(newsroom, url, onImageRefused);
-  return { url, title, baseUrl, newsroomName, removeClasses, gate };
+function optionsFor(entry: Entry, context: ParseContext): CleanOptions {
+  const { url, title, baseUrl = url } = entry;
+  const { name: newsroomName, removeClasses } = context.newsroom;
+  const gate = imageGate(context.newsroom, url, context.onImageRefused);
+  const featured = featuredPicture(entry, gate);
+  return { url, title, baseUrl, newsroomName, removeClasses, gate, featured };
 }
 
 function madeTitle(prose: string): string {
@@ -88,9 +87,14 @@ const note = (kind: string, text: string): Text => ({
 });
 
 /** The body, after its sponsors and subtitle and before its corrections and underwriters. */
-async function wholeText(entry: Entry, body: Text, options: CleanOptions): Promise<Text> {
+async function wholeText(
+  entry: Entry,
+  sponsors: string[] | undefined,
+  body: Text,
+  options: CleanOptions,
+): Promise<Text> {
   const texts: Text[] = [];
-  if (entry.sponsors) texts.push(note("sponsored", cleaningText.sponsored(entry.sponsors)));
+  if (sponsors) texts.push(note("sponsored", cleaningText.sponsored(sponsors)));
   if (entry.subtitle) texts.push(note("subtitle", tidy(entry.subtitle)));
   texts.push(body);
   for (const written of entry.correctionsHtml ?? []) {
@@ -127,8 +131,7 @@ function reportLostWords(title: string, body: Cleaned, { onProblem }: ParseConte
 export async function toArticle(entry: Entry, context: ParseContext): Promise<Article> {
   const { newsroom } = context;
   const options = optionsFor(entry, context);
-  const featured = featuredPicture(entry, options.gate);
-  const body = await cleanHtml(entry.html, { ...options, featured });
+  const body = await cleanHtml(entry.html, options);
   const hasText = body.prose !== "" || body.aside !== "";
   const summary = hasText ? undefined : await cleanSummary(entry, body, options);
   const main = summary ? withSummaryAsText(body, summary) : body;
@@ -136,12 +139,8 @@ export async function toArticle(entry: Entry, context: ParseContext): Promise<Ar
   if (!entry.title && !main.html) throw new SourceError(problemText.emptyStory);
 
   const sponsors = entry.sponsors ?? (isFiledAsPaid(entry, newsroom) ? [] : undefined);
-  const { html, prose, aside, headings } = await wholeText({ ...entry, sponsors }, main, options);
-  const { imageUrl, thumbnailUrl, imageCaption, imageAlt } = leadPicture(
-    featured,
-    body.leadPicture,
-    options,
-  );
+  const { html, prose, aside, headings } = await wholeText(entry, sponsors, main, options);
+  const { imageUrl, thumbnailUrl, imageCaption, imageAlt } = leadPicture(body.leadPicture, options);
   const story: Story = {
     id: entry.id,
     title: shorten(entry.title, TITLE_LENGTH) || madeTitle(prose),
@@ -157,7 +156,7 @@ export async function toArticle(entry: Entry, context: ParseContext): Promise<Ar
     revision: entry.revision,
   };
   return {
-    story: { ...story, ...countSpokenWords(story, { prose, headings }) },
+    story: Object.assign(story, countSpokenWords(story, { prose, headings })),
     body: {
       html,
       prose,
@@ -181,31 +180,4 @@ export async function toArticles(entries: Entry[], context: ParseContext): Promi
     await yieldToUI();
   }
   return articles;
-}
-
-/** The links that stand in for pictures and embeds, in HTML that was saved without their class. */
-const STAND_IN = new RegExp(
-  `(<a href="[^"]*")(?=>(?:${newsText.pictureLink("")}|${newsText.embedLink("")}))`,
-  "g",
-);
-
-/** Cleans a saved story again from its own HTML, for when its source no longer lists it. */
-export async function recleanArticle(saved: Article, context: ParseContext): Promise<Article> {
-  const { story, body } = saved;
-  const marked = body.html.replace(STAND_IN, '$1 class="unspoken"');
-  const cleaned = await cleanHtml(marked, optionsFor(story, context));
-  // The classes that kept a line from being spoken may not have been saved with it.
-  const unspoken = new Set(body.aside.split("\n"));
-  for (const line of body.prose.split("\n")) unspoken.delete(line);
-  const lines = cleaned.prose.split("\n");
-  const prose = lines.filter((line) => !unspoken.has(line)).join("\n");
-  const aside = joinParts([cleaned.aside, ...lines.filter((line) => unspoken.has(line))], "\n");
-  return {
-    story: {
-      ...story,
-      summaryOnly: story.summaryOnly || isCutShort({ ...cleaned, prose }) || undefined,
-      ...countSpokenWords(story, { prose }),
-    },
-    body: { ...body, html: cleaned.html, prose, aside: withCaption(aside, body.imageCaption) },
-  };
 }

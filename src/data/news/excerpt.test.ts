@@ -21,3 +21,8 @@ test("a long opening is cut between words", async () => {
   );
   expect(story.excerpt).toBe(`It began. ${"Councillors ".repeat(15).trim()}…`);
 });
+
+test("a cut at a sentence's end needs no ellipsis", async () => {
+  const first = `It ${"ran and ".repeat(24)}ran.`;
+  expect((await articleOf(`${first} Afterwards it stopped.`)).story.excerpt).toBe(first);
+});

@@ -21,6 +21,6 @@ export function excerptOf(title: string, prose: string, headings: number[]): str
   }
   const text = excerpt || lines[0];
   return text.length > EXCERPT_LENGTH
-    ? shorten(text, EXCERPT_LENGTH)
+    ? shorten(text, EXCERPT_LENGTH).replace(/([.!?])…$/, "$1")
     : text.replace(SPACED_ELLIPSIS, "…");
 }

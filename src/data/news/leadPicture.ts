@@ -1,13 +1,11 @@
 import { plainLine } from "../text/plainText";
 import { shorten, tidy } from "../text/text";
 import type { CleanOptions } from "./cleaning/clean";
-import type { DescribedPicture, Picture } from "./cleaning/pictures";
+import type { FeaturedPicture, Picture } from "./cleaning/pictures";
 import type { Entry } from "./entry";
 import { type ImageGate, isIconOrTracker, thumbnailSource } from "./images";
 
 const CAPTION_LENGTH = 1000;
-
-export type FeaturedPicture = DescribedPicture & { thumbnail?: string };
 
 export type LeadPicture = {
   imageUrl?: string;
@@ -38,9 +36,8 @@ export function featuredPicture(entry: Entry, gate: ImageGate): FeaturedPicture 
 
 /** The featured picture, with whatever it lacks taken from the body's copy; else that copy. */
 export function leadPicture(
-  featured: FeaturedPicture | undefined,
   inBody: Picture | undefined,
-  { gate, baseUrl }: CleanOptions,
+  { featured, gate, baseUrl }: CleanOptions,
 ): LeadPicture {
   return {
     imageUrl: (featured ?? inBody)?.source,

@@ -20,7 +20,7 @@ import { dropCutWord } from "./cutWord";
 import { Draft, type DraftPosition } from "./draft";
 import { type Link, textOf } from "./line";
 import { takeOpeningByline } from "./openingByline";
-import { type DescribedPicture, type Picture, pictureHtml, showPicturesOnce } from "./pictures";
+import { type FeaturedPicture, type Picture, pictureHtml, showPicturesOnce } from "./pictures";
 import { type Attributes, type HtmlHandler, NO_ATTRIBUTES, readHtml } from "./readHtml";
 import { type Role, roleOf } from "./roles";
 import { withoutShortcodes } from "./shortcodes";
@@ -36,8 +36,7 @@ export type CleanOptions = StoryDetails & {
   baseUrl: string;
   gate: ImageGate;
   removeClasses: string[];
-  /** The lead picture that the newsroom gave beside the body. */
-  featured?: DescribedPicture;
+  featured?: FeaturedPicture;
 };
 
 export type Cleaned = {

@@ -85,11 +85,6 @@ export const KNOWN_BLOCKS: [maker: string, treatment: Treatment, names: string][
 
   ["Many themes", "removed", "screen-reader-text sr-only visually-hidden"],
   ["Many themes", "unspoken", "pullquote pull-quote footnote footnotes"],
-  ["Many themes", "caption", `caption-text image-caption photo-caption credit image-credit
+  ["Many themes", "caption", `caption caption-text image-caption photo-caption credit image-credit
     photo-credit media-credit photocaption photocredit`],
-
-  // A saved story can be cleaned again from its own HTML.
-  ["This app", "unspoken", "unspoken"],
-  ["This app", "caption", "caption"],
-  ["This app", "verse", "verse"],
 ];

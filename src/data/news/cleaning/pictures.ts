@@ -6,7 +6,10 @@ import type { Line } from "./line";
 import type { Attributes } from "./readHtml";
 
 /** The caption includes the credit. */
-export type DescribedPicture = { source: string; alt: string; caption: string };
+type DescribedPicture = { source: string; alt: string; caption: string };
+
+/** The lead picture that the newsroom gave beside the body. */
+export type FeaturedPicture = DescribedPicture & { thumbnail?: string };
 
 export type Picture = DescribedPicture & {
   attributes: Attributes;
@@ -61,7 +64,7 @@ function keepBestCopy(draft: Draft, copies: Picture[]): Picture {
  * Removes repeated pictures from a finished draft, and gives its copy of the lead picture, if any.
  * With no `featured` picture from the newsroom, the first in the body leads.
  */
-export function showPicturesOnce(draft: Draft, featured?: DescribedPicture): Picture | undefined {
+export function showPicturesOnce(draft: Draft, featured?: FeaturedPicture): Picture | undefined {
   const { pictures, lines } = draft;
   if (pictures.length === 0) return undefined;
   for (const line of lines) {
@@ -69,6 +72,8 @@ export function showPicturesOnce(draft: Draft, featured?: DescribedPicture): Pic
     line.captionOf.captionLines.push(line);
     line.captionOf.caption = joinParts([line.captionOf.caption, line.aside], " ");
   }
+
+  if (!featured && pictures.length === 1) return pictures[0];
 
   const leadKey = pictureKey((featured ?? pictures[0]).source);
   const groups = new Map<string, Picture[]>();

@@ -33,15 +33,11 @@ const LIST_TYPES: Partial<Record<string, string>> = {
   "upper-roman": "I",
 };
 
-/** The app writes these itself, and keeps them when it cleans a saved story again. */
-const OWN_CLASSES = /^(?:sponsored|subtitle|correction)$/;
-
 const kept = (name: string, value: string | undefined, form = /^-?\d{1,6}$/): string =>
   value && form.test(value) ? ` ${name}="${value}"` : "";
 
 /** The allow-list of attributes, apart from addresses, ids and treatments. */
 export function keptAttributes(name: string, attributes: Attributes): string {
-  if (name === "p" || name === "div") return kept("class", attributes.class, OWN_CLASSES);
   if (name === "li") return kept("value", attributes.value);
   if (name === "td" || name === "th") {
     return kept("colspan", attributes.colspan) + kept("rowspan", attributes.rowspan);
