@@ -8,6 +8,7 @@ import { AccessibilityInfo, Linking, Share } from "react-native";
 
 import { palettes } from "@/constants/theme";
 import { sampleFetch } from "@/sample/server";
+import { STORY_START, toQueuedStory } from "@/src/data/listening/playbackPosition";
 import { searchStories, searchTextOf } from "@/src/data/search/storySearch";
 import { toIso } from "@/src/data/time/days";
 import { clearAllData } from "@/src/services/app/clearAllData";
@@ -15,6 +16,7 @@ import { articleRepository, city, database, refresher } from "@/src/services/app
 import { markStory } from "@/src/services/news/storyMarks";
 import { openURL } from "@/src/services/platform/openUrl";
 import { bodySlot, newsSlot } from "@/src/storage/news";
+import { playbackPositionSlot, queueProseSlot } from "@/src/storage/playbackPosition";
 import { storyMarksSlot } from "@/src/storage/storyMarks";
 import { NOW, story } from "@/test/fakes/records";
 
@@ -326,6 +328,19 @@ describe("the reader", () => {
     expect(await database.open().read(storyMarksSlot(city))).toMatchObject({
       opened: ["from-a-feed"],
     });
+  });
+
+  test("a story that only the playlist holds opens offline, and in full once reconnected", async () => {
+    const queue = [{ ...toQueuedStory(story(1000)), unsaved: true }];
+    const store = database.open();
+    await store.write(playbackPositionSlot(city), { queue, index: 0, ...STORY_START });
+    await store.write(queueProseSlot(city), [{ id: "1000", prose: "As it was spoken." }]);
+    await launch("story/1000");
+    expect(webView().page).toContain("<p>As it was spoken.</p>");
+    globalThis.fetch = sampleFetch(() => NOW);
+    await finishNewsRefresh();
+    await settle();
+    expect(webView().page).toContain("greenway");
   });
 
   test("a feed's story opens when the refresh brings it", async () => {

@@ -1,7 +1,7 @@
 import { STORY_START, toQueuedStory } from "@/src/data/listening/playbackPosition";
 import type { KeyValueStore } from "@/src/storage/keyValueStore";
 import { memoryStore } from "@/src/storage/memoryStore";
-import { bodySlot } from "@/src/storage/news";
+import { bodySlot, newsSlot } from "@/src/storage/news";
 import { playbackPositionSlot, queueProseSlot } from "@/src/storage/playbackPosition";
 import city from "@/test/city";
 import { story } from "@/test/fakes/records";
@@ -83,6 +83,17 @@ describe("the newsroom's search", () => {
     });
   });
 
+  test("keeps the text of its last 200 hits, until all data is cleared", async () => {
+    const site = createProviders(250);
+    for (const post of site.posts) post.text = `Ward${Math.ceil(post.id / 50)}.`;
+    const phone = launch(memoryStore(), site.fetch);
+    for (const ward of [1, 2, 3, 4, 5]) await archiveHits(phone, `ward${ward}`);
+    const prose = async (id) => (await phone.articles.savedBody(id))?.prose;
+    expect([await prose("1"), await prose("100")]).toEqual([undefined, "Ward2."]);
+    await phone.database.wipe();
+    expect(await prose("100")).toBeUndefined();
+  });
+
   test("is not offered by a feed", () => {
     expect(
       launch(memoryStore(), createProviders(1).fetch, feedCity).articles.searchArchive,
@@ -109,6 +120,16 @@ test("saved stories are found by author, and by their text as corrected", async 
   ]);
   await phone.database.wipe();
   expect(await savedHits(phone, "town")).toEqual([]);
+});
+
+test("a search between the saving of a body and of its story does not keep the old headline", async () => {
+  const phone = launch(memoryStore(), createProviders(0).fetch);
+  const store = phone.database.open();
+  await store.write(newsSlot(city), { stories: [story(1)] });
+  await store.write(bodySlot(city, "1"), { html: "", prose: "Corrected.", aside: "" });
+  expect(await savedHits(phone, "corrected")).toEqual(["1"]);
+  await store.write(newsSlot(city), { stories: [story(1, { title: "Recount", revision: "2" })] });
+  expect(await savedHits(phone, "recount")).toEqual(["1"]);
 });
 
 test("a keystroke reads nothing from storage, unless the last reading failed", async () => {
