@@ -234,6 +234,15 @@ describe("pronunciations", () => {
     expect(sayText(text, { ...city, pronunciations })).toBe(said);
   });
 
+  test("cannot make a sentence too long for the voice", () => {
+    const { sentences } = storyScript(
+      { title: "𠮷" },
+      { prose: "A 𠮷" },
+      { ...city, pronunciations: { 𠮷: "o".repeat(4000) } },
+    );
+    expect(sentences.map(({ said }) => said.length)).toEqual([MAX_SAID_LENGTH, MAX_SAID_LENGTH]);
+  });
+
   test("change a dateline too, and never what is written", () => {
     const prose = "QUINCY, Mass. — Quincy won.";
     const { sentences } = storyScript({ title: "Plan" }, { prose }, { ...city, pronunciations });

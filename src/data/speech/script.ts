@@ -35,6 +35,9 @@ type Wording = Pick<Sentence, "written" | "said">;
 /** Android's engine refuses a longer utterance. */
 export const MAX_SAID_LENGTH = 3000;
 
+/** A shorter sentence can be too long only through an absurd pronunciation, which is then cut. */
+const SHORTEST_TO_SPLIT = 100;
+
 const AFTER_TITLE_MS = 500;
 const BETWEEN_PARAGRAPHS_MS = 250;
 const AROUND_HEADING_MS = 600;
@@ -61,7 +64,10 @@ function sayOpening(written: string, city: ScriptCity, isRoundup: boolean): stri
 function utterancesOf(written: string, sayPiece: (text: string) => string): Wording[] {
   const said = written.length > MAX_SAID_LENGTH ? undefined : sayPiece(written);
   if (said === "") return [];
-  if (said !== undefined && (said.length <= MAX_SAID_LENGTH || written.length === 1)) {
+  if (
+    said !== undefined &&
+    (said.length <= MAX_SAID_LENGTH || written.length < SHORTEST_TO_SPLIT)
+  ) {
     return [{ written, said: shorten(said, MAX_SAID_LENGTH) }];
   }
   const middle = cutPoint(written, Math.ceil(written.length / 2));

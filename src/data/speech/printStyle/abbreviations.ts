@@ -2,7 +2,7 @@
 import { stopAfter } from "./context";
 import { MONTHS_AND_DAYS } from "./dates";
 import { OTHER_ABBREVIATIONS } from "./otherForms";
-import { type AbbreviationTable, type Context, type Rule } from "./rule";
+import { type AbbreviationTable, type Context, type Rule, type Say } from "./rule";
 import { STATE_ABBREVIATIONS } from "./states";
 import { STREETS } from "./streets";
 import { NAME_SUFFIXES, TITLES } from "./titles";
@@ -42,15 +42,17 @@ const MEANINGS = meaningsIn([
 /** Takes the word with its dot. */
 export const isKnownAbbreviation = (word: string): boolean => MEANINGS.has(word);
 
+const sayAbbreviation: Say = ([word], context) => {
+  const meaning = MEANINGS.get(word)?.find(({ when }) => when?.(context) ?? true);
+  // Part of a longer word or an address, as in "Dept.gov".
+  if (!meaning || /^[A-Za-zÀ-ÿ]/.test(context.after)) return undefined;
+  const space = /^\d/.test(context.after) ? " " : "";
+  return meaning.said + space + stopAfter(word, context.after, meaning.mayEndSentence);
+};
+
 export const ABBREVIATIONS: Rule[] = [
   {
     form: /\b[A-Z](?:\.[A-Z])*[A-Za-z]{0,5}(?:\.|\b)/g,
-    say: ([word], context) => {
-      const meaning = MEANINGS.get(word)?.find(({ when }) => when?.(context) ?? true);
-      // Part of a longer word or an address, as in "Dept.gov".
-      if (!meaning || /^[A-Za-zÀ-ÿ]/.test(context.after)) return undefined;
-      const space = /^\d/.test(context.after) ? " " : "";
-      return meaning.said + space + stopAfter(word, context.after, meaning.mayEndSentence);
-    },
+    say: sayAbbreviation,
   },
 ];

@@ -85,7 +85,7 @@ export function stopAfter(form: string, after: string, mayEndSentence = false): 
 const NOT_DESCRIBED = new RegExp(
   `^(?:\\d+|[a-z]+[^e]ed|[a-z]{3,}ly|[a-z]*wide|${anyOf(
     "more less apiece total worth back ago away apart short higher lower cheaper extra alone instead " +
-      "overall upfront cash round one two three four five ten several again " +
+      "overall year-over-year upfront cash round one two three four five ten several again " +
       "spent paid lost won given sent left set went came due goes covers includes remains including",
   )})$`,
   "i",

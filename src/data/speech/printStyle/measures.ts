@@ -1,6 +1,6 @@
 // "25 mph" is "25 miles per hour", and "a 10-ft. wall" is "a 10 foot wall".
 import { describesNextWord, NUMBER, sentenceGoesOn, stopAfter } from "./context";
-import type { Rule } from "./rule";
+import type { Rule, Say } from "./rule";
 
 /** Each is written here without dots, and said for one and for several. */
 const UNITS: Record<string, [one: string, several: string]> = {
@@ -69,29 +69,32 @@ const UNIT = Object.keys({ ...UNITS, ...RATES })
   .join("|");
 const keyOf = (unit: string): string => unit.replace(/^(sq|cu|fl)\W*/i, "$1 ");
 
+const sayMeasure: Say = ([form, figure, link, unit], context) => {
+  const rate = RATES[unit];
+  const [one, several] = rate ?? UNITS[keyOf(unit)];
+  const isSingular = figure === "1" || (!rate && (link === "-" || describesNextWord(context)));
+  return `${figure} ${isSingular ? one : several}${stopAfter(form, context.after, true)}`;
+};
+
+const sayInches: Say = ([form, figure, link], context) => {
+  if (!sentenceGoesOn(context.after) && !/\bf(?:ee|oo)t,? $/.test(context.before)) return undefined;
+  const isSingular = figure === "1" || link === "-" || describesNextWord(context);
+  return `${figure} ${isSingular ? "inch" : "inches"}${stopAfter(form, context.after, true)}`;
+};
+
 export const MEASURES: Rule[] = [
   {
     form: new RegExp(
       `\\b((?:${NUMBER}[-–])?${NUMBER}(?: million)?)([ -]?)(${UNIT})(?![\\w/])\\.?`,
       "g",
     ),
-    say: ([form, figure, link, unit], context) => {
-      const rate = RATES[unit];
-      const [one, several] = rate ?? UNITS[keyOf(unit)];
-      const isSingular = figure === "1" || (!rate && (link === "-" || describesNextWord(context)));
-      return `${figure} ${isSingular ? one : several}${stopAfter(form, context.after, true)}`;
-    },
+    say: sayMeasure,
   },
   {
     // "in." is also a word that ends a sentence, as in "They let 5 in."
     needs: ["in."],
     form: new RegExp(`\\b(${NUMBER})([ -])in\\.`, "g"),
-    say: ([form, figure, link], context) => {
-      if (!sentenceGoesOn(context.after) && !/\bf(?:ee|oo)t,? $/.test(context.before))
-        return undefined;
-      const isSingular = figure === "1" || link === "-" || describesNextWord(context);
-      return `${figure} ${isSingular ? "inch" : "inches"}${stopAfter(form, context.after, true)}`;
-    },
+    say: sayInches,
   },
   {
     // A height, as in 6'2".

@@ -1,6 +1,6 @@
 // "$4.2M" is "4.2 million dollars", and "a $5 fee" is "a 5 dollar fee".
 import { describesNextWord, NUMBER, possibleNoun, rangeWord } from "./context";
-import { anyOf, type Context, type Rule } from "./rule";
+import { anyOf, type Context, type Rule, type Say } from "./rule";
 
 const SCALES: Record<string, string> = {
   k: "thousand",
@@ -83,6 +83,20 @@ function sayRange(low: Amount, link: string, high: Amount, context: Context): st
   return `${first} ${isDash ? rangeWord(context.before) : link.trim()} ${withUnit(high, isSingular)}`;
 }
 
+const sayDollars: Say = (
+  [, figure, scale, link, highFigure, highScale, dollars, period, plus],
+  context,
+) => {
+  // As in "C$5" and "$20s".
+  if (/[A-Za-z]$/.test(context.before) || /^\w/.test(context.after)) return undefined;
+  const low = { figure, scale };
+  const said = link
+    ? sayRange(low, link.replace("$", ""), { figure: highFigure, scale: highScale }, context)
+    : withUnit(low, dollars ? !dollars.endsWith("s") : isPrice(context));
+  if (period) return `${said} per ${PERIODS.get(period) ?? period}`;
+  return plus ? `${said} plus` : said;
+};
+
 export const MONEY: Rule[] = [
   {
     needs: ["$"],
@@ -90,16 +104,7 @@ export const MONEY: Rule[] = [
       `\\$${AMOUNT}(?:([-–]\\$?| [-–] \\$| (?:to|and|or) \\$)${AMOUNT})?( dollars?\\b)?(?:/([a-z]+)|(\\+))?`,
       "g",
     ),
-    say: ([, figure, scale, link, highFigure, highScale, dollars, period, plus], context) => {
-      // As in "C$5" and "$20s".
-      if (/[A-Za-z]$/.test(context.before) || /^\w/.test(context.after)) return undefined;
-      const low = { figure, scale };
-      const said = link
-        ? sayRange(low, link.replace("$", ""), { figure: highFigure, scale: highScale }, context)
-        : withUnit(low, dollars ? !dollars.endsWith("s") : isPrice(context));
-      if (period) return `${said} per ${PERIODS.get(period) ?? period}`;
-      return plus ? `${said} plus` : said;
-    },
+    say: sayDollars,
   },
   {
     needs: ["¢"],

@@ -1,6 +1,13 @@
 // Numbers joined by a dash: a vote, a score, a range, a span of years, or none of these.
-import { followsNameAndBracket, isName, NUMBER, rangeWord, wordBefore } from "./context";
-import { anyOf, type Context, type Rule } from "./rule";
+import {
+  followsNameAndBracket,
+  isName,
+  NUMBER,
+  possibleNoun,
+  rangeWord,
+  wordBefore,
+} from "./context";
+import { anyOf, type Context, type Rule, type Say } from "./rule";
 
 /** After one of these the numbers are a name, as in "Ordinance 24-31". */
 const AFTER_LABEL = new RegExp(
@@ -80,13 +87,16 @@ function endYear(start: string, end: string): number | undefined {
   return isSameCentury || (span > 0 && span < 20) ? Number(start) + span : undefined;
 }
 
-function isRecord({ before, after }: Context): boolean {
-  if (BEFORE_RECORD.test(after) && !/^ season-/.test(after)) return true;
-  if (/\bvote /.test(before)) return false;
-  // As in "the Otters (10-2, 5-1)".
-  const opening = before.replace(/\(\d+(?:-\d+| and \d+), $/, "(");
-  if (followsNameAndBracket(opening) && /^(?:\)|, \d+-\d| [A-Z])/.test(after)) return true;
-  return AFTER_RECORD.test(before) && !BEFORE_CONTEST_NOUN.test(after);
+function isRecord(wins: number, losses: number, { before, after }: Context): boolean {
+  // "5-10 season tickets" and "going 40-50 mph" are ranges.
+  if (BEFORE_RECORD.test(after)) return !/^ \w+(?:-| [a-z]{3,}s\b)/.test(after);
+  if (/\b(?:vot|pass|approv)e/.test(before)) return false;
+  // As in "the Otters (10-2, 5-1)", but not "Kids (5-12)".
+  const opening = before.replace(/\(\d+-\d+, $/, "(");
+  if (followsNameAndBracket(opening) && !/^ [a-z]/.test(after))
+    return wins >= losses || /\b[Tt]he (?:[A-Z]\S* )+\($/.test(opening);
+  // "Lows fell to 20-25" is a range too.
+  return AFTER_RECORD.test(before) && possibleNoun(after) === "" && (wins >= losses || wins < 20);
 }
 
 /** Rising numbers are a range, and others a vote or a score, unless the words beside them cast doubt. */
@@ -120,7 +130,8 @@ function sayPair(first: string, second: string, context: Context): string | unde
   if (first === "9" && second === "11" && isSeptember11(context)) return "9 11";
   const isSmall = /^\d{1,2}$/.test(first) && /^\d{1,2}$/.test(second);
   if (isSmall && (BEFORE_NOT_RANGE.test(after) || AFTER_HEIGHT.test(before))) return undefined;
-  if (/^\d{1,3}$/.test(first) && isRecord(context)) return `${first} and ${second}`;
+  if (/^\d{1,3}$/.test(first) && isRecord(valueOf(first), valueOf(second), context))
+    return `${first} and ${second}`;
   // As in "a 1-800 number".
   if (first === "1" && /^8\d\d$/.test(second)) return undefined;
   // A phone number without its area code, or a ZIP code with its last four digits.
@@ -131,21 +142,23 @@ function sayPair(first: string, second: string, context: Context): string | unde
 
 const FIGURE = `${NUMBER}(?:%|st|nd|rd|th|s)?`;
 
+const sayDashedNumbers: Say = ([, first, second, third], context) => {
+  const { before, after } = context;
+  // Part of a longer name or number, as in "F-16-2" or "1:30-2".
+  if (/[\w][-–:/.]$/.test(before) || /^(?:\w|[-–:/.]\d)/.test(after)) return undefined;
+  if (AFTER_LABEL.test(before)) return undefined;
+  if (!third) return sayPair(first, second, context);
+  if (first.length > 3 || third.length > 2) return undefined;
+  if (isRecord(valueOf(first), valueOf(second), context)) return `${first}, ${second} and ${third}`;
+  const isVote = /\bvot\w+ (?:was )?$/i.test(before) || /^ vote\b/.test(after);
+  return isVote ? `${first} to ${second} to ${third}` : undefined;
+};
+
 export const NUMBER_PAIRS: Rule[] = [
   {
     needs: ["-", "–"],
     form: new RegExp(`\\b(${FIGURE})[-–](${FIGURE})(?:[-–](\\d+))?`, "g"),
-    say: ([, first, second, third], context) => {
-      const { before, after } = context;
-      // Part of a longer name or number, as in "F-16-2" or "1:30-2".
-      if (/[\w][-–:/.]$/.test(before) || /^(?:\w|[-–:/.]\d)/.test(after)) return undefined;
-      if (AFTER_LABEL.test(before)) return undefined;
-      if (!third) return sayPair(first, second, context);
-      if (first.length > 3 || third.length > 2) return undefined;
-      if (isRecord(context)) return `${first}, ${second} and ${third}`;
-      const isVote = /\bvot\w+ (?:was )?$/i.test(before) || /^ vote\b/.test(after);
-      return isVote ? `${first} to ${second} to ${third}` : undefined;
-    },
+    say: sayDashedNumbers,
   },
   {
     needs: ["K-", "K–"],

@@ -6,7 +6,7 @@ import {
   stopAfter,
   wordBefore,
 } from "./context";
-import { anyOf, type Rule } from "./rule";
+import { anyOf, type Rule, type Say } from "./rule";
 import { stateNamed } from "./states";
 
 const PARTIES: Record<string, string> = { D: "Democrat", R: "Republican", I: "independent" };
@@ -33,21 +33,23 @@ function sayPlace(place: string): string {
   return state ?? place.replace(/\/ ?(?=[^/]*$)/, " and ").replace(/\/ ?/g, ", ");
 }
 
+const sayPartyAndPlace: Say = ([, party, place], { before, after }) => {
+  if (NOT_A_PLACE.test(place)) return undefined;
+  const isClosed = place.endsWith(".") || /^(?:[,;)]|$)/.test(after);
+  // An office makes up for a missing comma, or for a surname that is also a word, such as May.
+  const isLabel = MENTIONS_OFFICE.test(before)
+    ? /[A-ZÀ-Þ]\S*(?:, | \()$/.test(before)
+    : isClosed && (followsNameAndComma(before) || followsNameAndBracket(before));
+  if (!isLabel) return undefined;
+  const said = sayPlace(place);
+  return `${PARTIES[party]} of ${said}${said.endsWith(".") ? "" : stopAfter(place, after, true)}`;
+};
+
 export const PARTY_LABELS: Rule[] = [
   {
     needs: ["D-", "R-", "I-", "D–", "R–", "I–"],
     form: new RegExp(`\\b([DRI])[-–](${PLACE})`, "g"),
-    say: ([, party, place], { before, after }) => {
-      if (NOT_A_PLACE.test(place)) return undefined;
-      const isClosed = place.endsWith(".") || /^(?:[,;)]|$)/.test(after);
-      // An office makes up for a missing comma, or for a surname that is also a word, such as May.
-      const isLabel = MENTIONS_OFFICE.test(before)
-        ? /[A-ZÀ-Þ]\S*(?:, | \()$/.test(before)
-        : isClosed && (followsNameAndComma(before) || followsNameAndBracket(before));
-      if (!isLabel) return undefined;
-      const said = sayPlace(place);
-      return `${PARTIES[party]} of ${said}${said.endsWith(".") ? "" : stopAfter(place, after, true)}`;
-    },
+    say: sayPartyAndPlace,
   },
   {
     // Without an office, "(R)" may mean "right" or a trademark.

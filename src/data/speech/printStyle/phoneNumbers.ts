@@ -1,6 +1,6 @@
 // Numbers that are dialled are said a digit at a time: "called 911" is "called 9 1 1".
 import { wordAfter } from "./context";
-import { anyOf, type Context, type Rule } from "./rule";
+import { anyOf, type Context, type Rule, type Say } from "./rule";
 
 const SERVICE_NUMBER = anyOf("211 311 411 511 711 811 911 988");
 
@@ -53,25 +53,29 @@ const MENTIONS_PHONE = new RegExp(
   "i",
 );
 
+const sayLongNumber: Say = ([number], context) => {
+  if (number.endsWith("-")) return `${inDigits(number)}, `;
+  return standsAlone(context) ? inDigits(number) : undefined;
+};
+
+const sayShortNumber: Say = ([number, line], context) => {
+  const isCount =
+    /^ (?:[a-z]{3,}s|people|vote)\b/.test(context.after) && !/^ \w+days\b/.test(context.after);
+  const isPhone = line[0] === "0" || (MENTIONS_PHONE.test(context.before) && !isCount);
+  return isPhone && standsAlone(context) ? inDigits(number) : undefined;
+};
+
 export const PHONE_NUMBERS: Rule[] = [
   {
     // 617-555-0142, (617) 555-0142, 1-800-555-HELP
     form: /(?:\+?1[-. ])?(?:\(\d{3}\)[ -]?|\d{3}[-–./ ])\d{3}[-–.](?:\d{4}|[A-Z]{4})|1-8\d\d-(?=[A-Z])/g,
-    say: ([number], context) => {
-      if (number.endsWith("-")) return `${inDigits(number)}, `;
-      return standsAlone(context) ? inDigits(number) : undefined;
-    },
+    say: sayLongNumber,
   },
   {
     // A local number, or one to text. Both look like a range, such as "500-1000 people".
     needs: ["-"],
     form: /[2-9]\d\d-(\d{3,4})/g,
-    say: ([number, line], context) => {
-      const isCount =
-        /^ (?:[a-z]{3,}s|people|vote)\b/.test(context.after) && !/^ \w+days\b/.test(context.after);
-      const isPhone = line[0] === "0" || (MENTIONS_PHONE.test(context.before) && !isCount);
-      return isPhone && standsAlone(context) ? inDigits(number) : undefined;
-    },
+    say: sayShortNumber,
   },
   {
     needs: ["11", "988"],

@@ -3,14 +3,16 @@
 /** The text on either side of a form, within its sentence. */
 export type Context = { before: string; after: string };
 
+/** Takes the match and its groups. Gives the words to say, or nothing to leave it as written. */
+export type Say = (match: string[], context: Context) => string | undefined;
+
 /** A form that a pattern finds, such as "$4.2M". */
 export type Rule = {
   /** A sentence is searched only if it holds one of these, since patterns are slow on Hermes. */
   needs?: string[];
   /** It must have the `g` flag. */
   form: RegExp;
-  /** Takes the match and its groups. Gives the words to say, or nothing to leave it as written. */
-  say: (match: string[], context: Context) => string | undefined;
+  say: Say;
 };
 
 /** Capitalised abbreviations that are said in full under the same condition. */

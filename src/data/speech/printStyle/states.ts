@@ -1,6 +1,6 @@
 // "Erie, Pa.," is "Erie, Pennsylvania,".
 import { followsNameAndComma, precedesName, sentenceGoesOn } from "./context";
-import { type AbbreviationTable, anyOf, type Context, type Rule } from "./rule";
+import { type AbbreviationTable, anyOf, type Context, type Rule, type Say } from "./rule";
 
 /** The name, the postal code, and any abbreviations, with AP's first. */
 const STATES = [
@@ -99,8 +99,10 @@ export const STATE_ABBREVIATIONS: AbbreviationTable[] = [
   },
   { words: wordsOf((word) => !AMBIGUOUS.test(word)) },
   { words: wordsOf((word) => AMBIGUOUS.test(word) && word !== "Del."), when: isState },
+  // Two letters, as in "N.J.", are initials only before a name.
   { words: wordsOf((word) => /^.\..\.$/.test(word)), when: ({ after }) => !precedesName(after) },
   {
+    // "in Pa." is the state, but "in Mass." may be a church service.
     words: wordsOf((word) => AMBIGUOUS.test(word) && word !== "Mass."),
     when: ({ before, after }) => /\b[Ii]n $/.test(before) && !precedesName(after),
   },
@@ -114,15 +116,17 @@ export const STATE_ABBREVIATIONS: AbbreviationTable[] = [
   },
 ];
 
+const sayZipCode: Say = ([, spelling, zip]) => {
+  const state = stateNamed(spelling);
+  return state && `, ${state} ${zip.split("").join(" ")}`;
+};
+
 export const STATE_FORMS: Rule[] = [
   { needs: ["W. Va."], form: /\bW\. Va\./g, say: () => "W.Va." },
   {
     // Without a ZIP code, "PA" and "MD" may be someone's profession.
     needs: [", "],
     form: /, ([A-Z][A-Za-z.]+) (\d{5})\b(?!-)/g,
-    say: ([, spelling, zip]) => {
-      const state = stateNamed(spelling);
-      return state && `, ${state} ${zip.split("").join(" ")}`;
-    },
+    say: sayZipCode,
   },
 ];
