@@ -85,6 +85,7 @@ export const KNOWN_BLOCKS: [maker: string, treatment: Treatment, names: string][
 
   ["Many themes", "removed", "screen-reader-text sr-only visually-hidden"],
   ["Many themes", "unspoken", "pullquote pull-quote footnote footnotes"],
+  ["Many themes", "verse", "verse"],
   ["Many themes", "caption", `caption caption-text image-caption photo-caption credit image-credit
     photo-credit media-credit photocaption photocredit`],
 ];
