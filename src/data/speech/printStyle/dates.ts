@@ -60,6 +60,7 @@ export const MONTHS_AND_DAYS: AbbreviationTable[] = [
       BEFORE_DATE.test(after) ||
       BESIDE_DATE_WORD.test(before) ||
       AFTER_TIME_WORD.test(before),
+    mayEndSentence: true,
   },
 ];
 

@@ -3,6 +3,7 @@ import {
   followsNameAndBracket,
   followsNameAndComma,
   isName,
+  possibleNoun,
   stopAfter,
   wordBefore,
 } from "./context";
@@ -38,7 +39,7 @@ const sayPartyAndPlace: Say = ([, party, place], { before, after }) => {
   const isClosed = place.endsWith(".") || /^(?:[,;)]|$)/.test(after);
   // An office makes up for a missing comma, or for a surname that is also a word, such as May.
   const isLabel = MENTIONS_OFFICE.test(before)
-    ? /[A-ZÀ-Þ]\S*(?:, | \()$/.test(before)
+    ? /[A-ZÀ-Þ]\S*(?:, | \()$/.test(before) && (isClosed || possibleNoun(after) === "")
     : isClosed && (followsNameAndComma(before) || followsNameAndBracket(before));
   if (!isLabel) return undefined;
   const said = sayPlace(place);

@@ -61,7 +61,9 @@ const sayLongNumber: Say = ([number], context) => {
 const sayShortNumber: Say = ([number, line], context) => {
   const isCount =
     /^ (?:[a-z]{3,}s|people|vote)\b/.test(context.after) && !/^ \w+days\b/.test(context.after);
-  const isPhone = line[0] === "0" || (MENTIONS_PHONE.test(context.before) && !isCount);
+  const isPhone =
+    line[0] === "0" ||
+    ((line.length === 4 ? MENTIONS_PHONE : /\btext/i).test(context.before) && !isCount);
   return isPhone && standsAlone(context) ? inDigits(number) : undefined;
 };
 

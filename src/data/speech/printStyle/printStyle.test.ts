@@ -30,6 +30,7 @@ const SENTENCES: Record<string, string[]> = {
     "It meets {Thurs., Jan. 14|Thursday, January 14th}, and {Mon.-Fri.|Monday to Friday} in {Jan.|January} and {Feb.|February.}",
     "It is shut {Sat.|Saturday} and {Sun.|Sunday.}",
     "It opens on {Sun.|Sunday.}",
+    "It is on {Wed.|Wednesday.} Lee will come.",
     "It ends in {mid-Jan.|mid-January.}",
     "{Sat. Feb. 6|Saturday February 6th} is the day.",
     "Saturday - May {5|5th} - 7 {p.m.|PM.}",
@@ -106,6 +107,7 @@ const SENTENCES: Record<string, string[]> = {
     "In Normandy, D-Day, was when Duke, D-I, lost.",
     "In Millbrook, D-Block is shut.",
     "The Mayor said, D-Block is shut.",
+    "The Mayor toured Millbrook, R-District zoning in hand.",
   ],
   states: [
     "{Mass.|Massachusetts} lawmakers met {Pa. Gov.|Pennsylvania Governor} Lee and {Calif.|California} Teachers Union.",
@@ -146,6 +148,7 @@ const SENTENCES: Record<string, string[]> = {
     "Call {1-800-GAMBLER.|1, 8 0 0, GAMBLER.}",
     "Call the clerk at {555-1234|5 5 5, 1 2 3 4}, or text HELP to {898-211.|8 9 8, 2 1 1.}",
     "It is {555-0142.|5 5 5, 0 1 4 2.}",
+    "Call center staff rose to {200-250|200 to 250}.",
     "They called {500-1000|500 to 1000} people.",
     "Dial {911|9 1 1}, text {988|9 8 8}, use the {311|3 1 1} app or report potholes to {3-1-1.|3 1 1.}",
     "She told a {911|9 1 1} dispatcher of several {311|3 1 1} calls.",
