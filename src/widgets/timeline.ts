@@ -15,8 +15,6 @@ const MAX_ENTRIES = 59;
 const MAX_CHARACTERS = 160_000;
 /** The extension draws every entry ahead of time, under one memory limit. */
 const MAX_VIEWS = 1755;
-/** The widgets with photos or a pill, whose faces differ on a tinted home screen. */
-const TINTED_KINDS: WidgetKind[] = ["latest", "trending"];
 
 export type TimelineEntry = Faces & { at: number; json: string };
 

@@ -29,6 +29,8 @@ export type Scene = WidgetContext & {
 /** One widget's rules. Each is a pure function of its data. */
 export type Widget<Data> = {
   design(data: Data, scene: Scene): Design;
+  /** Whether it has photos or a filled shape, which iOS's tinted home screen would whiten. */
+  hasTintedFaces: boolean;
   /** From this moment only "Open the app to update" is true. */
   expiresAt(data: Data, context: WidgetContext): number;
   /** Every moment from `from` on at which the face may change, midnights aside. */

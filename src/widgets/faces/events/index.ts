@@ -82,6 +82,8 @@ function agendaLayout(
 }
 
 export const eventsWidget = (kind: Kind): Widget<EventsData> => ({
+  hasTintedFaces: false,
+
   expiresAt: ({ fetchedAt, hasCalendars }) =>
     hasCalendars ? fetchedAt + EXPIRES_AFTER_MS : Infinity,
 

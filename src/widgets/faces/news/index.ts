@@ -57,6 +57,7 @@ function listenPill(room: Room): Action {
 }
 
 export const latestWidget: Widget<StoriesData> = {
+  hasTintedFaces: true,
   expiresAt: () => Infinity,
   moments: ({ fetchedAt }) => [fetchedAt + STALE_AFTER_MS],
   changingDays: ({ fetchedAt, stories }, zone) => [
@@ -86,6 +87,7 @@ export const latestWidget: Widget<StoriesData> = {
 };
 
 export const trendingWidget: Widget<StoriesData> = {
+  hasTintedFaces: true,
   expiresAt: ({ fetchedAt }) => fetchedAt + EXPIRES_AFTER_MS,
   moments: ({ fetchedAt, stories, ranked }) => [
     fetchedAt + STALE_AFTER_MS,

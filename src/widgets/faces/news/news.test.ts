@@ -204,3 +204,11 @@ test.each([
   expect(changing.map((day) => day - today)).toEqual(expected);
   expect(WIDGETS[kind].changingDays!(current, zone).sort()).toEqual(changing);
 });
+
+test.each([
+  [280, 44],
+  [320, 90],
+])("on Android at %i points, Trending's photo is %i wide", (width, expected) => {
+  const { nodes } = shown("trending", androidBox(width, 220, 1), [LONG, LONG, LONG, LONG]);
+  expect(nodes.find(({ is }) => is === "image")).toMatchObject({ width: expected });
+});

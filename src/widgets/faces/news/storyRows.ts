@@ -172,11 +172,12 @@ function photoBesideRows(shown: StoryLine[], room: Room, hasMore: boolean): Stac
 
 /** With no photo to show, these are the plain rows. */
 function photoInFirstRow(shown: StoryLine[], room: Room, hasMore: boolean): StackNode | undefined {
-  for (const size of [ROW_PHOTOS.large, ROW_PHOTOS.small]) {
-    const rows = trendingRows(shown, room, photoOf(shown[0].story, "wide", room, size));
-    if (rows) return spreadRows(rows, hasMore);
-  }
-  return undefined;
+  const rowsWith = (size: typeof ROW_PHOTOS.large): MeasuredRows | undefined =>
+    trendingRows(shown, room, photoOf(shown[0].story, "wide", room, size));
+  // In a narrow box the large photo would squeeze its headline into a tall, thin column.
+  const isWide = room.width >= 3 * ROW_PHOTOS.large.width + 10 * room.step;
+  const rows = (isWide && rowsWith(ROW_PHOTOS.large)) || rowsWith(ROW_PHOTOS.small);
+  return rows && spreadRows(rows, hasMore);
 }
 
 /** Numbered headlines, and the first one's photo. */

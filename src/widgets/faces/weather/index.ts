@@ -18,6 +18,8 @@ function outlookFor(data: WeatherData, zone: string): Outlook {
 }
 
 export const weatherWidget: Widget<WeatherData> = {
+  hasTintedFaces: false,
+
   expiresAt: ({ snapshot: { daily } }, { clock }) =>
     startOfDay(Math.max(-1, ...daily.map(({ date }) => parseDay(date))) + 1, clock.zone),
 
