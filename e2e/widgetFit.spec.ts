@@ -22,7 +22,7 @@ import { fitDesign } from "@/src/widgets/faces/design";
 import { column, nodesOf } from "@/src/widgets/faces/face";
 import * as widths from "@/src/widgets/faces/fontWidths";
 import { listLayout, measureRows, spreadRows } from "@/src/widgets/faces/list";
-import { line, strong } from "@/src/widgets/faces/typography";
+import { semiboldFont, unmeasuredText } from "@/src/widgets/faces/typography";
 
 const LONG = [
   "Joint public hearing of the Zoning and Planning Committee and the Board of Health on the proposed redevelopment of the Washington Street corridor, continued from December",
@@ -263,12 +263,12 @@ test("gaps stay even when a title takes a line less than was estimated", async (
   const cases = boxes.flatMap((box) => [true, false].map((hasMore) => ({ box, hasMore })));
   const drawn = cases.map(({ box, hasMore }) => {
     const header = { heading: { names: ["List"], tone: "ink" as const }, notices: [] };
-    const layout = listLayout(header, (room) => {
+    const layout = listLayout(header, (area) => {
       const rows = [1, 2, 1].map((lines) => ({
-        content: column([{ ...line("Title", strong(13), room), lines }]),
+        content: column([{ ...unmeasuredText("Title", semiboldFont(13), area), lines }]),
         label: "",
       }));
-      return spreadRows(measureRows(rows, room, 4), hasMore);
+      return spreadRows(measureRows(rows, area, 4), hasMore);
     });
     return drawFace(fitDesign({ link: "", label: "", layout }, box), box);
   });
@@ -319,7 +319,7 @@ test("the tables of letter widths are those of the fonts", async ({ page }) => {
         const context = Object.assign(document.createElement("canvas").getContext("2d")!, { font });
         return letters.map((letter) => Math.round(context.measureText(letter).width / 10));
       },
-      { font, letters: [...ascii, ...widths.MARKS] },
+      { font, letters: [...ascii, ...widths.PUNCTUATION] },
     );
     expect(measured, font).toEqual(table);
   }

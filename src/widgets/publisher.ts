@@ -68,8 +68,8 @@ export function createPublisher(options: PublisherOptions): Publisher {
       .flatMap((record) => [record?.current, record?.pending?.data])
       .flatMap((data) => data?.stories ?? [])
       .flatMap(({ image, wideImage }) => [image, wideImage].flatMap((file) => file ?? []));
-    const coming = prepared?.signal.aborted ? [] : (prepared?.names ?? []);
-    thumbnails.keepOnly(new Set([...files, ...coming]));
+    const aboutToShow = prepared?.signal.aborted ? [] : (prepared?.names ?? []);
+    thumbnails.keepOnly(new Set([...files, ...aboutToShow]));
   }
 
   return {

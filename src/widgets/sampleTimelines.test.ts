@@ -53,8 +53,8 @@ test.each([
 
         // A timeline that met the cap would have ended early, on a face that the data does not give.
         const last = timelines[kind].filter(({ at }) => at < now + 7 * DAY_MS).at(-1)!;
-        const scene = { ...context, now: last.at, box: USUAL_BOXES.medium };
-        expect(last.medium).toEqual(faceOf(kind, { current: data[kind]!, since: now }, scene));
+        const inputs = { ...context, now: last.at, box: USUAL_BOXES.medium };
+        expect(last.medium).toEqual(faceOf(kind, { current: data[kind]!, since: now }, inputs));
       }
     }
   },

@@ -30,7 +30,7 @@ export function throttleUpdate(
     if (!record) return immediate;
     const { pending } = record;
     const isSame = JSON.stringify(data) === JSON.stringify(pending?.data ?? record.current);
-    // Counted from the last data that was drawn, since pending data took over with nobody to draw it.
+    // Android draws nothing when pending data's time comes, so its 30 minutes run from `since`.
     const isTurn = isSystemRedraw && now >= record.since + LEAST_INTERVAL_MS - REDRAW_SLACK_MS;
     if (isTurn && (pending || !isSame)) return immediate;
     if (isSame) return record;

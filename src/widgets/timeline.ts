@@ -1,7 +1,7 @@
 import type { Box, Boxes } from "./boxes";
 import type { WidgetContext } from "./context";
 import type { WidgetData, WidgetRecord } from "./data";
-import { dataAt, faceOf, WIDGETS } from "./faces";
+import { dataAt, faceOf, WIDGETS, WIDGETS } from "./faces";
 import { fitDesign } from "./faces/design";
 import { type Face, nodesOf } from "./faces/face";
 import { expiredDesign } from "./faces/states";
@@ -38,7 +38,7 @@ export function timelineOf<Kind extends WidgetKind>(
 ): TimelineEntry[] {
   function entryOf(at: number, faceIn: (box: Box) => Face): TimelineEntry {
     const faces = { small: faceIn(boxes.small), medium: faceIn(boxes.medium) };
-    if (!TINTED_KINDS.includes(kind)) return { at, ...faces, json: packFaces(faces) };
+    if (!WIDGETS[kind].hasTintedFaces) return { at, ...faces, json: packFaces(faces) };
     const [small, medium] = [boxes.small, boxes.medium].map((box) =>
       faceIn({ ...box, isTinted: true }),
     );
@@ -57,8 +57,8 @@ export function timelineOf<Kind extends WidgetKind>(
       entriesLeft(lengths, MAX_CHARACTERS),
     );
     const { next, skipsChanges } = stepFrom(at, left - 1);
-    const scene = { ...context, now: at, until: skipsChanges ? next : undefined };
-    const entry = entryOf(at, (box) => faceOf(kind, record, { ...scene, box }));
+    const inputs = { ...context, now: at, until: skipsChanges ? next : undefined };
+    const entry = entryOf(at, (box) => faceOf(kind, record, { ...inputs, box }));
     at = next;
     if (entry.json === entries[entries.length - 1]?.json) continue;
     characters += entry.json.length;

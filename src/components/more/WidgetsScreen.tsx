@@ -39,7 +39,7 @@ const WidgetsScreen = (): ReactElement => {
     ...box,
     width: Math.min(box.width, Math.floor(pageWidth * PAGE_SHARES[box.size])),
   }));
-  const scene = { ...widgetContextOf(city, clock), now };
+  const inputs = { ...widgetContextOf(city, clock), now };
   return (
     <Screen back title={help.title}>
       <Card>
@@ -67,7 +67,7 @@ const WidgetsScreen = (): ReactElement => {
                       {help.sizes[box.size]}
                     </AppText>
                     <FacePreview
-                      face={faceOf(kind, cache[kind], { ...scene, box })}
+                      face={faceOf(kind, cache[kind], { ...inputs, box })}
                       box={box}
                       scheme={scheme}
                       folder={homeScreen.folder}

@@ -3,33 +3,35 @@ import type { Backdrop } from "./colors";
 import type { Face, StackNode } from "./face";
 
 /** Larger text adds the same points to every size, as Dynamic Type does. Past 10, nothing fits. */
-const STEPS = [
-  { fontScale: 1.75, step: 10 },
-  { fontScale: 1.5, step: 8 },
-  { fontScale: 1.35, step: 6 },
-  { fontScale: 1.2, step: 4 },
-  { fontScale: 1.1, step: 2 },
-  { fontScale: 0, step: 0 },
+const TEXT_SIZES = [
+  { fontScale: 1.75, extraPoints: 10 },
+  { fontScale: 1.5, extraPoints: 8 },
+  { fontScale: 1.35, extraPoints: 6 },
+  { fontScale: 1.2, extraPoints: 4 },
+  { fontScale: 1.1, extraPoints: 2 },
+  { fontScale: 0, extraPoints: 0 },
 ];
 
 /** A box at one text size. `width` is inside the margins; `height` is what is left to the bottom edge. */
-export type Room = {
+export type LayoutArea = {
   box: Box;
   margin: number;
   width: number;
   height: number;
   /** The blank that a header leaves under its words. */
   gapAbove?: number;
-  step: number;
+  /** What the resident's text size adds to every font's size. */
+  extraPoints: number;
   /** No smaller text size is left to try. */
-  isLast: boolean;
+  isSmallestText: boolean;
 };
 
 /**
- * Lays out a face in a room, or gives nothing if even its barest form would not fit. A `link` on
+ * Lays out a face in an area, or gives nothing if even its barest form would not fit. A `link` on
  * the root becomes the face's own, for a design whose link depends on what there was room for.
  */
-export type Layout = (room: Room) => StackNode | undefined;
+export type Layout = (area: LayoutArea) => StackNode | undefined;
+/** A widget at one moment, before it is fitted to a box. `link` and `label` are as in `Face`. */
 export type Design = { link: string; label: string; backdrop?: Backdrop; layout: Layout };
 
 /** The design at the resident's text size, or at the largest size below it that fits the box. */
@@ -38,9 +40,10 @@ export function fitDesign({ link, label, backdrop = "card", layout }: Design, bo
   const side = Math.min(box.width, height);
   const margin = side >= 155 ? 14 : side >= 130 ? 12 : 10;
   const width = box.width - 2 * margin;
-  for (const { fontScale, step } of STEPS) {
+  for (const { fontScale, extraPoints } of TEXT_SIZES) {
     if (box.fontScale < fontScale) continue;
-    const root = layout({ box, margin, width, height, step, isLast: step === 0 });
+    const isSmallestText = extraPoints === 0;
+    const root = layout({ box, margin, width, height, extraPoints, isSmallestText });
     if (root)
       return { link: root.link ?? link, label, backdrop, root: { ...root, link: undefined } };
   }

@@ -145,11 +145,15 @@ export function nodesOf(node: FaceNode, found: FaceNode[] = []): FaceNode[] {
   return found;
 }
 
-export const sentence = (parts: (string | false | undefined)[]): string => joinParts(parts, ". ");
+export const joinSentences = (parts: (string | false | undefined)[]): string =>
+  joinParts(parts, ". ");
 
 /** The widget's name, then all that it says outside its links. */
 export const spokenFace = ({ label, root }: Face): string =>
-  sentence([label, ...nodesOf(root).map((node) => "label" in node && !node.link && node.label)]);
+  joinSentences([
+    label,
+    ...nodesOf(root).map((node) => "label" in node && !node.link && node.label),
+  ]);
 
 /** A face's text and links in reading order. */
 export function contentOf({ root, link }: Face): { text: string[]; links: string[] } {

@@ -1,5 +1,5 @@
-// Advances in hundredths of an em: from space to "~", then these marks. A browser test checks them.
-export const MARKS = "\u00a0‘’“”·°–—…";
+// Advances in hundredths of an em: from space to "~", then this punctuation. A browser test checks them.
+export const PUNCTUATION = "\u00a0‘’“”·°–—…";
 
 /** Inter Regular, which is a little wider than San Francisco. */
 // prettier-ignore

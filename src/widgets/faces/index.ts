@@ -6,7 +6,7 @@ import { fitDesign } from "./design";
 import { eventsWidget } from "./events";
 import type { Face } from "./face";
 import { latestWidget, trendingWidget } from "./news";
-import { expiredDesign, messageDesign, type Scene, type Widget } from "./states";
+import { expiredDesign, type FaceInputs, messageDesign, type Widget } from "./states";
 import { weatherWidget } from "./weather";
 
 export const WIDGETS: { [Kind in WidgetKind]: Widget<WidgetData[Kind]> } = {
@@ -28,12 +28,14 @@ export const dataAt = <Data>(
 export function faceOf<Kind extends WidgetKind>(
   kind: Kind,
   record: WidgetRecord<WidgetData[Kind]> | undefined,
-  scene: Scene,
+  inputs: FaceInputs,
 ): Face {
-  const data = dataAt(record, scene.now);
+  const data = dataAt(record, inputs.now);
   const widget = WIDGETS[kind];
-  if (!data) return fitDesign(messageDesign(kind, widgetText.load, scene), scene.box);
-  const expired = scene.now >= widget.expiresAt(data, scene);
-  const design = expired ? expiredDesign(kind, data.fetchedAt, scene) : widget.design(data, scene);
-  return fitDesign(design, scene.box);
+  if (!data) return fitDesign(messageDesign(kind, widgetText.load, inputs), inputs.box);
+  const expired = inputs.now >= widget.expiresAt(data, inputs);
+  const design = expired
+    ? expiredDesign(kind, data.fetchedAt, inputs)
+    : widget.design(data, inputs);
+  return fitDesign(design, inputs.box);
 }

@@ -1,17 +1,25 @@
 // The shape that most faces share: a header, and rows that fill the rest of the box.
 import type { FaceTone } from "./colors";
-import type { Layout, Room } from "./design";
+import type { Layout, LayoutArea } from "./design";
 import {
   column,
   heightOf,
+  joinSentences,
   type Padding,
   row,
-  sentence,
   SPACER,
   type StackNode,
   type TextNode,
 } from "./face";
-import { cutTo, DETAIL, type Font, oneLine, whole, widthOfText, wrapped } from "./typography";
+import {
+  DETAIL_FONT,
+  type Font,
+  limitLines,
+  oneLineText,
+  uncutText,
+  widthOfText,
+  wrappedText,
+} from "./typography";
 
 /** The least height of anything that can be tapped. */
 export const TARGET_HEIGHT = 36;
@@ -21,7 +29,7 @@ const LOOSE_GAP = 10;
 /** The gap between the rows of a list that is too short to fill its box. */
 const WIDEST_GAP = 15;
 /** How much of the bottom margin the last row may take, if that lets it in. */
-const SQUEEZE = 4;
+const MARGIN_ALLOWANCE = 4;
 
 /** `names` go from longest to shortest. */
 export type Heading = { names: string[]; tone: FaceTone };
@@ -29,14 +37,21 @@ export type Heading = { names: string[]; tone: FaceTone };
 export const headingFont = (tone: FaceTone): Font => ({ size: 11, weight: "bold", tone });
 
 /** In capitals. A newsroom's long name is tried as it is written, and then cut. */
-export function headingText({ names, tone }: Heading, room: Room, width = room.width): TextNode {
+export function headingText(
+  { names, tone }: Heading,
+  area: LayoutArea,
+  width = area.width,
+): TextNode {
   const font = headingFont(tone);
   const shortest = names[names.length - 1];
   const wordings = [...names.map((name) => name.toUpperCase()), shortest];
-  return oneLine(wordings, font, room, width) ?? cutTo(wrapped(shortest, font, room, width), 1);
+  return (
+    oneLineText(wordings, font, area, width) ??
+    limitLines(wrappedText(shortest, font, area, width), 1)
+  );
 }
 
-export type Action = { node: StackNode; width: number; link: string; label: string };
+export type HeaderButton = { node: StackNode; width: number; link: string; label: string };
 
 export type Header = {
   heading: Heading;
@@ -49,35 +64,44 @@ export type Header = {
   /** At the right of the heading, if that is free and wide enough. */
   caption?: string[];
   /** A control at the far right. */
-  action?: (room: Room) => Action;
+  button?: (area: LayoutArea) => HeaderButton;
 };
 
-function headerRow(header: Header, room: Room): { node: StackNode; gapUnder: number } | undefined {
+function headerRow(
+  header: Header,
+  area: LayoutArea,
+): { node: StackNode; gapUnder: number } | undefined {
   const { heading, link, caption } = header;
-  const action = header.action?.(room);
-  const width = room.width - (action ? action.width + SIDE_GAP : 0);
+  const button = header.button?.(area);
+  const width = area.width - (button ? button.width + SIDE_GAP : 0);
   const notices = header.notices.filter((notice) => !!notice);
 
   // At the usual text size a notice is worth a line of its own, to be given in full.
-  const beside = notices[0]?.slice(0, room.step > 0 ? undefined : 1) ?? caption ?? [];
+  const beside = notices[0]?.slice(0, area.extraPoints > 0 ? undefined : 1) ?? caption ?? [];
   // The longest name that leaves room for the note, or else the longest that fits alone.
   const pairs = heading.names.map((_, index) => {
-    const name = headingText({ ...heading, names: heading.names.slice(index) }, room, width);
+    const name = headingText({ ...heading, names: heading.names.slice(index) }, area, width);
     return {
       name,
-      note: oneLine(beside, DETAIL, room, width - widthOfText(name, room) - SIDE_GAP),
+      note: oneLineText(beside, DETAIL_FONT, area, width - widthOfText(name, area) - SIDE_GAP),
     };
   });
   const { name, note } = pairs.find((pair) => pair.note) ?? pairs[0];
-  if (name.cut && !room.isLast) return undefined;
-  const under = notices.slice(note ? 1 : 0).map((notice) => whole(notice, DETAIL, room, width));
+  if (name.cut && !area.isSmallestText) return undefined;
+  const under = notices
+    .slice(note ? 1 : 0)
+    .map((notice) => uncutText(notice, DETAIL_FONT, area, width));
   const title = note ? row([name, SPACER, note], { align: "center" }) : name;
 
   const text = heightOf(column([title, ...under], { gap: 1 }));
-  const inner = Math.max(text, action ? heightOf(action.node) : 0);
-  const top = room.margin - (action ? 4 : 1);
+  const inner = Math.max(text, button ? heightOf(button.node) : 0);
+  const top = area.margin - (button ? 4 : 1);
   const height = Math.max(link ? TARGET_HEIGHT : 0, top + Math.round(inner) + 5);
-  const label = sentence([header.name, ...notices.map((wordings) => wordings[0]), caption?.[0]]);
+  const label = joinSentences([
+    header.name,
+    ...notices.map((wordings) => wordings[0]),
+    caption?.[0],
+  ]);
   const words = column([title, ...under], {
     gap: 1,
     height,
@@ -86,21 +110,21 @@ function headerRow(header: Header, room: Room): { node: StackNode; gapUnder: num
     label,
   });
   const gapUnder = height - top - Math.round(inner);
-  if (!action) return { node: words, gapUnder };
-  const { node, ...target } = action;
-  const button = column([node], { ...target, height, padding: [top, 0, 0, 0] });
-  return { node: row([{ ...words, grow: true }, button], { gap: SIDE_GAP }), gapUnder };
+  if (!button) return { node: words, gapUnder };
+  const { node, ...target } = button;
+  const side = column([node], { ...target, height, padding: [top, 0, 0, 0] });
+  return { node: row([{ ...words, grow: true }, side], { gap: SIDE_GAP }), gapUnder };
 }
 
 /** A header, and a body in the height that is left. */
 export const listLayout =
   (header: Header, body: Layout): Layout =>
-  (room) => {
-    const top = headerRow(header, room);
+  (area) => {
+    const top = headerRow(header, area);
     if (!top) return undefined;
-    const height = room.height - heightOf(top.node);
-    const content = height > 0 ? body({ ...room, height, gapAbove: top.gapUnder }) : undefined;
-    return content && column([top.node, content], { padding: [0, room.margin, 0, room.margin] });
+    const height = area.height - heightOf(top.node);
+    const content = height > 0 ? body({ ...area, height, gapAbove: top.gapUnder }) : undefined;
+    return content && column([top.node, content], { padding: [0, area.margin, 0, area.margin] });
   };
 
 /** Rounds up, but not for the last digit of a sum of fractions. */
@@ -112,17 +136,17 @@ export type Row = { content: StackNode; link?: string; label: string };
 export type MeasuredRows = { rows: Row[]; heights: number[]; spare: number; gapAbove: number };
 
 /** A row's height takes in the gap or the margin under it, so that a thumb can hit all of it. */
-export function measureRows(rows: Row[], room: Room, gap: number): MeasuredRows {
-  const bottom = room.margin - 2;
-  const { gapAbove = 0 } = room;
-  let spare = room.height;
+export function measureRows(rows: Row[], area: LayoutArea, gap: number): MeasuredRows {
+  const bottom = area.margin - 2;
+  const { gapAbove = 0 } = area;
+  let spare = area.height;
   const heights = rows.map(({ content, link }, index) => {
     const own = wholePoints(heightOf(content)) + (index === rows.length - 1 ? bottom : gap);
     const height = Math.max(own, link ? TARGET_HEIGHT : 0);
     spare -= height;
     return height;
   });
-  if (spare >= 0 || spare < -SQUEEZE || heights[rows.length - 1] + spare < TARGET_HEIGHT)
+  if (spare >= 0 || spare < -MARGIN_ALLOWANCE || heights[rows.length - 1] + spare < TARGET_HEIGHT)
     return { rows, heights, spare, gapAbove };
   heights[rows.length - 1] += spare;
   return { rows, heights, spare: 0, gapAbove };
@@ -151,11 +175,11 @@ export function enlargeRows(
 }
 
 /** Whether these rows, spread out, would still leave a band of a quarter of the box empty. */
-export const isSparse = ({ rows, spare }: MeasuredRows, { box, margin }: Room): boolean =>
+export const isSparse = ({ rows, spare }: MeasuredRows, { box, margin }: LayoutArea): boolean =>
   spare / (rows.length + 1) + margin > box.height / 4;
 
 /**
- * Rows spread down the room, with even gaps. A list with nothing more to show stays together, at the
+ * Rows spread down the area, with even gaps. A list with nothing more to show stays together, at the
  * top. No row has a fixed height: a title often takes a line less than was estimated, which would
  * leave a hole under that row alone.
  */
@@ -165,7 +189,7 @@ export function spreadRows(measured: MeasuredRows, hasMore: boolean): StackNode 
   const height = heights.reduce((sum, one) => sum + one, spare);
   if (last === 0 && hasMore) {
     const [{ content, link, label }] = rows;
-    const bottom = Math.min(2 * SQUEEZE, Math.floor(height - heightOf(content)));
+    const bottom = Math.min(2 * MARGIN_ALLOWANCE, Math.floor(height - heightOf(content)));
     return column([SPACER, content, SPACER], { height, padding: [0, 0, bottom, 0], link, label });
   }
   const under = rows.map(({ content }, index) => heights[index] - wholePoints(heightOf(content)));

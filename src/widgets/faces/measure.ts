@@ -1,10 +1,10 @@
 // No platform lets a widget measure its text, so widths are estimated, and on the generous side.
 import type { Box } from "../boxes";
-import { INTER, INTER_BOLD, MARKS, ROBOTO, ROBOTO_BOLD, SOURCE_SERIF } from "./fontWidths";
+import { INTER, INTER_BOLD, PUNCTUATION, ROBOTO, ROBOTO_BOLD, SOURCE_SERIF } from "./fontWidths";
 
 /** In ems. New York is wider than San Francisco, so it counts as Source Serif spaced out by this. */
 export const NEW_YORK_TRACKING = 0.02;
-const TEXTS_REMEMBERED = 2000;
+const MOST_CACHED_TEXTS = 2000;
 
 /** In ems. */
 type Measured = { words: number[]; total: number; widestWord: number };
@@ -12,28 +12,28 @@ export type Typeface = { space: number; measure(text: string): Measured };
 
 /** `tracking` is added to every letter, as a margin for kerning, rounding and a maker's own font. */
 function typeface(advances: number[], tracking: number): Typeface {
-  const remembered = new Map<string, Measured>();
+  const cache = new Map<string, Measured>();
   const space = advances[0] / 100 + tracking;
 
   function widthOfWord(word: string): number {
     let width = 0;
     for (let index = 0; index < word.length; index++) {
       const code = word.charCodeAt(index);
-      const mark = code < 127 ? -1 : MARKS.indexOf(word[index]);
-      const known = mark < 0 ? code < 127 && advances[code - 32] : advances[95 + mark];
+      const symbol = code < 127 ? -1 : PUNCTUATION.indexOf(word[index]);
+      const known = symbol < 0 ? code < 127 && advances[code - 32] : advances[95 + symbol];
       width += known || (code < 0x2e80 ? 72 : 100);
     }
     return width / 100 + word.length * tracking;
   }
 
   function measure(text: string): Measured {
-    const known = remembered.get(text);
+    const known = cache.get(text);
     if (known) return known;
     const words = text.split(" ").map(widthOfWord);
     const total = words.reduce((sum, word) => sum + word + space, -space);
     const measured = { words, total, widestWord: Math.max(...words) };
-    if (remembered.size > TEXTS_REMEMBERED) remembered.clear();
-    remembered.set(text, measured);
+    if (cache.size > MOST_CACHED_TEXTS) cache.clear();
+    cache.set(text, measured);
     return measured;
   }
 
@@ -67,19 +67,19 @@ export const wordsFit = (text: string, face: Typeface, size: number, width: numb
   face.measure(text).widestWord * size <= width;
 
 export function linesNeeded(text: string, face: Typeface, size: number, width: number): number {
-  const room = Math.max(1, width / size);
+  const lineWidth = Math.max(1, width / size);
   const { words, total } = face.measure(text);
-  if (total <= room) return 1;
+  if (total <= lineWidth) return 1;
   const { space } = face;
   let lines = 1;
   let used = -space;
   for (const word of words) {
-    if (used > 0 && used + space + word > room) {
+    if (used > 0 && used + space + word > lineWidth) {
       lines++;
       used = -space;
     }
     // A word that is broken between letters leaves up to a letter of each line unused.
-    for (used += space + word; used > room; used -= Math.max(1, room - 1)) lines++;
+    for (used += space + word; used > lineWidth; used -= Math.max(1, lineWidth - 1)) lines++;
   }
   return lines;
 }

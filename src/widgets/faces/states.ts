@@ -10,16 +10,17 @@ import type { WidgetContext } from "../context";
 import type { WidgetKind } from "../kinds";
 import type { FaceTone } from "./colors";
 import type { Design, Layout } from "./design";
-import { type Child, column, type FaceIcon, heightOf, icon, sentence, SPACER } from "./face";
+import { type Child, column, type FaceIcon, heightOf, icon, joinSentences, SPACER } from "./face";
 import { type Heading, headingText } from "./list";
-import { DETAIL, strong, whole } from "./typography";
+import { DETAIL_FONT, semiboldFont, uncutText } from "./typography";
 
 export const STALE_AFTER_MS = DAY_MS;
 export const EXPIRES_AFTER_MS = 7 * DAY_MS;
 /** Any longer, and a weekday could be taken for this week's. */
 const WEEKDAY_SPAN_DAYS = 6;
 
-export type Scene = WidgetContext & {
+/** All that a face depends on besides its widget's data. */
+export type FaceInputs = WidgetContext & {
   now: number;
   box: Box;
   /** Set when a timeline has no room for every change: the face must stay true until then. */
@@ -28,7 +29,7 @@ export type Scene = WidgetContext & {
 
 /** One widget's rules. Each is a pure function of its data. */
 export type Widget<Data> = {
-  design(data: Data, scene: Scene): Design;
+  design(data: Data, inputs: FaceInputs): Design;
   /** Whether it has photos or a filled shape, which iOS's tinted home screen would whiten. */
   hasTintedFaces: boolean;
   /** From this moment only "Open the app to update" is true. */
@@ -61,7 +62,7 @@ const HEADING_STYLES: Record<WidgetKind, { icon: FaceIcon; tone: FaceTone }> = {
 };
 
 /** Latest is headed by whose news it is. A medium Trending keeps the room for its caption. */
-export function headingOf(kind: WidgetKind, { newsroomName, box }: Scene): Heading {
+export function headingOf(kind: WidgetKind, { newsroomName, box }: FaceInputs): Heading {
   const { tone } = HEADING_STYLES[kind];
   if (kind === "latest") return { names: [widgetText.masthead(newsroomName)], tone };
   const short = widgetText.shortNames[kind];
@@ -70,7 +71,7 @@ export function headingOf(kind: WidgetKind, { newsroomName, box }: Scene): Headi
 }
 
 /** "Updated Tue 9:40 AM", or "Updated Jan 6" once a weekday would be unclear. */
-function updatedNote(fetchedAt: number, { now, clock, box }: Scene): string[] {
+function updatedNote(fetchedAt: number, { now, clock, box }: FaceInputs): string[] {
   const day = dayAt(fetchedAt, clock.zone);
   const date = widgetText.updated(shortDate(day));
   if (dayAt(now, clock.zone) >= datedNoteDay(fetchedAt, clock.zone)) return [date];
@@ -84,10 +85,10 @@ export const datedNoteDay = (fetchedAt: number, zone: string): Day =>
 
 export const staleNote = (
   fetchedAt: number,
-  scene: Scene,
+  inputs: FaceInputs,
   afterMs = STALE_AFTER_MS,
 ): string[] | undefined =>
-  scene.now >= fetchedAt + afterMs ? updatedNote(fetchedAt, scene) : undefined;
+  inputs.now >= fetchedAt + afterMs ? updatedNote(fetchedAt, inputs) : undefined;
 
 /** The midnights after `from` at which a weekday, a "Yesterday" or a count may change. */
 export function midnights(from: number, zone: string): number[] {
@@ -97,23 +98,23 @@ export function midnights(from: number, zone: string): number[] {
 
 const messageLayout =
   (kind: WidgetKind, heading: Heading, message: string, note?: string[]): Layout =>
-  (room) => {
-    const { margin } = room;
-    const name = headingText(heading, room);
+  (area) => {
+    const { margin } = area;
+    const name = headingText(heading, area);
     const words = [
-      whole([message], strong(room.width > 200 ? 15 : 13), room),
-      note && whole(note, DETAIL, room),
+      uncutText([message], semiboldFont(area.width > 200 ? 15 : 13), area),
+      note && uncutText(note, DETAIL_FONT, area),
     ];
     const around = (parts: Child[]): ReturnType<typeof column> =>
       column([name, SPACER, column(parts, { gap: 4, align: "center" }), SPACER], {
         padding: [margin - 1, margin, margin, margin],
-        label: sentence([message, note?.[0]]),
+        label: joinSentences([message, note?.[0]]),
       });
-    const picture = icon(HEADING_STYLES[kind].icon, room.height > 170 ? 40 : 30, heading.tone);
+    const picture = icon(HEADING_STYLES[kind].icon, area.height > 170 ? 40 : 30, heading.tone);
     const fitting = [around([picture, ...words]), around(words)].find(
-      (root) => heightOf(root) + 4 <= room.height,
+      (root) => heightOf(root) + 4 <= area.height,
     );
-    if (room.isLast) return fitting ?? around(words);
+    if (area.isSmallestText) return fitting ?? around(words);
     return name.cut ? undefined : fitting;
   };
 
@@ -121,17 +122,17 @@ const messageLayout =
 export const messageDesign = (
   kind: WidgetKind,
   message: string,
-  scene: Scene,
+  inputs: FaceInputs,
   note?: string[],
 ): Design => ({
   link: HOME_LINKS[kind],
   label: widgetText.names[kind],
   backdrop: kind === "weather" ? "day" : "card",
-  layout: messageLayout(kind, headingOf(kind, scene), message, note),
+  layout: messageLayout(kind, headingOf(kind, inputs), message, note),
 });
 
 /** Its date is true for ever, so this face can end a timeline. */
-export const expiredDesign = (kind: WidgetKind, fetchedAt: number, scene: Scene): Design =>
-  messageDesign(kind, widgetText.update, scene, [
-    widgetText.updated(shortDate(dayAt(fetchedAt, scene.clock.zone))),
+export const expiredDesign = (kind: WidgetKind, fetchedAt: number, inputs: FaceInputs): Design =>
+  messageDesign(kind, widgetText.update, inputs, [
+    widgetText.updated(shortDate(dayAt(fetchedAt, inputs.clock.zone))),
   ]);

@@ -11,9 +11,9 @@ import {
   CSS_WEIGHTS,
   type Face,
   type FaceNode,
+  joinSentences,
   LINE_HEIGHT,
   nodesOf,
-  sentence,
   type StackNode,
 } from "../faces/face";
 import { iconSvg, svgUri } from "./iconSvg";
@@ -122,7 +122,7 @@ const FacePreview = ({ face, box, scheme, folder }: Props): ReactElement => {
     <View
       accessible
       role="img"
-      aria-label={sentence([...new Set([face.label, ...labels])])}
+      aria-label={joinSentences([...new Set([face.label, ...labels])])}
       testID={face.link}
       style={[styles.card, card]}
     >

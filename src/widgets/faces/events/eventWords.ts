@@ -7,7 +7,7 @@ import { type Day, DAY_MS } from "@/src/data/time/days";
 import { formatHour, formatTime, nearDay, shortDate, shortWeekday } from "@/src/data/time/format";
 
 import type { WidgetEvent } from "../../data";
-import type { Scene } from "../states";
+import type { FaceInputs } from "../states";
 import { WEEK_DAYS } from "./chooseEvents";
 
 export type When = {
@@ -37,22 +37,22 @@ const capitalised = (words: string): string => words[0].toUpperCase() + words.sl
 export const dayHeading = (day: Day): string => `${shortWeekday(day)} ${shortDate(day)}`;
 
 /** Where redrawing can be hours late, only a date is sure to stay true. */
-function dayNames(day: Day, today: Day, { box }: Scene): string[] {
+function dayNames(day: Day, today: Day, { box }: FaceInputs): string[] {
   if (day - today >= WEEK_DAYS || !box.redrawsOnTime) return [dayHeading(day), shortDate(day)];
   const near = nearDay(day, today);
   return day === today + 1 ? [timeText.tomorrow, shortWeekday(day)] : [near ?? shortWeekday(day)];
 }
 
-const endTime = (event: WidgetEvent, { clock }: Scene): string =>
+const endTime = (event: WidgetEvent, { clock }: FaceInputs): string =>
   endsAtMidnight(event, clock.zone)
     ? eventWidgetText.midnight
     : formatTime(event.over, clock, true);
 
 /** "10 AM – 2 PM", or "4 – 5:30 PM" within one half of the day. */
-function timeSpan(event: WidgetEvent, scene: Scene): string {
-  const start = formatHour(event.start, scene.clock);
+function timeSpan(event: WidgetEvent, inputs: FaceInputs): string {
+  const start = formatHour(event.start, inputs.clock);
   const [hour, half] = start.split("\u00a0");
-  const end = endTime(event, scene);
+  const end = endTime(event, inputs);
   const isSameHalf = end.split("\u00a0")[1] === half && event.lastDay === event.firstDay;
   return eventWidgetText.span(isSameHalf ? hour : start, end);
 }
@@ -70,11 +70,11 @@ function untilLastDay(event: WidgetEvent, day: Day, today: Day): string | undefi
 function whenBegun(
   event: WidgetEvent,
   today: Day,
-  scene: Scene,
+  inputs: FaceInputs,
   { saysNow, givesTimes }: WhenOptions,
 ): When {
-  const { redrawsOnTime } = scene.box;
-  const until = untilLastDay(event, today, today) ?? eventWidgetText.until(endTime(event, scene));
+  const { redrawsOnTime } = inputs.box;
+  const until = untilLastDay(event, today, today) ?? eventWidgetText.until(endTime(event, inputs));
   if (saysNow && !isRun(event)) {
     const wordings = event.hasEnd && givesTimes ? [until] : [];
     return { day: today, isNow: true, underDay: wordings, withDay: wordings };
@@ -82,7 +82,7 @@ function whenBegun(
   const underDay = [capitalised(until)];
   const dated = redrawsOnTime
     ? []
-    : dayNames(today, today, scene).map((name) => joinParts([name, until]));
+    : dayNames(today, today, inputs).map((name) => joinParts([name, until]));
   return { day: today, isNow: false, underDay, withDay: [...dated, ...underDay] };
 }
 
@@ -90,10 +90,10 @@ function whenComing(
   event: WidgetEvent,
   day: Day,
   today: Day,
-  scene: Scene,
+  inputs: FaceInputs,
   { saysNow, givesTimes }: WhenOptions,
 ): When {
-  const { clock, box } = scene;
+  const { clock, box } = inputs;
   const { allDay, hasEnd, start } = event;
   const time = allDay ? eventWidgetText.allDay : formatTime(start, clock, true);
   const until = untilLastDay(event, day, today);
@@ -102,11 +102,11 @@ function whenComing(
   let times = [time];
   if (!givesTimes) times = [until ?? ""];
   else if (until) times = allDay ? [until] : [joinParts([time, until]), time];
-  else if (needsEnd && hasEnd && !allDay) times = [timeSpan(event, scene), time];
+  else if (needsEnd && hasEnd && !allDay) times = [timeSpan(event, inputs), time];
 
   const after = (name: string, words: string): string =>
     words ? name + (allDay || /\d$/.test(name) ? " · " : " ") + words : name;
-  const names = dayNames(day, today, scene);
+  const names = dayNames(day, today, inputs);
   const withDay = times.flatMap((words) => names.map((name) => after(name, words)));
   if (allDay) withDay.push(names[names.length - 1]);
 
@@ -119,11 +119,16 @@ function whenComing(
   return { day, isNow: false, underDay, withDay };
 }
 
-export function whenOf(event: WidgetEvent, today: Day, scene: Scene, options: WhenOptions): When {
+export function whenOf(
+  event: WidgetEvent,
+  today: Day,
+  inputs: FaceInputs,
+  options: WhenOptions,
+): When {
   const { allDay, hasEnd, start, firstDay, lastDay } = event;
-  const hasBegun = options.saysNow ? start <= scene.now : firstDay < today && hasEnd;
-  if (hasBegun && (!allDay || lastDay > today)) return whenBegun(event, today, scene, options);
-  return whenComing(event, allDay ? Math.max(firstDay, today) : firstDay, today, scene, options);
+  const hasBegun = options.saysNow ? start <= inputs.now : firstDay < today && hasEnd;
+  if (hasBegun && (!allDay || lastDay > today)) return whenBegun(event, today, inputs, options);
+  return whenComing(event, allDay ? Math.max(firstDay, today) : firstDay, today, inputs, options);
 }
 
 /** As a screen reader says it. */

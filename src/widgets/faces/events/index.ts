@@ -8,15 +8,15 @@ import { dayAt } from "@/src/data/time/zone";
 
 import type { EventsData } from "../../data";
 import type { Layout } from "../design";
-import { sentence } from "../face";
+import { joinSentences } from "../face";
 import { type Header, listLayout, TARGET_HEIGHT } from "../list";
 import {
   expiredDesign,
   EXPIRES_AFTER_MS,
+  type FaceInputs,
   headingOf,
   HOME_LINKS,
   messageDesign,
-  type Scene,
   STALE_AFTER_MS,
   staleNote,
   type Widget,
@@ -32,8 +32,13 @@ const GROUPS = { events: "community", meetings: "government" } as const;
 const MOST_CHOSEN_ON_IOS = 4;
 
 /** Nothing unless every calendar concerned is known up to `last`. */
-function countUpTo(last: Day, today: Day, data: EventsData, scene: Scene): number | undefined {
-  const { now, clock } = scene;
+function countUpTo(
+  last: Day,
+  today: Day,
+  data: EventsData,
+  inputs: FaceInputs,
+): number | undefined {
+  const { now, clock } = inputs;
   // A calendar that was fetched while the phone's clock was ahead says nothing about today.
   if (data.coveredDay < last || dayAt(data.fetchedAt, clock.zone) > today) return undefined;
   let count = 0;
@@ -45,17 +50,22 @@ function countUpTo(last: Day, today: Day, data: EventsData, scene: Scene): numbe
 }
 
 /** Today's count for Events and the week's for Meetings, or a date where "today" could go false. */
-function countOf(kind: Kind, data: EventsData, today: Day, scene: Scene): string[] | undefined {
-  const { box } = scene;
+function countOf(
+  kind: Kind,
+  data: EventsData,
+  today: Day,
+  inputs: FaceInputs,
+): string[] | undefined {
+  const { box } = inputs;
   const last = kind === "events" && box.redrawsOnTime ? today : today + WEEK_DAYS - 1;
-  const count = countUpTo(last, today, data, scene);
+  const count = countUpTo(last, today, data, inputs);
   if (!count) return undefined;
   if (!box.redrawsOnTime) return [eventWidgetText.by(count, shortDate(last))];
   return [kind === "events" ? eventWidgetText.today(count) : eventWidgetText.thisWeek(count)];
 }
 
 /** A list that holds all these rows. A small face with one row opens that event. */
-function linkFor(kind: Kind, shown: AgendaLine[], today: Day, { box }: Scene): string {
+function linkFor(kind: Kind, shown: AgendaLine[], today: Day, { box }: FaceInputs): string {
   if (box.size === "small" && shown.length === 1) return shown[0].link;
   const isThisWeek = shown.every(({ when }) => when.day < today + WEEK_DAYS);
   return isThisWeek ? HOME_LINKS[kind] : appLink(paths.upcomingEvents(GROUPS[kind]));
@@ -66,15 +76,15 @@ function agendaLayout(
   header: Header,
   lines: AgendaLine[],
   today: Day,
-  scene: Scene,
+  inputs: FaceInputs,
 ): Layout {
-  return (room) => {
+  return (area) => {
     let link = HOME_LINKS[kind];
     const root = listLayout(header, (rest) => {
       const body = agendaBody(lines, { today, tone: header.heading.tone }, rest);
-      if (body) link = linkFor(kind, body.shown, today, scene);
+      if (body) link = linkFor(kind, body.shown, today, inputs);
       return body?.node;
-    })(room);
+    })(area);
     if (!root) return undefined;
     const [top, body] = root.children;
     return { ...root, link, children: [header.link ? { ...top, link } : top, body] };
@@ -97,15 +107,15 @@ export const eventsWidget = (kind: Kind): Widget<EventsData> => ({
 
   fixedMoments: ({ oldestAt }) => [oldestAt + STALE_AFTER_MS],
 
-  design(data, scene) {
-    if (!data.hasCalendars) return messageDesign(kind, eventWidgetText.noCalendar, scene);
-    const { now, until, clock, box } = scene;
+  design(data, inputs) {
+    if (!data.hasCalendars) return messageDesign(kind, eventWidgetText.noCalendar, inputs);
+    const { now, until, clock, box } = inputs;
     const today = dayAt(now, clock.zone);
-    const stale = staleNote(data.oldestAt, scene);
+    const stale = staleNote(data.oldestAt, inputs);
     // "Now" and the count change so often that a timeline has room for only a day of them.
     const isLive = !stale && until === undefined;
     const options = { saysNow: isLive && box.redrawsOnTime, givesTimes: true };
-    const isEmptyWeek = countUpTo(today + WEEK_DAYS - 1, today, data, scene) === 0;
+    const isEmptyWeek = countUpTo(today + WEEK_DAYS - 1, today, data, inputs) === 0;
     const none = eventWidgetText.noneThisWeek[kind];
 
     // A face that stands for hours leaves out what ends before it does.
@@ -113,31 +123,31 @@ export const eventsWidget = (kind: Kind): Widget<EventsData> => ({
     // One more than can fit, which tells the layout that there is more to show.
     const chosen = chooseEvents(data.events, lastShownAt, Math.floor(box.height / TARGET_HEIGHT));
     if (chosen.length === 0) {
-      if (isEmptyWeek) return messageDesign(kind, none, scene, stale);
-      return expiredDesign(kind, data.oldestAt, scene);
+      if (isEmptyWeek) return messageDesign(kind, none, inputs, stale);
+      return expiredDesign(kind, data.oldestAt, inputs);
     }
     const lines = chosen.map((event): AgendaLine => {
-      const when = whenOf(event, today, scene, options);
+      const when = whenOf(event, today, inputs, options);
       // Away from the city, the row's own time is the one that names the zone.
       const isTimeInTitle = event.titleHoldsTime && !zoneLabel(event.start, clock);
       const whenUnderTitle = isTimeInTitle
-        ? whenOf(event, today, scene, { ...options, givesTimes: false })
+        ? whenOf(event, today, inputs, { ...options, givesTimes: false })
         : when;
       const school = event.isSchool && eventText.sources.school;
-      const label = sentence([event.title, spokenWhen(whenUnderTitle), school, event.place]);
+      const label = joinSentences([event.title, spokenWhen(whenUnderTitle), school, event.place]);
       return { event, when, whenUnderTitle, label, link: appLink(paths.event(event.id)) };
     });
     const label = widgetText.names[kind];
     const link = HOME_LINKS[kind];
-    const count = isLive ? countOf(kind, data, today, scene) : undefined;
+    const count = isLive ? countOf(kind, data, today, inputs) : undefined;
     // Small Meetings gives the count a line of its own if it does not fit beside the heading.
     const keepsCount = kind === "meetings" && box.size === "small";
     const header: Header = {
-      heading: headingOf(kind, scene),
+      heading: headingOf(kind, inputs),
       ...(box.size === "medium" && { link, name: label }),
       notices: [isEmptyWeek ? [none] : undefined, stale, keepsCount ? count : undefined],
       caption: keepsCount ? undefined : count,
     };
-    return { link, label, layout: agendaLayout(kind, header, lines, today, scene) };
+    return { link, label, layout: agendaLayout(kind, header, lines, today, inputs) };
   },
 });

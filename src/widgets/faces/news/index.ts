@@ -9,28 +9,28 @@ import { formatTime, shortDate } from "@/src/data/time/format";
 import { dayAt } from "@/src/data/time/zone";
 
 import type { Headline, StoriesData } from "../../data";
-import type { Room } from "../design";
-import { heightOf, icon, row, sentence, SPACER } from "../face";
-import { type Action, listLayout } from "../list";
+import type { LayoutArea } from "../design";
+import { heightOf, icon, joinSentences, row, SPACER } from "../face";
+import { type HeaderButton, listLayout } from "../list";
 import {
   datedNoteDay,
   EXPIRES_AFTER_MS,
+  type FaceInputs,
   headingOf,
   HOME_LINKS,
   messageDesign,
-  type Scene,
   STALE_AFTER_MS,
   staleNote,
   type Widget,
 } from "../states";
-import { line, strong, widthOfText } from "../typography";
+import { semiboldFont, unmeasuredText, widthOfText } from "../typography";
 import { storyCardLayout } from "./storyCard";
-import { latestBody, type StoryLine, trendingBody } from "./storyRows";
+import { latestBody, type StoryItem, trendingBody } from "./storyRows";
 
 const linkTo = ({ id }: Headline): string => appLink(paths.story(id));
 
 /** "9:40 AM", then "Yesterday", then a date. */
-function ageOf({ at }: Headline, { now, clock, box }: Scene): string[] {
+function ageOf({ at }: Headline, { now, clock, box }: FaceInputs): string[] {
   const day = dayAt(at, clock.zone);
   const daysAgo = dayAt(now, clock.zone) - day;
   if (daysAgo > 1 || daysAgo < 0) return [shortDate(day)];
@@ -40,12 +40,12 @@ function ageOf({ at }: Headline, { now, clock, box }: Scene): string[] {
 }
 
 /** Tinting would whiten the pill and its word alike, so there the word stands alone. */
-function listenPill(room: Room): Action {
-  const { isTinted } = room.box;
+function listenPill(area: LayoutArea): HeaderButton {
+  const { isTinted } = area.box;
   const tone = isTinted ? "news" : "onPill";
-  const word = line(listenText.listen, strong(12, tone), room);
+  const word = unmeasuredText(listenText.listen, semiboldFont(12, tone), area);
   const play = icon("play", word.size - 2, tone);
-  const width = play.size + 5 + widthOfText(word, room) + (isTinted ? 10 : 24);
+  const width = play.size + 5 + widthOfText(word, area) + (isTinted ? 10 : 24);
   const node = row([SPACER, play, word, SPACER], {
     gap: 5,
     align: "center",
@@ -65,24 +65,24 @@ export const latestWidget: Widget<StoriesData> = {
     // A story has its time on its own day, "Yesterday" on the next, and then its date.
     ...stories.flatMap(({ at }) => [0, 1, 2].map((later) => dayAt(at, zone) + later)),
   ],
-  design({ stories, fetchedAt }, scene) {
-    const stale = staleNote(fetchedAt, scene);
-    const heading = headingOf("latest", scene);
+  design({ stories, fetchedAt }, inputs) {
+    const stale = staleNote(fetchedAt, inputs);
+    const heading = headingOf("latest", inputs);
     const label = widgetText.names.latest;
-    const lines = stories.map((story) => {
-      const detail = ageOf(story, scene);
-      return { story, detail, link: linkTo(story), label: sentence([story.title, detail[0]]) };
+    const items = stories.map((story) => {
+      const detail = ageOf(story, inputs);
+      return { story, detail, link: linkTo(story), label: joinSentences([story.title, detail[0]]) };
     });
-    if (scene.box.size === "small") {
-      const [first] = lines;
-      const spoken = sentence([scene.newsroomName, first.label, stale?.[0]]);
+    if (inputs.box.size === "small") {
+      const [first] = items;
+      const spoken = joinSentences([inputs.newsroomName, first.label, stale?.[0]]);
       const layout = storyCardLayout({ ...first, heading, stale, label: spoken });
       return { link: first.link, label, layout };
     }
     const link = HOME_LINKS.latest;
-    const name = sentence([label, scene.newsroomName]);
-    const header = { heading, link, name, notices: [stale], action: listenPill };
-    return { link, label, layout: listLayout(header, latestBody(lines)) };
+    const name = joinSentences([label, inputs.newsroomName]);
+    const header = { heading, link, name, notices: [stale], button: listenPill };
+    return { link, label, layout: listLayout(header, latestBody(items)) };
   },
 };
 
@@ -94,26 +94,26 @@ export const trendingWidget: Widget<StoriesData> = {
     ...(ranked ? [] : stories.map(({ at }) => at + TRENDING_SPAN_MS)),
   ],
   changingDays: ({ fetchedAt }, zone) => [datedNoteDay(fetchedAt, zone)],
-  design({ stories, ranked, fetchedAt }, scene) {
-    const stale = staleNote(fetchedAt, scene);
-    const heading = headingOf("trending", scene);
+  design({ stories, ranked, fetchedAt }, inputs) {
+    const stale = staleNote(fetchedAt, inputs);
+    const heading = headingOf("trending", inputs);
     const label = widgetText.names.trending;
     const rankOf = (story: Headline): number | undefined => (ranked ? story.rank : undefined);
-    const lines = stories
-      .filter(({ at }) => ranked || at + TRENDING_SPAN_MS > scene.now)
-      .map((story): StoryLine => {
+    const items = stories
+      .filter(({ at }) => ranked || at + TRENDING_SPAN_MS > inputs.now)
+      .map((story): StoryItem => {
         const rank = rankOf(story);
-        const spoken = sentence([!!rank && newsText.rank(rank), story.title]);
+        const spoken = joinSentences([!!rank && newsText.rank(rank), story.title]);
         return { story, marker: rank ?? "dot", link: linkTo(story), label: spoken };
       });
-    if (lines.length === 0) return messageDesign("trending", widgetText.noStories, scene, stale);
-    if (scene.box.size === "small") {
-      const [{ story, link }] = lines;
+    if (items.length === 0) return messageDesign("trending", widgetText.noStories, inputs, stale);
+    if (inputs.box.size === "small") {
+      const [{ story, link }] = items;
       const rank = rankOf(story);
       const detail = rank
         ? [widgetText.rankThisWeek(rank), newsText.rank(rank)]
         : [ranked ? newsText.mostRead : newsText.recent];
-      const spoken = sentence([detail[0], story.title, stale?.[0]]);
+      const spoken = joinSentences([detail[0], story.title, stale?.[0]]);
       const layout = storyCardLayout({ story, heading, detail, stale, label: spoken });
       return { link, label, layout };
     }
@@ -123,6 +123,6 @@ export const trendingWidget: Widget<StoriesData> = {
       ? { notices: [stale], caption: [newsText.mostRead] }
       : { notices: [[newsText.recent], stale] };
     const header = { heading, link, name: label, ...notes };
-    return { link, label, layout: listLayout(header, trendingBody(lines)) };
+    return { link, label, layout: listLayout(header, trendingBody(items)) };
   },
 };

@@ -16,8 +16,8 @@ const ENDLESS = `${LONG}, and ${LONG}, and ${LONG}, and ${LONG}`;
 function shown(kind: "latest" | "trending", box: Box, titles: string[] = [], age = 0) {
   const current = exampleData()[kind];
   titles.forEach((title, index) => (current.stories[index].title = title));
-  const scene = { ...EXAMPLE_CONTEXT, now: EXAMPLE_NOW + age, box };
-  const face = faceOf(kind, { current, since: EXAMPLE_NOW }, scene);
+  const inputs = { ...EXAMPLE_CONTEXT, now: EXAMPLE_NOW + age, box };
+  const face = faceOf(kind, { current, since: EXAMPLE_NOW }, inputs);
   const nodes = nodesOf(face.root);
   return {
     nodes,
@@ -167,8 +167,8 @@ test("a ranking that was stored without its ranks claims no number", () => {
   const { stories, ...rest } = exampleData().trending;
   const current = { ...rest, stories: stories.map((story) => ({ ...story, rank: undefined })) };
   for (const box of [small, medium]) {
-    const scene = { ...EXAMPLE_CONTEXT, now: EXAMPLE_NOW, box };
-    const { text } = contentOf(faceOf("trending", { current, since: EXAMPLE_NOW }, scene));
+    const inputs = { ...EXAMPLE_CONTEXT, now: EXAMPLE_NOW, box };
+    const { text } = contentOf(faceOf("trending", { current, since: EXAMPLE_NOW }, inputs));
     expect(text).toEqual(expect.arrayContaining([stories[0].title, "Most read this week"]));
     expect(text.filter((one) => /^(No\. )?\d/.test(one))).toEqual([]);
   }
@@ -178,8 +178,8 @@ test("a rank of two digits has room for both", () => {
   const widthFor = (rank: number) => {
     const { stories, ...rest } = exampleData().trending;
     const current = { ...rest, stories: [{ ...stories[0], rank }, stories[1]] };
-    const scene = { ...EXAMPLE_CONTEXT, now: EXAMPLE_NOW, box: medium };
-    const { root } = faceOf("trending", { current, since: EXAMPLE_NOW }, scene);
+    const inputs = { ...EXAMPLE_CONTEXT, now: EXAMPLE_NOW, box: medium };
+    const { root } = faceOf("trending", { current, since: EXAMPLE_NOW }, inputs);
     const nodes = nodesOf(root);
     const numeral = nodes.findIndex((node) => node.is === "text" && node.text === `${rank}`);
     return (nodes[numeral - 1] as StackNode).width!;

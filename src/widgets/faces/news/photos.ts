@@ -1,6 +1,6 @@
 import type { Headline } from "../../data";
 import { THUMBNAIL_SIZES, type ThumbnailShape } from "../../thumbnailSizes";
-import type { Room } from "../design";
+import type { LayoutArea } from "../design";
 import type { ImageNode } from "../face";
 
 const PHOTO_RADIUS = 8;
@@ -9,12 +9,12 @@ const PHOTO_RADIUS = 8;
 export function photoOf(
   story: Headline,
   shape: ThumbnailShape,
-  room: Room,
+  area: LayoutArea,
   { width, height }: { width: number; height: number },
   radius = PHOTO_RADIUS,
 ): ImageNode | undefined {
   const file = shape === "wide" ? story.wideImage : story.image;
-  if (!file || room.box.isTinted) return undefined;
+  if (!file || area.box.isTinted) return undefined;
   const aspect = THUMBNAIL_SIZES[shape].width / THUMBNAIL_SIZES[shape].height;
   return { is: "image", file, aspect, width, height, radius };
 }

@@ -2,7 +2,7 @@
 // otherwise over it.
 import type { Headline } from "../../data";
 import { PHOTO_SHADES } from "../colors";
-import type { Layout, Room } from "../design";
+import type { Layout, LayoutArea } from "../design";
 import {
   type Child,
   column,
@@ -19,23 +19,23 @@ import {
 import { type Heading, headingFont, headingText } from "../list";
 import {
   breaksWords,
-  cutTo,
-  DETAIL,
+  DETAIL_FONT,
   headlineFont,
-  oneLine,
-  whole,
+  limitLines,
+  oneLineText,
+  uncutText,
   widthOfText,
-  wrapped,
+  wrappedText,
 } from "../typography";
 import { photoOf } from "./photos";
 
-const SMALLEST = 13;
-const LARGEST = 32;
+const SMALLEST_SIZE = 13;
+const LARGEST_SIZE = 32;
 /** A cut headline with fewer lines than this says too little. */
 const LEAST_LINES = 4;
 const GAP = 4;
 /** A photo's share of the box's height. */
-const PHOTO = { least: 0.28, good: 0.36, most: 0.62 };
+const PHOTO_SHARE = { least: 0.28, good: 0.36, most: 0.62 };
 const LEAST_PHOTO_HEIGHT = 44;
 
 export type StoryCard = {
@@ -51,49 +51,50 @@ export type StoryCard = {
 /** The largest whole headline that is at most `height` tall. The sizes are before the text size. */
 function largestHeadline(
   title: string,
-  room: Room,
+  area: LayoutArea,
   height: number,
   largest: number,
-  smallest = SMALLEST + 1,
+  smallest = SMALLEST_SIZE + 1,
 ): TextNode | undefined {
   for (let size = largest; size >= smallest; size--) {
-    const node = wrapped(title, headlineFont(size), room);
+    const node = wrappedText(title, headlineFont(size), area);
     if (heightOf(node) > height) continue;
-    if (size <= SMALLEST || !breaksWords(node, room, room.width)) return node;
+    if (size <= SMALLEST_SIZE || !breaksWords(node, area, area.width)) return node;
   }
   return undefined;
 }
 
-const nameText = ({ heading }: StoryCard, room: Room): TextNode =>
-  cutTo(wrapped(heading.names[0], headingFont(heading.tone), room), 1);
+const nameText = ({ heading }: StoryCard, area: LayoutArea): TextNode =>
+  limitLines(wrappedText(heading.names[0], headingFont(heading.tone), area), 1);
 
-const staleText = ({ stale }: StoryCard, room: Room): TextNode[] =>
-  stale ? [whole(stale, DETAIL, room)] : [];
+const staleText = ({ stale }: StoryCard, area: LayoutArea): TextNode[] =>
+  stale ? [uncutText(stale, DETAIL_FONT, area)] : [];
 
 /** "Sample Courier · 9:40 AM", with one of `wordings` if that keeps it to a line, or else on two. */
-function credit(card: StoryCard, room: Room, wordings: string[]): FaceNode[] {
-  const name = nameText(card, room);
-  const beside = room.width - widthOfText(name, room) - 3;
+function nameAndDetail(card: StoryCard, area: LayoutArea, wordings: string[]): FaceNode[] {
+  const name = nameText(card, area);
+  const beside = area.width - widthOfText(name, area) - 3;
   const dotted = wordings.map((wording) => `· ${wording}`);
-  const after = oneLine(dotted, DETAIL, room, beside);
+  const after = oneLineText(dotted, DETAIL_FONT, area, beside);
   if (after) return [row([name, after], { gap: 3, align: "center" })];
-  const apart = oneLine(wordings, DETAIL, room, beside - 2);
+  const apart = oneLineText(wordings, DETAIL_FONT, area, beside - 2);
   if (apart) return [row([name, SPACER, apart], { align: "center" })];
-  return [name, whole(card.detail, DETAIL, room)];
+  return [name, uncutText(card.detail, DETAIL_FONT, area)];
 }
 
 /** A face with a photo has narrower margins. */
-function photoRoom(room: Room): Room {
-  const margin = Math.min(12, room.margin);
-  return { ...room, margin, width: room.box.width - 2 * margin };
+function withPhotoMargins(area: LayoutArea): LayoutArea {
+  const margin = Math.min(12, area.margin);
+  return { ...area, margin, width: area.box.width - 2 * margin };
 }
 
-const largestWithPhoto = ({ box }: Room): number =>
+const largestWithPhoto = ({ box }: LayoutArea): number =>
   box.height <= 175 ? 15 : box.width <= 175 ? 16 : 18;
 
-function underPhoto(card: StoryCard, photo: ImageNode, room: Room): StackNode | undefined {
-  const { height, margin } = room;
-  const foot = column([...credit(card, room, card.detail.slice(0, 1)), ...staleText(card, room)], {
+function underPhoto(card: StoryCard, photo: ImageNode, area: LayoutArea): StackNode | undefined {
+  const { height, margin } = area;
+  const credit = nameAndDetail(card, area, card.detail.slice(0, 1));
+  const foot = column([...credit, ...staleText(card, area)], {
     padding: [GAP, margin, margin, margin],
   });
   const taken = 2 * GAP + heightOf(foot);
@@ -101,19 +102,19 @@ function underPhoto(card: StoryCard, photo: ImageNode, room: Room): StackNode | 
     height - taken - Math.max(LEAST_PHOTO_HEIGHT, share * height);
   const { title } = card.story;
   const fitting =
-    largestHeadline(title, room, leaving(PHOTO.good), largestWithPhoto(room)) ??
-    largestHeadline(title, room, leaving(PHOTO.least), SMALLEST, SMALLEST);
+    largestHeadline(title, area, leaving(PHOTO_SHARE.good), largestWithPhoto(area)) ??
+    largestHeadline(title, area, leaving(PHOTO_SHARE.least), SMALLEST_SIZE, SMALLEST_SIZE);
   if (!fitting) return undefined;
-  // A point is a small price for a line's worth of photo.
-  const smaller = wrapped(
+  // If a point smaller saves a line, the photo gets that line's height.
+  const smaller = wrappedText(
     title,
-    headlineFont(Math.max(SMALLEST + 1, fitting.size - room.step - 1)),
-    room,
+    headlineFont(Math.max(SMALLEST_SIZE + 1, fitting.size - area.extraPoints - 1)),
+    area,
   );
   const headline = smaller.lines < fitting.lines ? smaller : fitting;
   const free = height - taken - heightOf(headline);
   return column([
-    { ...photo, height: Math.floor(Math.min(free, PHOTO.most * height)) },
+    { ...photo, height: Math.floor(Math.min(free, PHOTO_SHARE.most * height)) },
     column([headline], { padding: [2 * GAP, margin, 0, margin] }),
     SPACER,
     foot,
@@ -124,33 +125,36 @@ function underPhoto(card: StoryCard, photo: ImageNode, room: Room): StackNode | 
 type Frame = (headline?: TextNode) => StackNode;
 
 /**
- * The first of `frames` that holds the whole headline. In the last, large text gives up half its
- * gain, and only then is the headline cut. `enlarge` offers a size above the smallest.
+ * The first of `frames` that holds the whole headline. In the last, large text gives back half its
+ * extra points, and only then is the headline cut. `enlarge` offers a size above the smallest.
  */
 function fitHeadline(
   title: string,
-  room: Room,
+  area: LayoutArea,
   frames: Frame[],
   enlarge: (height: number) => TextNode | undefined,
 ): StackNode | undefined {
   const barest = frames[frames.length - 1];
-  const reduced = SMALLEST - room.step / 2;
+  const reduced = SMALLEST_SIZE - area.extraPoints / 2;
   for (const frame of frames) {
-    const height = room.height - heightOf(frame());
-    const smallest = frame === barest ? reduced : SMALLEST;
-    const headline = enlarge(height) ?? largestHeadline(title, room, height, SMALLEST, smallest);
+    const height = area.height - heightOf(frame());
+    const smallest = frame === barest ? reduced : SMALLEST_SIZE;
+    const headline =
+      enlarge(height) ?? largestHeadline(title, area, height, SMALLEST_SIZE, smallest);
     if (headline) return frame(headline);
   }
-  const headline = wrapped(title, headlineFont(reduced), room);
-  const lines = Math.floor((room.height - heightOf(barest())) / (headline.size * LINE_HEIGHT));
-  return lines < LEAST_LINES && !room.isLast ? undefined : barest(cutTo(headline, lines));
+  const headline = wrappedText(title, headlineFont(reduced), area);
+  const lines = Math.floor((area.height - heightOf(barest())) / (headline.size * LINE_HEIGHT));
+  return lines < LEAST_LINES && !area.isSmallestText
+    ? undefined
+    : barest(limitLines(headline, lines));
 }
 
 /** The shade belongs to the words' own stack, so it is behind every line however they wrap. */
-function overPhoto(card: StoryCard, photo: ImageNode, room: Room): StackNode | undefined {
-  const { margin } = room;
+function overPhoto(card: StoryCard, photo: ImageNode, area: LayoutArea): StackNode | undefined {
+  const { margin } = area;
   const { title } = card.story;
-  const stale = staleText(card, room);
+  const stale = staleText(card, area);
   const frame =
     (foot: FaceNode[]): Frame =>
     (headline) =>
@@ -164,28 +168,28 @@ function overPhoto(card: StoryCard, photo: ImageNode, room: Room): StackNode | u
         ],
         { photoBehind: photo },
       );
-  const feet = [
-    [...credit(card, room, card.detail), ...stale],
-    [nameText(card, room), ...stale],
+  const footers = [
+    [...nameAndDetail(card, area, card.detail), ...stale],
+    [nameText(card, area), ...stale],
     stale,
   ];
-  const root = fitHeadline(title, room, feet.map(frame), (height) =>
+  const root = fitHeadline(title, area, footers.map(frame), (height) =>
     largestHeadline(
       title,
-      room,
-      height - PHOTO.least * room.height + margin,
-      largestWithPhoto(room),
+      area,
+      height - PHOTO_SHARE.least * area.height + margin,
+      largestWithPhoto(area),
     ),
   );
   for (const node of root ? nodesOf(root) : []) if (node.is === "text") node.tone = "onPhoto";
   return root;
 }
 
-function withoutPhoto(card: StoryCard, room: Room): StackNode | undefined {
-  const { margin, step } = room;
+function withoutPhoto(card: StoryCard, area: LayoutArea): StackNode | undefined {
+  const { margin, extraPoints } = area;
   const { title } = card.story;
-  const name = column([headingText(card.heading, room)], { padding: [0, 0, GAP, 0] });
-  const stale = staleText(card, room);
+  const name = column([headingText(card.heading, area)], { padding: [0, 0, GAP, 0] });
+  const stale = staleText(card, area);
   const frame =
     (top: Child, foot: FaceNode[]): Frame =>
     (headline) => {
@@ -194,28 +198,29 @@ function withoutPhoto(card: StoryCard, room: Room): StackNode | undefined {
         padding: [margin - 1, margin, margin - 2, margin],
       });
       // A headline of a few words cannot fill the box, so it stands in the middle.
-      if (headline && (headline.lines <= 2 || heightOf(root) < (room.height * 5) / 6))
+      if (headline && (headline.lines <= 2 || heightOf(root) < (area.height * 5) / 6))
         root.children.splice(top ? 1 : 0, 0, SPACER);
       return root;
     };
-  const detail = whole(card.detail, DETAIL, room);
+  const detail = uncutText(card.detail, DETAIL_FONT, area);
   const frames = [frame(name, [detail, ...stale]), frame(name, stale), frame(false, stale)];
-  return fitHeadline(title, room, frames, (height) => {
-    const largest = Math.min(LARGEST, Math.round(height / 3)) - step;
-    return largestHeadline(title, room, height, largest);
+  return fitHeadline(title, area, frames, (height) => {
+    const largest = Math.min(LARGEST_SIZE, Math.round(height / 3)) - extraPoints;
+    return largestHeadline(title, area, height, largest);
   });
 }
 
 export const storyCardLayout =
   (card: StoryCard): Layout =>
-  (room) => {
-    const smallest = wrapped(card.story.title, headlineFont(SMALLEST), room);
+  (area) => {
+    const smallest = wrappedText(card.story.title, headlineFont(SMALLEST_SIZE), area);
     // A word that is broken across lines is harder to read than a smaller one.
-    if (!room.isLast && breaksWords(smallest, room, room.width)) return undefined;
-    const picture = photoOf(card.story, "wide", room, room.box, 0);
+    if (!area.isSmallestText && breaksWords(smallest, area, area.width)) return undefined;
+    const picture = photoOf(card.story, "wide", area, area.box, 0);
     const photo = picture && ({ ...picture, isFullWidth: true } as const);
     const root = photo
-      ? (underPhoto(card, photo, photoRoom(room)) ?? overPhoto(card, photo, photoRoom(room)))
-      : withoutPhoto(card, room);
+      ? (underPhoto(card, photo, withPhotoMargins(area)) ??
+        overPhoto(card, photo, withPhotoMargins(area)))
+      : withoutPhoto(card, area);
     return root && { ...root, label: card.label };
   };

@@ -1,18 +1,18 @@
 // The forecast under the temperature: a strip of cells, and a row for each coming day.
-import type { Room } from "../design";
+import type { LayoutArea } from "../design";
 import { type Child, column, icon, row, SPACER, type StackNode, textHeight } from "../face";
-import { DETAIL, type Font, line, strong, widthOfText } from "../typography";
+import { DETAIL_FONT, type Font, semiboldFont, unmeasuredText, widthOfText } from "../typography";
 import type { Cell, ComingDay } from "./weatherWords";
 
-const VALUE = strong(12);
+const VALUE = semiboldFont(12);
 /** "Sunrise" or "Sunset", in a temperature's place. */
-const SUN_WORD = strong(DETAIL.size);
-const LOW: Font = { ...DETAIL, size: 12 };
+const SUN_WORD = semiboldFont(DETAIL_FONT.size);
+const LOW: Font = { ...DETAIL_FONT, size: 12 };
 const BAR_HEIGHT = 4;
 const LEAST_BAR_WIDTH = 40;
 
-const widest = (texts: string[], font: Font, room: Room): number =>
-  Math.max(0, ...texts.map((text) => widthOfText(line(text, font, room), room)));
+const widest = (texts: string[], font: Font, area: LayoutArea): number =>
+  Math.max(0, ...texts.map((text) => widthOfText(unmeasuredText(text, font, area), area)));
 
 export const cellOfDay = ({ name, icon, high, low, label }: ComingDay): Cell => ({
   name,
@@ -23,23 +23,27 @@ export const cellOfDay = ({ name, icon, high, low, label }: ComingDay): Cell => 
 });
 
 /** As many of the cells as fit side by side. */
-export function cellStrip(cells: Cell[], room: Room, hasNotes: boolean): StackNode | undefined {
+export function cellStrip(
+  cells: Cell[],
+  area: LayoutArea,
+  hasNotes: boolean,
+): StackNode | undefined {
   const valueFont = ({ value }: Cell): Font => (value.endsWith("°") ? VALUE : SUN_WORD);
   let cellWidth = 0;
   for (const cell of cells) {
-    const nameWidth = widthOfText(line(cell.name, DETAIL, room), room) + 2;
-    const valueWidth = widthOfText(line(cell.value, valueFont(cell), room), room);
+    const nameWidth = widthOfText(unmeasuredText(cell.name, DETAIL_FONT, area), area) + 2;
+    const valueWidth = widthOfText(unmeasuredText(cell.value, valueFont(cell), area), area);
     cellWidth = Math.max(cellWidth, nameWidth, valueWidth);
   }
   const columns = cells
-    .slice(0, Math.floor(room.width / cellWidth))
+    .slice(0, Math.floor(area.width / cellWidth))
     .map((cell) =>
       column(
         [
-          line(cell.name, DETAIL, room),
-          icon(cell.icon, 20 + room.step),
-          line(cell.value, valueFont(cell), room),
-          hasNotes && !!cell.note && line(cell.note, DETAIL, room),
+          unmeasuredText(cell.name, DETAIL_FONT, area),
+          icon(cell.icon, 20 + area.extraPoints),
+          unmeasuredText(cell.value, valueFont(cell), area),
+          hasNotes && !!cell.note && unmeasuredText(cell.note, DETAIL_FONT, area),
         ],
         { grow: true, align: "center", gap: 1, label: cell.label },
       ),
@@ -59,39 +63,45 @@ function rangeBar([low, high]: [number, number], shown: ComingDay[], width: numb
 }
 
 /** As many days as fit in `height`, with range bars where the room is wide enough. */
-export function dayRows(days: ComingDay[], room: Room, height: number): StackNode | undefined {
-  const iconSize = 18 + room.step;
-  const leastHeight = Math.max(iconSize, textHeight(VALUE.size + room.step)) + 4;
+export function dayRows(
+  days: ComingDay[],
+  area: LayoutArea,
+  height: number,
+): StackNode | undefined {
+  const iconSize = 18 + area.extraPoints;
+  const leastHeight = Math.max(iconSize, textHeight(VALUE.size + area.extraPoints)) + 4;
   const shown = days.slice(0, Math.max(0, Math.floor(height / leastHeight)));
   if (shown.length === 0) return undefined;
 
-  const isMedium = room.box.size === "medium";
+  const isMedium = area.box.size === "medium";
   const nameOf = ({ name, date }: ComingDay): string => (isMedium ? `${name} ${date}` : name);
-  const nameWidth = widest(shown.map(nameOf), VALUE, room) + (isMedium ? 10 : 3);
+  const nameWidth = widest(shown.map(nameOf), VALUE, area) + (isMedium ? 10 : 3);
   const chances = shown.flatMap(({ chance }) => chance ?? []);
-  const chanceWidth = widest(chances, DETAIL, room) + 6;
+  const chanceWidth = widest(chances, DETAIL_FONT, area) + 6;
   const valueWidth =
     widest(
       shown.flatMap(({ high, low }) => [high, low]),
       VALUE,
-      room,
+      area,
     ) + 3;
-  const spare = room.width - nameWidth - iconSize - 2 * valueWidth;
+  const spare = area.width - nameWidth - iconSize - 2 * valueWidth;
   const barWidth = spare - chanceWidth - 20;
   const hasBars = isMedium && barWidth >= LEAST_BAR_WIDTH;
   if (spare + valueWidth < 0) return undefined;
 
   const cell = (text: string | undefined, font: Font, width: number): StackNode =>
-    column([!!text && line(text, font, room)], { width, align: "end" });
-  const rowHeight = Math.floor(Math.min(room.box.height / 6 + room.step, height / shown.length));
+    column([!!text && unmeasuredText(text, font, area)], { width, align: "end" });
+  const rowHeight = Math.floor(
+    Math.min(area.box.height / 6 + area.extraPoints, height / shown.length),
+  );
   const rows = shown.map((day) => {
     const [high, low] = [cell(day.high, VALUE, valueWidth), cell(day.low, LOW, valueWidth)];
     const bar = hasBars && day.range && rangeBar(day.range, shown, barWidth);
     const middle = column([bar], { width: barWidth + 14, padding: [0, 6, 0, 8] });
     const figures: Child[] = hasBars
-      ? [cell(day.chance, DETAIL, chanceWidth), SPACER, low, middle, high]
+      ? [cell(day.chance, DETAIL_FONT, chanceWidth), SPACER, low, middle, high]
       : [SPACER, high, spare >= 0 && low];
-    const name = column([line(nameOf(day), VALUE, room)], { width: nameWidth });
+    const name = column([unmeasuredText(nameOf(day), VALUE, area)], { width: nameWidth });
     return row([name, !isMedium && SPACER, icon(day.icon, iconSize), ...figures], {
       height: rowHeight,
       align: "center",

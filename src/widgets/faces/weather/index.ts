@@ -33,15 +33,15 @@ export const weatherWidget: Widget<WeatherData> = {
       .filter((time) => time < fetchedAt + HOURLY_SPAN_MS),
   ],
 
-  design(data, scene) {
-    const words = weatherWords(outlookFor(data, scene.clock.zone), scene);
-    if (!words) return expiredDesign("weather", data.fetchedAt, scene);
-    const stale = staleNote(data.fetchedAt, scene, STALE_AFTER_MS);
+  design(data, inputs) {
+    const words = weatherWords(outlookFor(data, inputs.clock.zone), inputs);
+    if (!words) return expiredDesign("weather", data.fetchedAt, inputs);
+    const stale = staleNote(data.fetchedAt, inputs, STALE_AFTER_MS);
     return {
       link: HOME_LINKS.weather,
       label: widgetText.names.weather,
       backdrop: words.backdrop,
-      layout: (scene.box.size === "small" ? smallWeather : mediumWeather)(words, stale),
+      layout: (inputs.box.size === "small" ? smallWeather : mediumWeather)(words, stale),
     };
   },
 };

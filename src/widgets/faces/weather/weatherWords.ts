@@ -29,7 +29,7 @@ import type { DayForecast } from "@/src/data/weather/snapshot";
 
 import type { Backdrop } from "../colors";
 import type { FaceIcon } from "../face";
-import type { Scene } from "../states";
+import type { FaceInputs } from "../states";
 import { precipitationLine } from "./precipitationLine";
 
 const WORTH_SHOWING_PERCENT = 20;
@@ -83,7 +83,7 @@ const backdropOf = (code: number | null, night = false): Backdrop =>
   night ? "night" : (code ?? 0) >= OVERCAST_CODE ? "overcast" : "day";
 
 /** The hour under way and those after it, with a sunrise or sunset that falls among them. */
-function hourCells(outlook: Outlook, hours: Hour[], { now, clock, units }: Scene): Cell[] {
+function hourCells(outlook: Outlook, hours: Hour[], { now, clock, units }: FaceInputs): Cell[] {
   const shown = hours.slice(0, CELLS);
   const cells = shown.map(({ start, code, night, tempC, chance }): Cell => {
     const name = formatHour(start, clock);
@@ -118,7 +118,7 @@ function hourCells(outlook: Outlook, hours: Hour[], { now, clock, units }: Scene
   return cells;
 }
 
-function comingDays(outlook: Outlook, today: Day, { units }: Scene): ComingDay[] {
+function comingDays(outlook: Outlook, today: Day, { units }: FaceInputs): ComingDay[] {
   return Array.from({ length: DAYS_AHEAD }, (_, index) => today + index + 1).flatMap((day) => {
     const forecast = outlook.days.get(day);
     if (!forecast) return [];
@@ -150,13 +150,13 @@ function hourlyWords(
   outlook: Outlook,
   { tempC, feelsC, code, night, observed }: Conditions,
   { today, high, low, days }: DayWords,
-  scene: Scene,
+  inputs: FaceInputs,
 ): WeatherWords {
-  const { now, clock, box, units } = scene;
+  const { now, clock, box, units } = inputs;
   const hours = hoursFrom(outlook, now, HOURS_SCANNED);
   const hour = `${shortWeekday(today)} ${formatTime(hours[0]?.start ?? now, clock, true)}`;
   const current = observed
-    ? [scene.cityName, widgetText.shortNames.weather]
+    ? [inputs.cityName, widgetText.shortNames.weather]
     : [weatherWidgetText.forecast];
   const names = box.redrawsOnTime ? current : [hour];
   const sky = describeSky(code, night);
@@ -173,7 +173,7 @@ function hourlyWords(
     highLow: hasRange ? weatherWidgetText.highLow(high, low) : undefined,
     feels: feelsC === null ? undefined : weatherWidgetText.feels(formatTemperature(feelsC, units)),
     zone: zoneLabel(now, clock),
-    hours: box.size === "small" ? [] : hourCells(outlook, hours, scene),
+    hours: box.size === "small" ? [] : hourCells(outlook, hours, inputs),
     days,
     label: spoken([
       names[0],
@@ -204,16 +204,16 @@ function dailyWords({ code, precipProb }: DayForecast, dayWords: DayWords): Weat
   };
 }
 
-export function weatherWords(outlook: Outlook, scene: Scene): WeatherWords | undefined {
-  const today = dayAt(scene.now, scene.clock.zone);
+export function weatherWords(outlook: Outlook, inputs: FaceInputs): WeatherWords | undefined {
+  const today = dayAt(inputs.now, inputs.clock.zone);
   const forecast = outlook.days.get(today);
   const dayWords = {
     today,
-    high: formatTemperature(forecast?.maxC ?? null, scene.units),
-    low: formatTemperature(forecast?.minC ?? null, scene.units),
-    days: () => comingDays(outlook, today, scene),
+    high: formatTemperature(forecast?.maxC ?? null, inputs.units),
+    low: formatTemperature(forecast?.minC ?? null, inputs.units),
+    days: () => comingDays(outlook, today, inputs),
   };
-  const conditions = conditionsAt(outlook, scene.now);
-  if (conditions) return hourlyWords(outlook, conditions, dayWords, scene);
+  const conditions = conditionsAt(outlook, inputs.now);
+  if (conditions) return hourlyWords(outlook, conditions, dayWords, inputs);
   return forecast && dailyWords(forecast, dayWords);
 }
