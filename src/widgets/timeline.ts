@@ -1,7 +1,7 @@
 import type { Box, Boxes } from "./boxes";
 import type { WidgetContext } from "./context";
 import type { WidgetData, WidgetRecord } from "./data";
-import { dataAt, faceOf, WIDGETS, WIDGETS } from "./faces";
+import { dataAt, faceOf, WIDGETS } from "./faces";
 import { fitDesign } from "./faces/design";
 import { type Face, nodesOf } from "./faces/face";
 import { expiredDesign } from "./faces/states";
