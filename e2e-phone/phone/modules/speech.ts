@@ -5,12 +5,29 @@ type Utterance = { id: string; text: string };
 
 const START_MS = 100;
 const MS_PER_CHARACTER = 60;
-const VOICES = ["fr-FR", "en-US", "en-GB"].map((language) => ({
-  identifier: `voice-${language}`,
-  name: language,
+const voice = (identifier: string, language: string, more = {}): object => ({
+  identifier,
+  name: identifier,
   language,
   quality: "Default",
-}));
+  ...more,
+});
+
+/** As each platform lists them: iOS calls a Premium voice's quality "Default". */
+const VOICES = {
+  ios: [
+    voice("com.apple.voice.compact.fr-FR.Thomas", "fr-FR"),
+    voice("com.apple.speech.synthesis.voice.Albert", "en-US"),
+    voice("com.apple.voice.compact.en-US.Samantha", "en-US"),
+    voice("com.apple.voice.enhanced.en-US.Evan", "en-US", { quality: "Enhanced" }),
+    voice("com.apple.voice.premium.en-US.Zoe", "en-US"),
+  ],
+  android: [
+    voice("fr-fr-x-frb-local", "fr-FR", { isDefault: false }),
+    voice("en-us-x-iob-local", "en-US", { isDefault: false, quality: "Enhanced" }),
+    voice("en-us-x-tpd-local", "en-US", { isDefault: true }),
+  ],
+};
 
 /** An engine that queues what it is given, and takes as long to say it as a voice does. */
 export function speech(native: NativeSide): object {
@@ -34,8 +51,9 @@ export function speech(native: NativeSide): object {
 
   return Object.assign(module, {
     maxSpeechInputLength: 4000,
-    getVoices: () => native.answer(VOICES, 20),
-    speak(id: string, text: string) {
+    getVoices: () => native.answer(VOICES[native.device.platform], 20),
+    speak(id: string, text: string, options: { voice?: string }) {
+      native.device.voiceId = options.voice;
       queue.push({ id, text });
       if (queue.length === 1) say(queue[0]);
       return native.answer();

@@ -851,3 +851,11 @@ test("the message that there is nothing to play goes when stories arrive", async
   await save(stories(1));
   expect(toast.get()).toBeUndefined();
 });
+
+test("the voice gets the words as said, and the place keeps them as written", async () => {
+  await save([story(1, { title: "Gov. Reyes visits" })], { 1: "The board voted 8-0." });
+  await listenUntil("The board voted 8 to 0.");
+  expect(app.voice.said).toEqual(["Governor Reyes visits", "The board voted 8 to 0."]);
+  expect(app.playback().sentenceText).toBe("The board voted 8-0.");
+});
+
