@@ -2,7 +2,7 @@ import { expect } from "@playwright/test";
 import { decodeHTML } from "entities";
 
 import { postsAt } from "../sample/posts";
-import { button, firstLoad, test } from "./app";
+import { button, firstLoad, said, test } from "./app";
 
 const lastSpoken = (page) => expect.poll(() => page.evaluate(() => window.spoken.at(-1)));
 const stored = (page, name) =>
@@ -43,15 +43,15 @@ test("3, 4: Listen speaks in the chosen voice and skips", async ({ page }) => {
   await choose(page, "1.25×");
   await button(page, "Back").click();
   await button(page, "Listen").click();
-  await lastSpoken(page).toEqual({ text: stories[0].title, voice: "en-GB", rate: 1.25 });
+  await lastSpoken(page).toEqual({ text: said(stories[0].title), voice: "en-GB", rate: 1.25 });
   await button(page, "Skip forward").click();
-  await lastSpoken(page).toMatchObject({ text: stories[1].title });
+  await lastSpoken(page).toMatchObject({ text: said(stories[1].title) });
   expect(await page.evaluate(() => navigator.mediaSession.metadata.title)).toBe(stories[1].title);
   await button(page, "Skip forward").click();
-  await lastSpoken(page).toMatchObject({ text: stories[2].title });
+  await lastSpoken(page).toMatchObject({ text: said(stories[2].title) });
   await page.waitForTimeout(2000);
   await button(page, "Skip back").click();
-  await lastSpoken(page).toMatchObject({ text: stories[1].title });
+  await lastSpoken(page).toMatchObject({ text: said(stories[1].title) });
   await page.reload();
   await expect(page.getByText("2/20")).toBeVisible();
 });
@@ -73,7 +73,7 @@ test("with saved stories, launch reads no body and Listen needs no answer", asyn
     await page.evaluate(() => window.keysRead.filter((key) => key.includes("/body/"))),
   ).toEqual([]);
   await page.goto("/listen");
-  await lastSpoken(page).toMatchObject({ text: story.title });
+  await lastSpoken(page).toMatchObject({ text: said(story.title) });
   await expect(page.getByRole("tab", { name: "News" })).toBeVisible();
 });
 

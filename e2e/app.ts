@@ -4,6 +4,8 @@ import path from "node:path";
 import { test as base } from "@playwright/test";
 
 import { startSample } from "../sample/server";
+import { sayText } from "../src/data/speech/script";
+import city from "../test/city";
 
 const BUILD = process.env.WEB_BUILD ?? "dist";
 const TYPES = { ".html": "text/html", ".js": "text/javascript" };
@@ -68,6 +70,9 @@ export const test = base.extend({
     base.expect(errors).toEqual([]);
   },
 });
+
+/** Written text as the voice is given it. */
+export const said = (written) => sayText(written, city);
 
 export const button = (page, name) => page.getByRole("button", { name, exact: true });
 

@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 
 import { postsAt } from "../sample/posts";
-import { button, enlargeText, firstLoad, test } from "./app";
+import { button, enlargeText, firstLoad, said, test } from "./app";
 import { editNewsroom, withContent } from "./newsroom";
 
 const lastSpoken = (page) => page.evaluate(() => window.spoken.at(-1)?.text);
@@ -16,7 +16,7 @@ async function hearOne(page) {
 async function startListening(page) {
   const stories = await firstLoad(page);
   await button(page, "Listen").click();
-  await expect.poll(() => lastSpoken(page)).toBe(stories[0].title);
+  await expect.poll(() => lastSpoken(page)).toBe(said(stories[0].title));
   return stories;
 }
 
@@ -32,7 +32,7 @@ test("the card says what a tap will do, and closing the page keeps the sentence"
   await expect(card).toHaveAccessibleDescription(/^Pause · 20 left · \d+ min$/);
   await hearOne(page);
   await button(page, "Skip forward").click();
-  await expect.poll(() => lastSpoken(page)).toBe(stories[1].title);
+  await expect.poll(() => lastSpoken(page)).toBe(said(stories[1].title));
   await hearOne(page);
   const sentence = await hearOne(page);
 
@@ -113,7 +113,7 @@ test("with nothing playing, the player's Play is Listen", async ({ page }) => {
   await page.goto("/player");
   await expect(button(page, "Skip back")).toBeDisabled();
   await button(page, "Play").click();
-  await expect.poll(() => lastSpoken(page)).toBe(story.title);
+  await expect.poll(() => lastSpoken(page)).toBe(said(story.title));
 });
 
 test("a browser that will not speak unasked asks for a tap", async ({ page }) => {
@@ -126,7 +126,7 @@ test("a browser that will not speak unasked asks for a tap", async ({ page }) =>
   await page.goto("/listen");
   await expect(page.getByRole("alert")).toHaveText("Your browser needs a tap before it can speak.");
   await button(page, "Start").click();
-  await expect.poll(() => lastSpoken(page)).toBe(story.title);
+  await expect.poll(() => lastSpoken(page)).toBe(said(story.title));
 });
 
 for (const [width, height] of [
