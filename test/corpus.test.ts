@@ -8,7 +8,7 @@ import { readIcal } from "@/src/data/events/ical";
 import { type Reply, textOf, xmlOf } from "@/src/data/network/http";
 import { toArticles } from "@/src/data/news/article";
 import type { Entry } from "@/src/data/news/entry";
-import { parseFeed } from "@/src/data/news/feed";
+import { readFeed } from "@/src/data/news/feed";
 import type { Article } from "@/src/data/news/story";
 import { storyScript } from "@/src/data/speech/script";
 import { toIso } from "@/src/data/time/days";
@@ -55,7 +55,7 @@ const reply = (path: string): Reply => ({
   bytes: new Uint8Array(readFileSync(join(folder ?? "", path))),
 });
 const entriesOf = async (path: string): Promise<Entry[]> =>
-  (await parseFeed(await xmlOf(reply(path)), ADDRESS, zone)).entries;
+  readFeed(await xmlOf(reply(path)), ADDRESS, zone);
 const spokenIn = ({ story, body }: Article): string[] =>
   storyScript(story, body, city).sentences.map(({ written }) => written);
 

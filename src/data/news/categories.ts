@@ -30,18 +30,22 @@ const GENERAL_WORDS = new Set(
 );
 /** Keys for the newsroom's own software, such as "region|US" and "#topstory". */
 const MACHINE_NAME = /[|_#=]|^[a-z-]*\/[a-z/-]*$/;
+/** What lies between an address's host and its last part. */
+const FOLDERS = /^https?:\/\/[^/?#]+\/([^?#]+)\/[^/?#]/;
 
 /** In lower case, without apostrophes, and with one space for any other punctuation. */
-const plainName = (name: string): string =>
-  name
-    .toLowerCase()
+function plainName(name: string): string {
+  const lowerCase = name.toLowerCase();
+  // Most names are plain already, and on Hermes `test` is far cheaper than `replace`.
+  if (/^[a-z\d]+(?: [a-z\d]+)*$/.test(lowerCase)) return lowerCase;
+  return lowerCase
     .replace(/['’]/g, "")
     .replace(/[\s!-/:-@[-`–—]+/g, " ")
     .trim();
+}
 
 /** BLOX and Gannett list no categories, but their addresses do: `/opinion/letters/article_1.html`. */
-const foldersOf = (url: string): string[] =>
-  url.split(/[?#]/, 1)[0].split("/").filter(Boolean).slice(2, -1);
+const foldersOf = (url: string): string[] => FOLDERS.exec(url)?.[1].split("/") ?? [];
 
 /** Whether a section's stories are someone's view, which a resident could take for news. */
 export const isOpinion = (section: string): boolean => OPINION.test(plainName(section));

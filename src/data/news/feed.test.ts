@@ -1,9 +1,8 @@
 import type { Entry } from "./entry";
-import { parseFeed, readFirstEntries } from "./feed";
+import { parseFeed, readFeed, readFirstEntries } from "./feed";
 
 const zone = "America/New_York";
-const entriesOf = async (xml: string): Promise<Entry[]> =>
-  (await parseFeed(xml, "https://city.test/feed", zone)).entries;
+const entriesOf = (xml: string): Promise<Entry[]> => readFeed(xml, "https://city.test/feed", zone);
 const read = (items: string): Promise<Entry[]> => entriesOf(`<rss><channel>${items}`);
 
 test.each([

@@ -40,9 +40,9 @@ export async function parseFeed(xml: string, url: string, zone: string): Promise
   };
 }
 
-/** The entries without their post ids, until the refresh has moved to `parseFeed`. */
+/** A feed's entries alone. */
 export const readFeed = async (xml: string, url: string, zone: string): Promise<Entry[]> =>
-  (await parseFeed(xml, url, zone)).entries.map((entry) => ({ ...entry, postId: undefined }));
+  (await parseFeed(xml, url, zone)).entries;
 
 /**
  * The entries at the start of a long feed, to show while the rest is decoded and parsed. A short
@@ -51,10 +51,7 @@ export const readFeed = async (xml: string, url: string, zone: string): Promise<
 export async function readFirstEntries(reply: Reply, url: string, zone: string): Promise<Entry[]> {
   if (reply.bytes.length <= FIRST_ENTRIES_BYTES) return [];
   const start = await xmlOf({ ...reply, bytes: reply.bytes.subarray(0, FIRST_ENTRIES_BYTES) });
-  return parseFeed(start, url, zone).then(
-    ({ entries }) => entries,
-    () => [],
-  );
+  return readFeed(start, url, zone).catch(() => []);
 }
 
 /** WordPress lists a password-protected post in its feeds, with a form in place of its text. */

@@ -1,11 +1,11 @@
-import { parseFeed } from "./feed";
+import { readFeed } from "./feed";
 
 const read = (...items: string[]) =>
-  parseFeed(
+  readFeed(
     `<rss><channel><link>https://www.paper.test/news/</link><item>${items.join("</item><item>")}</item>`,
     "https://city.test/feed",
     "UTC",
-  ).then(({ entries }) => entries);
+  );
 const countIds = async (...items: string[]) =>
   new Set((await read(...items)).map(({ id }) => id)).size;
 

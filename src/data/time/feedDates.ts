@@ -20,14 +20,14 @@ const NAMED_ZONES = new Map(Object.entries({
 }));
 
 /** These put the clock after the date, with minutes and without full stops, in this order. */
-const RESPELLINGS: [RegExp, string][] = [
-  [/([ap])\.m\.?/, "$1m"],
-  [/\bnoon\b/, "12 pm"],
-  [/(^| )(\d\d?) ?([ap]m)\b/, "$1$2:00 $3"],
+const RESPELLINGS = [
+  { from: /([ap])\.m\.?/, to: "$1m" },
+  { from: /\bnoon\b/, to: "12 pm" },
+  { from: /(^| )(\d\d?) ?([ap]m)\b/, to: "$1$2:00 $3" },
   // AP's "2:30 pm et jan. 5, 2027".
-  [/^(\d\d?:\d\d ?[ap]m(?: [ecmp][sd]?t)?),? (.*)$/, "$2 $1"],
+  { from: /^(\d\d?:\d\d ?[ap]m(?: [ecmp][sd]?t)?),? (.*)$/, to: "$2 $1" },
   // Unix's "tue jan 5 14:30:00 est 2027".
-  [/^(\w+ \w+ \d\d?) (\d\d?:.*) (\d{4})$/, "$1 $3 $2"],
+  { from: /^(\w+ \w+ \d\d?) (\d\d?:.*) (\d{4})$/, to: "$1 $3 $2" },
 ];
 
 const WEEKDAY = "^(?:[a-z]+[,. ]+)?";
@@ -62,6 +62,13 @@ function applyOffset(wall: number, suffix: string, zone: string): number {
     : wall - hours * HOUR_MS;
 }
 
+/** Most dates need none, and on Hermes `test` is far cheaper than `replace`. */
+const respell = (value: string): string =>
+  RESPELLINGS.reduce(
+    (spelt, { from, to }) => (from.test(spelt) ? spelt.replace(from, to) : spelt),
+    value,
+  );
+
 function readSpelling(value: string, zone: string): number | undefined {
   for (const [pattern, groups] of DATES) {
     const date = pattern.exec(value);
@@ -89,8 +96,5 @@ export function parseFeedDate(text: string, zone: string): number | undefined {
   if (value.length > MAX_LENGTH) return undefined;
   const seconds = UNIX_TIME.exec(value)?.[1];
   if (seconds) return +seconds * 1000;
-  return readSpelling(
-    RESPELLINGS.reduce((spelt, [from, to]) => spelt.replace(from, to), value),
-    zone,
-  );
+  return readSpelling(respell(value), zone);
 }
