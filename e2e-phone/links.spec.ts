@@ -6,7 +6,8 @@ import type { Phone } from "./phone/phone";
 import { STORIES } from "./sampleNews";
 
 const [restaurant] = loadCity("sample").restaurants;
-const MEETING = "School Committee";
+/** Whole, since stories mention the committee too. */
+const MEETING = /^School Committee$/;
 const COMMUNITY_EVENT = "Toddler Story Time";
 const TAB_BAR = /^Dining$/;
 
