@@ -86,7 +86,7 @@ describe("cards", () => {
     expect(nameOf(2)).toBe("Story 2. New. City Hall. Today 9:58 AM");
     expect(screen.getByText("A long excerpt", HIDDEN).props.numberOfLines).toBe(2);
     await press(screen.getByText("City Hall"));
-    expect(webView().page).toContain('<p class="byline">City Hall · January');
+    expect(webView().page).toContain('<p class="byline">City Hall\u00a0· January');
   });
 
   test("an opened story is softer and no longer New, until all data is cleared", async () => {

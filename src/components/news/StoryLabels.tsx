@@ -1,4 +1,4 @@
-import { type ComponentProps, Fragment, type ReactElement } from "react";
+import { type ComponentProps, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { IconName } from "@/constants/icons";
@@ -39,21 +39,21 @@ const StoryLabels = ({ labels, date }: { labels: Label[]; date: string }): React
   return (
     <View style={[styles.row, styles.wrapping]}>
       {labels.map(({ text, tone, icon }, index) => (
-        <Fragment key={index}>
-          <View style={[styles.row, styles.shrinking]}>
-            {icon && (
-              <Icon
-                name={icon}
-                size={icon === "dot" ? iconSize * 0.7 : iconSize}
-                color={colors[tone]}
-              />
-            )}
-            <Caption tone={tone} style={[styles.shrinking, tone !== "soft" && styles.strong]}>
+        <View key={index} style={[styles.row, styles.shrinking]}>
+          {icon && (
+            <Icon
+              name={icon}
+              size={icon === "dot" ? iconSize * 0.7 : iconSize}
+              color={colors[tone]}
+            />
+          )}
+          <Caption style={styles.shrinking}>
+            <Caption tone={tone} style={tone !== "soft" && styles.strong}>
               {text}
             </Caption>
-          </View>
-          <Caption aria-hidden>·</Caption>
-        </Fragment>
+            <Caption aria-hidden>{"\u00a0·"}</Caption>
+          </Caption>
+        </View>
       ))}
       <Caption>{date}</Caption>
     </View>

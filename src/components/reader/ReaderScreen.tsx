@@ -43,7 +43,11 @@ const Reader = ({ id }: { id: string }): ReactElement => {
   }
   const { story } = article;
   const date = longDate(dayAt(Date.parse(story.publishedAt), city.timeZone));
-  const byline = joinParts([story.section, story.author, date.replaceAll(" ", "\u00a0")]);
+  // A line breaks neither inside the date nor before a dot.
+  const byline = joinParts(
+    [story.section, story.author, date.replaceAll(" ", "\u00a0")],
+    "\u00a0· ",
+  );
   const html = readerPage(article, byline, city.newsroom, { fontScale, fonts });
   const actions = (
     <>

@@ -188,17 +188,24 @@ describe("a saved story that the newsroom has corrected since", () => {
 describe("a story that only the playlist holds, offline after a relaunch", () => {
   async function open(unsaved: boolean, ofCity = city) {
     const phone = launch(memoryStore(), () => Promise.reject(new Error("Offline")), ofCity);
-    const queue = [{ ...toQueuedStory(story(7)), unsaved }];
+    const queue = [{ ...toQueuedStory(story(7, { section: "Roads" })), unsaved }];
     const store = phone.database.open();
     await store.write(playbackPositionSlot(ofCity), { queue, index: 0, ...STORY_START });
-    await store.write(queueProseSlot(ofCity), [{ id: "7", prose: "A <b> tag.\nThe end." }]);
+    await store.write(queueProseSlot(ofCity), [
+      { id: "7", prose: "A <b> tag.\nThe end", headings: [1] },
+    ]);
     return phone.articles.article("7");
   }
 
   test.each([city, feedCity])("shows its text from a $newsroom.kind newsroom", async (ofCity) => {
     expect(await open(true, ofCity)).toMatchObject({
-      story: { title: "Story 7", publishedAt: story(7).publishedAt },
-      body: { html: "<p>A &lt;b&gt; tag.</p><p>The end.</p>" },
+      story: {
+        title: "Story 7",
+        section: "Roads",
+        url: story(7).url,
+        publishedAt: story(7).publishedAt,
+      },
+      body: { html: "<p>A &lt;b&gt; tag.</p><h2>The end</h2>" },
     });
   });
 

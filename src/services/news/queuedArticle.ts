@@ -1,11 +1,15 @@
 import type { City } from "@/src/data/city/city";
-import type { Article, Body } from "@/src/data/news/story";
+import type { Article } from "@/src/data/news/story";
 import { escapeHtml } from "@/src/data/text/text";
 import { toIso } from "@/src/data/time/days";
 import type { Store } from "@/src/storage/database";
-import { playbackPositionSlot, queueProseSlot } from "@/src/storage/playbackPosition";
+import {
+  playbackPositionSlot,
+  queueProseSlot,
+  type StoryProse,
+} from "@/src/storage/playbackPosition";
 
-function htmlOf({ prose, headings = [] }: Body): string {
+function htmlOf({ prose, headings = [] }: StoryProse): string {
   const blocks = prose.split("\n").map((line, index) => {
     const tag = headings.includes(index) ? "h2" : "p";
     return `<${tag}>${escapeHtml(line)}</${tag}>`;
@@ -27,9 +31,9 @@ export async function readQueuedArticle(
   const copy = (await store.read(queueProseSlot(city))).find((one) => one.id === id);
   if (!copy) return undefined;
   const fetchedAt = toIso(now);
-  const body = { html: "", aside: "", ...copy };
   return {
+    // A place saved by an earlier release has no address or date for its stories.
     story: { url: city.newsroom.url, excerpt: "", publishedAt: fetchedAt, fetchedAt, ...queued },
-    body: { ...body, html: htmlOf(body) },
+    body: { html: htmlOf(copy), prose: copy.prose, headings: copy.headings, aside: "" },
   };
 }
