@@ -11,7 +11,7 @@ import {
   type EventRange,
 } from "./agenda";
 import type { CityEvent } from "./event";
-import { fullWhen, hoursOn } from "./when";
+import { fullWhen, hoursAsOf, hoursOn } from "./when";
 
 const zone = city.timeZone;
 const clock = { zone, phoneZone: zone, hour12: true };
@@ -119,6 +119,16 @@ describe("an event's hours", () => {
     const [one] = merge(timed("a", start, end));
     const days = Array.from({ length: one.lastDay - one.firstDay + 1 }, (_, n) => one.firstDay + n);
     expect(days.map((day) => plain(hoursOn(one, day, clock)))).toEqual(expected);
+  });
+
+  test.each([
+    ["Board", undefined, "Started 9:00 AM"],
+    ["Board", "01-06T09:30", "Ended · 9:00 AM – 9:30 AM"],
+    ["Board - cancelled", undefined, "9:00 AM"],
+    ["Board - cancelled", "01-06T09:30", "9:00 AM – 9:30 AM"],
+  ])("at 10:00, %s until %s reads %s", (title, end, expected) => {
+    const [one] = merge(timed(title, "01-06T09:00", end));
+    expect(plain(hoursAsOf(one, TODAY, NOW, clock))).toBe(expected);
   });
 
   test("an end a week or more away is a date, and another zone is named once", () => {

@@ -14,6 +14,7 @@ import {
 import { startOfDay } from "../time/zone";
 import type { Span } from "./event";
 import { hasEnded, type ListedEvent } from "./agenda";
+import { isCancelled } from "./cancelled";
 
 /** Such an end is told as "through Sunday night": "Sun 12:00 AM" would be a day early. */
 export const endsAtMidnight = (span: Pick<Span, "over" | "lastDay">, zone: string): boolean =>
@@ -43,6 +44,8 @@ export function hoursOn(event: ListedEvent, day: Day, clock: Clock): string {
 /** Its hours, with what is known by now: "Ended · 6:00 PM – 8:00 PM", or "Started 6:00 PM". */
 export function hoursAsOf(event: ListedEvent, day: Day, now: number, clock: Clock): string {
   const hours = hoursOn(event, day, clock);
+  // What was called off neither starts nor ends.
+  if (isCancelled(event)) return hours;
   if (hasEnded(event, now, clock.zone)) return joinParts([eventText.ended, hours]);
   const isOpenEnded = !event.endAt && !event.allDay;
   return isOpenEnded && event.start <= now ? eventText.startedAt(hours) : hours;
