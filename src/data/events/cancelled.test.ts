@@ -3,6 +3,7 @@ import { isCancelled } from "./cancelled";
 test.each([
   "CANCELLED: Book club",
   "Canceled - Book club",
+  "Canceled Book club",
   "**Postponed** Book club",
   "[cancelled] Book club",
   "Book club – CANCELED",

@@ -235,7 +235,7 @@ describe("an event", () => {
   });
 
   test.each(["\r\n ", "\n\t"])("is whole wherever %j folds its bytes", async (fold) => {
-    const title = "Mayor’s café 🎉";
+    const title = "Mayor’s café ¿🎉";
     const [head, tail] = icalFile(["UID:a\nDTSTART:20270110\nSUMMARY:@"]).split("@");
     const bytes = [...Buffer.from(title)].flatMap((byte) => [byte, ...Buffer.from(fold)]);
     const file = Buffer.concat([Buffer.from(head), Buffer.from(bytes), Buffer.from(tail)]);

@@ -99,9 +99,8 @@ function followEvent(
   now: number,
   { zone, phoneZone }: Clock,
 ): Reminder {
-  // A past reminder is needed again only if its event was postponed, or its time was a typing error.
-  const isStillToCome = listed && reminderTime(listed, now, phoneZone) !== undefined;
-  if (isPast(reminder, now, zone) && !isStillToCome) return reminder;
+  // Even a past reminder follows its id: the event may be postponed, or its time was mistyped.
+  if (!listed && isPast(reminder, now, zone)) return reminder;
   const event = listed ?? findDuplicate(reminder, agenda.events);
   if (!event) {
     const own = agenda.calendars.filter(({ calendar }) => calendar.name === reminder.calendarName);
@@ -113,8 +112,7 @@ function followEvent(
   const hasMoved = event.startAt !== reminder.startAt;
   // A match by title is a guess, and no guess is worth a second notification.
   const isGuess = event.formerIds?.includes(reminder.eventId);
-  const isSpent = hasComeDue(reminder, now) || isPast(reminder, now, zone);
-  if (hasMoved && isGuess && isSpent) return reminder;
+  if (hasMoved && isGuess && hasComeDue(reminder, now)) return reminder;
   // An all-day reminder is worked out again in case the phone has changed zone.
   const needsTime =
     hasMoved || ((reminder.suspended || event.allDay) && !hasComeDue(reminder, now));

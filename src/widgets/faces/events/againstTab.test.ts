@@ -136,6 +136,11 @@ test.each([
     // A later face may pass over the next few events, but never half a day of them.
     const isExact = perDay <= 12 && time < NOW + DAY_MS;
     expect(skipped).toBeLessThan(isExact ? 1 : perDay * (perDay <= 12 ? 0.5 : 1));
+    const tonight = startOfDay(dayAt(time, zone) + 1, zone);
+    const left = events.filter(
+      ({ endAt }) => Date.parse(endAt) > time && Date.parse(endAt) < tonight,
+    );
+    expect([undefined, `${left.length} today`]).toContain(/\d+ today/.exec(text)?.[0]);
     if (isExact) expect(/^Now$/m.test(text)).toBe(events.some((one) => isOn(one, time)));
   }
 });

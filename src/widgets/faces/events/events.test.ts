@@ -23,11 +23,12 @@ function shown(
   box: Box = medium,
   now = NOW,
   calendars = calendarsWith(events),
+  clock = EXAMPLE_CONTEXT.clock,
 ) {
   const saved = { news: { stories: [] }, calendars, weather: null };
   const kind = events[0].source === "government" ? "meetings" : "events";
   const current = selectWidgetData(saved, EXAMPLE_CONTEXT.clock.zone, new Map())[kind]!;
-  const face = faceOf(kind, { current, since: NOW }, { ...EXAMPLE_CONTEXT, now, box });
+  const face = faceOf(kind, { current, since: NOW }, { ...EXAMPLE_CONTEXT, clock, now, box });
   const text = contentOf(face).text.map((one) => one.replaceAll("\u00a0", " "));
   return {
     text,
@@ -176,6 +177,7 @@ test("on Android, what began last night keeps a true date after midnight", () =>
 test.each([
   ["Foundry Community Center 134 Commonwealth Avenue Sample City", "Foundry Community Center"],
   ["Municipal Office - 1840 Municipal Drive Lancaster PA 17601", "Municipal Office"],
+  ["Room 204 West, 1000 Commonwealth Avenue, Sample City, MA 02459", "Room 204 West"],
   ["https://us02web.zoom.test/j/8123456789?pwd=c2VjcmV0", "us02web.zoom.test"],
   ["Online: https://meet.test/abc?pwd=c2VjcmV0", "Online: meet.test"],
   [
@@ -217,6 +219,12 @@ describe("a title that holds its own time", () => {
     expect(detailOf(title, { allDay: true, startAt: "2027-01-06" })).toBe("Hall");
   });
 
+  test("is followed by it on a phone in another zone, to name the city's", () => {
+    const events = [on(6, "14:00", "Party 2PM")];
+    const away = { ...EXAMPLE_CONTEXT.clock, phoneZone: "Asia/Tokyo" };
+    expect(shown(events, medium, NOW, undefined, away).text.at(-1)).toBe("2 PM EST");
+  });
+
   test("is followed by it when the title is cut", () => {
     expect(detailOf(`${"Long words ".repeat(40)}2 PM`)).toBe("2 PM · Hall");
   });
@@ -231,6 +239,12 @@ test.each([
     on(date, "19:00", `Board ${date}`, { source: "government" }),
   );
   expect(shown(meetings, box).text[1]).toBe(count);
+});
+
+test("a stale face gives an event's hours instead of Now", () => {
+  const events = [on(7, "09:00", "Market", { endAt: iso(7, "14:00") })];
+  const at = (clock: string) => shown(events, medium, Date.parse(time(7, clock))).text.slice(5);
+  expect([at("09:59"), at("10:00")]).toEqual([["Now", "· until 2 PM"], ["9 AM – 2 PM"]]);
 });
 
 test("one calendar that has not been read for a day makes the widget stale", () => {

@@ -52,6 +52,7 @@ const withHours =
 // prettier-ignore
 test.each([
   ["Rain likely until 5 PM", [[0, 50], [0, 50], [0, 50], [0, 50]]],
+  ["Rain likely until 3 PM", [[3, 60], [61, 40]]],
   ["Rain likely for hours", Array(12).fill([3, 70])],
   ["Rain until 4 PM", [[61, 45], [61, 45], [63, 80]]],
   ["Rain until 3 PM", [[61, 10], [3, 60], [3, 20]]],
