@@ -70,15 +70,16 @@ const correctionRows = listOf(
 );
 
 /** Without case or punctuation, which WordPress restyles differently in different places. */
-const nameKey = (markup: string): string =>
-  foldCharacters(plainLine(markup)).replace(/[\0-/:-@[-`{-\xbf]+/g, "");
+const nameKey = (name: string): string => foldCharacters(name).replace(/[\0-/:-@[-`{-\xbf]+/g, "");
 
 /** Each sponsor has a term of the same name, by which it is assigned to single posts. */
 export function readSponsors(rows: unknown[], terms: unknown[]): Sponsor[] {
-  const ownTerms = new Map(termRows.parse(terms).map(({ id, name }) => [nameKey(name), id]));
+  const ownTerms = new Map(
+    termRows.parse(terms).map(({ id, name }) => [nameKey(plainLine(name)), id]),
+  );
   return sponsorRows.parse(rows).map(({ title, categories, tags, meta }) => ({
     name: plainLine(title.rendered),
-    ownTerm: ownTerms.get(nameKey(title.rendered)),
+    ownTerm: ownTerms.get(nameKey(plainLine(title.rendered))),
     categories: meta?.newspack_sponsor_only_direct ? [] : categories,
     tags: meta?.newspack_sponsor_only_direct ? [] : tags,
     underwrites: meta?.newspack_sponsor_sponsorship_scope === "underwritten",
@@ -123,7 +124,7 @@ export const readCorrections = (rows: unknown[]): Correction[] =>
     .parse(rows)
     .filter(({ title }) => title.rendered.startsWith(CORRECTION_TITLE))
     .map(({ title, slug = "", content, date_gmt }) => {
-      const headline = nameKey(title.rendered.slice(CORRECTION_TITLE.length));
+      const headline = nameKey(plainLine(title.rendered.slice(CORRECTION_TITLE.length)));
       const storySlug = slug.slice(CORRECTION_SLUG.length);
       // WordPress adds "-2" to the slug of a second correction. "Ward 2" ends so by itself.
       const isNumbered = nameKey(storySlug) !== headline;
@@ -135,6 +136,15 @@ export const readCorrections = (rows: unknown[]): Correction[] =>
       };
     })
     .reverse();
+
+/** Remembered, since each batch of a refresh asks again for all 200, which is slow on Hermes. */
+const storyNamesCache = new Map<string, string[]>();
+
+function namesOfStory(title: string, url: string): string[] {
+  const names = storyNamesCache.get(title + url) ?? [title, slugOf(url) ?? ""].map(nameKey);
+  storyNamesCache.set(title + url, names);
+  return names;
+}
 
 /**
  * Each story's corrections, by its id. A correction names only a headline and a slug, which
@@ -148,16 +158,13 @@ export function assignCorrections(
     .map(({ id, title, url, published = 0 }) => ({
       id,
       published,
-      headline: nameKey(title),
-      slug: nameKey(slugOf(url) ?? ""),
+      names: namesOfStory(title, url),
     }))
     .sort((a, b) => b.published - a.published);
   const assigned = new Map<string, string[]>();
   for (const { storyNames, html, published = Infinity } of corrections) {
     const story = newestFirst.find(
-      (one) =>
-        one.published <= published &&
-        (storyNames.includes(one.headline) || storyNames.includes(one.slug)),
+      (one) => one.published <= published && one.names.some((name) => storyNames.includes(name)),
     );
     if (story) assigned.set(story.id, [...(assigned.get(story.id) ?? []), html]);
   }

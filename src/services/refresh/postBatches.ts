@@ -2,7 +2,8 @@ import { SourceError } from "@/src/data/network/http";
 
 /** Few enough to arrive in seconds on the slowest link. */
 const FIRST_BATCH_SIZE = 5;
-const MAX_BATCH_SIZE = 50;
+/** A batch is saved in one write, which must not hold up the screen. */
+const MAX_BATCH_SIZE = 25;
 const MAX_LONE_FAILURES_IN_A_ROW = 5;
 
 type BatchOptions = {
