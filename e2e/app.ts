@@ -90,7 +90,7 @@ export async function firstLoad(page) {
       const key = Object.keys(localStorage).find((one) => one.includes(`/cache/${name}/`));
       return key && JSON.parse(localStorage[key]);
     };
-    return read("widgets") && read("newsroom")?.loaded && read("news").stories;
+    return read("widgets") && read("newsroom")?.inStep && read("news").stories;
   });
   return saved.jsonValue();
 }

@@ -1,35 +1,50 @@
-import PQueue from "p-queue";
-
+// Co-Authors Plus names a post's authors only when it is asked about that post.
 import { hasStatus, isApiClosed } from "./wordpressErrors";
 import { pluginBylineOf, type Post } from "./wordpressPost";
 
 const REQUESTS_AT_ONCE = 4;
 
-/**
- * Co-Authors Plus names a post's authors only when asked about that post. The first answer shows
- * whether the site has the plugin, and posts with the same author terms share one.
- */
-export function createCoAuthorLookup(
-  ask: (postId: string) => Promise<string[]>,
-): (post: Post) => Promise<string[]> {
-  const queue = new PQueue({ concurrency: 1 });
-  const names = new Map<string, string[]>();
-  let hasPlugin = true;
+export type CoAuthorLookup = {
+  /** Finds out whether the site has the plugin, while the first posts are still on their way. */
+  begin(postId: string): void;
+  /** Each post's authors. The list is empty for a post that names them itself. */
+  namesOf(posts: Post[]): Promise<string[][]>;
+};
 
-  async function lookUp({ id, coauthors }: Post): Promise<string[]> {
-    const key = coauthors?.length ? `terms ${coauthors.join()}` : id;
+export function createCoAuthorLookup(ask: (postId: string) => Promise<string[]>): CoAuthorLookup {
+  /** By post id, and by author terms, so that posts with the same authors share a request. */
+  const known = new Map<string, string[]>();
+  let hasPlugin = true;
+  let beginning: Promise<unknown> | undefined;
+
+  async function lookUp(id: string, terms: number[] = []): Promise<string[]> {
+    const key = terms.length > 0 ? `terms ${terms.join()}` : id;
     try {
-      if (hasPlugin && !names.has(key)) names.set(key, await ask(id));
+      if (hasPlugin) known.set(key, known.get(key) ?? known.get(id) ?? (await ask(id)));
     } catch (error) {
       // With no answer, the post fails and is tried again, rather than naming its uploader.
-      if (!isApiClosed(error) && !hasStatus(error, 500)) {
-        queue.clear();
-        throw error;
-      }
-      hasPlugin = names.size > 0;
+      if (!isApiClosed(error) && !hasStatus(error, 500)) throw error;
+      hasPlugin = known.size > 0;
     }
-    queue.concurrency = REQUESTS_AT_ONCE;
-    return names.get(key) ?? [];
+    return known.get(key) ?? [];
   }
-  return async (post) => (pluginBylineOf(post) ? [] : queue.add(() => lookUp(post)));
+
+  return {
+    begin(postId) {
+      beginning ??= lookUp(postId).catch(() => undefined);
+    },
+
+    async namesOf(posts) {
+      const unnamed = posts.filter((post) => !pluginBylineOf(post));
+      const names = new Map<Post, string[]>();
+      if (unnamed.length > 0) await beginning;
+      while (unnamed.length > 0) {
+        const asked = unnamed.splice(0, names.size === 0 ? 1 : REQUESTS_AT_ONCE);
+        await Promise.all(
+          asked.map(async (post) => names.set(post, await lookUp(post.id, post.coauthors))),
+        );
+      }
+      return posts.map((post) => names.get(post) ?? []);
+    },
+  };
 }

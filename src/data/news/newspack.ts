@@ -137,7 +137,7 @@ export const readCorrections = (rows: unknown[]): Correction[] =>
     })
     .reverse();
 
-/** Remembered, since each batch of a refresh asks again for all 200, which is slow on Hermes. */
+/** Remembered, since every batch of a refresh needs all 200, which is slow on Hermes. */
 const storyNamesCache = new Map<string, string[]>();
 
 function namesOfStory(title: string, url: string): string[] {

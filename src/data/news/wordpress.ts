@@ -47,6 +47,8 @@ export type Posts = {
   entries: Entry[];
   /** Posts that have been given a password. */
   locked: Head[];
+  /** How many rows could not be read. */
+  unreadable: number;
   /** The site has more matches than were asked for. */
   more: boolean;
 };
@@ -130,7 +132,7 @@ export function wordPress(
   let askingSponsors: Promise<Sponsor[]> | undefined;
   const sponsors = (): Promise<Sponsor[]> => (askingSponsors ??= fetchSponsors());
 
-  const coAuthorsOf = createCoAuthorLookup(async (id) => {
+  const coAuthors = createCoAuthorLookup(async (id) => {
     const { rows } = await list("/coauthors/v1/coauthors", {
       post_id: id,
       _fields: "display_name",
@@ -158,13 +160,13 @@ export function wordPress(
     if (!lists.sponsors && open.some(({ post }) => needsSponsorList(post))) {
       lists = { ...lists, sponsors: await sponsors().catch(emptyIfClosed) };
     }
-    const coAuthors = await Promise.all(open.map(({ post }) => coAuthorsOf(post)));
+    const authors = await coAuthors.namesOf(open.map(({ post }) => post));
     const entries: Entry[] = [];
     for (const [place, { post, url }] of open.entries()) {
-      entries.push(entryOfPost(post, url, lists, coAuthors[place]));
+      entries.push(entryOfPost(post, url, lists, authors[place]));
       await yieldToUI();
     }
-    return { entries, locked, more };
+    return { entries, locked, unreadable: rows.length - open.length - locked.length, more };
   }
 
   const byIds = (ids: string[]): Query => ({ include: ids.join(","), per_page: ids.length });
@@ -174,12 +176,16 @@ export function wordPress(
     heads: (size, page = 1) => heads({ per_page: size, page }),
     headsByIds: (ids) => heads(byIds(ids)),
     headsBySlug: (slug) => heads({ slug }),
-    postsByIds: (ids, lists) => posts(byIds(ids), lists),
     sponsors,
+
+    postsByIds(ids, lists) {
+      coAuthors.begin(ids[0]);
+      return posts(byIds(ids), lists);
+    },
 
     async search(query, lists) {
       const search = searchTermsOf(query);
-      if (!search) return { entries: [], locked: [], more: false };
+      if (!search) return { entries: [], locked: [], unreadable: 0, more: false };
       return posts({ search, orderby: "relevance", per_page: SEARCH_SIZE }, lists);
     },
 

@@ -74,10 +74,9 @@ const refreshFromApi: NewsRefresh = async (job, cache) => {
   // Nothing awaits it if the next request fails, and one error says it all.
   askingEdits.catch(() => undefined);
   const { inStepWith: before } = cache;
-  if (job.background) {
-    const isUnchanged = JSON.stringify(await askingEdits) === before?.changeToken;
-    const isTrusted = isFresh(before?.at, job.now, TOKEN_TRUST_MS) && !before?.retriesLeft;
-    if (isUnchanged && isTrusted) return before;
+  const isTrusted = isFresh(before?.at, job.now, TOKEN_TRUST_MS) && !before?.retriesLeft;
+  if (job.background && isTrusted && JSON.stringify(await askingEdits) === before?.changeToken) {
+    return before;
   }
 
   const { newest, hasLists } = await fetchOpening(job, site, cache);
