@@ -240,6 +240,11 @@ describe.each([true, false])("after a search showed it, a story (saved: %s)", (i
     expect([await articles.savedBody("1"), await articles.article("1")]).toEqual([null, null]);
   });
 
+  test("is not taken for withdrawn when one reply lacks its text", async () => {
+    const { articles } = await afterChange((site) => (site.posts[1].fields = { content: null }));
+    expect((await articles.article("1"))?.body.prose).toBe("Town news.");
+  });
+
   test("still opens offline", async () => {
     const { articles } = await afterChange(
       (site) => (site.intercept = () => Promise.reject(new Error("Offline"))),

@@ -1,5 +1,5 @@
 import type { City } from "@/src/data/city/city";
-import { createGet, type Fetch, SourceError } from "@/src/data/network/http";
+import { createGet, type Fetch, FormatError, SourceError } from "@/src/data/network/http";
 import { toArticles } from "@/src/data/news/article";
 import { identifyPosts, type SiteLists } from "@/src/data/news/siteLists";
 import { isOlderRevision } from "@/src/data/news/revisions";
@@ -141,9 +141,12 @@ export function createArticleRepository(
       if (!openArchive || !postId || !isPostId(postId)) return copy ?? null;
       if (copy) showMeanwhile?.(copy);
       try {
-        const { articles } = await fetchArticles((archive, lists) =>
-          archive.postsByIds([postId], lists),
-        );
+        const { articles } = await fetchArticles(async (archive, lists) => {
+          const posts = await archive.postsByIds([postId], lists);
+          // A broken reply is a failure to try again, and no sign that the story was withdrawn.
+          if (posts.unreadable > 0) throw new FormatError("a whole post");
+          return posts;
+        });
         const found = articles.find((article) => article.story.id === storyId);
         if (!found) fetchedArticles.delete(storyId);
         return found ?? summary ?? null;
