@@ -27,8 +27,8 @@ export const endsInEllipsis = (text: string): boolean =>
 /** The link that ends a line with "Continue reading", when it leads only to the story itself. */
 export function readMoreLink({ text, links }: Line, story: StoryDetails): Link | undefined {
   const link = links[links.length - 1];
-  const after = text.slice(link.offset + link.text.length);
-  if (after.length > 5 || hasWords(after)) return undefined;
+  const end = link.offset + link.text.length;
+  if (text.length > end && (text.length - end > 5 || hasWords(text.slice(end)))) return undefined;
   const before = text.slice(0, link.offset).trim();
   // Inside a sentence, the link's words are part of the story.
   if (before !== "" && !endsInStop(before)) return undefined;
@@ -60,13 +60,15 @@ export function isFeedFooter({ text, links }: Line, story: StoryDetails): boolea
 
 const isHomePage = ({ href }: Link): boolean => !/[/?]/.test(addressKey(href));
 
+/** With the commas between its links. */
+const LONGEST_LABEL = 100;
 const CROSS_REFERENCE_LABEL =
   /^\W*(?:related(?: (?:story|stories|posts?|articles?|coverage))?|read (?:also|next)|also read|categor(?:y|ies)|tags?|tagged|filed under|posted in)\s*:\W*$/i;
 
 /** "Related:" or "Categories:", then only links to the newsroom's other pages. */
 const isCrossReference = ({ ownText, links }: Line, story: StoryDetails): boolean =>
+  ownText.length < LONGEST_LABEL &&
   ownText.includes(":") &&
-  ownText.length < LONGEST_ADDED &&
   CROSS_REFERENCE_LABEL.test(ownText) &&
   links.every((link) => leadsToOtherStory(link, story));
 
@@ -76,15 +78,20 @@ const SHARING_PAGE =
 export const isShareLink = ({ href }: Link): boolean => SHARING_PAGE.test(href);
 
 const LONGEST_TOOLBAR = 100;
+const LONGEST_TOOL = 25;
+const COMMENTS = /^\W*(?:\d+ |leave a |no )?comments?\W*$/i;
+
+const isPermalink = ({ text }: Link): boolean => /^\W*permalink\W*$/i.test(text);
 
 /** "Permalink | Comments", or a share bar with no class to name it. */
 function isToolbar(line: Line, story: StoryDetails): boolean {
-  if (line.text.length > LONGEST_TOOLBAR || hasOwnProse(line)) return false;
-  const isPermalink = ({ text }: Link): boolean => /^\W*permalink\W*$/i.test(text);
-  const isComments = ({ text, href }: Link): boolean =>
-    /^\W*(?:\d+ |leave a |no )?comments?\W*$/i.test(text) &&
-    (leadsToStory(href, story) || line.links.some(isPermalink));
-  return line.links.every((link) => isPermalink(link) || isComments(link) || isShareLink(link));
+  const { text, links } = line;
+  if (text.length > LONGEST_TOOLBAR) return false;
+  const isTool = (link: Link): boolean =>
+    isPermalink(link) ||
+    isShareLink(link) ||
+    (COMMENTS.test(link.text) && (leadsToStory(link.href, story) || links.some(isPermalink)));
+  return links[0].text.length < LONGEST_TOOL && !hasOwnProse(line) && links.every(isTool);
 }
 
 const JOURNALISM = "(?:journalism|newsroom|reporting|news)(?! (?:program|class|club|students?))";

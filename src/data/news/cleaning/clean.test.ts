@@ -266,3 +266,13 @@ test("of the addresses with no host, keeps only e-mail and telephone links", asy
   const kept = '<a href="mailto:desk@city.test">Write</a> or <a href="tel:+1-555-0100">call</a>';
   expect(await clean(`${kept} <a href="javascript:join">now</a>`)).toBe(`${kept} now`);
 });
+
+test("decodes common and rare entities alike, once", async () => {
+  const { body } = await articleOf(
+    "<p>A&#8217;s &amp;lt; caf&eacute; &copy 5 & 6; &nbsp;x&amp</p><p>R&amp;D",
+  );
+  expect(body.prose).toBe("A’s &lt; café © 5 & 6; x&\nR&D");
+  expect(await clean('<a href="https://a.test/?a=1&amp;b=&quot;">A</a>')).toBe(
+    '<a href="https://a.test/?a=1&amp;b=&quot;">A</a>',
+  );
+});

@@ -60,6 +60,8 @@ export type Cleaned = {
 type OpenElement = Tag &
   DraftPosition & { role: Role; style: Style; parent: OpenElement | undefined };
 
+/** Most links need no resolving or escaping, and on Hermes one test costs half as much as those. */
+const PLAIN_LINK = /^https?:\/\/[a-z0-9.-]+\/[(-;?-~%=]*$/;
 const FOOTNOTE_NUMBER = /^\s*(?:\[?(?:\d{1,3}|[ivx]{1,4}|[*†‡]{1,3})\]?|↩.?)\s*$/;
 
 /** What the Drupal sites of many weeklies write on every picture. */
@@ -163,7 +165,7 @@ class Cleaner implements HtmlHandler {
     };
     if (!rule.empty) element.name = rule.as;
     if (attributes !== NO_ATTRIBUTES) {
-      element.attributes = keptAttributes(rule.as, attributes);
+      if (name !== "a") element.attributes = keptAttributes(rule.as, attributes);
       element.id = attributes.id ?? (name === "a" ? attributes.name : undefined) ?? "";
     }
     if (name === "a") this.startLink(element, attributes.href);
@@ -184,12 +186,18 @@ class Cleaner implements HtmlHandler {
     else if (name === "hr") draft.addRule();
   }
 
-  private startLink(element: OpenElement, raw: string | undefined): void {
+  private linkAddress(raw: string): string | undefined {
+    const { url, baseUrl } = this.options;
+    const written = raw.trim();
+    if (written === "#") return undefined;
+    return safeAddress(written[0] === "#" ? url.split("#", 1)[0] + written : written, baseUrl);
+  }
+
+  private startLink(element: OpenElement, raw = ""): void {
     const { draft, options } = this;
     const { parent } = element;
-    const written = raw?.trim() ?? "";
-    const address = written[0] === "#" ? options.url.split("#", 1)[0] + written : written;
-    const href = this.link || written === "#" ? undefined : safeAddress(address, options.baseUrl);
+    const isPlain = PLAIN_LINK.test(raw);
+    const href = !this.link && (isPlain ? raw : this.linkAddress(raw));
     if (!href) {
       element.name = "";
       return;
@@ -199,12 +207,12 @@ class Cleaner implements HtmlHandler {
       href,
       text: "",
       role: parent?.role === "readMore" ? parent.role : element.role,
-      isJump: href.includes("#") && leadsToStory(href, options),
+      isJump: !isPlain && href.includes("#") && leadsToStory(href, options),
       offset: draft.line.text.length,
       firstPart: draft.parts.length,
     };
     if (link.isJump) this.hasJumps = true;
-    else element.attributes = ` href="${escapeAttribute(href)}"`;
+    else element.attributes = ` href="${isPlain ? href : escapeAttribute(href)}"`;
     this.link = element.link = link;
     element.style |= LINK_OR_DATE;
     draft.line.links.push(link);

@@ -51,7 +51,11 @@ export class Draft {
       if (this.isLineEmpty()) return;
       if (!(style & PREFORMATTED)) parts.push(SPACE);
     } else {
-      const isAddress = !(style & LINK_OR_DATE) && words.startsWith("http") && !/\s/.test(words);
+      const isAddress =
+        !(style & LINK_OR_DATE) &&
+        words[0] === "h" &&
+        words.startsWith("http") &&
+        !/\s/.test(words);
       parts[parts.length] = isAddress ? linkedAddress(text) : escapeHtml(text);
       line.isBold &&= (style & BOLD) !== 0;
       line.style = style;

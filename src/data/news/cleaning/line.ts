@@ -54,14 +54,13 @@ export const emptyLine = (firstPart: number): Line => ({
   endPart: firstPart,
 });
 
-const OTHER_SPACES = ["\n", "\u00a0", "\t", "\r"];
-
 /** `tidy` for the white space of HTML alone. On Hermes it takes a fifth of the time. */
 export function collapseSpaces(text: string): string {
   let even = text.trim();
-  for (let index = 0; index < OTHER_SPACES.length; index++) {
-    if (even.includes(OTHER_SPACES[index])) even = even.replaceAll(OTHER_SPACES[index], " ");
-  }
+  if (even.includes("\n")) even = even.replaceAll("\n", " ");
+  if (even.includes("\u00a0")) even = even.replaceAll("\u00a0", " ");
+  if (even.includes("\t")) even = even.replaceAll("\t", " ");
+  if (even.includes("\r")) even = even.replaceAll("\r", " ");
   while (even.includes("  ")) even = even.replaceAll("  ", " ");
   return even;
 }

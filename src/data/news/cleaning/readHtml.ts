@@ -40,12 +40,45 @@ type OpenTag = { rule: TagRule; depth: number; parent: OpenTag | undefined };
 
 const ignore = (): void => undefined;
 
+function indexOrEnd(html: string, sought: string, from: number): number {
+  const index = html.indexOf(sought, from);
+  return index < 0 ? html.length : index;
+}
+
+/** WordPress writes every curly quote as an entity, and the decoder is slow on Hermes. */
+const COMMON_ENTITIES = new Map(
+  "amp nbsp quot hellip rsquo ldquo rdquo #039 #8211 #8212 #8216 #8217 #8220 #8221 #8230"
+    .split(" ")
+    .map((name) => [name, decodeHTML(`&${name};`)]),
+);
+
+function decodeText(text: string): string {
+  const pieces = text.split("&");
+  let decoded = pieces[0];
+  for (let index = 1; index < pieces.length; index++) {
+    const piece = pieces[index];
+    const end = piece.indexOf(";");
+    const common = end > 0 && COMMON_ENTITIES.get(piece.slice(0, end));
+    decoded += common ? common + piece.slice(end + 1) : decodeHTML(`&${piece}`);
+  }
+  return decoded;
+}
+
 function callbacksFor(html: string, handler: HtmlHandler): TokenizerCallbacks {
   let innermost: OpenTag | undefined;
   let rule: TagRule;
   let attributes: Attributes;
   let name: AttributeName | undefined;
   let value = "";
+  let valueHoldsEntity = false;
+
+  let nextAmpersand = -1;
+
+  /** One search for each "&" costs far less on Hermes than one in each piece of text. */
+  function holdsEntity(start: number, end: number): boolean {
+    if (nextAmpersand < start) nextAmpersand = indexOrEnd(html, "&", start);
+    return nextAmpersand < end;
+  }
 
   /** Closes the elements inside `outer`, or all of them. */
   function closeInside(outer: OpenTag | undefined): void {
@@ -77,20 +110,26 @@ function callbacksFor(html: string, handler: HtmlHandler): TokenizerCallbacks {
       const written = html.slice(start, end);
       name = attributeNames.get(written < "a" ? written.toLowerCase() : written);
       value = "";
+      valueHoldsEntity = false;
     },
     onattribdata(start, end) {
-      if (name) value += html.slice(start, end);
+      if (!name) return;
+      value += html.slice(start, end);
+      valueHoldsEntity ||= holdsEntity(start, end);
     },
     onattribend() {
       if (!name) return;
       if (attributes === NO_ATTRIBUTES) attributes = {};
-      attributes[name] ??= value.includes("&") ? decodeHTMLAttribute(value) : value;
+      attributes[name] ??= valueHoldsEntity ? decodeHTMLAttribute(value) : value;
     },
     onopentagend: () => startElement(false),
     onselfclosingtag: () => startElement(true),
     onclosetag(start, end) {
       const written = html.slice(start, end);
-      if (written === innermost?.rule.name) return closeInside(innermost.parent);
+      if (written === innermost?.rule.name) {
+        innermost = innermost.parent;
+        return handler.close();
+      }
       const ended = ruleFor(written);
       for (let tag = innermost; tag; tag = tag.parent) {
         if (tag.rule.name === ended.name) return closeInside(tag.parent);
@@ -102,7 +141,7 @@ function callbacksFor(html: string, handler: HtmlHandler): TokenizerCallbacks {
     },
     ontext(start, end) {
       const text = html.slice(start, end);
-      handler.text(text.includes("&") ? decodeHTML(text) : text);
+      handler.text(holdsEntity(start, end) ? decodeText(text) : text);
     },
     onend: () => closeInside(undefined),
     onattribentity: ignore,

@@ -93,23 +93,27 @@ class HtmlWriter {
   private inLine = false;
 
   addAll(parts: Part[], start: number, end: number): void {
-    for (let index = start; index < end; index++) this.add(parts[index]);
+    const { open } = this;
+    for (let index = start; index < end; index++) {
+      const part = parts[index];
+      if (typeof part !== "string") {
+        if (this.depth > 0 && part === open[this.depth - 1]) this.close(part);
+        else open[this.depth++] = part;
+      } else if (part === SPACE) {
+        if (this.inLine) this.gap ||= SPACE;
+      } else if (part === BREAK) {
+        this.addBreak();
+      } else if (part === RULE) {
+        if (this.html !== "") this.gap = RULE;
+        this.inLine = false;
+      } else if (part !== "") {
+        this.show(part);
+      }
+    }
   }
 
-  private add(part: Part): void {
-    if (typeof part !== "string") {
-      if (this.depth > 0 && part === this.open[this.depth - 1]) this.close(part);
-      else this.open[this.depth++] = part;
-    } else if (part === SPACE) {
-      if (this.inLine) this.gap ||= SPACE;
-    } else if (part === BREAK) {
-      if (this.inLine) this.gap = this.gap.startsWith(BREAK) ? BREAK + BREAK : BREAK;
-    } else if (part === RULE) {
-      if (this.html !== "") this.gap = RULE;
-      this.inLine = false;
-    } else if (part !== "") {
-      this.show(part);
-    }
+  private addBreak(): void {
+    if (this.inLine) this.gap = this.gap.startsWith(BREAK) ? BREAK + BREAK : BREAK;
   }
 
   finish(): string {
@@ -134,7 +138,7 @@ class HtmlWriter {
     this.depth--;
     if (this.written <= this.depth) {
       // An empty block may have been all that parted two lines.
-      if (tag.rule.block) this.add(BREAK);
+      if (tag.rule.block) this.addBreak();
       return;
     }
     this.written--;
