@@ -5,6 +5,7 @@ test.each([
   "https://city.test/a\rb",
   "https://city.test/a\u2028b",
   "https://city.test/a\u0085b",
+  "https://city.test/a\u2029b",
   "/a\nb",
   "mailto:desk@city.test\n?cc=other@city.test",
 ])("%j is no link", (address) => {

@@ -7,7 +7,12 @@ const TRACKING_PARAMETER =
 
 /** Such an address would add lines of its own to shared text, or to a calendar file. */
 export const hasLineBreak = (address: string): boolean =>
-  !/^.*$/.test(address) || address.includes("\u0085");
+  // On Hermes these cost less than one pattern.
+  address.includes("\n") ||
+  address.includes("\r") ||
+  address.includes("\u0085") ||
+  address.includes("\u2028") ||
+  address.includes("\u2029");
 
 /** An absolute `http(s)`, `mailto` or `tel` address, or nothing. */
 export function safeAddress(raw: string | undefined, base?: string): string | undefined {

@@ -33,15 +33,21 @@ const MACHINE_NAME = /[|_#=]|^[a-z-]*\/[a-z/-]*$/;
 /** What lies between an address's host and its last part. */
 const FOLDERS = /^https?:\/\/[^/?#]+\/([^?#]+)\/[^/?#]/;
 
+/** Each name is asked about several times, and a paper uses the same few for every story. */
+const plainNames = new Map<string, string>();
+
 /** In lower case, without apostrophes, and with one space for any other punctuation. */
 function plainName(name: string): string {
-  const lowerCase = name.toLowerCase();
-  // Most names are plain already, and on Hermes `test` is far cheaper than `replace`.
-  if (/^[a-z\d]+(?: [a-z\d]+)*$/.test(lowerCase)) return lowerCase;
-  return lowerCase
-    .replace(/['’]/g, "")
-    .replace(/[\s!-/:-@[-`–—]+/g, " ")
-    .trim();
+  let plain = plainNames.get(name);
+  if (plain === undefined) {
+    plain = name
+      .toLowerCase()
+      .replace(/['’]/g, "")
+      .replace(/[\s!-/:-@[-`–—]+/g, " ")
+      .trim();
+    plainNames.set(name, plain);
+  }
+  return plain;
 }
 
 /** BLOX and Gannett list no categories, but their addresses do: `/opinion/letters/article_1.html`. */

@@ -30,6 +30,7 @@ test.each([
   ["https://city.test/a.png", { style: "border-width:0px;max-width:20px" }, false],
   ["https://assets.feedblitz.com/i/like.png", {}, true],
   ["https://rssfeeds.city.test/~/i/1/0/news", {}, true],
+  ["https://city.test/spacer.gif", {}, true],
   ["https://stats.city.test/a", {}, true],
   ["https://city.test/npr-rss-pixel.png?story=1", {}, true],
   ["https://city.test/?republication-pixel=true", {}, true],

@@ -55,7 +55,7 @@ export function isIconOrTracker(address: string, attributes: Attributes = {}): b
     sides.some((side) => side <= LARGEST_SPACER_PIXELS) ||
     (sides.length > 0 && sides.every((side) => side <= LARGEST_ICON_PIXELS)) ||
     TRACKER_HOST.test(hostOf(address)) ||
-    TRACKER_FILE.test(address) ||
+    ((address.includes(".gif") || address.includes(".png")) && TRACKER_FILE.test(address)) ||
     TRACKER_PATHS.some((path) => address.includes(path)) ||
     (address.includes("facebook.com") && /facebook\.com\/tr\b/.test(address))
   );

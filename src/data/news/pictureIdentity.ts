@@ -4,14 +4,18 @@
 const ENCODED_ORIGINAL = /[/=](https?%3A%2F%2F[^&]+)/i;
 /** Jetpack's path opens with the original's host. */
 const HOST = /^https?:\/\/(?:i\d\.wp\.com\/)?[^/]+/;
-/** What each platform adds to a picture's path to name a copy of it. */
+/** What each platform adds to a path to name a copy. `sign` is cheaper to look for than `marker`. */
 const COPY_MARKERS = [
   // WordPress: sizes and edits, one after another.
-  /-(?:\d{1,5}x\d{1,5}|scaled|rotated|e\d{10,13})(?=\.\w+$|-(?:\d+x\d|scaled|rotated|e\d{10}))/g,
+  {
+    sign: "-",
+    marker:
+      /-(?:\d{1,5}x\d{1,5}|scaled|rotated|e\d{10,13})(?=\.\w+$|-(?:\d+x\d|scaled|rotated|e\d{10}))/g,
+  },
   // Ghost.
-  /\/size\/w\d+(?:h\d+)?(?:\/format\/\w+)?(?=\/)/,
+  { sign: "/size/", marker: /\/size\/w\d+(?:h\d+)?(?:\/format\/\w+)?(?=\/)/ },
   // Drupal's image styles.
-  /\/styles\/[^/]+\/public(?=\/)/,
+  { sign: "/styles/", marker: /\/styles\/[^/]+\/public(?=\/)/ },
 ];
 /** Wix, Village Media and WordPress's converters name a copy after the file's own ending. */
 const AFTER_ENDING = /\.(jpe?g|png|gif|webp)(?:\/v1\/.*|;.*|\.webp|\.avif)$/i;
@@ -21,12 +25,16 @@ export const isPictureFile = (address: string): boolean =>
 
 /** The same for every size and edited copy of a picture, on whichever host. */
 export function pictureKey(address: string): string {
-  const original = ENCODED_ORIGINAL.exec(address)?.[1].replace(/%3A/gi, ":").replace(/%2F/gi, "/");
+  const encoded = address.includes("%") ? ENCODED_ORIGINAL.exec(address) : null;
+  const original = encoded?.[1].replace(/%3A/gi, ":").replace(/%2F/gi, "/");
   const path = (original ?? address)
     .split("?", 1)[0]
     .replace(HOST, "")
     .replace(AFTER_ENDING, ".$1");
-  const key = COPY_MARKERS.reduce((rest, marker) => rest.replace(marker, ""), path);
+  const key = COPY_MARKERS.reduce(
+    (rest, { sign, marker }) => (rest.includes(sign) ? rest.replace(marker, "") : rest),
+    path,
+  );
   // Where a script serves the pictures, only the query tells them apart.
   return isPictureFile(key) ? key.slice(Math.max(key.indexOf("/wp-content/"), 0)) : address;
 }

@@ -41,49 +41,60 @@ const ORIGINAL_PIXELS = 10_000;
 
 const copyAt = (url: string, width: number, height = 0): PictureSize => ({ url, width, height });
 
-/** A platform's picture addresses, and the copies that it serves, from the parts of one. */
-const PLATFORM_COPIES: [RegExp, (parts: string[]) => PictureSize[]][] = [
+type PlatformPictures = {
+  /** In every such address. On Hermes it is far cheaper to look for than the pattern. */
+  sign: string;
+  pattern: RegExp;
+  copiesOf(parts: string[]): PictureSize[];
+};
+
+const PLATFORM_PICTURES: PlatformPictures[] = [
   // BLOX names a copy that is too small for the lead card.
-  [
-    /^(https?:\/\/[^/]+\.townnews\.com\/.*[?&]resize=)([1-9]\d*)(?:%2C|,)(\d+)(.*)$/,
-    ([url, start, width, height, end]) => {
+  {
+    sign: ".townnews.com/",
+    pattern: /^(https?:\/\/[^/]+\.townnews\.com\/.*[?&]resize=)([1-9]\d*)(?:%2C|,)(\d+)(.*)$/,
+    copiesOf: ([url, start, width, height, end]) => {
       const leadHeight = Math.round((750 * +height) / +width);
       return [
         copyAt(url, +width, +height),
         copyAt(`${start}750%2C${leadHeight}${end}`, 750, leadHeight),
       ];
     },
-  ],
+  },
   // So does WordPress, with its square thumbnail. A larger or oblong size may be an original's name.
-  [
-    /^(?=.*\/uploads\/)(.*)-(1?\d\d)x\2(\.\w+)$/,
-    ([url, name, , ending]) => [
+  {
+    sign: "/uploads/",
+    pattern: /^(.*)-(1?\d\d)x\2(\.\w+)$/,
+    copiesOf: ([url, name, , ending]) => [
       copyAt(name + ending, ORIGINAL_PIXELS),
       copyAt(url, THUMBNAIL_PIXELS, THUMBNAIL_PIXELS),
     ],
-  ],
+  },
   // Ghost, Squarespace and Gannett name a copy that is far too large for a thumbnail.
-  [
-    /^(.*\/content\/images)(\/\d{4}\/\d\d\/[^/]+\.(?:jpe?g|png|webp))$/,
-    ([url, folder, file]) => [
+  {
+    sign: "/content/images/",
+    pattern: /^(.*\/content\/images)(\/\d{4}\/\d\d\/[^/]+\.(?:jpe?g|png|webp))$/,
+    copiesOf: ([url, folder, file]) => [
       copyAt(url, ORIGINAL_PIXELS),
       copyAt(`${folder}/size/w600${file}`, 600),
     ],
-  ],
-  [
-    /^(https?:\/\/[^/]+\.squarespace(?:-cdn)?\.com\/.*[?&]format=)\d+w$/,
-    ([url, start]) => [copyAt(url, ORIGINAL_PIXELS), copyAt(`${start}300w`, 300)],
-  ],
-  [
-    /^https?:\/\/www\.gannett-cdn\.com\/[^?]+$/,
-    ([url]) => [copyAt(url, ORIGINAL_PIXELS), copyAt(`${url}?width=300`, 300)],
-  ],
+  },
+  {
+    sign: ".squarespace",
+    pattern: /^(https?:\/\/[^/]+\.squarespace(?:-cdn)?\.com\/.*[?&]format=)\d+w$/,
+    copiesOf: ([url, start]) => [copyAt(url, ORIGINAL_PIXELS), copyAt(`${start}300w`, 300)],
+  },
+  {
+    sign: ".gannett-cdn.com/",
+    pattern: /^https?:\/\/www\.gannett-cdn\.com\/[^?]+$/,
+    copiesOf: ([url]) => [copyAt(url, ORIGINAL_PIXELS), copyAt(`${url}?width=300`, 300)],
+  },
 ];
 
 /** A feed names one size of a picture. This gives it with the others that its platform serves. */
 export function platformCopies(picture: PictureSize): PictureSize[] {
-  for (const [pattern, copiesOf] of PLATFORM_COPIES) {
-    const parts = pattern.exec(picture.url);
+  for (const { sign, pattern, copiesOf } of PLATFORM_PICTURES) {
+    const parts = picture.url.includes(sign) && pattern.exec(picture.url);
     if (parts) return copiesOf(parts);
   }
   return [picture];
