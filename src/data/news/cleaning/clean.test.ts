@@ -152,6 +152,10 @@ describe("shows and speaks", () => {
 
   test.each([
     ["They met<br>Mayor Lee at St.<br>Mary’s.", ["They met Mayor Lee at St. Mary’s."]],
+    [
+      `Pool hours<br>It ${"opens and ".repeat(10)}shuts.`,
+      ["Pool hours", `It ${"opens and ".repeat(10)}shuts.`],
+    ],
     ["One thought<br><br>Another", ["One thought", "Another"]],
     ["<b>Parking</b><br>It is free.", ["Parking", "It is free."]],
     ["<b>The mayor</b><br>was late.", ["The mayor was late."]],
@@ -242,6 +246,10 @@ describe("the reader's HTML", () => {
     [
       '<img src="https://other.test/a.jpg" alt="Hall">',
       '<a href="https://other.test/a.jpg" class="unspoken">Picture: Hall</a>',
+    ],
+    [
+      '<img src="https://other.test/a.jpg">It passed.',
+      '<a href="https://other.test/a.jpg" class="unspoken">Picture: other.test</a> <br>It passed.',
     ],
     ['<iframe class="wp-embedded-content" src="/a/embed"></iframe>A', "A"],
     ['<img src="/a.jpg">Advertisement', '<img src="https://city.test/a.jpg" alt="">Advertisement'],

@@ -76,8 +76,10 @@ export class Draft {
     if (address === this.media?.address && !this.wordsSinceMedia) return;
     this.wordsSinceMedia = false;
     this.media = { address, picture };
-    if (picture) this.pictures.push(picture);
     this.parts.push(html);
+    if (picture) this.pictures.push(picture);
+    // The link that stands for a picture or player must not run into the text after it.
+    else this.parts.push(BREAK);
     this.line.hasMedia = true;
   }
 

@@ -78,13 +78,20 @@ export const withStop = (text: string): string => (endsInStop(text) ? text : `${
 /** A bullet or a label, as in "When: Friday". */
 const ITEM_START = /^(?:[•·*–-] |\d{1,2}[.)] |[A-Z][\w ]{0,20}: )/;
 
+const LONGEST_PLAIN_SUBHEAD = 40;
+/** Text that was pasted from an e-mail or a PDF has a break at least this often. */
+const LONGEST_WRAPPED_LINE = 100;
+
 /** A break parts two lines only where the writer plainly meant it: most fall inside a sentence. */
 function continuesParagraph(before: Line, line: Line): boolean {
   if (!line.afterBreak || before.text === "" || ITEM_START.test(line.text.slice(0, 24))) {
     return false;
   }
   if (sentencesOf(`${before.text.slice(-20)} ${line.text.slice(0, 2)}`).length > 1) return false;
-  return !before.isBold || line.isBold || /^[a-z]/.test(line.text[0]);
+  const isSubhead =
+    (before.isBold && !line.isBold) ||
+    (before.text.length < LONGEST_PLAIN_SUBHEAD && line.text.length > LONGEST_WRAPPED_LINE);
+  return !isSubhead || /^[a-z]/.test(line.text[0]);
 }
 
 const LONGEST_BOLD_HEADING = 80;

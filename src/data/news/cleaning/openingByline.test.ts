@@ -37,10 +37,19 @@ test.each([
   ],
   ["By ANN LEE, Staff Writer It passed.", "It passed."],
   ["By Ann Lee MILLBROOK — It passed.", "MILLBROOK — It passed."],
+  ["By ANN LEE Staff Writer MILLBROOK — It passed.", "MILLBROOK — It passed."],
+  ["By Ann Lee ann@city.test The budget passed.", "The budget passed."],
   ["By ANN LEE The budget passed.", "The budget passed."],
 ])("a summary that ran its byline into the text has it unspoken: %s", async (text, prose) => {
   const { story, body } = await articleOf(text, uploaded);
   expect([story.author, body.prose, body.html]).toEqual(["Ann Lee", prose, text]);
+});
+
+test.each([
+  ["By Ann Marie Lee MILLBROOK — It passed.", "Ann Marie Lee"],
+  ["By ANN LEE Millbrook news bureau MILLBROOK — It passed.", "Ann Lee, Millbrook news bureau"],
+])("a dateline shows where the byline ends: %s", async (text, author) => {
+  expect((await articleOf(text)).story).toMatchObject({ author, excerpt: "It passed." });
 });
 
 test.each([

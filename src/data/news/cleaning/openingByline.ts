@@ -11,6 +11,7 @@ const JOB =
   "(?:writer|reporter|editor|correspondent|columnist|contributor|intern)s?";
 const ENDS_IN_JOB = new RegExp(`(?:^|\\s)${JOB}$`, "i");
 const JOB_AFTER_NAME = new RegExp(`^(\\S+ \\S+(?: \\S+)*?),? (${JOB})$`, "i");
+const AFTER_NAME_IN_CAPITALS = /^([A-Z]{2,}(?: [A-Z.’'-]+)+) (?=[A-Z][a-z])/;
 /** The words that a byline writes in lower case. Any other makes it a sentence. */
 const LOWER_CASE_WORD = new RegExp(
   `^(?:${JOB}|staff|contributing|senior|managing|guest|special|sports|news|report|bureau|` +
@@ -40,8 +41,9 @@ const isAuthorDetail = ({ text, style }: Line, nameLine: Line): boolean =>
 
 /** The signs, surest first, that a byline has ended and the story begun on the same line. */
 const BYLINE_ENDS: ((author: string, rest: string) => boolean)[] = [
-  (author, rest) => withoutDateline(rest) !== rest && !author.endsWith("."),
-  (author, rest) => ENDS_IN_JOB.test(author) && /^[A-Z“"(]/.test(rest),
+  (author, rest) => (ENDS_IN_JOB.test(author) || /@\S+$/.test(author)) && /^[A-Z“"(]/.test(rest),
+  (author, rest) =>
+    /^(?:[A-Z]{2}|\()/.test(rest) && withoutDateline(rest) !== rest && !author.endsWith("."),
   (author, rest) => author === author.toUpperCase() && /^[A-Z][a-z]/.test(rest),
 ];
 
@@ -58,7 +60,10 @@ function runInAuthor(text: string): string | undefined {
 
 /** Bars part the name from its details, which is how `joinAuthors` knows a job title. */
 const joinDetails = ([author, ...details]: string[]): string =>
-  [author.replace(JOB_AFTER_NAME, "$1 | $2"), ...details].join(" | ");
+  [
+    author.replace(AFTER_NAME_IN_CAPITALS, "$1 | ").replace(JOB_AFTER_NAME, "$1 | $2"),
+    ...details,
+  ].join(" | ");
 
 /** Takes a "By …" line out of a finished draft, if only headings precede it, and gives its words. */
 export function takeOpeningByline(draft: Draft): string | undefined {
