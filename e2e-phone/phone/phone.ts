@@ -1,4 +1,7 @@
 // What a resident and the system can do to the app.
+import { sayText } from "@/src/data/speech/script";
+import city from "@/test/city";
+
 import { AppProcess } from "./appProcess";
 import { createDevice, type Device, type Platform } from "./device";
 import type { View } from "./fabric";
@@ -90,7 +93,9 @@ export class Phone {
     return this.waitFor(`“${wanted}”`, () => this.shows(wanted));
   }
 
-  hear(words: string, limitMs?: number): Promise<void> {
+  /** Takes the words as written: the voice is given "$4" as "4 dollars". */
+  hear(written: string, limitMs?: number): Promise<void> {
+    const words = sayText(written, city);
     const isSaid = (): boolean => this.device.spoken.some((text) => text.includes(words));
     return this.waitFor(`the voice to say “${words}”`, isSaid, limitMs);
   }

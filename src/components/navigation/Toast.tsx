@@ -6,11 +6,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { GAP, GUTTER } from "@/constants/theme";
 import Notice from "@/src/components/common/Notice";
 import { useColors } from "@/src/hooks/useColors";
-import { useObservable } from "@/src/hooks/useObservable";
-import { toast } from "@/src/services/app/toast";
+import { useToast } from "@/src/hooks/useToast";
 
 const Toast = (): ReactElement | null => {
-  const message = useObservable(toast);
+  const message = useToast();
   const focused = useIsFocused();
   const { ink } = useColors();
   const { left, right } = useSafeAreaInsets();

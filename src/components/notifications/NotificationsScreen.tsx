@@ -7,41 +7,38 @@ import Facts from "@/src/components/common/Facts";
 import Heading from "@/src/components/common/Heading";
 import Screen from "@/src/components/common/Screen";
 import ToggleRow from "@/src/components/common/ToggleRow";
-import { isWetDay } from "@/src/data/notifications/content";
-import { weatherAlertDay } from "@/src/data/notifications/plan";
 import { SCHEDULE } from "@/src/data/notifications/plannedNotification";
 import { NOTIFICATION_TYPES, type NotificationType } from "@/src/data/settings/settings";
 import { joinParts } from "@/src/data/text/text";
 import { HOUR_MS } from "@/src/data/time/days";
 import { formatMoment, formatTime } from "@/src/data/time/format";
-import { useObservable } from "@/src/hooks/useObservable";
-import { useRefresh } from "@/src/hooks/useRefresh";
+import {
+  setNotification,
+  useAlertForecast,
+  usePlannedNotifications,
+} from "@/src/hooks/useNotifications";
 import { useSettings } from "@/src/hooks/useSettings";
 import { useTime } from "@/src/hooks/useTime";
-import { useOutlook } from "@/src/hooks/useWeather";
-import { setNotification } from "@/src/services/notifications/notificationSettings";
 import { scheduler } from "@/src/services/notifications/scheduler";
-import { plannedNotifications } from "@/src/services/refresh/publishing";
 
 import OnTimeBanner from "./OnTimeBanner";
 import PermissionBanner from "./PermissionBanner";
 
+const WHY_NO_ALERT = {
+  dry: notificationText.noneDue,
+  loading: notificationText.checkingForecast,
+  missing: notificationText.noForecast,
+  // Its alert is about to be planned.
+  wet: undefined,
+};
+
 const NotificationsScreen = (): ReactElement => {
   const { notif } = useSettings();
   const { now, clock } = useTime();
-  const outlook = useOutlook();
-  // After Clear all data, this also loads the sources that notifications are written from.
-  const { waiting } = useRefresh("weather");
-  const planned = useObservable(plannedNotifications).filter(({ at }) => at > now);
+  const alertForecast = useAlertForecast();
+  const planned = usePlannedNotifications();
   const onPhone = (time: number): string =>
     formatMoment(time, now, { ...clock, zone: clock.phoneZone });
-
-  function whyNoWeatherAlert(): string | undefined {
-    const isWet = isWetDay(outlook?.days.get(weatherAlertDay(clock, now)));
-    // A wet day's alert is about to be planned, so there is nothing to say.
-    if (isWet !== undefined) return isWet ? undefined : notificationText.noneDue;
-    return waiting ? notificationText.checkingForecast : notificationText.noForecast;
-  }
 
   function detailsOf(type: NotificationType): string[] {
     if (type === "breaking") return [notificationText.about[type]];
@@ -54,7 +51,7 @@ const NotificationsScreen = (): ReactElement => {
     const next = planned.find(({ channel }) => channel === type);
     const due = next
       ? notificationText.next(onPhone(next.at))
-      : type === "weatherAlert" && whyNoWeatherAlert();
+      : type === "weatherAlert" && WHY_NO_ALERT[alertForecast];
     return [when, notificationText.about[type], ...(notif[type] && due ? [due] : [])];
   }
 

@@ -111,7 +111,6 @@ test("a wake with no screen fetches the news and publishes the widgets", async (
 
 test.each([
   ["every source and picture stalls", stallEverything],
-  // A first story takes three requests in a row: the listing, the post and its authors.
   ["every request takes 9 seconds", () => serve([old], 9000)],
 ])("a wake ends inside 30 seconds when %s", async (_, slowDown) => {
   await slowDown();
