@@ -15,7 +15,9 @@ const importsByFile = new Map();
 function filesOf(specifier, importer) {
   if (!/^(\.|@\/)/.test(specifier)) return [];
   const base = path.resolve(path.dirname(importer), specifier.replace(/^@/, ROOT));
-  return ENDINGS.map((ending) => path.normalize(base + ending)).filter(fs.existsSync);
+  const files = ENDINGS.map((ending) => path.normalize(base + ending));
+  // A platform's file may take its types from the plain one of the same name.
+  return files.filter((file) => file !== importer && fs.existsSync(file));
 }
 
 function importsOf(file) {

@@ -150,7 +150,7 @@ const sayDashedNumbers: Say = ([, first, second, third], context) => {
   if (!third) return sayPair(first, second, context);
   if (first.length > 3 || third.length > 2) return undefined;
   if (isRecord(valueOf(first), valueOf(second), context)) return `${first}, ${second} and ${third}`;
-  const isVote = /\bvot\w+ (?:was )?$/i.test(before) || /^ vote\b/.test(after);
+  const isVote = /\b(?:vot\w+(?: was)?|passed|failed) $/i.test(before) || /^ vote\b/.test(after);
   return isVote ? `${first} to ${second} to ${third}` : undefined;
 };
 

@@ -36,14 +36,17 @@ function sayPlace(place: string): string {
 
 const sayPartyAndPlace: Say = ([, party, place], { before, after }) => {
   if (NOT_A_PLACE.test(place)) return undefined;
+  // As in "Sens. Poe and Ray, both D-Salem,".
+  const isPlural = /[A-ZÀ-Þ]\S*, (?:both|all) $/.test(before);
   const isClosed = place.endsWith(".") || /^(?:[,;)]|$)/.test(after);
   // An office makes up for a missing comma, or for a surname that is also a word, such as May.
   const isLabel = MENTIONS_OFFICE.test(before)
     ? /[A-ZÀ-Þ]\S*(?:, | \()$/.test(before) && (isClosed || possibleNoun(after) === "")
     : isClosed && (followsNameAndComma(before) || followsNameAndBracket(before));
-  if (!isLabel) return undefined;
+  if (!isLabel && !(isPlural && isClosed)) return undefined;
   const said = sayPlace(place);
-  return `${PARTIES[party]} of ${said}${said.endsWith(".") ? "" : stopAfter(place, after, true)}`;
+  const members = PARTIES[party] + (isPlural ? "s" : "");
+  return `${members} of ${said}${said.endsWith(".") ? "" : stopAfter(place, after, true)}`;
 };
 
 export const PARTY_LABELS: Rule[] = [

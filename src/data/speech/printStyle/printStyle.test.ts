@@ -99,6 +99,7 @@ const SENTENCES: Record<string, string[]> = {
   parties: [
     "{Sen.|Senator} Marsh, {R-W.Va., Rep.|Republican of West Virginia, Representative} Roe {(D-MA)|(Democrat of Massachusetts)} and {Sen.|Senator} Sy, {I-Vt.|independent of Vermont}, spoke.",
     "“No,” said Ann Field, {D-Fall|Democrat of Fall} River.",
+    "Poe and Ray, both {D-Salem|Democrats of Salem}, said that it failed {3-3-1.|3 to 3 to 1.}",
     "{Sen.|Senator} Rachel May, {D-St.|Democrat of Saint} Louis said so.",
     "{Sen.|Senator} Cho, {R-22nd|Republican of the 22nd} District, met {Rep.|Representative} Lee, {R-Lehigh/Bucks/Erie.|Republican of Lehigh, Bucks and Erie.}",
     "It came from {Rep.|Representative} Lee, {D-Mass.|Democrat of Massachusetts.} Voters agreed.",
