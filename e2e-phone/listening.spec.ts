@@ -13,20 +13,20 @@ async function tapListen(phone: Phone): Promise<void> {
   phone.open();
   await phone.see(first.title);
   await phone.tap(/^Listen$/);
-  await phone.hear(said(first.title));
+  await phone.hear(first.title);
 }
 
 test("with the screen off, one story runs into the next, and Next skips", async ({ phone }) => {
   await tapListen(phone);
   phone.leave();
-  await phone.hear(said(first.opening));
+  await phone.hear(first.opening);
   expect(phone.device.nowPlaying?.title).toBe(first.title);
 
-  await phone.hear(said(second.title), 5 * MINUTE_MS);
+  await phone.hear(second.title, 5 * MINUTE_MS);
   expect(phone.device.nowPlaying?.title).toBe(second.title);
 
   phone.pressRemote("next");
-  await phone.hear(said(third.title));
+  await phone.hear(third.title);
   expect(phone.device.nowPlaying?.title).toBe(third.title);
   expect(phone.device.spoken.join()).not.toContain(said(second.opening));
 });
@@ -40,7 +40,7 @@ test("the remote pauses the voice, and resumes it", async ({ phone }) => {
   await phone.wait(MINUTE_MS);
   expect(spoken).toHaveLength(before);
   phone.pressRemote("play");
-  await phone.hear(said(first.opening), MINUTE_MS);
+  await phone.hear(first.opening, MINUTE_MS);
 });
 
 test("the listen link speaks on a first launch in the best voice, and the player seeks", async ({
@@ -48,7 +48,7 @@ test("the listen link speaks on a first launch in the best voice, and the player
 }) => {
   const { device } = phone;
   phone.open("localnews://listen");
-  await phone.hear(said(first.title));
+  await phone.hear(first.title);
   expect(device.voiceId).toBe(
     device.platform === "ios" ? "com.apple.voice.premium.en-US.Zoe" : "en-us-x-tpd-local",
   );
@@ -60,5 +60,5 @@ test("the listen link speaks on a first launch in the best voice, and the player
   expect(device.spoken).toHaveLength(2);
   expect(device.spoken[1]).not.toContain(said(first.opening));
   await phone.slideTo(1);
-  await phone.hear(said(first.opening), 500);
+  await phone.hear(first.opening, 500);
 });
