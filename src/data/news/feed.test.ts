@@ -196,3 +196,23 @@ test("takes the first date that is a date", async () => {
   );
   expect(entry.published).toBe(Date.parse("2027-01-06T05:00:00Z"));
 });
+
+test.each([
+  [120, undefined],
+  [400, "https://city.test/small.jpg"],
+])("a picture of no stated size leads, beside a thumbnail %d wide", async (width, thumbnail) => {
+  const [entry] = await read(
+    `<item><media:thumbnail url="/small.jpg" width="${width}"/><media:content url="/a.jpg"/></item>`,
+  );
+  expect([entry.images[0], entry.thumbnail]).toEqual(["https://city.test/a.jpg", thumbnail]);
+});
+
+test.each([
+  ['<enclosure url="/a.jpg" type="application/octet-stream"/>', 1],
+  ['<media:content url="/picture?id=1" type="" medium="image"/>', 1],
+  ['<media:thumbnail url="/picture?id=1"/>', 1],
+  ['<media:content url="/film?id=1" medium="video"/>', 0],
+  ['<enclosure url="/a.mp3"/>', 0],
+])("%s gives %d pictures", async (field, count) => {
+  expect((await read(`<item>${field}</item>`))[0].images).toHaveLength(count);
+});

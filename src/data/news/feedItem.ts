@@ -9,6 +9,7 @@ import type { Entry } from "./entry";
 import { feedIdOf, postIdIn } from "./feedIds";
 import { isSummary } from "./feedSummaries";
 import { isIconOrTracker } from "./images";
+import { isPictureFile } from "./pictureIdentity";
 import { choosePictures, platformCopies } from "./pictureSizes";
 
 const PICTURE_FIELDS = new Set(["media:content", "media:thumbnail", "enclosure"]);
@@ -74,9 +75,13 @@ const categoriesOf = (item: Field[]): string[] =>
     .filter(({ name }) => name === "category" || name === "dc:subject")
     .map(({ text, attributes: { label, term } }) => plainLine(label ?? term ?? text));
 
-const isPicture = ({ name, attributes }: Field): boolean =>
-  PICTURE_FIELDS.has(name.slice(name.lastIndexOf("/") + 1)) &&
-  (attributes.type ?? attributes.medium ?? "image").startsWith("image");
+/** With no type, an enclosure is as likely to be a podcast, and Media RSS's elements a picture. */
+function isPicture({ name, attributes }: Field): boolean {
+  if (!PICTURE_FIELDS.has(name.slice(name.lastIndexOf("/") + 1))) return false;
+  const { type, medium, url = "" } = attributes;
+  const kind = type || medium || (name === "enclosure" ? "" : "image");
+  return kind.startsWith("image") || isPictureFile(url);
+}
 
 /** Media RSS puts a picture's details inside it, or else beside it for all of the item's pictures. */
 function mediaField(item: Field[], name: string, picture?: Field): Field | undefined {

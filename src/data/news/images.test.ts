@@ -53,6 +53,10 @@ test.each([
     "https://www.gannett-cdn.com/presto/a.jpg",
     "https://www.gannett-cdn.com/presto/a.jpg?width=300",
   ],
+  [
+    "https://city.test/content/images/size/w2000/2027/01/a.jpg",
+    "https://city.test/content/images/size/w600/2027/01/a.jpg",
+  ],
   ["https://city.test/a.jpg?resize=300%2C200", undefined],
 ])("the thumbnail of %s is %s", (src, thumbnail) => {
   expect(thumbnailSource({ src }, BASE)).toBe(thumbnail);

@@ -9,6 +9,9 @@ const FLATTEST_RATIO = 16 / 9;
 /** One copy of a picture. A side that is not known is 0. */
 export type PictureSize = { url: string; width: number; height: number };
 
+/** Feeds state a thumbnail's size more often than the picture's own. */
+const likelyWidth = ({ width }: PictureSize): number => width || LEAD_PIXELS - 1;
+
 const coversThumbnail = ({ width, height }: PictureSize): boolean =>
   Math.min(width, height || width / FLATTEST_RATIO) >= THUMBNAIL_PIXELS;
 
@@ -22,7 +25,7 @@ const isUncropped = (copy: PictureSize, whole: PictureSize): boolean =>
 export function choosePictures(sizes: PictureSize[]): Pick<Entry, "images" | "thumbnail"> {
   const widestFirst = sizes
     .map((size, place) => ({ size, place }))
-    .sort((a, b) => b.size.width - a.size.width || a.place - b.place)
+    .sort((a, b) => likelyWidth(b.size) - likelyWidth(a.size) || a.place - b.place)
     .map(({ size }) => size);
   const [widest] = widestFirst;
   if (!widest) return { images: [] };
@@ -32,7 +35,7 @@ export function choosePictures(sizes: PictureSize[]): Pick<Entry, "images" | "th
   const thumbnail = widestFirst.filter(coversThumbnail).pop();
   return {
     images: [lead, ...widestFirst.filter((size) => size !== lead)].map(({ url }) => url),
-    thumbnail: thumbnail && thumbnail.width < lead.width ? thumbnail.url : undefined,
+    thumbnail: thumbnail && thumbnail.width < likelyWidth(lead) ? thumbnail.url : undefined,
   };
 }
 
@@ -73,7 +76,7 @@ const PLATFORM_PICTURES: PlatformPictures[] = [
   // Ghost, Squarespace and Gannett name a copy that is far too large for a thumbnail.
   {
     sign: "/content/images/",
-    pattern: /^(.*\/content\/images)(\/\d{4}\/\d\d\/[^/]+\.(?:jpe?g|png|webp))$/,
+    pattern: /^(.*\/content\/images)(?:\/size\/w\d{4})?(\/\d{4}\/\d\d\/[^/]+\.(?:jpe?g|png|webp))$/,
     copiesOf: ([url, folder, file]) => [
       copyAt(url, ORIGINAL_PIXELS),
       copyAt(`${folder}/size/w600${file}`, 600),
