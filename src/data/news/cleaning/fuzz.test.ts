@@ -31,6 +31,7 @@ const attribute = fc.constantFrom(
   " href='#\"x'",
   " id='\"x'",
   ' src="/a.png" alt="<i>"',
+  ' data-src="https://a.test/<b>"',
   ' style="color:red"',
   ...["share", "ad", "donate", "caption", "btn"].map((name) => ` class="${name}"`),
   "/",
@@ -40,7 +41,16 @@ const piece = fc.oneof(
   fc.constantFrom(...NAMES.map((name) => `</${name}>`)),
   fc.constantFrom(
     ...["<!--", "-->", "<![CDATA[", "&lt;script&gt;", '[vc_x title="<img src=x onerror=x>"]'],
-    ...["Read more", "Related", "Photo by A", "https://a.test/<", " ", "Dr. Lee. It", "\ud83c"],
+    ...[
+      "By Ann Lee",
+      "Read more",
+      "Related",
+      "Photo by A",
+      "https://a.test/<",
+      " ",
+      "Dr. Lee. It",
+      "\ud83c",
+    ],
   ),
   fc.string(),
 );

@@ -33,7 +33,7 @@ function betterCopy(first: Picture, second: Picture): Picture {
 }
 
 /** Gives a picture the alt text and the words of a caption that it does not have yet. */
-function describe(draft: Draft, picture: Picture, { alt, caption }: DescribedPicture): void {
+function describe(draft: Draft, picture: Picture, alt: string, caption: string): void {
   picture.alt ||= alt;
   const own = picture.caption;
   const added = own.includes(caption) ? "" : caption.replace(own, "").trim();
@@ -50,13 +50,17 @@ function describe(draft: Draft, picture: Picture, { alt, caption }: DescribedPic
 }
 
 function keepBestCopy(draft: Draft, copies: Picture[]): Picture {
+  if (copies.length === 1) return copies[0];
   const best = copies.reduce(betterCopy);
+  const otherCaptions = new Set<string>();
   for (const copy of copies) {
     if (copy === best) continue;
-    describe(draft, best, copy);
+    best.alt ||= copy.alt;
+    if (copy.caption && !best.caption.includes(copy.caption)) otherCaptions.add(copy.caption);
     draft.parts[copy.part] = "";
     for (const line of copy.captionLines) draft.eraseText(line);
   }
+  describe(draft, best, best.alt, [...otherCaptions].join(" "));
   return best;
 }
 
@@ -81,7 +85,9 @@ export function showPicturesOnce(draft: Draft, featured?: FeaturedPicture): Pict
     const key = pictureKey(picture.source);
     // Away from a gallery a picture may be meant twice, as a candidate's is beside each answer.
     const group = key === leadKey ? key : `${picture.spokenLinesBefore} ${key}`;
-    if (!groups.get(group)?.push(picture)) groups.set(group, [picture]);
+    const copies = groups.get(group);
+    if (copies) copies.push(picture);
+    else groups.set(group, [picture]);
   }
 
   let lead: Picture | undefined;
@@ -92,7 +98,7 @@ export function showPicturesOnce(draft: Draft, featured?: FeaturedPicture): Pict
   if (lead && featured) {
     const { caption } = featured;
     const isShown = lines.some(({ text, aside }) => text === caption || aside.includes(caption));
-    describe(draft, lead, isShown ? { ...featured, caption: "" } : featured);
+    describe(draft, lead, featured.alt, isShown ? "" : caption);
   }
   return lead;
 }

@@ -67,6 +67,11 @@ describe("a table of sentences", () => {
     ]);
   });
 
+  test("gives no heading to a note across a wide table", async () => {
+    const html = table(row([..."ABCDE"], "th"), "<tr><td>Pool<td colspan=4>It is shut all week.");
+    expect(await spokenLines(html)).toEqual(["A: Pool. It is shut all week."]);
+  });
+
   test("counts a long answer with no stop as a sentence", async () => {
     const answer = "I would fix the roads first and then ask the state to pay for a new bridge";
     expect(await spokenLines(table(row(["Lee"], "th"), row([answer])))).toEqual([

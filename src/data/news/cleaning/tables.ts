@@ -27,7 +27,10 @@ type Cell = {
 };
 type Row = Cell[];
 
-const WIDEST_CELL = 50;
+/** Merged cells are followed only this far across, which bounds the time that a huge table takes. */
+const MOST_COLUMNS = 50;
+/** A cell that is merged across more columns than this is spoken with no heading. */
+const MOST_HEADINGS = 3;
 const LONGEST_HEADING = 200;
 /** A cell this long is a sentence even without a stop. */
 const LONG_CELL = 70;
@@ -44,10 +47,10 @@ function rowsOf({ parts }: Table, lines: Line[]): Row[] {
       rows.push([]);
       column = 0;
     } else if (name === "td" || name === "th") {
-      while (filledUntil[column] >= rows.length) column++;
+      while (column < MOST_COLUMNS && filledUntil[column] >= rows.length) column++;
       const own = lines.slice(firstLine, parts[index + 1]?.firstLine).filter(({ text }) => text);
       const text = own.map((line) => line.text).join(" ");
-      const width = Math.min(spanOf(attributes.colspan), WIDEST_CELL);
+      const width = Math.min(spanOf(attributes.colspan), MOST_COLUMNS);
       rows[rows.length - 1].push({
         lines: own,
         text,
@@ -98,7 +101,8 @@ function isHeaderRow(row: Row, isFirst: boolean): boolean {
 
 /** "Incident: A bike was stolen." A cell that is merged across columns gets each one's heading. */
 function cellAsSpoken({ lines, column, width }: Cell, headings: string[]): string {
-  const heading = [...new Set(headings.slice(column, column + width))].filter(Boolean).join(", ");
+  const above = width > MOST_HEADINGS ? [] : headings.slice(column, column + width);
+  const heading = [...new Set(above)].filter(Boolean).join(", ");
   const label = heading && (/[:?]$/.test(heading) ? `${heading} ` : `${heading}: `);
   const sentences = lines.map(({ text }, index) =>
     lines[index + 1]?.afterBreak ? text : withStop(text),
