@@ -16,9 +16,9 @@ export const EXAMPLE_CONTEXT: WidgetContext = {
 
 const HEADLINES = [
   "Council approves $4.2 million riverside greenway",
-  "Mill Street bridge to close for six weeks of repairs, with a two-mile detour",
-  "Main library reopens with a rooftop garden and twice the room for children",
-  "Otters are back in Heron Pond after 40 years, a class trail camera shows",
+  "Mill Street bridge to close for six weeks of repairs",
+  "Main library reopens with a rooftop reading garden",
+  "Otters are back in Heron Pond after 40 years, a camera set up by seventh graders shows",
   "School Committee weighs later start times for both high schools",
   "Five places to skate outdoors this winter, and when the ice is safe",
   "New bus route links the North End and the station",

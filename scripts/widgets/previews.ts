@@ -26,7 +26,7 @@ export function previews(): Picture[] {
     {
       file: path.join(ROOT, "docs/images/widgets.png"),
       html: overviewOf(states),
-      scale: 1.25,
+      scale: 1.5,
     },
   ];
 }

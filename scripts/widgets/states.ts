@@ -39,14 +39,14 @@ export function statesOf(all: Partial<WidgetData>, now: number, context: WidgetC
         state("Night", data, dusk + 2 * HOUR_MS),
         state("Daily figures", data, 3 * DAY_MS),
       );
-    } else if (kind === "latest") {
+    } else if ("ranked" in data && kind === "latest") {
       const stories = data.stories.map((story) => ({
         ...story,
         image: undefined,
         wideImage: undefined,
       }));
       own.push(state("No images", { ...data, stories }), state("Next day", data, 20 * HOUR_MS));
-    } else {
+    } else if ("ranked" in data) {
       const unranked = { ...data, ranked: false };
       own.push(state("No ranking", unranked), state("Empty", { ...unranked, stories: [] }));
     }

@@ -66,7 +66,7 @@ const DATA_SCHEMAS = {
   events: eventsSchema,
   meetings: eventsSchema,
   weather: forecastSchema,
-} satisfies Record<WidgetKind, z.ZodMiniType>;
+} satisfies Record<WidgetKind, z.ZodMiniType<{ fetchedAt: number }>>;
 
 export type WidgetData = { [Kind in WidgetKind]: z.infer<(typeof DATA_SCHEMAS)[Kind]> };
 

@@ -190,7 +190,8 @@ describe("after an upgrade", () => {
     await AsyncStorage.setItem(widgetSlot(city).key, JSON.stringify(lastRelease));
     await finished(republishWidgets());
     const { trending, events, meetings } = lastRelease;
-    expect(WIDGET_KINDS.map((kind) => launcher.faces.get(NATIVE_NAMES[kind]))).toEqual(
+    const kinds = ["latest", "trending", "events", "meetings", "weather"] as const;
+    expect(kinds.map((kind) => launcher.faces.get(NATIVE_NAMES[kind]))).toEqual(
       [
         lastRelease.latest.current.stories[0].title,
         trending.current.stories[0].title,
