@@ -173,6 +173,7 @@ describe("a story that the feed drops while it lists an older one", () => {
 
   test.each([404, 410])("goes when its page answers %i", async (status) => {
     const { feed, phone } = await dropped(status);
+    await refresh(phone);
     expect([await titles(phone), feed.pagesAsked]).toEqual([["c", "a", "old"], ["HEAD /b"]]);
   });
 

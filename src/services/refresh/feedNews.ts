@@ -6,7 +6,6 @@ import {
   type Get,
   type Reply,
   serverTimeOf,
-  SourceError,
   xmlOf,
 } from "@/src/data/network/http";
 import type { Entry } from "@/src/data/news/entry";
@@ -22,7 +21,7 @@ import { yieldToUI } from "@/src/data/time/yieldToUI";
 import type { NewsroomVersion } from "@/src/storage/news";
 
 import type { NewsCache } from "./newsCache";
-import type { RefreshJob } from "./refreshJob";
+import { optional, type RefreshJob } from "./refreshJob";
 import { dropRetracted, unlistedStories } from "./retractions";
 
 const FIRST_BATCH_SIZE = 5;
@@ -32,12 +31,7 @@ const BATCH_SIZE = 25;
 type FeedPage = { entries: Entry[]; age?: FeedAge; serverTime?: number; version?: ReplyVersion };
 
 /** Reads a feed, or as much of it as arrived before it stalled. */
-async function fetchPage(
-  job: RefreshJob,
-  url: string,
-  known?: ReplyVersion,
-  get: Get = job.get,
-): Promise<FeedPage> {
+async function fetchPage(job: RefreshJob, url: string, known?: ReplyVersion): Promise<FeedPage> {
   async function read(reply: Reply, version?: ReplyVersion): Promise<FeedPage> {
     const feed = await parseFeed(await xmlOf(reply), url, job.city.timeZone);
     const serverTime = serverTimeOf(reply.headers);
@@ -45,7 +39,7 @@ async function fetchPage(
     return { entries: feed.entries, age, serverTime, version: feed.isWhole ? version : undefined };
   }
   try {
-    const { reply, version } = await getIfChanged(get, url, known);
+    const { reply, version } = await getIfChanged(job.get, url, known);
     return reply ? await read(reply, version) : { entries: [], version };
   } catch (error) {
     if (!(error instanceof ConnectionError) || !error.partial) throw error;
@@ -60,8 +54,8 @@ function identifyPage(entries: Entry[], stories: Story[], now: number): Identifi
   const newestCopies = new Map<string, Entry>();
   for (const entry of entries) {
     const other = newestCopies.get(entry.id);
-    if (!other || (entry.published ?? 0) > (other.published ?? 0))
-      newestCopies.set(entry.id, entry);
+    const isNewest = !other || (entry.published ?? 0) > (other.published ?? 0);
+    if (isNewest) newestCopies.set(entry.id, entry);
   }
   return identify([...newestCopies.values()], stories)
     .map((entry, place) => {
@@ -89,10 +83,10 @@ async function saveChanged(
   }
   for (const [place, { saved, ...entry }] of entries.slice(0, STORY_LIMIT).entries()) {
     if (place === FIRST_BATCH_SIZE || changed.length === BATCH_SIZE) await flush();
+    if (saved && isFromApi(saved)) continue;
     await yieldToUI();
     const revision = fingerprint(JSON.stringify(entry));
-    if (saved && (isFromApi(saved) || (saved.revision === revision && cache.holds(saved))))
-      continue;
+    if (saved?.revision === revision && cache.holds(saved)) continue;
     const published = entry.published ?? (saved ? undefined : firstSeen);
     if (isLocked(entry)) cache.remove(entry.id);
     else if (!cache.isUnshowable(entry.id, revision)) {
@@ -102,33 +96,33 @@ async function saveChanged(
   await flush();
 }
 
+/** No entries are new in an unchanged feed, or when a page cache gives the first page again. */
+const isCaughtUp = ({ inStepWith }: NewsCache, entries: IdentifiedEntry[]): boolean =>
+  entries.length === 0 || !!(inStepWith && entries[entries.length - 1].saved);
+
+/** Past the last page, WordPress answers 404. */
+const endOfFeed = (error: unknown): Promise<never> | undefined =>
+  hasStatus(error, 404) ? undefined : Promise.reject(error);
+
 /** Reads on until it meets the saved stories or has 200. Says whether it got that far. */
 async function readLaterPages(
   job: RefreshJob,
   cache: NewsCache,
-  firstPage: IdentifiedEntry[],
+  firstPage: Entry[],
   urls: string[],
 ): Promise<boolean> {
-  const seen = new Set<string>();
-  let entries = firstPage;
-  try {
-    for (const url of urls) {
-      // A page cache that ignores `paged` gives the first page again.
-      if (entries.every(({ id }) => seen.has(id))) break;
-      for (const { id } of entries) seen.add(id);
-      if (seen.size >= STORY_LIMIT || (cache.inStepWith && entries[entries.length - 1].saved))
-        break;
-      const page = await fetchPage(job, url);
-      entries = identifyPage(page.entries, cache.stories(), job.now);
-      await saveChanged(job, cache, entries, page.serverTime);
-      if (!page.version) return false;
-    }
-  } catch (error) {
-    if (!(error instanceof SourceError)) throw error;
-    // Past the last page, WordPress answers 404.
-    if (hasStatus(error, 404)) return true;
-    job.onProblem?.(problemText.incomplete(error.message));
-    return false;
+  const listed = [...firstPage];
+  for (const url of urls) {
+    const earlier = new Set<string | undefined>(listed.map(({ id }) => id));
+    const page = await fetchPage(job, url).catch(endOfFeed);
+    if (!page) break;
+    // The pages count as one reply, so that no item is taken for a story of an earlier page.
+    listed.push(...page.entries);
+    const all = identifyPage(listed, cache.stories(), job.now);
+    const entries = all.filter(({ feedId }) => !earlier.has(feedId));
+    await saveChanged(job, cache, entries, page.serverTime);
+    if (!page.version) return false;
+    if (isCaughtUp(cache, entries) || all.length >= STORY_LIMIT) break;
   }
   return true;
 }
@@ -150,7 +144,8 @@ export async function refreshFromFeed(
     return reply;
   };
 
-  const page = await fetchPage(job, url, inStepWith?.feed, isFirstLoad ? getAndShowFirst : job.get);
+  const get = isFirstLoad ? getAndShowFirst : job.get;
+  const page = await fetchPage({ ...job, get }, url, inStepWith?.feed);
   const entries = identifyPage(page.entries, cache.stories(), job.now);
   const unlisted = unlistedStories(entries, cache.stories(), state.unlisted);
   if (!isFirstLoad && isOlderCopy(page.age, state.feedAge)) {
@@ -160,7 +155,9 @@ export async function refreshFromFeed(
   }
   if (entries.length > 0) Object.assign(state, { feedAge: page.age, unlisted });
   await saveChanged(job, cache, entries, page.serverTime);
-  const isWhole = await readLaterPages(job, cache, entries, laterPages);
+  const isWhole =
+    isCaughtUp(cache, entries) ||
+    (await optional(job, problemText.feed, readLaterPages(job, cache, page.entries, laterPages)));
   await dropRetracted(job, cache, state.unlisted ?? []);
   return isWhole && page.version ? { at: toIso(job.now), feed: page.version } : undefined;
 }

@@ -1,5 +1,4 @@
 import { CLEANING_VERSION, toArticles } from "@/src/data/news/article";
-import type { ParseContext } from "@/src/data/news/entry";
 import {
   latestOf,
   newestFirst,
@@ -22,11 +21,16 @@ import {
   newsroomStateSlot,
   type NewsroomVersion,
   newsSlot,
+  type SavedNews,
 } from "@/src/storage/news";
 
-import { isFresh, type RefreshJob } from "./refreshJob";
+import { isFresh, type RefreshJob, WriteError } from "./refreshJob";
 
 const UNSHOWABLE_LIMIT = STORY_LIMIT + RANKING_LIMIT;
+/** With this many newer stories saved, a full disk is not worth a banner. */
+const ENOUGH_STORIES = 10;
+
+type BodyRecord = [Slot<unknown>, unknown];
 
 /** The saved stories, as one refresh changes them. */
 export type NewsCache = {
@@ -43,6 +47,8 @@ export type NewsCache = {
   isUnshowable(sourceId: string, revision?: string): boolean;
   /** Cleans and saves entries, and gives back those that could not be cleaned. */
   save(entries: IdentifiedEntry[]): Promise<IdentifiedEntry[]>;
+  /** Whether the disk has had no room for some older stories, which `save` then left out. */
+  isFull(): boolean;
   remove(id: string): void;
   /** Replaces all ranks at once, most read first. */
   rank(ids: string[]): void;
@@ -62,16 +68,18 @@ export async function refreshNews(job: RefreshJob, refresh: NewsRefresh): Promis
     new Set((await store.keys()).filter((key) => key.startsWith(BODY_PREFIX)));
   let [index, state, bodyKeys] = await Promise.all([
     store.read(newsSlot(city)),
+    // Copied, because it is changed in place and may be the slot's own empty value.
     store.read(newsroomStateSlot(city)).then((saved) => ({ ...saved })),
     readBodyKeys(),
   ]);
   let savedState = JSON.stringify(state);
+  let isFull = false;
+  const checkedAt = toIso(now);
   const { imageHosts, removeClasses, sponsoredCategories } = newsroom;
   const rules = fingerprint(
     JSON.stringify([CLEANING_VERSION, imageHosts, removeClasses, sponsoredCategories]),
   );
-  const stories = new Map(index.stories.map((story) => [story.id, redate(story, now)]));
-  const context: ParseContext = { newsroom, now, known: stories, onProblem, onImageRefused };
+  let stories = new Map(index.stories.map((story) => [story.id, redate(story, now)]));
   /** A story of this time or before belongs to the first load, or fills a gap: it is not "New". */
   const newsSince = index.newsSince ?? newestTimeOf(index.stories);
 
@@ -85,7 +93,7 @@ export async function refreshNews(job: RefreshJob, refresh: NewsRefresh): Promis
     fingerprint(rules + listed().map((story) => holds(story) && story.id + story.revision));
 
   /** Bodies go before the index, so that no listed story is ever without its text. */
-  async function write(changes: Partial<typeof index>, bodies: [Slot<unknown>, unknown][] = []) {
+  async function write(changes: Partial<SavedNews>, bodies: BodyRecord[] = []): Promise<void> {
     await yieldToUI();
     const next = { ...index, ...changes, stories: listed() };
     await store.writeMany([...bodies, [newsSlot(city), next]]);
@@ -104,28 +112,32 @@ export async function refreshNews(job: RefreshJob, refresh: NewsRefresh): Promis
   }
 
   async function save(entries: IdentifiedEntry[]): Promise<IdentifiedEntry[]> {
+    const before = stories;
+    const context = { newsroom, now, known: before, onProblem, onImageRefused };
     const articles = await toArticles(entries, context);
     if (articles.length === 0) return entries;
     await writeState();
     const refused = new Map(entries.map((entry) => [entry.id, entry]));
-    const before = new Map(stories);
+    stories = new Map(before);
     for (const { story } of articles) {
       const { postId, feedId, termIds, saved } = refused.get(story.id) ?? {};
       const isNews = !saved && ownTimeOf(story) > (newsSince ?? Infinity);
-      const arrivedAt = isNews ? toIso(now) : saved?.arrivedAt;
+      const arrivedAt = isNews ? checkedAt : saved?.arrivedAt;
       const history = { arrivedAt, trendingRank: saved?.trendingRank, cleanedWith: rules };
       stories.set(story.id, { ...story, ...history, postId, feedId, termIds });
       refused.delete(story.id);
     }
-    await write(
-      { checkedAt: toIso(now), newsSince: newsSince ?? newestTimeOf(listed()) },
-      articles.map(({ story, body }) => [bodySlot(city, story.id), body]),
-    ).catch((error: unknown) => {
-      stories.clear();
-      before.forEach((story, id) => stories.set(id, story));
-      throw error;
-    });
-    job.onNewestSaved?.();
+    const bodies = articles.map(({ story, body }): BodyRecord => [bodySlot(city, story.id), body]);
+    try {
+      await write({ checkedAt, newsSince: newsSince ?? newestTimeOf(listed()) }, bodies);
+      job.onNewestSaved?.();
+    } catch (error) {
+      const newest = listed().slice(0, ENOUGH_STORIES);
+      const lacksNewest = newest.some((story) => story !== before.get(story.id));
+      if (lacksNewest || !(error instanceof WriteError)) throw error;
+      isFull = true;
+      stories = before;
+    }
     return [...refused.values()];
   }
 
@@ -140,7 +152,7 @@ export async function refreshNews(job: RefreshJob, refresh: NewsRefresh): Promis
   // Before any request, so that a corrected clock mends the dates even offline.
   if (index.stories.some((story) => stories.get(story.id) !== story)) await write({});
   try {
-    const version = await refresh(job, {
+    const reached = await refresh(job, {
       inStepWith: state.inStep?.stories === digestStories() ? state.inStep.with : undefined,
       state,
       stories: () => newestFirst([...stories.values()]),
@@ -151,15 +163,17 @@ export async function refreshNews(job: RefreshJob, refresh: NewsRefresh): Promis
       },
       isUnshowable: (id, revision) => !!state.unshowable?.includes(unshowableKey(id, revision)),
       save,
+      isFull: () => isFull,
       remove: (id) => void stories.delete(id),
-      rank: (ids) => rank(ids, toIso(now)),
+      rank: (ids) => rank(ids, checkedAt),
     });
+    const version = isFull ? undefined : reached;
     // A ranking that cannot be read is kept, until it is no longer about this week.
     if (!isFresh(index.rankedAt, now, TRENDING_SPAN_MS)) rank([]);
     // Once nothing is missing, even a backdated story is news if it is not older than them all.
     const isLoaded = version && version.retriesLeft === undefined && !state.failedIds?.length;
     const oldest = isLoaded ? latestOf(listed()).pop() : undefined;
-    await write({ checkedAt: toIso(now), ...(oldest && { newsSince: ownTimeOf(oldest) - 1 }) });
+    await write({ checkedAt, ...(oldest && { newsSince: ownTimeOf(oldest) - 1 }) });
     state.inStep = version && { stories: digestStories(), with: version };
   } finally {
     const listedKeys = new Set(index.stories.map(({ id }) => bodyKeyOf(id)));

@@ -42,22 +42,28 @@ export type Refresher = {
 };
 
 /** A request that is not `forced` fetches only a source that is due, or failed last time. */
-type Request = { trigger: Trigger; forced: boolean };
+type RunRequest = { trigger: Trigger; forced: boolean };
 
 /** One source's refresh, and the one request that waits for it to end. */
-type Run = Request & { store: Store; startedAt: number; queued?: Request; done?: Promise<void> };
+type Run = RunRequest & {
+  store: Store;
+  startedAt: number;
+  queued?: RunRequest;
+  done?: Promise<void>;
+};
 
 /** What must follow a running refresh for `request` to be met, if anything. */
-function followUp(run: Run, { trigger, forced }: Request, now: number): Request | undefined {
+function followUp(run: Run, request: RunRequest, now: number): RunRequest | undefined {
+  const { trigger, forced } = request;
   // A pull or a reconnection wants data newer than itself, and a background run may skip some.
   const isMet = trigger === "routine" ? run.trigger !== "background" : trigger === "background";
-  if (forced && !isMet) return { trigger, forced };
+  if (forced && !isMet) return request;
   // A run that has outlasted a request may have slept off screen, and lost its connection there.
   const mayHaveSlept = Math.abs(now - run.startedAt) > DEFAULT_TIME_LIMIT.totalMs;
   return trigger === "reconnect" || mayHaveSlept ? { trigger, forced: false } : undefined;
 }
 
-const urgencyOf = (request?: Request): number =>
+const urgencyOf = (request?: RunRequest): number =>
   request ? 1 + Number(request.forced) + Number(request.trigger === "pull") : 0;
 
 /** The one way that data comes in. Each source runs alone, and one at a time. */
@@ -84,7 +90,7 @@ export function createRefresher(options: RefresherOptions): Refresher {
     return run?.store.signal.aborted ? undefined : run;
   }
 
-  function isDue(source: Source, store: Store, { trigger }: Request): Promise<boolean> {
+  function isDue(source: Source, store: Store, { trigger }: RunRequest): Promise<boolean> {
     const check = { store, now: now(), background: trigger === "background" };
     return source.isDue(check).catch(() => true);
   }
@@ -113,13 +119,13 @@ export function createRefresher(options: RefresherOptions): Refresher {
     return following;
   }
 
-  function start(source: Source, store: Store, request: Request): Promise<void> {
+  function start(source: Source, store: Store, request: RunRequest): Promise<void> {
     const run: Run = { ...request, store, startedAt: now() };
     runs.set(source, run);
     return (run.done = perform(source, run));
   }
 
-  async function refreshSource(source: Source, request: Request): Promise<void> {
+  async function refreshSource(source: Source, request: RunRequest): Promise<void> {
     const store = database.open();
     const { failure } = status.get()[sources.indexOf(source)];
     const isWanted =

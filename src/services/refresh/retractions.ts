@@ -34,7 +34,7 @@ export async function dropRetracted(
   unlisted: UnlistedStory[],
 ): Promise<void> {
   const [scheme] = city.newsroom.url.split(":");
-  for (const story of unlisted.filter(({ answered }) => !answered).slice(0, ASKED_PER_REFRESH)) {
+  async function askAfter(story: UnlistedStory): Promise<void> {
     try {
       // Old feeds give `http:` links, which phones refuse to fetch.
       await get(story.url.replace(/^http(?=:)/, scheme), { method: "HEAD" });
@@ -42,7 +42,10 @@ export async function dropRetracted(
     } catch (error) {
       if (!(error instanceof SourceError)) throw error;
       if (hasStatus(error, 404, 410)) cache.remove(story.id);
-      else story.answered = error instanceof StatusError && error.status < 429;
+      // A page that is busy (429) or out of order (500 and up) has not said whether it is gone.
+      story.answered = error instanceof StatusError && error.status < 429;
     }
   }
+  const unanswered = unlisted.filter(({ answered }) => !answered);
+  await Promise.all(unanswered.slice(0, ASKED_PER_REFRESH).map(askAfter));
 }

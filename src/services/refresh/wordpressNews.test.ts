@@ -777,6 +777,15 @@ describe("the site's feed", () => {
     expect(await titles(second)).toEqual(newestIds(25, 25));
   });
 
+  test("takes no post for a namesake of the same second on an earlier page", async () => {
+    const { phone } = await loaded(11, (site) => {
+      closeApi(site);
+      const fields = { date_gmt: "2026-12-01T00:00:00" };
+      for (const post of site.posts) Object.assign(post, { title: "Obituary", fields });
+    });
+    expect(await phone.ids()).toHaveLength(11);
+  });
+
   test("is not read on and on when every page is the first", async () => {
     const { site, phone } = setUp(30);
     site.intercept = (url, usual) =>

@@ -1,14 +1,14 @@
 import { problemText } from "@/constants/strings/problems";
 import { FormatError, SourceError } from "@/src/data/network/http";
 import { type Heads, type WordPress, wordPress } from "@/src/data/news/wordpress";
-import { siteFeedUrl } from "@/src/data/news/wordpressAddress";
+import { siteFeedUrls } from "@/src/data/news/wordpressAddress";
 import { isApiClosed } from "@/src/data/news/wordpressErrors";
 import type { Head } from "@/src/data/news/wordpressPost";
 import { HOUR_MS, toIso } from "@/src/data/time/days";
 
 import { refreshFromFeed } from "./feedNews";
 import type { NewsCache, NewsRefresh } from "./newsCache";
-import { isFresh, optional, type RefreshJob, WriteError } from "./refreshJob";
+import { isFresh, optional, type RefreshJob } from "./refreshJob";
 import { dropWithdrawn, listPosts } from "./wordpressListing";
 import { createPostUpdater, type PostUpdater, storiesByPostId } from "./wordpressPosts";
 
@@ -18,8 +18,6 @@ const TOKEN_TRUST_MS = 6 * HOUR_MS;
 /** How many wakes try again for what a refresh missed. A lasting fault must not cost every wake. */
 const RETRIES = 3;
 const MAX_API_REST_MS = 6 * HOUR_MS;
-/** A site's feed holds 10 stories a page, unless the site says otherwise. */
-const MAX_FEED_PAGES = 40;
 
 /** The newest heads, and the lists that must be known before any story is cleaned. */
 async function fetchOpening(
@@ -88,7 +86,7 @@ const refreshFromApi: NewsRefresh = async (job, cache) => {
     if (wanted === 0) job.onNewestSaved?.();
     listed = await fetchRest(job, site, cache, posts, newest);
   } catch (error) {
-    if (!(error instanceof SourceError || error instanceof WriteError)) throw error;
+    if (!(error instanceof SourceError)) throw error;
     // With the newest stories in hand the refresh has succeeded, and the rest comes next time.
     const lacking = posts.outdated(newest.heads);
     if (lacking.length === wanted && lacking[0] === newest.heads[0]) throw error;
@@ -97,7 +95,7 @@ const refreshFromApi: NewsRefresh = async (job, cache) => {
   }
   // A PHP notice that spoils the JSON of one post leaves the feed readable.
   if (newest.heads.some(({ id }) => posts.failures.get(id) instanceof FormatError)) {
-    const firstPage = [siteFeedUrl(job.city.newsroom.url, 1)];
+    const firstPage = siteFeedUrls(job.city.newsroom.url).slice(0, 1);
     await optional(job, problemText.feed, refreshFromFeed(job, cache, firstPage));
   }
   if (cache.stories().length === 0) throw new SourceError(problemText.noReadableStories);
@@ -118,22 +116,20 @@ const refreshFromApi: NewsRefresh = async (job, cache) => {
 };
 
 export const refreshWordPress: NewsRefresh = async (job, cache) => {
-  const pages = Array.from({ length: MAX_FEED_PAGES }, (_, page) =>
-    siteFeedUrl(job.city.newsroom.url, page + 1),
-  );
-  const readFeed = (): ReturnType<NewsRefresh> => refreshFromFeed(job, cache, pages);
+  const pages = siteFeedUrls(job.city.newsroom.url);
   // A refusal can be a whole web page. So the background leaves the API alone for as long again as
   // it has been closed, which after one refusal is no time.
   const { since = job.now, triedAt = job.now } = cache.state.apiClosed ?? {};
   const restMs = Math.min(triedAt - since, MAX_API_REST_MS);
-  if (job.background && isFresh(toIso(triedAt), job.now, restMs)) return readFeed();
+  if (job.background && isFresh(toIso(triedAt), job.now, restMs))
+    return refreshFromFeed(job, cache, pages);
   try {
     const version = await refreshFromApi(job, cache);
     cache.state.apiClosed = undefined;
     return version;
   } catch (apiError) {
     if (!(apiError instanceof SourceError) || !isApiClosed(apiError)) throw apiError;
-    const version = await readFeed().catch((error: unknown) => {
+    const version = await refreshFromFeed(job, cache, pages).catch((error: unknown) => {
       throw error instanceof SourceError ? apiError : error;
     });
     cache.state.apiClosed = { since, triedAt: job.now };

@@ -57,6 +57,7 @@ export function createPostUpdater(job: RefreshJob, site: WordPress, cache: NewsC
   }
 
   async function fetchBatch(ids: string[]): Promise<void> {
+    if (cache.isFull()) return;
     const reply = await site.postsByIds(ids, lists);
     // A page cache can answer with other posts, or with a copy from before the listed edit.
     const isAsListed = (id: string, modified = ""): boolean =>
