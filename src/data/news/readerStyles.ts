@@ -44,7 +44,7 @@ figure img { margin: 0 auto 8px }
 .lead-caption { display: inline-block; width: 100%; margin-bottom: .9em }
 .sponsored { color: var(--trending); font-weight: 700; margin-bottom: 8px }
 .subtitle { line-height: 1.35; margin-bottom: 12px }
-.correction, .underwriter { border-top: 1px solid var(--line); padding-top: .9em; font-style: italic }
+.correction, .underwriter { margin-top: .9em; border-top: 1px solid var(--line); padding-top: .9em; font-style: italic }
 blockquote { padding-left: 16px; border-left: 3px solid var(--news) }
 .scroll, pre { overflow-x: auto }
 pre, code { font-size: .8rem }
