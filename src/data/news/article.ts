@@ -55,7 +55,7 @@ function authorOf({ author }: Entry, byline: string | undefined): string | undef
   return written && !author?.includes(written) ? written : author;
 }
 
-/** The summary that stands in for a body with no text, unless WordPress made it from what was removed. */
+/** The summary that stands in for a body with no prose, unless WordPress made it from what was removed. */
 async function cleanSummary(
   entry: Entry,
   body: Cleaned,
@@ -133,8 +133,8 @@ export async function toArticle(entry: Entry, context: ParseContext): Promise<Ar
   const options = optionsFor(entry, context);
   const body = await cleanHtml(entry.html, options);
   const hasText = body.prose !== "" || body.aside !== "";
-  const summary = hasText ? undefined : await cleanSummary(entry, body, options);
-  const main = summary ? withSummaryAsText(body, summary) : body;
+  const summary = body.prose ? undefined : await cleanSummary(entry, body, options);
+  const main = summary && !hasText ? withSummaryAsText(body, summary) : body;
   reportLostWords(entry.title || entry.url, body, context);
   if (!entry.title && !main.html) throw new SourceError(problemText.emptyStory);
 
@@ -148,7 +148,7 @@ export async function toArticle(entry: Entry, context: ParseContext): Promise<Ar
     author: authorOf(entry, body.byline ?? summary?.byline),
     ...datesOf(entry, context),
     section: sectionOf(entry, newsroom),
-    excerpt: excerptOf(entry.title, main.prose, main.headings),
+    excerpt: excerptOf(entry.title, summary ?? body),
     imageUrl,
     thumbnailUrl,
     sponsored: sponsors && true,

@@ -26,3 +26,9 @@ test("a cut at a sentence's end needs no ellipsis", async () => {
   const first = `It ${"ran and ".repeat(24)}ran.`;
   expect((await articleOf(`${first} Afterwards it stopped.`)).story.excerpt).toBe(first);
 });
+
+test("a story that is only a picture and its caption has the newsroom's summary", async () => {
+  const html = '<figure><img src="/a.jpg"><figcaption>The hall</figcaption></figure>';
+  const { story, body } = await articleOf(html, { summaryHtml: "It passed." });
+  expect([story.excerpt, body.aside]).toEqual(["It passed.", "The hall"]);
+});

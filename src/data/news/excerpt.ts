@@ -11,7 +11,10 @@ const EDITORS_NOTE = /^\W?(?:correction|clarification|(?:editor['’]?s['’]? )
 const SPACED_ELLIPSIS = / \[?(?:…|\.\.\.)\]?$/;
 
 /** The story's own first words: no repeated title, heading, editor's note or dateline. */
-export function excerptOf(title: string, prose: string, headings: number[]): string {
+export function excerptOf(
+  title: string,
+  { prose, headings }: { prose: string; headings: number[] },
+): string {
   const lines = prose.slice(0, OPENING_LENGTH).split("\n");
   let excerpt = "";
   for (let index = 0; index < lines.length && excerpt.length <= EXCERPT_LENGTH; index++) {

@@ -1,7 +1,8 @@
 import { plainLine } from "../text/plainText";
 import { shorten, tidy } from "../text/text";
 import type { CleanOptions } from "./cleaning/clean";
-import type { FeaturedPicture, Picture } from "./cleaning/pictures";
+import type { Picture } from "./cleaning/draft";
+import type { FeaturedPicture } from "./cleaning/pictures";
 import type { Entry } from "./entry";
 import { type ImageGate, isIconOrTracker, thumbnailSource } from "./images";
 

@@ -17,10 +17,10 @@ import {
 } from "./boilerplate";
 import { chartAddress } from "./charts";
 import { dropCutWord } from "./cutWord";
-import { Draft, type DraftPosition } from "./draft";
+import { Draft, type DraftPosition, type Picture } from "./draft";
 import { type Link, textOf } from "./line";
 import { takeOpeningByline } from "./openingByline";
-import { type FeaturedPicture, type Picture, pictureHtml, showPicturesOnce } from "./pictures";
+import { type FeaturedPicture, pictureHtml, showPicturesOnce } from "./pictures";
 import { type Attributes, type HtmlHandler, NO_ATTRIBUTES, readHtml } from "./readHtml";
 import { type Role, roleOf } from "./roles";
 import { withoutShortcodes } from "./shortcodes";

@@ -6,7 +6,7 @@ import { escapeAttribute, escapeHtml, hasWords } from "../../text/text";
 import { isAddedLine, isFeedFooter, readMoreLink, type StoryDetails } from "./boilerplate";
 import { creditStart } from "./credits";
 import { collapseSpaces, emptyLine, type Line, makeUnspoken } from "./line";
-import type { Picture } from "./pictures";
+import type { Attributes } from "./readHtml";
 import type { Role } from "./roles";
 import {
   BOLD,
@@ -19,6 +19,21 @@ import {
   UNSPOKEN,
 } from "./style";
 import { BREAK, type Part, RULE, SPACE } from "./writeHtml";
+
+export type Picture = {
+  source: string;
+  alt: string;
+  /** With its credit. */
+  caption: string;
+  attributes: Attributes;
+  /** It links to another page, as an advertisement or a teaser does. */
+  isBanner: boolean;
+  /** The index of its `img` among the draft's parts. */
+  part: number;
+  /** The same for all the pictures of a gallery, since nothing is spoken between them. */
+  spokenLinesBefore: number;
+  captionLines: Line[];
+};
 
 /** How far the draft had got when an element opened. */
 export type DraftPosition = { firstPart: number; firstLine: number; firstPicture: number };
@@ -191,7 +206,7 @@ export class Draft {
     this.lines.push(line);
     if (line.text !== "") this.spokenLineCount++;
     if (line.text !== "" || (line.aside !== "" && !(line.style & CAPTION))) this.media = undefined;
-    else if (line.aside !== "") line.captionOf = this.media?.picture ?? null;
+    else if (line.aside !== "") line.captionOf = this.media?.picture?.part ?? null;
   }
 }
 

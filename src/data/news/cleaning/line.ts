@@ -1,5 +1,4 @@
 import { sentencesOf } from "../../text/sentences";
-import type { Picture } from "./pictures";
 import type { Role } from "./roles";
 import { HEADING, NESTED, PLAIN, type Style } from "./style";
 
@@ -35,8 +34,8 @@ export type Line = {
   needsStop: boolean;
   /** Only a line break parts it from the line before. */
   afterBreak: boolean;
-  /** The picture whose caption or credit it is. */
-  captionOf: Picture | null;
+  /** For a caption or credit, the index of its picture among the parts. */
+  captionOf: number | null;
 };
 
 export const emptyLine = (firstPart: number): Line => ({

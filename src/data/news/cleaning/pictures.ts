@@ -1,29 +1,26 @@
 // Shows the lead picture once, with its caption, and each of a gallery's pictures once.
 import { escapeAttribute, escapeHtml, joinParts } from "../../text/text";
 import { pictureKey } from "../pictureIdentity";
-import type { Draft } from "./draft";
+import type { Draft, Picture } from "./draft";
 import type { Line } from "./line";
-import type { Attributes } from "./readHtml";
-
-/** The caption includes the credit. */
-type DescribedPicture = { source: string; alt: string; caption: string };
 
 /** The lead picture that the newsroom gave beside the body. */
-export type FeaturedPicture = DescribedPicture & { thumbnail?: string };
-
-export type Picture = DescribedPicture & {
-  attributes: Attributes;
-  /** It links to another page, as an advertisement or a teaser does. */
-  isBanner: boolean;
-  /** The index of its `img` among the draft's parts. */
-  part: number;
-  /** The same for all the pictures of a gallery, since nothing is spoken between them. */
-  spokenLinesBefore: number;
-  captionLines: Line[];
-};
+export type FeaturedPicture = Pick<Picture, "source" | "alt" | "caption"> & { thumbnail?: string };
 
 export const pictureHtml = (source: string, alt: string): string =>
   `<img src="${escapeAttribute(source)}" alt="${escapeAttribute(alt)}">`;
+
+function attachCaptions({ pictures, lines }: Draft): void {
+  const captions = lines.filter((line) => line.captionOf !== null);
+  if (captions.length === 0) return;
+  const byPart = new Map(pictures.map((picture) => [picture.part, picture]));
+  for (const line of captions) {
+    const picture = byPart.get(line.captionOf ?? -1);
+    if (!picture) continue;
+    picture.captionLines.push(line);
+    picture.caption = joinParts([picture.caption, line.aside], " ");
+  }
+}
 
 /** A copy with a caption, else the wider. One with no stated width is not a thumbnail. */
 function betterCopy(first: Picture, second: Picture): Picture {
@@ -71,12 +68,7 @@ function keepBestCopy(draft: Draft, copies: Picture[]): Picture {
 export function showPicturesOnce(draft: Draft, featured?: FeaturedPicture): Picture | undefined {
   const { pictures, lines } = draft;
   if (pictures.length === 0) return undefined;
-  for (const line of lines) {
-    if (!line.captionOf) continue;
-    line.captionOf.captionLines.push(line);
-    line.captionOf.caption = joinParts([line.captionOf.caption, line.aside], " ");
-  }
-
+  attachCaptions(draft);
   if (!featured && pictures.length === 1) return pictures[0];
 
   const leadKey = pictureKey((featured ?? pictures[0]).source);
