@@ -1,6 +1,6 @@
 import testCity from "@/test/city";
 import { launch } from "@/test/fixtures/launch";
-import { createProviders } from "@/test/fixtures/providers";
+import { asksWholePosts, createProviders } from "@/test/fixtures/providers";
 
 import { BODY_PREFIX } from "./keys";
 import type { KeyValueStore } from "./keyValueStore";
@@ -99,4 +99,17 @@ test.each<[string, (key: string) => boolean]>([
     "Not written",
   );
   expect(records).toEqual(before);
+});
+
+test("once a batch of old stories has found no room, no more are downloaded", async () => {
+  const { records, site, limits, phone, store, numbers } = await loaded();
+  limits.room = sizeOf(records);
+  await store.write(marksSlot, { heard: ["x".repeat(8 * TEXT.length)], opened: [] });
+  limits.room = sizeOf(records);
+  site.requests = [];
+  expect(await phone.refresh()).toEqual([]);
+  expect([(await numbers()).length < 30, site.requests.filter(asksWholePosts).length]).toEqual([
+    true,
+    1,
+  ]);
 });

@@ -100,3 +100,9 @@ test("a new story is saved under its post id, unless another has that", () => {
   const entries = [entry({ postId: "4" }), entry({ id: "third", postId: "4" })];
   expect(idsOf(entries)).toEqual(["4", "third"]);
 });
+
+test("a post is the story that the API gave before, and not the feed's double of it", () => {
+  const double = saved({ id: "double", feedId: "double" });
+  const post = entry({ id: "4", postId: "4", url: URL, title, published });
+  expect(idsOf([post], [double, saved({ id: "4", title: "Pool may open" })])).toEqual(["4"]);
+});

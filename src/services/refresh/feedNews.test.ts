@@ -40,7 +40,7 @@ function createFeed(items: string): Feed {
     pagesAsked: [],
     async fetch(url, { method, headers }) {
       const { pathname } = new URL(url);
-      if (!pathname.startsWith("/sample/")) feed.pagesAsked.push(`${method} ${pathname}`);
+      if (!pathname.startsWith("/sample/")) feed.pagesAsked.push(`${method} ${url}`);
       if (url !== city.newsroom.url) return new Response(null, { status: feed.pageStatus });
       const etag = `"${encodeURIComponent(feed.items)}"`;
       const status = new Headers(headers).get("If-None-Match") === etag ? 304 : 200;
@@ -125,6 +125,27 @@ test("fetches again a body that was lost, though the feed has not changed", asyn
   expect(await refresh(phone)).toBe(1);
 });
 
+test("a story of the same date as all the saved ones is new", async () => {
+  const feed = createFeed(item("a", 1));
+  const phone = launch(memoryStore(), feed.fetch, city);
+  await refresh(phone);
+  feed.items = item("b", 1) + feed.items;
+  await refresh(phone);
+  expect((await phone.stories()).filter(({ arrivedAt }) => arrivedAt)).toMatchObject([
+    { title: "b" },
+  ]);
+});
+
+test("an old copy that a cache has stamped as just modified is still old", async () => {
+  const copy = (text: string, day: number): string =>
+    `<lastBuildDate>${day} Jan 2027</lastBuildDate>${item("a", 1, text)}`;
+  const feed = Object.assign(createFeed(copy("Right.", 3)), { modified: "3 Jan 2027" });
+  const phone = launch(memoryStore(), feed.fetch, city);
+  await refresh(phone);
+  Object.assign(feed, { items: copy("Wrong.", 2), modified: "4 Jan 2027" });
+  expect(await refresh(phone)).toBe(0);
+});
+
 test("keeps no validators of a feed whose root never closed", async () => {
   const feed = createFeed(item("b", 2) + "<![CDATA[" + item("a", 1).replace("]]>", ""));
   const phone = launch(memoryStore(), feed.fetch, city);
@@ -163,7 +184,12 @@ test("three items with no guid that share a link and a date are three stories, a
 
 describe("a story that the feed drops while it lists an older one", () => {
   async function dropped(pageStatus: number): Promise<{ feed: Feed; phone: Phone }> {
-    const feed = createFeed(item("c", 3) + item("b", 2) + item("a", 1) + item("old", 1));
+    const feed = createFeed(
+      item("c", 3) +
+        item("b", 2).replace("/b", "http://city.test/b") +
+        item("a", 1) +
+        item("old", 1),
+    );
     const phone = launch(memoryStore(), feed.fetch, city);
     await refresh(phone);
     Object.assign(feed, { items: item("c", 3) + item("a", 1), pageStatus });
@@ -174,7 +200,10 @@ describe("a story that the feed drops while it lists an older one", () => {
   test.each([404, 410])("goes when its page answers %i", async (status) => {
     const { feed, phone } = await dropped(status);
     await refresh(phone);
-    expect([await titles(phone), feed.pagesAsked]).toEqual([["c", "a", "old"], ["HEAD /b"]]);
+    expect([await titles(phone), feed.pagesAsked]).toEqual([
+      ["c", "a", "old"],
+      ["HEAD https://city.test/b"],
+    ]);
   });
 
   test.each([200, 403])(
@@ -183,7 +212,10 @@ describe("a story that the feed drops while it lists an older one", () => {
       const { feed, phone } = await dropped(status);
       feed.items = item("d", 4) + feed.items;
       await refresh(phone);
-      expect([(await titles(phone)).length, feed.pagesAsked]).toEqual([5, ["HEAD /b"]]);
+      expect([(await titles(phone)).length, feed.pagesAsked]).toEqual([
+        5,
+        ["HEAD https://city.test/b"],
+      ]);
     },
   );
 

@@ -180,3 +180,14 @@ test.each(["fails", "succeeds"])(
     expect([news.failure, successes()]).toEqual([undefined, outcome === "fails" ? 1 : 2]);
   },
 );
+
+test("a pull that waits its turn still overrides Retry-After, whatever is asked after it", async () => {
+  const site = createProviders(3);
+  const phone = launch(memoryStore(), site.fetch);
+  site.intercept = () => busy({ "retry-after": "3600" });
+  await phone.refresh();
+  site.intercept = undefined;
+  const triggers = ["routine", "pull", "reconnect"] as const;
+  await Promise.all(triggers.map((trigger) => phone.refresher.refresh(["news"], trigger)));
+  expect(await phone.ids()).toHaveLength(3);
+});

@@ -338,6 +338,27 @@ test("a stale listing and a stale post undo no correction", async () => {
   expect(await proseOf(phone, "2")).toBe("Right.");
 });
 
+test("the Offline banner goes once the newest stories prove unchanged", async () => {
+  const { site, phone } = await loaded(40);
+  site.intercept = disconnected;
+  await phone.refresh();
+  let failure: unknown = "The listing was not asked for";
+  site.intercept = (url) => {
+    if (url.pathname.endsWith("popular-posts")) failure = phone.refresher.status.get()[0].failure;
+    return undefined;
+  };
+  await phone.refresh("reconnect");
+  expect(failure).toBeUndefined();
+});
+
+test("a malformed post among good ones is reported, and asked for after the others", async () => {
+  const { site, phone } = await loaded(3, (site) => (site.posts[0].fields = { content: null }));
+  expect(phone.problems).toContainEqual(expect.stringContaining('Skipped "3"'));
+  site.posts[2].revision = 1;
+  await phone.refresh();
+  expect(wholePostsAsked(site)).toEqual([1, 3]);
+});
+
 test("on a slow link, the Offline banner goes with the first stories", async () => {
   const { site, phone } = setUp(40);
   site.intercept = disconnected;
@@ -362,6 +383,29 @@ describe("a story's arrival", () => {
     site.intercept = undefined;
     await phone.refresh();
     expect([(await phone.ids()).length, await arrivals(phone)]).toEqual([49, newestIds(49, 9)]);
+  });
+
+  test("is recorded during a first load that began with a post dated in the future", async () => {
+    const { site, phone } = setUp(20);
+    site.posts[0].fields = { date_gmt: "2030-01-01T00:00:00" };
+    site.intercept = () => wholePostsAsked(site).length > 5 && disconnected();
+    await phone.refresh();
+    site.intercept = undefined;
+    publish(site, 21);
+    await phone.refresh();
+    expect(await arrivals(phone)).toEqual(["21"]);
+  });
+
+  test("is recorded for a backdated story once a post that failed has been withdrawn", async () => {
+    const { site, phone } = await loaded(20, (site) => {
+      withdraw(site, 10);
+      site.intercept = (url) => idsAskedFor(url).includes(5) && status(500);
+    });
+    withdraw(site, 5);
+    await phone.refresh();
+    site.posts.splice(10, 0, { id: 10, text: "Backdated.", revision: 0 });
+    await phone.refresh();
+    expect(await arrivals(phone)).toEqual(["10"]);
   });
 
   test("is not recorded for the rest of a first load, but is for news that comes meanwhile", async () => {
@@ -500,6 +544,16 @@ describe("in the background", () => {
     expect(await phone.ids()).toContain("31");
   });
 
+  test("a correction to an older story that a stale listing hid comes at the next wake", async () => {
+    const { site, phone } = await loaded(30);
+    site.posts[20] = { id: 10, text: "Corrected.", revision: 1 };
+    site.intercept = (url) => isListing(url) && createProviders(30).fetch(url.href, {});
+    await halfHourLater(phone);
+    site.intercept = undefined;
+    await halfHourLater(phone);
+    expect(await proseOf(phone, "10")).toBe("Corrected.");
+  });
+
   test("an older post that keeps failing does not make every wake a whole refresh", async () => {
     const { site, phone } = setUp(30);
     site.intercept = (url) => idsAskedFor(url).includes(5) && status(500);
@@ -527,6 +581,22 @@ describe("in the background", () => {
     await halfHourLater(phone);
     expect(await phone.ids()).toHaveLength(30);
   });
+});
+
+test("a category's name that comes late labels its posts at the next wake", async () => {
+  const { site, phone } = await loaded(2, (site) => {
+    site.posts[0].fields = { categories: [7] };
+    site.posts[1].fields = { categories: [8] };
+    site.lists.categories = [
+      { id: 7, name: "Sponsored" },
+      { id: 8, name: "Schools" },
+    ];
+    site.intercept = (url) => url.pathname.endsWith("/categories") && status(503);
+  });
+  site.intercept = undefined;
+  phone.now += 30 * MINUTE_MS;
+  await phone.refresh("background");
+  expect(await phone.stories()).toMatchObject([{ sponsored: true }, { section: "Schools" }]);
 });
 
 describe("Newspack", () => {
@@ -694,6 +764,45 @@ describe("the site's feed", () => {
       else expect(site.requests).toHaveLength(1);
     }
     expect(hoursOfTries).toEqual([1, 2, 4, 8, 14, 20]);
+  });
+
+  test("does not count two refusals as a closed API when it answered between them", async () => {
+    const { site, phone } = await loaded(3, closeApi);
+    for (const isClosed of [false, true, false]) {
+      site.intercept = (url) => isClosed && isApi(url) && status(403);
+      site.requests = [];
+      phone.now += HOUR_MS;
+      await phone.refresh("background");
+      expect(site.requests.some(isApi)).toBe(true);
+    }
+  });
+
+  test("leaves it to the API to withdraw a story that the API gave", async () => {
+    const { site, phone } = await loaded(3);
+    closeApi(site);
+    withdraw(site, 2);
+    await phone.refresh();
+    expect(await phone.ids()).toEqual(["3", "2", "1"]);
+  });
+
+  test.each<[string, Providers["intercept"]]>([
+    ["its post fails", (url) => idsAskedFor(url).includes(3) && asksWholePosts(url) && status(500)],
+    [
+      "a cached page answers for its slug",
+      (url, usual) => {
+        const older = url.href.replace(
+          /[?&](slug|page|include)=[^&]*/,
+          (pair) => `${pair[0]}include=1,2`,
+        );
+        return usual(new URL(older));
+      },
+    ],
+  ])("keeps a story that it gave, whose slug has changed, when %s", async (_name, intercept) => {
+    const { site, phone } = await loaded(3, closeApi);
+    site.posts[0].slug = "edited";
+    site.intercept = intercept;
+    await phone.refresh();
+    expect(await phone.ids()).toEqual(["3", "2", "1"]);
   });
 
   test("stands in for one refusal only: a paid post is labelled at the next wake", async () => {
