@@ -146,6 +146,20 @@ test("an old copy that a cache has stamped as just modified is still old", async
   expect(await refresh(phone)).toBe(0);
 });
 
+test("killed after saving an edit that the newsroom then undoes, reads the feed again", async () => {
+  const records = new Map<string, string>();
+  const feed = createFeed(item("a", 1, "First."));
+  const phone = launch(memoryStore(records), feed.fetch, city);
+  await refresh(phone);
+  const [stateKey, state] = [...records].find(([key]) => key.includes("/newsroom/"))!;
+  feed.items = item("a", 1, "Edited.");
+  await refresh(phone);
+  records.set(stateKey, state);
+  feed.items = item("a", 1, "First.");
+  await refresh(phone);
+  expect(await phone.stories()).toMatchObject([{ excerpt: "First." }]);
+});
+
 test("keeps no validators of a feed whose root never closed", async () => {
   const feed = createFeed(item("b", 2) + "<![CDATA[" + item("a", 1).replace("]]>", ""));
   const phone = launch(memoryStore(), feed.fetch, city);
