@@ -88,6 +88,12 @@ describe("what the newsroom keeps outside the body", () => {
     ]);
   });
 
+  test("categories give the section, and label a paid story that names no sponsor", async () => {
+    const { story, body } = await articleOf("Vote.", { categories: ["Sponsored", "Elections"] });
+    expect(story).toMatchObject({ section: "Elections", sponsored: true });
+    expect(body.prose).toBe("Sponsored\nVote.");
+  });
+
   test("an underwriter is named last, and the story is still news", async () => {
     const more = { underwriters: ["A & B", "C"], correctionsHtml: ["In May."] };
     const { shown, heard } = await seenAndHeard("<p>Schools close.</p>", more);

@@ -100,6 +100,7 @@ describe("shows and speaks", () => {
     ["<p>It was significant [at p=0.05], the study [where n=30] found.</p>"],
     ['<img src="/a.jpg"><h3>Mill Ward / River Park.</h3>'],
     ['<img src="/a.jpg"><p><b>Mill Ward / River Park</b></p>'],
+    ['<img src="/a.jpg"><blockquote>Mill Ward / River Park</blockquote>'],
     ['<img src="/a.jpg"><p>Ward Two / Ward Three</p>'],
     ['<p>Our school relies on readers like you. Please <a href="/donate">give</a> today.</p>'],
     [

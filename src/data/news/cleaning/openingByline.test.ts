@@ -46,6 +46,7 @@ test.each([
 });
 
 test.each([
+  ["By ANN M. LEE MILLBROOK — It passed.", "Ann M. Lee"],
   ["By Ann Marie Lee MILLBROOK — It passed.", "Ann Marie Lee"],
   ["By ANN LEE Millbrook news bureau MILLBROOK — It passed.", "Ann Lee, Millbrook news bureau"],
 ])("a dateline shows where the byline ends: %s", async (text, author) => {
@@ -68,9 +69,19 @@ test.each([
   expect((await seenAndHeard(html)).heard.join(" ")).toContain("By ");
 });
 
-test.each(["The Editor Speaks", "Meet the new editor", "Town Hall"])(
+test.each(["The Editor Speaks", "Meet the new editor", "Town Hall", "From the Editor"])(
   "the line after a byline stays when it is the story's: %s",
   async (line) => {
     expect((await articleOf(`<p>By Ann Lee</p><p>${line}</p>`)).body.prose).toBe(line);
   },
 );
+
+test("a heading after a byline stays, though it ends like a job title", async () => {
+  const { body } = await articleOf("<p>By Ann Lee</p><h2>A New Editor</h2>");
+  expect(body.prose).toBe("A New Editor.");
+});
+
+test("a summary that stands in for the text gives its byline", async () => {
+  const { story } = await articleOf("", { summaryHtml: "<p>By Ann Lee</p><p>It passed.</p>" });
+  expect(story.author).toBe("Ann Lee");
+});

@@ -47,6 +47,11 @@ describe("the lead picture in the body", () => {
     },
   );
 
+  test("gets no caption that the editor has typed under it", async () => {
+    const caption = "The mill &amp; pond (Staff photo)";
+    expect(await shown(`<img src="/a.jpg"><p>${caption}</p>`, lead)).toEqual(["a.jpg", caption]);
+  });
+
   test("keeps the words of both its captions", async () => {
     const html = `${figure("a.jpg", "The mill")}<p>One.</p>${figure("a.jpg", "In May")}`;
     expect(await shown(html)).toEqual(["a.jpg", "The mill In May", "One."]);

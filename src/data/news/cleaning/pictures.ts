@@ -89,7 +89,9 @@ export function showPicturesOnce(draft: Draft, featured?: FeaturedPicture): Pict
   });
   if (lead && featured) {
     const { caption } = featured;
-    const isShown = lines.some(({ text, aside }) => text === caption || aside.includes(caption));
+    // An editor may have typed it under the picture as an ordinary paragraph.
+    const isShown =
+      caption !== "" && lines.some(({ text, aside }) => `${text} ${aside}`.trim() === caption);
     describe(draft, lead, featured.alt, isShown ? "" : caption);
   }
   return lead;

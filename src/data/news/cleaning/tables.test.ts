@@ -98,3 +98,26 @@ test("a table that only holds other tables is flattened, and they are judged alo
   expect((await articleOf(html)).body.html.match(/<table>/g)).toHaveLength(1);
   expect((await seenAndHeard(html)).heard).toEqual(["Results", "Next", "A recount"]);
 });
+
+test.each([
+  ["a pair of plain cells", row(["Name", "Lee"]), "Name. Lee."],
+  [
+    "paragraphs in header cells",
+    row([`${"Go on. ".repeat(30)}Go.`, "Now"], "th"),
+    `${"Go on. ".repeat(30)}Go. Now.`,
+  ],
+  [
+    "a heading and a broken line",
+    row(["<h3>Roads</h3>", "Fix the<br>worst"]),
+    "Roads. Fix the worst.",
+  ],
+])("a first row of %s is spoken as any other", async (_kind, first, line) => {
+  const { body } = await articleOf(table(first, row(["Why", "The old one fell down."])));
+  expect(body.prose.split("\n")).toEqual([line, "Why. The old one fell down."]);
+  expect(body.headings).toBeUndefined();
+});
+
+test("one row of data in a block that is not spoken stays a table", async () => {
+  const html = `<div class="footnotes">${table(row(["One", "9"]))}</div>`;
+  expect((await articleOf(html)).body.html).toContain("<table>");
+});
