@@ -21,7 +21,7 @@ export const postIdOf = ({ id, postId }: Story): string | undefined =>
 export const isFromApi = (story: Story): boolean => !story.feedId && !!postIdOf(story);
 
 /** An entry under the id that it is saved by, and the saved story that it is, if any. */
-export type IdentifiedEntry = Entry & Pick<Story, "feedId"> & { saved?: Story };
+export type IdentifiedEntry = Entry & Pick<Story, "feedId"> & { saved: Story | undefined };
 
 /** What an entry and a story are compared by. `feedId` is absent for what the API gave. */
 type Facts = { postId?: string; feedId?: string; address: string; time?: number; title: string };
@@ -95,7 +95,7 @@ const factsOfStory = (story: Story): Saved => ({
 const factsOfEntry = (entry: Entry): Listed => ({
   entry,
   postId: entry.postId,
-  feedId: isPostId(entry.id) ? undefined : entry.id,
+  feedId: entry.id === entry.postId ? undefined : entry.id,
   address: addressKey(entry.url),
   time: entry.published,
   title: entry.title,
