@@ -56,7 +56,8 @@ export type AgendaStyle = { today: Day; tone: FaceTone };
 /** How rows are told their day: by a date at the left, a heading above, or their own words. */
 type DayStyle = "date" | "heading" | "words";
 
-const dateWidth = ({ extraPoints }: LayoutArea): number => 29 + Math.ceil(2.6 * extraPoints);
+/** Wide enough for "MON" in the widest font, which is a browser's. */
+const dateWidth = ({ extraPoints }: LayoutArea): number => 30 + Math.ceil(2.6 * extraPoints);
 
 function dayStyleOf(area: LayoutArea): DayStyle {
   const { size, redrawsOnTime, height } = area.box;

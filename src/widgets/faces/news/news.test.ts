@@ -212,3 +212,10 @@ test.each([
   const { nodes } = shown("trending", androidBox(width, 220, 1), [LONG, LONG, LONG, LONG]);
   expect(nodes.find(({ is }) => is === "image")).toMatchObject({ width: expected });
 });
+
+test("the newsroom's name takes a second line rather than be cut", () => {
+  const { nodes } = shown("latest", androidBox(150, 276, 2), ["Snow day"]);
+  const name = nodes.find((node) => node.is === "text" && node.text === "Sample Courier");
+  expect(name).toMatchObject({ lines: 2 });
+  expect(name).not.toHaveProperty("cut");
+});

@@ -65,7 +65,7 @@ function largestHeadline(
 }
 
 const nameText = ({ heading }: StoryCard, area: LayoutArea): TextNode =>
-  limitLines(wrappedText(heading.names[0], headingFont(heading.tone), area), 1);
+  limitLines(wrappedText(heading.names[0], headingFont(heading.tone), area), 2);
 
 const staleText = ({ stale }: StoryCard, area: LayoutArea): TextNode[] =>
   stale ? [uncutText(stale, DETAIL_FONT, area)] : [];
