@@ -78,7 +78,7 @@ test("the player follows the voice through 10,000 words, drawing only what is ne
   await startListening(page);
   await openPlayer(page);
   const marked = page.locator("[aria-current=true]");
-  await page.getByText(sentences[2]).click();
+  await page.getByText(sentences[2], { exact: true }).click();
   await expect.poll(() => lastSpoken(page)).toBe(sentences[2]);
   await expect(marked).toHaveText(sentences[2]);
   expect(await page.getByText(/^Line \d+ /).count()).toBeLessThan(100);
