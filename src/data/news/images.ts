@@ -119,7 +119,8 @@ export function imageGate(
   return (address) => {
     if (origin && address.startsWith(`${origin}/`)) return address;
     const host = hostOf(address);
-    if (domains.some((domain) => host === domain || host.endsWith(`.${domain}`))) {
+    const dotted = `.${host}`;
+    if (domains.some((domain) => host.endsWith(domain) && dotted.endsWith(`.${domain}`))) {
       return address.startsWith("https://") ? address : `https://${withoutScheme(address)}`;
     }
     onRefused?.(host);

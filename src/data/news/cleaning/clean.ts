@@ -139,9 +139,9 @@ class Cleaner implements HtmlHandler {
     if (element.name || element.id) draft.parts[draft.parts.length] = element;
     if (!rule.block) return;
     draft.endLine(rule.stop, element);
+    if (rule.box) return this.endBox(element);
     const table = rule.name === "table" && this.openTables.pop();
     if (table) finishTable(table, draft.lines);
-    else if (rule.box) this.endBox(element);
   }
 
   private enter(rule: TagRule, role: Role, attributes: Attributes): void {
@@ -238,8 +238,10 @@ class Cleaner implements HtmlHandler {
   }
 
   private endBox(box: OpenElement): void {
+    const { role, rule } = box;
+    if (role === "content" && rule.name !== "ul") return;
     const { draft, options } = this;
-    const { role, rule, firstLine, firstPicture } = box;
+    const { firstLine, firstPicture } = box;
     if (role === "furniture" || role === "appeal") {
       const lines = draft.lines.slice(firstLine);
       const hasOwnPicture = draft.pictures.slice(firstPicture).some(({ isBanner }) => !isBanner);

@@ -63,7 +63,7 @@ export class Draft {
     const words = text.trim();
     if (words === "") {
       if (style & PREFORMATTED) parts.push(text);
-      if (this.isLineEmpty()) return;
+      if (line.isEmpty) return;
       if (!(style & PREFORMATTED)) parts.push(SPACE);
     } else {
       const isAddress =
@@ -74,6 +74,7 @@ export class Draft {
       parts[parts.length] = isAddress ? linkedAddress(text) : escapeHtml(text);
       line.isBold &&= (style & BOLD) !== 0;
       line.style = style;
+      line.isEmpty = false;
       this.wordsSinceMedia = true;
     }
     if (style & UNSPOKEN) line.aside += text;
@@ -96,10 +97,11 @@ export class Draft {
     // The link that stands for a picture or player must not run into the text after it.
     else this.parts.push(BREAK);
     this.line.hasMedia = true;
+    this.line.isEmpty = false;
   }
 
   addBreak(): void {
-    const afterBreak = !this.isLineEmpty();
+    const afterBreak = !this.line.isEmpty;
     this.endLine();
     this.parts.push(BREAK);
     this.line.firstPart++;
@@ -113,7 +115,7 @@ export class Draft {
   /** With `stop`, the last line since that position ends a heading or a list item. */
   endLine(stop = false, since?: DraftPosition): void {
     const { line, lines } = this;
-    if (this.isLineEmpty() && line.links.length === 0) {
+    if (line.isEmpty && line.links.length === 0) {
       line.firstPart = this.parts.length;
       line.afterBreak = false;
     } else {
@@ -154,11 +156,6 @@ export class Draft {
   eraseText(line: Line): void {
     for (const index of this.textParts(line)) this.parts[index] = "";
     line.text = line.aside = "";
-  }
-
-  private isLineEmpty(): boolean {
-    const { text, aside, hasMedia } = this.line;
-    return text === "" && aside === "" && !hasMedia;
   }
 
   private eraseParts(firstPart: number, endPart = this.parts.length): void {
@@ -221,6 +218,7 @@ function isUnspoken({ text, ownText, links }: Line): boolean {
   if (!text.includes(" ") && ADDRESS_OR_FILE.test(text)) return true;
   if (links.length === 0) return false;
   const first = links[0];
+  if (first.role === "content" && !first.isJump) return false;
   // Such a footnote starts with its number, which links back to the reference.
   if (first.isJump && first.offset === 0 && first.text === "") return /#[\w-]*ref/.test(first.href);
   return links.every(({ role }) => BUTTON_ROLES.has(role)) && !hasWords(ownText);

@@ -26,6 +26,8 @@ export type Line = {
   endPart: number;
   /** It holds a picture, or the link that stands in for an embed. */
   hasMedia: boolean;
+  /** No words or media have been added to it. */
+  isEmpty: boolean;
   /** That of its last words. */
   style: Style;
   /** All of its words are bold. */
@@ -43,11 +45,12 @@ export const emptyLine = (firstPart: number): Line => ({
   aside: "",
   ownText: "",
   hasMedia: false,
-  style: PLAIN,
+  isEmpty: true,
   isBold: true,
   needsStop: false,
   afterBreak: false,
   captionOf: null,
+  style: PLAIN,
   links: [],
   firstPart,
   endPart: firstPart,

@@ -10,7 +10,7 @@ import { yieldToUI } from "../../time/yieldToUI";
 import { ruleFor, type TagRule } from "./tags";
 
 const MAX_DEPTH = 200;
-const PIECE_LENGTH = 4096;
+const PIECE_LENGTH = 8192;
 
 /** The attributes that the cleaner looks at. The rest are passed over unread. */
 // prettier-ignore
