@@ -1,11 +1,14 @@
 import * as z from "zod/mini";
 
+import city from "@/test/city";
+import { story } from "@/test/fakes/records";
 import firstRelease from "@/test/fixtures/storage-v1.json";
 
 import { cacheSlot, createDatabase } from "./database";
 import type { KeyValueStore } from "./keyValueStore";
 import { PART_LENGTH } from "./largeValues";
 import { memoryStore } from "./memoryStore";
+import { newsSlot } from "./news";
 import { favouritesSlot, reportsSlot, settingsSlot } from "./personal";
 
 const released = () => new Map(Object.entries(firstRelease));
@@ -197,4 +200,14 @@ describe("migrations", () => {
     await launch(records, [step]).open().read(favouritesSlot);
     expect(step).toHaveBeenCalledTimes(2);
   });
+});
+
+test("the story index is checked once for as long as its text stays the same", async () => {
+  const rows = new Map();
+  const store = createDatabase(memoryStore(rows)).open();
+  const slot = newsSlot(city);
+  await store.write(slot, { stories: [story(1)] });
+  expect(await store.read(slot)).toBe(await store.read(slot));
+  rows.set(slot.key, JSON.stringify({ stories: [story(2)] }));
+  expect((await store.read(slot)).stories).toEqual([story(2)]);
 });

@@ -2,7 +2,7 @@ import PQueue from "p-queue";
 import type * as z from "zod/mini";
 
 import { retryMakingRoom } from "./fullDisk";
-import { CACHE_PREFIX, COPY_SUFFIX, isCacheKey, PERSONAL_PREFIX } from "./keys";
+import { CACHE_PREFIX, COPY_SUFFIX, INDEX_PREFIX, isCacheKey, PERSONAL_PREFIX } from "./keys";
 import type { KeyValueStore } from "./keyValueStore";
 import { withLargeValues } from "./largeValues";
 import { migrate, MIGRATED_KEY, MIGRATIONS } from "./migrations";
@@ -99,6 +99,21 @@ export function createDatabase(rows: KeyValueStore, migrations = MIGRATIONS): Da
     return damageTo(copy) < damageTo(first) ? copy : first;
   }
 
+  /**
+   * The story index is read by the screens, Listen, the widgets and the notifications, and checking
+   * it takes milliseconds. So while its text is the same they share one value, which none may change.
+   */
+  let lastIndex: { key: string; text: unknown; decoded: Decoded<unknown> | undefined } | undefined;
+
+  function decodeCached<T>(slot: Slot<T>, text: string | null | undefined): Decoded<T> | undefined {
+    const { key } = slot;
+    if (!key.startsWith(INDEX_PREFIX)) return decode(slot, text);
+    if (lastIndex?.key !== key || lastIndex.text !== text) {
+      lastIndex = { key, text, decoded: decode(slot, text) };
+    }
+    return lastIndex.decoded as Decoded<T> | undefined;
+  }
+
   async function readMany<T>(slots: Slot<T>[]): Promise<T[]> {
     await migrated();
     const cacheKeys = slots.map(({ key }) => key).filter(isCacheKey);
@@ -106,7 +121,7 @@ export function createDatabase(rows: KeyValueStore, migrations = MIGRATIONS): Da
     const values: T[] = [];
     for (const slot of slots) {
       let found = isCacheKey(slot.key)
-        ? decode(slot, texts.get(slot.key))
+        ? decodeCached(slot, texts.get(slot.key))
         : await readPersonal(slot);
       if (!found && slot.twice && isCacheKey(slot.key)) {
         found = decode(slot, (await disk.multiGet([slot.key + COPY_SUFFIX]))[0]?.[1]);
@@ -182,6 +197,7 @@ export function createDatabase(rows: KeyValueStore, migrations = MIGRATIONS): Da
         await migrated();
         await disk.multiRemove(await disk.getAllKeys());
         isEmpty = true;
+        lastIndex = undefined;
       });
       announce();
     },

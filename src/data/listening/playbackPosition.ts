@@ -57,8 +57,19 @@ export const STORY_START = {
   playsInFull: undefined,
 };
 
-/** The schema keeps its own fields and drops the rest. */
-export const toQueuedStory = (story: Story): QueuedStory => queuedStorySchema.parse(story);
+export const toQueuedStory = (story: Story): QueuedStory => ({
+  id: story.id,
+  title: story.title,
+  url: story.url,
+  imageUrl: story.imageUrl,
+  publishedAt: story.publishedAt,
+  section: story.section,
+  sponsored: story.sponsored,
+  summaryOnly: story.summaryOnly,
+  wordCount: story.wordCount,
+  briefWordCount: story.briefWordCount,
+  revision: story.revision,
+});
 
 export const currentStory = ({ queue, index }: PlaybackPosition): QueuedStory | undefined =>
   queue.at(index);

@@ -62,6 +62,7 @@ export type ListeningService = Pick<QueueStorage, "readScript"> & {
 export function createListeningService(options: ListeningOptions): ListeningService {
   const { city, voice, session, database, refresher, now } = options;
   const storage = createQueueStorage(city, database, options.articleRepository);
+  const news = newsSlot(city);
   const tasks = new PQueue({ concurrency: 1 });
   let savingHeard: Promise<unknown> = Promise.resolve();
   let restoring: Promise<void> | undefined;
@@ -121,10 +122,10 @@ export function createListeningService(options: ListeningOptions): ListeningServ
   });
 
   database.subscribe((key) => {
-    if (key === newsSlot(city).key && toast.get() === listenText.nothingToPlay) {
+    if (key === news.key && toast.get() === listenText.nothingToPlay) {
       toast.set(undefined);
     }
-    if (key !== newsSlot(city).key && key !== settingsSlot.key) return;
+    if (key !== news.key && key !== settingsSlot.key) return;
     // A task that is still reading may be about to start a list from the old data.
     if (isUnderWay(playback.get()) || tasks.pending > 0) void withSavedData();
   });
@@ -137,7 +138,7 @@ export function createListeningService(options: ListeningOptions): ListeningServ
     const { signal } = database.open();
     return tasks.add(async () => {
       const [{ stories }, marks, settings] = await Promise.all([
-        read(newsSlot(city)),
+        read(news),
         savingHeard.then(() => read(storyMarksSlot(city))),
         read(settingsSlot),
       ]);
