@@ -52,7 +52,9 @@ const Root = createNativeStackNavigator({
     ...platformStackOptions,
   }),
   screenLayout: ({ route, children }) => (
-    <ScreenFrame footer={route.name !== "Tabs" && route.name !== "Player"}>{children}</ScreenFrame>
+    <ScreenFrame hasFooter={route.name !== "Tabs" && route.name !== "Player"}>
+      {children}
+    </ScreenFrame>
   ),
   screens: {
     Tabs: { screen: Tabs, options: OWN_HEADER },

@@ -32,7 +32,7 @@ export const widgetText = {
     age: (when: string): string => `Data from ${when}`,
     sizes: { small: "Small", medium: "Medium" },
     noData: "No data yet",
-    pace: "Widgets take new data at most every 30 minutes.",
+    updateRate: "Widgets take new data at most every 30 minutes.",
     add: (name: string): string => `Add ${name}`,
     cannotAdd: "This home screen cannot add widgets from an app. Use the steps above.",
     stepsTitle: "To add a widget",

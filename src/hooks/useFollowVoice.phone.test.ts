@@ -38,14 +38,14 @@ test("centres the sentence, near or far", async () => {
 
 test("scrolling by hand stops it for five idle seconds, or until a tap", async () => {
   const { offsets, speak, following } = await follow();
-  await act(async () => following.current.hold());
+  await act(async () => following.current.pause());
   await speak(4);
   await act(async () => jest.advanceTimersByTime(4999));
   expect(offsets).toEqual([]);
   await act(async () => jest.advanceTimersByTime(1));
   expect(offsets).toEqual([150]);
-  await act(async () => following.current.hold());
-  await act(async () => following.current.release());
+  await act(async () => following.current.pause());
+  await act(async () => following.current.resume());
   expect(offsets).toEqual([150, 150]);
 });
 

@@ -15,8 +15,8 @@ type Following = {
   /** Call at each layout: rows that were out of view had only estimated heights. */
   follow(): void;
   /** The resident is scrolling: following stops until a few idle seconds have passed. */
-  hold(): void;
-  release(): void;
+  pause(): void;
+  resume(): void;
 };
 
 /** The offset that centres the sentence, or shows its start when it is taller than the list. */
@@ -36,17 +36,17 @@ export function useFollowVoice(
   sentence: number,
 ): Following {
   const hasScreenReader = useScreenReader();
-  const [isHeld, setIsHeld] = useState(false);
+  const [isPaused, setIsPaused] = useState(false);
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
   /** Where the list was last sent. Unknown once the resident has scrolled it. */
-  const sentTo = useRef<number | undefined>(0);
+  const lastOffset = useRef<number | undefined>(0);
 
   function follow(): void {
-    if (!list.current || isHeld || hasScreenReader !== false) return;
+    if (!list.current || isPaused || hasScreenReader !== false) return;
     const offset = offsetOf(list.current, passages, sentence);
-    if (offset === sentTo.current) return;
-    const distance = Math.abs(offset - (sentTo.current ?? Infinity));
-    sentTo.current = offset;
+    if (offset === lastOffset.current) return;
+    const distance = Math.abs(offset - (lastOffset.current ?? Infinity));
+    lastOffset.current = offset;
     // A glide over a long way would draw every row that it passes.
     list.current.scrollToOffset({
       offset,
@@ -59,12 +59,12 @@ export function useFollowVoice(
 
   return {
     follow,
-    hold() {
-      sentTo.current = undefined;
-      setIsHeld(true);
+    pause() {
+      lastOffset.current = undefined;
+      setIsPaused(true);
       clearTimeout(timer.current);
-      timer.current = setTimeout(() => setIsHeld(false), IDLE_BEFORE_FOLLOWING_MS);
+      timer.current = setTimeout(() => setIsPaused(false), IDLE_BEFORE_FOLLOWING_MS);
     },
-    release: () => setIsHeld(false),
+    resume: () => setIsPaused(false),
   };
 }

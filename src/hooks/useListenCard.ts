@@ -12,7 +12,7 @@ import { useSettings } from "./useSettings";
 import { useStoryMarks } from "./useStoryMarks";
 import { useTime } from "./useTime";
 
-type ListenCardState = { details: string; pauses: boolean; onPress: () => void };
+type ListenCardState = { details: string; showsPause: boolean; onPress: () => void };
 
 /** What a tap on the Listen card will do, and the line that says so. */
 export function useListenCard(list: ListName, stories: Story[]): ListenCardState {
@@ -32,12 +32,12 @@ export function useListenCard(list: ListName, stories: Story[]): ListenCardState
       playback.state === "waiting"
         ? listenText.checking
         : joinParts([listenText.pause, describe(playback, listenText.storiesLeft)]);
-    return { details, pauses: true, onPress: commands.pause };
+    return { details, showsPause: true, onPress: commands.pause };
   }
 
   const onPress = (): void => void listen(list);
   // Blank until it is known what has been heard, rather than a count that is not true.
-  if (!marks) return { details: "\u00a0", pauses: false, onPress };
+  if (!marks) return { details: "\u00a0", showsPause: false, onPress };
 
   const segment = { list, stories, marks, playlistLength: settings.playlistLength, now };
   const { kind, position } = chooseQueue(
@@ -50,5 +50,5 @@ export function useListenCard(list: ListName, stories: Story[]): ListenCardState
     replay: listenText.allHeard,
     resume: joinParts([listenText.resume, describe(position, listenText.storiesLeft)]),
   }[kind];
-  return { details, pauses: false, onPress };
+  return { details, showsPause: false, onPress };
 }

@@ -19,7 +19,7 @@ type Player = {
   title: string;
   labels: ReturnType<typeof positionLabels>;
   /** The middle button is Pause. */
-  pauses: boolean;
+  showsPause: boolean;
   isUnderWay: boolean;
   commands: typeof playerCommands;
 };
@@ -32,7 +32,7 @@ export function usePlayer(): Player {
     story: playback.state === "waiting" ? undefined : currentStory(playback),
     title: titleOf(playback),
     labels: positionLabels(playback),
-    pauses: isPausable(playback),
+    showsPause: isPausable(playback),
     isUnderWay: isUnderWay(playback),
     commands: playerCommands,
   };

@@ -22,9 +22,9 @@ const HITS_QUERY = { gcTime: 0, structuralSharing: false };
 /** Saved stories answer at once, and the newsroom's hits merge in. A late reply has another key. */
 export function useSearch(query: string): Search {
   const isLongEnough = query.length >= QUERY_LENGTH.min;
-  const [settled, setSettled] = useState(query);
+  const [debouncedQuery, setDebouncedQuery] = useState(query);
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(query), TYPING_PAUSE_MS);
+    const timer = setTimeout(() => setDebouncedQuery(query), TYPING_PAUSE_MS);
     return () => clearTimeout(timer);
   }, [query]);
 
@@ -43,7 +43,7 @@ export function useSearch(query: string): Search {
     enabled: isLongEnough,
   });
   const { searchArchive } = articleRepository;
-  const asksNewsroom = isLongEnough && settled === query && !!searchArchive;
+  const asksNewsroom = isLongEnough && debouncedQuery === query && !!searchArchive;
   const archive = useQuery({
     ...HITS_QUERY,
     queryKey: ["search", query],

@@ -9,13 +9,13 @@ import { observable } from "@/src/services/app/observable";
 
 export type Time = { now: number; today: Day; clock: Clock };
 
-function read(): Time {
+function readTime(): Time {
   const clock = readClock();
   return { now: now(), today: dayAt(now(), clock.zone), clock };
 }
 
-const time = observable(read());
-let readers = 0;
+const time = observable(readTime());
+let subscriberCount = 0;
 let stopTicking: (() => void) | undefined;
 
 /** One timer for all screens, on the minute, so that a screen left open passes midnight rightly. */
@@ -24,7 +24,7 @@ function startTicking(): () => void {
   function tick(): void {
     clearTimeout(timer);
     timer = setTimeout(tick, MINUTE_MS - (now() % MINUTE_MS));
-    time.set(read());
+    time.set(readTime());
   }
   const states = AppState.addEventListener("change", tick);
   tick();
@@ -36,10 +36,10 @@ function startTicking(): () => void {
 
 function subscribe(listener: () => void): () => void {
   const unsubscribe = time.subscribe(listener);
-  if (readers++ === 0) stopTicking = startTicking();
+  if (subscriberCount++ === 0) stopTicking = startTicking();
   return () => {
     unsubscribe();
-    if (--readers === 0) stopTicking?.();
+    if (--subscriberCount === 0) stopTicking?.();
   };
 }
 

@@ -7,7 +7,7 @@ import { useColors } from "@/src/hooks/useColors";
 
 import AppText from "./AppText";
 import Icon from "./Icon";
-import Touch from "./Touch";
+import Touchable from "./Touchable";
 
 type Props = { label: string; icon: IconName; onPress: () => void; main?: boolean };
 
@@ -17,12 +17,12 @@ const ActionRow = ({ label, icon, onPress, main }: Props): ReactElement => {
   const color = main ? brand.ink : colors.ink;
   const fill = { backgroundColor: main ? brand.fill : colors.card };
   return (
-    <Touch aria-label={label} onPress={() => onPress()} style={[styles.row, fill]}>
+    <Touchable aria-label={label} onPress={() => onPress()} style={[styles.row, fill]}>
       <AppText kind="row" color={color} maxScale={1.7} style={styles.label}>
         {label}
       </AppText>
       <Icon name={icon} color={color} />
-    </Touch>
+    </Touchable>
   );
 };
 

@@ -5,8 +5,8 @@ import { RADIUS, TOUCH_TARGET } from "@/constants/theme";
 import { useColors } from "@/src/hooks/useColors";
 
 import AppText from "./AppText";
-import Notice from "./Notice";
-import Touch from "./Touch";
+import AnnouncedText from "./AnnouncedText";
+import Touchable from "./Touchable";
 
 /** A banner does not scroll away, so at large text it must leave room for the screen under it. */
 const MAX_SCALE = 1.4;
@@ -17,15 +17,15 @@ const Banner = ({ message, action, onPress }: Props): ReactElement => {
   const colors = useColors();
   return (
     <View style={[styles.banner, { backgroundColor: colors.card, borderColor: colors.trending }]}>
-      <Notice kind="detail" maxScale={MAX_SCALE} style={styles.message}>
+      <AnnouncedText kind="detail" maxScale={MAX_SCALE} style={styles.message}>
         {message}
-      </Notice>
+      </AnnouncedText>
       {action && (
-        <Touch onPress={onPress}>
+        <Touchable onPress={onPress}>
           <AppText kind="strong" tone="news" maxScale={MAX_SCALE}>
             {action}
           </AppText>
-        </Touch>
+        </Touchable>
       )}
     </View>
   );

@@ -2,14 +2,14 @@ import type { ComponentProps, ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import Icon from "./Icon";
-import Touch from "./Touch";
+import Touchable from "./Touchable";
 
 type Props = ComponentProps<typeof Icon> & { label: string; onPress: () => void };
 
 const IconButton = ({ label, onPress, ...icon }: Props): ReactElement => (
-  <Touch aria-label={label} onPress={() => onPress()} style={styles.button}>
+  <Touchable aria-label={label} onPress={() => onPress()} style={styles.button}>
     <Icon {...icon} />
-  </Touch>
+  </Touchable>
 );
 
 const styles = StyleSheet.create({ button: { alignItems: "center" } });

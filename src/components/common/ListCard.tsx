@@ -5,25 +5,25 @@ import { joinParts } from "@/src/data/text/text";
 
 import AppText from "./AppText";
 import Card from "./Card";
-import Touch from "./Touch";
+import Touchable from "./Touchable";
 
-type Props = { title: string; lead: string; tone: Tone; detail: string; onPress: () => void };
+type Props = { title: string; subtitle: string; tone: Tone; detail: string; onPress: () => void };
 
 /** An event or a restaurant in its list: one stop for a screen reader, title first. */
-const ListCard = ({ title, lead, tone, detail, onPress }: Props): ReactElement => (
-  <Touch aria-label={joinParts([title, lead, detail], ". ")} onPress={onPress}>
+const ListCard = ({ title, subtitle, tone, detail, onPress }: Props): ReactElement => (
+  <Touchable aria-label={joinParts([title, subtitle, detail], ". ")} onPress={onPress}>
     <Card style={{ gap: 2 }}>
       <AppText kind="headline">{title}</AppText>
-      {lead !== "" && (
+      {subtitle !== "" && (
         <AppText kind="detail" tone={tone}>
-          {lead}
+          {subtitle}
         </AppText>
       )}
       <AppText kind="detail" tone="soft">
         {detail}
       </AppText>
     </Card>
-  </Touch>
+  </Touchable>
 );
 
 export default ListCard;

@@ -8,7 +8,7 @@ import type { ChoiceProps } from "@/src/types/choices";
 import AppText from "./AppText";
 import Icon from "./Icon";
 import Sheet from "./Sheet";
-import Touch from "./Touch";
+import Touchable from "./Touchable";
 
 export const OptionList = <T,>({
   label,
@@ -24,7 +24,7 @@ export const OptionList = <T,>({
       style={[styles.list, { backgroundColor: colors.card }]}
     >
       {options.map((option) => (
-        <Touch
+        <Touchable
           key={option.label}
           role="radio"
           aria-checked={option.value === value}
@@ -33,7 +33,7 @@ export const OptionList = <T,>({
         >
           <AppText style={styles.label}>{option.label}</AppText>
           {option.value === value && <Icon name="check" color={colors.news} />}
-        </Touch>
+        </Touchable>
       ))}
     </View>
   );
@@ -50,7 +50,7 @@ const Picker = <T,>({
   const color = onBrand ? brand.ink : undefined;
   return (
     <>
-      <Touch
+      <Touchable
         aria-label={`${choice.label}: ${shown}`}
         onPress={() => setOpen(true)}
         style={[
@@ -64,7 +64,7 @@ const Picker = <T,>({
         <AppText kind="strong" color={color}>
           {shown}
         </AppText>
-      </Touch>
+      </Touchable>
       {open && (
         <Sheet title={choice.label} onClose={() => setOpen(false)}>
           <OptionList

@@ -6,7 +6,7 @@ import { useColors } from "@/src/hooks/useColors";
 import type { Refresh } from "@/src/hooks/useRefresh";
 
 import Icon from "./Icon";
-import Touch from "./Touch";
+import Touchable from "./Touchable";
 
 /** A refresh that ends sooner than this would seem not to have happened. */
 const MIN_SPIN_MS = 700;
@@ -26,9 +26,14 @@ const RefreshButton = ({ refresh }: { refresh: Refresh }): ReactElement => {
     refresh.refresh();
   };
   return (
-    <Touch aria-label={commonText.refresh} aria-busy={busy} onPress={press} style={styles.button}>
+    <Touchable
+      aria-label={commonText.refresh}
+      aria-busy={busy}
+      onPress={press}
+      style={styles.button}
+    >
       {busy ? <ActivityIndicator aria-hidden color={colors.news} /> : <Icon name="refresh" />}
-    </Touch>
+    </Touchable>
   );
 };
 

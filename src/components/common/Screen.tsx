@@ -12,36 +12,36 @@ import ScreenHeader, { type HeaderProps } from "./ScreenHeader";
 
 type Props = HeaderProps & {
   /** The screen is under the system's header, which has Back and shows only `title`. */
-  back?: boolean;
+  withBackHeader?: boolean;
   /** Stays under the header, in view wherever the content is scrolled to. */
   banner?: ReactNode;
   /** The background colour. */
-  ground?: Tone;
+  background?: Tone;
   /** No ScrollView around the children, which are a list or a web view with their own. */
-  bare?: boolean;
+  noScrollView?: boolean;
   refresh?: Refresh;
   children: ReactNode;
 };
 
 const Screen = ({
-  back,
+  withBackHeader,
   banner,
-  ground = "page",
-  bare,
+  background = "page",
+  noScrollView,
   refresh,
   children,
   ...header
 }: Props): ReactElement => {
   const navigation = useNavigation();
-  const backgroundColor = useColors()[ground];
+  const backgroundColor = useColors()[background];
   const { left, right } = useSafeAreaInsets();
   const headerHeight = useHeaderHeight();
   const scrollView = useRef<ScrollView>(null);
   useScrollToTop(scrollView);
   const { title = "" } = header;
   useLayoutEffect(() => {
-    if (back) navigation.setOptions({ title });
-  }, [back, navigation, title]);
+    if (withBackHeader) navigation.setOptions({ title });
+  }, [withBackHeader, navigation, title]);
 
   const refreshControl = refresh && (
     <RefreshControl refreshing={refresh.pulled} onRefresh={refresh.refresh} />
@@ -49,17 +49,17 @@ const Screen = ({
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      keyboardVerticalOffset={back ? headerHeight : 0}
+      keyboardVerticalOffset={withBackHeader ? headerHeight : 0}
       style={[styles.fill, { backgroundColor, paddingLeft: left, paddingRight: right }]}
     >
       <View style={[styles.fill, styles.column]}>
-        {!back && <ScreenHeader {...header} />}
+        {!withBackHeader && <ScreenHeader {...header} />}
         <View style={styles.banner}>
           {banner}
           {/* An empty last child: `gap` then adds a margin only when there is a banner. */}
           <View />
         </View>
-        {bare ? (
+        {noScrollView ? (
           children
         ) : (
           <ScrollView

@@ -6,8 +6,8 @@ import { diningText } from "@/constants/strings/dining";
 import { GAP } from "@/constants/theme";
 import ActionRow from "@/src/components/common/ActionRow";
 import CardList, { type CardListRef } from "@/src/components/common/CardList";
-import Empty from "@/src/components/common/Empty";
-import Field from "@/src/components/common/Field";
+import EmptyState from "@/src/components/common/EmptyState";
+import TextField from "@/src/components/common/TextField";
 import Heading from "@/src/components/common/Heading";
 import Picker from "@/src/components/common/Picker";
 import Screen from "@/src/components/common/Screen";
@@ -56,7 +56,7 @@ const DiningScreen = (): ReactElement => {
 
   const header = (
     <>
-      <Field
+      <TextField
         label={diningText.search}
         placeholder={hasLargeText ? diningText.search : diningText.searchPlaceholder}
         value={query}
@@ -96,7 +96,7 @@ const DiningScreen = (): ReactElement => {
       )}
       {matches.length === 0 ? (
         <View key={`none-${count}`} onLayout={scrollToSpinResult}>
-          <Empty message={diningText.noMatches} />
+          <EmptyState message={diningText.noMatches} />
         </View>
       ) : (
         <Heading>{diningText.count(matches.length)}</Heading>
@@ -104,9 +104,9 @@ const DiningScreen = (): ReactElement => {
     </>
   );
   return (
-    <Screen bare title={commonText.tabs.Dining}>
+    <Screen noScrollView title={commonText.tabs.Dining}>
       {city.restaurants.length === 0 ? (
-        <Empty message={diningText.noDirectory(city.name)} />
+        <EmptyState message={diningText.noDirectory(city.name)} />
       ) : (
         <CardList
           ref={list}

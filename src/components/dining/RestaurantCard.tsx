@@ -11,7 +11,7 @@ const RestaurantCard = ({ restaurant }: { restaurant: Restaurant }): ReactElemen
   return (
     <ListCard
       title={name}
-      lead={cuisines.join(", ")}
+      subtitle={cuisines.join(", ")}
       tone="trending"
       detail={village}
       onPress={open}

@@ -4,8 +4,8 @@ import type { ReactElement } from "react";
 import { diningText } from "@/constants/strings/dining";
 import ActionRow from "@/src/components/common/ActionRow";
 import AppText from "@/src/components/common/AppText";
-import Empty from "@/src/components/common/Empty";
-import Facts from "@/src/components/common/Facts";
+import EmptyState from "@/src/components/common/EmptyState";
+import FactsCard from "@/src/components/common/FactsCard";
 import Screen from "@/src/components/common/Screen";
 import ToggleRow from "@/src/components/common/ToggleRow";
 import { setFavourite, useFavouriteIds } from "@/src/hooks/useDining";
@@ -18,18 +18,18 @@ const RestaurantScreen = ({ route }: StaticScreenProps<{ id: string }>): ReactEl
   const restaurant = city.restaurants.find((one) => one.id === id);
   if (!restaurant) {
     return (
-      <Screen back>
-        <Empty message={diningText.gone} />
+      <Screen withBackHeader>
+        <EmptyState message={diningText.gone} />
       </Screen>
     );
   }
   const { name, village, cuisines, address, lat, website, orderUrl } = restaurant;
   return (
-    <Screen back>
+    <Screen withBackHeader>
       <AppText kind="title" role="heading">
         {name}
       </AppText>
-      <Facts
+      <FactsCard
         facts={[
           [diningText.village, village],
           [diningText.cuisine, cuisines.join(", ")],

@@ -3,7 +3,7 @@ import { AccessibilityInfo, Animated, Platform, View, type ViewProps } from "rea
 
 import { diningText } from "@/constants/strings/dining";
 import { GAP } from "@/constants/theme";
-import Notice from "@/src/components/common/Notice";
+import AnnouncedText from "@/src/components/common/AnnouncedText";
 import type { Restaurant } from "@/src/data/dining/restaurant";
 
 import RestaurantCard from "./RestaurantCard";
@@ -25,9 +25,9 @@ const SpinResult = ({ pick, onLayout }: Props): ReactElement => {
   const rotateX = progress.interpolate({ inputRange: [0, 1], outputRange: ["450deg", "0deg"] });
   return (
     <View style={{ gap: GAP }} onLayout={onLayout}>
-      <Notice kind="strong" tone="trending">
+      <AnnouncedText kind="strong" tone="trending">
         {diningText.picked(pick.name)}
-      </Notice>
+      </AnnouncedText>
       <Animated.View style={{ opacity: progress, transform: [{ rotateX }] }}>
         <RestaurantCard restaurant={pick} />
       </Animated.View>

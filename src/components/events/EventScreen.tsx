@@ -7,7 +7,7 @@ import { GAP } from "@/constants/theme";
 import ActionRow from "@/src/components/common/ActionRow";
 import AppText from "@/src/components/common/AppText";
 import Card from "@/src/components/common/Card";
-import Empty from "@/src/components/common/Empty";
+import EmptyState from "@/src/components/common/EmptyState";
 import Screen from "@/src/components/common/Screen";
 import PermissionBanner from "@/src/components/notifications/PermissionBanner";
 import type { ListedEvent } from "@/src/data/events/agenda";
@@ -30,7 +30,7 @@ const EventDetail = ({ event }: { event: ListedEvent }): ReactElement => {
     return joinParts([kind, name !== kind && name]);
   });
   return (
-    <Screen back banner={<PermissionBanner />}>
+    <Screen withBackHeader banner={<PermissionBanner />}>
       <AppText kind="title" role="heading">
         {event.title}
       </AppText>
@@ -60,11 +60,11 @@ const EventScreen = ({ route }: StaticScreenProps<{ id: string }>): ReactElement
   const lookup = useEvent(route.params.id);
   if (lookup.status === "found") return <EventDetail event={lookup.event} />;
   return (
-    <Screen back>
+    <Screen withBackHeader>
       {lookup.status === "failed" ? (
-        <Empty message={eventText.notLoaded} onPress={lookup.refresh.refresh} />
+        <EmptyState message={eventText.notLoaded} onPress={lookup.refresh.refresh} />
       ) : (
-        <Empty
+        <EmptyState
           waiting={lookup.status === "loading"}
           message={eventText.unavailable}
           action={eventText.seeEvents}

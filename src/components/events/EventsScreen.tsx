@@ -5,8 +5,8 @@ import { commonText } from "@/constants/strings/common";
 import { eventText } from "@/constants/strings/events";
 import Banner from "@/src/components/common/Banner";
 import CardList from "@/src/components/common/CardList";
-import Choices from "@/src/components/common/Choices";
-import Empty from "@/src/components/common/Empty";
+import SegmentedControl from "@/src/components/common/SegmentedControl";
+import EmptyState from "@/src/components/common/EmptyState";
 import Heading from "@/src/components/common/Heading";
 import ListCard from "@/src/components/common/ListCard";
 import RefreshButton from "@/src/components/common/RefreshButton";
@@ -49,7 +49,7 @@ const EventCard = ({ event, day }: { event: ListedEvent; day: Day }): ReactEleme
   return (
     <ListCard
       title={event.title}
-      lead={hoursAsOf(event, day, now, clock)}
+      subtitle={hoursAsOf(event, day, now, clock)}
       tone={ended ? "soft" : accent}
       detail={joinParts([sources, withHostsOnly(placeOf(event))])}
       onPress={() => navigation.navigate("Event", { id: event.id })}
@@ -79,21 +79,21 @@ const EventsScreen = ({ route }: StaticScreenProps<Filters | undefined>): ReactE
 
   const header = (
     <>
-      <Choices
+      <SegmentedControl
         label={eventText.when}
         // Only a widget that shows events beyond this week leads to Upcoming.
         options={RANGE_OPTIONS.filter(({ value }) => value !== "upcoming" || value === range)}
         value={range}
         onChange={(value) => filter({ range: value })}
       />
-      <Choices
+      <SegmentedControl
         label={eventText.source}
         options={GROUP_OPTIONS}
         value={group}
         onChange={(source) => filter({ source })}
       />
       {rows.length === 0 && (
-        <Empty
+        <EmptyState
           waiting={isLoading}
           message={isComplete ? eventText.none : eventText.notLoaded}
           onPress={isComplete ? undefined : refresh.refresh}
@@ -103,7 +103,7 @@ const EventsScreen = ({ route }: StaticScreenProps<Filters | undefined>): ReactE
   );
   return (
     <Screen
-      bare
+      noScrollView
       title={commonText.tabs.Events}
       actions={<RefreshButton refresh={refresh} />}
       banner={failure !== "" && showsEvents && <Banner message={failure} />}

@@ -9,14 +9,14 @@ import { dayAt } from "@/src/data/time/zone";
 import { type EventReminder, useReminder } from "@/src/hooks/useEvents";
 import { type Time, useTime } from "@/src/hooks/useTime";
 
-const WORDS = {
+const TEXT_BY_STATUS = {
   on: eventText.reminderOn,
   off: eventText.reminderOff,
   elapsed: eventText.reminderElapsed,
 };
 
 /** "tomorrow at 4:00 PM", on the city's clock like the event's own time. */
-function whenOf(at: number, event: ListedEvent, { now, clock }: Time): string {
+function reminderTimeText(at: number, event: ListedEvent, { now, clock }: Time): string {
   // An all-day event's reminder keeps the phone's morning.
   const zone = event.allDay ? clock.phoneZone : clock.zone;
   const time = formatTime(at, { ...clock, zone });
@@ -26,7 +26,7 @@ function whenOf(at: number, event: ListedEvent, { now, clock }: Time): string {
   return eventText.onDayAt(near ?? eventText.onDate(weekdayAndDate(day)), time);
 }
 
-function describe({ state, isRefused }: EventReminder, event: ListedEvent, time: Time): string {
+function statusText({ state, isRefused }: EventReminder, event: ListedEvent, time: Time): string {
   switch (state.status) {
     case "cancelled":
       return eventText.cancelled;
@@ -35,7 +35,7 @@ function describe({ state, isRefused }: EventReminder, event: ListedEvent, time:
       return event.allDay ? eventText.allDayTooLate : eventText.started;
     default:
       if (isRefused) return eventText.reminderRefused;
-      return WORDS[state.status](whenOf(state.at, event, time));
+      return TEXT_BY_STATUS[state.status](reminderTimeText(state.at, event, time));
   }
 }
 
@@ -47,7 +47,7 @@ const RemindMe = ({ event }: { event: ListedEvent }): ReactElement => {
     <>
       <ToggleRow
         label={eventText.remindMe}
-        details={[describe(reminder, event, time)]}
+        details={[statusText(reminder, event, time)]}
         value={status === "on"}
         disabled={status === "cancelled" || status === "tooLate"}
         onChange={reminder.set}

@@ -22,7 +22,7 @@ const CREDITS = [
 ];
 
 const AppInfoScreen = (): ReactElement => (
-  <Screen back title={moreText.about}>
+  <Screen withBackHeader title={moreText.about}>
     <Card>
       <AppText>{moreText.summary(city.name)}</AppText>
       {city.fictional && <AppText>{commonText.fictional}</AppText>}

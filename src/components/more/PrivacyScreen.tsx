@@ -18,7 +18,7 @@ const PrivacyScreen = (): ReactElement => {
     requests: domainOf(city.serviceRequests.url),
   });
   return (
-    <Screen back title={moreText.privacy}>
+    <Screen withBackHeader title={moreText.privacy}>
       {sections.map(({ heading, text }) => (
         <Card key={heading}>
           <Heading>{heading}</Heading>

@@ -41,13 +41,13 @@ const WidgetsScreen = (): ReactElement => {
   }));
   const inputs = { ...widgetContextOf(city, clock), now };
   return (
-    <Screen back title={help.title}>
+    <Screen withBackHeader title={help.title}>
       <Card>
         <Heading>{help.stepsTitle}</Heading>
         {Platform.select(help.steps).map((step, index) => (
           <AppText key={step}>{`${index + 1}. ${step}`}</AppText>
         ))}
-        <AppText tone="soft">{help.pace}</AppText>
+        <AppText tone="soft">{help.updateRate}</AppText>
       </Card>
       {cache &&
         WIDGET_KINDS.map((kind) => {

@@ -2,7 +2,7 @@ import { Component, type ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { commonText } from "@/constants/strings/common";
-import Empty from "@/src/components/common/Empty";
+import EmptyState from "@/src/components/common/EmptyState";
 
 type Props = { onLeave: () => void; children: ReactNode };
 type State = { failed: boolean };
@@ -23,7 +23,7 @@ export default class ErrorBoundary extends Component<Props, State> {
     };
     return (
       <ScrollView contentContainerStyle={styles.centred}>
-        <Empty
+        <EmptyState
           message={commonText.crashed}
           hint={commonText.crashedHint}
           action={commonText.backToNews}

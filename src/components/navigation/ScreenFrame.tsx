@@ -12,12 +12,12 @@ import Toast from "./Toast";
 
 type Props = {
   /** No tab bar is under this screen, so it needs its own toast and mini-bar. */
-  footer?: boolean;
+  hasFooter?: boolean;
   children: ReactNode;
 };
 
 /** Wraps every screen in its background and an error boundary. */
-const ScreenFrame = ({ footer, children }: Props): ReactElement => {
+const ScreenFrame = ({ hasFooter, children }: Props): ReactElement => {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const { page } = useColors();
@@ -27,8 +27,8 @@ const ScreenFrame = ({ footer, children }: Props): ReactElement => {
       <ErrorBoundary onLeave={() => navigation.navigate("Tabs", { screen: "News" }, { pop: true })}>
         {children}
       </ErrorBoundary>
-      {footer && <Toast />}
-      {footer && <MiniBar inset={bottom} />}
+      {hasFooter && <Toast />}
+      {hasFooter && <MiniBar inset={bottom} />}
     </View>
   );
 };

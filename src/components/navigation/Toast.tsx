@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { GAP, GUTTER } from "@/constants/theme";
-import Notice from "@/src/components/common/Notice";
+import AnnouncedText from "@/src/components/common/AnnouncedText";
 import { useColors } from "@/src/hooks/useColors";
 import { useToast } from "@/src/hooks/useToast";
 
@@ -23,9 +23,9 @@ const Toast = (): ReactElement | null => {
         paddingRight: GUTTER + right,
       }}
     >
-      <Notice tone="card" maxScale={1.4}>
+      <AnnouncedText tone="card" maxScale={1.4}>
         {message}
-      </Notice>
+      </AnnouncedText>
     </View>
   );
 };

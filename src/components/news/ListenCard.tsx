@@ -5,7 +5,7 @@ import { listenText } from "@/constants/strings/listening";
 import { brand, RADIUS } from "@/constants/theme";
 import AppText from "@/src/components/common/AppText";
 import Icon from "@/src/components/common/Icon";
-import Touch from "@/src/components/common/Touch";
+import Touchable from "@/src/components/common/Touchable";
 import type { ListName } from "@/src/data/listening/playbackPosition";
 import type { Story } from "@/src/data/news/story";
 import { useListenCard } from "@/src/hooks/useListenCard";
@@ -13,12 +13,12 @@ import { useListenCard } from "@/src/hooks/useListenCard";
 type Props = { stories: Story[]; list: ListName };
 
 const ListenCard = ({ stories, list }: Props): ReactElement | null => {
-  const { details, pauses, onPress } = useListenCard(list, stories);
+  const { details, showsPause, onPress } = useListenCard(list, stories);
   const detailsId = useId();
   if (stories.length === 0) return null;
   return (
     // One stop, named Listen. The details are its value on a phone, its description in a browser.
-    <Touch
+    <Touchable
       shortName={listenText.listen}
       accessibilityValue={{ text: details }}
       aria-describedby={detailsId}
@@ -33,8 +33,8 @@ const ListenCard = ({ stories, list }: Props): ReactElement | null => {
           {details}
         </AppText>
       </View>
-      <Icon name={pauses ? "pause" : "play"} size={44} color={brand.ink} />
-    </Touch>
+      <Icon name={showsPause ? "pause" : "play"} size={44} color={brand.ink} />
+    </Touchable>
   );
 };
 

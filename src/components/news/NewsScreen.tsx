@@ -6,8 +6,8 @@ import { commonText } from "@/constants/strings/common";
 import { newsText } from "@/constants/strings/news";
 import Banner from "@/src/components/common/Banner";
 import CardList from "@/src/components/common/CardList";
-import Choices from "@/src/components/common/Choices";
-import Empty from "@/src/components/common/Empty";
+import SegmentedControl from "@/src/components/common/SegmentedControl";
+import EmptyState from "@/src/components/common/EmptyState";
 import Heading from "@/src/components/common/Heading";
 import IconButton from "@/src/components/common/IconButton";
 import RefreshButton from "@/src/components/common/RefreshButton";
@@ -64,7 +64,7 @@ const NewsScreen = ({ route }: StaticScreenProps<{ list?: string } | undefined>)
 
   const header =
     saved.length === 0 ? (
-      <Empty
+      <EmptyState
         waiting={!news || refresh.waiting}
         message={unusualCause(failure) ?? newsText.noStories}
         onPress={refresh.refresh}
@@ -74,7 +74,7 @@ const NewsScreen = ({ route }: StaticScreenProps<{ list?: string } | undefined>)
         {stories.length > 0 && <ListenCard stories={stories} list={list} />}
         <View style={styles.row}>
           <View style={styles.lists}>
-            <Choices
+            <SegmentedControl
               label={commonText.tabs.News}
               options={LISTS}
               value={list}
@@ -84,7 +84,7 @@ const NewsScreen = ({ route }: StaticScreenProps<{ list?: string } | undefined>)
           <RefreshButton refresh={refresh} />
         </View>
         {stories.length === 0 ? (
-          <Empty message={newsText.nothingThisWeek} />
+          <EmptyState message={newsText.nothingThisWeek} />
         ) : (
           trending && <Heading>{trending.ranked ? newsText.mostRead : newsText.recent}</Heading>
         )}
@@ -105,7 +105,7 @@ const NewsScreen = ({ route }: StaticScreenProps<{ list?: string } | undefined>)
     </>
   );
   return (
-    <Screen bare title={city.name} subtitle={NEWSROOM} actions={actions} banner={banner}>
+    <Screen noScrollView title={city.name} subtitle={NEWSROOM} actions={actions} banner={banner}>
       <CardList
         header={header}
         refresh={refresh}
@@ -117,7 +117,7 @@ const NewsScreen = ({ route }: StaticScreenProps<{ list?: string } | undefined>)
           <StoryCard
             story={item}
             list={stories}
-            lead={hasLead && index === 0}
+            isLead={hasLead && index === 0}
             rank={trending?.ranked ? index + 1 : undefined}
           />
         )}

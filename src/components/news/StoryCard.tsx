@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { GAP, GUTTER, RADIUS } from "@/constants/theme";
 import AppText from "@/src/components/common/AppText";
-import Touch from "@/src/components/common/Touch";
+import Touchable from "@/src/components/common/Touchable";
 import type { Story } from "@/src/data/news/story";
 import { storyStatus } from "@/src/data/news/storyMarks";
 import type { SnippetPart } from "@/src/data/search/snippet";
@@ -26,20 +26,20 @@ type Props = {
   story: Story;
   /** The cards around it, which Listen from here goes on to. */
   list: Story[];
-  lead?: boolean;
+  isLead?: boolean;
   rank?: number;
   /** Shown in place of the excerpt. */
   snippet?: SnippetPart[];
 };
 
-const StoryCard = ({ story, list, lead, rank, snippet }: Props): ReactElement => {
+const StoryCard = ({ story, list, isLead, rank, snippet }: Props): ReactElement => {
   const navigation = useNavigation();
   const colors = useColors();
   const marks = useStoryMarks();
   const { now, clock } = useTime();
   const isLargeText = useHasLargeText();
   const { id, title, excerpt, imageUrl, thumbnailUrl } = story;
-  const picture = usePicture(lead ? [imageUrl] : [thumbnailUrl, imageUrl]);
+  const picture = usePicture(isLead ? [imageUrl] : [thumbnailUrl, imageUrl]);
 
   const status = marks ? storyStatus(story, marks, now) : "unmarked";
   const labels = labelsOf(story, status, rank);
@@ -47,7 +47,7 @@ const StoryCard = ({ story, list, lead, rank, snippet }: Props): ReactElement =>
   const words = (
     <>
       <AppText
-        kind={lead ? "lead" : "headline"}
+        kind={isLead ? "lead" : "headline"}
         tone={status === "heard" || status === "opened" ? "soft" : "ink"}
       >
         {title}
@@ -61,7 +61,7 @@ const StoryCard = ({ story, list, lead, rank, snippet }: Props): ReactElement =>
       recyclingKey={id}
       accessibilityLabel=""
       onError={picture.onError}
-      style={[lead ? styles.wide : styles.thumbnail, { backgroundColor: colors.line }]}
+      style={[isLead ? styles.wide : styles.thumbnail, { backgroundColor: colors.line }]}
     />
   );
   const open = (): void => {
@@ -69,7 +69,7 @@ const StoryCard = ({ story, list, lead, rank, snippet }: Props): ReactElement =>
     navigation.navigate("Reader", { id });
   };
   return (
-    <Touch
+    <Touchable
       testID="story-card"
       shortName={joinParts([title, ...labels.map(({ text }) => text), date], ". ")}
       // Said last and after a pause, so that a listener can move on before it.
@@ -77,7 +77,7 @@ const StoryCard = ({ story, list, lead, rank, snippet }: Props): ReactElement =>
       onPress={open}
       style={[styles.card, { backgroundColor: colors.card }]}
     >
-      {lead && image}
+      {isLead && image}
       <View style={styles.body}>
         {isLargeText && words}
         <View style={[styles.row, isLargeText && styles.centred]}>
@@ -85,10 +85,10 @@ const StoryCard = ({ story, list, lead, rank, snippet }: Props): ReactElement =>
             {!isLargeText && words}
             <StoryLabels labels={labels} date={date} />
           </View>
-          {!lead && image}
+          {!isLead && image}
         </View>
       </View>
-    </Touch>
+    </Touchable>
   );
 };
 

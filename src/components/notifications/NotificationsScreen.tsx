@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { notificationText } from "@/constants/strings/notifications";
 import { timeText } from "@/constants/strings/time";
 import AppText from "@/src/components/common/AppText";
-import Facts from "@/src/components/common/Facts";
+import FactsCard from "@/src/components/common/FactsCard";
 import Heading from "@/src/components/common/Heading";
 import Screen from "@/src/components/common/Screen";
 import ToggleRow from "@/src/components/common/ToggleRow";
@@ -57,7 +57,7 @@ const NotificationsScreen = (): ReactElement => {
 
   return (
     <Screen
-      back
+      withBackHeader
       title={notificationText.title}
       banner={
         <>
@@ -79,7 +79,7 @@ const NotificationsScreen = (): ReactElement => {
       {!scheduler.delivers && planned.length > 0 && (
         <>
           <Heading>{notificationText.planned}</Heading>
-          <Facts
+          <FactsCard
             facts={planned.map(({ at, title, body }) => [joinParts([onPhone(at), title]), body])}
           />
         </>

@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { listenText } from "@/constants/strings/listening";
 import { brand } from "@/constants/theme";
 import Icon from "@/src/components/common/Icon";
-import Touch from "@/src/components/common/Touch";
+import Touchable from "@/src/components/common/Touchable";
 import { usePlayer } from "@/src/hooks/usePlayer";
 
 type ControlProps = Omit<ComponentProps<typeof Icon>, "color"> & {
@@ -14,13 +14,18 @@ type ControlProps = Omit<ComponentProps<typeof Icon>, "color"> & {
 };
 
 const Control = ({ label, onPress, disabled, ...icon }: ControlProps): ReactElement => (
-  <Touch aria-label={label} disabled={disabled} onPress={() => onPress()} style={styles.control}>
+  <Touchable
+    aria-label={label}
+    disabled={disabled}
+    onPress={() => onPress()}
+    style={styles.control}
+  >
     <Icon {...icon} color={disabled ? brand.faint : brand.ink} />
-  </Touch>
+  </Touchable>
 );
 
 const Controls = ({ skipSize, playSize }: { skipSize: number; playSize: number }): ReactElement => {
-  const { story, pauses, isUnderWay, commands } = usePlayer();
+  const { story, showsPause, isUnderWay, commands } = usePlayer();
   return (
     <>
       <Control
@@ -31,8 +36,8 @@ const Controls = ({ skipSize, playSize }: { skipSize: number; playSize: number }
         size={skipSize}
       />
       <Control
-        name={pauses ? "pause" : "play"}
-        label={pauses ? listenText.pause : listenText.play}
+        name={showsPause ? "pause" : "play"}
+        label={showsPause ? listenText.pause : listenText.play}
         onPress={commands.toggle}
         size={playSize}
       />

@@ -3,7 +3,7 @@ import { Platform } from "react-native";
 
 import { listenText } from "@/constants/strings/listening";
 import AppText from "@/src/components/common/AppText";
-import Choices from "@/src/components/common/Choices";
+import SegmentedControl from "@/src/components/common/SegmentedControl";
 import Heading from "@/src/components/common/Heading";
 import { OptionList } from "@/src/components/common/Picker";
 import { useListeningChoices } from "@/src/hooks/useListeningChoices";
@@ -21,9 +21,9 @@ const ListeningChoices = (): ReactElement => {
         </AppText>
       )}
       <Heading>{speed.label}</Heading>
-      <Choices {...speed} />
+      <SegmentedControl {...speed} />
       <Heading>{inBrief.label}</Heading>
-      <Choices {...inBrief} />
+      <SegmentedControl {...inBrief} />
     </>
   );
 };

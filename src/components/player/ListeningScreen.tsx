@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { listenText } from "@/constants/strings/listening";
 import ActionRow from "@/src/components/common/ActionRow";
-import Choices from "@/src/components/common/Choices";
+import SegmentedControl from "@/src/components/common/SegmentedControl";
 import Heading from "@/src/components/common/Heading";
 import Screen from "@/src/components/common/Screen";
 import { useListeningChoices } from "@/src/hooks/useListeningChoices";
@@ -13,10 +13,10 @@ import ListeningChoices from "./ListeningChoices";
 const ListeningScreen = (): ReactElement => {
   const { playlistLength } = useListeningChoices();
   return (
-    <Screen back title={listenText.settings}>
+    <Screen withBackHeader title={listenText.settings}>
       <ListeningChoices />
       <Heading>{playlistLength.label}</Heading>
-      <Choices {...playlistLength} />
+      <SegmentedControl {...playlistLength} />
       <ActionRow main label={listenText.preview} icon="speaker" onPress={previewVoice} />
     </Screen>
   );

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { listenText } from "@/constants/strings/listening";
 import { brand, GUTTER } from "@/constants/theme";
 import AppText from "@/src/components/common/AppText";
-import Touch from "@/src/components/common/Touch";
+import Touchable from "@/src/components/common/Touchable";
 import { usePlayer } from "@/src/hooks/usePlayer";
 
 import Controls from "./Controls";
@@ -15,14 +15,14 @@ import ProblemBanner from "./ProblemBanner";
 const MiniBar = ({ inset = 0 }: { inset?: number }): ReactElement => {
   const navigation = useNavigation();
   const { left, right } = useSafeAreaInsets();
-  const { story, pauses, title, labels } = usePlayer();
-  if (!story && !pauses) return <View style={{ height: inset }} />;
+  const { story, showsPause, title, labels } = usePlayer();
+  if (!story && !showsPause) return <View style={{ height: inset }} />;
   return (
     <View style={[styles.bar, { paddingBottom: inset, paddingLeft: left, paddingRight: right }]}>
       <ProblemBanner style={styles.problem} />
       <View style={styles.row}>
         <View style={styles.words}>
-          <Touch
+          <Touchable
             aria-label={listenText.openPlayer(title, labels.spoken)}
             onPress={() => navigation.navigate("Player")}
             style={styles.story}
@@ -30,7 +30,7 @@ const MiniBar = ({ inset = 0 }: { inset?: number }): ReactElement => {
             <AppText kind="strong" color={brand.ink} maxScale={1.3} numberOfLines={1}>
               {title}
             </AppText>
-          </Touch>
+          </Touchable>
           {/* The button says this in words. */}
           <AppText
             aria-hidden

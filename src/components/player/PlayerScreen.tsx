@@ -49,7 +49,7 @@ const PlayerScreen = (): ReactElement => {
   const { width, height } = useWindowDimensions();
   const fontScale = useFontScale();
   const hasLargeText = useHasLargeText();
-  const { story, title, pauses, commands } = usePlayer();
+  const { story, title, showsPause, commands } = usePlayer();
   const { script, sentence } = useScript();
   const isTall = height >= TALL_SCREEN_HEIGHT;
   const isSideways = width > height && !isTall;
@@ -88,7 +88,7 @@ const PlayerScreen = (): ReactElement => {
           <SentenceSlider
             sentence={sentence}
             count={script?.sentences.length ?? 0}
-            isPlaying={pauses}
+            isPlaying={showsPause}
             onSelect={seek}
           />
           <UpNext />

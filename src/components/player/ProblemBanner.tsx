@@ -5,8 +5,8 @@ import { commonText } from "@/constants/strings/common";
 import { listenText } from "@/constants/strings/listening";
 import { brand, GAP, GUTTER } from "@/constants/theme";
 import AppText from "@/src/components/common/AppText";
-import Notice from "@/src/components/common/Notice";
-import Touch from "@/src/components/common/Touch";
+import AnnouncedText from "@/src/components/common/AnnouncedText";
+import Touchable from "@/src/components/common/Touchable";
 import { usePlayer } from "@/src/hooks/usePlayer";
 
 /** Why the playlist stopped by itself. One slim row, since it sits over every screen. */
@@ -18,14 +18,14 @@ const ProblemBanner = ({ style }: { style: ViewStyle }): ReactElement | null => 
   if (!problem) return null;
   return (
     <View style={[styles.banner, style]}>
-      <Notice kind="caption" color={brand.fill} maxScale={1.3} style={styles.message}>
+      <AnnouncedText kind="caption" color={brand.fill} maxScale={1.3} style={styles.message}>
         {listenText.problems[problem]}
-      </Notice>
-      <Touch onPress={() => commands.play()}>
+      </AnnouncedText>
+      <Touchable onPress={() => commands.play()}>
         <AppText kind="strong" color={brand.fill} maxScale={1.3}>
           {problem === "tap" ? listenText.start : commonText.retry}
         </AppText>
-      </Touch>
+      </Touchable>
     </View>
   );
 };

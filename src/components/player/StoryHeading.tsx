@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { listenText } from "@/constants/strings/listening";
 import { brand } from "@/constants/theme";
 import AppText from "@/src/components/common/AppText";
-import Touch from "@/src/components/common/Touch";
+import Touchable from "@/src/components/common/Touchable";
 import type { QueuedStory } from "@/src/data/listening/playbackPosition";
 import { formatAge } from "@/src/data/time/format";
 import { usePlayer } from "@/src/hooks/usePlayer";
@@ -29,11 +29,11 @@ const DateAndLink = ({ story: { id, publishedAt } }: { story: QueuedStory }): Re
           {`${formatAge(Date.parse(publishedAt), now, clock)} ·`}
         </AppText>
       )}
-      <Touch role="link" onPress={openReader}>
+      <Touchable role="link" onPress={openReader}>
         <AppText kind="detail" color={brand.ink} maxScale={1.3} style={styles.link}>
           {listenText.readStory}
         </AppText>
-      </Touch>
+      </Touchable>
     </View>
   );
 };

@@ -48,11 +48,11 @@ const StoryWords = ({ script, current, onSelect, header, ref }: Props): ReactEle
   const list = useRef<FlashListRef<Passage>>(null);
   const passages = script ? passagesOf(script) : [];
   const following = useFollowVoice(list, passages, current);
-  useImperativeHandle(ref, () => ({ followAgain: following.release }));
+  useImperativeHandle(ref, () => ({ followAgain: following.resume }));
   // A browser reports no drag, only the wheel or finger behind it. These props are not in the types.
   const browserScroll = {
-    onWheel: following.hold,
-    onTouchMove: following.hold,
+    onWheel: following.pause,
+    onTouchMove: following.pause,
     tabIndex: 0 as const,
   };
   return (
@@ -65,8 +65,8 @@ const StoryWords = ({ script, current, onSelect, header, ref }: Props): ReactEle
       contentContainerStyle={styles.content}
       maintainVisibleContentPosition={{ disabled: true }}
       onCommitLayoutEffect={following.follow}
-      onScrollBeginDrag={following.hold}
-      onScrollEndDrag={following.hold}
+      onScrollBeginDrag={following.pause}
+      onScrollEndDrag={following.pause}
     />
   );
 };

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 
 import { newsText } from "@/constants/strings/news";
 import BackButton from "@/src/components/common/BackButton";
-import Empty from "@/src/components/common/Empty";
+import EmptyState from "@/src/components/common/EmptyState";
 import IconButton from "@/src/components/common/IconButton";
 import Screen from "@/src/components/common/Screen";
 import { readerPage } from "@/src/data/news/readerPage";
@@ -31,8 +31,8 @@ const Reader = ({ id }: { id: string }): ReactElement => {
   const fontScale = useFontScale();
   if (!article) {
     return (
-      <Screen ground="card" leading={<BackButton />}>
-        <Empty
+      <Screen background="card" leading={<BackButton />}>
+        <EmptyState
           waiting={waiting}
           message={newsText.unavailable}
           hint={retry ? newsText.notLoaded : newsText.withdrawn}
@@ -65,7 +65,7 @@ const Reader = ({ id }: { id: string }): ReactElement => {
     </>
   );
   return (
-    <Screen bare ground="card" leading={<BackButton />} actions={actions}>
+    <Screen noScrollView background="card" leading={<BackButton />} actions={actions}>
       <PageView html={html} title={story.title} background={colors.card} onLink={openStoryLink} />
     </Screen>
   );

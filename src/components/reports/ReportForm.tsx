@@ -4,10 +4,10 @@ import type { TextInput } from "react-native";
 import { reportText } from "@/constants/strings/reports";
 import ActionRow from "@/src/components/common/ActionRow";
 import AppText from "@/src/components/common/AppText";
-import Choices from "@/src/components/common/Choices";
-import Field from "@/src/components/common/Field";
+import SegmentedControl from "@/src/components/common/SegmentedControl";
+import TextField from "@/src/components/common/TextField";
 import Heading from "@/src/components/common/Heading";
-import Notice from "@/src/components/common/Notice";
+import AnnouncedText from "@/src/components/common/AnnouncedText";
 import { editLocation } from "@/src/data/reports/position";
 import { CATEGORIES, handOff } from "@/src/data/reports/report";
 import { type ReportFormOptions, useReportForm } from "@/src/hooks/useReports";
@@ -32,14 +32,14 @@ const ReportForm = (options: ReportFormOptions): ReactElement => {
   return (
     <>
       <Heading>{reportText.category}</Heading>
-      <Choices
+      <SegmentedControl
         label={reportText.category}
         options={OPTIONS}
         value={form.category}
         onChange={(category) => change({ category })}
       />
       <Heading>{reportText.description}</Heading>
-      <Field
+      <TextField
         ref={description}
         multiline
         tall
@@ -50,7 +50,7 @@ const ReportForm = (options: ReportFormOptions): ReactElement => {
         onChangeText={(text) => change({ description: text })}
       />
       <Heading>{reportText.location}</Heading>
-      <Field
+      <TextField
         ref={location}
         // Wraps, so that a position added to a long place is seen.
         multiline
@@ -67,7 +67,7 @@ const ReportForm = (options: ReportFormOptions): ReactElement => {
         onPress={addPosition}
       />
       {stage === "waiting" ? (
-        <Notice>{reportText.waitingForLocation}</Notice>
+        <AnnouncedText>{reportText.waitingForLocation}</AnnouncedText>
       ) : (
         <AppText tone="soft">{willCopy ? reportText.willCopy : reportText.willCarryOver}</AppText>
       )}

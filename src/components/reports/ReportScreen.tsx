@@ -52,7 +52,11 @@ const ReportScreen = (): ReactElement => {
   const form = useSavedForm();
   const { reports, nextStep, send, dismissNextStep } = useReports();
   return (
-    <Screen back title={reportText.title} banner={nextStep && <Banner message={nextStep} />}>
+    <Screen
+      withBackHeader
+      title={reportText.title}
+      banner={nextStep && <Banner message={nextStep} />}
+    >
       <AppText kind="strong" tone="trending">
         {reportText.emergency}
       </AppText>

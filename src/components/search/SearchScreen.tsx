@@ -5,9 +5,9 @@ import { newsText } from "@/constants/strings/news";
 import { GAP, GUTTER } from "@/constants/theme";
 import AppText from "@/src/components/common/AppText";
 import CardList from "@/src/components/common/CardList";
-import Empty from "@/src/components/common/Empty";
-import Field from "@/src/components/common/Field";
-import Notice from "@/src/components/common/Notice";
+import EmptyState from "@/src/components/common/EmptyState";
+import TextField from "@/src/components/common/TextField";
+import AnnouncedText from "@/src/components/common/AnnouncedText";
 import Screen from "@/src/components/common/Screen";
 import StoryCard from "@/src/components/news/StoryCard";
 import { QUERY_LENGTH } from "@/src/data/search/search";
@@ -25,9 +25,9 @@ const Status = ({ state, count }: { state: SearchState; count: number }): ReactE
   const hasAnswer = state !== "tooShort" && state !== "searching";
   // WordPress counts matches in markup, so with no true hit its "more" is no reason to narrow.
   const note = state === "partial" && count === 0 ? undefined : NOTES[state];
-  const Note = hasAnswer ? Notice : AppText;
+  const Note = hasAnswer ? AnnouncedText : AppText;
   // A second announcement would cut the first short, so a note is said in place of the count.
-  const Count = note ? AppText : Notice;
+  const Count = note ? AppText : AnnouncedText;
   return (
     <>
       <View style={styles.status}>
@@ -43,7 +43,7 @@ const Status = ({ state, count }: { state: SearchState; count: number }): ReactE
         )}
       </View>
       {state !== "tooShort" && count === 0 && (
-        <Empty waiting={!hasAnswer} message={newsText.noMatches} />
+        <EmptyState waiting={!hasAnswer} message={newsText.noMatches} />
       )}
     </>
   );
@@ -55,9 +55,9 @@ const SearchScreen = (): ReactElement => {
   const { state, hits, askAgain } = useSearch(query);
   const stories = hits.map(({ story }) => story);
   return (
-    <Screen back bare title={newsText.search}>
+    <Screen withBackHeader noScrollView title={newsText.search}>
       <View style={styles.field}>
-        <Field
+        <TextField
           label={newsText.search}
           placeholder={newsText.searchPlaceholder}
           value={typed}

@@ -6,7 +6,7 @@ import { weatherText } from "@/constants/strings/weather";
 import { GAP } from "@/constants/theme";
 import AppText from "@/src/components/common/AppText";
 import Card from "@/src/components/common/Card";
-import Facts from "@/src/components/common/Facts";
+import FactsCard from "@/src/components/common/FactsCard";
 import Heading from "@/src/components/common/Heading";
 import Icon from "@/src/components/common/Icon";
 import { joinParts } from "@/src/data/text/text";
@@ -28,8 +28,8 @@ import { city } from "@/src/services/app/environment";
 const DAYS_SHOWN = 7;
 
 const { degrees, chance, range } = weatherText.spoken;
-const shown = (celsius: number | null): string => formatTemperature(celsius, city.units);
-const inWords = (...parts: string[]): object => ({
+const temperatureText = (celsius: number | null): string => formatTemperature(celsius, city.units);
+const screenReaderLabel = (...parts: string[]): object => ({
   accessible: true,
   role: "img",
   "aria-label": joinParts(parts, ", "),
@@ -49,15 +49,15 @@ const Forecast = ({ outlook }: { outlook: Outlook }): ReactElement => {
     <>
       {current && (
         <Card>
-          <View style={styles.now} {...inWords(degrees(shown(current.tempC)))}>
-            <AppText kind="figure">{shown(current.tempC)}</AppText>
+          <View style={styles.now} {...screenReaderLabel(degrees(temperatureText(current.tempC)))}>
+            <AppText kind="figure">{temperatureText(current.tempC)}</AppText>
             <Icon name={skyIcon(current.code, current.night)} size={64} color={color} />
           </View>
           <AppText kind="row">{describeSky(current.code, current.night)}</AppText>
           <AppText tone="soft">
             {current.observed
               ? joinParts([
-                  `${weatherText.feelsLike} ${shown(current.feelsC)}`,
+                  `${weatherText.feelsLike} ${temperatureText(current.feelsC)}`,
                   `${weatherText.wind} ${formatWind(current.windKph, city.units)}`,
                 ])
               : weatherText.forecastForNow}
@@ -73,9 +73,9 @@ const Forecast = ({ outlook }: { outlook: Outlook }): ReactElement => {
                 <View
                   key={hour.start}
                   style={styles.hour}
-                  {...inWords(
+                  {...screenReaderLabel(
                     formatHour(hour.start, clock),
-                    degrees(shown(hour.tempC)),
+                    degrees(temperatureText(hour.tempC)),
                     describeSky(hour.code, hour.night),
                     chance(hour.chance),
                   )}
@@ -84,7 +84,7 @@ const Forecast = ({ outlook }: { outlook: Outlook }): ReactElement => {
                     {formatHour(hour.start, clock)}
                   </AppText>
                   <Icon name={skyIcon(hour.code, hour.night)} color={color} />
-                  <AppText kind="strong">{shown(hour.tempC)}</AppText>
+                  <AppText kind="strong">{temperatureText(hour.tempC)}</AppText>
                   <AppText kind="caption" tone="weather">
                     {formatChance(hour.chance)}
                   </AppText>
@@ -98,12 +98,12 @@ const Forecast = ({ outlook }: { outlook: Outlook }): ReactElement => {
       <Card style={{ gap: GAP }}>
         {days.map(([day, one]) => {
           const name = day === today ? timeText.today : longWeekday(day);
-          const [high, low] = [shown(one.maxC), shown(one.minC)];
+          const [high, low] = [temperatureText(one.maxC), temperatureText(one.minC)];
           return (
             <View
               key={day}
               style={styles.day}
-              {...inWords(
+              {...screenReaderLabel(
                 name,
                 describeSky(one.code),
                 range(degrees(high), degrees(low)),
@@ -124,7 +124,7 @@ const Forecast = ({ outlook }: { outlook: Outlook }): ReactElement => {
           );
         })}
       </Card>
-      <Facts
+      <FactsCard
         facts={[
           [weatherText.sunrise, time(outlook.days.get(today)?.sunrise)],
           [weatherText.sunset, time(outlook.days.get(today)?.sunset)],

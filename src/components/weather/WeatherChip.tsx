@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { weatherText } from "@/constants/strings/weather";
 import AppText from "@/src/components/common/AppText";
 import Icon from "@/src/components/common/Icon";
-import Touch from "@/src/components/common/Touch";
+import Touchable from "@/src/components/common/Touchable";
 import { joinParts } from "@/src/data/text/text";
 import { describeSky, formatTemperature, skyIcon } from "@/src/data/weather/conditions";
 import { conditionsAt, isStale } from "@/src/data/weather/outlook";
@@ -30,7 +30,7 @@ const WeatherChip = (): ReactElement | null => {
     stale && outOfDate,
   ];
   return (
-    <Touch
+    <Touchable
       aria-label={chip(joinParts(words, ", "))}
       onPress={() => navigation.navigate("Tabs", { screen: "Weather" })}
       style={[styles.chip, { backgroundColor: colors.card }]}
@@ -52,7 +52,7 @@ const WeatherChip = (): ReactElement | null => {
           </AppText>
         )}
       </View>
-    </Touch>
+    </Touchable>
   );
 };
 

@@ -4,10 +4,10 @@ import { commonText } from "@/constants/strings/common";
 import { weatherText } from "@/constants/strings/weather";
 import AppText from "@/src/components/common/AppText";
 import Banner from "@/src/components/common/Banner";
-import Empty from "@/src/components/common/Empty";
+import EmptyState from "@/src/components/common/EmptyState";
 import RefreshButton from "@/src/components/common/RefreshButton";
 import Screen from "@/src/components/common/Screen";
-import Touch from "@/src/components/common/Touch";
+import Touchable from "@/src/components/common/Touchable";
 import { formatMoment } from "@/src/data/time/format";
 import { OPEN_METEO_SITE } from "@/src/data/weather/openMeteo";
 import { isStale } from "@/src/data/weather/outlook";
@@ -37,12 +37,12 @@ const WeatherScreen = (): ReactElement => {
           <AppText kind="caption" tone="soft">
             {weatherText.lastUpdated(formatMoment(outlook.fetchedAt, now, clock))}
           </AppText>
-          <Touch role="link" onPress={() => openLink(OPEN_METEO_SITE)}>
+          <Touchable role="link" onPress={() => openLink(OPEN_METEO_SITE)}>
             <AppText tone="weather">{weatherText.credit}</AppText>
-          </Touch>
+          </Touchable>
         </>
       ) : (
-        <Empty
+        <EmptyState
           waiting={outlook === undefined || refresh.waiting}
           message={outlook ? weatherText.ranOut : weatherText.notLoaded}
           onPress={refresh.refresh}

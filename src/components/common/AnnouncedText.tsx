@@ -9,7 +9,7 @@ import AppText from "./AppText";
 type Props = ComponentProps<typeof AppText> & { children: string };
 
 /** Text that a screen reader says once, when it first comes into view. */
-const Notice = ({ children, ...rest }: Props): ReactElement => {
+const AnnouncedText = ({ children, ...rest }: Props): ReactElement => {
   const isFocused = useIsFocused();
   useAnnouncement(children, isFocused);
   return (
@@ -19,4 +19,4 @@ const Notice = ({ children, ...rest }: Props): ReactElement => {
   );
 };
 
-export default Notice;
+export default AnnouncedText;

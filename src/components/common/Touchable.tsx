@@ -20,7 +20,7 @@ type Props = Omit<PressableProps, "style"> & {
 };
 
 /** Every control: large enough for a thumb, and it shows that it was pressed. */
-const Touch = ({ style, shortName, ...rest }: Props): ReactElement => (
+const Touchable = ({ style, shortName, ...rest }: Props): ReactElement => (
   <Pressable
     role="button"
     aria-label={Platform.OS === "web" ? undefined : shortName}
@@ -34,4 +34,4 @@ const styles = StyleSheet.create({
   pressed: { opacity: 0.6 },
 });
 
-export default Touch;
+export default Touchable;

@@ -7,7 +7,7 @@ import { useColors } from "@/src/hooks/useColors";
 
 import ActionRow from "./ActionRow";
 import AppText from "./AppText";
-import Notice from "./Notice";
+import AnnouncedText from "./AnnouncedText";
 
 type Props = {
   message: string;
@@ -18,7 +18,7 @@ type Props = {
 };
 
 /** What stands in for content: a spinner while `waiting`, else why there is none and what to do. */
-const Empty = ({ message, hint, action, onPress, waiting }: Props): ReactElement => {
+const EmptyState = ({ message, hint, action, onPress, waiting }: Props): ReactElement => {
   const { news } = useColors();
   if (waiting) {
     return (
@@ -32,9 +32,9 @@ const Empty = ({ message, hint, action, onPress, waiting }: Props): ReactElement
   }
   return (
     <View style={styles.box}>
-      <Notice kind="row" style={styles.centred}>
+      <AnnouncedText kind="row" style={styles.centred}>
         {message}
-      </Notice>
+      </AnnouncedText>
       {hint && (
         <AppText tone="soft" style={styles.centred}>
           {hint}
@@ -57,4 +57,4 @@ const styles = StyleSheet.create({
   centred: { textAlign: "center" },
 });
 
-export default Empty;
+export default EmptyState;

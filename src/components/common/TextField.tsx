@@ -5,10 +5,10 @@ import { RADIUS, TOUCH_TARGET } from "@/constants/theme";
 import { useColors } from "@/src/hooks/useColors";
 import { SYSTEM_SCALES_TEXT, useFontScale } from "@/src/hooks/useFontScale";
 
-import Notice from "./Notice";
+import AnnouncedText from "./AnnouncedText";
 
 /** A phone's multiline field grows with its text. A browser's must be told to. */
-const GROWS = Platform.select<object>({ web: { fieldSizing: "content" } });
+const GROW_WITH_TEXT = Platform.select<object>({ web: { fieldSizing: "content" } });
 
 type Props = TextInputProps & {
   label: string;
@@ -17,7 +17,7 @@ type Props = TextInputProps & {
   ref?: Ref<TextInput>;
 };
 
-const Field = ({ label, error, tall, ...input }: Props): ReactElement => {
+const TextField = ({ label, error, tall, ...input }: Props): ReactElement => {
   const colors = useColors();
   const fontScale = useFontScale();
   const themedStyle = {
@@ -31,10 +31,10 @@ const Field = ({ label, error, tall, ...input }: Props): ReactElement => {
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.soft}
-        style={[styles.input, input.multiline && GROWS, tall && styles.tall, themedStyle]}
+        style={[styles.input, input.multiline && GROW_WITH_TEXT, tall && styles.tall, themedStyle]}
         {...input}
       />
-      {error && <Notice tone="trending">{error}</Notice>}
+      {error && <AnnouncedText tone="trending">{error}</AnnouncedText>}
     </>
   );
 };
@@ -44,4 +44,4 @@ const styles = StyleSheet.create({
   tall: { minHeight: 120, textAlignVertical: "top" },
 });
 
-export default Field;
+export default TextField;

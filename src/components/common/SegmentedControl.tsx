@@ -7,13 +7,18 @@ import { useHasLargeText } from "@/src/hooks/useHasLargeText";
 import type { ChoiceProps } from "@/src/types/choices";
 
 import AppText from "./AppText";
-import Touch from "./Touch";
+import Touchable from "./Touchable";
 
 /** The most letters that four options can have and still fit across a small phone. */
 const LETTERS_ACROSS = 20;
 
 /** A segmented control. Its options wrap when the text is large. */
-const Choices = <T,>({ label, options, value, onChange }: ChoiceProps<T>): ReactElement => {
+const SegmentedControl = <T,>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<T>): ReactElement => {
   const colors = useColors();
   const hasLargeText = useHasLargeText();
   const letters = options.map((option) => option.label).join("").length;
@@ -28,7 +33,7 @@ const Choices = <T,>({ label, options, value, onChange }: ChoiceProps<T>): React
       {options.map((option) => {
         const chosen = option.value === value;
         return (
-          <Touch
+          <Touchable
             key={option.label}
             role="radio"
             aria-checked={chosen}
@@ -41,7 +46,7 @@ const Choices = <T,>({ label, options, value, onChange }: ChoiceProps<T>): React
             ]}
           >
             <AppText kind={chosen ? "strong" : "body"}>{option.label}</AppText>
-          </Touch>
+          </Touchable>
         );
       })}
     </View>
@@ -60,4 +65,4 @@ const styles = StyleSheet.create({
   half: { minWidth: "50%" },
 });
 
-export default Choices;
+export default SegmentedControl;

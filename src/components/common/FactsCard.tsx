@@ -7,7 +7,11 @@ import AppText from "./AppText";
 import Card from "./Card";
 
 /** Named values on one card. One that is missing is left out. */
-const Facts = ({ facts }: { facts: [name: string, value: string | undefined][] }): ReactElement => (
+const FactsCard = ({
+  facts,
+}: {
+  facts: [name: string, value: string | undefined][];
+}): ReactElement => (
   <Card style={{ gap: GAP }}>
     {facts
       .filter(([, value]) => value)
@@ -22,4 +26,4 @@ const Facts = ({ facts }: { facts: [name: string, value: string | undefined][] }
   </Card>
 );
 
-export default Facts;
+export default FactsCard;
