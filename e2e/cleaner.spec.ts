@@ -43,14 +43,14 @@ const piece = fc.oneof(
 test("parsed again by a browser, the cleaner's output holds nothing outside the allow-list", async ({
   page,
 }) => {
-  const gate = (address) => (address.startsWith("https://news.test/") ? address : undefined);
+  const filterImage = (address) => (address.startsWith("https://news.test/") ? address : undefined);
   const url = "https://news.test/one";
   const options = {
     url,
     baseUrl: url,
     title: "One",
     newsroomName: "News",
-    gate,
+    filterImage,
     removeClasses: [],
   };
   const samples = fc.sample(fc.array(piece, { maxLength: 30, size: "max" }), {

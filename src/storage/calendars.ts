@@ -6,25 +6,25 @@ import { eventSchema } from "@/src/data/events/event";
 import { unlistedSchema } from "@/src/data/events/movedEvents";
 import { replyVersionSchema } from "@/src/data/network/conditional";
 import { dayAt } from "@/src/data/time/zone";
-import { instant, listOf, maybe } from "@/src/data/validation/schemas";
+import { timestampSchema, listOfValid, optionalIfInvalid } from "@/src/data/validation/schemas";
 
 import { cacheSlot, type Slot, type Store } from "./database";
 import { sourceKey } from "./sourceKeys";
 
 const calendarSchema = z.object({
-  fetchedAt: instant,
-  events: listOf(eventSchema),
-  unlisted: maybe(listOf(unlistedSchema)),
+  fetchedAt: timestampSchema,
+  events: listOfValid(eventSchema),
+  unlisted: optionalIfInvalid(listOfValid(unlistedSchema)),
 });
 
 /** Kept apart from the events, so that a refresh which finds no change writes only this. */
 const checkSchema = z.object({
-  checkedAt: maybe(instant),
-  version: maybe(replyVersionSchema),
+  checkedAt: optionalIfInvalid(timestampSchema),
+  version: optionalIfInvalid(replyVersionSchema),
   /** How long after `checkedAt` the background leaves it alone, if longer than usual. */
-  backgroundMaxAgeMs: maybe(z.number()),
+  backgroundMaxAgeMs: optionalIfInvalid(z.number()),
   /** When the calendar began to answer with no events. */
-  emptySince: maybe(instant),
+  emptySince: optionalIfInvalid(timestampSchema),
 });
 export type CalendarCheck = z.infer<typeof checkSchema>;
 

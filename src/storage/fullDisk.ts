@@ -2,7 +2,7 @@
 // platform says which, so whatever is removed is put back unless the write then succeeds.
 import * as z from "zod/mini";
 
-import { BODY_PREFIX, COPY_SUFFIX, INDEX_PREFIX, isCacheKey, PLACE_PREFIX } from "./keys";
+import { BODY_PREFIX, COPY_SUFFIX, INDEX_PREFIX, isCacheKey, POSITION_PREFIX } from "./keys";
 import type { KeyValueStore } from "./keyValueStore";
 
 /** These stay, however large a calendar is. Only personal data or a newer story displaces them. */
@@ -43,7 +43,7 @@ function rowsOf(index: Index, removed: string[]): Row[] {
 }
 
 /** The stored keys that may make room for the `written` ones, in the order that they go. */
-function spareKeys(stored: readonly string[], indexes: Index[], written: string[]): string[] {
+function evictableKeys(stored: readonly string[], indexes: Index[], written: string[]): string[] {
   const isPersonal = written.some((key) => !isCacheKey(key));
   const listed = indexes.flatMap((index) =>
     index.news.stories.map(({ id }) => bodyKeyOf(index, id)),
@@ -54,7 +54,7 @@ function spareKeys(stored: readonly string[], indexes: Index[], written: string[
   const otherSources = stored.filter(
     (key) =>
       isCacheKey(key) &&
-      ![BODY_PREFIX, INDEX_PREFIX, PLACE_PREFIX].some((prefix) => key.startsWith(prefix)),
+      ![BODY_PREFIX, INDEX_PREFIX, POSITION_PREFIX].some((prefix) => key.startsWith(prefix)),
   );
   return [...unlisted, ...listed.slice(kept).reverse(), ...(isPersonal ? otherSources : [])].filter(
     (key) => stored.includes(key) && !written.includes(key),
@@ -70,12 +70,12 @@ export async function retryMakingRoom(
   const written = rows.map(([key]) => key);
   const indexKeys = stored.filter((key) => key.startsWith(INDEX_PREFIX));
   const indexes = indexesIn([...(await readRows(disk, indexKeys)), ...rows]);
-  const spare = spareKeys(stored, indexes, written);
+  const evictable = evictableKeys(stored, indexes, written);
   const removed: Row[] = [];
 
-  while (removed.length < spare.length && sizeOf(removed) < sizeOf(rows)) {
+  while (removed.length < evictable.length && sizeOf(removed) < sizeOf(rows)) {
     // One story, then two, then four.
-    const keys = spare.slice(0, 2 * removed.length + 1);
+    const keys = evictable.slice(0, 2 * removed.length + 1);
     const next = await readRows(disk, keys.slice(removed.length));
     // Rewriting a record takes no room. A disk that refuses even that could take nothing back.
     if (removed.length === 0) await disk.multiSet(next);

@@ -5,18 +5,18 @@ import { replyVersionSchema } from "@/src/data/network/conditional";
 import { feedAgeSchema } from "@/src/data/news/feedAge";
 import { siteListsSchema } from "@/src/data/news/siteLists";
 import { type Body, bodySchema, storySchema } from "@/src/data/news/story";
-import { instant, listOf, maybe } from "@/src/data/validation/schemas";
+import { timestampSchema, listOfValid, optionalIfInvalid } from "@/src/data/validation/schemas";
 
 import { cacheSlot, type Slot } from "./database";
 import { cityKey } from "./sourceKeys";
 
 const newsSchema = z.object({
   /** Newest first. Their bodies are stored apart, so that launch reads none. */
-  stories: listOf(storySchema),
-  checkedAt: maybe(instant),
-  rankedAt: maybe(instant),
+  stories: listOfValid(storySchema),
+  checkedAt: optionalIfInvalid(timestampSchema),
+  rankedAt: optionalIfInvalid(timestampSchema),
   /** A story that arrives is "New" only if it was published after this time. */
-  newsSince: maybe(z.number()),
+  newsSince: optionalIfInvalid(z.number()),
 });
 export type SavedNews = z.infer<typeof newsSchema>;
 
@@ -33,11 +33,11 @@ export const bodySlot = (city: City, id: string): Slot<Body | null> =>
 
 /** What tells a refresh that the newsroom has not changed: a feed's validators, or the API's token. */
 const newsroomVersionSchema = z.object({
-  at: instant,
-  feed: maybe(replyVersionSchema),
-  changeToken: maybe(z.string()),
+  at: timestampSchema,
+  feed: optionalIfInvalid(replyVersionSchema),
+  changeToken: optionalIfInvalid(z.string()),
   /** Set when something was missed: how many more refreshes try for it before the token counts. */
-  retriesLeft: maybe(z.number()),
+  retriesLeft: optionalIfInvalid(z.number()),
 });
 export type NewsroomVersion = z.infer<typeof newsroomVersionSchema>;
 
@@ -46,17 +46,17 @@ export type UnlistedStory = z.infer<typeof unlistedStorySchema>;
 
 const newsroomStateSchema = z.object({
   /** The stories with this digest are in step with that version. Any change to them ends it. */
-  inStep: maybe(z.object({ stories: z.string(), with: newsroomVersionSchema })),
+  inStep: optionalIfInvalid(z.object({ stories: z.string(), with: newsroomVersionSchema })),
   /** Revisions of stories that cannot be shown, so that they are not fetched or cleaned again. */
-  unshowable: maybe(z.array(z.string())),
+  unshowable: optionalIfInvalid(z.array(z.string())),
   /** Posts that failed alone, longest ago first. They are fetched after the others. */
-  failedIds: maybe(z.array(z.string())),
-  lists: maybe(siteListsSchema),
+  failedIds: optionalIfInvalid(z.array(z.string())),
+  lists: optionalIfInvalid(siteListsSchema),
   /** When the API began to refuse, and when it last did. */
-  apiClosed: maybe(z.object({ since: z.number(), triedAt: z.number() })),
-  feedAge: maybe(feedAgeSchema),
+  apiClosed: optionalIfInvalid(z.object({ since: z.number(), triedAt: z.number() })),
+  feedAge: optionalIfInvalid(feedAgeSchema),
   /** Stories that the feed has dropped early, and whether their pages have answered since. */
-  unlisted: maybe(listOf(unlistedStorySchema)),
+  unlisted: optionalIfInvalid(listOfValid(unlistedStorySchema)),
 });
 export type NewsroomState = z.infer<typeof newsroomStateSchema>;
 

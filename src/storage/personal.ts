@@ -1,7 +1,7 @@
 import { favouriteSchema } from "@/src/data/dining/restaurant";
 import { reminderSchema } from "@/src/data/events/reminders";
 import { EMPTY_FORM, formSchema, reportSchema } from "@/src/data/reports/report";
-import { listOf } from "@/src/data/validation/schemas";
+import { listOfValid } from "@/src/data/validation/schemas";
 import { DEFAULT_SETTINGS, settingsSchema } from "@/src/data/settings/settings";
 
 import { personalSlot } from "./database";
@@ -9,10 +9,10 @@ import { personalSlot } from "./database";
 export const settingsSlot = personalSlot("settings", settingsSchema, DEFAULT_SETTINGS);
 export const favouritesSlot = personalSlot(
   "favourites",
-  listOf(favouriteSchema),
+  listOfValid(favouriteSchema),
   [],
   "restaurantId",
 );
-export const remindersSlot = personalSlot("reminders", listOf(reminderSchema), [], "eventId");
-export const reportsSlot = personalSlot("reports", listOf(reportSchema), [], "id");
+export const remindersSlot = personalSlot("reminders", listOfValid(reminderSchema), [], "eventId");
+export const reportsSlot = personalSlot("reports", listOfValid(reportSchema), [], "id");
 export const reportFormSlot = personalSlot("report-form", formSchema, EMPTY_FORM);

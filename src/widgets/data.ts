@@ -2,7 +2,7 @@
 import * as z from "zod/mini";
 
 import type { City } from "@/src/data/city/city";
-import { maybe } from "@/src/data/validation/schemas";
+import { optionalIfInvalid } from "@/src/data/validation/schemas";
 import { weatherSchema } from "@/src/data/weather/snapshot";
 import { cacheSlot, type Slot } from "@/src/storage/database";
 import { cityKey } from "@/src/storage/sourceKeys";
@@ -83,7 +83,7 @@ const cacheSchema = z.object(
   byKind((kind) => {
     const data = DATA_SCHEMAS[kind];
     const pending = z.optional(z.object({ data, at: z.number() }));
-    return maybe(z.object({ current: data, since: z.number(), pending }));
+    return optionalIfInvalid(z.object({ current: data, since: z.number(), pending }));
   }),
 ) as z.ZodMiniType<WidgetCache>;
 

@@ -31,8 +31,8 @@ export function throttleUpdate(
     const { pending } = record;
     const isSame = JSON.stringify(data) === JSON.stringify(pending?.data ?? record.current);
     // Android draws nothing when pending data's time comes, so its 30 minutes run from `since`.
-    const isTurn = isSystemRedraw && now >= record.since + LEAST_INTERVAL_MS - REDRAW_SLACK_MS;
-    if (isTurn && (pending || !isSame)) return immediate;
+    const isDue = isSystemRedraw && now >= record.since + LEAST_INTERVAL_MS - REDRAW_SLACK_MS;
+    if (isDue && (pending || !isSame)) return immediate;
     if (isSame) return record;
     const { current, since }: WidgetRecord<WidgetData[Kind]> =
       pending && now >= pending.at ? { current: pending.data, since: pending.at } : record;

@@ -64,7 +64,7 @@ export function timelineOf<Kind extends WidgetKind>(
     characters += entry.json.length;
     if (entries.length < MAX_ENTRIES && (characters < MAX_CHARACTERS || entries.length < 2)) {
       entries.push(entry);
-      if (WIDGETS[kind].fixedMoments) views.push(viewsIn(entry.medium));
+      if (WIDGETS[kind].requiredChangeTimes) views.push(viewsIn(entry.medium));
       lengths.push(entry.json.length);
       continue;
     }

@@ -17,15 +17,16 @@ export type Step = { next: number; skipsChanges: boolean };
 /** The step from an entry at `at`, when the timeline has room for `entriesLeft` after it. */
 export type StepFrom = (at: number, entriesLeft: number) => Step;
 
-const after = (moments: number[], time: number): number[] => moments.filter((one) => one > time);
+const after = (changeTimes: number[], time: number): number[] =>
+  changeTimes.filter((one) => one > time);
 
 /** Shares the entries that the fixed moments leave evenly among the other changes. */
-function nextWhenCrowded(changes: number[], fixed: number[], entriesLeft: number): number {
-  const [nextFixed = Infinity] = fixed;
-  const near = changes.filter((time) => time < nextFixed);
-  const spare = entriesLeft - fixed.length;
-  const share = Math.ceil((spare * near.length) / (changes.length - fixed.length));
-  return share > 0 ? near[Math.ceil(near.length / share) - 1] : nextFixed;
+function nextWhenCrowded(changes: number[], required: number[], entriesLeft: number): number {
+  const [nextRequired = Infinity] = required;
+  const near = changes.filter((time) => time < nextRequired);
+  const spare = entriesLeft - required.length;
+  const share = Math.ceil((spare * near.length) / (changes.length - required.length));
+  return share > 0 ? near[Math.ceil(near.length / share) - 1] : nextRequired;
 }
 
 export function stepsOf<Kind extends WidgetKind>(
@@ -35,7 +36,7 @@ export function stepsOf<Kind extends WidgetKind>(
   context: WidgetContext,
 ): StepFrom {
   type Data = WidgetData[Kind];
-  const { moments, changingDays, expiresAt, fixedMoments } = WIDGETS[kind];
+  const { changeTimes, changingDays, expiresAt, requiredChangeTimes } = WIDGETS[kind];
   const { zone } = context.clock;
   const pendingAt = record?.pending?.at ?? Infinity;
   const periods = [
@@ -57,15 +58,21 @@ export function stepsOf<Kind extends WidgetKind>(
     ...(changingDays?.(data, zone).map((day) => startOfDay(day, zone)) ?? midnights(now, zone)),
   ];
 
-  const changes = collect((data, from) => [...expiryAndMidnights(data), ...moments(data, from)]);
-  const fixed = collect((data) => [...expiryAndMidnights(data), ...(fixedMoments?.(data) ?? [])]);
+  const changes = collect((data, from) => [
+    ...expiryAndMidnights(data),
+    ...changeTimes(data, from),
+  ]);
+  const required = collect((data) => [
+    ...expiryAndMidnights(data),
+    ...(requiredChangeTimes?.(data) ?? []),
+  ]);
 
   return (at, entriesLeft) => {
     const ahead = after(changes, at);
     const isFirstDay = at < now + DAY_MS && entriesLeft > LATER_ENTRIES;
-    if (!fixedMoments || isFirstDay || ahead.length <= entriesLeft) {
+    if (!requiredChangeTimes || isFirstDay || ahead.length <= entriesLeft) {
       return { next: ahead[0] ?? Infinity, skipsChanges: false };
     }
-    return { next: nextWhenCrowded(ahead, after(fixed, at), entriesLeft), skipsChanges: true };
+    return { next: nextWhenCrowded(ahead, after(required, at), entriesLeft), skipsChanges: true };
   };
 }

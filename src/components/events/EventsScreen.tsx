@@ -23,7 +23,7 @@ import { withHostsOnly } from "@/src/data/events/linkedText";
 import { hoursAsOf } from "@/src/data/events/when";
 import { joinParts } from "@/src/data/text/text";
 import type { Day } from "@/src/data/time/days";
-import { spokenDate } from "@/src/data/time/format";
+import { weekdayAndLongDate } from "@/src/data/time/format";
 import { useEvents } from "@/src/hooks/useEvents";
 import { useTime } from "@/src/hooks/useTime";
 
@@ -116,7 +116,11 @@ const EventsScreen = ({ route }: StaticScreenProps<Filters | undefined>): ReactE
         keyExtractor={({ day, event }) => `${day} ${event?.id}`}
         getItemType={({ event }) => (event ? "event" : "day")}
         renderItem={({ item: { day, event } }) =>
-          event ? <EventCard event={event} day={day} /> : <Heading>{spokenDate(day)}</Heading>
+          event ? (
+            <EventCard event={event} day={day} />
+          ) : (
+            <Heading>{weekdayAndLongDate(day)}</Heading>
+          )
         }
       />
     </Screen>

@@ -19,10 +19,10 @@ const LinkedFact = ({ name, value }: { name: string; value: LinkedText }): React
         {name}
       </AppText>
       <AppText selectable={!hasLinks}>
-        {runs.map(({ text, url }, place) =>
+        {runs.map(({ text, url }, index) =>
           url ? (
             <Text
-              key={place}
+              key={index}
               role="link"
               onPress={() => openLink(url)}
               style={[styles.link, { color: news }]}

@@ -4,7 +4,7 @@ import { eventText } from "@/constants/strings/events";
 import ToggleRow from "@/src/components/common/ToggleRow";
 import OnTimeBanner from "@/src/components/notifications/OnTimeBanner";
 import { hasEnded, type ListedEvent } from "@/src/data/events/agenda";
-import { formatTime, nearDay, weekdayAndDate } from "@/src/data/time/format";
+import { formatTime, relativeDayName, weekdayAndDate } from "@/src/data/time/format";
 import { dayAt } from "@/src/data/time/zone";
 import { type EventReminder, useReminder } from "@/src/hooks/useEvents";
 import { type Time, useTime } from "@/src/hooks/useTime";
@@ -22,7 +22,7 @@ function reminderTimeText(at: number, event: ListedEvent, { now, clock }: Time):
   const time = formatTime(at, { ...clock, zone });
   if (at === event.start) return eventText.atStart(time);
   const day = dayAt(at, zone);
-  const near = nearDay(day, dayAt(now, zone))?.toLowerCase();
+  const near = relativeDayName(day, dayAt(now, zone))?.toLowerCase();
   return eventText.onDayAt(near ?? eventText.onDate(weekdayAndDate(day)), time);
 }
 

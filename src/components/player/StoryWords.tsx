@@ -17,8 +17,8 @@ const PassageRow = ({ passage, current, onSelect }: RowProps): ReactElement => (
     maxScale={HEADLINE_MAX_SCALE}
     style={[styles.row, passage.isHeading && styles.heading]}
   >
-    {passage.sentences.map((written, place) => {
-      const sentence = passage.start + place;
+    {passage.sentences.map((written, index) => {
+      const sentence = passage.start + index;
       return (
         <Text
           key={sentence}

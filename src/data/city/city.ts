@@ -11,17 +11,18 @@ export type Calendar = City["calendars"][number];
 
 /** An address that starts with "/" is on the development server, wherever that is running. */
 export function servedFrom(origin: string, city: City): City {
-  const whole = (address: string): string => (address.startsWith("/") ? origin + address : address);
+  const absolute = (address: string): string =>
+    address.startsWith("/") ? origin + address : address;
   const { newsroom, serviceRequests } = city;
   return {
     ...city,
     newsroom: {
       ...newsroom,
-      url: whole(newsroom.url),
-      newsletterUrl: newsroom.newsletterUrl && whole(newsroom.newsletterUrl),
+      url: absolute(newsroom.url),
+      newsletterUrl: newsroom.newsletterUrl && absolute(newsroom.newsletterUrl),
     },
-    calendars: city.calendars.map((calendar) => ({ ...calendar, url: whole(calendar.url) })),
-    weatherUrl: whole(city.weatherUrl),
-    serviceRequests: { ...serviceRequests, url: whole(serviceRequests.url) },
+    calendars: city.calendars.map((calendar) => ({ ...calendar, url: absolute(calendar.url) })),
+    weatherUrl: absolute(city.weatherUrl),
+    serviceRequests: { ...serviceRequests, url: absolute(serviceRequests.url) },
   };
 }

@@ -5,11 +5,11 @@ export const RELAY_PATH = "/relay";
 
 /** Whether this is one of the city's calendars, its feed, or its WordPress's API or feed. */
 export function isSourceAddress({ newsroom, calendars }: City, address: URL): boolean {
-  const wholes = (urls: string[]): URL[] =>
+  const absoluteUrls = (urls: string[]): URL[] =>
     urls.filter((url) => !url.startsWith("/")).map((url) => new URL(url));
-  const sources = wholes([newsroom, ...calendars].map(({ url }) => url));
+  const sources = absoluteUrls([newsroom, ...calendars].map(({ url }) => url));
   if (sources.some(({ href }) => href === address.href)) return true;
-  const [site] = wholes(newsroom.kind === "wordpress" ? [newsroom.url] : []);
+  const [site] = absoluteUrls(newsroom.kind === "wordpress" ? [newsroom.url] : []);
   if (address.origin !== site?.origin) return false;
   const home = site.pathname.replace(/\/?$/, "/");
   return address.pathname === home || address.pathname.startsWith(`${home}wp-json/`);

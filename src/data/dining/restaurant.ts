@@ -1,6 +1,6 @@
 import * as z from "zod/mini";
 
-import { instant } from "../validation/schemas";
+import { timestampSchema } from "../validation/schemas";
 import { searchRestaurants } from "./searchRestaurants";
 
 export type Restaurant = {
@@ -15,7 +15,7 @@ export type Restaurant = {
   orderUrl?: string;
 };
 
-export const favouriteSchema = z.object({ restaurantId: z.string(), addedAt: instant });
+export const favouriteSchema = z.object({ restaurantId: z.string(), addedAt: timestampSchema });
 export type Favourite = z.infer<typeof favouriteSchema>;
 
 export type DiningFilters = {

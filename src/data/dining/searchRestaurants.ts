@@ -27,7 +27,7 @@ function searchTermsOf(restaurant: Searchable): SearchTerms {
   return terms;
 }
 
-const startEach = (words: string[], terms: string[]): boolean =>
+const allWordsStartTerms = (words: string[], terms: string[]): boolean =>
   words.every((word) => terms.some((term) => term.startsWith(word)));
 
 /** The exact name, names that start with the query, names that hold it, then other matches. */
@@ -41,8 +41,8 @@ export function searchRestaurants<T extends Searchable>(restaurants: T[], query:
     const rank = [
       name[0] === joined,
       name[0]?.startsWith(joined),
-      startEach(words, name) || startEach([joined], name),
-      startEach(words, all),
+      allWordsStartTerms(words, name) || allWordsStartTerms([joined], name),
+      allWordsStartTerms(words, all),
     ].indexOf(true);
     if (rank >= 0) ranks[rank].push(restaurant);
   }

@@ -43,7 +43,7 @@ function combine(first: CityEvent, second: CityEvent): CityEvent {
   };
 }
 
-const including = <T>(list: T[] = [], item: T): T[] =>
+const withItem = <T>(list: T[] = [], item: T): T[] =>
   list.includes(item) ? list : [...list, item];
 
 /** All calendars as one list in order of start, deduplicated on title and start. */
@@ -53,16 +53,16 @@ export function mergeCalendars(states: CalendarState[], zone: string): ListedEve
     for (const given of saved?.events ?? []) {
       const event = withoutPlaceholders(given, zone);
       const key = duplicateKey(event);
-      const twin = merged.get(key);
-      const best = twin ? combine(twin, event) : event;
-      const ids = twin?.ids ?? [];
+      const duplicate = merged.get(key);
+      const best = duplicate ? combine(duplicate, event) : event;
+      const ids = duplicate?.ids ?? [];
       ids.push(...idsOf(event));
       merged.set(key, {
         ...best,
         ...spanOf(best, zone),
         ids,
-        sources: including(twin?.sources, event.source),
-        calendars: including(twin?.calendars, calendar),
+        sources: withItem(duplicate?.sources, event.source),
+        calendars: withItem(duplicate?.calendars, calendar),
       });
     }
   }
@@ -120,8 +120,9 @@ export function groupByDay(
   const today = dayAt(now, zone);
   const days = [];
   for (let day = today + RANGES[range][0]; day <= today + RANGES[range][1]; day++) {
-    const those = events.filter((event) => overlapsDays(event, day, day));
-    if (those.length > 0) days.push({ day, events: those.sort((a, b) => rank(a) - rank(b)) });
+    const dayEvents = events.filter((event) => overlapsDays(event, day, day));
+    if (dayEvents.length > 0)
+      days.push({ day, events: dayEvents.sort((a, b) => rank(a) - rank(b)) });
   }
   return days;
 }

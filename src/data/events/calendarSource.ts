@@ -11,9 +11,9 @@ import { shortenLinkedText } from "./linkedText";
 import type { Occurrence } from "./occurrence";
 
 export const DAYS_KEPT = 35;
-const LINE_LENGTH = 500;
-const ADDRESS_LENGTH = 2000;
-const DESCRIPTION_LENGTH = 4000;
+const MAX_LINE_LENGTH = 500;
+const MAX_ADDRESS_LENGTH = 2000;
+const MAX_DESCRIPTION_LENGTH = 4000;
 /** Shared by a calendar's descriptions, since all of it is read whenever an event is shown. */
 const DESCRIPTION_BUDGET = 400_000;
 
@@ -36,12 +36,16 @@ export const CALENDAR_KINDS: Record<Calendar["kind"], CalendarKind> = {
   granicus: { daysCovered: 14, decode: xmlOf, read: readGranicus },
 };
 
-/** There are no `events` when the calendar is still the `known` version. */
+/** There are no `events` when the calendar is still the `savedVersion` version. */
 export type CalendarReply = { events?: CityEvent[]; version?: ReplyVersion };
 
 export type CalendarSource = {
   /** The events that touch the window. Throws `NoEventsError` when there are none on any date. */
-  load(window: CalendarWindow, known?: ReplyVersion, onProblem?: OnProblem): Promise<CalendarReply>;
+  load(
+    window: CalendarWindow,
+    savedVersion?: ReplyVersion,
+    onProblem?: OnProblem,
+  ): Promise<CalendarReply>;
 };
 
 /** The spec's local version: it gives these events, or fails with this error. */
@@ -52,21 +56,21 @@ export const fixtureCalendar = (outcome: CityEvent[] | Error): CalendarSource =>
 
 function descriptionLimit(occurrences: Occurrence[]): number {
   const total = occurrences.reduce(
-    (sum, { description }) => sum + Math.min(description.length, DESCRIPTION_LENGTH),
+    (sum, { description }) => sum + Math.min(description.length, MAX_DESCRIPTION_LENGTH),
     0,
   );
   const share = Math.floor(DESCRIPTION_BUDGET / occurrences.length);
-  return total <= DESCRIPTION_BUDGET ? DESCRIPTION_LENGTH : share;
+  return total <= DESCRIPTION_BUDGET ? MAX_DESCRIPTION_LENGTH : share;
 }
 
 function shortened(event: CityEvent, limit: number): CityEvent {
   const { title, url } = event;
-  const place = shortenLinkedText(placeOf(event), LINE_LENGTH);
+  const place = shortenLinkedText(placeOf(event), MAX_LINE_LENGTH);
   const about = shortenLinkedText(descriptionOf(event), limit);
   return {
     ...event,
-    title: shorten(title, LINE_LENGTH),
-    url: url && url.length <= ADDRESS_LENGTH ? url : undefined,
+    title: shorten(title, MAX_LINE_LENGTH),
+    url: url && url.length <= MAX_ADDRESS_LENGTH ? url : undefined,
     location: place.text || undefined,
     locationLinks: place.links,
     description: about.text,
@@ -82,19 +86,24 @@ async function toEvents(occurrences: Occurrence[], calendar: Calendar): Promise<
   const events: CityEvent[] = [];
   for (const { key, ...event } of occurrences) {
     // Some calendars give several events the same id.
-    const distinction = uses.get(key) === 1 ? "" : event.startAt + event.title;
-    const id = fingerprint(`${source} ${name} ${key}${distinction}`);
+    const idSuffix = uses.get(key) === 1 ? "" : event.startAt + event.title;
+    const id = fingerprint(`${source} ${name} ${key}${idSuffix}`);
     events.push(shortened({ ...event, id, source }, limit));
-    const rest = yieldToUI();
-    if (rest) await rest;
+    const yielding = yieldToUI();
+    if (yielding) await yielding;
   }
   return events;
 }
 
 export const remoteCalendar = (calendar: Calendar, get: Get): CalendarSource => ({
-  async load(window, known, onProblem) {
+  async load(window, savedVersion, onProblem) {
     const { decode, read } = CALENDAR_KINDS[calendar.kind];
-    const { reply, version } = await getIfChanged(get, calendar.url, known, CALENDAR_TIME_LIMIT);
+    const { reply, version } = await getIfChanged(
+      get,
+      calendar.url,
+      savedVersion,
+      CALENDAR_TIME_LIMIT,
+    );
     if (!reply) return { version };
     const occurrences = await read(await decode(reply), calendar.url, window, onProblem);
     return { version, events: await toEvents(occurrences, calendar) };

@@ -1,6 +1,6 @@
 import * as z from "zod/mini";
 
-import { instant } from "../validation/schemas";
+import { timestampSchema } from "../validation/schemas";
 import { DAY_MS, type Day, dayToIso, HOUR_MS, MINUTE_MS, parseDay } from "../time/days";
 import { dayAt, startOfDay, toWall } from "../time/zone";
 import { type LinkedText, linkSchema, withAddresses } from "./linkedText";
@@ -12,8 +12,8 @@ export type EventSource = (typeof EVENT_SOURCES)[number];
 export const eventSchema = z.object({
   id: z.string(),
   title: z.string(),
-  startAt: instant,
-  endAt: z.optional(instant),
+  startAt: timestampSchema,
+  endAt: z.optional(timestampSchema),
   allDay: z.boolean(),
   location: z.optional(z.string()),
   description: z.string(),
@@ -40,7 +40,7 @@ export function windowAt(now: number, zone: string, daysAhead: number): Calendar
 }
 
 /** An occurrence of no length is in the window when it starts there. */
-export const touches = (start: number, end: number, { from, to }: CalendarWindow): boolean =>
+export const overlapsWindow = (start: number, end: number, { from, to }: CalendarWindow): boolean =>
   start < to && (end > from || start >= from);
 
 /** When an event is, worked out once. Without an end it is `over` an hour after its start. */

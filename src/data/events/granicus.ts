@@ -9,14 +9,15 @@ import { DAY_MS, dayToIso, toIso, wallTime } from "../time/days";
 import { hourOfDay } from "../time/feedDates";
 import { fromWall } from "../time/zone";
 import { fieldText, readXmlItems } from "../text/xmlItems";
-import { type EventTimes, spanOf, touches, type CalendarWindow } from "./event";
+import { type EventTimes, spanOf, overlapsWindow, type CalendarWindow } from "./event";
 import { readLinkedText } from "./linkedText";
 import { checkEventCount, NoEventsError, type Occurrence } from "./occurrence";
 
-const SIDE = /^(?:(\d\d?)\/(\d\d?)\/(\d{4}))?\s*(?:(\d\d?)(?::(\d\d))?\s*([ap])\.?m\.?)?$/i;
+const DATE_AND_TIME =
+  /^(?:(\d\d?)\/(\d\d?)\/(\d{4}))?\s*(?:(\d\d?)(?::(\d\d))?\s*([ap])\.?m\.?)?$/i;
 
-function readSide(text: string): { date?: number; time?: number } {
-  const [, month, date, year, hour, minute = 0, half] = SIDE.exec(text.trim()) ?? [];
+function readDateAndTime(text: string): { date?: number; time?: number } {
+  const [, month, date, year, hour, minute = 0, half] = DATE_AND_TIME.exec(text.trim()) ?? [];
   const midnight = year ? wallTime(+year, +month, +date) : NaN;
   return {
     date: Number.isNaN(midnight) ? undefined : midnight,
@@ -26,7 +27,7 @@ function readSide(text: string): { date?: number; time?: number } {
 
 /** Reads "01/12/2027 6:00 PM - 8:00 PM" or "01/04/2027 - 02/28/2027", on the city's clock. */
 function readTimes(text: string, zone: string): EventTimes | undefined {
-  const [from, to = {}] = text.split(/[-–]/).map(readSide);
+  const [from, to = {}] = text.split(/[-–]/).map(readDateAndTime);
   if (from.date === undefined || Number.isNaN(from.time)) return undefined;
   const lastDate = Math.max(from.date, to.date ?? 0);
   if (from.time === undefined) {
@@ -68,7 +69,7 @@ export async function readGranicus(
     }
     readable++;
     const { start, over } = spanOf(times, window.zone);
-    if (!touches(start, times.endAt ? over : start, window)) continue;
+    if (!overlapsWindow(start, times.endAt ? over : start, window)) continue;
     const url = webAddress(fieldText(item, "link"), feedUrl);
     const description = readLinkedText(fieldText(item, "description"), feedUrl, plainParagraphs);
     occurrences.push({

@@ -7,10 +7,10 @@ import { plainLine, plainParagraphs } from "../text/plainText";
 import { DAY_MS, dayToIso, toIso } from "../time/days";
 import { yieldToUI } from "../time/yieldToUI";
 import { fromWall } from "../time/zone";
-import { touches, type CalendarWindow } from "./event";
+import { overlapsWindow, type CalendarWindow } from "./event";
 import { instancesOf, type OnSkip, readUidGroups } from "./icalEntries";
 import { lineOf, textOfLine, unescapeText } from "./icalLines";
-import { type IcalEntry, type Instance, SLACK_MS } from "./icalSeries";
+import { type IcalEntry, type Instance, ZONE_MARGIN_MS } from "./icalSeries";
 import { dateOf, momentOf, timeReader } from "./icalTimes";
 import { readLinkedText } from "./linkedText";
 import { checkEventCount, NoEventsError, type Occurrence } from "./occurrence";
@@ -20,12 +20,13 @@ const ESCAPED_PUNCTUATION = /\\([-,.:;!?'"()[\]{}*_+#|&~`>])/g;
 
 type Details = Omit<Occurrence, "key" | "startAt" | "endAt" | "allDay">;
 
-function proseOf(value = ""): string {
+function unescapeValue(value = ""): string {
   const text = unescapeText(value);
   return text.includes("\\") ? text.replace(ESCAPED_PUNCTUATION, "$1") : text;
 }
 
-const titleOf = (block: string): string => plainLine(proseOf(lineOf(block, "SUMMARY")?.value));
+const titleOf = (block: string): string =>
+  plainLine(unescapeValue(lineOf(block, "SUMMARY")?.value));
 
 /** CivicPlus writes " - 1 Main Street" for a place with no name. */
 const plainPlace = (markup: string): string => plainLine(markup).replace(/^[-,\s]+/, "");
@@ -41,9 +42,11 @@ function memoize<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value 
 
 /** Many calendars write out each date of a series in full, so the same text is cleaned only once. */
 function detailsReader(base: string): (entry: IcalEntry) => Details {
-  const readPlace = memoize((value?: string) => readLinkedText(proseOf(value), base, plainPlace));
+  const readPlace = memoize((value?: string) =>
+    readLinkedText(unescapeValue(value), base, plainPlace),
+  );
   const readDescription = memoize((value?: string) =>
-    readLinkedText(proseOf(value), base, plainParagraphs),
+    readLinkedText(unescapeValue(value), base, plainParagraphs),
   );
   return memoize(({ block }: IcalEntry): Details => {
     const location = readPlace(lineOf(block, "LOCATION")?.value);
@@ -63,9 +66,9 @@ function detailsReader(base: string): (entry: IcalEntry) => Details {
 
 /** An all-day instance runs between the city's midnights. */
 function isInWindow({ start, lengthMs }: Instance, window: CalendarWindow): boolean {
-  if (!start.allDay) return touches(momentOf(start), momentOf(start) + lengthMs, window);
+  if (!start.allDay) return overlapsWindow(momentOf(start), momentOf(start) + lengthMs, window);
   const { zone } = window;
-  return touches(fromWall(start.wall, zone), fromWall(start.wall + lengthMs, zone), window);
+  return overlapsWindow(fromWall(start.wall, zone), fromWall(start.wall + lengthMs, zone), window);
 }
 
 /** Event ids are made from this, so reminders and links depend on its staying as it is. */
@@ -110,7 +113,7 @@ export async function readIcal(
 ): Promise<Occurrence[]> {
   checkIsWhole(text);
   const read = timeReader(text, window.zone);
-  const near = { from: window.from - SLACK_MS, to: window.to + SLACK_MS };
+  const near = { from: window.from - ZONE_MARGIN_MS, to: window.to + ZONE_MARGIN_MS };
   const onSkip: OnSkip = (block, cause) =>
     onProblem?.(problemText.skipped(titleOf(block) || problemText.unnamed, cause));
 
@@ -122,8 +125,8 @@ export async function readIcal(
         occurrences.push(toOccurrence(uid, instance, detailsOf(instance.entry)));
       }
       checkEventCount(occurrences.length);
-      const rest = yieldToUI();
-      if (rest) await rest;
+      const yielding = yieldToUI();
+      if (yielding) await yielding;
     }
   }
   return occurrences;

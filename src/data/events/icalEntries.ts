@@ -9,7 +9,7 @@ import {
   type IcalEntry,
   type Instance,
   isCancelledEntry,
-  lengthOf,
+  lengthMsOf,
   type Override,
   seriesInstances,
 } from "./icalSeries";
@@ -18,7 +18,7 @@ import { NoEventsError } from "./occurrence";
 import type { WallRange } from "./recurrence";
 
 /** Of one series' changes "to this and all later", the latest so many are followed. */
-const MAX_ONWARD = 50;
+const MAX_FUTURE_OVERRIDES = 50;
 
 /** The entries that share a UID. Some calendars give one UID to several different events. */
 export type UidGroup = {
@@ -75,21 +75,21 @@ export async function readUidGroups(
     const entry = { block: withoutAlarms(whole), start };
     const group = groupOf(entry.block);
     if (replaces) {
-      const onward = /THISANDFUTURE/i.test(replacesLine?.parameters ?? "");
-      group.overrides.push({ entry, replaces, onward });
+      const thisAndFuture = /THISANDFUTURE/i.test(replacesLine?.parameters ?? "");
+      group.overrides.push({ entry, replaces, thisAndFuture });
     } else (isSeries ? group.series : group.singles).push(entry);
   }
 
   for (const block of blocksOf(text, "VEVENT")) {
     add(block);
-    const rest = yieldToUI();
-    if (rest) await rest;
+    const yielding = yieldToUI();
+    if (yielding) await yielding;
   }
   if (readable === 0) throw new NoEventsError();
   return groups;
 }
 
-const callsOff = (block: string): boolean =>
+const isCancellation = (block: string): boolean =>
   isCancelledEntry(block) || isCancelled({ title: textOfLine(block, "SUMMARY") });
 
 /**
@@ -108,7 +108,7 @@ function latestCopies<T>(
     const sequence = sequenceOf(block);
     const best = latest.get(keyOf(one));
     if (best && sequence < best.sequence) continue;
-    if (sequence === best?.sequence && !callsOff(block)) best.copies.push(one);
+    if (sequence === best?.sequence && !isCancellation(block)) best.copies.push(one);
     else latest.set(keyOf(one), { sequence, copies: [one] });
   }
   return [...latest.values()].flatMap(({ copies }) => copies);
@@ -142,10 +142,10 @@ export function* instancesOf(
     ({ entry }) => entry,
     ({ replaces }) => momentOf(replaces),
   );
-  const onward = overrides
-    .filter((override) => override.onward)
+  const thisAndFuture = overrides
+    .filter((override) => override.thisAndFuture)
     .sort((a, b) => a.replaces.wall - b.replaces.wall)
-    .slice(-MAX_ONWARD);
+    .slice(-MAX_FUTURE_OVERRIDES);
 
   let isReplaced: ((original: IcalTime) => boolean) | undefined;
   function isNotReplaced({ start, original = start }: Instance): boolean {
@@ -158,7 +158,7 @@ export function* instancesOf(
   const singleInstance = (entry: IcalEntry, original?: IcalTime): Instance[] =>
     isCancelledEntry(entry.block)
       ? []
-      : [{ entry, start: entry.start, lengthMs: lengthOf(entry, read), original }];
+      : [{ entry, start: entry.start, lengthMs: lengthMsOf(entry, read), original }];
 
   for (const entry of singles) yield singleInstance(entry).filter(isNotReplaced);
   for (const { entry, replaces } of overrides) {
@@ -166,7 +166,7 @@ export function* instancesOf(
   }
   for (const entry of series) {
     try {
-      yield seriesInstances(entry, onward, read, near).filter(isNotReplaced);
+      yield seriesInstances(entry, thisAndFuture, read, near).filter(isNotReplaced);
     } catch (error) {
       if (!(error instanceof SourceError)) throw error;
       onSkip(entry.block, error.message);

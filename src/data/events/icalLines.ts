@@ -94,7 +94,7 @@ export function withoutAlarms(block: string): string {
 type WallTime = { wall: number; allDay: boolean; suffix?: string };
 
 /** The number made by two digits, or NaN. */
-function pairAt(text: string, at: number): number {
+function twoDigitsAt(text: string, at: number): number {
   const tens = text.charCodeAt(at) - 48;
   const ones = text.charCodeAt(at + 1) - 48;
   return tens >= 0 && tens <= 9 && ones >= 0 && ones <= 9 ? tens * 10 + ones : NaN;
@@ -105,12 +105,12 @@ function parseUsualTime(value: string): WallTime | undefined {
   const suffix = value.length === 16 ? value[15] : undefined;
   if (value[8] !== "T" || (value.length !== 15 && suffix !== "Z")) return undefined;
   const wall = wallTime(
-    pairAt(value, 0) * 100 + pairAt(value, 2),
-    pairAt(value, 4),
-    pairAt(value, 6),
-    pairAt(value, 9),
-    pairAt(value, 11),
-    pairAt(value, 13),
+    twoDigitsAt(value, 0) * 100 + twoDigitsAt(value, 2),
+    twoDigitsAt(value, 4),
+    twoDigitsAt(value, 6),
+    twoDigitsAt(value, 9),
+    twoDigitsAt(value, 11),
+    twoDigitsAt(value, 13),
   );
   return Number.isNaN(wall) ? undefined : { wall, allDay: false, suffix };
 }

@@ -9,7 +9,7 @@ import { expandRule, MAX_OCCURRENCES, type WallRange } from "./recurrence";
 import { parseRepeatRule, untilOf } from "./repeatRule";
 
 /** More than any difference between two zones' clocks. */
-export const SLACK_MS = 2 * DAY_MS;
+export const ZONE_MARGIN_MS = 2 * DAY_MS;
 const LAST_WALL = Date.UTC(9999, 11, 30);
 const DURATION = /^\+?P(?:(\d+)W)?(?:(\d+)D)?T?(?:(\d+)H)?(?:(\d+)M)?(?:(\d+)S)?$/i;
 
@@ -19,32 +19,32 @@ export type IcalEntry = { block: string; start: IcalTime };
 /** One time that an entry happens. `original` is its place in a series, wherever it has moved. */
 export type Instance = { entry: IcalEntry; start: IcalTime; lengthMs: number; original?: IcalTime };
 
-/** An entry that takes the place of an occurrence, or with `onward` of all later ones too. */
-export type Override = { entry: IcalEntry; replaces: IcalTime; onward: boolean };
+/** An entry that takes the place of an occurrence, or with `thisAndFuture` of all later ones too. */
+export type Override = { entry: IcalEntry; replaces: IcalTime; thisAndFuture: boolean };
 
 export const isCancelledEntry = (block: string): boolean =>
   /^cancel/i.test(textOfLine(block, "STATUS"));
 
 /** Days follow the clock across a change of it, and hours do not. An impossible length is none. */
-function durationOf({ block, start }: IcalEntry): number {
+function durationMsOf({ block, start }: IcalEntry): number {
   const parts = DURATION.exec(lineOf(block, "DURATION")?.value ?? "");
   if (!parts) return 0;
   const [weeks, days, hours, minutes, seconds] = parts.slice(1).map((part) => +(part ?? 0));
   const wall = start.wall + (weeks * 7 + days) * DAY_MS;
   const restMs = ((hours * 60 + minutes) * 60 + seconds) * 1000;
-  return wall + restMs > LAST_WALL ? 0 : distance(start, { ...start, wall }) + restMs;
+  return wall + restMs > LAST_WALL ? 0 : msBetween(start, { ...start, wall }) + restMs;
 }
 
 /** For an all-day start it is measured on the clock, so that every day has 24 hours. */
-const distance = (start: IcalTime, end: IcalTime): number =>
+const msBetween = (start: IcalTime, end: IcalTime): number =>
   start.allDay ? end.wall - start.wall : momentOf(end) - momentOf(start);
 
-export function lengthOf(entry: IcalEntry, read: TimeReader): number {
+export function lengthMsOf(entry: IcalEntry, read: TimeReader): number {
   const { block, start } = entry;
   const end = read(lineOf(block, "DTEND"), start.zone);
   const lengthMs = end
-    ? distance(start, { ...end, wall: Math.min(end.wall, LAST_WALL) })
-    : durationOf(entry);
+    ? msBetween(start, { ...end, wall: Math.min(end.wall, LAST_WALL) })
+    : durationMsOf(entry);
   return start.allDay ? Math.max(1, Math.ceil(lengthMs / DAY_MS)) * DAY_MS : Math.max(0, lengthMs);
 }
 
@@ -58,9 +58,10 @@ function ruleWalls({ block, start }: IcalEntry, read: TimeReader, range: WallRan
   const text = lineOf(block, "RRULE")?.value ?? "";
   const until = read({ parameters: "", value: untilOf(text) }, start.zone);
   // Most series in a file ended long ago, and the rest of their rules need not be read.
-  const rule = until && until.wall < range.from - SLACK_MS ? undefined : parseRepeatRule(text);
+  const rule =
+    until && until.wall < range.from - ZONE_MARGIN_MS ? undefined : parseRepeatRule(text);
   if (!rule) return [];
-  if (!until || until.wall > range.to + SLACK_MS) return expandRule(rule, start.wall, range);
+  if (!until || until.wall > range.to + ZONE_MARGIN_MS) return expandRule(rule, start.wall, range);
   const last = until.allDay ? until.wall + DAY_MS - 1 : wallInSeries(until, start);
   return expandRule(rule, start.wall, { ...range, to: Math.min(range.to, last) });
 }
@@ -72,7 +73,7 @@ function listedTimes(
   read: TimeReader,
   range: WallRange,
 ): IcalTime[] {
-  const [from, to] = [range.from - SLACK_MS, range.to + SLACK_MS];
+  const [from, to] = [range.from - ZONE_MARGIN_MS, range.to + ZONE_MARGIN_MS];
   const [firstYear, lastYear] = [from, to].map((wall) => new Date(wall).getUTCFullYear());
   const times: IcalTime[] = [];
   for (const { parameters, value } of linesOf(series.block, name)) {
@@ -105,32 +106,32 @@ function startsOf(series: IcalEntry, read: TimeReader, range: WallRange): IcalTi
 /** A series' instances near the range. Each change "to this and all later" begins a new stretch. */
 export function seriesInstances(
   series: IcalEntry,
-  onward: Override[],
+  thisAndFuture: Override[],
   read: TimeReader,
   near: WallRange,
 ): Instance[] {
   const stretches = [
-    { entry: series, from: -Infinity, shift: 0 },
-    ...onward.map(({ entry, replaces }) => {
+    { entry: series, from: -Infinity, shiftMs: 0 },
+    ...thisAndFuture.map(({ entry, replaces }) => {
       const from = wallInSeries(replaces, series.start);
       const isSameKind = entry.start.allDay === series.start.allDay;
       const moved = isSameKind ? wallInSeries(entry.start, series.start) : entry.start.wall;
-      return { entry, from, shift: moved - from };
+      return { entry, from, shiftMs: moved - from };
     }),
   ].sort((a, b) => a.from - b.from);
 
-  return stretches.flatMap(({ entry, from, shift }, index) => {
+  return stretches.flatMap(({ entry, from, shiftMs }, index) => {
     if (isCancelledEntry(entry.block)) return [];
-    const lengthMs = lengthOf(entry, read);
+    const lengthMs = lengthMsOf(entry, read);
     const range = {
-      from: Math.max(from, near.from - lengthMs - shift),
-      to: Math.min((stretches[index + 1]?.from ?? Infinity) - 1, near.to - shift, LAST_WALL),
+      from: Math.max(from, near.from - lengthMs - shiftMs),
+      to: Math.min((stretches[index + 1]?.from ?? Infinity) - 1, near.to - shiftMs, LAST_WALL),
     };
     if (range.from > range.to) return [];
     const { allDay } = entry.start;
     const { zone } = series.start.allDay ? entry.start : series.start;
     return startsOf(series, read, range).map((original) => {
-      const start = { wall: original.wall + shift, zone, allDay };
+      const start = { wall: original.wall + shiftMs, zone, allDay };
       return { entry, start, lengthMs, original };
     });
   });

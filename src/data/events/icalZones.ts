@@ -64,7 +64,7 @@ function embeddedZone(block: string): Zone | undefined {
   if (observances.length === 0) return undefined;
 
   /** The last few changes before `end`, latest first. */
-  const changesBefore = (end: number): Change[] =>
+  const clockChangesBefore = (end: number): Change[] =>
     observances
       .flatMap((observance) =>
         [...observance.onsets, ...repeatedOnsets(observance, end)]
@@ -77,7 +77,7 @@ function embeddedZone(block: string): Zone | undefined {
   const changesByYear = new Map<number, Change[]>();
   function offsetAt(wall: number): number {
     const year = Math.floor(wall / YEAR_MS);
-    const changes = changesByYear.get(year) ?? changesBefore((year + 1) * YEAR_MS);
+    const changes = changesByYear.get(year) ?? clockChangesBefore((year + 1) * YEAR_MS);
     changesByYear.set(year, changes);
     return (changes.find((change) => change.wall <= wall) ?? observances[0]).offset;
   }

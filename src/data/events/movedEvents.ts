@@ -48,22 +48,25 @@ const linkKey = ({ title, url }: { title: string; url?: string }): string =>
 const dayKey: KeyOf = ({ title, day }) => `${day} ${titleKey(title)}`;
 
 /** Pairs each newcomer with the missing event that it replaces: by its start, link and then day. */
-function matchNewcomers(
-  newcomers: CityEvent[],
+function matchAddedToMissing(
+  added: CityEvent[],
   missing: UnlistedEvent[],
   listed: CityEvent[],
   zone: string,
 ): Map<CityEvent, UnlistedEvent> {
   const matches = new Map<CityEvent, UnlistedEvent>();
-  if (newcomers.length === 0 || missing.length === 0) return matches;
+  if (added.length === 0 || missing.length === 0) return matches;
 
-  function matchBy(keyOf: KeyOf, isSure?: (event: CityEvent, rivals: number) => boolean): void {
+  function matchBy(
+    keyOf: KeyOf,
+    isSure?: (event: CityEvent, otherCandidates: number) => boolean,
+  ): void {
     const taken = new Set(matches.values());
     const groups = groupBy(
       missing.filter((old) => !taken.has(old)),
       keyOf,
     );
-    for (const event of newcomers.filter((one) => !matches.has(one))) {
+    for (const event of added.filter((one) => !matches.has(one))) {
       const group = groups.get(keyOf(toUnlisted(event, zone))) ?? [];
       const old = isSure?.(event, group.length - 1) === false ? undefined : group.shift();
       if (old) matches.set(event, old);
@@ -77,7 +80,8 @@ function matchNewcomers(
   const isAlone = (event: CityEvent): boolean => listedByLink.get(linkKey(event))?.length === 1;
   matchBy(
     linkKey,
-    (event, rivals) => !!event.url && !event.recurring && rivals === 0 && isAlone(event),
+    (event, otherCandidates) =>
+      !!event.url && !event.recurring && otherCandidates === 0 && isAlone(event),
   );
   matchBy(dayKey);
   return matches;
@@ -109,11 +113,11 @@ export function carryOverIds(
 
   const isComparable = ({ day, over }: UnlistedEvent): boolean =>
     over > now && isKnownDay(Math.max(day, dayAt(now, zone)));
-  const newcomers = listed.filter(
+  const added = listed.filter(
     (event) => !knownIds.has(event.id) && isComparable(toUnlisted(event, zone)),
   );
   const missing = gone.filter(isComparable);
-  const matches = matchNewcomers(newcomers, missing, listed, zone);
+  const matches = matchAddedToMissing(added, missing, listed, zone);
   const matched = new Set(matches.values());
   return {
     events: listed.map((event) => {

@@ -48,7 +48,7 @@ function monthOf(day: Day): Month {
 }
 
 /** Whether the day is in one of the `wanted` days or weeks of a span: 1 is its first, -1 its last. */
-const isAt = (wanted: number[], day: Day, { first, end }: DaySpan, unitDays = 1): boolean =>
+const isAtPosition = (wanted: number[], day: Day, { first, end }: DaySpan, unitDays = 1): boolean =>
   wanted.includes(Math.floor((day - first) / unitDays) + 1) ||
   wanted.includes(Math.floor((day - end) / unitDays));
 
@@ -69,19 +69,19 @@ function isNthWeekday(day: Day, { weekday, nth }: NthWeekday, rule: RepeatRule):
   if (weekday !== weekdayOf(day)) return false;
   if (nth === 0 || "ms" in PERIODS[rule.frequency]) return true;
   const isOfYear = rule.frequency === "YEARLY" && !rule.byMonth;
-  return isAt([nth], day, isOfYear ? monthOf(day).year : monthOf(day), 7);
+  return isAtPosition([nth], day, isOfYear ? monthOf(day).year : monthOf(day), 7);
 }
 
 function matchesDay(day: Day, rule: RepeatRule): boolean {
   const { byDay, byMonth, byMonthDay, byYearDay, byWeekNo } = rule;
   if (byMonth && !byMonth.includes(monthOf(day).number)) return false;
-  if (byMonthDay && !isAt(byMonthDay, day, monthOf(day))) return false;
-  if (byYearDay && !isAt(byYearDay, day, monthOf(day).year)) return false;
+  if (byMonthDay && !isAtPosition(byMonthDay, day, monthOf(day))) return false;
+  if (byYearDay && !isAtPosition(byYearDay, day, monthOf(day).year)) return false;
   if (byDay && !byDay.some((wanted) => isNthWeekday(day, wanted, rule))) return false;
   if (!byWeekNo) return true;
   // A week belongs to the year that holds its fourth day.
   const fourth = firstDayOfWeek(day, rule.weekStart) + 3;
-  return isAt(byWeekNo, fourth, monthOf(fourth).year, 7);
+  return isAtPosition(byWeekNo, fourth, monthOf(fourth).year, 7);
 }
 
 /** The times of day in the period that begins at `wall`, as milliseconds after midnight. */
@@ -146,7 +146,9 @@ export function expandRule(given: RepeatRule, start: number, { from, to }: WallR
       if (matchesDay(day, rule)) for (const time of times) walls.push(day * DAY_MS + time);
     }
     if (!bySetPos) return walls;
-    return walls.filter((_, place) => isAt(bySetPos, place, { first: 0, end: walls.length }));
+    return walls.filter((_, index) =>
+      isAtPosition(bySetPos, index, { first: 0, end: walls.length }),
+    );
   }
 
   const found: number[] = [];

@@ -3,12 +3,12 @@ import * as z from "zod/mini";
 import { DAY_MS, HOUR_MS, toIso } from "../time/days";
 import type { Clock } from "../time/format";
 import { dayAt, fromWall } from "../time/zone";
-import { instant } from "../validation/schemas";
+import { timestampSchema } from "../validation/schemas";
 import { type CalendarState, coversDays, type ListedEvent } from "./agenda";
 import { isCancelled } from "./cancelled";
 import { duplicateKey } from "./event";
 
-const LEAD_MS = HOUR_MS;
+const REMIND_BEFORE_MS = HOUR_MS;
 const ALL_DAY_HOUR = 8;
 /** Old reminders go by number, never by date: the phone's clock may be wrong. */
 const PAST_REMINDERS_KEPT = 100;
@@ -16,10 +16,10 @@ const PAST_REMINDERS_KEPT = 100;
 /** The spec's EventReminder, with enough of its event to notify while the calendar is not at hand. */
 export const reminderSchema = z.object({
   eventId: z.string(),
-  notifyAt: instant,
+  notifyAt: timestampSchema,
   localNotificationId: z.string(),
   title: z.string(),
-  startAt: instant,
+  startAt: timestampSchema,
   day: z.number(),
   location: z.optional(z.string()),
   allDay: z.boolean(),
@@ -39,7 +39,7 @@ export type Agenda = { calendars: CalendarState[]; events: ListedEvent[] };
 const usualTime = (event: ListedEvent, phoneZone: string): number =>
   event.allDay
     ? fromWall(event.firstDay * DAY_MS + ALL_DAY_HOUR * HOUR_MS, phoneZone)
-    : event.start - LEAD_MS;
+    : event.start - REMIND_BEFORE_MS;
 
 /** When a reminder set now would fire; nothing if it is too late, or the event is cancelled. */
 export function reminderTime(

@@ -3,7 +3,7 @@ import { toWall } from "../time/zone";
 import type { ListedEvent } from "./agenda";
 
 /** A number, then its minutes, its "am" or "pm", and whether it opens a range such as "2-4PM". */
-const NUMBER =
+const TIME_IN_TITLE =
   /\b(\d\d?)(?::(\d\d))?\s?(?:([ap])\.?m\b|(?=((?:[-–]|to)\s?\d\d?(?::\d\d)?\s?[ap]\.?m\b))|)/gi;
 const HALF_DAY_MINUTES = 12 * 60;
 
@@ -14,7 +14,7 @@ const HALF_DAY_MINUTES = 12 * 60;
 export function titleHoldsTime({ title, allDay, start }: ListedEvent, zone: string): boolean {
   if (!/\d/.test(title)) return false;
   const startMinutes = (toWall(start, zone) % DAY_MS) / MINUTE_MS;
-  return [...title.matchAll(NUMBER)].some(([, hour, minute, half, rangeEnd]) => {
+  return [...title.matchAll(TIME_IN_TITLE)].some(([, hour, minute, half, rangeEnd]) => {
     if (!minute && !half && !rangeEnd) return false;
     if (allDay) return true;
     const minutes = (Number(hour) % 12) * 60 + Number(minute ?? 0);

@@ -8,7 +8,7 @@ import {
   longWeekday,
   shortDate,
   shortWeekday,
-  spokenDate,
+  weekdayAndLongDate,
   weekdayAndDate,
 } from "../time/format";
 import { startOfDay } from "../time/zone";
@@ -55,7 +55,7 @@ export function hoursAsOf(event: ListedEvent, day: Day, now: number, clock: Cloc
 export function fullWhen(event: ListedEvent, now: number, clock: Clock): string {
   const { allDay, start, over, firstDay, lastDay } = event;
   if (firstDay === lastDay)
-    return `${spokenDate(firstDay)}\n${hoursAsOf(event, firstDay, now, clock)}`;
+    return `${weekdayAndLongDate(firstDay)}\n${hoursAsOf(event, firstDay, now, clock)}`;
   if (allDay) {
     return `${weekdayAndDate(firstDay)} – ${weekdayAndDate(lastDay)}\n${eventText.allDay}`;
   }

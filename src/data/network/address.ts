@@ -1,5 +1,5 @@
 /** An address so ordinary that every parser agrees on its host. */
-const PLAIN = /^https?:\/\/([a-z0-9.-]+)(?::\d+)?(?:[/?#]|$)/;
+const PLAIN_WEB_ADDRESS = /^https?:\/\/([a-z0-9.-]+)(?::\d+)?(?:[/?#]|$)/;
 /** One that `URL` would give back as it is. */
 const PLAIN_CONTACT = /^(?:mailto|tel):[\w.@+-]+$/;
 const TRACKING_PARAMETER =
@@ -19,10 +19,10 @@ export function safeAddress(raw: string | undefined, base?: string): string | un
   const address = raw?.trim();
   if (!address || hasLineBreak(address)) return undefined;
   // `URL` is written in JavaScript on phones, and a story can hold hundreds of links.
-  if (PLAIN.test(address) || PLAIN_CONTACT.test(address)) return address;
+  if (PLAIN_WEB_ADDRESS.test(address) || PLAIN_CONTACT.test(address)) return address;
   try {
     const { href } = new URL(address, base);
-    return PLAIN.test(href) || /^(mailto|tel):/.test(href) ? href : undefined;
+    return PLAIN_WEB_ADDRESS.test(href) || /^(mailto|tel):/.test(href) ? href : undefined;
   } catch {
     return undefined;
   }
@@ -34,7 +34,7 @@ export function webAddress(raw: string | undefined, base?: string): string | und
   return address?.startsWith("http") ? address : undefined;
 }
 
-export const hostOf = (address: string): string => PLAIN.exec(address)?.[1] ?? "";
+export const hostOf = (address: string): string => PLAIN_WEB_ADDRESS.exec(address)?.[1] ?? "";
 
 export function domainOf(address: string): string {
   const host = hostOf(address);

@@ -7,15 +7,15 @@ import { messageOf, SourceError } from "../network/http";
 import { countSpokenWords } from "../speech/script";
 import { plainLine } from "../text/plainText";
 import { sentencesOf } from "../text/sentences";
-import { countWords, escapeHtml, hasWords, joinParts, shorten, tidy } from "../text/text";
+import { countWords, escapeHtml, hasWords, joinParts, shorten, tidySpaces } from "../text/text";
 import { yieldToUI } from "../time/yieldToUI";
 import { joinAuthors } from "./bylines";
-import { isFiledAsPaid, sectionOf } from "./categories";
+import { isInPaidCategory, sectionOf } from "./categories";
 import { endsInEllipsis } from "./cleaning/boilerplate";
 import { type Cleaned, cleanHtml, type CleanOptions } from "./cleaning/clean";
 import { excerptOf } from "./excerpt";
 import type { Entry, ParseContext } from "./entry";
-import { imageGate } from "./images";
+import { createImageFilter } from "./images";
 import { featuredPicture, leadPicture } from "./leadPicture";
 import type { Article, Story } from "./story";
 import { datesOf } from "./storyDates";
@@ -23,30 +23,30 @@ import { datesOf } from "./storyDates";
 /** Raised when the cleaning rules change, so that saved stories are fetched and cleaned again. */
 export const CLEANING_VERSION = 5;
 
-const MADE_TITLE_LENGTH = 120;
-const TITLE_LENGTH = 500;
+const MAX_TITLE_FROM_PROSE_LENGTH = 120;
+const MAX_TITLE_LENGTH = 500;
 /** A longer text that trails off in a bare ellipsis was written that way. */
 const LONGEST_SUMMARY = 800;
 const LABELLED_CORRECTION = /^\W*(?:correction|clarification|update|editor)/i;
 
-type Text = Pick<Cleaned, "html" | "prose" | "aside" | "headings">;
+type BodyText = Pick<Cleaned, "html" | "prose" | "aside" | "headings">;
 
 function optionsFor(entry: Entry, context: ParseContext): CleanOptions {
   const { url, title, baseUrl = url } = entry;
   const { name: newsroomName, removeClasses } = context.newsroom;
-  const gate = imageGate(context.newsroom, url, context.onImageRefused);
-  const featured = featuredPicture(entry, gate);
-  return { url, title, baseUrl, newsroomName, removeClasses, gate, featured };
+  const filterImage = createImageFilter(context.newsroom, url, context.onImageRefused);
+  const featured = featuredPicture(entry, filterImage);
+  return { url, title, baseUrl, newsroomName, removeClasses, filterImage, featured };
 }
 
-function madeTitle(prose: string): string {
-  const firstLine = prose.slice(0, 2 * MADE_TITLE_LENGTH).split("\n", 1)[0];
-  return shorten(sentencesOf(firstLine)[0], MADE_TITLE_LENGTH) || newsText.untitled;
+function titleFromProse(prose: string): string {
+  const firstLine = prose.slice(0, 2 * MAX_TITLE_FROM_PROSE_LENGTH).split("\n", 1)[0];
+  return shorten(sentencesOf(firstLine)[0], MAX_TITLE_FROM_PROSE_LENGTH) || newsText.untitled;
 }
 
-const isCutShort = ({ prose, endsInReadMore, isGated }: Cleaned): boolean =>
+const isCutShort = ({ prose, endsInReadMore, isPaywalled }: Cleaned): boolean =>
   endsInReadMore ||
-  isGated ||
+  isPaywalled ||
   (endsInEllipsis(prose) && (prose.endsWith("]") || prose.length <= LONGEST_SUMMARY));
 
 /** A "By …" line is truer than the account that posted the story, unless that names them too. */
@@ -64,10 +64,10 @@ async function cleanSummary(
   if (!entry.summaryHtml) return undefined;
   const summary = await cleanHtml(entry.summaryHtml, options);
   const opening = summary.prose.slice(0, 30);
-  return opening && tidy(body.removed.join(" ")).includes(opening) ? undefined : summary;
+  return opening && tidySpaces(body.removed.join(" ")).includes(opening) ? undefined : summary;
 }
 
-function withSummaryAsText(body: Text, summary: Text): Text {
+function withSummaryAsText(body: BodyText, summary: BodyText): BodyText {
   if (body.html === "") return summary;
   // The summary's own HTML could repeat a picture that the body shows.
   const lines = summary.prose.split("\n").filter(Boolean);
@@ -79,7 +79,7 @@ function withSummaryAsText(body: Text, summary: Text): Text {
 const withCaption = (aside: string, caption = ""): string =>
   aside.includes(caption) ? aside : joinParts([caption, aside], "\n");
 
-const note = (kind: string, text: string): Text => ({
+const noteParagraph = (kind: string, text: string): BodyText => ({
   html: `<p class="${kind}">${escapeHtml(text)}</p>`,
   prose: text,
   aside: "",
@@ -87,15 +87,15 @@ const note = (kind: string, text: string): Text => ({
 });
 
 /** The body, after its sponsors and subtitle and before its corrections and underwriters. */
-async function wholeText(
+async function withNotes(
   entry: Entry,
   sponsors: string[] | undefined,
-  body: Text,
+  body: BodyText,
   options: CleanOptions,
-): Promise<Text> {
-  const texts: Text[] = [];
-  if (sponsors) texts.push(note("sponsored", cleaningText.sponsored(sponsors)));
-  if (entry.subtitle) texts.push(note("subtitle", tidy(entry.subtitle)));
+): Promise<BodyText> {
+  const texts: BodyText[] = [];
+  if (sponsors) texts.push(noteParagraph("sponsored", cleaningText.sponsored(sponsors)));
+  if (entry.subtitle) texts.push(noteParagraph("subtitle", tidySpaces(entry.subtitle)));
   texts.push(body);
   for (const written of entry.correctionsHtml ?? []) {
     const { html, prose, aside } = await cleanHtml(written, options);
@@ -106,12 +106,12 @@ async function wholeText(
     texts.push({ html: boxed, prose: label + prose, aside, headings: [] });
   }
   if (entry.underwriters?.length) {
-    texts.push(note("underwriter", cleaningText.underwritten(entry.underwriters)));
+    texts.push(noteParagraph("underwriter", cleaningText.underwritten(entry.underwriters)));
   }
   return texts.reduce(joinTexts);
 }
 
-function joinTexts(first: Text, second: Text): Text {
+function joinTexts(first: BodyText, second: BodyText): BodyText {
   const linesBefore = first.prose === "" ? 0 : first.prose.split("\n").length;
   return {
     html: first.html + second.html,
@@ -122,7 +122,7 @@ function joinTexts(first: Text, second: Text): Text {
 }
 
 function reportLostWords(title: string, body: Cleaned, { onProblem }: ParseContext): void {
-  if (!onProblem || body.isGated || body.removed.length === 0) return;
+  if (!onProblem || body.isPaywalled || body.removed.length === 0) return;
   const lost = body.removed.join(" ").split(/\s+/).filter(hasWords).length;
   const kept = countWords(body.prose) + countWords(body.aside);
   if (lost > kept) onProblem(cleaningText.lostWords(title, lost, lost + kept));
@@ -138,12 +138,12 @@ export async function toArticle(entry: Entry, context: ParseContext): Promise<Ar
   reportLostWords(entry.title || entry.url, body, context);
   if (!entry.title && !main.html) throw new SourceError(problemText.emptyStory);
 
-  const sponsors = entry.sponsors ?? (isFiledAsPaid(entry, newsroom) ? [] : undefined);
-  const { html, prose, aside, headings } = await wholeText(entry, sponsors, main, options);
+  const sponsors = entry.sponsors ?? (isInPaidCategory(entry, newsroom) ? [] : undefined);
+  const { html, prose, aside, headings } = await withNotes(entry, sponsors, main, options);
   const { imageUrl, thumbnailUrl, imageCaption, imageAlt } = leadPicture(body.leadPicture, options);
   const story: Story = {
     id: entry.id,
-    title: shorten(entry.title, TITLE_LENGTH) || madeTitle(prose),
+    title: shorten(entry.title, MAX_TITLE_LENGTH) || titleFromProse(prose),
     url: entry.url,
     author: authorOf(entry, body.byline ?? summary?.byline),
     ...datesOf(entry, context),

@@ -5,7 +5,7 @@ const BYLINE_LENGTH = 300;
 const EMAIL = /^[<(]?[^@]+@[^@.]+\.[^@]+$/;
 const HANDLE_OR_LABEL = /^(?:\(?@[\w.]+\)?,?|(?:twitter|e-?mail):)$/i;
 const OPENING_BY = /^(?:(?:story|written|posted) )?by(?::|\s|$)\s*/i;
-const STRAY_MARKS = /^[\s,;:/–—-]+|[\s,;:/–—-]+$/g;
+const STRAY_PUNCTUATION = /^[\s,;:/–—-]+|[\s,;:/–—-]+$/g;
 const JOB_TITLE =
   /^(?:(?!and )[a-z-]+ ){0,3}(?:writer|reporter|editor|correspondent|columnist|contributor|intern)s?$/i;
 
@@ -27,7 +27,7 @@ const capitalize = (word: string): string =>
         return `${mc ? "Mc" : ""}${first}${rest.toLowerCase()}`;
       });
 
-const withoutCapitals = (byline: string): string =>
+const withoutAllCaps = (byline: string): string =>
   byline.replace(WORDS_IN_CAPITALS, (words) =>
     words.replace(/[A-ZÀ-Þ]{2,}/g, capitalize).replace(SMALL_WORD, (word) => word.toLowerCase()),
   );
@@ -45,10 +45,10 @@ function nameOf(author: string): string {
   // BLOX writes "BY CITY DESK | Staff writer | @desk". A bar can also part two authors.
   const name = text
     .split(/[|•]/)
-    .map((part) => withoutAddresses(part).replace(OPENING_BY, "").replace(STRAY_MARKS, ""))
-    .filter((part, place) => part && !(place > 0 && JOB_TITLE.test(part)))
+    .map((part) => withoutAddresses(part).replace(OPENING_BY, "").replace(STRAY_PUNCTUATION, ""))
+    .filter((part, index) => part && !(index > 0 && JOB_TITLE.test(part)))
     .join(", ");
-  return LOGIN.test(name) || ROLE_ACCOUNT.test(name) ? "" : withoutCapitals(name);
+  return LOGIN.test(name) || ROLE_ACCOUNT.test(name) ? "" : withoutAllCaps(name);
 }
 
 /** "A", "A and B" or "A, B and C", from names or "By …" lines that may hold markup. */

@@ -1,6 +1,6 @@
 import city from "@/test/city";
 
-import { isFiledAsPaid, isOpinion, sectionOf } from "./categories";
+import { isInPaidCategory, isOpinion, sectionOf } from "./categories";
 
 const newsroom = { ...city.newsroom, sponsoredCategories: ["Chamber’s Corner"] };
 const filed = (categories: string[], path = "a") => ({
@@ -41,17 +41,17 @@ test.each([
   ...["Sponsored", "Sponsored Content", "sponsored-post", "Partner Content", "PAID CONTENT"],
   ...["Advertorial", "Advertiser specials", "chamber's corner"],
 ])("a story under %s is paid", (category) => {
-  expect(isFiledAsPaid(filed(["News", category]), newsroom)).toBe(true);
+  expect(isInPaidCategory(filed(["News", category]), newsroom)).toBe(true);
 });
 
 test.each(["City-sponsored events", "Sponsored bills", "Paid leave", "Partners", "Chamber"])(
   "a story under %s is news",
-  (category) => expect(isFiledAsPaid(filed([category]), newsroom)).toBe(false),
+  (category) => expect(isInPaidCategory(filed([category]), newsroom)).toBe(false),
 );
 
 test.each([
   ["story/sponsor-story/bank/2027/01/05/rates/1/", true],
   ["2027/sponsored/", false],
 ])("a story at %s is paid: %s", (path, isPaid) => {
-  expect(isFiledAsPaid(filed([], path), newsroom)).toBe(isPaid);
+  expect(isInPaidCategory(filed([], path), newsroom)).toBe(isPaid);
 });

@@ -67,13 +67,19 @@ function isSection(category: string, newsroom: Newsroom): boolean {
   return name.split(" ").some((word) => !GENERAL_WORDS.has(word) && !/^\d*$/.test(word));
 }
 
-type Filed = Pick<Entry, "categories" | "url">;
+type CategorizedEntry = Pick<Entry, "categories" | "url">;
 
-export const isFiledAsPaid = ({ categories = [], url }: Filed, newsroom: Newsroom): boolean =>
+export const isInPaidCategory = (
+  { categories = [], url }: CategorizedEntry,
+  newsroom: Newsroom,
+): boolean =>
   [...categories, ...foldersOf(url)].some((name) => isPaidCategory(plainName(name), newsroom));
 
 /** Opinion and its kin wherever they stand, else the first category that tells a resident something. */
-export function sectionOf({ categories = [], url }: Filed, newsroom: Newsroom): string | undefined {
+export function sectionOf(
+  { categories = [], url }: CategorizedEntry,
+  newsroom: Newsroom,
+): string | undefined {
   const section =
     categories.find(isOpinion) ??
     foldersOf(url).find(isOpinion)?.replace(/[-_]/g, " ") ??

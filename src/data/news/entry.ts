@@ -45,7 +45,7 @@ export type ParseContext = {
   newsroom: Newsroom;
   now: number;
   /** Saved stories, so that one without a usable date keeps the date it was first seen. */
-  known?: Map<string, Story>;
+  savedStories?: Map<string, Story>;
   onProblem?: (message: string) => void;
   onImageRefused?: (host: string) => void;
 };

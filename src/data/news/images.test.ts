@@ -1,9 +1,9 @@
 import city from "@/test/city";
 
-import { imageGate, isIconOrTracker, pictureSource, thumbnailSource } from "./images";
+import { createImageFilter, isIconOrTracker, pictureSource, thumbnailSource } from "./images";
 
 const BASE = "https://city.test/story";
-const gate = imageGate(city.newsroom, BASE);
+const filterImage = createImageFilter(city.newsroom, BASE);
 
 test.each([
   ...["i0.wp.com", "paper.files.wordpress.com", "bloximages.newyork1.vip.townnews.com"],
@@ -12,12 +12,12 @@ test.each([
   ...["www.gannett-cdn.com", "npr.brightspotcdn.com", "www.vmcdn.ca"],
   ...["alpha.creativecirclecdn.com", "wpcdn.us-midwest-1.vip.tn-cloud.net"],
 ])("loads a picture from %s, over HTTPS", (host) => {
-  expect(gate(`http://${host}/a.jpg`)).toBe(`https://${host}/a.jpg`);
+  expect(filterImage(`http://${host}/a.jpg`)).toBe(`https://${host}/a.jpg`);
 });
 
 test.each(["other.s3.amazonaws.com", "notsubstackcdn.com", "vmcdn.ca.test", "d1.cloudfront.net"])(
   "turns away a picture from %s",
-  (host) => expect(gate(`https://${host}/a.jpg`)).toBeUndefined(),
+  (host) => expect(filterImage(`https://${host}/a.jpg`)).toBeUndefined(),
 );
 
 test.each([

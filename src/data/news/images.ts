@@ -107,13 +107,13 @@ export function thumbnailSource(attributes: Attributes, base: string): string | 
 }
 
 /** Gives the address to load a picture from, or nothing when its host is not the newsroom's. */
-export type ImageGate = (address: string) => string | undefined;
+export type ImageFilter = (address: string) => string | undefined;
 
-export function imageGate(
+export function createImageFilter(
   newsroom: Newsroom,
   storyUrl: string,
   onRefused?: (host: string) => void,
-): ImageGate {
+): ImageFilter {
   const domains = imageDomains(newsroom, storyUrl);
   const origin = developmentOrigin(newsroom);
   return (address) => {

@@ -1,10 +1,10 @@
 import { plainLine } from "../text/plainText";
-import { shorten, tidy } from "../text/text";
+import { shorten, tidySpaces } from "../text/text";
 import type { CleanOptions } from "./cleaning/clean";
 import type { Picture } from "./cleaning/draft";
 import type { FeaturedPicture } from "./cleaning/pictures";
 import type { Entry } from "./entry";
-import { type ImageGate, isIconOrTracker, thumbnailSource } from "./images";
+import { type ImageFilter, isIconOrTracker, thumbnailSource } from "./images";
 
 const CAPTION_LENGTH = 1000;
 
@@ -15,21 +15,26 @@ export type LeadPicture = {
   imageAlt?: string;
 };
 
-const allowedAddress = (address: string | undefined, gate: ImageGate): string | undefined =>
-  address && !isIconOrTracker(address) ? gate(address) : undefined;
+const allowedAddress = (
+  address: string | undefined,
+  filterImage: ImageFilter,
+): string | undefined => (address && !isIconOrTracker(address) ? filterImage(address) : undefined);
 
 /** The best picture that the newsroom gave beside the body, of those that may be loaded. */
-export function featuredPicture(entry: Entry, gate: ImageGate): FeaturedPicture | undefined {
-  for (const [place, address] of entry.images.entries()) {
-    const source = allowedAddress(address, gate);
+export function featuredPicture(
+  entry: Entry,
+  filterImage: ImageFilter,
+): FeaturedPicture | undefined {
+  for (const [index, address] of entry.images.entries()) {
+    const source = allowedAddress(address, filterImage);
     if (!source) continue;
     // The entry's caption and thumbnail are its best picture's, and no other's.
-    if (place > 0) return { source, caption: "", alt: "" };
+    if (index > 0) return { source, caption: "", alt: "" };
     return {
       source,
       caption: shorten(plainLine(entry.imageCaptionHtml ?? ""), CAPTION_LENGTH),
-      alt: tidy(entry.imageAlt ?? ""),
-      thumbnail: allowedAddress(entry.thumbnail, gate),
+      alt: tidySpaces(entry.imageAlt ?? ""),
+      thumbnail: allowedAddress(entry.thumbnail, filterImage),
     };
   }
   return undefined;
@@ -38,13 +43,13 @@ export function featuredPicture(entry: Entry, gate: ImageGate): FeaturedPicture 
 /** The featured picture, with whatever it lacks taken from the body's copy; else that copy. */
 export function leadPicture(
   inBody: Picture | undefined,
-  { featured, gate, baseUrl }: CleanOptions,
+  { featured, filterImage, baseUrl }: CleanOptions,
 ): LeadPicture {
   return {
     imageUrl: (featured ?? inBody)?.source,
     thumbnailUrl:
       featured?.thumbnail ??
-      allowedAddress(inBody && thumbnailSource(inBody.attributes, baseUrl), gate),
+      allowedAddress(inBody && thumbnailSource(inBody.attributes, baseUrl), filterImage),
     imageCaption: featured?.caption || shorten(inBody?.caption ?? "", CAPTION_LENGTH) || undefined,
     imageAlt: featured?.alt || inBody?.alt || undefined,
   };

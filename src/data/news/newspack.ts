@@ -4,7 +4,7 @@ import * as z from "zod/mini";
 import { foldCharacters } from "../text/foldCharacters";
 import { plainLine } from "../text/plainText";
 import { parseFeedDate } from "../time/feedDates";
-import { listOf, maybe } from "../validation/schemas";
+import { listOfValid, optionalIfInvalid } from "../validation/schemas";
 import type { Entry } from "./entry";
 import { slugOf } from "./wordpressAddress";
 
@@ -12,7 +12,7 @@ const CORRECTION_TITLE = "Correction for ";
 const CORRECTION_SLUG = "correction-for-";
 
 const termIds = z.catch(z.array(z.number()), []);
-const text = maybe(z.string());
+const text = optionalIfInvalid(z.string());
 const rendered = z.object({ rendered: z.string() });
 
 /** A sponsor pays for the posts that have its own term, or one of its categories or tags. */
@@ -39,33 +39,33 @@ export const fundingSchema = z.object({
   categories: termIds,
   tags: termIds,
   /** Its own sponsors' terms. Absent on a site without Newspack Sponsors. */
-  newspack_spnsrs_tax: maybe(z.array(z.number())),
+  newspack_spnsrs_tax: optionalIfInvalid(z.array(z.number())),
   /** An advertisement's byline, on recent versions of Newspack. */
-  newspack_byline_sponsors: maybe(
+  newspack_byline_sponsors: optionalIfInvalid(
     z.object({
-      show_authors: maybe(z.boolean()),
-      sponsors: maybe(listOf(z.object({ name: z.string() }))),
+      show_authors: optionalIfInvalid(z.boolean()),
+      sponsors: optionalIfInvalid(listOfValid(z.object({ name: z.string() }))),
     }),
   ),
-  meta: maybe(z.object({ newspack_sponsor_sponsorship_scope: text })),
+  meta: optionalIfInvalid(z.object({ newspack_sponsor_sponsorship_scope: text })),
 });
 type Funding = z.infer<typeof fundingSchema>;
 
-const sponsorRows = listOf(
+const sponsorRows = listOfValid(
   z.object({
     title: rendered,
     categories: termIds,
     tags: termIds,
-    meta: maybe(
+    meta: optionalIfInvalid(
       z.object({
-        newspack_sponsor_only_direct: maybe(z.boolean()),
+        newspack_sponsor_only_direct: optionalIfInvalid(z.boolean()),
         newspack_sponsor_sponsorship_scope: text,
       }),
     ),
   }),
 );
-const termRows = listOf(z.object({ id: z.number(), name: z.string() }));
-const correctionRows = listOf(
+const termRows = listOfValid(z.object({ id: z.number(), name: z.string() }));
+const correctionRows = listOfValid(
   z.object({ title: rendered, slug: text, content: rendered, date_gmt: text }),
 );
 

@@ -4,18 +4,18 @@
 const ENCODED_ORIGINAL = /[/=](https?%3A%2F%2F[^&]+)/i;
 /** Jetpack's path opens with the original's host. */
 const HOST = /^https?:\/\/(?:i\d\.wp\.com\/)?[^/]+/;
-/** What each platform adds to a path to name a copy. `sign` is cheaper to look for than `marker`. */
-const COPY_MARKERS = [
+/** What each platform adds to a path to name a copy. `substring` is cheaper to look for than `pattern`. */
+const COPY_PATTERNS = [
   // WordPress: sizes and edits, one after another.
   {
-    sign: "-",
-    marker:
+    substring: "-",
+    pattern:
       /-(?:\d{1,5}x\d{1,5}|scaled|rotated|e\d{10,13})(?=\.\w+$|-(?:\d+x\d|scaled|rotated|e\d{10}))/g,
   },
   // Ghost.
-  { sign: "/size/", marker: /\/size\/w\d+(?:h\d+)?(?:\/format\/\w+)?(?=\/)/ },
+  { substring: "/size/", pattern: /\/size\/w\d+(?:h\d+)?(?:\/format\/\w+)?(?=\/)/ },
   // Drupal's image styles.
-  { sign: "/styles/", marker: /\/styles\/[^/]+\/public(?=\/)/ },
+  { substring: "/styles/", pattern: /\/styles\/[^/]+\/public(?=\/)/ },
 ];
 /** Wix, Village Media and WordPress's converters name a copy after the file's own ending. */
 const AFTER_ENDING = /\.(jpe?g|png|gif|webp)(?:\/v1\/.*|;.*|\.webp|\.avif)$/i;
@@ -31,8 +31,8 @@ export function pictureKey(address: string): string {
     .split("?", 1)[0]
     .replace(HOST, "")
     .replace(AFTER_ENDING, ".$1");
-  const key = COPY_MARKERS.reduce(
-    (rest, { sign, marker }) => (rest.includes(sign) ? rest.replace(marker, "") : rest),
+  const key = COPY_PATTERNS.reduce(
+    (rest, { substring, pattern }) => (rest.includes(substring) ? rest.replace(pattern, "") : rest),
     path,
   );
   // Where a script serves the pictures, only the query tells them apart.

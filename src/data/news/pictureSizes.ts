@@ -46,7 +46,7 @@ const copyAt = (url: string, width: number, height = 0): PictureSize => ({ url, 
 
 type PlatformPictures = {
   /** In every such address. On Hermes it is far cheaper to look for than the pattern. */
-  sign: string;
+  substring: string;
   pattern: RegExp;
   copiesOf(parts: string[]): PictureSize[];
 };
@@ -54,7 +54,7 @@ type PlatformPictures = {
 const PLATFORM_PICTURES: PlatformPictures[] = [
   // BLOX names a copy that is too small for the lead card.
   {
-    sign: ".townnews.com/",
+    substring: ".townnews.com/",
     pattern: /^(https?:\/\/[^/]+\.townnews\.com\/.*[?&]resize=)([1-9]\d*)(?:%2C|,)(\d+)(.*)$/,
     copiesOf: ([url, start, width, height, end]) => {
       const leadHeight = Math.round((750 * +height) / +width);
@@ -66,7 +66,7 @@ const PLATFORM_PICTURES: PlatformPictures[] = [
   },
   // So does WordPress, with its square thumbnail. A larger or oblong size may be an original's name.
   {
-    sign: "/uploads/",
+    substring: "/uploads/",
     pattern: /^(.*)-(1?\d\d)x\2(\.\w+)$/,
     copiesOf: ([url, name, , ending]) => [
       copyAt(name + ending, ORIGINAL_PIXELS),
@@ -75,7 +75,7 @@ const PLATFORM_PICTURES: PlatformPictures[] = [
   },
   // Ghost, Squarespace and Gannett name a copy that is far too large for a thumbnail.
   {
-    sign: "/content/images/",
+    substring: "/content/images/",
     pattern: /^(.*\/content\/images)(?:\/size\/w\d{4})?(\/\d{4}\/\d\d\/[^/]+\.(?:jpe?g|png|webp))$/,
     copiesOf: ([url, folder, file]) => [
       copyAt(url, ORIGINAL_PIXELS),
@@ -83,12 +83,12 @@ const PLATFORM_PICTURES: PlatformPictures[] = [
     ],
   },
   {
-    sign: ".squarespace",
+    substring: ".squarespace",
     pattern: /^(https?:\/\/[^/]+\.squarespace(?:-cdn)?\.com\/.*[?&]format=)\d+w$/,
     copiesOf: ([url, start]) => [copyAt(url, ORIGINAL_PIXELS), copyAt(`${start}300w`, 300)],
   },
   {
-    sign: ".gannett-cdn.com/",
+    substring: ".gannett-cdn.com/",
     pattern: /^https?:\/\/www\.gannett-cdn\.com\/[^?]+$/,
     copiesOf: ([url]) => [copyAt(url, ORIGINAL_PIXELS), copyAt(`${url}?width=300`, 300)],
   },
@@ -96,8 +96,8 @@ const PLATFORM_PICTURES: PlatformPictures[] = [
 
 /** A feed names one size of a picture. This gives it with the others that its platform serves. */
 export function platformCopies(picture: PictureSize): PictureSize[] {
-  for (const { sign, pattern, copiesOf } of PLATFORM_PICTURES) {
-    const parts = picture.url.includes(sign) && pattern.exec(picture.url);
+  for (const { substring, pattern, copiesOf } of PLATFORM_PICTURES) {
+    const parts = picture.url.includes(substring) && pattern.exec(picture.url);
     if (parts) return copiesOf(parts);
   }
   return [picture];

@@ -4,20 +4,20 @@ import * as z from "zod/mini";
 
 import { plainLine } from "../text/plainText";
 import { fingerprint } from "../text/text";
-import { listOf, maybe } from "../validation/schemas";
+import { listOfValid, optionalIfInvalid } from "../validation/schemas";
 import type { Entry } from "./entry";
 import { assignCorrections, correctionSchema, sponsorSchema } from "./newspack";
 import type { Story } from "./story";
 import { ownTimeOf } from "./storyDates";
-import { type IdentifiedEntry, identify } from "./storyIdentity";
+import { type IdentifiedEntry, identifyEntries } from "./storyIdentity";
 
-const categoriesSchema = listOf(z.object({ id: z.number(), name: z.string() }));
+const categoriesSchema = listOfValid(z.object({ id: z.number(), name: z.string() }));
 
 /** A list is absent until the site has given it. */
 export const siteListsSchema = z.object({
-  sponsors: maybe(listOf(sponsorSchema)),
-  corrections: maybe(listOf(correctionSchema)),
-  categories: maybe(categoriesSchema),
+  sponsors: optionalIfInvalid(listOfValid(sponsorSchema)),
+  corrections: optionalIfInvalid(listOfValid(correctionSchema)),
+  categories: optionalIfInvalid(categoriesSchema),
 });
 export type SiteLists = z.infer<typeof siteListsSchema>;
 
@@ -56,7 +56,7 @@ export function correctionsOf(
 
 /** Gives posts the ids that they are saved under, their corrections and their whole revisions. */
 export function identifyPosts(posts: Entry[], saved: Story[], lists: SiteLists): IdentifiedEntry[] {
-  const entries = identify(posts, saved);
+  const entries = identifyEntries(posts, saved);
   const corrections = correctionsOf(lists, saved, entries);
   return entries.map((entry) => {
     const correctionsHtml = corrections.get(entry.id);

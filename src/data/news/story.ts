@@ -1,7 +1,7 @@
 import * as z from "zod/mini";
 
 import { escapeHtml } from "../text/text";
-import { instant } from "../validation/schemas";
+import { timestampSchema } from "../validation/schemas";
 import { DAY_MS } from "../time/days";
 
 export const STORY_LIMIT = 200;
@@ -14,9 +14,9 @@ export const storySchema = z.object({
   title: z.string(),
   url: z.string(),
   author: z.optional(z.string()),
-  publishedAt: instant,
+  publishedAt: timestampSchema,
   /** The story's own date, while the phone's clock has not reached it. */
-  pendingDate: z.optional(instant),
+  pendingDate: z.optional(timestampSchema),
   /** The first category that tells a resident something. */
   section: z.optional(z.string()),
   excerpt: z.string(),
@@ -33,8 +33,8 @@ export const storySchema = z.object({
   /** The same, when the story is played in brief. */
   briefWordCount: z.optional(z.number()),
   /** When it reached this phone. Absent for the stories of the first load. */
-  arrivedAt: z.optional(instant),
-  fetchedAt: instant,
+  arrivedAt: z.optional(timestampSchema),
+  fetchedAt: timestampSchema,
   /** Differs whenever the newsroom has changed the story. */
   revision: z.optional(z.string()),
   /** Stands for the cleaning rules that made its body. */
@@ -79,7 +79,7 @@ export const newestFirst = (stories: Story[]): Story[] =>
 
 /** The newest 200, then any older ones that the ranking holds. */
 export const trimStories = (stories: Story[]): Story[] =>
-  newestFirst(stories).filter((story, place) => place < STORY_LIMIT || story.trendingRank);
+  newestFirst(stories).filter((story, index) => index < STORY_LIMIT || story.trendingRank);
 
 export const latestOf = (stories: Story[]): Story[] => stories.slice(0, STORY_LIMIT);
 

@@ -10,13 +10,13 @@ export const ownTimeOf = ({ pendingDate, publishedAt }: Story): number =>
 
 export function datesOf(
   { id, published }: Entry,
-  { now, known }: ParseContext,
+  { now, savedStories }: ParseContext,
 ): Pick<Story, "publishedAt" | "pendingDate" | "fetchedAt"> {
   const fetchedAt = toIso(now);
   if (published !== undefined && published <= now) {
     return { publishedAt: toIso(published), fetchedAt };
   }
-  const saved = known?.get(id);
+  const saved = savedStories?.get(id);
   return {
     publishedAt: saved?.publishedAt ?? fetchedAt,
     pendingDate: published === undefined ? saved?.pendingDate : toIso(published),

@@ -1,7 +1,7 @@
 import { toIso } from "../time/days";
 import type { Entry } from "./entry";
 import type { Story } from "./story";
-import { identify } from "./storyIdentity";
+import { identifyEntries } from "./storyIdentity";
 
 const TIME = Date.parse("2027-01-05T12:00:00Z");
 const URL = "https://paper.test/news/pool-opens";
@@ -27,7 +27,7 @@ const entry = (fields: Partial<Entry>): Entry => ({
   ...fields,
 });
 const idsOf = (entries: Entry[], stories = [saved()]) =>
-  identify(entries, stories).map(({ id }) => id);
+  identifyEntries(entries, stories).map(({ id }) => id);
 
 const title = "Pool opens";
 const published = TIME;

@@ -24,32 +24,39 @@ export const isFromApi = (story: Story): boolean => !story.feedId && !!postIdOf(
 export type IdentifiedEntry = Entry & Pick<Story, "feedId"> & { saved: Story | undefined };
 
 /** What an entry and a story are compared by. `feedId` is absent for what the API gave. */
-type Facts = { postId?: string; feedId?: string; address: string; time?: number; title: string };
-type Listed = Facts & { entry: Entry };
-type Saved = Facts & { story: Story };
+type MatchFields = {
+  postId?: string;
+  feedId?: string;
+  address: string;
+  time?: number;
+  title: string;
+};
+type EntryFields = MatchFields & { entry: Entry };
+type StoryFields = MatchFields & { story: Story };
 
 /** An entry is the saved story that has the same `keyOf`, if that is also confirmed. */
-type Clue = {
-  keyOf(facts: Facts): string | number | undefined;
-  confirm?(listed: Listed, saved: Saved): boolean;
+type MatchRule = {
+  keyOf(fields: MatchFields): string | number | undefined;
+  confirm?(listed: EntryFields, saved: StoryFields): boolean;
 };
 
 const lettersOf = (text: string): string => text.replace(/[\s…]+/g, "");
 
-function opensAlike({ entry }: Listed, { story }: Saved): boolean {
+function hasSameOpening({ entry }: EntryFields, { story }: StoryFields): boolean {
   const opening = lettersOf(story.excerpt).slice(0, OPENING_LENGTH);
   const holdsOpening = (html = ""): boolean =>
     lettersOf(plainLine(html.slice(0, OPENING_HTML_LENGTH))).includes(opening);
   return opening !== "" && (holdsOpening(entry.summaryHtml) || holdsOpening(entry.html));
 }
 
-const areFromApi = (listed: Listed, saved: Saved): boolean => !listed.feedId && !saved.feedId;
+const areFromApi = (listed: EntryFields, saved: StoryFields): boolean =>
+  !listed.feedId && !saved.feedId;
 
-const isSameEdition = (listed: Listed, saved: Saved): boolean =>
-  listed.time === saved.time || opensAlike(listed, saved);
+const isSameEdition = (listed: EntryFields, saved: StoryFields): boolean =>
+  listed.time === saved.time || hasSameOpening(listed, saved);
 
 /** Surest first. When in doubt none fits, since a doubled card is better than a lost story. */
-function cluesFor(isShared: (address: string) => boolean): Clue[] {
+function matchRules(isShared: (address: string) => boolean): MatchRule[] {
   return [
     { keyOf: ({ postId }) => postId, confirm: areFromApi },
     // Unchanged stories come next, so that a wrong id or a reused guid cannot take one.
@@ -66,24 +73,27 @@ function cluesFor(isShared: (address: string) => boolean): Clue[] {
       confirm: (a, b) => isSameEdition(a, b) || (a.time === undefined && a.title === b.title),
     },
     { keyOf: ({ time, title }) => `${time} ${title}` },
-    { keyOf: ({ time }) => time, confirm: opensAlike },
+    { keyOf: ({ time }) => time, confirm: hasSameOpening },
     // An undated story is saved under the time that it was first seen.
-    { keyOf: ({ title }) => title, confirm: (a, b) => a.time === undefined && opensAlike(a, b) },
+    {
+      keyOf: ({ title }) => title,
+      confirm: (a, b) => a.time === undefined && hasSameOpening(a, b),
+    },
   ];
 }
 
-function groupBy<T extends Facts>(all: T[], keyOf: Clue["keyOf"]): Map<unknown, T[]> {
+function groupBy<T extends MatchFields>(all: T[], keyOf: MatchRule["keyOf"]): Map<unknown, T[]> {
   const groups = new Map<unknown, T[]>();
-  for (const facts of all) {
-    const key = keyOf(facts);
+  for (const fields of all) {
+    const key = keyOf(fields);
     const group = groups.get(key);
-    if (group) group.push(facts);
-    else if (key !== undefined) groups.set(key, [facts]);
+    if (group) group.push(fields);
+    else if (key !== undefined) groups.set(key, [fields]);
   }
   return groups;
 }
 
-const factsOfStory = (story: Story): Saved => ({
+const fieldsOfStory = (story: Story): StoryFields => ({
   story,
   postId: postIdOf(story),
   feedId: isFromApi(story) ? undefined : (story.feedId ?? story.id),
@@ -92,7 +102,7 @@ const factsOfStory = (story: Story): Saved => ({
   title: story.title,
 });
 
-const factsOfEntry = (entry: Entry): Listed => ({
+const fieldsOfEntry = (entry: Entry): EntryFields => ({
   entry,
   postId: entry.postId,
   feedId: entry.id === entry.postId ? undefined : entry.id,
@@ -102,15 +112,17 @@ const factsOfEntry = (entry: Entry): Listed => ({
 });
 
 /** Pairs the entries of one reply, each listed once, with saved stories. No story is two entries. */
-export function identify(entries: Entry[], stories: Story[]): IdentifiedEntry[] {
-  const [listed, saved] = [entries.map(factsOfEntry), stories.map(factsOfStory)];
-  const byAddress = [listed, saved].map((all) => groupBy<Facts>(all, ({ address }) => address));
+export function identifyEntries(entries: Entry[], stories: Story[]): IdentifiedEntry[] {
+  const [listed, saved] = [entries.map(fieldsOfEntry), stories.map(fieldsOfStory)];
+  const byAddress = [listed, saved].map((all) =>
+    groupBy<MatchFields>(all, ({ address }) => address),
+  );
   const isShared = (address: string): boolean =>
     byAddress.some((groups) => (groups.get(address)?.length ?? 0) > 1);
-  const found = new Map<Listed, Story>();
+  const found = new Map<EntryFields, Story>();
   const unclaimed = new Set(saved);
 
-  for (const { keyOf, confirm = (): boolean => true } of cluesFor(isShared)) {
+  for (const { keyOf, confirm = (): boolean => true } of matchRules(isShared)) {
     const unpaired = listed.filter((one) => !found.has(one));
     if (unpaired.length === 0) break;
     const candidates = groupBy([...unclaimed], keyOf);

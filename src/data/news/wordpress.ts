@@ -5,7 +5,7 @@ import { problemText } from "@/constants/strings/problems";
 import { webAddress, withQuery } from "../network/address";
 import { FormatError, type Get, jsonOf } from "../network/http";
 import { yieldToUI } from "../time/yieldToUI";
-import { listOf } from "../validation/schemas";
+import { listOfValid } from "../validation/schemas";
 import { createCoAuthorLookup } from "./coAuthors";
 import type { Entry } from "./entry";
 import {
@@ -21,9 +21,9 @@ import { apiUrl } from "./wordpressAddress";
 import { hasStatus, isApiClosed } from "./wordpressErrors";
 import {
   entryOfPost,
-  type Head,
+  type PostHead,
   HEAD_QUERY,
-  headSchema,
+  postHeadSchema,
   type Post,
   postSchema,
   WHOLE_POST_QUERY,
@@ -36,17 +36,17 @@ const SEARCH_SIZE = 50;
 const LAST_EDITED_SIZE = 5;
 const MAX_CATEGORY_PAGES = 10;
 
-const coAuthorRows = listOf(z.object({ display_name: z.string() }));
+const coAuthorRows = listOfValid(z.object({ display_name: z.string() }));
 
 type Query = Record<string, string | number>;
 /** `total` counts the matches on every page, and is NaN when the site does not say. */
 type Rows = { rows: unknown[]; total: number };
 
-export type Heads = { heads: Head[]; total: number };
+export type PostHeads = { heads: PostHead[]; total: number };
 export type Posts = {
   entries: Entry[];
   /** Posts that have been given a password. */
-  locked: Head[];
+  locked: PostHead[];
   /** How many rows could not be read. */
   unreadable: number;
   /** The site has more matches than were asked for. */
@@ -55,15 +55,15 @@ export type Posts = {
 
 export type WordPress = {
   /** A few hundred bytes that differ whenever a post was published, edited or withdrawn. */
-  lastEdited(): Promise<Heads>;
+  lastEdited(): Promise<PostHeads>;
   /** One page of the published posts, newest first. Pages count from 1. */
-  heads(size: number, page?: number): Promise<Heads>;
-  headsByIds(ids: string[]): Promise<Heads>;
-  headsBySlug(slug: string): Promise<Heads>;
+  heads(size: number, page?: number): Promise<PostHeads>;
+  headsByIds(ids: string[]): Promise<PostHeads>;
+  headsBySlug(slug: string): Promise<PostHeads>;
   postsByIds(ids: string[], lists: SiteLists): Promise<Posts>;
   search(query: string, lists: SiteLists): Promise<Posts>;
   /** Most read first. This and the next two are empty on a site without their plugin. */
-  ranking(): Promise<Head[]>;
+  ranking(): Promise<PostHead[]>;
   sponsors(): Promise<Sponsor[]>;
   corrections(): Promise<Correction[]>;
   categories(): Promise<NonNullable<SiteLists["categories"]>>;
@@ -113,9 +113,9 @@ export function wordPress(
     }
   }
 
-  async function heads(query: Query): Promise<Heads> {
+  async function heads(query: Query): Promise<PostHeads> {
     const { rows, total } = await listPosts({ ...query, ...HEAD_QUERY });
-    return { heads: listOf(headSchema).parse(rows), total };
+    return { heads: listOfValid(postHeadSchema).parse(rows), total };
   }
 
   async function fetchSponsors(): Promise<Sponsor[]> {
@@ -129,8 +129,8 @@ export function wordPress(
     return readSponsors(rows, await listOfPlugin("/wp/v2/newspack_spnsrs_tax", termQuery));
   }
 
-  let askingSponsors: Promise<Sponsor[]> | undefined;
-  const sponsors = (): Promise<Sponsor[]> => (askingSponsors ??= fetchSponsors());
+  let sponsorsRequest: Promise<Sponsor[]> | undefined;
+  const sponsors = (): Promise<Sponsor[]> => (sponsorsRequest ??= fetchSponsors());
 
   const coAuthors = createCoAuthorLookup(async (id) => {
     const { rows } = await list("/coauthors/v1/coauthors", {
@@ -143,7 +143,7 @@ export function wordPress(
   async function posts(query: Query, lists: SiteLists): Promise<Posts> {
     const { rows, total } = await listPosts({ ...query, ...WHOLE_POST_QUERY });
     const more = Number.isNaN(total) ? rows.length === query.per_page : total > rows.length;
-    const locked: Head[] = [];
+    const locked: PostHead[] = [];
     const open: { post: Post; url: string }[] = [];
     for (const row of rows) {
       const { data: post } = postSchema.safeParse(row);
@@ -151,7 +151,7 @@ export function wordPress(
       if (post?.content.protected) locked.push(post);
       else if (post && url) open.push({ post, url });
       else {
-        const id = headSchema.safeParse(row).data?.id;
+        const id = postHeadSchema.safeParse(row).data?.id;
         onProblem?.(problemText.skipped(id ?? problemText.unnamed, problemText.brokenPost));
       }
       await yieldToUI();
@@ -162,8 +162,8 @@ export function wordPress(
     }
     const authors = await coAuthors.namesOf(open.map(({ post }) => post));
     const entries: Entry[] = [];
-    for (const [place, { post, url }] of open.entries()) {
-      entries.push(entryOfPost(post, url, lists, authors[place]));
+    for (const [index, { post, url }] of open.entries()) {
+      entries.push(entryOfPost(post, url, lists, authors[index]));
       await yieldToUI();
     }
     return { entries, locked, unreadable: rows.length - open.length - locked.length, more };
@@ -179,7 +179,7 @@ export function wordPress(
     sponsors,
 
     postsByIds(ids, lists) {
-      coAuthors.begin(ids[0]);
+      coAuthors.prefetch(ids[0]);
       return posts(byIds(ids), lists);
     },
 
@@ -192,7 +192,7 @@ export function wordPress(
     async ranking() {
       const query = { range: "last7days", limit: RANKING_LIMIT, ...HEAD_QUERY };
       const rows = await listOfPlugin("/wordpress-popular-posts/v1/popular-posts", query);
-      return listOf(headSchema).parse(rows).slice(0, RANKING_LIMIT);
+      return listOfValid(postHeadSchema).parse(rows).slice(0, RANKING_LIMIT);
     },
 
     async categories() {

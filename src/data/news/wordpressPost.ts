@@ -3,7 +3,7 @@ import * as z from "zod/mini";
 import { webAddress } from "../network/address";
 import { plainLine } from "../text/plainText";
 import { parseFeedDate } from "../time/feedDates";
-import { listOf, maybe } from "../validation/schemas";
+import { listOfValid, optionalIfInvalid } from "../validation/schemas";
 import { joinAuthors } from "./bylines";
 import type { Entry } from "./entry";
 import { fundersOf, fundingSchema } from "./newspack";
@@ -25,62 +25,65 @@ export const WHOLE_POST_QUERY = {
 };
 export const HEAD_QUERY = { _fields: "id,modified_gmt" };
 
-const text = maybe(z.string());
-const rendered = z.object({ rendered: z.string(), protected: maybe(z.boolean()) });
+const text = optionalIfInvalid(z.string());
+const rendered = z.object({ rendered: z.string(), protected: optionalIfInvalid(z.boolean()) });
 const pixels = z.catch(z.coerce.number(), 0);
 const dimensions = { width: pixels, height: pixels };
 const mediaSchema = z.object({
   source_url: z.string(),
   alt_text: text,
-  caption: maybe(rendered),
-  media_details: maybe(
+  caption: optionalIfInvalid(rendered),
+  media_details: optionalIfInvalid(
     z.object({
       ...dimensions,
-      sizes: maybe(
-        z.record(z.string(), maybe(z.object({ source_url: z.string(), ...dimensions }))),
+      sizes: optionalIfInvalid(
+        z.record(
+          z.string(),
+          optionalIfInvalid(z.object({ source_url: z.string(), ...dimensions })),
+        ),
       ),
     }),
   ),
 });
 
-export const headSchema = z.object({
+export const postHeadSchema = z.object({
   id: z.pipe(z.union([z.number(), z.string()]), z.transform(String)),
   modified_gmt: text,
 });
 
-export const postSchema = z.extend(headSchema, {
+export const postSchema = z.extend(postHeadSchema, {
   ...fundingSchema.shape,
   link: z.string(),
   date_gmt: text,
-  title: maybe(rendered),
-  excerpt: maybe(rendered),
+  title: optionalIfInvalid(rendered),
+  excerpt: optionalIfInvalid(rendered),
   content: rendered,
-  meta: maybe(
+  meta: optionalIfInvalid(
     z.object({
       _newspack_byline: text,
-      _newspack_byline_active: maybe(z.boolean()),
+      _newspack_byline_active: optionalIfInvalid(z.boolean()),
       newspack_post_subtitle: text,
       newspack_sponsor_sponsorship_scope: text,
       newspack_post_featured_image_caption: text,
-      newspack_post_featured_image_caption_enabled: maybe(z.boolean()),
+      newspack_post_featured_image_caption_enabled: optionalIfInvalid(z.boolean()),
       newspack_featured_image_position: text,
     }),
   ),
-  authors: maybe(listOf(z.object({ display_name: z.string() }))),
+  authors: optionalIfInvalid(listOfValid(z.object({ display_name: z.string() }))),
   /** Co-Authors Plus's terms, one for each author, on sites that show them. */
-  coauthors: maybe(z.array(z.number())),
-  yoast_head_json: maybe(z.object({ author: text })),
+  coauthors: optionalIfInvalid(z.array(z.number())),
+  yoast_head_json: optionalIfInvalid(z.object({ author: text })),
   // An embed can be absent, or an error object.
-  _embedded: maybe(
+  _embedded: optionalIfInvalid(
     z.object({
-      author: maybe(listOf(z.object({ name: z.string() }))),
-      "wp:featuredmedia": maybe(listOf(mediaSchema)),
+      author: optionalIfInvalid(listOfValid(z.object({ name: z.string() }))),
+      "wp:featuredmedia": optionalIfInvalid(listOfValid(mediaSchema)),
     }),
   ),
 });
 
 /** A post's id, and the time it last changed. */
-export type Head = z.infer<typeof headSchema>;
+export type PostHead = z.infer<typeof postHeadSchema>;
 export type Post = z.infer<typeof postSchema>;
 
 /** The byline that a plugin has put in the post itself. */

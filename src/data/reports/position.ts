@@ -2,7 +2,7 @@
 import { reportText } from "@/constants/strings/reports";
 
 import type { Units } from "../city/city";
-import { tidy } from "../text/text";
+import { tidySpaces } from "../text/text";
 import type { ReportForm } from "./report";
 
 /** Beyond this a crew could not find the spot. An approximate permission gives kilometres. */
@@ -27,7 +27,7 @@ function describePosition(position: Position, units: Units): string {
 }
 
 export const typedPlaceOf = ({ location, positionText = "" }: Location): string =>
-  tidy(location.replace(positionText, ""));
+  tidySpaces(location.replace(positionText, ""));
 
 /** The typed place, and this position in place of any earlier one. */
 export function withPosition(form: Location, position: Position, units: Units): Location {

@@ -4,7 +4,7 @@ import { reportText } from "@/constants/strings/reports";
 
 import { withQuery } from "../network/address";
 import type { City } from "../city/city";
-import { instant } from "../validation/schemas";
+import { timestampSchema } from "../validation/schemas";
 
 export const CATEGORIES = ["pothole", "graffiti", "trash", "other"] as const;
 export const DESCRIPTION_LENGTH = { min: 10, max: 1000 };
@@ -22,7 +22,7 @@ export const formSchema = z.object({
 
 export const reportSchema = z.extend(formSchema, {
   id: z.string(),
-  createdAt: instant,
+  createdAt: timestampSchema,
   status: z.enum(["draft", "handed_off"]),
 });
 

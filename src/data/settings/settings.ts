@@ -1,6 +1,6 @@
 import * as z from "zod/mini";
 
-import { maybe } from "../validation/schemas";
+import { optionalIfInvalid } from "../validation/schemas";
 
 export const ACCENTS = ["us", "gb", "au", "ie", "in", "za"] as const;
 export const SPEEDS = [0.75, 1, 1.25, 1.5] as const;
@@ -27,12 +27,12 @@ export const settingsSchema = z.object({
   /** Listen plays only each story's opening. */
   inBrief: off,
   notif: z.catch(togglesSchema, ALL_OFF),
-  pushToken: maybe(z.string()),
-  lastBreakingId: maybe(z.string()),
+  pushToken: optionalIfInvalid(z.string()),
+  lastBreakingId: optionalIfInvalid(z.string()),
   /** The 50 stories announced before the last one. */
   earlierBreakingIds: z.catch(z.array(z.string()), []),
   /** When Breaking News was turned on: what was published before is not news. */
-  breakingSince: maybe(z.number()),
+  breakingSince: optionalIfInvalid(z.number()),
   theme: z.catch(z.literal("system"), "system"),
 });
 

@@ -13,7 +13,7 @@ export type Paragraph = { text: string; kind: "label" | "heading" | "prose" };
 const BRIEF_WORDS = 40;
 const BRIEF_SENTENCES = 3;
 
-const CUT_MARK = / ?[[(]?(?:…|\.\.\.)[\])]?$/;
+const TRAILING_ELLIPSIS = / ?[[(]?(?:…|\.\.\.)[\])]?$/;
 
 /** The prose without its opening words, when they are the title too and so are spoken already. */
 function proseAfterTitle(title: string, prose: string): string {
@@ -29,10 +29,10 @@ function proseAfterTitle(title: string, prose: string): string {
 /** Ends a summary at its last whole sentence. One that has none is kept, as all there is to say. */
 function withoutCutSentence(paragraphs: Paragraph[]): Paragraph[] {
   // A correction, or a line that names an underwriter, may follow the cut.
-  const cut = paragraphs.findLastIndex(({ text }) => CUT_MARK.test(text.slice(-6)));
+  const cut = paragraphs.findLastIndex(({ text }) => TRAILING_ELLIPSIS.test(text.slice(-6)));
   if (cut < 0 || cut < paragraphs.length - 3) return paragraphs;
   const { text, kind } = paragraphs[cut];
-  const whole = wholeSentencesOf(text.replace(CUT_MARK, "")).join(" ");
+  const whole = wholeSentencesOf(text.replace(TRAILING_ELLIPSIS, "")).join(" ");
   const hasSentence =
     whole !== "" || paragraphs.slice(0, cut).some((earlier) => earlier.kind === "prose");
   return hasSentence

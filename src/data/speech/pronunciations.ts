@@ -1,6 +1,6 @@
 // Respells local names for the voice, from `pronunciations` in city.json.
 import type { City } from "../city/city";
-import { tidy } from "../text/text";
+import { tidySpaces } from "../text/text";
 import { sayPrintStyle } from "./printStyle/printStyle";
 
 type Pronunciations = City["pronunciations"];
@@ -16,7 +16,7 @@ function respellingsOf(pronunciations: Pronunciations): Respelling[] {
     respellingsCache.get(pronunciations) ??
     Object.entries(pronunciations).flatMap(([written, said]) => {
       // Names are respelt after print style, by when "Comm. Ave." is "Comm. Avenue".
-      const names = [tidy(written), sayPrintStyle(`${tidy(written)},`).slice(0, -1)];
+      const names = [tidySpaces(written), sayPrintStyle(`${tidySpaces(written)},`).slice(0, -1)];
       return [...new Set(names)].map((name) => ({ name: fold(name), said }));
     });
   respellingsCache.set(pronunciations, respellings);

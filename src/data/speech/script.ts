@@ -76,7 +76,7 @@ function utterancesOf(written: string, sayPiece: (text: string) => string): Word
   );
 }
 
-function pauseBetween(sentence: Sentence, next: Sentence | undefined): number {
+function pauseBetweenMs(sentence: Sentence, next: Sentence | undefined): number {
   if (sentence.paragraph === 0) return AFTER_TITLE_MS;
   if (!next || next.paragraph === sentence.paragraph) return 0;
   return sentence.isHeading || next.isHeading ? AROUND_HEADING_MS : BETWEEN_PARAGRAPHS_MS;
@@ -113,7 +113,7 @@ export function storyScript(story: ScriptStory, body: ScriptBody, city: ScriptCi
     });
   });
   sentences.forEach((sentence, index) => {
-    sentence.pauseAfterMs = pauseBetween(sentence, sentences[index + 1]);
+    sentence.pauseAfterMs = pauseBetweenMs(sentence, sentences[index + 1]);
   });
   return { sentences, briefLength };
 }

@@ -1,5 +1,5 @@
 // What is neither said nor shown in the player: emoji, stray brackets, and all of an address but its host.
-import { tidy } from "../text/text";
+import { tidySpaces } from "../text/text";
 
 const PICTOGRAPH =
   "[\\u2194-\\u2199\\u21a9\\u21aa\\u231a-\\u23ff\\u25a0-\\u266c\\u2670-\\u27bf\\u2934\\u2935\\u2b00-\\u2bff]|" +
@@ -33,5 +33,5 @@ export function withoutUnspoken(written: string): string {
     .replace(EMOJI, " ")
     .replace(STRAY_BRACKETS, "")
     .replace(DOTTED_WORD, (_whole, before: string, word: string) => before + sayDottedWord(word));
-  return said === written ? said : tidy(said).replace(/ (?=[.,;:!?]+(?: |$))/g, "");
+  return said === written ? said : tidySpaces(said).replace(/ (?=[.,;:!?]+(?: |$))/g, "");
 }

@@ -1,14 +1,14 @@
 // Voices obey commands in their text: "[[slnc 600000]]" on iOS, "<speak>" on Android, and others
 // after a backslash, a backtick or a control character. Without those marks, a command is only words.
-import { tidy } from "../text/text";
+import { tidySpaces } from "../text/text";
 
-const COMMAND_MARK = /[[\]<>\\`\u0000-\u001f\u007f]/;
+const COMMAND_CHARACTER = /[[\]<>\\`\u0000-\u001f\u007f]/;
 /** As in "<5%". */
 const COMPARISON = /(^|[ (])([<>]) ?(?=\d)/g;
 
 export function withoutCommands(text: string): string {
-  if (!COMMAND_MARK.test(text)) return text;
-  return tidy(
+  if (!COMMAND_CHARACTER.test(text)) return text;
+  return tidySpaces(
     text
       .replace(
         COMPARISON,
@@ -16,7 +16,7 @@ export function withoutCommands(text: string): string {
       )
       // An editor's brackets may be inside a word, as in "vote[s]".
       .replace(/[[\]]/g, "")
-      .split(COMMAND_MARK)
+      .split(COMMAND_CHARACTER)
       .join(" "),
   );
 }

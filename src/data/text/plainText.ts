@@ -1,6 +1,6 @@
 import { decodeHTML, decodeHTMLStrict } from "entities/decode";
 
-import { tidy } from "./text";
+import { tidySpaces } from "./text";
 
 // Only real tag names count as markup, so that "x < y" and "<name withheld>" stay as written.
 const INLINE = "a|abbr|b|cite|code|del|em|font|i|img|ins|mark|q|s|small|span|strong|sub|sup|u|wbr";
@@ -33,7 +33,7 @@ const withoutTags = (text: string): string =>
     : text;
 
 /** Providers escape some fields once and some twice, so both layers come off. */
-function unwrap(markup: string): string {
+function stripMarkup(markup: string): string {
   const once = withoutTags(markup);
   if (!once.includes("&")) return once;
   const twice = decodeHTML(once);
@@ -42,8 +42,8 @@ function unwrap(markup: string): string {
 }
 
 /** A title, name or place as one line of plain text. */
-export const plainLine = (markup: string): string => tidy(unwrap(markup));
+export const plainLine = (markup: string): string => tidySpaces(stripMarkup(markup));
 
 /** A description as plain text, a paragraph to a line. */
 export const plainParagraphs = (markup: string): string =>
-  unwrap(markup).split("\n").map(tidy).filter(Boolean).join("\n");
+  stripMarkup(markup).split("\n").map(tidySpaces).filter(Boolean).join("\n");

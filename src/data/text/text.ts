@@ -1,7 +1,7 @@
 const UNEVEN_SPACE = /\s{2,}|[^\S ]/g;
 
 /** Trims, and turns each run of white space into one space. */
-export const tidy = (text: string): string => text.trim().replace(UNEVEN_SPACE, " ");
+export const tidySpaces = (text: string): string => text.trim().replace(UNEVEN_SPACE, " ");
 
 /** Whether it holds a letter or a digit, of any script, and not only marks and symbols. */
 export const hasWords = (text: string): boolean =>

@@ -1,5 +1,5 @@
 // Hermes parses far fewer spellings than Node does, so `new Date(text)` is never used on feeds.
-import { tidy } from "../text/text";
+import { tidySpaces } from "../text/text";
 import { HOUR_MS, MINUTE_MS, wallTime } from "./days";
 import { fromWall } from "./zone";
 
@@ -92,7 +92,7 @@ function readSpelling(value: string, zone: string): number | undefined {
 
 /** Reads ISO 8601, RFC 822, AP's, Drupal's and Unix's dates. With no offset, `zone` applies. */
 export function parseFeedDate(text: string, zone: string): number | undefined {
-  const value = tidy(text).toLowerCase();
+  const value = tidySpaces(text).toLowerCase();
   if (value.length > MAX_LENGTH) return undefined;
   const seconds = UNIX_TIME.exec(value)?.[1];
   if (seconds) return +seconds * 1000;

@@ -54,7 +54,7 @@ export const shortDate = (day: Day): string =>
 export const weekdayAndDate = (day: Day): string => `${shortWeekday(day)}, ${shortDate(day)}`;
 
 /** "Wednesday, January 6" */
-export const spokenDate = (day: Day): string =>
+export const weekdayAndLongDate = (day: Day): string =>
   `${longWeekday(day)}, ${monthName(day)} ${dayOfMonth(day)}`;
 
 /** "January 6, 2027" */
@@ -62,7 +62,7 @@ export const longDate = (day: Day): string =>
   `${monthName(day)} ${dayOfMonth(day)}, ${yearOf(day)}`;
 
 /** "Today", "Tomorrow" or "Yesterday", when the day is one of them. */
-export const nearDay = (day: Day, today: Day): string | undefined =>
+export const relativeDayName = (day: Day, today: Day): string | undefined =>
   [timeText.yesterday, timeText.today, timeText.tomorrow][day - today + 1];
 
 /** "Today 9:40 AM", "Yesterday", "Jan 4", or "Dec 30, 2026" from another year. */
@@ -71,12 +71,12 @@ export function formatAge(time: number, now: number, clock: Clock): string {
   const today = dayAt(now, clock.zone);
   if (day === today) return `${timeText.today} ${formatTime(time, clock)}`;
   const year = yearOf(day) === yearOf(today) ? "" : `, ${yearOf(day)}`;
-  return nearDay(day, today) ?? shortDate(day) + year;
+  return relativeDayName(day, today) ?? shortDate(day) + year;
 }
 
 /** "Today 9:40 AM" or "Mon, Jan 4, 9:40 AM". */
 export function formatMoment(time: number, now: number, clock: Clock): string {
   const day = dayAt(time, clock.zone);
-  const name = nearDay(day, dayAt(now, clock.zone)) ?? `${weekdayAndDate(day)},`;
+  const name = relativeDayName(day, dayAt(now, clock.zone)) ?? `${weekdayAndDate(day)},`;
   return `${name} ${formatTime(time, clock)}`;
 }

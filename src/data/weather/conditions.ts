@@ -40,27 +40,27 @@ export type Precipitation = "rain" | "snow" | "freezing";
 type Period = { code: number | null; tempC: number | null };
 
 /** Whether the code says that rain, snow or the like is coming down. */
-export const isFalling = (code: number | null): boolean => code !== null && !isDry(code);
+export const isPrecipitating = (code: number | null): boolean => code !== null && !isDry(code);
 
 /** Only a code says that rain is freezing. A chance with a dry code is of snow when it is cold. */
-function fallsIn({ code, tempC }: Period): Precipitation {
+function precipitationIn({ code, tempC }: Period): Precipitation {
   const sky = skyOf(code);
   if (sky === "snow" || sky === "freezing") return sky;
-  return !isFalling(code) && tempC !== null && tempC <= 0 ? "snow" : "rain";
+  return !isPrecipitating(code) && tempC !== null && tempC <= 0 ? "snow" : "rain";
 }
 
 /** What falls in these hours: the most hazardous kind that a code names, else that of most hours. */
 export function precipitationOf(hours: Period[]): Precipitation {
-  const named = hours.filter(({ code }) => isFalling(code)).map(fallsIn);
+  const named = hours.filter(({ code }) => isPrecipitating(code)).map(precipitationIn);
   if (named.length > 0) {
     return (["freezing", "snow"] as const).find((kind) => named.includes(kind)) ?? "rain";
   }
-  const snowy = hours.filter((hour) => fallsIn(hour) === "snow");
+  const snowy = hours.filter((hour) => precipitationIn(hour) === "snow");
   return snowy.length >= hours.length / 2 ? "snow" : "rain";
 }
 
 export const precipitationOfDay = ({ code, maxC, snowCm }: DayForecast): Precipitation =>
-  (snowCm ?? 0) > 0 ? "snow" : fallsIn({ code, tempC: maxC });
+  (snowCm ?? 0) > 0 ? "snow" : precipitationIn({ code, tempC: maxC });
 
 export const MISSING_VALUE = "–";
 

@@ -5,7 +5,7 @@ import { problemText } from "@/constants/strings/problems";
 import { withQuery } from "../network/address";
 import type { City } from "../city/city";
 import { SourceError } from "../network/http";
-import { maybe } from "../validation/schemas";
+import { optionalIfInvalid } from "../validation/schemas";
 import { toIso } from "../time/days";
 import type { WeatherSnapshot } from "./snapshot";
 
@@ -25,10 +25,13 @@ export const forecastUrl = ({ weatherUrl, position }: City): string =>
       "precipitation_sum,snowfall_sum,sunrise,sunset",
   });
 
-const columns = z.catchall(z.object({ time: z.array(z.string()) }), maybe(z.array(z.unknown())));
+const columns = z.catchall(
+  z.object({ time: z.array(z.string()) }),
+  optionalIfInvalid(z.array(z.unknown())),
+);
 const replySchema = z.object({
   utc_offset_seconds: z.number(),
-  current: maybe(z.record(z.string(), z.unknown())),
+  current: optionalIfInvalid(z.record(z.string(), z.unknown())),
   hourly: columns,
   daily: columns,
 });

@@ -67,16 +67,18 @@ export function outlookOf(snapshot: WeatherSnapshot, zone: string): Outlook {
 }
 
 /** Either way, since a forecast fetched while the clock was ahead is of unknown age. */
-const ageOf = ({ fetchedAt }: Outlook, now: number): number => Math.abs(now - fetchedAt);
+const ageMsOf = ({ fetchedAt }: Outlook, now: number): number => Math.abs(now - fetchedAt);
 
 export const isStale = (outlook: Outlook, now: number): boolean =>
-  ageOf(outlook, now) > STALE_AFTER_MS;
+  ageMsOf(outlook, now) > STALE_AFTER_MS;
 
 function forecastFrom(outlook: Outlook, now: number, count: number): Hour[] {
   const { hours } = outlook;
   const first = hours.findIndex(({ start }) => start + HOUR_MS > now);
   const isCovered = first >= 0 && hours[first].start <= now + HOUR_MS;
-  return isCovered && ageOf(outlook, now) < HOURLY_SPAN_MS ? hours.slice(first, first + count) : [];
+  return isCovered && ageMsOf(outlook, now) < HOURLY_SPAN_MS
+    ? hours.slice(first, first + count)
+    : [];
 }
 
 export type Conditions = WeatherSnapshot["current"] & { night: boolean; observed: boolean };
@@ -84,7 +86,7 @@ export type Conditions = WeatherSnapshot["current"] & { night: boolean; observed
 /** The provider's own reading while that is current, and then its forecast for this hour. */
 export function conditionsAt(outlook: Outlook, now: number): Conditions | undefined {
   const night = isNight(outlook.days, now, outlook.zone);
-  if (ageOf(outlook, now) < CURRENT_FOR_MS && outlook.current.tempC !== null) {
+  if (ageMsOf(outlook, now) < CURRENT_FOR_MS && outlook.current.tempC !== null) {
     return { ...outlook.current, night, observed: true };
   }
   const [hour] = forecastFrom(outlook, now, 1);

@@ -1,6 +1,6 @@
 import * as z from "zod/mini";
 
-import { instant } from "../validation/schemas";
+import { timestampSchema } from "../validation/schemas";
 import { HOUR_MS, MINUTE_MS } from "../time/days";
 
 export const REFRESH_AFTER_MS = HOUR_MS;
@@ -11,24 +11,36 @@ export const STALE_AFTER_MS = 6 * HOUR_MS;
 export const HOURLY_SPAN_MS = 36 * HOUR_MS;
 
 /** The provider can leave out any value, and a missing one must never read as zero. */
-const reading = z.nullable(z.number());
+const measurement = z.nullable(z.number());
 
 /** The spec's WeatherSnapshot: metric, with ISO times. */
 export const weatherSchema = z.object({
-  fetchedAt: instant,
-  current: z.object({ tempC: reading, code: reading, windKph: reading, feelsC: reading }),
-  hourly: z.array(z.object({ time: instant, tempC: reading, precipProb: reading, code: reading })),
+  fetchedAt: timestampSchema,
+  current: z.object({
+    tempC: measurement,
+    code: measurement,
+    windKph: measurement,
+    feelsC: measurement,
+  }),
+  hourly: z.array(
+    z.object({
+      time: timestampSchema,
+      tempC: measurement,
+      precipProb: measurement,
+      code: measurement,
+    }),
+  ),
   daily: z.array(
     z.object({
-      date: instant,
-      code: reading,
-      maxC: reading,
-      minC: reading,
-      precipProb: reading,
-      precipSumMm: reading,
-      snowCm: reading,
-      sunrise: z.nullable(instant),
-      sunset: z.nullable(instant),
+      date: timestampSchema,
+      code: measurement,
+      maxC: measurement,
+      minC: measurement,
+      precipProb: measurement,
+      precipSumMm: measurement,
+      snowCm: measurement,
+      sunrise: z.nullable(timestampSchema),
+      sunset: z.nullable(timestampSchema),
     }),
   ),
 });

@@ -17,10 +17,10 @@ import { createRefresher } from "../refresh/refresher";
 export const city = servedFrom(serverOrigin, builtCity);
 export const database = createDatabase(AsyncStorage);
 export const now = (): number => Date.now();
-export const request: Fetch = (url, init) => fetchUncached(requestAddress(city, url), init);
+export const fetchSource: Fetch = (url, init) => fetchUncached(requestAddress(city, url), init);
 
-export const articleRepository = createArticleRepository(city, database, request, now);
-export const refresher = createRefresher({ city, database, fetch: request, now });
+export const articleRepository = createArticleRepository(city, database, fetchSource, now);
+export const refresher = createRefresher({ city, database, fetch: fetchSource, now });
 
 /** Asked afresh each time, since the phone can travel or change its settings. */
 export function readClock(): Clock {

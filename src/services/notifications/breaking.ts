@@ -6,7 +6,7 @@ import { settingsSlot } from "@/src/storage/personal";
 
 import { database, now } from "../app/environment";
 import { localPush } from "./localPush";
-import type { PushMessage, PushService } from "./ports";
+import type { PushMessage, PushService } from "./types";
 import { scheduler } from "./scheduler";
 
 const IDS_REMEMBERED = 50;

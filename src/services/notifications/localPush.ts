@@ -1,6 +1,6 @@
 import { randomUUID } from "expo-crypto";
 
-import type { PushMessage, PushService } from "./ports";
+import type { PushMessage, PushService } from "./types";
 
 const listeners = new Set<(message: PushMessage) => Promise<void>>();
 

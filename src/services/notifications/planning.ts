@@ -12,7 +12,7 @@ import type { Store } from "@/src/storage/database";
 import { remindersSlot, settingsSlot } from "@/src/storage/personal";
 import type { SavedSources } from "@/src/storage/saved";
 
-import type { PendingNotification } from "./ports";
+import type { PendingNotification } from "./types";
 
 /** Android's alarms are inexact, so one that is a little overdue may still be delivered. */
 const LATE_DELIVERY_MS = HOUR_MS;

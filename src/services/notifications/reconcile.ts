@@ -1,5 +1,5 @@
 import type { NotificationPlan } from "./planning";
-import type { Scheduler } from "./ports";
+import type { Scheduler } from "./types";
 
 /**
  * What this process has scheduled, by id. The system's own list proves nothing: after a force-stop

@@ -5,7 +5,7 @@ import { Linking } from "react-native";
 import { notificationText } from "@/constants/strings/notifications";
 import type { PlannedNotification } from "@/src/data/notifications/plannedNotification";
 
-import type { PendingNotification, Scheduler } from "./ports";
+import type { PendingNotification, Scheduler } from "./types";
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({

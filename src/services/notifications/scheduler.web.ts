@@ -1,7 +1,7 @@
 import { notificationText } from "@/constants/strings/notifications";
 
 import { showToast } from "../app/toast";
-import type { Scheduler } from "./ports";
+import type { Scheduler } from "./types";
 
 const hasPermissions = "Notification" in window;
 const nothing = (): Promise<void> => Promise.resolve();

@@ -1,7 +1,7 @@
 import { version } from "@/package.json";
 import { createGet, textOf } from "@/src/data/network/http";
 
-import { request } from "../app/environment";
+import { fetchSource } from "../app/environment";
 import { PICTURE_HEADERS } from "./network";
 
 const ADDRESS = "https://city.test/source";
@@ -26,7 +26,7 @@ function createSystemFetch(): { cache: Map<string, string>; received: Headers[] 
 test("a request is never answered from the system's cache, and leaves nothing in it", async () => {
   const { cache } = createSystemFetch();
   cache.set(ADDRESS, "Last week");
-  const get = createGet(request);
+  const get = createGet(fetchSource);
   expect([textOf(await get(ADDRESS)), textOf(await get(`${ADDRESS}?search=rent`))]).toEqual([
     "Edition 1",
     "Edition 2",
@@ -36,13 +36,13 @@ test("a request is never answered from the system's cache, and leaves nothing in
 
 test("a request carries its validators, and no cookie", async () => {
   const { received } = createSystemFetch();
-  await createGet(request)(ADDRESS, { headers: { "If-None-Match": '"1"' } });
+  await createGet(fetchSource)(ADDRESS, { headers: { "If-None-Match": '"1"' } });
   expect([received[0].get("if-none-match"), received[0].get("cookie")]).toEqual(['"1"', null]);
 });
 
 test("requests for sources and pictures name the app and its version", async () => {
   const { received } = createSystemFetch();
-  await createGet(request)(ADDRESS);
+  await createGet(fetchSource)(ADDRESS);
   for (const headers of [received[0], new Headers(PICTURE_HEADERS)]) {
     expect(headers.get("user-agent")).toBe(`LocalNewsCity/${version}`);
   }

@@ -13,7 +13,7 @@ import { isLocked, parseFeed, readFirstEntries } from "@/src/data/news/feed";
 import { type FeedAge, feedAgeOf, isOlderCopy } from "@/src/data/news/feedAge";
 import { type Story, STORY_LIMIT } from "@/src/data/news/story";
 import { ownTimeOf } from "@/src/data/news/storyDates";
-import { type IdentifiedEntry, identify, isFromApi } from "@/src/data/news/storyIdentity";
+import { type IdentifiedEntry, identifyEntries, isFromApi } from "@/src/data/news/storyIdentity";
 import { hasStatus } from "@/src/data/news/wordpressErrors";
 import { fingerprint } from "@/src/data/text/text";
 import { DAY_MS, toIso } from "@/src/data/time/days";
@@ -21,7 +21,7 @@ import { yieldToUI } from "@/src/data/time/yieldToUI";
 import type { NewsroomVersion } from "@/src/storage/news";
 
 import type { NewsCache } from "./newsCache";
-import { optional, type RefreshJob } from "./refreshJob";
+import { reportIfFailed, type RefreshJob } from "./refreshJob";
 import { dropRetracted, unlistedStories } from "./retractions";
 
 const FIRST_BATCH_SIZE = 5;
@@ -31,7 +31,11 @@ const BATCH_SIZE = 25;
 type FeedPage = { entries: Entry[]; age?: FeedAge; serverTime?: number; version?: ReplyVersion };
 
 /** Reads a feed, or as much of it as arrived before it stalled. */
-async function fetchPage(job: RefreshJob, url: string, known?: ReplyVersion): Promise<FeedPage> {
+async function fetchPage(
+  job: RefreshJob,
+  url: string,
+  savedVersion?: ReplyVersion,
+): Promise<FeedPage> {
   async function read(reply: Reply, version?: ReplyVersion): Promise<FeedPage> {
     const feed = await parseFeed(await xmlOf(reply), url, job.city.timeZone);
     const serverTime = serverTimeOf(reply.headers);
@@ -39,7 +43,7 @@ async function fetchPage(job: RefreshJob, url: string, known?: ReplyVersion): Pr
     return { entries: feed.entries, age, serverTime, version: feed.isWhole ? version : undefined };
   }
   try {
-    const { reply, version } = await getIfChanged(job.get, url, known);
+    const { reply, version } = await getIfChanged(job.get, url, savedVersion);
     return reply ? await read(reply, version) : { entries: [], version };
   } catch (error) {
     if (!(error instanceof ConnectionError) || !error.partial) throw error;
@@ -57,7 +61,7 @@ function identifyPage(entries: Entry[], stories: Story[], now: number): Identifi
     const isNewest = !other || (entry.published ?? 0) > (other.published ?? 0);
     if (isNewest) newestCopies.set(entry.id, entry);
   }
-  return identify([...newestCopies.values()], stories)
+  return identifyEntries([...newestCopies.values()], stories)
     .map((entry, place) => {
       const time = entry.published ?? (entry.saved ? ownTimeOf(entry.saved) : now);
       return { entry, place, time };
@@ -81,12 +85,12 @@ async function saveChanged(
       cache.noteUnshowable(id, revision);
     }
   }
-  for (const [place, { saved, ...entry }] of entries.slice(0, STORY_LIMIT).entries()) {
-    if (place === FIRST_BATCH_SIZE || changed.length === BATCH_SIZE) await flush();
+  for (const [index, { saved, ...entry }] of entries.slice(0, STORY_LIMIT).entries()) {
+    if (index === FIRST_BATCH_SIZE || changed.length === BATCH_SIZE) await flush();
     if (saved && isFromApi(saved)) continue;
     await yieldToUI();
     const revision = fingerprint(JSON.stringify(entry));
-    if (saved?.revision === revision && cache.holds(saved)) continue;
+    if (saved?.revision === revision && cache.hasCurrentBody(saved)) continue;
     const published = entry.published ?? (saved ? undefined : firstSeen);
     if (isLocked(entry)) cache.remove(entry.id);
     else if (!cache.isUnshowable(entry.id, revision)) {
@@ -97,8 +101,8 @@ async function saveChanged(
 }
 
 /** No entries are new in an unchanged feed, or when a page cache gives the first page again. */
-const isCaughtUp = ({ inStepWith }: NewsCache, entries: IdentifiedEntry[]): boolean =>
-  entries.length === 0 || !!(inStepWith && entries[entries.length - 1].saved);
+const isCaughtUp = ({ syncedVersion }: NewsCache, entries: IdentifiedEntry[]): boolean =>
+  entries.length === 0 || !!(syncedVersion && entries[entries.length - 1].saved);
 
 /** Past the last page, WordPress answers 404. */
 const endOfFeed = (error: unknown): Promise<never> | undefined =>
@@ -132,7 +136,7 @@ export async function refreshFromFeed(
   cache: NewsCache,
   [url, ...laterPages]: string[] = [job.city.newsroom.url],
 ): Promise<NewsroomVersion | undefined> {
-  const { state, inStepWith } = cache;
+  const { state, syncedVersion } = cache;
   const isFirstLoad = cache.stories().length === 0;
 
   /** On a first load, a long feed's first cards need not wait for the rest to be parsed. */
@@ -145,19 +149,23 @@ export async function refreshFromFeed(
   };
 
   const get = isFirstLoad ? getAndShowFirst : job.get;
-  const page = await fetchPage({ ...job, get }, url, inStepWith?.feed);
+  const page = await fetchPage({ ...job, get }, url, syncedVersion?.feed);
   const entries = identifyPage(page.entries, cache.stories(), job.now);
   const unlisted = unlistedStories(entries, cache.stories(), state.unlisted);
   if (!isFirstLoad && isOlderCopy(page.age, state.feedAge)) {
     // WordPress's dates also go back when its newest post is retracted, so that post's page decides.
     await dropRetracted(job, cache, unlisted);
-    return inStepWith;
+    return syncedVersion;
   }
   if (entries.length > 0) Object.assign(state, { feedAge: page.age, unlisted });
   await saveChanged(job, cache, entries, page.serverTime);
   const isWhole =
     isCaughtUp(cache, entries) ||
-    (await optional(job, problemText.feed, readLaterPages(job, cache, page.entries, laterPages)));
+    (await reportIfFailed(
+      job,
+      problemText.feed,
+      readLaterPages(job, cache, page.entries, laterPages),
+    ));
   await dropRetracted(job, cache, state.unlisted ?? []);
   return isWhole && page.version ? { at: toIso(job.now), feed: page.version } : undefined;
 }

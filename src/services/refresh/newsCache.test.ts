@@ -1,4 +1,4 @@
-import { identify } from "@/src/data/news/storyIdentity";
+import { identifyEntries } from "@/src/data/news/storyIdentity";
 import { BODY_PREFIX } from "@/src/storage/keys";
 import { memoryStore } from "@/src/storage/memoryStore";
 import city from "@/test/city";
@@ -23,7 +23,7 @@ test.each(["ends", "fails"])(
     }));
     for (let round = 0; round < 2; round++) {
       await refreshNews(job, async (_job, cache) => {
-        await cache.save(identify(entries, cache.stories()));
+        await cache.save(identifyEntries(entries, cache.stories()));
         if (how === "fails") throw new Error("Cut short");
         return undefined;
       }).catch((error) => expect(error.message).toBe("Cut short"));

@@ -35,13 +35,13 @@ type BodyRecord = [Slot<unknown>, unknown];
 /** The saved stories, as one refresh changes them. */
 export type NewsCache = {
   /** The version of the newsroom that the stories matched when this refresh began, if any. */
-  inStepWith?: NewsroomVersion;
+  syncedVersion?: NewsroomVersion;
   /** Changes to it are saved for the next refresh, even if this one fails. */
   state: NewsroomState;
   /** Newest first, with any that this refresh has pushed past the limit: they may yet be ranked. */
   stories(): Story[];
   /** Whether the story's body is on disk, and was cleaned by the present rules. */
-  holds(story: Story): boolean;
+  hasCurrentBody(story: Story): boolean;
   /** A revision that is locked or cannot be cleaned is noted, so that it is not tried again. */
   noteUnshowable(sourceId: string, revision?: string): void;
   isUnshowable(sourceId: string, revision?: string): boolean;
@@ -76,7 +76,7 @@ export async function refreshNews(job: RefreshJob, refresh: NewsRefresh): Promis
   let isFull = false;
   const checkedAt = toIso(now);
   const { imageHosts, removeClasses, sponsoredCategories } = newsroom;
-  const rules = fingerprint(
+  const cleaningRulesId = fingerprint(
     JSON.stringify([CLEANING_VERSION, imageHosts, removeClasses, sponsoredCategories]),
   );
   let stories = new Map(index.stories.map((story) => [story.id, redate(story, now)]));
@@ -85,12 +85,15 @@ export async function refreshNews(job: RefreshJob, refresh: NewsRefresh): Promis
 
   const listed = (): Story[] => trimStories([...stories.values()]);
   const bodyKeyOf = (id: string): string => bodySlot(city, id).key;
-  const holds = ({ id, cleanedWith }: Story): boolean =>
-    cleanedWith === rules && bodyKeys.has(bodyKeyOf(id));
-  const unshowableKey = (id: string, revision = ""): string => `${id} ${revision} ${rules}`;
+  const hasCurrentBody = ({ id, cleanedWith }: Story): boolean =>
+    cleanedWith === cleaningRulesId && bodyKeys.has(bodyKeyOf(id));
+  const unshowableKey = (id: string, revision = ""): string =>
+    `${id} ${revision} ${cleaningRulesId}`;
   /** Differs once a story is written, lost or due to be cleaned again, which ends `inStep`. */
   const digestStories = (): string =>
-    fingerprint(rules + listed().map((story) => holds(story) && story.id + story.revision));
+    fingerprint(
+      cleaningRulesId + listed().map((story) => hasCurrentBody(story) && story.id + story.revision),
+    );
 
   /** Bodies go before the index, so that no listed story is ever without its text. */
   async function write(changes: Partial<SavedNews>, bodies: BodyRecord[] = []): Promise<void> {
@@ -113,19 +116,23 @@ export async function refreshNews(job: RefreshJob, refresh: NewsRefresh): Promis
 
   async function save(entries: IdentifiedEntry[]): Promise<IdentifiedEntry[]> {
     const before = stories;
-    const context = { newsroom, now, known: before, onProblem, onImageRefused };
+    const context = { newsroom, now, savedStories: before, onProblem, onImageRefused };
     const articles = await toArticles(entries, context);
     if (articles.length === 0) return entries;
     await writeState();
-    const refused = new Map(entries.map((entry) => [entry.id, entry]));
+    const notCleaned = new Map(entries.map((entry) => [entry.id, entry]));
     stories = new Map(before);
     for (const { story } of articles) {
-      const { postId, feedId, termIds, saved } = refused.get(story.id) ?? {};
+      const { postId, feedId, termIds, saved } = notCleaned.get(story.id) ?? {};
       const isNews = !saved && ownTimeOf(story) > (newsSince ?? Infinity);
       const arrivedAt = isNews ? checkedAt : saved?.arrivedAt;
-      const history = { arrivedAt, trendingRank: saved?.trendingRank, cleanedWith: rules };
+      const history = {
+        arrivedAt,
+        trendingRank: saved?.trendingRank,
+        cleanedWith: cleaningRulesId,
+      };
       stories.set(story.id, { ...story, ...history, postId, feedId, termIds });
-      refused.delete(story.id);
+      notCleaned.delete(story.id);
     }
     const bodies = articles.map(({ story, body }): BodyRecord => [bodySlot(city, story.id), body]);
     try {
@@ -138,7 +145,7 @@ export async function refreshNews(job: RefreshJob, refresh: NewsRefresh): Promis
       isFull = true;
       stories = before;
     }
-    return [...refused.values()];
+    return [...notCleaned.values()];
   }
 
   function rank(ids: string[], rankedAt?: string): void {
@@ -152,11 +159,11 @@ export async function refreshNews(job: RefreshJob, refresh: NewsRefresh): Promis
   // Before any request, so that a corrected clock mends the dates even offline.
   if (index.stories.some((story) => stories.get(story.id) !== story)) await write({});
   try {
-    const reached = await refresh(job, {
-      inStepWith: state.inStep?.stories === digestStories() ? state.inStep.with : undefined,
+    const refreshedVersion = await refresh(job, {
+      syncedVersion: state.inStep?.stories === digestStories() ? state.inStep.with : undefined,
       state,
       stories: () => newestFirst([...stories.values()]),
-      holds,
+      hasCurrentBody,
       noteUnshowable(id, revision) {
         const keys = [...(state.unshowable ?? []), unshowableKey(id, revision)];
         state.unshowable = keys.slice(-UNSHOWABLE_LIMIT);
@@ -167,7 +174,7 @@ export async function refreshNews(job: RefreshJob, refresh: NewsRefresh): Promis
       remove: (id) => void stories.delete(id),
       rank: (ids) => rank(ids, checkedAt),
     });
-    const version = isFull ? undefined : reached;
+    const version = isFull ? undefined : refreshedVersion;
     // A ranking that cannot be read is kept, until it is no longer about this week.
     if (!isFresh(index.rankedAt, now, TRENDING_SPAN_MS)) rank([]);
     // Once nothing is missing, even a backdated story is news if it is not older than them all.

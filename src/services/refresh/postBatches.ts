@@ -4,13 +4,13 @@ import { SourceError } from "@/src/data/network/http";
 const FIRST_BATCH_SIZE = 5;
 /** A batch is saved in one write, which must not hold up the screen. */
 const MAX_BATCH_SIZE = 25;
-const MAX_LONE_FAILURES_IN_A_ROW = 5;
+const MAX_POST_FAILURES_IN_A_ROW = 5;
 
 type BatchOptions = {
   fetchBatch(ids: string[]): Promise<void>;
   /** Throws when the site no longer answers even the smallest request. */
   checkSite(): Promise<unknown>;
-  onLoneFailure(id: string, error: SourceError): void;
+  onPostFailure(id: string, error: SourceError): void;
   firstSize?: number;
 };
 
@@ -21,7 +21,7 @@ type BatchOptions = {
 export function createBatchFetcher(options: BatchOptions): (ids: string[]) => Promise<void> {
   let size = options.firstSize ?? FIRST_BATCH_SIZE;
   let hasFailed = false;
-  let loneFailures = 0;
+  let postFailures = 0;
 
   return async (ids) => {
     for (let start = 0; start < ids.length;) {
@@ -29,7 +29,7 @@ export function createBatchFetcher(options: BatchOptions): (ids: string[]) => Pr
       try {
         await options.fetchBatch(batch);
         start += batch.length;
-        loneFailures = 0;
+        postFailures = 0;
         if (batch.length === size) size = Math.min(hasFailed ? size + 1 : size * 2, MAX_BATCH_SIZE);
       } catch (error) {
         if (!(error instanceof SourceError)) throw error;
@@ -37,9 +37,9 @@ export function createBatchFetcher(options: BatchOptions): (ids: string[]) => Pr
         hasFailed = true;
         size = Math.ceil(batch.length / 2);
         if (batch.length > 1) continue;
-        options.onLoneFailure(batch[0], error);
+        options.onPostFailure(batch[0], error);
         start++;
-        if (++loneFailures === MAX_LONE_FAILURES_IN_A_ROW) throw error;
+        if (++postFailures === MAX_POST_FAILURES_IN_A_ROW) throw error;
       }
     }
   };

@@ -11,7 +11,7 @@ import type { WidgetKind } from "@/src/widgets/kinds";
 import { createPublisher } from "@/src/widgets/publisher";
 import { thumbnailStore } from "@/src/widgets/thumbnails";
 
-import { city, database, now, readClock, refresher, request } from "../app/environment";
+import { city, database, now, readClock, refresher, fetchSource } from "../app/environment";
 import { syncPushToken } from "../notifications/breaking";
 import { makePlan } from "../notifications/planning";
 import { reconcile } from "../notifications/reconcile";
@@ -27,7 +27,7 @@ const publisher = createPublisher({
   city,
   host: homeScreen,
   thumbnails: thumbnailStore(homeScreen.folder),
-  fetch: request,
+  fetch: fetchSource,
   now,
   context: () => widgetContextOf(city, readClock()),
 });

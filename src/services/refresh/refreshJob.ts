@@ -42,7 +42,7 @@ export function isFresh(fetchedAt: string | undefined, now: number, maxAgeMs: nu
 export class WriteError extends Error {}
 
 /** For a part that the news can do without: its failure is reported, and gives nothing. */
-export const optional = <T>(
+export const reportIfFailed = <T>(
   job: RefreshJob,
   name: string,
   work: Promise<T>,

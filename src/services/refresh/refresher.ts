@@ -56,8 +56,9 @@ type Run = RunRequest & {
 function followUp(run: Run, request: RunRequest, now: number): RunRequest | undefined {
   const { trigger, forced } = request;
   // A pull or a reconnection wants data newer than itself, and a background run may skip some.
-  const isMet = trigger === "routine" ? run.trigger !== "background" : trigger === "background";
-  if (forced && !isMet) return request;
+  const isSatisfied =
+    trigger === "routine" ? run.trigger !== "background" : trigger === "background";
+  if (forced && !isSatisfied) return request;
   // A run that has outlasted a request may have slept off screen, and lost its connection there.
   const mayHaveSlept = Math.abs(now - run.startedAt) > DEFAULT_TIME_LIMIT.totalMs;
   return trigger === "reconnect" || mayHaveSlept ? { trigger, forced: false } : undefined;
@@ -95,7 +96,7 @@ export function createRefresher(options: RefresherOptions): Refresher {
     return source.isDue(check).catch(() => true);
   }
 
-  async function perform(source: Source, run: Run): Promise<void> {
+  async function executeRun(source: Source, run: Run): Promise<void> {
     const { store } = run;
     const job = {
       city,
@@ -122,7 +123,7 @@ export function createRefresher(options: RefresherOptions): Refresher {
   function start(source: Source, store: Store, request: RunRequest): Promise<void> {
     const run: Run = { ...request, store, startedAt: now() };
     runs.set(source, run);
-    return (run.done = perform(source, run));
+    return (run.done = executeRun(source, run));
   }
 
   async function refreshSource(source: Source, request: RunRequest): Promise<void> {

@@ -9,7 +9,7 @@ import type { UnlistedStory } from "@/src/storage/news";
 import type { NewsCache } from "./newsCache";
 import type { RefreshJob } from "./refreshJob";
 
-const ASKED_PER_REFRESH = 10;
+const PAGES_CHECKED_PER_REFRESH = 10;
 
 /** The saved stories that a feed does not list, though it lists an older one. */
 export function unlistedStories(
@@ -34,7 +34,7 @@ export async function dropRetracted(
   unlisted: UnlistedStory[],
 ): Promise<void> {
   const [scheme] = city.newsroom.url.split(":");
-  async function askAfter(story: UnlistedStory): Promise<void> {
+  async function checkPage(story: UnlistedStory): Promise<void> {
     try {
       // Old feeds give `http:` links, which phones refuse to fetch.
       await get(story.url.replace(/^http(?=:)/, scheme), { method: "HEAD" });
@@ -47,5 +47,5 @@ export async function dropRetracted(
     }
   }
   const unanswered = unlisted.filter(({ answered }) => !answered);
-  await Promise.all(unanswered.slice(0, ASKED_PER_REFRESH).map(askAfter));
+  await Promise.all(unanswered.slice(0, PAGES_CHECKED_PER_REFRESH).map(checkPage));
 }

@@ -61,12 +61,14 @@ export async function runSource(
   };
 
   try {
-    const wait = await store.read(slot);
-    if (wait && !pulled && wait.since <= now && now < wait.until) {
-      throw new SourceError(problemText.askedToWait(Math.ceil((wait.until - now) / MINUTE_MS)));
+    const retryAfter = await store.read(slot);
+    if (retryAfter && !pulled && retryAfter.since <= now && now < retryAfter.until) {
+      throw new SourceError(
+        problemText.askedToWait(Math.ceil((retryAfter.until - now) / MINUTE_MS)),
+      );
     }
     await source.refresh({ ...job, store, get });
-    if (wait && !refusal) await store.remove([slot.key]);
+    if (retryAfter && !refusal) await store.remove([slot.key]);
     return undefined;
   } catch (error) {
     return failureOf(error);

@@ -2,10 +2,10 @@
 import { SourceError } from "@/src/data/network/http";
 import { STORY_LIMIT, trimStories } from "@/src/data/news/story";
 import { isFromApi, postIdOf } from "@/src/data/news/storyIdentity";
-import { type Heads, MAX_PAGE_SIZE, type WordPress } from "@/src/data/news/wordpress";
+import { type PostHeads, MAX_PAGE_SIZE, type WordPress } from "@/src/data/news/wordpress";
 import { slugOf } from "@/src/data/news/wordpressAddress";
 import { hasStatus } from "@/src/data/news/wordpressErrors";
-import type { Head } from "@/src/data/news/wordpressPost";
+import type { PostHead } from "@/src/data/news/wordpressPost";
 
 import type { NewsCache } from "./newsCache";
 import type { PostUpdater } from "./wordpressPosts";
@@ -15,10 +15,10 @@ const MIN_PAGE_SIZE = MAX_PAGE_SIZE / 4;
 const HIDDEN_ROWS_ALLOWED = 5;
 
 /** `error` is what ended the listing early. */
-export type Listing = { heads: Head[]; isWhole: boolean; error?: SourceError };
+export type Listing = { heads: PostHead[]; isWhole: boolean; error?: SourceError };
 
 /** The newest 200, of which `newest` is the start. A page that fails is asked for in halves. */
-export async function listPosts(site: WordPress, newest: Heads): Promise<Listing> {
+export async function listPosts(site: WordPress, newest: PostHeads): Promise<Listing> {
   const heads = new Map(newest.heads.map((head) => [head.id, head]));
   const expected = Math.min(newest.total || STORY_LIMIT, STORY_LIMIT);
   for (let read = 0, size = MAX_PAGE_SIZE; read < expected && heads.size < expected;) {
@@ -39,7 +39,11 @@ export async function listPosts(site: WordPress, newest: Heads): Promise<Listing
 }
 
 /** Gives the ids that are gone. Only a reply with no rows shows that: any other may be cut short. */
-async function askByIds(site: WordPress, ids: string[], published: Head[]): Promise<string[]> {
+async function findWithdrawnIds(
+  site: WordPress,
+  ids: string[],
+  published: PostHead[],
+): Promise<string[]> {
   if (ids.length === 0) return [];
   if (ids.length <= MAX_PAGE_SIZE) {
     const { heads, total } = await site.headsByIds(ids);
@@ -47,14 +51,14 @@ async function askByIds(site: WordPress, ids: string[], published: Head[]): Prom
     if (!heads.every(({ id }) => ids.includes(id))) return [];
     published.push(...heads);
     const missing = ids.filter((id) => !heads.some((head) => head.id === id));
-    if (heads.length > 0) return askByIds(site, missing, published);
+    if (heads.length > 0) return findWithdrawnIds(site, missing, published);
     if (!total) return ids;
     if (total >= ids.length) return [];
   }
   // Too many for one request, or a hidden post is counted among them.
   const half = Math.ceil(ids.length / 2);
-  const gone = await askByIds(site, ids.slice(0, half), published);
-  return gone.concat(await askByIds(site, ids.slice(half), published));
+  const gone = await findWithdrawnIds(site, ids.slice(0, half), published);
+  return gone.concat(await findWithdrawnIds(site, ids.slice(half), published));
 }
 
 /** Asks after the saved stories that the listing lacks, and removes those that are gone. */
@@ -62,13 +66,13 @@ export async function dropWithdrawn(
   site: WordPress,
   cache: NewsCache,
   posts: PostUpdater,
-  listed: Head[],
+  listed: PostHead[],
 ): Promise<void> {
   const listedIds = new Set(listed.map(({ id }) => id));
   const savedIds = trimStories(cache.stories()).flatMap((story) => postIdOf(story) ?? []);
   const unlistedIds = [...new Set(savedIds)].filter((id) => !listedIds.has(id));
-  const published: Head[] = [];
-  const gone = await askByIds(site, unlistedIds, published);
+  const published: PostHead[] = [];
+  const gone = await findWithdrawnIds(site, unlistedIds, published);
   await posts.update(published);
 
   for (const story of trimStories(cache.stories())) {

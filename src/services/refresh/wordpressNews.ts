@@ -1,14 +1,14 @@
 import { problemText } from "@/constants/strings/problems";
 import { FormatError, SourceError } from "@/src/data/network/http";
-import { type Heads, type WordPress, wordPress } from "@/src/data/news/wordpress";
+import { type PostHeads, type WordPress, wordPress } from "@/src/data/news/wordpress";
 import { siteFeedUrls } from "@/src/data/news/wordpressAddress";
 import { isApiClosed } from "@/src/data/news/wordpressErrors";
-import type { Head } from "@/src/data/news/wordpressPost";
+import type { PostHead } from "@/src/data/news/wordpressPost";
 import { HOUR_MS, toIso } from "@/src/data/time/days";
 
 import { refreshFromFeed } from "./feedNews";
 import type { NewsCache, NewsRefresh } from "./newsCache";
-import { isFresh, optional, type RefreshJob } from "./refreshJob";
+import { isFresh, reportIfFailed, type RefreshJob } from "./refreshJob";
 import { dropWithdrawn, listPosts } from "./wordpressListing";
 import { createPostUpdater, type PostUpdater, storiesByPostId } from "./wordpressPosts";
 
@@ -17,23 +17,25 @@ const NEWEST_COUNT = 10;
 const TOKEN_TRUST_MS = 6 * HOUR_MS;
 /** How many wakes try again for what a refresh missed. A lasting fault must not cost every wake. */
 const RETRIES = 3;
-const MAX_API_REST_MS = 6 * HOUR_MS;
+const MAX_API_BACKOFF_MS = 6 * HOUR_MS;
 
 /** The newest heads, and the lists that must be known before any story is cleaned. */
-async function fetchOpening(
+async function fetchNewestAndLists(
   job: RefreshJob,
   site: WordPress,
   { state }: NewsCache,
-): Promise<{ newest: Heads; hasLists: boolean }> {
-  const asking = [site.sponsors(), site.corrections(), site.categories()] as const;
-  const answers = Promise.allSettled(asking);
+): Promise<{ newest: PostHeads; hasLists: boolean }> {
+  const listRequests = [site.sponsors(), site.corrections(), site.categories()] as const;
+  const answers = Promise.allSettled(listRequests);
   const newest = await site.heads(NEWEST_COUNT);
   if (newest.heads.length === 0) throw new SourceError(problemText.noStories);
   const saved = state.lists ?? {};
   state.lists = {
-    sponsors: (await optional(job, problemText.sponsors, asking[0])) ?? saved.sponsors,
-    corrections: (await optional(job, problemText.corrections, asking[1])) ?? saved.corrections,
-    categories: (await optional(job, problemText.categories, asking[2])) ?? saved.categories,
+    sponsors: (await reportIfFailed(job, problemText.sponsors, listRequests[0])) ?? saved.sponsors,
+    corrections:
+      (await reportIfFailed(job, problemText.corrections, listRequests[1])) ?? saved.corrections,
+    categories:
+      (await reportIfFailed(job, problemText.categories, listRequests[2])) ?? saved.categories,
   };
   // A list that the site refuses will be refused next time too.
   const hasLists = (await answers).every((one) => "value" in one || isApiClosed(one.reason));
@@ -41,16 +43,16 @@ async function fetchOpening(
 }
 
 /** All that follows the newest stories. Gives the listing, if it was whole. */
-async function fetchRest(
+async function fetchOlderPosts(
   job: RefreshJob,
   site: WordPress,
   cache: NewsCache,
   posts: PostUpdater,
-  newest: Heads,
-): Promise<Head[] | undefined> {
+  newest: PostHeads,
+): Promise<PostHead[] | undefined> {
   const [listing, ranking] = await Promise.all([
     listPosts(site, newest),
-    optional(job, problemText.ranking, site.ranking()),
+    reportIfFailed(job, problemText.ranking, site.ranking()),
   ]);
   try {
     await posts.update(listing.heads);
@@ -68,39 +70,39 @@ async function fetchRest(
 /** Lists ids and revisions, then fetches only the differences, saving each batch as it comes. */
 const refreshFromApi: NewsRefresh = async (job, cache) => {
   const site = wordPress(job.city.newsroom.url, job.get, job.onProblem);
-  const askingEdits = site.lastEdited();
+  const editsRequest = site.lastEdited();
   // Nothing awaits it if the next request fails, and one error says it all.
-  askingEdits.catch(() => undefined);
-  const { inStepWith: before } = cache;
+  editsRequest.catch(() => undefined);
+  const { syncedVersion: before } = cache;
   const isTrusted = isFresh(before?.at, job.now, TOKEN_TRUST_MS) && !before?.retriesLeft;
-  if (job.background && isTrusted && JSON.stringify(await askingEdits) === before?.changeToken) {
+  if (job.background && isTrusted && JSON.stringify(await editsRequest) === before?.changeToken) {
     return before;
   }
 
-  const { newest, hasLists } = await fetchOpening(job, site, cache);
+  const { newest, hasLists } = await fetchNewestAndLists(job, site, cache);
   const posts = createPostUpdater(job, site, cache);
-  const wanted = posts.outdated(newest.heads).length;
-  let listed: Head[] | undefined;
+  const outdatedCount = posts.outdated(newest.heads).length;
+  let listed: PostHead[] | undefined;
   try {
     await posts.update(newest.heads);
-    if (wanted === 0) job.onNewestSaved?.();
-    listed = await fetchRest(job, site, cache, posts, newest);
+    if (outdatedCount === 0) job.onNewestSaved?.();
+    listed = await fetchOlderPosts(job, site, cache, posts, newest);
   } catch (error) {
     if (!(error instanceof SourceError)) throw error;
     // With the newest stories in hand the refresh has succeeded, and the rest comes next time.
     const lacking = posts.outdated(newest.heads);
-    if (lacking.length === wanted && lacking[0] === newest.heads[0]) throw error;
+    if (lacking.length === outdatedCount && lacking[0] === newest.heads[0]) throw error;
     job.onProblem?.(problemText.incomplete(error.message));
     return undefined;
   }
   // A PHP notice that spoils the JSON of one post leaves the feed readable.
   if (newest.heads.some(({ id }) => posts.failures.get(id) instanceof FormatError)) {
     const firstPage = siteFeedUrls(job.city.newsroom.url).slice(0, 1);
-    await optional(job, problemText.feed, refreshFromFeed(job, cache, firstPage));
+    await reportIfFailed(job, problemText.feed, refreshFromFeed(job, cache, firstPage));
   }
   if (cache.stories().length === 0) throw new SourceError(problemText.noReadableStories);
 
-  const edits = await optional(job, problemText.posts, askingEdits);
+  const edits = await reportIfFailed(job, problemText.posts, editsRequest);
   if (!edits) return undefined;
   // A page cache can serve a listing from before the last edit. An old post that fails can wait.
   const listedEdits = edits.heads.filter(({ id }) => listed?.some((head) => head.id === id));
@@ -120,8 +122,8 @@ export const refreshWordPress: NewsRefresh = async (job, cache) => {
   // A refusal can be a whole web page. So the background leaves the API alone for as long again as
   // it has been closed, which after one refusal is no time.
   const { since = job.now, triedAt = job.now } = cache.state.apiClosed ?? {};
-  const restMs = Math.min(triedAt - since, MAX_API_REST_MS);
-  if (job.background && isFresh(toIso(triedAt), job.now, restMs))
+  const backoffMs = Math.min(triedAt - since, MAX_API_BACKOFF_MS);
+  if (job.background && isFresh(toIso(triedAt), job.now, backoffMs))
     return refreshFromFeed(job, cache, pages);
   try {
     const version = await refreshFromApi(job, cache);

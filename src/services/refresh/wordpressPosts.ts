@@ -4,18 +4,18 @@ import { correctionsOf, identifyPosts, listsDigest } from "@/src/data/news/siteL
 import type { Story } from "@/src/data/news/story";
 import { isFromApi, postIdOf } from "@/src/data/news/storyIdentity";
 import type { WordPress } from "@/src/data/news/wordpress";
-import type { Head } from "@/src/data/news/wordpressPost";
+import type { PostHead } from "@/src/data/news/wordpressPost";
 
 import type { NewsCache } from "./newsCache";
 import { createBatchFetcher } from "./postBatches";
-import { optional, type RefreshJob } from "./refreshJob";
+import { reportIfFailed, type RefreshJob } from "./refreshJob";
 
 /** Brings saved stories up to the revisions that WordPress lists. */
 export type PostUpdater = {
   /** Those of the heads whose posts are not saved as they now stand. */
-  outdated(heads: Head[]): Head[];
+  outdated(heads: PostHead[]): PostHead[];
   /** Fetches what is outdated, in order. Posts that failed in an earlier refresh come last. */
-  update(heads: Head[]): Promise<void>;
+  update(heads: PostHead[]): Promise<void>;
   /** The posts that failed in this refresh. */
   failures: Map<string, SourceError>;
 };
@@ -33,9 +33,9 @@ export function createPostUpdater(job: RefreshJob, site: WordPress, cache: NewsC
   const { lists = {}, failedIds: failedBefore = [] } = state;
   const failures: PostUpdater["failures"] = new Map();
   /** The `modified_gmt` that each post was listed with. A post is asked for once in a refresh. */
-  const asked = new Map<string, string>();
+  const requestedRevisions = new Map<string, string>();
 
-  function outdated(heads: Head[]): Head[] {
+  function outdated(heads: PostHead[]): PostHead[] {
     const saved = storiesByPostId(cache);
     const corrections = correctionsOf(lists, cache.stories());
     return heads.filter(({ id, modified_gmt = "" }) => {
@@ -45,7 +45,7 @@ export function createPostUpdater(job: RefreshJob, site: WordPress, cache: NewsC
         story?.revision &&
         story.revision >= modified_gmt &&
         story.revision.endsWith(listsDigest(lists, story.termIds, corrections.get(story.id))) &&
-        cache.holds(story);
+        cache.hasCurrentBody(story);
       return !isCurrent && !cache.isUnshowable(id, modified_gmt);
     });
   }
@@ -61,32 +61,35 @@ export function createPostUpdater(job: RefreshJob, site: WordPress, cache: NewsC
     const reply = await site.postsByIds(ids, lists);
     // A page cache can answer with other posts, or with a copy from before the listed edit.
     const isAsListed = (id: string, modified = ""): boolean =>
-      ids.includes(id) && modified >= (asked.get(id) ?? "");
+      ids.includes(id) && modified >= (requestedRevisions.get(id) ?? "");
     const entries = reply.entries.filter(({ id, revision }) => isAsListed(id, revision));
     const locked = reply.locked.filter(({ id, modified_gmt }) => isAsListed(id, modified_gmt));
     const answered = [...entries, ...locked].map(({ id }) => id);
     const missing = new SourceError(problemText.postMissing);
     if (answered.length === 0) throw missing;
 
-    const refused = await cache.save(identifyPosts(entries, cache.stories(), lists));
+    const notCleaned = await cache.save(identifyPosts(entries, cache.stories(), lists));
     for (const { id } of locked) cache.remove(storiesByPostId(cache).get(id)?.id ?? id);
-    for (const id of [...locked.map((head) => head.id), ...refused.map(({ postId }) => postId)]) {
-      if (id) cache.noteUnshowable(id, asked.get(id));
+    for (const id of [
+      ...locked.map((head) => head.id),
+      ...notCleaned.map(({ postId }) => postId),
+    ]) {
+      if (id) cache.noteUnshowable(id, requestedRevisions.get(id));
     }
     state.failedIds = state.failedIds?.filter((id) => !answered.includes(id));
     for (const id of ids) if (!answered.includes(id)) onFailure(id, missing);
   }
 
-  const options = { fetchBatch, checkSite: () => site.heads(1), onLoneFailure: onFailure };
+  const options = { fetchBatch, checkSite: () => site.heads(1), onPostFailure: onFailure };
   const fetchInBatches = createBatchFetcher(options);
 
-  async function update(heads: Head[]): Promise<void> {
-    const wanted = outdated(heads.filter(({ id }) => !asked.has(id)));
-    for (const { id, modified_gmt = "" } of wanted) asked.set(id, modified_gmt);
+  async function update(heads: PostHead[]): Promise<void> {
+    const wanted = outdated(heads.filter(({ id }) => !requestedRevisions.has(id)));
+    for (const { id, modified_gmt = "" } of wanted) requestedRevisions.set(id, modified_gmt);
     const ids = new Set(wanted.map(({ id }) => id));
     await fetchInBatches([...ids].filter((id) => !failedBefore.includes(id)));
     const retry = createBatchFetcher({ ...options, firstSize: 1 });
-    await optional(job, problemText.posts, retry(failedBefore.filter((id) => ids.has(id))));
+    await reportIfFailed(job, problemText.posts, retry(failedBefore.filter((id) => ids.has(id))));
   }
 
   return { outdated, update, failures };

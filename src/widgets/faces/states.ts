@@ -35,14 +35,14 @@ export type Widget<Data> = {
   /** From this moment only "Open the app to update" is true. */
   expiresAt(data: Data, context: WidgetContext): number;
   /** Every moment from `from` on at which the face may change, midnights aside. */
-  moments(data: Data, from: number): number[];
+  changeTimes(data: Data, from: number): number[];
   /** The only days on whose start the face changes. Without this, every midnight is tried. */
   changingDays?(data: Data, zone: string): Day[];
   /**
    * Only for a widget that can change more often than a timeline has entries, and so heeds the
    * scene's `until`: those of its moments that cannot be passed over.
    */
-  fixedMoments?(data: Data): number[];
+  requiredChangeTimes?(data: Data): number[];
 };
 
 export const HOME_LINKS: Record<WidgetKind, string> = {

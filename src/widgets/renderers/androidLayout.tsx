@@ -37,10 +37,10 @@ const TEXT_ALIGN = { start: "left", center: "center", end: "right" } as const;
 
 type Resources = { tones: FaceColors["tones"]; folder: string };
 
-const opens = (uri?: string): object =>
+const linkProps = (uri?: string): object =>
   uri ? { clickAction: "OPEN_URI", clickActionData: { uri } } : {};
 
-const downwards = ([from, to]: Gradient): FlexWidgetStyle => ({
+const verticalGradient = ([from, to]: Gradient): FlexWidgetStyle => ({
   backgroundGradient: { from, to, orientation: "TOP_BOTTOM" },
 });
 
@@ -130,13 +130,13 @@ function draw(node: FaceNode, parent: StackNode, resources: Resources): ReactEle
       const style: FlexWidgetStyle = {
         ...stackStyle(node),
         ...(fill && { backgroundColor: tones[fill], borderRadius: (height ?? 0) / 2 }),
-        ...(shade && downwards(shade)),
+        ...(shade && verticalGradient(shade)),
         width: width ?? fills,
         height: height ?? "wrap_content",
         ...(grow && { flex: 1, [parent.is === "row" ? "width" : "height"]: 0 }),
       };
       return (
-        <FlexWidget {...opens(link)} accessibilityLabel={link && label} style={style}>
+        <FlexWidget {...linkProps(link)} accessibilityLabel={link && label} style={style}>
           {node.children.map((child) => draw(child, node, resources))}
         </FlexWidget>
       );
@@ -158,7 +158,7 @@ export function androidLayout(face: Face, folder: string): Record<Scheme, ReactE
     // outermost element, whose label the library would set on two views, to be heard twice.
     const content = (
       <FlexWidget
-        {...opens(face.link)}
+        {...linkProps(face.link)}
         accessibilityLabel={spokenFace(face)}
         style={{ ...stackStyle(root), ...card }}
       >
@@ -166,7 +166,7 @@ export function androidLayout(face: Face, folder: string): Record<Scheme, ReactE
       </FlexWidget>
     );
     return (
-      <OverlapWidget style={{ ...card, ...downwards(background), overflow: "hidden" }}>
+      <OverlapWidget style={{ ...card, ...verticalGradient(background), overflow: "hidden" }}>
         {root.photoBehind ? [drawImage(root.photoBehind, folder), content] : content}
       </OverlapWidget>
     );

@@ -2,14 +2,14 @@
 // signs at once, since losing the newsroom's words is worse than keeping a stray line.
 import { addressKey, domainOf } from "../../network/address";
 import { sentencesOf } from "../../text/sentences";
-import { hasWords, tidy } from "../../text/text";
+import { hasWords, tidySpaces } from "../../text/text";
 import { endsInStop, type Line, type Link } from "./line";
 import { NESTED } from "./style";
 
 export type StoryDetails = { url: string; title: string; newsroomName: string };
 
 /** Nothing that a site adds is longer, which also bounds the time that the patterns take. */
-const LONGEST_ADDED = 600;
+const LONGEST_BOILERPLATE = 600;
 
 export const leadsToStory = (href: string, story: StoryDetails): boolean =>
   addressKey(href) === addressKey(story.url);
@@ -33,19 +33,19 @@ export function readMoreLink({ text, links }: Line, story: StoryDetails): Link |
   // Inside a sentence, the link's words are part of the story.
   if (before !== "" && !endsInStop(before)) return undefined;
   const label = link.text.trim().slice(0, 200);
-  const pointsOn =
+  const looksLikeReadMore =
     endsInEllipsis(before) ||
     link.role === "readMore" ||
     READ_MORE.test(label) ||
     /(?:[→»›…]|\.\.\.)$/.test(label);
-  return pointsOn && leadsToStory(link.href, story) ? link : undefined;
+  return looksLikeReadMore && leadsToStory(link.href, story) ? link : undefined;
 }
 
 const FOOTER_WORDS = /^The (?:post|article) .+ (?:appeared first|first appeared) on /;
 
 /** "The post … appeared first on …" */
 export function isFeedFooter({ text, links }: Line, story: StoryDetails): boolean {
-  if (text.length > LONGEST_ADDED) return false;
+  if (text.length > LONGEST_BOILERPLATE) return false;
   if (text.startsWith("The ") && FOOTER_WORDS.test(text)) {
     const named = story.title !== "" && text.includes(story.title);
     return named || links.some((link) => leadsToStory(link.href, story) || isHomePage(link));
@@ -55,7 +55,7 @@ export function isFeedFooter({ text, links }: Line, story: StoryDetails): boolea
   const title = links[0];
   const home = links[1];
   const isShort = text.length < title.text.length + home.text.length + 50;
-  return isShort && tidy(title.text) === story.title && isHomePage(home);
+  return isShort && tidySpaces(title.text) === story.title && isHomePage(home);
 }
 
 const isHomePage = ({ href }: Link): boolean => !/[/?]/.test(addressKey(href));
@@ -137,7 +137,7 @@ function asksForSupport(text: string, story: StoryDetails): boolean {
 }
 
 function isAppeal({ text, links, style }: Line, story: StoryDetails): boolean {
-  if (style & NESTED || text.length > LONGEST_ADDED) return false;
+  if (style & NESTED || text.length > LONGEST_BOILERPLATE) return false;
   const giving = links.find(isGivingPage);
   if (!giving || !asksForSupport(text, story)) return false;
   const isOwn =
@@ -151,7 +151,7 @@ const LONE_LABEL =
   /^\W*(?:advertisement|story continues below(?: advertisement)?|(?:share|like) this:)\W*$/i;
 
 /** A line between the story's own: a toolbar, a cross-reference, an appeal or an ad's label. */
-export const isAddedLine = (line: Line, story: StoryDetails): boolean =>
+export const isBoilerplateLine = (line: Line, story: StoryDetails): boolean =>
   line.links.length > 0
     ? isToolbar(line, story) || isCrossReference(line, story) || isAppeal(line, story)
     : line.text.length < 40 && !(line.style & NESTED) && LONE_LABEL.test(line.text);
@@ -197,5 +197,5 @@ const SIGN_UP =
 export function isAppealBox(lines: Line[], story: StoryDetails): boolean {
   if (lines.length > 6) return false;
   const text = lines.map((line) => line.text).join(" ");
-  return text.length <= LONGEST_ADDED && (asksForSupport(text, story) || SIGN_UP.test(text));
+  return text.length <= LONGEST_BOILERPLATE && (asksForSupport(text, story) || SIGN_UP.test(text));
 }

@@ -4,8 +4,8 @@ import { problemText } from "@/constants/strings/problems";
 
 import { domainOf, hostOf, safeAddress, webAddress } from "../../network/address";
 import { SourceError } from "../../network/http";
-import { escapeAttribute, escapeHtml, tidy } from "../../text/text";
-import { type ImageGate, isIconOrTracker, pictureSource } from "../images";
+import { escapeAttribute, escapeHtml, tidySpaces } from "../../text/text";
+import { type ImageFilter, isIconOrTracker, pictureSource } from "../images";
 import { isPictureFile } from "../pictureIdentity";
 import {
   hasOwnProse,
@@ -34,7 +34,7 @@ export const MAX_HTML_LENGTH = 500_000;
 export type CleanOptions = StoryDetails & {
   /** What relative addresses are resolved against. */
   baseUrl: string;
-  gate: ImageGate;
+  filterImage: ImageFilter;
   removeClasses: string[];
   featured?: FeaturedPicture;
 };
@@ -53,7 +53,7 @@ export type Cleaned = {
   /** It ended with a "read more" link to the story itself. */
   endsInReadMore: boolean;
   /** A request to sign in or pay stood in for the rest of it. */
-  isGated: boolean;
+  isPaywalled: boolean;
 };
 
 /** An element whose end tag is still to come. */
@@ -70,7 +70,7 @@ const PLACEHOLDER_ALT = "Article Image Alt Text";
 class Cleaner implements HtmlHandler {
   readonly draft: Draft;
   hasJumps = false;
-  isGated = false;
+  isPaywalled = false;
   private innermost: OpenElement | undefined;
   private readonly openTables: Table[] = [];
   /** For each open element that is being left out, whether it holds words and not code. */
@@ -98,8 +98,8 @@ class Cleaner implements HtmlHandler {
     const role = rule.removed
       ? "removed"
       : roleOf(rule, attributes, inHeading, this.options.removeClasses);
-    if (role === "gate") this.isGated = true;
-    if (role === "removed" || role === "gate") {
+    if (role === "paywall") this.isPaywalled = true;
+    if (role === "removed" || role === "paywall") {
       this.awaitsSource = false;
       if (rule.block) draft.addBreak();
       skipped.push(holdsWords);
@@ -163,9 +163,9 @@ class Cleaner implements HtmlHandler {
       style: outerStyle | rule.style,
       parent,
     };
-    if (!rule.empty) element.name = rule.as;
+    if (!rule.empty) element.name = rule.outputTag;
     if (attributes !== NO_ATTRIBUTES) {
-      if (name !== "a") element.attributes = keptAttributes(rule.as, attributes);
+      if (name !== "a") element.attributes = keptAttributes(rule.outputTag, attributes);
       element.id = attributes.id ?? (name === "a" ? attributes.name : undefined) ?? "";
     }
     if (name === "a") this.startLink(element, attributes.href);
@@ -258,11 +258,11 @@ class Cleaner implements HtmlHandler {
 
   private addPicture(attributes: Attributes): void {
     const { draft, options, link } = this;
-    if (isEmoji(attributes)) return this.text(tidy(attributes.alt ?? ""));
+    if (isEmoji(attributes)) return this.text(tidySpaces(attributes.alt ?? ""));
     const address = pictureSource(attributes, options.baseUrl);
     if (!address || isIconOrTracker(address, attributes) || (link && isShareLink(link))) return;
-    const alt = attributes.alt === PLACEHOLDER_ALT ? "" : tidy(attributes.alt ?? "");
-    const source = options.gate(address);
+    const alt = attributes.alt === PLACEHOLDER_ALT ? "" : tidySpaces(attributes.alt ?? "");
+    const source = options.filterImage(address);
     // A chart's box holds a picture of it for browsers that run no scripts.
     if (!source && this.chartHost === hostOf(address)) return;
     if (!source) return this.addMediaLink(address, newsText.pictureLink(alt || domainOf(address)));
@@ -294,7 +294,7 @@ class Cleaner implements HtmlHandler {
     if (!address || linkedAlready || isIconOrTracker(address, attributes)) return;
     this.addMediaLink(
       address,
-      newsText.embedLink(tidy(attributes.title ?? "") || domainOf(address)),
+      newsText.embedLink(tidySpaces(attributes.title ?? "") || domainOf(address)),
     );
   }
 
@@ -342,7 +342,7 @@ export async function cleanHtml(html: string, options: CleanOptions): Promise<Cl
   if (html.length > MAX_HTML_LENGTH) throw new SourceError(problemText.longStory(MAX_HTML_LENGTH));
   const cleaner = new Cleaner(options);
   await readHtml(withoutShortcodes(html), cleaner);
-  const { draft, hasJumps, isGated } = cleaner;
+  const { draft, hasJumps, isPaywalled } = cleaner;
   draft.endLine();
   const { parts, lines, removed, endsInReadMore } = draft;
   const byline = takeOpeningByline(draft);
@@ -354,6 +354,6 @@ export async function cleanHtml(html: string, options: CleanOptions): Promise<Cl
     byline,
     removed,
     endsInReadMore,
-    isGated,
+    isPaywalled,
   };
 }

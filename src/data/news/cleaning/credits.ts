@@ -3,12 +3,12 @@
 const LONGEST_CREDIT = 160;
 const PICTURE = "(?:photo(?:graph)?|image|illustration|graphic|video)s?";
 /** These make a credit whatever follows them. */
-const WHOLE = `(?:file|staff|courtesy|contributed|submitted) ${PICTURE}\\.?$|${PICTURE} credits?:|© ?\\d{4}`;
+const DEFINITE_CREDIT = `(?:file|staff|courtesy|contributed|submitted) ${PICTURE}\\.?$|${PICTURE} credits?:|© ?\\d{4}`;
 /** These start sentences too ("Video by a neighbor shows"), so only names may follow. */
-const LEAD_IN =
+const CREDIT_PREFIX =
   `(?:(?:featured|file|staff|courtesy|contributed|submitted|ap) )?${PICTURE}` +
   "(?: credits?| source)?(?::| ?/| by | courtesy| via | provided)|credits?:|courtesy(?: of |:)";
-const WHOLE_OR_LEAD_IN = new RegExp(`^(?:${WHOLE}|(${LEAD_IN}))`, "i");
+const CREDIT_START = new RegExp(`^(?:${DEFINITE_CREDIT}|(${CREDIT_PREFIX}))`, "i");
 const NAME_AND_OUTLET = /^[A-ZÀ-Þ][^\s/\d]*(?: [^\s/\d]+){1,4} ?\/ ?[^/\d][^/]*$/;
 /** The only words that a credit writes in lower case. */
 const LINKING_WORDS = new Set(
@@ -33,7 +33,7 @@ function repeatsWord(text: string): boolean {
 /** "Ann Lee/The Courier" is a credit only where one is `expected`: in brackets, or under a picture. */
 function isCredit(text: string, expected: boolean): boolean {
   if (text.length > LONGEST_CREDIT || (text[0] >= "a" && text[0] <= "z" && !expected)) return false;
-  const match = WHOLE_OR_LEAD_IN.exec(text);
+  const match = CREDIT_START.exec(text);
   if (match) return !match[1] || namesOnly(text.slice(match[1].length));
   return expected && NAME_AND_OUTLET.test(text) && namesOnly(text) && !repeatsWord(text);
 }

@@ -3,7 +3,7 @@
 // then removed from the end.
 import { webAddress } from "../../network/address";
 import { escapeAttribute, escapeHtml, hasWords } from "../../text/text";
-import { isAddedLine, isFeedFooter, readMoreLink, type StoryDetails } from "./boilerplate";
+import { isBoilerplateLine, isFeedFooter, readMoreLink, type StoryDetails } from "./boilerplate";
 import { creditStart } from "./credits";
 import { collapseSpaces, emptyLine, type Line, makeUnspoken } from "./line";
 import type { Attributes } from "./readHtml";
@@ -119,7 +119,7 @@ export class Draft {
       line.firstPart = this.parts.length;
       line.afterBreak = false;
     } else {
-      if (this.removeAddedText(line)) this.keepLine(line);
+      if (this.removeBoilerplate(line)) this.keepLine(line);
       else this.eraseParts(line.firstPart);
       this.line = emptyLine(this.parts.length);
     }
@@ -165,7 +165,7 @@ export class Draft {
   }
 
   /** Takes what the site added out of a finished line, and says whether anything is left. */
-  private removeAddedText(line: Line): boolean {
+  private removeBoilerplate(line: Line): boolean {
     const readMore = line.links.length > 0 && !line.hasMedia && readMoreLink(line, this.story);
     if (readMore) {
       line.text = line.text.slice(0, readMore.offset);
@@ -177,7 +177,7 @@ export class Draft {
     if (line.aside !== "") line.aside = collapseSpaces(line.aside);
     if (line.text === "") return line.aside !== "" || line.hasMedia;
     if (!line.hasMedia && isFeedFooter(line, this.story)) return false;
-    if (!line.hasMedia && isAddedLine(line, this.story)) {
+    if (!line.hasMedia && isBoilerplateLine(line, this.story)) {
       this.removed.push(line.text);
       return false;
     }

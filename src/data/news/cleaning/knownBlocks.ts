@@ -1,6 +1,6 @@
 /**
  * - `removed`: not the story; it goes with all that it holds.
- * - `gate`: the same, and it stands for the rest of the story, so what is left is a summary.
+ * - `paywall`: the same, and it stands for the rest of the story, so what is left is a summary.
  * - `furniture`: removed if it holds only links or a stock label, such as "Upload a file".
  * - `unspoken`: shown and searched, but not spoken.
  * - `caption`: the same, and it belongs to the picture before it.
@@ -11,7 +11,7 @@
  */
 export type Treatment =
   | "removed"
-  | "gate"
+  | "paywall"
   | "furniture"
   | "unspoken"
   | "caption"
@@ -42,8 +42,8 @@ export const KNOWN_BLOCKS: [maker: string, treatment: Treatment, names: string][
     newspack_global_ad wp-block-newspack-blocks-homepage-articles wp-block-newspack-blocks-carousel
     wp-block-newspack-blocks-author-profile wp-block-newspack-blocks-author-list
     wp-block-newspack-blocks-donate wp-block-newspack-newsletters-subscribe`],
-  ["Newspack", "gate", "newspack-content-gate__gate"],
-  ["Membership plugins", "gate", `jetpack-subscriber-paywall pmpro_content_message
+  ["Newspack", "paywall", "newspack-content-gate__gate"],
+  ["Membership plugins", "paywall", `jetpack-subscriber-paywall pmpro_content_message
     leaky_paywall_message_wrap mepr-unauthorized-message`],
   ["Jetpack", "removed", `sharedaddy jp-relatedposts* #jp-relatedposts wpl-likebox
     wp-block-jetpack-subscriptions wp-block-jetpack-sharing-buttons`],
@@ -75,7 +75,7 @@ export const KNOWN_BLOCKS: [maker: string, treatment: Treatment, names: string][
   ["Squarespace", "removed", `sqs-block-summary-v2 sqs-block-newsletter sqs-block-donation
     sqs-gallery-thumbnails v6-visually-hidden`],
   ["Squarespace", "unspoken", "sqs-block-button"],
-  ["Ghost", "gate", "gh-post-upgrade-cta"],
+  ["Ghost", "paywall", "gh-post-upgrade-cta"],
   ["Ghost", "removed", "kg-cta-card kg-signup-card kg-audio-player kg-video-player-container"],
   ["Ghost", "unspoken", "kg-bookmark-card kg-file-card kg-button-card"],
   ["Substack", "removed", `button-wrapper captioned-button-wrap digest-post-embed embedded-post

@@ -30,7 +30,7 @@ function betterCopy(first: Picture, second: Picture): Picture {
 }
 
 /** Gives a picture the alt text and the words of a caption that it does not have yet. */
-function describe(draft: Draft, picture: Picture, alt: string, caption: string): void {
+function addAltAndCaption(draft: Draft, picture: Picture, alt: string, caption: string): void {
   picture.alt ||= alt;
   const own = picture.caption;
   const added = own.includes(caption) ? "" : caption.replace(own, "").trim();
@@ -57,7 +57,7 @@ function keepBestCopy(draft: Draft, copies: Picture[]): Picture {
     draft.parts[copy.part] = "";
     for (const line of copy.captionLines) draft.eraseText(line);
   }
-  describe(draft, best, best.alt, [...otherCaptions].join(" "));
+  addAltAndCaption(draft, best, best.alt, [...otherCaptions].join(" "));
   return best;
 }
 
@@ -92,7 +92,7 @@ export function showPicturesOnce(draft: Draft, featured?: FeaturedPicture): Pict
     // An editor may have typed it under the picture as an ordinary paragraph.
     const isShown =
       caption !== "" && lines.some(({ text, aside }) => `${text} ${aside}`.trim() === caption);
-    describe(draft, lead, featured.alt, isShown ? "" : caption);
+    addAltAndCaption(draft, lead, featured.alt, isShown ? "" : caption);
   }
   return lead;
 }

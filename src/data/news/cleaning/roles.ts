@@ -88,7 +88,7 @@ export function roleOf(
   if (isCaption) return "caption";
   const byClass = classes ? roleOfNames(classes) : "content";
   // On other tags an id is an anchor, usually made from a heading's own words.
-  if (rule.as !== "div" || !attributes.id) return byClass;
+  if (rule.outputTag !== "div" || !attributes.id) return byClass;
   const byId = roleOfNames(`#${attributes.id}`);
   return byClass === "content" || byId === "removed" ? byId : byClass;
 }

@@ -13,7 +13,7 @@ import {
 export type TagRule = {
   name: string;
   /** What is written in its place; nothing for a wrapper. */
-  as: string;
+  outputTag: string;
   /** It ends a line of text. */
   block: boolean;
   /** It has no content and no end tag. */
@@ -36,7 +36,7 @@ export type TagRule = {
 
 const wrapper = (name: string): TagRule => ({
   name,
-  as: "",
+  outputTag: "",
   block: false,
   empty: false,
   stop: false,
@@ -55,9 +55,9 @@ function define(names: string, rule: Partial<TagRule> = {}): void {
   for (const name of names.split(" ")) rules.set(name, { ...wrapper(name), ...rule });
 }
 
-/** Tags that are written as they are, unless `as` says otherwise. */
+/** Tags that are written as they are, unless `outputTag` says otherwise. */
 function allow(names: string, rule: Partial<TagRule> = {}): void {
-  for (const name of names.split(" ")) define(name, { as: name, ...rule });
+  for (const name of names.split(" ")) define(name, { outputTag: name, ...rule });
 }
 
 const BLOCK = { block: true, ends: ["p"] };
@@ -71,15 +71,15 @@ allow("em i u", { formatting: true });
 allow("sub sup code mark small cite q abbr");
 allow("a", { ends: ["a"] });
 allow("s del", { style: UNSPOKEN });
-allow("strike", { as: "s", style: UNSPOKEN });
+allow("strike", { outputTag: "s", style: UNSPOKEN });
 allow("p ul ol figure", BOX);
 allow("dl figcaption", BLOCK);
 allow("blockquote table", { ...BLOCK, style: NESTED });
 allow("pre", { ...BLOCK, style: PREFORMATTED });
 allow("h2 h3 h4 h5 h6", TITLE);
 // The story's title is the page's only first-level heading.
-allow("h1", { ...TITLE, as: "h2" });
-allow("summary legend", { ...TITLE, as: "h4" });
+allow("h1", { ...TITLE, outputTag: "h2" });
+allow("summary legend", { ...TITLE, outputTag: "h4" });
 allow("li", { ...BOX, stop: true, style: NESTED, ends: ["p", "li"] });
 allow("dt dd", { block: true, stop: true, ends: ["p", "dt", "dd"] });
 allow("caption", { ...TABLE_PART, ends: ["p"] });
@@ -88,7 +88,7 @@ allow("tr", { ...TABLE_PART, ends: [...IN_CELL, "tr"] });
 allow("thead tbody tfoot", { ...TABLE_PART, ends: [...IN_CELL, "tr", "thead", "tbody", "tfoot"] });
 allow("div section article aside header footer main center address details fieldset", {
   ...BOX,
-  as: "div",
+  outputTag: "div",
 });
 allow("br", { empty: true });
 allow("hr", { ...BLOCK, empty: true });

@@ -33,19 +33,26 @@ const LIST_TYPES: Partial<Record<string, string>> = {
   "upper-roman": "I",
 };
 
-const kept = (name: string, value: string | undefined, form = /^-?\d{1,6}$/): string =>
+const attributeIfValid = (name: string, value: string | undefined, form = /^-?\d{1,6}$/): string =>
   value && form.test(value) ? ` ${name}="${value}"` : "";
 
 /** The allow-list of attributes, apart from addresses, ids and treatments. */
 export function keptAttributes(name: string, attributes: Attributes): string {
-  if (name === "li") return kept("value", attributes.value);
+  if (name === "li") return attributeIfValid("value", attributes.value);
   if (name === "td" || name === "th") {
-    return kept("colspan", attributes.colspan) + kept("rowspan", attributes.rowspan);
+    return (
+      attributeIfValid("colspan", attributes.colspan) +
+      attributeIfValid("rowspan", attributes.rowspan)
+    );
   }
   if (name !== "ol") return "";
   const style = /list-style(?:-type)?:\s*(\w+-\w+)/.exec(attributes.style ?? "")?.[1] ?? "";
-  const type = kept("type", LIST_TYPES[style] ?? attributes.type, /^[aAiI]$/);
-  return type + kept("start", attributes.start) + ("reversed" in attributes ? " reversed" : "");
+  const type = attributeIfValid("type", LIST_TYPES[style] ?? attributes.type, /^[aAiI]$/);
+  return (
+    type +
+    attributeIfValid("start", attributes.start) +
+    ("reversed" in attributes ? " reversed" : "")
+  );
 }
 
 function idOf(fragment: string): string {

@@ -59,7 +59,7 @@ export const precedesName = (after: string): boolean =>
 export const sentenceGoesOn = (after: string): boolean => /^(?:[,;:/–-]|['’]s| [a-z&])/.test(after);
 
 /** Capitalised words that usually carry on a sentence after an address or a time. */
-const CARRIES_ON = new RegExp(
+const MID_SENTENCE_CAPITAL = new RegExp(
   `^ (?:${DATE_WORD}|[ECMP][SD]?T|[NS]\\.?[EW]|${anyOf(
     "Eastern Central Mountain Pacific Christmas Thanksgiving Election New " +
       "North South East West N S E W Suite Ste Apt Unit Room Extension Ext " +
@@ -67,7 +67,8 @@ const CARRIES_ON = new RegExp(
       "Day Center High Memorial Library Boulevard Blvd Drive Avenue Ave Street Way Highway Parkway",
   )})\\b`,
 );
-export const carriesOn = (after: string): boolean => CARRIES_ON.test(after);
+export const capitalContinuesSentence = (after: string): boolean =>
+  MID_SENTENCE_CAPITAL.test(after);
 
 /** The stop to keep when a form that ends in a dot is said in full: "." or "". */
 export function stopAfter(form: string, after: string, mayEndSentence = false): string {
@@ -77,7 +78,7 @@ export function stopAfter(form: string, after: string, mayEndSentence = false): 
   const startsAnother =
     mayEndSentence &&
     /^["”’]? [“"]?[A-Z].* (?!the |and |for )[a-z]{3}/.test(after) &&
-    !carriesOn(after);
+    !capitalContinuesSentence(after);
   return endsText || startsAnother ? "." : "";
 }
 

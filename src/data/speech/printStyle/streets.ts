@@ -1,5 +1,5 @@
 // "40 N. Main St." is "40 North Main Street". "St." is also Saint and State, and "Dr." is Doctor.
-import { carriesOn, isName, precedesName, wordAfter, wordBefore } from "./context";
+import { capitalContinuesSentence, isName, precedesName, wordAfter, wordBefore } from "./context";
 import { type AbbreviationTable, anyOf, type Context } from "./rule";
 import { stateNamed } from "./states";
 
@@ -81,7 +81,8 @@ function followsStreetName(before: string): boolean {
 }
 
 /** Nothing follows that could be a saint's or a doctor's name. */
-const endsName = (after: string): boolean => !precedesName(after) || carriesOn(after);
+const endsName = (after: string): boolean =>
+  !precedesName(after) || capitalContinuesSentence(after);
 
 function isStreet({ before, after }: Context): boolean {
   if (!followsStreetName(before)) return false;

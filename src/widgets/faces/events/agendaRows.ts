@@ -31,7 +31,7 @@ import {
   wrappedText,
 } from "../typography";
 import { WEEK_DAYS } from "./chooseEvents";
-import { dayHeading, type When } from "./eventWords";
+import { dayHeading, type WhenWords } from "./eventWords";
 import { shorterPlaces } from "./places";
 
 const SIZE = 13;
@@ -45,9 +45,9 @@ const LEAST_PLACE_WIDTH = 44;
 
 export type AgendaLine = {
   event: WidgetEvent;
-  when: When;
+  when: WhenWords;
   /** For under a title that is shown whole, which may give the time itself. */
-  whenUnderTitle: When;
+  whenUnderTitle: WhenWords;
   link: string;
   label: string;
 };
@@ -95,7 +95,7 @@ function dateColumn(
 /** The time is the point of a row, so it is the place that gives way. */
 function detailOf(
   { place, isSchool }: WidgetEvent,
-  when: When,
+  when: WhenWords,
   tone: FaceTone,
   area: LayoutArea,
 ): FaceNode {
@@ -137,7 +137,7 @@ function textWidth(area: LayoutArea): number {
   return area.width - dated - BAR_WIDTH - BAR_GAP;
 }
 
-type DetailFor = (event: WidgetEvent, when: When) => FaceNode;
+type DetailFor = (event: WidgetEvent, when: WhenWords) => FaceNode;
 
 /** These lines as rows, with spare lines going round the titles from the top. */
 function agendaRows(
@@ -209,7 +209,7 @@ export function agendaBody(
   area: LayoutArea,
 ): { node: StackNode; shown: AgendaLine[] } | undefined {
   // Rows are tried at several counts and sizes, and a row's detail is the same in all of them.
-  const details = new Map<When, FaceNode>();
+  const details = new Map<WhenWords, FaceNode>();
   const detailFor: DetailFor = (event, when) => {
     const detail = details.get(when) ?? detailOf(event, when, agenda.tone, area);
     details.set(when, detail);

@@ -4,13 +4,19 @@ import { timeText } from "@/constants/strings/time";
 import { endsAtMidnight } from "@/src/data/events/when";
 import { joinParts } from "@/src/data/text/text";
 import { type Day, DAY_MS } from "@/src/data/time/days";
-import { formatHour, formatTime, nearDay, shortDate, shortWeekday } from "@/src/data/time/format";
+import {
+  formatHour,
+  formatTime,
+  relativeDayName,
+  shortDate,
+  shortWeekday,
+} from "@/src/data/time/format";
 
 import type { WidgetEvent } from "../../data";
 import type { FaceInputs } from "../states";
 import { WEEK_DAYS } from "./chooseEvents";
 
-export type When = {
+export type WhenWords = {
   /** The day that it is listed under. */
   day: Day;
   /** It is under way, and its wordings follow the word "Now". */
@@ -28,7 +34,7 @@ export type WhenOptions = {
   givesTimes: boolean;
 };
 
-const isRun = ({ allDay, firstDay, lastDay, start, over }: WidgetEvent): boolean =>
+const isMultiDay = ({ allDay, firstDay, lastDay, start, over }: WidgetEvent): boolean =>
   allDay ? lastDay > firstDay : over - start > DAY_MS;
 
 const capitalised = (words: string): string => words[0].toUpperCase() + words.slice(1);
@@ -39,7 +45,7 @@ export const dayHeading = (day: Day): string => `${shortWeekday(day)} ${shortDat
 /** Where redrawing can be hours late, only a date is sure to stay true. */
 function dayNames(day: Day, today: Day, { box }: FaceInputs): string[] {
   if (day - today >= WEEK_DAYS || !box.redrawsOnTime) return [dayHeading(day), shortDate(day)];
-  const near = nearDay(day, today);
+  const near = relativeDayName(day, today);
   return day === today + 1 ? [timeText.tomorrow, shortWeekday(day)] : [near ?? shortWeekday(day)];
 }
 
@@ -60,7 +66,7 @@ function timeSpan(event: WidgetEvent, inputs: FaceInputs): string {
 /** "until Sun", for a run of days that goes on past `day`. */
 function untilLastDay(event: WidgetEvent, day: Day, today: Day): string | undefined {
   const { lastDay } = event;
-  if (!isRun(event) || lastDay <= day) return undefined;
+  if (!isMultiDay(event) || lastDay <= day) return undefined;
   return eventWidgetText.until(
     lastDay - today >= WEEK_DAYS ? shortDate(lastDay) : shortWeekday(lastDay),
   );
@@ -72,10 +78,10 @@ function whenBegun(
   today: Day,
   inputs: FaceInputs,
   { saysNow, givesTimes }: WhenOptions,
-): When {
+): WhenWords {
   const { redrawsOnTime } = inputs.box;
   const until = untilLastDay(event, today, today) ?? eventWidgetText.until(endTime(event, inputs));
-  if (saysNow && !isRun(event)) {
+  if (saysNow && !isMultiDay(event)) {
     const wordings = event.hasEnd && givesTimes ? [until] : [];
     return { day: today, isNow: true, underDay: wordings, withDay: wordings };
   }
@@ -92,7 +98,7 @@ function whenComing(
   today: Day,
   inputs: FaceInputs,
   { saysNow, givesTimes }: WhenOptions,
-): When {
+): WhenWords {
   const { clock, box } = inputs;
   const { allDay, hasEnd, start } = event;
   const time = allDay ? eventWidgetText.allDay : formatTime(start, clock, true);
@@ -124,7 +130,7 @@ export function whenOf(
   today: Day,
   inputs: FaceInputs,
   options: WhenOptions,
-): When {
+): WhenWords {
   const { allDay, hasEnd, start, firstDay, lastDay } = event;
   const hasBegun = options.saysNow ? start <= inputs.now : firstDay < today && hasEnd;
   if (hasBegun && (!allDay || lastDay > today)) return whenBegun(event, today, inputs, options);
@@ -132,5 +138,5 @@ export function whenOf(
 }
 
 /** As a screen reader says it. */
-export const spokenWhen = ({ isNow, withDay }: When): string =>
+export const spokenWhen = ({ isNow, withDay }: WhenWords): string =>
   joinParts([isNow && timeText.now, withDay[0]], ", ");

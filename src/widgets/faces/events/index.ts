@@ -97,7 +97,7 @@ export const eventsWidget = (kind: Kind): Widget<EventsData> => ({
   expiresAt: ({ fetchedAt, hasCalendars }) =>
     hasCalendars ? fetchedAt + EXPIRES_AFTER_MS : Infinity,
 
-  moments({ events, fetchedAt, oldestAt }, from) {
+  changeTimes({ events, fetchedAt, oldestAt }, from) {
     const staleAt = oldestAt + STALE_AFTER_MS;
     // Once it is stale the face has no "Now" and no count, so it changes only when a row ends.
     const endings = rowEndings(events, from, fetchedAt + EXPIRES_AFTER_MS, MOST_CHOSEN_ON_IOS);
@@ -105,7 +105,7 @@ export const eventsWidget = (kind: Kind): Widget<EventsData> => ({
     return [staleAt, ...startsAndEnds.filter((time) => time < staleAt), ...endings];
   },
 
-  fixedMoments: ({ oldestAt }) => [oldestAt + STALE_AFTER_MS],
+  requiredChangeTimes: ({ oldestAt }) => [oldestAt + STALE_AFTER_MS],
 
   design(data, inputs) {
     if (!data.hasCalendars) return messageDesign(kind, eventWidgetText.noCalendar, inputs);

@@ -1,4 +1,4 @@
-import { tidy } from "@/src/data/text/text";
+import { tidySpaces } from "@/src/data/text/text";
 
 const BRACKETED = /\([^()]*\)|\[[^[\]]*\]/g;
 /** An address's first comma, or the street number that follows a name. */
@@ -15,5 +15,5 @@ export function shorterPlaces(place: string): [venue: string, bareVenue: string]
   const firstSpace = masked.indexOf(" ");
   const address = [...masked.matchAll(ADDRESS_START)].find(({ index }) => index !== firstSpace);
   const venue = place.slice(0, address?.index);
-  return [venue, tidy(venue.replace(BRACKETED, "")) || venue];
+  return [venue, tidySpaces(venue.replace(BRACKETED, "")) || venue];
 }

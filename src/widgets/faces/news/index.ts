@@ -59,7 +59,7 @@ function listenPill(area: LayoutArea): HeaderButton {
 export const latestWidget: Widget<StoriesData> = {
   hasTintedFaces: true,
   expiresAt: () => Infinity,
-  moments: ({ fetchedAt }) => [fetchedAt + STALE_AFTER_MS],
+  changeTimes: ({ fetchedAt }) => [fetchedAt + STALE_AFTER_MS],
   changingDays: ({ fetchedAt, stories }, zone) => [
     datedNoteDay(fetchedAt, zone),
     // A story has its time on its own day, "Yesterday" on the next, and then its date.
@@ -89,7 +89,7 @@ export const latestWidget: Widget<StoriesData> = {
 export const trendingWidget: Widget<StoriesData> = {
   hasTintedFaces: true,
   expiresAt: ({ fetchedAt }) => fetchedAt + EXPIRES_AFTER_MS,
-  moments: ({ fetchedAt, stories, ranked }) => [
+  changeTimes: ({ fetchedAt, stories, ranked }) => [
     fetchedAt + STALE_AFTER_MS,
     ...(ranked ? [] : stories.map(({ at }) => at + TRENDING_SPAN_MS)),
   ],
@@ -104,7 +104,7 @@ export const trendingWidget: Widget<StoriesData> = {
       .map((story): StoryItem => {
         const rank = rankOf(story);
         const spoken = joinSentences([!!rank && newsText.rank(rank), story.title]);
-        return { story, marker: rank ?? "dot", link: linkTo(story), label: spoken };
+        return { story, rankLabel: rank ?? "dot", link: linkTo(story), label: spoken };
       });
     if (items.length === 0) return messageDesign("trending", widgetText.noStories, inputs, stale);
     if (inputs.box.size === "small") {

@@ -39,18 +39,18 @@ export type StoryItem = {
   label: string;
   detail?: string[];
   /** At the left of a Trending row: its rank, or a dot where there is no ranking. */
-  marker?: number | "dot";
+  rankLabel?: number | "dot";
 };
 
-function markerOf(marker: number | "dot", size: number, area: LayoutArea): StackNode {
+function rankLabelNode(rankLabel: number | "dot", size: number, area: LayoutArea): StackNode {
   const headlineSize = size + area.extraPoints;
-  if (marker === "dot") {
+  if (rankLabel === "dot") {
     const top = Math.round(textHeight(headlineSize) / 2) - 2;
     const dot = { is: "bar", width: 5, height: 5, tone: "trending" } as const;
     return column([dot], { width: 12, padding: [top, 0, 0, 0] });
   }
   const font = { ...headlineFont(headlineSize + 5), weight: "bold", tone: "trending" } as const;
-  const digits = `${marker}`;
+  const digits = `${rankLabel}`;
   return column([fixedSizeText(digits, font)], {
     width: Math.ceil(font.size * 0.6 * digits.length) + 8,
   });
@@ -60,15 +60,15 @@ type RowOptions = { size: number; photo?: ImageNode; hasDetail?: boolean; mostLi
 
 function storyRow(item: StoryItem, area: LayoutArea, options: RowOptions): Row {
   const { size, photo, hasDetail, mostLines = Infinity } = options;
-  const marker = item.marker ? markerOf(item.marker, size, area) : undefined;
-  const width = area.width - (marker?.width ?? 0) - (photo ? photo.width + PHOTO_GAP : 0);
+  const rankLabel = item.rankLabel ? rankLabelNode(item.rankLabel, size, area) : undefined;
+  const width = area.width - (rankLabel?.width ?? 0) - (photo ? photo.width + PHOTO_GAP : 0);
   const title = limitLines(
     wrappedText(item.story.title, headlineFont(size), area, width),
     mostLines,
   );
   const detail = hasDetail && item.detail && uncutText(item.detail, DETAIL_FONT, area, width);
   let content = column([title, detail]);
-  if (marker) content = row([marker, { ...content, grow: true }]);
+  if (rankLabel) content = row([rankLabel, { ...content, grow: true }]);
   if (photo)
     content = row([{ ...content, grow: true }, photo], { gap: PHOTO_GAP, align: "center" });
   return { content, link: item.link, label: item.label };

@@ -23,7 +23,7 @@ export const weatherWidget: Widget<WeatherData> = {
   expiresAt: ({ snapshot: { daily } }, { clock }) =>
     startOfDay(Math.max(-1, ...daily.map(({ date }) => parseDay(date))) + 1, clock.zone),
 
-  moments: ({ fetchedAt, snapshot: { hourly, daily } }) => [
+  changeTimes: ({ fetchedAt, snapshot: { hourly, daily } }) => [
     fetchedAt + CURRENT_FOR_MS,
     fetchedAt + STALE_AFTER_MS,
     fetchedAt + HOURLY_SPAN_MS,

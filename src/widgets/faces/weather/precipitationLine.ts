@@ -2,13 +2,13 @@
 // high, is "likely".
 import { weatherText, weatherWidgetText as text } from "@/constants/strings/weather";
 import { type Clock, formatTime } from "@/src/data/time/format";
-import { isFalling, precipitationOf, skyOf } from "@/src/data/weather/conditions";
+import { isPrecipitating, precipitationOf, skyOf } from "@/src/data/weather/conditions";
 import type { Hour } from "@/src/data/weather/outlook";
 
 const LIKELY_PERCENT = 50;
 
 const isLikely = ({ chance }: Hour): boolean => (chance ?? 0) >= LIKELY_PERCENT;
-const isWet = (hour: Hour): boolean => isFalling(hour.code) || isLikely(hour);
+const isWet = (hour: Hour): boolean => isPrecipitating(hour.code) || isLikely(hour);
 
 const nameOf = (hours: Hour[]): string =>
   hours.some(({ code }) => skyOf(code) === "thunder")
@@ -21,7 +21,7 @@ const startOf = ({ start }: Hour, clock: Clock): string => formatTime(start, clo
 function fallingNow(hours: Hour[], clock: Clock): string {
   const what = nameOf([hours[0]]);
   const change = hours.find((hour) =>
-    isFalling(hour.code) ? nameOf([hour]) !== what : !isLikely(hour),
+    isPrecipitating(hour.code) ? nameOf([hour]) !== what : !isLikely(hour),
   );
   if (!change) return text.forHours(what);
   const time = startOf(change, clock);
@@ -30,7 +30,7 @@ function fallingNow(hours: Hour[], clock: Clock): string {
 
 /** `hours` begin with the one that is under way. Nothing if they are likely to stay dry. */
 export function precipitationLine(hours: Hour[], clock: Clock): string | undefined {
-  if (hours.length > 0 && isFalling(hours[0].code)) return fallingNow(hours, clock);
+  if (hours.length > 0 && isPrecipitating(hours[0].code)) return fallingNow(hours, clock);
   const first = hours.findIndex(isLikely);
   if (first < 0) return undefined;
   const end = hours.findIndex((hour, index) => index > first && !isWet(hour));
