@@ -4,7 +4,7 @@ const light = {
   ink: "#16181D",
   soft: "#565B66",
   line: "#DDDFE5",
-  /** A segmented control's ground, and its chosen segment, which is always the lighter. */
+  /** A segmented control's background, and its chosen segment, which is lighter in both themes. */
   track: "#DDDFE5",
   selected: "#FFFFFF",
   news: "#3F51A3",
@@ -41,7 +41,7 @@ export const brand = {
   fill: "#3F51A3",
   ink: "#FFFFFF",
   faint: "#8591C5",
-  /** In the player: the words that are not being spoken, and the ground of those that are. */
+  /** In the player: the colour of other sentences, and the background of the one being spoken. */
   soft: "#D4D9F2",
   highlight: "#28346E",
 } as const;
@@ -52,7 +52,7 @@ export const GAP = 12;
 export const TOUCH_TARGET = 48;
 /** Past this text size, words take the whole width and whatever was beside them moves under. */
 export const LARGE_TEXT_SCALE = 1.3;
-/** A long word in a headline must fit a small phone, and its excerpt must not outgrow it. */
+/** Caps headlines and their excerpts, so that a long word still fits a small phone. */
 export const HEADLINE_MAX_SCALE = 1.7;
 /** Lines stay readable on a tablet or in a browser window. */
 export const COLUMN_WIDTH = 680;

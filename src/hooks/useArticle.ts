@@ -12,7 +12,7 @@ import { useRefresh } from "./useRefresh";
 
 export type OpenedArticle = {
   article?: Article;
-  /** It may yet come. */
+  /** The story is still loading, or may arrive with the refresh that is running. */
   waiting: boolean;
   /** Set when the newsroom could not be asked, which is not the same as its having no such story. */
   retry?: () => void;

@@ -91,7 +91,8 @@ export function useEvent(id: string): EventLookup {
   );
   if (wasListed) return { status: "unlisted", refresh };
   if (refresh.waiting) return { status: "loading", refresh };
-  // Links are made from saved events, so a failure explains one only when it leaves little to go by.
+  // The event is not saved. That is a load failure only if every calendar failed, or one that
+  // failed has never loaded. Otherwise the event is no longer listed.
   const failed = failedOf(calendars, refresh);
   const nothingAnswered = failed.length > 0 && failed.length === calendars.length;
   const isUnknown = nothingAnswered || failed.some(({ saved }) => !saved);

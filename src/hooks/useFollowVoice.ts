@@ -47,7 +47,7 @@ export function useFollowVoice(
     if (offset === lastOffset.current) return;
     const distance = Math.abs(offset - (lastOffset.current ?? Infinity));
     lastOffset.current = offset;
-    // A glide over a long way would draw every row that it passes.
+    // A long jump is not animated, since that would draw every row on the way.
     list.current.scrollToOffset({
       offset,
       animated: distance < list.current.getWindowSize().height,

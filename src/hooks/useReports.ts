@@ -42,7 +42,7 @@ export function useReports(): Reports {
 /** What was last typed; `undefined` until storage has been read. */
 export const useSavedForm = (): ReportForm | undefined => useStored(reportFormSlot);
 
-/** "waiting" is "locating" with a Submit to follow. "submitted" lasts until the next edit. */
+/** "waiting": Submit was pressed while locating. "submitted" lasts until the next edit. */
 type FormStage = "editing" | "locating" | "waiting" | "submitted";
 
 export type ReportFormState = {
@@ -64,7 +64,10 @@ export type ReportFormOptions = {
 export function useReportForm({ initial, onChange, onSaved }: ReportFormOptions): ReportFormState {
   const [state, setState] = useState({ form: initial, stage: "editing" as FormStage });
   const [errors, setErrors] = useState<FormErrors>({});
-  /** The same state, for a slow position or a double tap, which must see what is true now. */
+  /**
+   * A copy of the state for late callbacks (a slow position, a double tap), which must not see a
+   * stale one.
+   */
   const latest = useRef(state);
   /** Counts requests for a position. Only the answer to the last one is used. */
   const positionRequest = useRef(0);

@@ -19,7 +19,7 @@ export type Search = { state: SearchState; hits: SearchHit[]; askAgain: () => vo
 /** Hits hold whole stories' text, which is too much to keep or to compare at each keystroke. */
 const HITS_QUERY = { gcTime: 0, structuralSharing: false };
 
-/** Saved stories answer at once, and the newsroom's hits merge in. A late reply has another key. */
+/** Saved stories answer at once, and the newsroom's hits are merged in when they arrive. */
 export function useSearch(query: string): Search {
   const isLongEnough = query.length >= QUERY_LENGTH.min;
   const [debouncedQuery, setDebouncedQuery] = useState(query);

@@ -18,7 +18,9 @@ const time = observable(readTime());
 let subscriberCount = 0;
 let stopTicking: (() => void) | undefined;
 
-/** One timer for all screens, on the minute, so that a screen left open passes midnight rightly. */
+/**
+ * One timer for all screens, on the minute, so that "Today" changes at midnight on an open screen.
+ */
 function startTicking(): () => void {
   let timer: ReturnType<typeof setTimeout>;
   function tick(): void {

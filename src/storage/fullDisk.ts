@@ -77,7 +77,8 @@ export async function retryMakingRoom(
     // One story, then two, then four.
     const keys = evictable.slice(0, 2 * removed.length + 1);
     const next = await readRows(disk, keys.slice(removed.length));
-    // Rewriting a record takes no room. A disk that refuses even that could take nothing back.
+    // First test the disk by rewriting a record. If that fails, removed records could not be
+    // restored.
     if (removed.length === 0) await disk.multiSet(next);
     await disk.multiRemove(next.map(([key]) => key));
     removed.push(...next);

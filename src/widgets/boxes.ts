@@ -1,3 +1,5 @@
+// A box is the room that a widget has. These are its sizes on each platform.
+
 export type WidgetSize = "small" | "medium";
 
 export type Box = {

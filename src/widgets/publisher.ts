@@ -56,13 +56,16 @@ export function createPublisher(options: PublisherOptions): Publisher {
   /** The latest thumbnails, which may not have reached the shared cache yet. */
   let prepared: { names: string[]; signal: AbortSignal } | undefined;
 
-  /** All, at first: after an upgrade a widget holds faces that the new layout cannot draw. */
+  /**
+   * Starts with every widget, since after an upgrade they hold faces that the new layout cannot
+   * draw.
+   */
   const unpublished = new Set(WIDGET_KINDS);
 
   async function publish(cache: WidgetCache, kinds: readonly WidgetKind[]): Promise<void> {
     await host.publish(kinds, cache, now(), context());
     for (const kind of kinds) unpublished.delete(kind);
-    // Only now: until the new faces are out, the old ones still need their pictures.
+    // Old thumbnails are deleted only after both news widgets have stopped showing them.
     if (unpublished.has("latest") || unpublished.has("trending")) return;
     const files = [cache.latest, cache.trending]
       .flatMap((record) => [record?.current, record?.pending?.data])

@@ -10,8 +10,8 @@ const LEAST_INTERVAL_MS = 30 * MINUTE_MS;
 const REDRAW_SLACK_MS = 2 * MINUTE_MS;
 
 /**
- * New data reaches a widget at most once in 30 minutes. What comes sooner waits for its turn.
- * `isSystemRedraw` is Android's own update: what waits then is not drawn until the next one.
+ * New data reaches a widget at most once in 30 minutes. Data that comes sooner is stored as
+ * `pending`. `isSystemRedraw` is Android's periodic update, its only chance to draw pending data.
  */
 export function throttleUpdate(
   cache: WidgetCache,

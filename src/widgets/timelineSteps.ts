@@ -9,7 +9,7 @@ import { WIDGETS } from "./faces";
 import { midnights } from "./faces/states";
 import type { WidgetKind } from "./kinds";
 
-/** Kept back from a first day that would use them all: about three a day for the rest of the week. */
+/** Entries reserved for after the first day: about three a day for the rest of the week. */
 const LATER_ENTRIES = 18;
 
 /** `next` is `Infinity` for the last entry. One that `skipsChanges` must stay true until then. */
@@ -20,7 +20,7 @@ export type StepFrom = (at: number, entriesLeft: number) => Step;
 const after = (changeTimes: number[], time: number): number[] =>
   changeTimes.filter((one) => one > time);
 
-/** Shares the entries that the fixed moments leave evenly among the other changes. */
+/** Reserves an entry for each required time, and spreads the rest evenly over the other changes. */
 function nextWhenCrowded(changes: number[], required: number[], entriesLeft: number): number {
   const [nextRequired = Infinity] = required;
   const near = changes.filter((time) => time < nextRequired);

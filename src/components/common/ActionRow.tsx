@@ -11,7 +11,7 @@ import Touchable from "./Touchable";
 
 type Props = { label: string; icon: IconName; onPress: () => void; main?: boolean };
 
-/** A large row with the label left and the icon right. `main` marks a screen's main action. */
+/** A large row with the label left and the icon right. `main` highlights the main action. */
 const ActionRow = ({ label, icon, onPress, main }: Props): ReactElement => {
   const colors = useColors();
   const color = main ? brand.ink : colors.ink;

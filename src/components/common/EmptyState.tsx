@@ -17,7 +17,7 @@ type Props = {
   waiting?: boolean;
 };
 
-/** What stands in for content: a spinner while `waiting`, else why there is none and what to do. */
+/** Shown in place of content: a spinner while `waiting`, else why it is empty and what to do. */
 const EmptyState = ({ message, hint, action, onPress, waiting }: Props): ReactElement => {
   const { news } = useColors();
   if (waiting) {

@@ -9,7 +9,7 @@ import Touchable from "./Touchable";
 
 type Props = { title: string; subtitle: string; tone: Tone; detail: string; onPress: () => void };
 
-/** An event or a restaurant in its list: one stop for a screen reader, title first. */
+/** An event or a restaurant in its list. A screen reader reads it as one item, title first. */
 const ListCard = ({ title, subtitle, tone, detail, onPress }: Props): ReactElement => (
   <Touchable aria-label={joinParts([title, subtitle, detail], ". ")} onPress={onPress}>
     <Card style={{ gap: 2 }}>

@@ -39,7 +39,7 @@ export const OptionList = <T,>({
   );
 };
 
-/** One of many, chosen in a sheet. `onBrand` is for the player's colour. */
+/** A button that opens its options in a sheet. `onBrand` styles it for the player's background. */
 const Picker = <T,>({
   onBrand,
   ...choice

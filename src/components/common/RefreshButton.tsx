@@ -11,7 +11,7 @@ import Touchable from "./Touchable";
 /** A refresh that ends sooner than this would seem not to have happened. */
 const MIN_SPIN_MS = 700;
 
-/** Pull to refresh, for those who cannot pull. */
+/** Does what pull to refresh does, for screen readers and browsers. */
 const RefreshButton = ({ refresh }: { refresh: Refresh }): ReactElement => {
   const colors = useColors();
   const [justPressed, setJustPressed] = useState(false);

@@ -15,7 +15,6 @@ type Props = HeaderProps & {
   withBackHeader?: boolean;
   /** Stays under the header, in view wherever the content is scrolled to. */
   banner?: ReactNode;
-  /** The background colour. */
   background?: Tone;
   /** No ScrollView around the children, which are a list or a web view with their own. */
   noScrollView?: boolean;

@@ -12,7 +12,7 @@ import Touchable from "./Touchable";
 /** The most letters that four options can have and still fit across a small phone. */
 const LETTERS_ACROSS = 20;
 
-/** A segmented control. Its options wrap when the text is large. */
+/** Its options wrap when the text is large. */
 const SegmentedControl = <T,>({
   label,
   options,
@@ -22,7 +22,7 @@ const SegmentedControl = <T,>({
   const colors = useColors();
   const hasLargeText = useHasLargeText();
   const letters = options.map((option) => option.label).join("").length;
-  // Left to wrap, the fourth would stand alone on its line.
+  // Plain wrapping would leave the fourth option alone on its line.
   const isTwoByTwo = options.length === 4 && (hasLargeText || letters > LETTERS_ACROSS);
   return (
     <View

@@ -49,7 +49,7 @@ const DiningScreen = (): ReactElement => {
   const isSpinCurrent = lastSpin.filters === filters;
   const change = (changes: Partial<Filters>): void => setFilters({ ...filters, ...changes });
 
-  /** Not while typing a search, which would scroll its field away. */
+  /** Only after a spin: scrolling while a search is typed would move the field out of view. */
   function scrollToSpinResult({ nativeEvent }: LayoutChangeEvent): void {
     if (isSpinCurrent) list.current?.scrollIntoView(nativeEvent.layout);
   }

@@ -37,7 +37,7 @@ const GROUP_OPTIONS: { value: EventGroup | undefined; label: string }[] = [
   { value: "community", label: eventText.sources.community },
 ];
 
-/** The filters are the route's, so that a link sets both, whatever the tab was left on. */
+/** The filters live in the route's params, so that a link can set them. */
 type Filters = { source?: string; range?: string };
 
 const EventCard = ({ event, day }: { event: ListedEvent; day: Day }): ReactElement => {

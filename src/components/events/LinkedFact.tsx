@@ -13,7 +13,7 @@ const LinkedFact = ({ name, value }: { name: string; value: LinkedText }): React
   const runs = textRuns(value);
   const hasLinks = runs.some(({ url }) => url);
   return (
-    // Joined into one stop, or made selectable on Android, the text would swallow its links.
+    // Links cannot be tapped inside an `accessible` view, or in selectable text on Android.
     <View accessible={!hasLinks}>
       <AppText kind="caption" tone="soft">
         {name}

@@ -17,7 +17,7 @@ const TEXT_BY_STATUS = {
 
 /** "tomorrow at 4:00 PM", on the city's clock like the event's own time. */
 function reminderTimeText(at: number, event: ListedEvent, { now, clock }: Time): string {
-  // An all-day event's reminder keeps the phone's morning.
+  // An all-day event's reminder fires in the morning of the phone's zone, not the city's.
   const zone = event.allDay ? clock.phoneZone : clock.zone;
   const time = formatTime(at, { ...clock, zone });
   if (at === event.start) return eventText.atStart(time);

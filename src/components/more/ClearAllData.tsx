@@ -17,7 +17,7 @@ const ClearAllData = (): ReactElement => {
   const navigation = useNavigation();
   const route = useRoute();
 
-  /** Unmounts them, to reset their filters and typed text. More stays, since it loads no data. */
+  /** Resets the other screens' filters and typed text. More stays, since it loads no data. */
   function closeOtherScreens(): void {
     const tabs = { name: "Tabs", state: { routes: [{ name: "More" }] } };
     navigation.dispatch(CommonActions.reset({ index: 1, routes: [tabs, route] }));

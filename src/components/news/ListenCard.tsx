@@ -17,7 +17,7 @@ const ListenCard = ({ stories, list }: Props): ReactElement | null => {
   const detailsId = useId();
   if (stories.length === 0) return null;
   return (
-    // One stop, named Listen. The details are its value on a phone, its description in a browser.
+    // A screen reader calls it Listen. The details are its value, or in a browser its description.
     <Touchable
       shortName={listenText.listen}
       accessibilityValue={{ text: details }}

@@ -24,7 +24,7 @@ import StoryLabels, { labelsOf } from "./StoryLabels";
 
 type Props = {
   story: Story;
-  /** The cards around it, which Listen from here goes on to. */
+  /** The list that the card is in. Listen from here continues down it. */
   list: Story[];
   isLead?: boolean;
   rank?: number;

@@ -28,7 +28,7 @@ const WHY_NO_ALERT = {
   dry: notificationText.noneDue,
   loading: notificationText.checkingForecast,
   missing: notificationText.noForecast,
-  // Its alert is about to be planned.
+  // A wet forecast needs no explanation: its alert is about to be scheduled.
   wet: undefined,
 };
 

@@ -23,8 +23,8 @@ type Props = {
 };
 
 /**
- * Screen readers get the frame, not the library's slider: the systems step that by a share of its
- * length, where a listener needs one sentence.
+ * Screen readers use the wrapping view, not the library's slider. The system would step that by a
+ * percentage, and a listener needs steps of one sentence.
  */
 const SentenceSlider = ({ sentence, count, isPlaying, onSelect }: Props): ReactElement => {
   // While a finger holds the thumb, the voice must not move it.

@@ -33,7 +33,7 @@ const PassageRow = ({ passage, current, onSelect }: RowProps): ReactElement => (
   </AppText>
 );
 
-/** After scrolling by hand, a tap or the slider brings the words back to the voice. */
+/** After the resident has scrolled, a tap or the slider makes the list follow the voice again. */
 export type StoryWordsRef = { followAgain(): void };
 
 type Props = Pick<RowProps, "current" | "onSelect"> & {
@@ -43,7 +43,7 @@ type Props = Pick<RowProps, "current" | "onSelect"> & {
   ref: Ref<StoryWordsRef>;
 };
 
-/** The story's sentences as written, with the one being spoken marked and kept in view. */
+/** The story's sentences as written, with the one being spoken highlighted and kept in view. */
 const StoryWords = ({ script, current, onSelect, header, ref }: Props): ReactElement => {
   const list = useRef<FlashListRef<Passage>>(null);
   const passages = script ? passagesOf(script) : [];

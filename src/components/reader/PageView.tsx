@@ -28,7 +28,7 @@ const PageView = ({ html, background, onLink }: PageProps): ReactElement => {
   const page = pageOpenedAt(loaded.html, loaded.offset);
   return (
     <WebView
-      // In the same view, an address that differs only in its fragment may be taken for a jump.
+      // A new key forces a reload. The same view could treat a changed fragment as only a scroll.
       key={loaded.count}
       source={{ html: page.html, baseUrl: PAGE_URL + page.fragment }}
       onScroll={({ nativeEvent }) => {
@@ -36,7 +36,8 @@ const PageView = ({ html, background, onLink }: PageProps): ReactElement => {
       }}
       // An address that is not on this list would be opened by the library, whatever its scheme.
       originWhitelist={["*"]}
-      // Links ask for a new window, since Android loads whatever is not refused within 250 ms.
+      // Links open as new windows, because Android follows a normal link unless JavaScript refuses
+      // it within 250 ms.
       onOpenWindow={({ nativeEvent }) => onLink(nativeEvent.targetUrl)}
       onShouldStartLoadWithRequest={({ url }) => url.split("#")[0] === PAGE_URL}
       // Once the system has ended a web view's process, it stays blank until it is replaced.

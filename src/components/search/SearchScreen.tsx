@@ -23,7 +23,7 @@ const NOTES: Partial<Record<SearchState, string>> = {
 
 const Status = ({ state, count }: { state: SearchState; count: number }): ReactElement => {
   const hasAnswer = state !== "tooShort" && state !== "searching";
-  // WordPress counts matches in markup, so with no true hit its "more" is no reason to narrow.
+  // WordPress also counts matches in markup. With no hits shown, do not suggest a narrower search.
   const note = state === "partial" && count === 0 ? undefined : NOTES[state];
   const Note = hasAnswer ? AnnouncedText : AppText;
   // A second announcement would cut the first short, so a note is said in place of the count.

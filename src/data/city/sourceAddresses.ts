@@ -1,6 +1,6 @@
 import type { City } from "./city";
 
-/** Where the development server fetches a source for a browser, which CORS would stop. */
+/** The development server's proxy. A browser cannot fetch the sources itself, because of CORS. */
 export const RELAY_PATH = "/relay";
 
 /** Whether this is one of the city's calendars, its feed, or its WordPress's API or feed. */

@@ -1,3 +1,4 @@
+// Merges the saved calendars into one list, and filters and groups it by day.
 import type { Calendar } from "../city/city";
 import type { Day } from "../time/days";
 import { dayAt } from "../time/zone";

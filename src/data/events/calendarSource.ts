@@ -1,3 +1,4 @@
+// Fetches one calendar and turns it into events, whichever kind it is.
 import type { Calendar } from "../city/city";
 import { getIfChanged, type ReplyVersion } from "../network/conditional";
 import { CALENDAR_TIME_LIMIT, type Get, type Reply, xmlOf } from "../network/http";
@@ -14,7 +15,9 @@ export const DAYS_KEPT = 35;
 const MAX_LINE_LENGTH = 500;
 const MAX_ADDRESS_LENGTH = 2000;
 const MAX_DESCRIPTION_LENGTH = 4000;
-/** Shared by a calendar's descriptions, since all of it is read whenever an event is shown. */
+/**
+ * Characters for all of a calendar's descriptions, since showing any event reads the whole record.
+ */
 const DESCRIPTION_BUDGET = 400_000;
 
 type OnProblem = (message: string) => void;
@@ -48,7 +51,7 @@ export type CalendarSource = {
   ): Promise<CalendarReply>;
 };
 
-/** The spec's local version: it gives these events, or fails with this error. */
+/** The spec's stand-in for a calendar: it returns these events, or fails with this error. */
 export const fixtureCalendar = (outcome: CityEvent[] | Error): CalendarSource => ({
   load: () =>
     outcome instanceof Error ? Promise.reject(outcome) : Promise.resolve({ events: outcome }),

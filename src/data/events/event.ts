@@ -43,7 +43,7 @@ export function windowAt(now: number, zone: string, daysAhead: number): Calendar
 export const overlapsWindow = (start: number, end: number, { from, to }: CalendarWindow): boolean =>
   start < to && (end > from || start >= from);
 
-/** When an event is, worked out once. Without an end it is `over` an hour after its start. */
+/** An event's times as numbers. `over` is its end, or an hour after its start if it has none. */
 export type Span = { start: number; over: number; firstDay: Day; lastDay: Day };
 
 export function spanOf({ startAt, endAt, allDay }: EventTimes, zone: string): Span {
@@ -64,7 +64,7 @@ export function spanOf({ startAt, endAt, allDay }: EventTimes, zone: string): Sp
   };
 }
 
-/** Midnight to 23:59 stands for all day, and 23:59 on the day of the start for no end. */
+/** Some calendars write "all day" as midnight to 23:59, and "no end" as 23:59 on the same day. */
 export function withoutPlaceholders<T extends EventTimes>(event: T, zone: string): T {
   if (event.allDay || !event.endAt) return event;
   const end = toWall(Date.parse(event.endAt), zone);

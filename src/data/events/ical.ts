@@ -98,7 +98,7 @@ function checkIsWhole(text: string): void {
     if (text.trim() === "") throw new NoEventsError();
     throw new SourceError(problemText.notFormat("iCalendar"));
   }
-  // Taken for whole, a file that was cut off would delete the events that it lacks.
+  // A file that was cut off is refused, since saving it would delete the events that it lacks.
   if (text.lastIndexOf("END:VCALENDAR") < Math.max(0, text.lastIndexOf("BEGIN:VEVENT"))) {
     throw new SourceError(problemText.cutOff);
   }

@@ -1,4 +1,4 @@
-// Groups a file's entries by UID, and works out which of them stand: revisions and overrides win.
+// Groups a file's entries by UID, and applies their revisions, overrides and cancellations.
 import { calendarProblemText } from "@/constants/strings/events";
 
 import { SourceError } from "../network/http";
@@ -17,7 +17,7 @@ import { momentOf, type IcalTime, occurrenceMatcher, type TimeReader } from "./i
 import { NoEventsError } from "./occurrence";
 import type { WallRange } from "./recurrence";
 
-/** Of one series' changes "to this and all later", the latest so many are followed. */
+/** How many of a series' "this and all later" changes are applied. The latest are kept. */
 const MAX_FUTURE_OVERRIDES = 50;
 
 /** The entries that share a UID. Some calendars give one UID to several different events. */
@@ -93,8 +93,8 @@ const isCancellation = (block: string): boolean =>
   isCancelledEntry(block) || isCancelled({ title: textOfLine(block, "SUMMARY") });
 
 /**
- * Of the copies of one thing, those with the highest `SEQUENCE`. Some calendars never raise it, so
- * a copy that calls the event off also wins over its equals earlier in the file.
+ * Keeps the duplicate entries with the highest `SEQUENCE`. Some calendars never raise it, so a
+ * cancellation also wins over earlier entries with the same number.
  */
 function latestCopies<T>(
   all: T[],

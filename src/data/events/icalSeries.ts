@@ -25,7 +25,7 @@ export type Override = { entry: IcalEntry; replaces: IcalTime; thisAndFuture: bo
 export const isCancelledEntry = (block: string): boolean =>
   /^cancel/i.test(textOfLine(block, "STATUS"));
 
-/** Days follow the clock across a change of it, and hours do not. An impossible length is none. */
+/** Across a daylight saving change a day may be 23 or 25 hours. An invalid `DURATION` gives 0. */
 function durationMsOf({ block, start }: IcalEntry): number {
   const parts = DURATION.exec(lineOf(block, "DURATION")?.value ?? "");
   if (!parts) return 0;

@@ -1,3 +1,4 @@
+// Decodes an iCalendar reply to text.
 import { type Reply, textOf } from "../network/http";
 
 const [TAB, LINE_FEED, RETURN, SPACE] = [0x09, 0x0a, 0x0d, 0x20];

@@ -17,7 +17,8 @@ export const momentOf = ({ wall, zone }: IcalTime): number => zone.fromWall(wall
 export function dateOf(time: IcalTime, seriesZone = time.zone): Day {
   const day = Math.floor(time.wall / DAY_MS);
   const timeOfDayMs = time.wall - day * DAY_MS;
-  // A UTC time at either edge of its day means that date; any other is a local time, converted.
+  // Midnight or 23:59 UTC stands for that date. Any other UTC time is a local time that the
+  // calendar converted, so it is converted back.
   const isConverted = time.zone === UTC && timeOfDayMs > 0 && timeOfDayMs < DAY_MS - MINUTE_MS;
   return isConverted ? Math.floor(seriesZone.toWall(time.wall) / DAY_MS) : day;
 }

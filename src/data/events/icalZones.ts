@@ -6,7 +6,7 @@ import { parseRepeatRule, type RepeatRule, untilOf } from "./repeatRule";
 import { ianaZoneFor } from "./zoneNames";
 
 const YEAR_MS = 366 * DAY_MS;
-/** Of each kind, the last in the file. A zone's whole history has fewer. */
+/** Limits the `STANDARD` and `DAYLIGHT` blocks that are read. A real zone's history has fewer. */
 const MAX_OBSERVANCES = 50;
 const CHANGES_KEPT = 12;
 
@@ -52,7 +52,7 @@ function repeatedOnsets({ onsets, rule, until }: Observance, end: number): numbe
   try {
     return expandRule(rule, onsets[0], { from: to - 2 * YEAR_MS, to });
   } catch {
-    // No clock changes so often that it passes the limits.
+    // The rule passed the limits of `expandRule`, which no real zone does, so it is ignored.
     return [];
   }
 }

@@ -73,7 +73,7 @@ function matchAddedToMissing(
     }
   }
 
-  // One that has not moved is itself, though its id may be new.
+  // The same title and start is the same event, even with a new id.
   matchBy(duplicateKey);
   // The dates of a series share their link, so it cannot tell one from another.
   const listedByLink = groupBy(listed, linkKey);
@@ -88,8 +88,9 @@ function matchAddedToMissing(
 }
 
 /**
- * A calendar's new events with their former ids, and those that it no longer lists.
- * `isKnownDay` says whether both lists cover a day: on any other, events only come into view or leave it.
+ * Adds their former ids to a calendar's new events, and returns those that it no longer lists. Only
+ * days that both fetches cover (`isKnownDay`) are compared: on others, an event that appears or
+ * disappears has not moved.
  */
 export function carryOverIds(
   before: CalendarEvents,

@@ -9,7 +9,9 @@ import { type NthWeekday, PERIODS, type RepeatRule } from "./repeatRule";
 export const MAX_OCCURRENCES = 500;
 /** Days and times tried for one rule: enough to count a daily series through 50 years. */
 const MAX_STEPS = 20_000;
-/** Working out the times in an hour, a minute or a second costs as much as trying so many days. */
+/**
+ * One period of an hourly or faster rule counts as this many steps, since it is slower to expand.
+ */
 const SHORT_PERIOD_STEPS = 10;
 
 /** Wall times, from `from` to `to` inclusive. */

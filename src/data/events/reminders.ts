@@ -10,7 +10,7 @@ import { duplicateKey } from "./event";
 
 const REMIND_BEFORE_MS = HOUR_MS;
 const ALL_DAY_HOUR = 8;
-/** Old reminders go by number, never by date: the phone's clock may be wrong. */
+/** Old reminders are dropped by count, not by age, since the phone's clock may be wrong. */
 const PAST_REMINDERS_KEPT = 100;
 
 /** The spec's EventReminder, with enough of its event to notify while the calendar is not at hand. */
@@ -32,7 +32,7 @@ export const reminderSchema = z.object({
 
 export type Reminder = z.infer<typeof reminderSchema>;
 
-/** All that a reminder's event is looked for in. */
+/** The calendars and their merged events, in which a reminder's event is looked up. */
 export type Agenda = { calendars: CalendarState[]; events: ListedEvent[] };
 
 /** An hour before the start, or on an all-day event's first morning by the phone's clock. */
@@ -81,7 +81,7 @@ const suspend = (reminder: Reminder, now: number): Reminder => ({
   sent: hasComeDue(reminder, now),
 });
 
-/** The time that it last knew for its event has come. */
+/** Whether the event has started, going by the time saved in the reminder. */
 const isPast = ({ allDay, day, startAt }: Reminder, now: number, zone: string): boolean =>
   allDay ? day < dayAt(now, zone) : Date.parse(startAt) <= now;
 
@@ -110,7 +110,7 @@ function followEvent(
   if (isCancelled(event)) return suspend(reminder, now);
 
   const hasMoved = event.startAt !== reminder.startAt;
-  // A match by title is a guess, and no guess is worth a second notification.
+  // A former id was matched by title and may be wrong, so a sent reminder is not sent again.
   const isGuess = event.formerIds?.includes(reminder.eventId);
   if (hasMoved && isGuess && hasComeDue(reminder, now)) return reminder;
   // An all-day reminder is worked out again in case the phone has changed zone.

@@ -1,3 +1,4 @@
+// Formats an event's dates and hours for the screens.
 import { eventText } from "@/constants/strings/events";
 
 import { joinParts } from "../text/text";
@@ -16,7 +17,9 @@ import type { Span } from "./event";
 import { hasEnded, type ListedEvent } from "./agenda";
 import { isCancelled } from "./cancelled";
 
-/** Such an end is told as "through Sunday night": "Sun 12:00 AM" would be a day early. */
+/**
+ * An end at midnight is shown as "through Sunday night", since "Sun 12:00 AM" reads as a day early.
+ */
 export const endsAtMidnight = (span: Pick<Span, "over" | "lastDay">, zone: string): boolean =>
   span.over === startOfDay(span.lastDay + 1, zone);
 
@@ -44,7 +47,7 @@ export function hoursOn(event: ListedEvent, day: Day, clock: Clock): string {
 /** Its hours, with what is known by now: "Ended · 6:00 PM – 8:00 PM", or "Started 6:00 PM". */
 export function hoursAsOf(event: ListedEvent, day: Day, now: number, clock: Clock): string {
   const hours = hoursOn(event, day, clock);
-  // What was called off neither starts nor ends.
+  // A cancelled event is never labelled "Started" or "Ended".
   if (isCancelled(event)) return hours;
   if (hasEnded(event, now, clock.zone)) return joinParts([eventText.ended, hours]);
   const isOpenEnded = !event.endAt && !event.allDay;

@@ -5,7 +5,7 @@ const PLAIN_CONTACT = /^(?:mailto|tel):[\w.@+-]+$/;
 const TRACKING_PARAMETER =
   /^(?:utm_|(?:fbclid|gclid|mc_cid|mc_eid|cmpid)=|(?:ref|src|source)=rss$)/;
 
-/** Such an address would add lines of its own to shared text, or to a calendar file. */
+/** An address with a line break could inject lines into shared text or a calendar file. */
 export const hasLineBreak = (address: string): boolean =>
   // On Hermes these cost less than one pattern.
   address.includes("\n") ||

@@ -1,3 +1,4 @@
+// Conditional requests, which skip a reply that has not changed since the last refresh.
 import * as z from "zod/mini";
 
 import { yieldToUI } from "../time/yieldToUI";
@@ -17,7 +18,9 @@ export type ReplyVersion = z.infer<typeof replyVersionSchema>;
 export const hasValidator = (version: ReplyVersion | undefined): boolean =>
   Object.keys(version?.validators ?? {}).length > 0;
 
-/** Four bytes at a step, so that on Hermes it costs far less than the parsing that it saves. */
+/**
+ * Hashes four bytes at a time, so that on Hermes it costs far less than the parsing that it saves.
+ */
 async function digestOf(bytes: Uint8Array): Promise<string> {
   const words = new Int32Array(Math.ceil(bytes.length / 4));
   new Uint8Array(words.buffer).set(bytes);

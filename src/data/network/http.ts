@@ -86,7 +86,7 @@ function joinChunks(chunks: Uint8Array[]): Uint8Array {
   return bytes;
 }
 
-/** A race, not only an abort: on Android a dropped connection can leave a read hanging. */
+/** Times out without relying on abort: on Android a dropped connection can leave a read hanging. */
 async function awaitWithin<T>(
   limitMs: number,
   work: Promise<T>,

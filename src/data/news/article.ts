@@ -49,13 +49,15 @@ const isCutShort = ({ prose, endsInReadMore, isPaywalled }: Cleaned): boolean =>
   isPaywalled ||
   (endsInEllipsis(prose) && (prose.endsWith("]") || prose.length <= LONGEST_SUMMARY));
 
-/** A "By …" line is truer than the account that posted the story, unless that names them too. */
+/**
+ * A "By …" line in the text wins over the posting account, unless that already names the writer.
+ */
 function authorOf({ author }: Entry, byline: string | undefined): string | undefined {
   const written = byline && joinAuthors([byline]);
   return written && !author?.includes(written) ? written : author;
 }
 
-/** The summary that stands in for a body with no prose, unless WordPress made it from what was removed. */
+/** The summary to use when the body has no prose. Not one that only repeats removed boilerplate. */
 async function cleanSummary(
   entry: Entry,
   body: Cleaned,

@@ -42,7 +42,7 @@ function withoutAddresses(text: string): string {
 /** Empty when the author is only an account or an address. */
 function nameOf(author: string): string {
   const text = plainLine(author.replace(/<([^<>@]+@)/g, "($1")).slice(0, 2 * BYLINE_LENGTH);
-  // BLOX writes "BY CITY DESK | Staff writer | @desk". A bar can also part two authors.
+  // BLOX writes "BY CITY DESK | Staff writer | @desk". A "|" can also separate two authors.
   const name = text
     .split(/[|•]/)
     .map((part) => withoutAddresses(part).replace(OPENING_BY, "").replace(STRAY_PUNCTUATION, ""))

@@ -17,7 +17,7 @@ const PAID_CATEGORIES = new Set([
 const OPINION =
   /^(?:(?:guest|staff|local|reader|sports) )?(?:opinions?|op ?eds?|editorials?|commentary|commentaries|columns?|columnists?|viewpoints?|letters?(?: to the editor)?)(?: (?:and )?(?:opinions?|editorials?|commentary|columns|letters|analysis))?$/;
 
-/** Any name that holds one of these is a place on the home page. */
+/** Categories that only position a story on the home page, such as "Featured". */
 const HOME_PAGE_SLOT =
   /\b(?:featured|home ?page|front ?page|slider|carousel|showcase|rotator|ticker|sidebar|sticky)\b/;
 /** A name made of these words and numbers alone could be given to any story. */
@@ -75,7 +75,7 @@ export const isInPaidCategory = (
 ): boolean =>
   [...categories, ...foldersOf(url)].some((name) => isPaidCategory(plainName(name), newsroom));
 
-/** Opinion and its kin wherever they stand, else the first category that tells a resident something. */
+/** An opinion category wins wherever it is in the list. Otherwise the first meaningful category. */
 export function sectionOf(
   { categories = [], url }: CategorizedEntry,
   newsroom: Newsroom,

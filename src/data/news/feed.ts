@@ -40,7 +40,6 @@ export async function parseFeed(xml: string, url: string, zone: string): Promise
   };
 }
 
-/** A feed's entries alone. */
 export const readFeed = async (xml: string, url: string, zone: string): Promise<Entry[]> =>
   (await parseFeed(xml, url, zone)).entries;
 

@@ -18,7 +18,7 @@ export function feedAgeOf({ builtAt }: Feed, headers: Headers, now: number): Fee
   return { modifiedAt: ifPast(modifiedAt), builtAt: ifPast(builtAt) };
 }
 
-/** A cache stamps `Last-Modified` on old copies too, so the feed's own date has the first say. */
+/** A cache stamps `Last-Modified` on old copies too, so the feed's own date is compared first. */
 export function isOlderCopy(copy: FeedAge = {}, last: FeedAge = {}): boolean {
   const changeIn = (date: keyof FeedAge): number => (copy[date] ?? NaN) - (last[date] ?? NaN);
   return (changeIn("builtAt") || changeIn("modifiedAt")) < 0;

@@ -6,7 +6,7 @@ import type { Entry } from "./entry";
 /** Matches `addressKey`'s spelling of WordPress's plain permalink. */
 const PLAIN_PERMALINK = /^([^?]*)(?:\?post_type=[^?]*)?\?p=(\d+)$/;
 
-/** Without the scheme, a site's move to HTTPS doubles nothing. */
+/** The scheme is left out, so that a site's move to HTTPS does not duplicate its stories. */
 export const feedIdOf = (name: string): string => fingerprint(withoutScheme(name));
 
 /** The `?p=` of an address on one of `sites`. An imported post's guid holds another site's id. */
@@ -30,8 +30,8 @@ function clashing(entries: Entry[], detailOf: (entry: Entry) => string): Set<Ent
 const datedTitleOf = ({ published, title, html }: Entry): string => `${published} ${title || html}`;
 
 /**
- * Some feeds give different stories one guid: those lose it, and go by their addresses. Some give
- * stories no guid and one address: those go by their dates and titles too.
+ * Gives every story its own id. Stories that share a guid are identified by their addresses. Those
+ * with no guid and one address are identified by their dates and titles too.
  */
 export function withDistinctIds(entries: Entry[]): Entry[] {
   const sharingGuid = clashing(entries, ({ url }) => addressKey(url));

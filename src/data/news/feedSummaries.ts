@@ -4,7 +4,7 @@ import type { Entry } from "./entry";
 
 /** A description that is longer than this, and does not trail off, is the story itself. */
 const SUMMARY_LENGTH = 600;
-/** Markup can be most of a summary, but not of one ten times too long. */
+/** HTML longer than this is never a summary, however much of it is markup. */
 const SUMMARY_HTML_LENGTH = 10 * SUMMARY_LENGTH;
 const TRAILS_OFF = /(?:…|\.\.\.)\]?$|\b(?:read more|continue reading)\b/i;
 
@@ -19,7 +19,10 @@ function isSentenceOrTwo({ html }: Entry): boolean {
   return text.length <= SUMMARY_LENGTH && text.split("\n").length <= 2;
 }
 
-/** Gannett puts its summaries where whole stories belong. One brief among whole stories is whole. */
+/**
+ * Gannett puts summaries in the field for whole stories. A feed is flagged only if every entry is
+ * short, since one short story among long ones is complete.
+ */
 export const withSummariesFlagged = (entries: Entry[], feedUrl: string): Entry[] =>
   entries.every(isSentenceOrTwo)
     ? entries.map((entry) => (entry.url === feedUrl ? entry : { ...entry, summaryOnly: true }))

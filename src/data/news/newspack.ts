@@ -126,7 +126,8 @@ export const readCorrections = (rows: unknown[]): Correction[] =>
     .map(({ title, slug = "", content, date_gmt }) => {
       const headline = nameKey(plainLine(title.rendered.slice(CORRECTION_TITLE.length)));
       const storySlug = slug.slice(CORRECTION_SLUG.length);
-      // WordPress adds "-2" to the slug of a second correction. "Ward 2" ends so by itself.
+      // WordPress adds "-2" to a second correction's slug. A headline such as "Ward 2" keeps its
+      // number.
       const isNumbered = nameKey(storySlug) !== headline;
       const names = [storySlug, isNumbered ? storySlug.replace(/-\d+$/, "") : ""].map(nameKey);
       return {
@@ -137,7 +138,7 @@ export const readCorrections = (rows: unknown[]): Correction[] =>
     })
     .reverse();
 
-/** Remembered, since every batch of a refresh needs all 200, which is slow on Hermes. */
+/** Cached, since every batch of a refresh needs the names of all 200, which is slow on Hermes. */
 const storyNamesCache = new Map<string, string[]>();
 
 function namesOfStory(title: string, url: string): string[] {

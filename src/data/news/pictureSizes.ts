@@ -64,7 +64,8 @@ const PLATFORM_PICTURES: PlatformPictures[] = [
       ];
     },
   },
-  // So does WordPress, with its square thumbnail. A larger or oblong size may be an original's name.
+  // WordPress names its square thumbnail. Other sizes are not touched: they may be the original's
+  // name.
   {
     substring: "/uploads/",
     pattern: /^(.*)-(1?\d\d)x\2(\.\w+)$/,

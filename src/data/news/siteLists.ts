@@ -29,7 +29,10 @@ export const readCategories = (rows: unknown[]): NonNullable<SiteLists["categori
 export const categoryNames = (ids: number[], { categories = [] }: SiteLists): string[] =>
   ids.flatMap((id) => categories.find((category) => category.id === id)?.name ?? []);
 
-/** Ends a post's revision. It differs when a list changes in a way that bears on that post. */
+/**
+ * The last part of a post's revision. It changes when the post's sponsors, categories or
+ * corrections do.
+ */
 export function listsDigest(
   lists: SiteLists,
   termIds: number[] = [],

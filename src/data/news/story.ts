@@ -37,7 +37,7 @@ export const storySchema = z.object({
   fetchedAt: timestampSchema,
   /** Differs whenever the newsroom has changed the story. */
   revision: z.optional(z.string()),
-  /** Stands for the cleaning rules that made its body. */
+  /** A hash of the cleaning rules that made its body. When they change, it is cleaned again. */
   cleanedWith: z.optional(z.string()),
   /** WordPress's id for the post. Earlier releases left it out where `id` is the same. */
   postId: z.optional(z.string()),

@@ -1,5 +1,5 @@
-// No story is dated in the future. One whose date has not come is dated when it was first seen,
-// and its own date waits in `pendingDate`: the mistake may be the phone's clock's.
+// A story with a future date is shown with the time when it was first seen. Its own date is kept in
+// `pendingDate`, since it may be the phone's clock that is wrong.
 import { toIso } from "../time/days";
 import type { Entry, ParseContext } from "./entry";
 import type { Story } from "./story";

@@ -34,7 +34,7 @@ type MatchFields = {
 type EntryFields = MatchFields & { entry: Entry };
 type StoryFields = MatchFields & { story: Story };
 
-/** An entry is the saved story that has the same `keyOf`, if that is also confirmed. */
+/** An entry matches a saved story when `keyOf` is the same for both and `confirm` agrees. */
 type MatchRule = {
   keyOf(fields: MatchFields): string | number | undefined;
   confirm?(listed: EntryFields, saved: StoryFields): boolean;
@@ -55,7 +55,9 @@ const areFromApi = (listed: EntryFields, saved: StoryFields): boolean =>
 const isSameEdition = (listed: EntryFields, saved: StoryFields): boolean =>
   listed.time === saved.time || hasSameOpening(listed, saved);
 
-/** Surest first. When in doubt none fits, since a doubled card is better than a lost story. */
+/**
+ * The most reliable rule comes first. In doubt none matches: a duplicate card beats a lost story.
+ */
 function matchRules(isShared: (address: string) => boolean): MatchRule[] {
   return [
     { keyOf: ({ postId }) => postId, confirm: areFromApi },
@@ -111,7 +113,7 @@ const fieldsOfEntry = (entry: Entry): EntryFields => ({
   title: entry.title,
 });
 
-/** Pairs the entries of one reply, each listed once, with saved stories. No story is two entries. */
+/** Pairs the entries of one reply, each listed once, with saved stories, one to one. */
 export function identifyEntries(entries: Entry[], stories: Story[]): IdentifiedEntry[] {
   const [listed, saved] = [entries.map(fieldsOfEntry), stories.map(fieldsOfStory)];
   const byAddress = [listed, saved].map((all) =>

@@ -1,3 +1,4 @@
+// A client for WordPress's REST API.
 import * as z from "zod/mini";
 
 import { problemText } from "@/constants/strings/problems";
@@ -156,7 +157,7 @@ export function wordPress(
       }
       await yieldToUI();
     }
-    // Until the list of sponsors has come, such posts fail with it: one may be an advertisement.
+    // These posts may be advertisements, so they are not saved until the sponsors have loaded.
     if (!lists.sponsors && open.some(({ post }) => needsSponsorList(post))) {
       lists = { ...lists, sponsors: await sponsors().catch(emptyIfClosed) };
     }

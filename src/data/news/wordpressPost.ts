@@ -82,7 +82,7 @@ export const postSchema = z.extend(postHeadSchema, {
   ),
 });
 
-/** A post's id, and the time it last changed. */
+/** A post without its content: only its id and the time it last changed. */
 export type PostHead = z.infer<typeof postHeadSchema>;
 export type Post = z.infer<typeof postSchema>;
 

@@ -1,4 +1,4 @@
-// How typed words are compared with text, for stories and for restaurants.
+// How typed words are compared with a story's text.
 import { foldCharacters } from "../text/foldCharacters";
 
 export const QUERY_LENGTH = { min: 2, max: 100 };

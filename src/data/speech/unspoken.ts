@@ -4,9 +4,9 @@ import { tidySpaces } from "../text/text";
 const PICTOGRAPH =
   "[\\u2194-\\u2199\\u21a9\\u21aa\\u231a-\\u23ff\\u25a0-\\u266c\\u2670-\\u27bf\\u2934\\u2935\\u2b00-\\u2bff]|" +
   "[\\ud83c-\\ud83e\\udb40][\\udc00-\\udfff]";
-/** With the marks that join, colour or frame them. */
+/** With the characters that join, colour or frame them. */
 const EMOJI = new RegExp(`(?:${PICTOGRAPH})\\u200d?|[\\ufe0e\\ufe0f\\u20e3]`, "g");
-/** The mark that ends a summary, which some voices read out, and a footnote's empty brackets. */
+/** The "[…]" that ends a summary, which some voices read out, and a footnote's empty brackets. */
 const STRAY_BRACKETS = /\[(?:…|\.\.\.)?\]/g;
 
 const DOMAIN_ENDINGS = "com|org|net|gov|edu|info|news|app|us|uk|ca|io|ly|co|me|tv|fm|be|gl|gle|to";

@@ -1,5 +1,5 @@
 // Voices obey commands in their text: "[[slnc 600000]]" on iOS, "<speak>" on Android, and others
-// after a backslash, a backtick or a control character. Without those marks, a command is only words.
+// after a backslash, a backtick or a control character. Removing those characters disarms them.
 import { tidySpaces } from "../text/text";
 
 const COMMAND_CHARACTER = /[[\]<>\\`\u0000-\u001f\u007f]/;

@@ -70,6 +70,6 @@ export function sentencesOf(line: string, limit = Infinity): string[] {
 /** Without a last sentence that breaks off. One that ends in an abbreviation may have. */
 export function wholeSentencesOf(line: string): string[] {
   if (/[!?]["”’')\]]*$/.test(line.slice(-4))) return sentencesOf(line);
-  // The added word stands alone only if the sentence before it has ended.
+  // A dummy word is added. It becomes its own sentence only if the last real one has ended.
   return sentencesOf(`${line} X`).slice(0, -1);
 }

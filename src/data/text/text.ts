@@ -3,7 +3,7 @@ const UNEVEN_SPACE = /\s{2,}|[^\S ]/g;
 /** Trims, and turns each run of white space into one space. */
 export const tidySpaces = (text: string): string => text.trim().replace(UNEVEN_SPACE, " ");
 
-/** Whether it holds a letter or a digit, of any script, and not only marks and symbols. */
+/** Whether it holds a letter or a digit, of any script, and not only punctuation and symbols. */
 export const hasWords = (text: string): boolean =>
   /[0-9A-Za-z\u00c0-\u1fff\u3040-\ud7ff]/.test(text);
 

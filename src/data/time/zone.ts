@@ -1,3 +1,4 @@
+// Converts between moments and a time zone's clock readings ("wall" times).
 import { tzOffset } from "@date-fns/tz/tzOffset";
 
 import { DAY_MS, type Day, MINUTE_MS } from "./days";

@@ -42,7 +42,9 @@ type Period = { code: number | null; tempC: number | null };
 /** Whether the code says that rain, snow or the like is coming down. */
 export const isPrecipitating = (code: number | null): boolean => code !== null && !isDry(code);
 
-/** Only a code says that rain is freezing. A chance with a dry code is of snow when it is cold. */
+/**
+ * Freezing rain needs its own code. With a dry code, the temperature decides between rain and snow.
+ */
 function precipitationIn({ code, tempC }: Period): Precipitation {
   const sky = skyOf(code);
   if (sky === "snow" || sky === "freezing") return sky;

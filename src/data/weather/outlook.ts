@@ -66,7 +66,7 @@ export function outlookOf(snapshot: WeatherSnapshot, zone: string): Outlook {
   return { zone, fetchedAt: Date.parse(fetchedAt), current, hours, days };
 }
 
-/** Either way, since a forecast fetched while the clock was ahead is of unknown age. */
+/** Absolute, so that a forecast fetched while the phone's clock was ahead also counts as old. */
 const ageMsOf = ({ fetchedAt }: Outlook, now: number): number => Math.abs(now - fetchedAt);
 
 export const isStale = (outlook: Outlook, now: number): boolean =>

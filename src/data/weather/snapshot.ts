@@ -4,7 +4,7 @@ import { timestampSchema } from "../validation/schemas";
 import { HOUR_MS, MINUTE_MS } from "../time/days";
 
 export const REFRESH_AFTER_MS = HOUR_MS;
-/** The provider's own reading outlasts the wait for its refresh, so an open screen keeps it. */
+/** A little longer than the refresh interval, so that an open screen never loses "current". */
 export const CURRENT_FOR_MS = REFRESH_AFTER_MS + 15 * MINUTE_MS;
 export const STALE_AFTER_MS = 6 * HOUR_MS;
 /** After this long, single hours are too unsure to show. */

@@ -60,7 +60,7 @@ export function startForeground(): () => void {
     if (isConnected && isOnScreen()) void refreshAll(forced, { trigger: "reconnect" });
   });
   const timer = setInterval(() => void (isOnScreen() && refreshAll()), REFRESH_INTERVAL_MS);
-  // Not by way of a link, which a navigator that is still starting would drop.
+  // Starts playback directly, since a navigator that is still starting would drop a link.
   const stopShortcut = onShortcut(() => void listenToLatest().catch(console.warn));
   return () => {
     stopShortcut();

@@ -43,8 +43,8 @@ export async function openingLink(): Promise<string | null> {
 
 export function onLink(listener: (url: string) => void): () => void {
   let hasHeardLink = false;
-  // The navigator of a scene that iOS discarded hears the link meant for the next scene. It is
-  // unmounted before the app becomes active, so waiting for that leaves the link for the new one.
+  // When iOS has discarded a scene, its navigator still receives the next scene's link. So the link
+  // is cleared only once the app is active, by when the old navigator is unmounted.
   function clearIfActive(): void {
     if (!hasHeardLink || AppState.currentState !== "active") return;
     hasHeardLink = false;

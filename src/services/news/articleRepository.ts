@@ -57,7 +57,10 @@ export function createArticleRepository(
   const savedStories = async (): Promise<Story[]> =>
     (await database.open().read(newsSlot(city))).stories;
 
-  /** Keeps a fetched story, and gives the newest copy of it unless that is the saved one. */
+  /**
+   * Caches a fetched story and returns the newest copy. `undefined` means that the saved one is
+   * newer.
+   */
   function keepFetched({ story, body }: Article, saved: Story | undefined): Article | undefined {
     const earlier = fetchedArticles.get(story.id);
     if (isOlderRevision(story, earlier?.story ?? saved)) return earlier;

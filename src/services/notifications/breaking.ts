@@ -42,7 +42,7 @@ async function announce({ articleId, title }: PushMessage): Promise<void> {
 /** Called at the entry file's module scope, since messages come with no screen mounted. */
 export const registerBreakingNews = (): void => void pushService.onMessage(announce);
 
-/** Registers or unregisters to match the toggle. A failure leaves it on, for the next launch. */
+/** Registers or unregisters to match the toggle. After a failure the next launch tries again. */
 export async function syncPushToken(store: Store): Promise<void> {
   const { notif, pushToken } = await store.read(settingsSlot);
   if (notif.breaking === !!pushToken) return;

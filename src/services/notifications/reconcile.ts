@@ -19,7 +19,7 @@ export async function reconcile(
   for (const one of pending) {
     if (!plannedIds.has(one.id) && !plan.isStillWanted(one)) await scheduler.cancel(one.id);
   }
-  // An inexact alarm stays inexact, so when exact alarms are allowed each is scheduled again.
+  // Part of the version, so that allowing exact alarms schedules every notification again.
   const isOnTime = scheduler.isOnTime();
   for (const notification of plan.notifications) {
     if (signal.aborted) return;

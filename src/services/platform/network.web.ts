@@ -4,6 +4,6 @@ export const serverOrigin = window.location.origin;
 
 export const PICTURE_HEADERS = undefined;
 
-/** With no headers of our own: a browser would first ask leave to send them, and sources refuse. */
+/** Sends no custom headers: they would trigger a CORS preflight, which sources refuse. */
 export const fetchUncached: Fetch = (url, init) =>
   fetch(url, { ...init, headers: undefined, cache: "no-store" });

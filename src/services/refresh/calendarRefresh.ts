@@ -49,7 +49,9 @@ function unvalidatedMaxAgeMs(now: number, zone: string): number {
   return UNVALIDATED_MAX_AGE_MS + (isNight ? untilMorningMs : 0);
 }
 
-/** An empty calendar and a broken site answer alike, so coming events are not given up at once. */
+/**
+ * A broken site can look like an empty calendar, so saved future events are kept for a day first.
+ */
 async function acceptEmptyReply(
   calendar: Calendar,
   { saved, check }: Stored,

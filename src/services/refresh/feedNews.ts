@@ -100,7 +100,9 @@ async function saveChanged(
   await flush();
 }
 
-/** No entries are new in an unchanged feed, or when a page cache gives the first page again. */
+/**
+ * Whether later pages can be skipped: this one has no entries, or ends with a story already saved.
+ */
 const isCaughtUp = ({ syncedVersion }: NewsCache, entries: IdentifiedEntry[]): boolean =>
   entries.length === 0 || !!(syncedVersion && entries[entries.length - 1].saved);
 

@@ -1,3 +1,4 @@
+// The saved stories during one refresh: what each kind of newsroom reads from and writes to.
 import { CLEANING_VERSION, toArticles } from "@/src/data/news/article";
 import {
   latestOf,
@@ -54,7 +55,9 @@ export type NewsCache = {
   rank(ids: string[]): void;
 };
 
-/** Fills the cache from one kind of newsroom. Gives the version that it now matches, if whole. */
+/**
+ * Fills the cache from one kind of newsroom. Returns the newsroom's version if nothing was missed.
+ */
 export type NewsRefresh = (
   job: RefreshJob,
   cache: NewsCache,
@@ -80,7 +83,7 @@ export async function refreshNews(job: RefreshJob, refresh: NewsRefresh): Promis
     JSON.stringify([CLEANING_VERSION, imageHosts, removeClasses, sponsoredCategories]),
   );
   let stories = new Map(index.stories.map((story) => [story.id, redate(story, now)]));
-  /** A story of this time or before belongs to the first load, or fills a gap: it is not "New". */
+  /** Only stories published after this time are labelled "New". Older ones are backlog. */
   const newsSince = index.newsSince ?? newestTimeOf(index.stories);
 
   const listed = (): Story[] => trimStories([...stories.values()]);
@@ -89,7 +92,9 @@ export async function refreshNews(job: RefreshJob, refresh: NewsRefresh): Promis
     cleanedWith === cleaningRulesId && bodyKeys.has(bodyKeyOf(id));
   const unshowableKey = (id: string, revision = ""): string =>
     `${id} ${revision} ${cleaningRulesId}`;
-  /** Differs once a story is written, lost or due to be cleaned again, which ends `inStep`. */
+  /**
+   * A hash of the saved stories. It changes when one is written, lost or due to be cleaned again.
+   */
   const digestStories = (): string =>
     fingerprint(
       cleaningRulesId + listed().map((story) => hasCurrentBody(story) && story.id + story.revision),
@@ -177,7 +182,8 @@ export async function refreshNews(job: RefreshJob, refresh: NewsRefresh): Promis
     const version = isFull ? undefined : refreshedVersion;
     // A ranking that cannot be read is kept, until it is no longer about this week.
     if (!isFresh(index.rankedAt, now, TRENDING_SPAN_MS)) rank([]);
-    // Once nothing is missing, even a backdated story is news if it is not older than them all.
+    // Once every story is loaded, move `newsSince` back to the oldest, so that a backdated story
+    // that arrives later is still labelled "New".
     const isLoaded = version && version.retriesLeft === undefined && !state.failedIds?.length;
     const oldest = isLoaded ? latestOf(listed()).pop() : undefined;
     await write({ checkedAt, ...(oldest && { newsSince: ownTimeOf(oldest) - 1 }) });

@@ -71,13 +71,14 @@ export async function publishSaved(store: Store, isBackground: boolean): Promise
 }
 
 /**
- * Off screen a hung source cannot be waited out: Android stops its time limit, and iOS the app.
- * So what has arrived is published on leaving, and as each source answers. Returns how to stop.
+ * In the background a hung source may never time out: Android stops timers, and iOS suspends the
+ * app. So this publishes on leaving, and as each source answers. Returns a function that stops it.
  */
 function publishWhileAway(store: Store): () => void {
   function publishIfAway(): void {
     if (AppState.currentState !== "background") return;
-    // A picture can hang too, and notifications need none.
+    // Notifications are rescheduled first, since publishing waits for thumbnails, which can hang
+    // too.
     void reschedule();
     void publishSaved(store, false);
   }

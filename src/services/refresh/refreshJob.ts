@@ -9,12 +9,12 @@ export type RefreshJob = {
   store: Store;
   get: Get;
   now: number;
-  /** Nobody is looking, so data matters more than freshness. */
+  /** A background refresh, which skips some requests to save mobile data. */
   background: boolean;
   /** Told of single items that were left out. */
   onProblem?: (message: string) => void;
   onImageRefused?: (host: string) => void;
-  /** Takes down the Offline banner, while a slow link is still bringing the rest. */
+  /** Called once the newest stories are saved, to hide the Offline banner while the rest load. */
   onNewestSaved?: () => void;
 };
 
@@ -41,7 +41,7 @@ export function isFresh(fetchedAt: string | undefined, now: number, maxAgeMs: nu
 /** The phone would not save something, as when its disk is full. */
 export class WriteError extends Error {}
 
-/** For a part that the news can do without: its failure is reported, and gives nothing. */
+/** For a request that the refresh can do without: a failure is reported and gives `undefined`. */
 export const reportIfFailed = <T>(
   job: RefreshJob,
   name: string,

@@ -52,14 +52,15 @@ type Run = RunRequest & {
   done?: Promise<void>;
 };
 
-/** What must follow a running refresh for `request` to be met, if anything. */
+/** The refresh to queue when `request` arrives during `run`, or nothing if `run` satisfies it. */
 function followUp(run: Run, request: RunRequest, now: number): RunRequest | undefined {
   const { trigger, forced } = request;
-  // A pull or a reconnection wants data newer than itself, and a background run may skip some.
+  // A pull or a reconnection needs a new fetch. A routine request does too if the run is a
+  // background one, which skips some data.
   const isSatisfied =
     trigger === "routine" ? run.trigger !== "background" : trigger === "background";
   if (forced && !isSatisfied) return request;
-  // A run that has outlasted a request may have slept off screen, and lost its connection there.
+  // A run older than the request time limit may have been suspended and lost its connection.
   const mayHaveSlept = Math.abs(now - run.startedAt) > DEFAULT_TIME_LIMIT.totalMs;
   return trigger === "reconnect" || mayHaveSlept ? { trigger, forced: false } : undefined;
 }
@@ -67,7 +68,7 @@ function followUp(run: Run, request: RunRequest, now: number): RunRequest | unde
 const urgencyOf = (request?: RunRequest): number =>
   request ? 1 + Number(request.forced) + Number(request.trigger === "pull") : 0;
 
-/** The one way that data comes in. Each source runs alone, and one at a time. */
+/** Refreshes every source. Sources are independent, and each has one refresh running at a time. */
 export function createRefresher(options: RefresherOptions): Refresher {
   const { city, database, fetch, now, onImageRefused } = options;
   const sources = sourcesOf(city, options.openCalendar ?? remoteCalendar);
@@ -147,7 +148,7 @@ export function createRefresher(options: RefresherOptions): Refresher {
     async refresh(topics = [], asked = "routine") {
       const refreshes = sources.map((source) => {
         const forced = topics.includes(source.topic);
-        // A pull is for one topic. The others come along only as they would at any other time.
+        // A pull applies to one topic. Other sources get a routine refresh.
         const trigger = asked === "pull" && !forced ? "routine" : asked;
         return refreshSource(source, { trigger, forced });
       });

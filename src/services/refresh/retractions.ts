@@ -27,7 +27,9 @@ export function unlistedStories(
     .map(({ id, url }) => before.find((one) => one.id === id) ?? { id, url, answered: false });
 }
 
-/** Asks for each story's page, until it has once answered. */
+/**
+ * Removes the unlisted stories whose pages are gone. A page that has answered is not checked again.
+ */
 export async function dropRetracted(
   { get, city }: RefreshJob,
   cache: NewsCache,

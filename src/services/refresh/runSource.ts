@@ -44,7 +44,7 @@ export async function runSource(
   const slot = retryAfterSlot(source.key);
   let refusal: StatusError | undefined;
 
-  // Once the source has asked for a rest, the remaining requests of this refresh are not sent.
+  // After a `Retry-After`, the remaining requests of this refresh are not sent.
   const get: Get = async (url, options) => {
     if (refusal) throw refusal;
     try {

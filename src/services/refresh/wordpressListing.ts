@@ -38,7 +38,9 @@ export async function listPosts(site: WordPress, newest: PostHeads): Promise<Lis
   return { heads: [...heads.values()], isWhole };
 }
 
-/** Gives the ids that are gone. Only a reply with no rows shows that: any other may be cut short. */
+/**
+ * Returns the ids that are gone. Only an empty reply proves that, since others may be cut short.
+ */
 async function findWithdrawnIds(
   site: WordPress,
   ids: string[],
@@ -61,7 +63,7 @@ async function findWithdrawnIds(
   return gone.concat(await findWithdrawnIds(site, ids.slice(half), published));
 }
 
-/** Asks after the saved stories that the listing lacks, and removes those that are gone. */
+/** Looks up the saved stories that the listing lacks, and removes those that are gone. */
 export async function dropWithdrawn(
   site: WordPress,
   cache: NewsCache,

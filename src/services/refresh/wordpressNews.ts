@@ -1,3 +1,4 @@
+// Refreshes the news from a WordPress site's API, or from its feed while the API is closed.
 import { problemText } from "@/constants/strings/problems";
 import { FormatError, SourceError } from "@/src/data/network/http";
 import { type PostHeads, type WordPress, wordPress } from "@/src/data/news/wordpress";
@@ -15,7 +16,10 @@ import { createPostUpdater, type PostUpdater, storiesByPostId } from "./wordpres
 const NEWEST_COUNT = 10;
 /** The change token misses a new ranking, sponsor or correction, so it is trusted only this long. */
 const TOKEN_TRUST_MS = 6 * HOUR_MS;
-/** How many wakes try again for what a refresh missed. A lasting fault must not cost every wake. */
+/**
+ * How many background refreshes retry what was missed, so that a lasting fault is not retried for
+ * ever.
+ */
 const RETRIES = 3;
 const MAX_API_BACKOFF_MS = 6 * HOUR_MS;
 
@@ -37,12 +41,15 @@ async function fetchNewestAndLists(
     categories:
       (await reportIfFailed(job, problemText.categories, listRequests[2])) ?? saved.categories,
   };
-  // A list that the site refuses will be refused next time too.
+  // A list that the site refuses counts as loaded, since retrying would not help.
   const hasLists = (await answers).every((one) => "value" in one || isApiClosed(one.reason));
   return { newest, hasLists };
 }
 
-/** All that follows the newest stories. Gives the listing, if it was whole. */
+/**
+ * Fetches older and ranked posts, and drops withdrawn ones. Returns the listing, if it was
+ * complete.
+ */
 async function fetchOlderPosts(
   job: RefreshJob,
   site: WordPress,
@@ -71,7 +78,7 @@ async function fetchOlderPosts(
 const refreshFromApi: NewsRefresh = async (job, cache) => {
   const site = wordPress(job.city.newsroom.url, job.get, job.onProblem);
   const editsRequest = site.lastEdited();
-  // Nothing awaits it if the next request fails, and one error says it all.
+  // If the next request fails, this is never awaited, and would be an unhandled rejection.
   editsRequest.catch(() => undefined);
   const { syncedVersion: before } = cache;
   const isTrusted = isFresh(before?.at, job.now, TOKEN_TRUST_MS) && !before?.retriesLeft;
@@ -104,7 +111,8 @@ const refreshFromApi: NewsRefresh = async (job, cache) => {
 
   const edits = await reportIfFailed(job, problemText.posts, editsRequest);
   if (!edits) return undefined;
-  // A page cache can serve a listing from before the last edit. An old post that fails can wait.
+  // A page cache can serve a listing from before the last edit, so the newest and last edited posts
+  // must all be saved. An old post that failed does not count.
   const listedEdits = edits.heads.filter(({ id }) => listed?.some((head) => head.id === id));
   const isComplete =
     hasLists &&
@@ -119,8 +127,8 @@ const refreshFromApi: NewsRefresh = async (job, cache) => {
 
 export const refreshWordPress: NewsRefresh = async (job, cache) => {
   const pages = siteFeedUrls(job.city.newsroom.url);
-  // A refusal can be a whole web page. So the background leaves the API alone for as long again as
-  // it has been closed, which after one refusal is no time.
+  // A closed API can answer with a large web page, so background refreshes back off: they wait as
+  // long as it has been closed so far, which after the first refusal is not at all.
   const { since = job.now, triedAt = job.now } = cache.state.apiClosed ?? {};
   const backoffMs = Math.min(triedAt - since, MAX_API_BACKOFF_MS);
   if (job.background && isFresh(toIso(triedAt), job.now, backoffMs))

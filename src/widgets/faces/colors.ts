@@ -1,3 +1,4 @@
+// The colours of widget faces, on a card or on a sky.
 import { brand, palettes, type Scheme, type Tone } from "@/constants/theme";
 
 export type Color = `#${string}`;

@@ -1,3 +1,4 @@
+// Fits a widget's design to its box, by trying text sizes from the resident's downwards.
 import type { Box } from "../boxes";
 import type { Backdrop } from "./colors";
 import type { Face, StackNode } from "./face";
@@ -27,8 +28,8 @@ export type LayoutArea = {
 };
 
 /**
- * Lays out a face in an area, or gives nothing if even its barest form would not fit. A `link` on
- * the root becomes the face's own, for a design whose link depends on what there was room for.
+ * Lays out a face in an area, or returns nothing if it cannot fit. A `link` on the root replaces
+ * the design's, for a face whose link depends on which rows fit.
  */
 export type Layout = (area: LayoutArea) => StackNode | undefined;
 /** A widget at one moment, before it is fitted to a box. `link` and `label` are as in `Face`. */

@@ -76,7 +76,8 @@ function headerRow(
   const width = area.width - (button ? button.width + SIDE_GAP : 0);
   const notices = header.notices.filter((notice) => !!notice);
 
-  // At the usual text size a notice is worth a line of its own, to be given in full.
+  // At the default text size only a notice's full wording is tried here. If that is too wide, it
+  // goes under the heading.
   const beside = notices[0]?.slice(0, area.extraPoints > 0 ? undefined : 1) ?? caption ?? [];
   // The longest name that leaves room for the note, or else the longest that fits alone.
   const pairs = heading.names.map((_, index) => {
@@ -127,7 +128,7 @@ export const listLayout =
     return content && column([top.node, content], { padding: [0, area.margin, 0, area.margin] });
   };
 
-/** Rounds up, but not for the last digit of a sum of fractions. */
+/** Rounds up, ignoring floating-point error. */
 const wholePoints = (height: number): number => Math.ceil(height - 0.01);
 
 export type Row = { content: StackNode; link?: string; label: string };

@@ -32,15 +32,15 @@ export type Widget<Data> = {
   design(data: Data, inputs: FaceInputs): Design;
   /** Whether it has photos or a filled shape, which iOS's tinted home screen would whiten. */
   hasTintedFaces: boolean;
-  /** From this moment only "Open the app to update" is true. */
+  /** From this moment the data is too old to show, and the face says "Open the app to update". */
   expiresAt(data: Data, context: WidgetContext): number;
   /** Every moment from `from` on at which the face may change, midnights aside. */
   changeTimes(data: Data, from: number): number[];
   /** The only days on whose start the face changes. Without this, every midnight is tried. */
   changingDays?(data: Data, zone: string): Day[];
   /**
-   * Only for a widget that can change more often than a timeline has entries, and so heeds the
-   * scene's `until`: those of its moments that cannot be passed over.
+   * Only for a widget that can change more often than a timeline has entries: the change times that
+   * must get an entry. Its design must then stay true up to `inputs.until`.
    */
   requiredChangeTimes?(data: Data): number[];
 };

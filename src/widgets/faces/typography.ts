@@ -1,3 +1,4 @@
+// Makes the text nodes of a face, measured for its area.
 import type { FaceTone } from "./colors";
 import type { LayoutArea } from "./design";
 import type { TextNode, Weight } from "./face";
@@ -74,8 +75,8 @@ export function oneLineText(
 }
 
 /**
- * Text that must be shown whole: on one line if a wording allows, else the last one wrapped. Where
- * that would break a word it is endlessly tall, so that the layout gives way to a smaller size.
+ * Text that must be shown whole: on one line if a wording fits, else the last one wrapped. If that
+ * would break a word, `lines` is `Infinity`, so that the layout fails and a smaller size is tried.
  */
 export function uncutText(
   wordings: string[],

@@ -200,8 +200,9 @@ export function iosLayout(props: IosProps, environment: Environment): ReactEleme
         }
         case "text":
         case "serif": {
-          // A text's modifiers are applied twice, so these are all ones that bear repeating. Its
-          // size is fixed, since the face was budgeted for the text size at the time of publishing.
+          // The library applies a text's modifiers twice, so use only ones that are safe to repeat.
+          // The size is fixed, since the face was laid out for the text size at the time of
+          // publishing.
           const { 0: is, 1: text, 2: size, 3: weight, 4: tone, 5: lines } = node;
           const modifiers = [
             font({ size, weight, design: is === "serif" ? "serif" : "default" }),

@@ -1,5 +1,5 @@
-// What a newsroom's site adds to a story, told by its wording and shape. Each rule asks for several
-// signs at once, since losing the newsroom's words is worse than keeping a stray line.
+// Recognises what a site adds to a story, by its wording and shape. Each rule needs several signs
+// at once, since losing the newsroom's words is worse than keeping a stray line.
 import { addressKey, domainOf } from "../../network/address";
 import { sentencesOf } from "../../text/sentences";
 import { hasWords, tidySpaces } from "../../text/text";
@@ -60,7 +60,7 @@ export function isFeedFooter({ text, links }: Line, story: StoryDetails): boolea
 
 const isHomePage = ({ href }: Link): boolean => !/[/?]/.test(addressKey(href));
 
-/** With the commas between its links. */
+/** The most characters outside the links of a cross-reference: its label and commas. */
 const LONGEST_LABEL = 100;
 const CROSS_REFERENCE_LABEL =
   /^\W*(?:related(?: (?:story|stories|posts?|articles?|coverage))?|read (?:also|next)|also read|categor(?:y|ies)|tags?|tagged|filed under|posted in)\s*:\W*$/i;
@@ -103,12 +103,12 @@ const APPEAL = new RegExp(
 );
 const RELIES_ON_READERS =
   /\b(?:(?:rel(?:y|ies)|depends?|count) on|(?:funded|supported|powered|possible) by|support (?:of|from)|thanks to) (?:\w+ )?(?:readers|listeners) like you\b/i;
-/** A letter to the editor says "we" and "our" too, but asks for one of these. */
+/** A letter to the editor can also say "support our…". Naming one of these causes keeps it. */
 const OTHER_CAUSE =
   /\b(?:school|library|church|shelter|pantry|hospital|museum|scholarship|PT[AO])\b/i;
 const TO_THE_READER = /\b(?:please|consider|you|your|today|now)\b|^(?:support|donate|help|keep)\b/i;
 const REPORTED = /["“]|\b(?:said|says|told|wrote|asked|urged|according)\b/;
-/** One sentence on another subject keeps its whole paragraph. */
+/** Every sentence of an appeal must match this, so that a paragraph with any news in it is kept. */
 const ABOUT_THE_APPEAL =
   /\b(?:we|our|us|your?|please|support|donat\w+|give|gifts?|member|journalism|news)\b/i;
 /** Every link is searched for these, and on Hermes a pattern takes five times as long. */

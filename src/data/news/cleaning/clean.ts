@@ -79,7 +79,7 @@ class Cleaner implements HtmlHandler {
   private link: Link | undefined;
   /** A player whose address is still to come, in a `source` inside it. */
   private awaitsSource = false;
-  /** That of the last chart that became a link. */
+  /** The host of the last chart that became a link. */
   private chartHost = "";
 
   constructor(private readonly options: CleanOptions) {
@@ -308,7 +308,7 @@ class Cleaner implements HtmlHandler {
   }
 }
 
-/** Two tags are used for what they are not: a button as a tab's heading, a span to strike out. */
+/** Treats a tab's or accordion's button as a heading, and a struck-out span as `<s>`. */
 function effectiveRule(rule: TagRule, attributes: Attributes, inHeading: boolean): TagRule {
   if (rule.name === "button" && !inHeading) return ruleFor("summary");
   return rule.name === "span" && attributes.style?.includes("line-through") ? ruleFor("s") : rule;

@@ -4,7 +4,7 @@ const LONGEST_CREDIT = 160;
 const PICTURE = "(?:photo(?:graph)?|image|illustration|graphic|video)s?";
 /** These make a credit whatever follows them. */
 const DEFINITE_CREDIT = `(?:file|staff|courtesy|contributed|submitted) ${PICTURE}\\.?$|${PICTURE} credits?:|© ?\\d{4}`;
-/** These start sentences too ("Video by a neighbor shows"), so only names may follow. */
+/** These can also start a sentence ("Video by a neighbor shows"), so only names may follow. */
 const CREDIT_PREFIX =
   `(?:(?:featured|file|staff|courtesy|contributed|submitted|ap) )?${PICTURE}` +
   "(?: credits?| source)?(?::| ?/| by | courtesy| via | provided)|credits?:|courtesy(?: of |:)";

@@ -28,13 +28,13 @@ export type Line = {
   hasMedia: boolean;
   /** No words or media have been added to it. */
   isEmpty: boolean;
-  /** That of its last words. */
+  /** The style of its last words. */
   style: Style;
   /** All of its words are bold. */
   isBold: boolean;
   /** It ends a heading or a list item. */
   needsStop: boolean;
-  /** Only a line break parts it from the line before. */
+  /** Only a `<br>` separates it from the line before. */
   afterBreak: boolean;
   /** For a caption or credit, the index of its picture among the parts. */
   captionOf: number | null;
@@ -84,7 +84,9 @@ const LONGEST_PLAIN_SUBHEAD = 40;
 /** Text that was pasted from an e-mail or a PDF has a break at least this often. */
 const LONGEST_WRAPPED_LINE = 100;
 
-/** A break parts two lines only where the writer plainly meant it: most fall inside a sentence. */
+/**
+ * Most `<br>`s fall inside a sentence, so two lines are joined unless the break is clearly meant.
+ */
 function continuesParagraph(before: Line, line: Line): boolean {
   if (!line.afterBreak || before.text === "" || ITEM_START.test(line.text.slice(0, 24))) {
     return false;

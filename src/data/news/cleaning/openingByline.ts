@@ -58,7 +58,7 @@ function runInAuthor(text: string): string | undefined {
   return undefined;
 }
 
-/** Bars part the name from its details, which is how `joinAuthors` knows a job title. */
+/** Joins with "|", which `joinAuthors` uses to tell a name from a job title. */
 const joinDetails = ([author, ...details]: string[]): string =>
   [
     author.replace(AFTER_NAME_IN_CAPITALS, "$1 | ").replace(JOB_AFTER_NAME, "$1 | $2"),

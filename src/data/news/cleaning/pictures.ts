@@ -22,7 +22,9 @@ function attachCaptions({ pictures, lines }: Draft): void {
   }
 }
 
-/** A copy with a caption, else the wider. One with no stated width is not a thumbnail. */
+/**
+ * Prefers the copy with a caption, then the wider one. With no stated width, it counts as widest.
+ */
 function betterCopy(first: Picture, second: Picture): Picture {
   if (!first.caption !== !second.caption) return first.caption ? first : second;
   const widthOf = ({ attributes }: Picture): number => Number(attributes.width) || Infinity;

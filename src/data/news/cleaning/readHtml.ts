@@ -25,7 +25,7 @@ const attributeNames = new Map<string, AttributeName>(ATTRIBUTE_NAMES.map((name)
 
 export type Attributes = Partial<Record<AttributeName, string>>;
 
-/** Shared by the many tags that have none, so that a handler can pass over them at a glance. */
+/** Shared by all tags without attributes, so that a handler can skip them with one `===`. */
 export const NO_ATTRIBUTES: Attributes = Object.freeze({});
 
 /** Each element that is opened is closed, innermost first. Entities are decoded. */
@@ -134,7 +134,7 @@ function callbacksFor(html: string, handler: HtmlHandler): TokenizerCallbacks {
       for (let tag = innermost; tag; tag = tag.parent) {
         if (tag.rule.name === ended.name) return closeInside(tag.parent);
       }
-      // As in a browser, these two part the text even when nothing was open.
+      // As in a browser, a stray `</p>` or `</br>` still breaks the line.
       if (ended.name !== "p" && ended.name !== "br") return;
       handler.open(ended, NO_ATTRIBUTES);
       handler.close();

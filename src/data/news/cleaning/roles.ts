@@ -3,7 +3,7 @@ import { KNOWN_BLOCKS, type Treatment } from "./knownBlocks";
 import { type Attributes, NO_ATTRIBUTES } from "./readHtml";
 import type { TagRule } from "./tags";
 
-/** A loose word in a name is only a hint: what the element holds decides. */
+/** A word such as "share" inside a class name is only a hint. The element's content decides. */
 type Hint = "furniture" | "appeal" | "readMore" | "button";
 export type Role = Treatment | Hint | "content";
 

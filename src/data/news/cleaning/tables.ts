@@ -88,14 +88,14 @@ function isLayout(table: Table, rows: Row[], columns: number): boolean {
   return !isRegular && !table.isUnspoken && isMostlyProse(rows);
 }
 
-/** Editors often leave the first row unmarked, as bold text or as a row of plain labels. */
+/** Editors often write the header row without `th`, as bold text or plain labels. */
 function isHeaderRow(row: Row, isFirst: boolean): boolean {
   const filled = row.filter(({ text }) => text !== "");
   if (filled.length === 0 || filled.some(({ text }) => text.length > LONGEST_HEADING)) return false;
   if (filled.some((cell) => cell.isHeader)) return filled.every((cell) => cell.isHeader);
   if (!isFirst) return false;
   if (filled.every(({ lines }) => lines.every((line) => line.isBold))) return true;
-  // In two columns, a plain first row is as often "Name" and a name.
+  // With two columns, a plain first row is often data, such as "Name" and "Ann Lee".
   return row.length > 2 && filled.every((cell) => !isSentence(cell) && !/\d/.test(cell.text));
 }
 

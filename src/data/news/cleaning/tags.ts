@@ -12,7 +12,7 @@ import {
 
 export type TagRule = {
   name: string;
-  /** What is written in its place; nothing for a wrapper. */
+  /** The tag to write in the reader's HTML. Empty to drop the tag and keep its content. */
   outputTag: string;
   /** It ends a line of text. */
   block: boolean;
@@ -20,10 +20,10 @@ export type TagRule = {
   empty: boolean;
   /** Its text needs a spoken full stop. */
   stop: boolean;
-  /** A loose word in its class or id can speak for all that it holds. */
+  /** A hint in its class or id, such as "share", applies to all of its content. */
   box: boolean;
   tablePart: boolean;
-  /** Old editors leave it open, and a browser looks past it for the paragraph to end. */
+  /** An inline tag that is often left unclosed. A new block closes it along with its paragraph. */
   formatting: boolean;
   style: Style;
   /** It goes with all that it holds, none of which is a story's words. */

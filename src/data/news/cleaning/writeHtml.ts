@@ -95,7 +95,7 @@ class HtmlWriter {
   private depth = 0;
   /** How many of the open tags are written. The rest wait for something to show. */
   private written = 0;
-  /** What parts the next thing shown from the last. */
+  /** The space, break or rule to write before the next content. */
   private gap = "";
   private inLine = false;
 
@@ -144,7 +144,7 @@ class HtmlWriter {
     if (this.written < this.depth && staysWhenEmpty(tag)) this.show("");
     this.depth--;
     if (this.written <= this.depth) {
-      // An empty block may have been all that parted two lines.
+      // An empty block is dropped, but still leaves a line break.
       if (tag.rule.block) this.addBreak();
       return;
     }

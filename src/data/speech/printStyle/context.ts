@@ -55,7 +55,7 @@ export const followsNameAndBracket = (before: string): boolean =>
 export const precedesName = (after: string): boolean =>
   /^\]? [“"‘'[]?(?:[A-ZÀ-Þ]|(?:de|del|da|di|van|von|al|el)(?: la| der)?[ -][A-Z])/.test(after);
 
-/** The sentence goes on after the dot, so the dot marks an abbreviation and not a whole word. */
+/** The sentence goes on after the dot, so the dot belongs to an abbreviation. */
 export const sentenceGoesOn = (after: string): boolean => /^(?:[,;:/–-]|['’]s| [a-z&])/.test(after);
 
 /** Capitalised words that usually carry on a sentence after an address or a time. */

@@ -53,7 +53,7 @@ export type AgendaLine = {
 };
 export type AgendaStyle = { today: Day; tone: FaceTone };
 
-/** How rows are told their day: by a date at the left, a heading above, or their own words. */
+/** How a row shows its day: a date at the left, a heading above, or in its own words. */
 type DayStyle = "date" | "heading" | "words";
 
 /** Wide enough for "MON" in the widest font, which is a browser's. */
@@ -92,7 +92,9 @@ function dateColumn(
   );
 }
 
-/** The time is the point of a row, so it is the place that gives way. */
+/**
+ * The line under a title. When it is too long the place is shortened or dropped, never the time.
+ */
 function detailOf(
   { place, isSchool }: WidgetEvent,
   when: WhenWords,
@@ -117,7 +119,7 @@ function detailOf(
   function withPlace(full: string): TextNode | undefined {
     const fitting = oneLineText([after(time?.text, full)], DETAIL_FONT, area, left);
     if (fitting) return fitting;
-    // An address gives way to its venue, and only a medium row cuts that.
+    // Try the venue without its address. Only a medium widget may cut that with an ellipsis.
     const shorter = shorterPlaces(full).map((one) => after(time?.text, one));
     const spare = left - (time ? widthOfText(time, area) : 0);
     const mayCut = area.box.size === "medium" && spare > LEAST_PLACE_WIDTH + 4 * area.extraPoints;
@@ -139,7 +141,7 @@ function textWidth(area: LayoutArea): number {
 
 type DetailFor = (event: WidgetEvent, when: WhenWords) => FaceNode;
 
-/** These lines as rows, with spare lines going round the titles from the top. */
+/** Builds the rows. Spare height gives cut titles one more line each, from the top. */
 function agendaRows(
   shown: AgendaLine[],
   agenda: AgendaStyle,
@@ -219,21 +221,21 @@ export function agendaBody(
   for (let count = Math.max(1, most); count > 0; count--) {
     const shown = lines.slice(0, count).sort(inTimeOrder);
     const rows = ifFits(agendaRows(shown, agenda, area, SIZE, detailFor));
-    // A point smaller is worth a further row, but not one that is cut.
+    // Try one point smaller to fit this many rows, unless that cuts a title.
     const tight =
       !rows && count > 1 && ifFits(agendaRows(shown, agenda, area, SIZE - 1, detailFor));
     if (tight && countCutTitles(tight) === 0)
       return { node: spreadRows(tight, count < lines.length), shown };
     // A small face cuts titles to show two events, but not to show more.
     if (!rows || (area.box.size === "small" && count > 2 && countCutTitles(rows) > 0)) continue;
-    // The largest text gives up some of its size before the only title is cut.
+    // At large text sizes, fail so that a smaller size is tried before the only title is cut.
     if (count === 1 && area.extraPoints > 4 && countCutTitles(rows) > 0) return undefined;
     const hasMore = count < lines.length;
     const enlarged = enlargeRows(rows, hasMore && count === 1 ? 8 : 2, (points) => {
       const larger = agendaRows(shown, agenda, area, SIZE + points, detailFor);
       return larger && countCutTitles(larger) <= countCutTitles(rows) ? larger : undefined;
     });
-    // Smaller text with another row is of more use than a box that is half empty.
+    // If the box would be half empty, fail so that a smaller size with more rows is tried.
     if (hasMore && !area.isSmallestText && isSparse(enlarged, area)) return undefined;
     return { node: spreadRows(enlarged, hasMore), shown };
   }

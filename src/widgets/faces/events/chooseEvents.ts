@@ -1,4 +1,5 @@
-// Real calendars are mostly standing items, which would hold the same rows day after day.
+// Chooses a widget's events. "Standing" ones (on most days, or over a week long) come last, since
+// they would fill the same rows every day.
 import { titleKey } from "@/src/data/events/event";
 import type { Day } from "@/src/data/time/days";
 

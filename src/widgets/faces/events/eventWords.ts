@@ -72,7 +72,7 @@ function untilLastDay(event: WidgetEvent, day: Day, today: Day): string | undefi
   );
 }
 
-/** What is left of an event that has begun is its end. A run of days is never "Now". */
+/** An event that has begun shows its end. One that lasts several days never says "Now". */
 function whenBegun(
   event: WidgetEvent,
   today: Day,

@@ -49,7 +49,9 @@ function countUpTo(
   return count;
 }
 
-/** Today's count for Events and the week's for Meetings, or a date where "today" could go false. */
+/**
+ * Today's count for Events and the week's for Meetings. Android redraws late, so it names a date.
+ */
 function countOf(
   kind: Kind,
   data: EventsData,
@@ -118,7 +120,7 @@ export const eventsWidget = (kind: Kind): Widget<EventsData> => ({
     const isEmptyWeek = countUpTo(today + WEEK_DAYS - 1, today, data, inputs) === 0;
     const none = eventWidgetText.noneThisWeek[kind];
 
-    // A face that stands for hours leaves out what ends before it does.
+    // A face that is shown for hours leaves out the events that end during that time.
     const lastShownAt = until === undefined ? now : until - 1;
     // One more than can fit, which tells the layout that there is more to show.
     const chosen = chooseEvents(data.events, lastShownAt, Math.floor(box.height / TARGET_HEIGHT));

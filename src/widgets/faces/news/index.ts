@@ -118,7 +118,8 @@ export const trendingWidget: Widget<StoriesData> = {
       return { link, label, layout };
     }
     const link = HOME_LINKS.trending;
-    // Numerals speak for themselves, so only their caption may give way.
+    // Rank numbers explain the list, so its caption is optional. An unranked list must say
+    // "Recent".
     const notes = ranked
       ? { notices: [stale], caption: [newsText.mostRead] }
       : { notices: [[newsText.recent], stale] };

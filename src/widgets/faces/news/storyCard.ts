@@ -125,8 +125,8 @@ function underPhoto(card: StoryCard, photo: ImageNode, area: LayoutArea): StackN
 type Frame = (headline?: TextNode) => StackNode;
 
 /**
- * The first of `frames` that holds the whole headline. In the last, large text gives back half its
- * extra points, and only then is the headline cut. `enlarge` offers a size above the smallest.
+ * The first of `frames` that holds the whole headline. In the last, large text shrinks by up to
+ * half its extra points before the headline is cut. `enlarge` offers a size above the smallest.
  */
 function fitHeadline(
   title: string,

@@ -30,7 +30,7 @@ const LARGEST_THUMBNAIL_SIDE = 56;
 const TALLEST_SIDE_PHOTO = 135;
 /** A wide photo that stands in its story's row is cropped to one of these. */
 const ROW_PHOTOS = { large: { width: 90, height: 60 }, small: { width: 44, height: 44 } };
-/** Headlines with neither a time nor a numeral to part them need the most air. */
+/** Rows with neither a time nor a rank number need the widest gap to look separate. */
 const GAPS = { numbered: 4, timed: 5, bare: 8 };
 
 export type StoryItem = {
@@ -85,7 +85,9 @@ function bestSize(count: number, atSize: (size: number) => MeasuredRows): Measur
   return enlargeRows(rows, count === 1 ? 12 : 4, (points) => atSize(USUAL_SIZE + points));
 }
 
-/** One long headline. It gives back half of large text's extra points, then its photo, then is cut. */
+/**
+ * Fits one long headline: first shrinks large text, then drops the photo, then cuts the headline.
+ */
 function loneHeadline(item: StoryItem, area: LayoutArea): StackNode | undefined {
   for (const photo of [photoOf(item.story, "wide", area, ROW_PHOTOS.small), undefined]) {
     for (let size = SMALLEST_SIZE; size >= SMALLEST_SIZE - area.extraPoints / 2; size--) {
@@ -157,7 +159,7 @@ export const latestBody =
       const shown = items.slice(0, count);
       const all = { details: shown.map(() => true), photos: shown.map(() => true) };
       const fitsAll = latestRows(shown, area, SMALLEST_SIZE, all).spare >= 0;
-      // A further row is not worth the others' times or photos.
+      // One more row than usual is shown only if every row keeps its time and photo.
       const parts = fitsAll ? all : count <= usual && partsThatFit(shown, area);
       if (!parts) continue;
       const rows = bestSize(count, (size) => latestRows(shown, area, size, parts));

@@ -167,7 +167,7 @@ export const mediumWeather =
       const free = strip ? height - heightOf(top) - heightOf(strip) : -1;
       if (free < 0) continue;
       const days = !isDaily && area.height > TALL_HEIGHT && dayRows(words.days(), area, free - 16);
-      // A gap rather than spacers: iOS holds the views of 36 hours of these at once.
+      // Uses `gap`, not spacers, to save views: iOS keeps all 36 hourly faces in memory at once.
       if (!days)
         return {
           ...withMargins([top, strip], area),
@@ -178,7 +178,7 @@ export const mediumWeather =
       return withMargins([top, SPACER, strip, SPACER, divider, days], area);
     }
 
-    // With no room for the hours, smaller text that has them is of more use than a bare figure.
+    // The hours do not fit, so fail and let a smaller text size try.
     if (!area.isSmallestText && cells.length > 0) return undefined;
     const large = summary(words, stale, area, Math.min(72, height / LINE_HEIGHT - 1), true);
     const top = heightOf(large) <= height ? large : summary(words, stale, area, 32, false);
