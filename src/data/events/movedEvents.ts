@@ -2,6 +2,7 @@
 // both lists are in hand, so that reminders and links find it again.
 import * as z from "zod/mini";
 
+import { groupBy } from "../lists/groupBy";
 import { DAY_MS, type Day } from "../time/days";
 import { dayAt } from "../time/zone";
 import { type CityEvent, duplicateKey, idsOf, spanOf, titleKey } from "./event";
@@ -28,17 +29,6 @@ function toUnlisted(event: CityEvent, zone: string): UnlistedEvent {
   const { firstDay, over } = spanOf(event, zone);
   const { title, url, startAt } = event;
   return { ids: idsOf(event), title, url, startAt, day: firstDay, over };
-}
-
-function groupBy<T>(items: T[], keyOf: (item: T) => string): Map<string, T[]> {
-  const groups = new Map<string, T[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    const group = groups.get(key) ?? [];
-    group.push(item);
-    groups.set(key, group);
-  }
-  return groups;
 }
 
 type KeyOf = (event: UnlistedEvent) => string;

@@ -1,4 +1,4 @@
-export const SCHEME = "localnews";
+const SCHEME = "localnews";
 
 /** Paths that widgets and notifications open. `app/navigators.tsx` says where each one leads. */
 export const paths = {

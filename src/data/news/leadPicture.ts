@@ -1,6 +1,6 @@
 import { plainLine } from "../text/plainText";
 import { shorten, tidySpaces } from "../text/text";
-import type { CleanOptions } from "./cleaning/clean";
+import type { CleanOptions } from "./cleaning/cleaner";
 import type { Picture } from "./cleaning/draft";
 import type { FeaturedPicture } from "./cleaning/pictures";
 import type { Entry } from "./entry";

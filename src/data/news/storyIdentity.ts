@@ -1,5 +1,6 @@
 // A saved story's id never changes, because marks, links and the playlist's place are keyed by it.
 // This finds the saved story that an entry is, whatever its source now calls it.
+import { groupBy } from "../lists/groupBy";
 import { addressKey } from "../network/address";
 import { plainLine } from "../text/plainText";
 import { fingerprint } from "../text/text";
@@ -84,17 +85,6 @@ function matchRules(isShared: (address: string) => boolean): MatchRule[] {
   ];
 }
 
-function groupBy<T extends MatchFields>(all: T[], keyOf: MatchRule["keyOf"]): Map<unknown, T[]> {
-  const groups = new Map<unknown, T[]>();
-  for (const fields of all) {
-    const key = keyOf(fields);
-    const group = groups.get(key);
-    if (group) group.push(fields);
-    else if (key !== undefined) groups.set(key, [fields]);
-  }
-  return groups;
-}
-
 const fieldsOfStory = (story: Story): StoryFields => ({
   story,
   postId: postIdOf(story),
@@ -117,7 +107,7 @@ const fieldsOfEntry = (entry: Entry): EntryFields => ({
 export function identifyEntries(entries: Entry[], stories: Story[]): IdentifiedEntry[] {
   const [listed, saved] = [entries.map(fieldsOfEntry), stories.map(fieldsOfStory)];
   const byAddress = [listed, saved].map((all) =>
-    groupBy<MatchFields>(all, ({ address }) => address),
+    groupBy<MatchFields, string>(all, ({ address }) => address),
   );
   const isShared = (address: string): boolean =>
     byAddress.some((groups) => (groups.get(address)?.length ?? 0) > 1);

@@ -1,4 +1,5 @@
-import { fold, matchesAll, queryWords } from "./search";
+import { fold } from "./search";
+import { hasTerm, termsOf } from "./terms";
 
 test.each([
   ["CAFE", true],
@@ -12,5 +13,6 @@ test.each([
   ["cafe closes", false],
   ["c.*e", false],
 ])("%s matching is %s", (query, matches) => {
-  expect(matchesAll(fold("O’Brien’s Café reopens"), queryWords(query))).toBe(matches);
+  const text = fold("O’Brien’s Café reopens");
+  expect(termsOf(query).every((term) => hasTerm(text, term))).toBe(matches);
 });

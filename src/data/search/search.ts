@@ -46,7 +46,3 @@ export function hasWholeWord(foldedText: string, word: string): boolean {
   }
   return false;
 }
-
-/** Whether each of the query's words starts a word of the folded text. */
-export const matchesAll = (foldedText: string, words: string[]): boolean =>
-  words.every((word) => findWordStart(foldedText, word, 0) >= 0);

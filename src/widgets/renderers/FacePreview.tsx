@@ -5,7 +5,7 @@ import { StyleSheet, Text, View, type ViewStyle } from "react-native";
 import { HEADLINE_FONT, type Scheme } from "@/constants/theme";
 
 import type { Box } from "../boxes";
-import { type Color, type FaceColors, faceColors, type Gradient } from "../faces/colors";
+import { type Color, faceColors, type Gradient } from "../faces/colors";
 import {
   CARD_RADIUS,
   CSS_WEIGHTS,
@@ -16,18 +16,15 @@ import {
   nodesOf,
   type StackNode,
 } from "../faces/face";
+import { ALIGN_ITEMS, type Resources, TEXT_ALIGN } from "./flexStyles";
 import { iconSvg, svgUri } from "./iconSvg";
 
-const ACROSS = { start: "flex-start", center: "center", end: "flex-end" } as const;
-const TEXT_ALIGN = { start: "left", center: "center", end: "right" } as const;
-
-type Resources = { tones: FaceColors["tones"]; folder: string };
 type PartProps = { node: FaceNode; parent: StackNode; resources: Resources };
 
 function stackStyle(node: StackNode): ViewStyle {
   const { is, gap, width, height, minHeight, padding, align = "start" } = node;
   const [paddingTop, paddingRight, paddingBottom, paddingLeft] = padding ?? [];
-  const alignItems = is === "column" && align === "start" ? "stretch" : ACROSS[align];
+  const alignItems = is === "column" && align === "start" ? "stretch" : ALIGN_ITEMS[align];
   const inside = { paddingTop, paddingRight, paddingBottom, paddingLeft };
   return { flexDirection: is, gap, width, height, minHeight, alignItems, ...inside };
 }

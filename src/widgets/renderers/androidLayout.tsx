@@ -14,7 +14,7 @@ import {
 
 import { HEADLINE_FONT, type Scheme } from "@/constants/theme";
 
-import { type FaceColors, faceColors, type Gradient } from "../faces/colors";
+import { faceColors, type Gradient } from "../faces/colors";
 import {
   CARD_RADIUS,
   column,
@@ -28,14 +28,11 @@ import {
   type StackNode,
   type TextNode,
 } from "../faces/face";
+import { ALIGN_ITEMS, type Resources, TEXT_ALIGN } from "./flexStyles";
 import { iconSvg } from "./iconSvg";
 
 /** In ems: how far a TextView reaches above its first line and below its last, which is taken back. */
 const FONT_PADDING = { sans: { top: 0.106, bottom: 0.021 }, serif: { top: 0.075, bottom: 0.068 } };
-const ACROSS = { start: "flex-start", center: "center", end: "flex-end" } as const;
-const TEXT_ALIGN = { start: "left", center: "center", end: "right" } as const;
-
-type Resources = { tones: FaceColors["tones"]; folder: string };
 
 const linkProps = (uri?: string): object =>
   uri ? { clickAction: "OPEN_URI", clickActionData: { uri } } : {};
@@ -94,7 +91,7 @@ function drawText(node: TextNode, parent: StackNode, { tones }: Resources): Reac
 function stackStyle({ is, gap, align = "start", padding }: StackNode): FlexWidgetStyle {
   const [paddingTop, paddingRight, paddingBottom, paddingLeft] = padding ?? [];
   const inside = padding && { paddingTop, paddingRight, paddingBottom, paddingLeft };
-  return { flexDirection: is, flexGap: gap, alignItems: ACROSS[align], ...inside };
+  return { flexDirection: is, flexGap: gap, alignItems: ALIGN_ITEMS[align], ...inside };
 }
 
 function draw(node: FaceNode, parent: StackNode, resources: Resources): ReactElement {
