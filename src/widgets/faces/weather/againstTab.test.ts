@@ -75,7 +75,7 @@ test("the widget has the tab's sky and temperature, and no line that its sky den
         const likely = hours.find(({ chance }) => chance >= 50);
         if (FALLING[skyIcon(hours[0].code)]) {
           expect(line).toMatch(
-            RegExp(`^${FALLING[skyIcon(hours[0].code)]}( until|, then| for hours)`),
+            RegExp(`^${FALLING[skyIcon(hours[0].code)]}( likely)?( until|, then| for hours)`),
           );
         } else if (likely) {
           const from =

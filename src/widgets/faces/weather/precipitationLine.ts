@@ -20,12 +20,17 @@ const startOf = ({ start }: Hour, clock: Clock): string => formatTime(start, clo
 /** "Rain until 5 PM", or "Rain, then snow at 3 PM". */
 function fallingNow(hours: Hour[], clock: Clock): string {
   const what = nameOf([hours[0]]);
-  const change = hours.find((hour) =>
+  const end = hours.findIndex((hour) =>
     isPrecipitating(hour.code) ? nameOf([hour]) !== what : !isLikely(hour),
   );
-  if (!change) return text.forHours(what);
-  const time = startOf(change, clock);
-  return isWet(change) ? text.turnsTo(what, nameOf([change]), time) : text.until(what, time);
+  const isCertain = hours
+    .slice(0, end < 0 ? undefined : end)
+    .every(({ code }) => isPrecipitating(code));
+  const stretch = isCertain ? what : text.likely(what);
+  if (end < 0) return text.forHours(stretch);
+  const time = startOf(hours[end], clock);
+  if (isWet(hours[end])) return text.turnsTo(what, nameOf([hours[end]]), time);
+  return text.until(stretch, time);
 }
 
 /** `hours` begin with the one that is under way. Nothing if they are likely to stay dry. */

@@ -55,7 +55,7 @@ test.each([
   ["Rain likely until 3 PM", [[3, 60], [61, 40]]],
   ["Rain likely for hours", Array(12).fill([3, 70])],
   ["Rain until 4 PM", [[61, 45], [61, 45], [63, 80]]],
-  ["Rain until 3 PM", [[61, 10], [3, 60], [3, 20]]],
+  ["Rain likely until 3 PM", [[61, 10], [3, 60], [3, 20]]],
   ["Rain for hours", Array(12).fill([80, 30])],
   ["Snow until 2 PM", [[71, 90]]],
   ["Rain, then snow at 3 PM", [[61, 90], [3, 90], [73, 90]]],
