@@ -4,9 +4,12 @@ const DENIED_BEFORE =
   /(?:\b(?:not|never|if|unless|the|get|gets|(?:may|might|could|can) be)|n['’]t) (?:be |been )?$/i;
 /** "cancelled if it rains", or "postponed from Jan 5", which is said of the new date. */
 const DENIED_AFTER = /^ (?:if|unless|when|only|in case|in the event|from)\b/i;
-/** The title ends, or goes on with punctuation or a reason: not "the postponed bridge repairs". */
-const END_OR_REASON =
-  /^\s*(?:$|[^\sa-z]|(?:due|because|owing|for|by|per|to|until|till|no|this|today|tonight|indefinitely)\b)/i;
+/** Words that open a reason or a new date. A noun follows in "the postponed bridge repairs". */
+const REASON_WORDS =
+  `due because owing for by per as on in at after following pending and but a one two
+  to until till no not lack inclement this today tonight tomorrow indefinitely rescheduled will see
+  please`.split(/\s+/);
+const END_OR_REASON = new RegExp(`^\\s*(?:$|[^\\sa-z]|(?:${REASON_WORDS.join("|")})\\b)`, "i");
 
 /**
  * Many calendars call an event off by editing its title: "CANCELLED: Book club", or
