@@ -5,6 +5,8 @@ const SUBSTACK = "https%3A%2F%2Fmedia.test%2Fpublic%2Fimages%2Fdam_1456x816.png"
 
 test.each([
   [`${UPLOAD}.jpg`, `${UPLOAD}-e1799000000123-300x200.jpg`],
+  [`${UPLOAD}.jpg`, `${UPLOAD}-edited-1024x600.jpg`],
+  [`${UPLOAD}.jpg`, `${UPLOAD}-edited-2-scaled.jpg`],
   [`${UPLOAD}-scaled.jpg`, `${UPLOAD}-rotated-1024x768.jpg.webp`],
   [`${UPLOAD}.jpg`, "http://cdn.test/site/wp-content/uploads/2027/01/dam.jpg"],
   ["https://city.test/files/dam.jpg", "https://i0.wp.com/city.test/files/dam.jpg?w=300&ssl=1"],

@@ -10,7 +10,7 @@ const COPY_PATTERNS = [
   {
     substring: "-",
     pattern:
-      /-(?:\d{1,5}x\d{1,5}|scaled|rotated|e\d{10,13})(?=\.\w+$|-(?:\d+x\d|scaled|rotated|e\d{10}))/g,
+      /-(?:\d{1,5}x\d{1,5}|scaled|rotated|edited(?:-\d\d?)?|e\d{10,13})(?=\.\w+$|-(?:\d+x\d|scaled|rotated|edited|e\d{10}))/g,
   },
   // Ghost.
   { substring: "/size/", pattern: /\/size\/w\d+(?:h\d+)?(?:\/format\/\w+)?(?=\/)/ },

@@ -50,7 +50,7 @@ export const hourOfDay = (hour: number, half?: string): number =>
   half ? (hour % 12) + (half.toLowerCase() === "p" ? 12 : 0) : hour;
 
 const yearOf = (digits: string): number =>
-  digits.length > 2 ? +digits : +digits + (+digits < 70 ? 2000 : 1900);
+  digits.length > 2 ? +digits : +digits + (+digits < 50 ? 2000 : 1900);
 
 function applyOffset(wall: number, suffix: string, zone: string): number {
   const digits = /([+-])(\d\d?):?(\d\d)?\b/.exec(suffix);

@@ -28,6 +28,20 @@ describe("a table of sentences", () => {
   });
 
   test.each([
+    [["Ann Lee, 54", "Bo Park, 61"], "Bo Park, 61: I would not raise them."],
+    [["Lee", "Park"], "Park: I would not raise them."],
+    [["54", "61"], "54. 61."],
+  ])("under the plain row %j opens with %s", async (first, line) => {
+    const rows = [
+      ["", "I would not raise them."],
+      ["I would fix them all.", ""],
+    ];
+    expect((await spokenLines(table(...[first, ...rows].map((cells) => row(cells)))))[0]).toBe(
+      line,
+    );
+  });
+
+  test.each([
     [row(["<b>Ward 1:</b>", "<b>Why?</b>"]), "Ward 1: Yes. Why? It is far too costly."],
     [`<thead>${row(["Ward 1", "Ward 2"])}</thead>`, "Ward 1: Yes. Ward 2: It is far too costly."],
   ])("takes its headings from %s", async (header, line) => {

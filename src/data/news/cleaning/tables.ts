@@ -89,14 +89,17 @@ function isLayout(table: Table, rows: Row[], columns: number): boolean {
 }
 
 /** Editors often write the header row without `th`, as bold text or plain labels. */
-function isHeaderRow(row: Row, isFirst: boolean): boolean {
+function isHeaderRow(row: Row, isFirst: boolean, sentenceColumns: Set<number>): boolean {
   const filled = row.filter(({ text }) => text !== "");
   if (filled.length === 0 || filled.some(({ text }) => text.length > LONGEST_HEADING)) return false;
   if (filled.some((cell) => cell.isHeader)) return filled.every((cell) => cell.isHeader);
   if (!isFirst) return false;
   if (filled.every(({ lines }) => lines.every((line) => line.isBold))) return true;
-  // With two columns, a plain first row is often data, such as "Name" and "Ann Lee".
-  return row.length > 2 && filled.every((cell) => !isSentence(cell) && !/\d/.test(cell.text));
+  // "Ann Lee, 54" above sentences is a label. Elsewhere a number is data, and so is a plain first
+  // row of two columns, such as "Name" and "Ann Lee".
+  const isLabel = ({ text, column }: Cell): boolean =>
+    (sentenceColumns.has(column) && !/^\d/.test(text)) || (row.length > 2 && !/\d/.test(text));
+  return filled.every((cell) => !isSentence(cell) && isLabel(cell));
 }
 
 /** "Incident: A bike was stolen." A cell that is merged across columns gets each one's heading. */
@@ -127,8 +130,10 @@ function setSpokenText(rows: Row[], columns: number): void {
   // A row of one cell across the whole table is a title, and no column's heading.
   const isTitle = (row: Row): boolean => row.length === 1 && columns > 1;
   const first = rows.find((row) => !isTitle(row));
+  const sentences = rows.flatMap((row) => (isTitle(row) ? [] : row.filter(isSentence)));
+  const sentenceColumns = new Set(sentences.map(({ column }) => column));
   const headerRows = new Set(
-    rows.filter((row) => !isTitle(row) && isHeaderRow(row, row === first)),
+    rows.filter((row) => !isTitle(row) && isHeaderRow(row, row === first, sentenceColumns)),
   );
   const bodyRows = rows.filter((row) => !isTitle(row) && !headerRows.has(row));
   const withSentences = bodyRows.filter((row) => row.some(isSentence)).length;
