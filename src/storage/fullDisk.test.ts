@@ -67,6 +67,8 @@ test("with 2 KB free, the oldest stories make room for three new ones, until the
   phone.now += 60 * 60 * 1000;
   await phone.refresh("background");
   expect(await numbers()).toEqual(downFrom(42, 42));
+  const arrivals = (await phone.stories()).filter(({ arrivedAt }) => arrivedAt);
+  expect(arrivals.map(({ id }) => id)).toEqual(["42", "41"]);
 });
 
 test("on a full disk, a mark costs the oldest story alone", async () => {

@@ -25,8 +25,9 @@ export const sponsorSchema = z.object({
   underwrites: z.boolean(),
 });
 export const correctionSchema = z.object({
-  /** The headline and the slug of the story that it corrects, as `nameKey` spells them. */
-  storyNames: z.array(z.string()),
+  /** The corrected story's headline and its possible slugs, surest first, as `nameKey` spells them. */
+  headline: z.string(),
+  slugs: z.array(z.string()),
   html: z.string(),
   published: z.optional(z.number()),
 });
@@ -129,45 +130,48 @@ export const readCorrections = (rows: unknown[]): Correction[] =>
       // WordPress adds "-2" to a second correction's slug. A headline such as "Ward 2" keeps its
       // number.
       const isNumbered = nameKey(storySlug) !== headline;
-      const names = [storySlug, isNumbered ? storySlug.replace(/-\d+$/, "") : ""].map(nameKey);
+      const slugs = [storySlug, isNumbered ? storySlug.replace(/-\d+$/, "") : ""].map(nameKey);
       return {
-        storyNames: [...new Set([headline, ...names])].filter(Boolean),
+        headline,
+        slugs: [...new Set(slugs)].filter(Boolean),
         html: content.rendered,
         published: parseFeedDate(date_gmt ?? "", "UTC"),
       };
     })
     .reverse();
 
-/** Cached, since every batch of a refresh needs the names of all 200, which is slow on Hermes. */
-const storyNamesCache = new Map<string, string[]>();
+type StoryNames = { headline: string; slug: string };
 
-function namesOfStory(title: string, url: string): string[] {
-  const names = storyNamesCache.get(title + url) ?? [title, slugOf(url) ?? ""].map(nameKey);
+/** Cached, since every batch of a refresh needs the names of all 200, which is slow on Hermes. */
+const storyNamesCache = new Map<string, StoryNames>();
+
+function namesOfStory(title: string, url: string): StoryNames {
+  const names = storyNamesCache.get(title + url) ?? {
+    headline: nameKey(title),
+    slug: nameKey(slugOf(url) ?? ""),
+  };
   storyNamesCache.set(title + url, names);
   return names;
 }
 
 /**
- * Each story's corrections, by its id. A correction names only a headline and a slug, which
- * stories can share ("Police log"), so it goes to the last that was published before it.
+ * Each story's corrections, by its id. A correction names only a slug and a headline. Stories can
+ * share a headline ("Police log"), so the slug decides, else the last story published before it.
  */
 export function assignCorrections(
   corrections: Correction[],
   stories: Pick<Entry, "id" | "title" | "url" | "published">[],
 ): Map<string, string[]> {
   const newestFirst = stories
-    .map(({ id, title, url, published = 0 }) => ({
-      id,
-      published,
-      names: namesOfStory(title, url),
-    }))
+    .map(({ id, title, url, published = 0 }) => ({ id, published, ...namesOfStory(title, url) }))
     .sort((a, b) => b.published - a.published);
   const assigned = new Map<string, string[]>();
-  for (const { storyNames, html, published = Infinity } of corrections) {
-    const story = newestFirst.find(
-      (one) => one.published <= published && one.names.some((name) => storyNames.includes(name)),
-    );
-    if (story) assigned.set(story.id, [...(assigned.get(story.id) ?? []), html]);
+  for (const { headline, slugs, html, published = Infinity } of corrections) {
+    const lastWith = (field: keyof StoryNames, name: string): string | undefined =>
+      newestFirst.find((story) => story.published <= published && story[field] === name)?.id;
+    const id =
+      slugs.map((slug) => lastWith("slug", slug)).find(Boolean) ?? lastWith("headline", headline);
+    if (id) assigned.set(id, [...(assigned.get(id) ?? []), html]);
   }
   return assigned;
 }

@@ -64,6 +64,10 @@ export function identifyPosts(posts: Entry[], saved: Story[], lists: SiteLists):
   return entries.map((entry) => {
     const correctionsHtml = corrections.get(entry.id);
     const digest = listsDigest(lists, entry.termIds, correctionsHtml);
-    return { ...entry, correctionsHtml, revision: `${entry.revision ?? ""} ${digest}` };
+    // An empty text can be the site's stumble, or a post that is only a video. Saved with no
+    // revision, the post is asked for once more.
+    const isInDoubt = !entry.html && (!entry.saved || !!entry.saved.revision);
+    const revision = isInDoubt ? undefined : `${entry.revision ?? ""} ${digest}`;
+    return { ...entry, correctionsHtml, revision };
   });
 }

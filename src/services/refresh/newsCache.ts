@@ -85,6 +85,8 @@ export async function refreshNews(job: RefreshJob, refresh: NewsRefresh): Promis
   let stories = new Map(index.stories.map((story) => [story.id, redate(story, now)]));
   /** Only stories published after this time are labelled "New". Older ones are backlog. */
   const newsSince = index.newsSince ?? newestTimeOf(index.stories);
+  /** So is one older than all that are saved, such as a story that made room on a full disk. */
+  const oldestTime = Math.min(...latestOf(index.stories).map(ownTimeOf));
 
   const listed = (): Story[] => trimStories([...stories.values()]);
   const bodyKeyOf = (id: string): string => bodySlot(city, id).key;
@@ -129,7 +131,8 @@ export async function refreshNews(job: RefreshJob, refresh: NewsRefresh): Promis
     stories = new Map(before);
     for (const { story } of articles) {
       const { postId, feedId, termIds, saved } = notCleaned.get(story.id) ?? {};
-      const isNews = !saved && ownTimeOf(story) > (newsSince ?? Infinity);
+      const time = ownTimeOf(story);
+      const isNews = !saved && time > (newsSince ?? Infinity) && time >= oldestTime;
       const arrivedAt = isNews ? checkedAt : saved?.arrivedAt;
       const history = {
         arrivedAt,

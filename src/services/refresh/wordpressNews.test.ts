@@ -249,12 +249,12 @@ test("a post that is too long or locked is not fetched again until it changes", 
 });
 
 describe("a row that is hidden, though the total counts it,", () => {
-  const hide = (site: Providers, hidden: number): unknown =>
+  const hide = (site: Providers, ...hidden: number[]): unknown =>
     (site.intercept = async (url, usual) => {
       const reply = usual();
       if (!reply.ok) return reply;
       const rows: { id: number }[] = await reply.json();
-      const shown = JSON.stringify(rows.filter(({ id }) => id !== hidden));
+      const shown = JSON.stringify(rows.filter(({ id }) => !hidden.includes(id)));
       return new Response(shown, { headers: reply.headers });
     });
 
@@ -264,6 +264,11 @@ describe("a row that is hidden, though the total counts it,", () => {
     phone.now += 30 * MINUTE_MS;
     await phone.refresh("background");
     expect(site.requests).toHaveLength(1);
+  });
+
+  test("costs no other story, even when the newest ten are all hidden", async () => {
+    const { phone } = await loaded(15, (site) => hide(site, ...newestIds(15, 10).map(Number)));
+    expect(await phone.ids()).toEqual(newestIds(5, 5));
   });
 
   test("does not keep another story from being withdrawn", async () => {
@@ -326,6 +331,21 @@ describe.each<[string, (row: Record<string, unknown>) => unknown[]]>([
     }
     expect(areIdle).toEqual([false, false, false, true, true]);
   });
+});
+
+test("a post that comes with no text is shown, and asked for once more", async () => {
+  const { site, phone } = await loaded(2);
+  const fields = { content: { rendered: "" } };
+  site.posts.unshift(...[4, 3].map((id) => ({ id, text: "Just in.", revision: 0, fields })));
+  await phone.refresh();
+  expect(await phone.ids()).toEqual(newestIds(4, 4));
+  site.posts[0].fields = {};
+  phone.now += 30 * MINUTE_MS;
+  await phone.refresh("background");
+  expect(await proseOf(phone, "4")).toBe("Just in.");
+  site.requests = [];
+  await phone.refresh();
+  expect(wholePostsAsked(site)).toEqual([]);
 });
 
 test("a stale listing and a stale post undo no correction", async () => {
@@ -583,7 +603,7 @@ describe("in the background", () => {
   });
 });
 
-test("a category's name that comes late labels its posts at the next wake", async () => {
+test.each([503, 403])("categories that answer %i label posts at the next wake", async (code) => {
   const { site, phone } = await loaded(2, (site) => {
     site.posts[0].fields = { categories: [7] };
     site.posts[1].fields = { categories: [8] };
@@ -591,7 +611,7 @@ test("a category's name that comes late labels its posts at the next wake", asyn
       { id: 7, name: "Sponsored" },
       { id: 8, name: "Schools" },
     ];
-    site.intercept = (url) => url.pathname.endsWith("/categories") && status(503);
+    site.intercept = (url) => url.pathname.endsWith("/categories") && status(code);
   });
   site.intercept = undefined;
   phone.now += 30 * MINUTE_MS;
@@ -683,9 +703,24 @@ describe("Newspack", () => {
       site.posts[0].fields = { categories: [7], newspack_spnsrs_tax: [] };
       site.intercept = (url) => url.pathname.includes("spnsrs") && status(403);
     });
+    for (let wake = 0; wake < 2; wake++) {
+      site.requests = [];
+      phone.now += 30 * MINUTE_MS;
+      await phone.refresh("background");
+    }
+    expect([await phone.ids(), site.requests.length]).toEqual([["1"], 1]);
+  });
+
+  test("after one refusal of the sponsors, labels a new sponsor's post at the next wake", async () => {
+    const { site, phone } = await loaded(1);
+    site.lists.newspack_spnsrs_cpt = [sponsor("River Bank", { tags: [8] })];
+    site.posts.unshift({ id: 2, text: "Rates fall.", revision: 0, fields: { tags: [8] } });
+    site.intercept = (url) => url.pathname.includes("spnsrs") && status(403);
+    await phone.refresh();
+    site.intercept = undefined;
     phone.now += 30 * MINUTE_MS;
     await phone.refresh("background");
-    expect([await phone.ids(), site.requests.length]).toEqual([["1"], 1]);
+    expect(await sponsored(phone)).toEqual(["2"]);
   });
 
   test("a new sponsor costs only its own posts", async () => {
@@ -713,6 +748,21 @@ describe("Newspack", () => {
     ]);
     expect(await proseOf(phone, "2")).toMatch(/Really[^]*Open/);
   });
+
+  test.each(["police-log", "police-log-jan-3"])(
+    "gives a correction to the story at %s, and not to a later one with its headline",
+    async (slug) => {
+      const { phone } = await loaded(2, (site) => {
+        Object.assign(site.posts[0], { title: "Police log", slug: "police-log-jan-10" });
+        Object.assign(site.posts[1], { title: "Police log", slug });
+        site.lists.newspack_correction = [
+          { ...correction("Police log", "No arrest.", 2), slug: `correction-for-${slug}` },
+        ];
+      });
+      expect(await proseOf(phone, "2")).toBe("Town news.");
+      expect(await proseOf(phone, "1")).toContain("No arrest.");
+    },
+  );
 
   test("adds a correction to the one story that it is for, and fetches no other", async () => {
     const { site, phone } = await loaded(4, (site) => {

@@ -27,12 +27,12 @@ const MAX_API_BACKOFF_MS = 6 * HOUR_MS;
 async function fetchNewestAndLists(
   job: RefreshJob,
   site: WordPress,
-  { state }: NewsCache,
+  { state, syncedVersion }: NewsCache,
 ): Promise<{ newest: PostHeads; hasLists: boolean }> {
   const listRequests = [site.sponsors(), site.corrections(), site.categories()] as const;
   const answers = Promise.allSettled(listRequests);
   const newest = await site.heads(NEWEST_COUNT);
-  if (newest.heads.length === 0) throw new SourceError(problemText.noStories);
+  if (newest.heads.length === 0 && !newest.total) throw new SourceError(problemText.noStories);
   const saved = state.lists ?? {};
   state.lists = {
     sponsors: (await reportIfFailed(job, problemText.sponsors, listRequests[0])) ?? saved.sponsors,
@@ -41,8 +41,12 @@ async function fetchNewestAndLists(
     categories:
       (await reportIfFailed(job, problemText.categories, listRequests[2])) ?? saved.categories,
   };
-  // A list that the site refuses counts as loaded, since retrying would not help.
-  const hasLists = (await answers).every((one) => "value" in one || isApiClosed(one.reason));
+  // A refused list counts as loaded if no earlier refresh got it either: retrying would not help.
+  const wasNeverGiven = (index: number): boolean =>
+    !!syncedVersion && ![saved.sponsors, saved.corrections, saved.categories][index];
+  const hasLists = (await answers).every(
+    (one, index) => "value" in one || (isApiClosed(one.reason) && wasNeverGiven(index)),
+  );
   return { newest, hasLists };
 }
 
