@@ -101,7 +101,7 @@ export const MONEY: Rule[] = [
   {
     needs: ["$"],
     form: new RegExp(
-      `\\$${AMOUNT}(?:([-–]\\$?| [-–] \\$| (?:to|and|or) \\$)${AMOUNT})?( dollars?\\b)?(?:/([a-z]+)|(\\+))?`,
+      `\\$${AMOUNT}(?:([-–]\\$?| [-–] \\$| (?:to|and|or) \\$)${AMOUNT})?( dollars?\\b)?(?:/([a-z]+)(?:\\.(?=,| [a-z]))?|(\\+|-plus\\b))?`,
       "g",
     ),
     say: sayDollars,

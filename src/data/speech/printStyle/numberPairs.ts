@@ -1,6 +1,7 @@
 // Numbers joined by a dash: a vote, a score, a range, a span of years, or none of these.
 import {
   followsNameAndBracket,
+  followsNameAndComma,
   isName,
   NUMBER,
   possibleNoun,
@@ -24,7 +25,7 @@ const BEFORE_NOT_RANGE = new RegExp(
     "guard forward center senior junior sophomore freshman quarterback receiver lineman " +
       "linebacker pitcher right-hander left-hander frame tall " +
       "defense zone formation count pitch fastball double punch finish vision hindsight raffle " +
-      "store shooting passing passes",
+      "store clerk shooting passing passes free.throws",
   )}\\b(?! citizens))`,
 );
 const AFTER_HEIGHT = /\b(?:stands|standing|listed at) $/;
@@ -64,7 +65,7 @@ const AFTER_CONTEST_VERB = new RegExp(
 
 /** A team's wins and losses, which are said with "and". */
 const AFTER_RECORD =
-  /\b(?:record (?:of|is|was|to|at)|(?:improv\w+|fell|falls|dropp?\w*|mov\w+) to|went|going|a combined|is now|are now|started) $/i;
+  /\b(?:record (?:of|is|was|to|at)|(?:improv\w+|fell|falls|dropp?\w*|mov\w+) to|went|going|a combined|is now|are now|started|(?:ended|finished) the season) $/i;
 const BEFORE_RECORD =
   /^ (?:record|mark|start|season|overall|on the (?:season|year)|(?:this|last) season|in (?:the )?(?:league|conference|district|regular season))\b/;
 
@@ -103,6 +104,10 @@ function isRecord(wins: number, losses: number, { before, after }: Context): boo
 function isSaidWithTo(first: number, second: number, { before, after }: Context): boolean {
   const isRising = first < second;
   if (AFTER_RANGE_WORD.test(before) || BEFORE_CONTEST_NOUN.test(after)) return true;
+  // "The Otters, 8-2, play" is a record, but "passed the Senate, 30-20," is a vote.
+  if (!isRising && followsNameAndComma(before) && after.startsWith(",")) {
+    return MENTIONS_CONTEST.test(before);
+  }
   // "Eastgate 14-7" is a score, but "Engine 14-7" is a name.
   if (isName(wordBefore(before)) && before.trim().includes(" ")) {
     const isCount = isRising && /^(?:-[a-z]| [a-z]{3,}s\b| percent| people)/.test(after);
@@ -127,6 +132,8 @@ function sayPair(first: string, second: string, context: Context): string | unde
   if (IDIOMS.has(`${first}-${second}`) && (first === second || !isPlainlyScore)) {
     return `${first} ${second}`;
   }
+  // The shop.
+  if (first === "7" && second === "11" && /\b(?:a|the) $/i.test(before)) return undefined;
   if (first === "9" && second === "11" && isSeptember11(context)) return "9 11";
   const isSmall = /^\d{1,2}$/.test(first) && /^\d{1,2}$/.test(second);
   if (isSmall && (BEFORE_NOT_RANGE.test(after) || AFTER_HEIGHT.test(before))) return undefined;

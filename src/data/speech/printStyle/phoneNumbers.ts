@@ -10,7 +10,7 @@ const DIALS = anyOf(
 );
 /** As in "called 911", "a call to 911" and "Lifeline at 988". */
 const AFTER_DIALING = new RegExp(
-  `\\b(?:${DIALS}(?: (?:to|into))?|(?:hot|life|help)line(?: at| is|,|:)?|told|phone with|report\\w*(?: [a-z]+){0,3} to) \\(?$`,
+  `\\b(?:${DIALS}(?: (?:to|into))?|(?:hot|life|help)line(?: at| is|,|:)?|told|phone with|report\\w*(?: [a-z]+){0,3} to) \\(?(?:\\d{3},? or )?$`,
   "i",
 );
 /** As in "a 911 dispatcher". */

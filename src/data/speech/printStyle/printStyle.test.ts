@@ -19,6 +19,8 @@ const SENTENCES: Record<string, string[]> = {
     "She spent {$5,000|5,000 dollars} fixing it, {$6|6 dollars} round trip, {$85,000|85,000 dollars} annually and {$9|9 dollars} Friday.",
     "About {$10,000|10,000 dollars} remain of the {$5|5} million dollars.",
     "It rose {$7 million|7 million dollars} year-over-year.",
+    "Rent is {$1,200/mo.|1,200 dollars per month} for now, then {$1,300/mo.|1,300 dollars per month.}",
+    "The {$40 million-plus|40 million dollar plus} plan costs {$40 million-plus.|40 million dollars plus.}",
     "They paid C$5 with $20s.",
   ],
   dates: [
@@ -54,6 +56,11 @@ const SENTENCES: Record<string, string[]> = {
     "Gates open at 5 p.m.Parking is free.",
   ],
   "votes, scores and ranges": [
+    "A 7-11 clerk at the 7-11 on Elm sells to ages {7-11.|7 to 11.}",
+    "The Tigers, 8-2, play on Friday.",
+    "It passed the Senate, {30-20|30 to 20}, on Friday.",
+    "They finished the season {10-2.|10 and 2.}",
+    "She made 8-10 free throws.",
     "The Senate voted {38-2|38 to 2}, and the House {120-35.|120 to 35.}",
     "It failed on a {3-4|3 to 4} vote, and the next vote was {5-5.|5 to 5.}",
     "Trustees voted {6-0-1.|6 to 0 to 1.}",
@@ -124,6 +131,7 @@ const SENTENCES: Record<string, string[]> = {
     "He wrote from Dover, Del. Ann Lee replied.",
   ],
   streets: [
+    "It is at 44 {N. St.|North Saint} Clair {St.|Street} and on {E. St.|East Saint} Joseph {St.|Street.}",
     "It is at 5 Oak {Ave.|Avenue}, 10 Elm {Blvd.|Boulevard}, 7 Mill {Rd.|Road}, 3 Pine {Ln.|Lane}, 9 Ash {Ct.|Court} and 2 Bay {Ter.|Terrace.}",
     "It is at 200 {S.|South} Broadway, {Apt.|Apartment} 4, or 1600 Park {Ave. NW|Avenue Northwest} in town.",
     "Meet at Main and Elm {Sts.|Streets} or on {W.|West} 42nd {St.|Street.}",
@@ -145,6 +153,7 @@ const SENTENCES: Record<string, string[]> = {
     "On June {5|5th} E. Jean Lee sang Schubert’s Ave Maria.",
   ],
   "phone numbers": [
+    "Call {911|9 1 1} or {988|9 8 8}, or dial {211|2 1 1} for help.",
     "Call {(617) 555-0142, ext.|6 1 7, 5 5 5, 0 1 4 2, extension} 12, {617.555.0142|6 1 7, 5 5 5, 0 1 4 2} or {1-800-555-HELP.|1, 8 0 0, 5 5 5, HELP.}",
     "Call {1-800-GAMBLER.|1, 8 0 0, GAMBLER.}",
     "Call the clerk at {555-1234|5 5 5, 1 2 3 4}, or text HELP to {898-211.|8 9 8, 2 1 1.}",

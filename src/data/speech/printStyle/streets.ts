@@ -97,7 +97,8 @@ function isStreet({ before, after }: Context): boolean {
 function isSaint({ before, after }: Context): boolean {
   if (!precedesName(after) || /^ (?:Rep|Sen|Rte?|Route|Hwy|Highway|Police)\b/.test(after))
     return false;
-  if (!followsStreetName(before)) return true;
+  // A direction, as in "44 N. St. Clair St."
+  if (!followsStreetName(before) || /\b[NSEW]\. $/.test(before)) return true;
   return (
     IS_SAINT.test(wordAfter(after)) &&
     !IS_COMMON_STREET.test(wordBefore(before)) &&
@@ -127,7 +128,7 @@ const STREET_TYPE = anyOf(
     .replaceAll(".", "")}`,
 );
 const BEFORE_STREET = new RegExp(
-  `^ (?:(?:[A-Z][\\w’'-]+|\\d+(?:st|nd|rd|th)) ){1,3}${STREET_TYPE}\\b`,
+  `^ (?:St\\. )?(?:(?:[A-Z][\\w’'-]+|\\d+(?:st|nd|rd|th)) ){1,3}${STREET_TYPE}\\b`,
 );
 const AFTER_STREET = new RegExp(`\\b${STREET_TYPE}\\.?,? $`);
 
