@@ -86,6 +86,7 @@ const PlayerScreen = (): ReactElement => {
         </View>
         <View style={[styles.margins, styles.panel, isSideways && styles.half]}>
           <SentenceSlider
+            storyId={story?.id}
             sentence={sentence}
             count={script?.sentences.length ?? 0}
             isPlaying={showsPause}

@@ -16,6 +16,7 @@ const STEPS: Record<string, number | undefined> = {
 };
 
 type Props = {
+  storyId: string | undefined;
   sentence: number;
   count: number;
   isPlaying: boolean;
@@ -26,9 +27,9 @@ type Props = {
  * Screen readers use the wrapping view, not the library's slider. The system would step that by a
  * percentage, and a listener needs steps of one sentence.
  */
-const SentenceSlider = ({ sentence, count, isPlaying, onSelect }: Props): ReactElement => {
+const SentenceSlider = ({ storyId, sentence, count, isPlaying, onSelect }: Props): ReactElement => {
   // While a finger holds the thumb, the voice must not move it.
-  const [heldAt, setHeldAt] = useState<number>();
+  const [held, setHeld] = useState<Pick<Props, "storyId" | "sentence">>();
   const last = count - 1;
   const isDisabled = last < 1;
   // A value that changed with each sentence would be announced over the voice.
@@ -62,12 +63,14 @@ const SentenceSlider = ({ sentence, count, isPlaying, onSelect }: Props): ReactE
         <Slider
           tapToSeek
           step={1}
-          value={heldAt ?? sentence}
+          value={held?.sentence ?? sentence}
           maximumValue={Math.max(last, 1)}
           disabled={isDisabled}
-          onSlidingStart={() => setHeldAt(sentence)}
+          onSlidingStart={() => setHeld({ storyId, sentence })}
           onSlidingComplete={(value) => {
-            setHeldAt(undefined);
+            setHeld(undefined);
+            // The story can end under the finger, and the place was chosen in that one.
+            if (held && held.storyId !== storyId) return;
             onSelect(Math.min(Math.round(value), last));
           }}
           thumbTintColor={brand.ink}

@@ -11,7 +11,7 @@ import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 import { brand } from "@/constants/theme";
 import ListenCard from "@/src/components/news/ListenCard";
 import { queryClient } from "@/src/hooks/queryClient";
-import { changeVoice, listen } from "@/src/services/listening/listening";
+import { changeVoice, listen, playlist } from "@/src/services/listening/listening";
 import { markStory } from "@/src/services/news/storyMarks";
 import { changeSettings } from "@/src/services/settings/settings";
 import { story } from "@/test/fakes/records";
@@ -123,6 +123,15 @@ describe("the player", () => {
     expect([engine.saying(), thumb().props.value]).toEqual(["Ending of 1.", 1]);
     await run(() => thumb().props.onSlidingComplete(0));
     expect([engine.saying(), thumb().props.value]).toEqual(["Story 1", 0]);
+  });
+
+  test("moves nothing when the thumb is let go after its story has ended", async () => {
+    await open();
+    const thumb = () => screen.UNSAFE_getByType(Slider);
+    await run(() => thumb().props.onSlidingStart(0));
+    await run(playlist.next);
+    await run(() => thumb().props.onSlidingComplete(2));
+    expect(engine.saying()).toBe("Story 2");
   });
 
   test("gives a screen reader no progress while the voice speaks", async () => {
