@@ -39,3 +39,13 @@ export function findSentence({ sentences }: Script, position: SentencePosition):
     );
   return best?.index ?? Math.max(1, Math.min(sentence, sentences.length - 1));
 }
+
+/** In a corrected script, the sentence after the last one that was spoken and is still there. */
+export function firstUnspoken(corrected: Script, original: Script, lastSpoken: number): number {
+  const texts = corrected.sentences.map(({ written }) => written);
+  for (let sentence = lastSpoken; sentence > 0; sentence--) {
+    const index = texts.indexOf(original.sentences[sentence].written, 1);
+    if (index > 0) return index + 1;
+  }
+  return 1;
+}

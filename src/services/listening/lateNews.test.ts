@@ -67,6 +67,15 @@ describe("stories that arrive", () => {
     expect(await hearTheRest()).toBe(WHAT_IS_NEW);
   });
 
+  test("after the end are played after Skip back, and withdrawn ones are not", async () => {
+    await save(stories(3));
+    await listenUntil();
+    await save([...arrivals(1), story(1), story(3)]);
+    await run(app.commands.previous, app.commands.previous);
+    await app.hearUntil();
+    expect([ids(), app.voice.said.at(-2)]).toEqual([["1", "3", "0"], "Ending of 0."]);
+  });
+
   test("never run the position backwards, or bring back a skipped story", async () => {
     await changeSettings({ playlistLength: 10 });
     await save(stories(30));
@@ -241,6 +250,15 @@ describe("the listen link", () => {
 });
 
 describe("the link's wait", () => {
+  test("leaves nothing to resume if the app is killed", async () => {
+    await hearEverything();
+    phone.fetch = stalled;
+    await app.listenToLatest();
+    await pass(1000);
+    await relaunch(1000);
+    expect(app.playback().state).toBe("idle");
+  });
+
   test("goes on after an interruption", async () => {
     await hearEverything();
     phone.fetch = stalled;

@@ -274,7 +274,7 @@ describe("a call", () => {
 describe("the media session", () => {
   test.each([
     ["a pause", 30, playlist.pause, "paused"],
-    ["the end", 5, () => [1, 2].forEach(playlist.next), "ended"],
+    ["the end", 5, () => [playlist.pause, playlist.next].forEach((step) => step()), "ended"],
   ])("is released on Android after %s, in %i minutes", async (_, minutes, silence, kept) => {
     await run(() => listenFrom(stories[6]), engine.finish);
     silence();

@@ -26,7 +26,7 @@ import { storyMarksSlot } from "@/src/storage/storyMarks";
 import { showToast, toast } from "../app/toast";
 import type { ArticleRepository } from "../news/articleRepository";
 import type { Refresher } from "../refresh/refresher";
-import { isPausable, isSpeaking, isUnderWay, nowPlayingOf } from "./playback";
+import { isPausable, isSpeaking, nowPlayingOf } from "./playback";
 import { createPlaylist, type Playlist } from "./playlist";
 import type { MediaSession, RemoteCommands, Voice } from "./ports";
 import { createQueueStorage, type QueueStorage } from "./queueStorage";
@@ -66,7 +66,7 @@ export function createListeningService(options: ListeningOptions): ListeningServ
   const tasks = new PQueue({ concurrency: 1 });
   let savingHeard: Promise<unknown> = Promise.resolve();
   let restoring: Promise<void> | undefined;
-  /** As last read. Any change to the stories or settings reads it again while a list is under way. */
+  /** As last read. Any change to the stories or settings reads it again while there is a queue. */
   let saved = { stories: [] as Story[], marks: NO_MARKS, settings: DEFAULT_SETTINGS };
 
   const read = <T>(slot: Slot<T>): Promise<T> =>
@@ -127,7 +127,7 @@ export function createListeningService(options: ListeningOptions): ListeningServ
     }
     if (key !== news.key && key !== settingsSlot.key) return;
     // A task that is still reading may be about to start a list from the old data.
-    if (isUnderWay(playback.get()) || tasks.pending > 0) void withSavedData();
+    if (playback.get().state !== "idle" || tasks.pending > 0) void withSavedData();
   });
 
   /**
@@ -144,7 +144,7 @@ export function createListeningService(options: ListeningOptions): ListeningServ
       ]);
       if (signal.aborted) return;
       saved = { stories, marks, settings };
-      if (isUnderWay(playback.get())) updatePlaylist();
+      if (playback.get().state !== "idle") updatePlaylist();
       action?.();
     });
   }

@@ -40,12 +40,12 @@ describe("like radio", () => {
     expect(app.voice.said.at(-1)).toBe("Ending of 1.");
   });
 
-  test("no cue follows a skip, and a second skip cuts the closing words short", async () => {
+  test("no cue follows a skip, and one too many does not cut the closing words short", async () => {
     await save([story(1, { summaryOnly: true }), story(2)]);
     await listenUntil("Story 1");
     await run(app.commands.next, app.commands.next, app.commands.next);
     expect(app.voice.said).toEqual(["Story 1", "Story 2", "That's all the news."]);
-    expect([app.playback().state, app.saying()]).toEqual(["ended", undefined]);
+    expect([app.playback().state, app.saying()]).toEqual(["playing", "That's all the news."]);
   });
 
   test.each([
@@ -108,6 +108,19 @@ test("skip forward on the last story says the closing words, and no other cue", 
     ["That's all the news."],
     "ended",
   ]);
+});
+
+test.each([
+  ["replaced", "Ann spoke. Bo left. Nobody was charged. The end.", ["Nobody was charged."]],
+  ["removed", "Ann spoke. Bo left. The end.", []],
+  ["removed, and one added above", "Update. Ann spoke. Bo left. The end.", []],
+  ["removed with the current one", "Ann spoke. The end.", []],
+])("a sentence that is %s while its story plays is not spoken", async (_kind, text, added) => {
+  await save([story(1)], { 1: "Ann spoke. Bo left. Lee was charged. He is in jail. The end." });
+  await listenUntil("Bo left.");
+  await save([story(1, { revision: "2" })], { 1: text });
+  await app.hearUntil();
+  expect(app.voice.said.slice(2, -1)).toEqual(["Bo left.", ...added, "The end."]);
 });
 
 test("only a trip's first summary says that there is more on the website", async () => {

@@ -7,7 +7,7 @@ import {
   type QueuedStory,
   STORY_START,
 } from "@/src/data/listening/playbackPosition";
-import { findSentence, positionAt } from "@/src/data/listening/sentencePosition";
+import { findSentence, firstUnspoken, positionAt } from "@/src/data/listening/sentencePosition";
 import { sayText, type Script } from "@/src/data/speech/script";
 
 import type { Playback, PlaybackProblem } from "./playback";
@@ -56,6 +56,8 @@ export function createNarrator(options: NarratorOptions): Narrator {
   /** When `positionSec` was last brought up to date, while the story is being spoken. */
   let countingSince: number | undefined;
   let hasMentionedWebsite = false;
+  /** The revision of the story that the script being spoken was made from. */
+  let scriptRevision: string | undefined;
 
   const storyAt = (offset: number): QueuedStory =>
     getPlayback().queue[getPlayback().index + offset];
@@ -98,12 +100,13 @@ export function createNarrator(options: NarratorOptions): Narrator {
     });
   }
 
+  function withScript(then: (script: Script) => void): void {
+    scriptRevision = storyAt(0).revision;
+    speaker.after(options.readScript(storyAt(0)), then, () => onError("text"));
+  }
+
   function sayBody(): void {
-    speaker.after(
-      options.readScript(storyAt(0)),
-      (script) => saySentence(script, findSentence(script, getPlayback())),
-      () => onError("text"),
-    );
+    withScript((script) => saySentence(script, findSentence(script, getPlayback())));
   }
 
   function saySentence(script: Script, sentence: number, pauseBeforeMs = 0): void {
@@ -111,15 +114,21 @@ export function createNarrator(options: NarratorOptions): Narrator {
     const positionSec = secondsSpoken();
     countingSince &&= now();
     change({ ...positionAt(script, sentence), positionSec });
-    const { said, pauseAfterMs } = script.sentences[sentence];
     speaker.wait(pauseBeforeMs, () =>
-      sayStoryText(said, () => {
-        options.onSentence();
-        const isBrief = options.isInBrief() && !getPlayback().playsInFull;
-        if (isBrief && sentence + 1 >= script.briefLength) endStory();
-        else saySentence(script, sentence + 1, pauseAfterMs);
-      }),
+      sayStoryText(script.sentences[sentence].said, () => endSentence(script, sentence)),
     );
+  }
+
+  /** If the story was corrected meanwhile, the voice carries on in the new text. */
+  function endSentence(script: Script, sentence: number): void {
+    options.onSentence();
+    const carryOn = (current: Script, next: number): void => {
+      const isBrief = options.isInBrief() && !getPlayback().playsInFull;
+      if (isBrief && next >= current.briefLength) endStory();
+      else saySentence(current, next, script.sentences[sentence].pauseAfterMs);
+    };
+    if (storyAt(0).revision === scriptRevision) carryOn(script, sentence + 1);
+    else withScript((corrected) => carryOn(corrected, firstUnspoken(corrected, script, sentence)));
   }
 
   function endStory(): void {

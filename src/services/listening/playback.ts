@@ -38,7 +38,7 @@ export const isUnderWay = ({ state }: Playback): boolean => state !== "idle" && 
 
 /** Where a restart should carry on. */
 export function positionToSave(playback: Playback): PlaybackPosition | null {
-  if (!isUnderWay(playback)) return null;
+  if (!isUnderWay(playback) || playback.state === "waiting") return null;
   const { state: _state, problem: _problem, news: _news, ...position } = playback;
   const next = { ...position, ...STORY_START, index: position.index + 1 };
   const toSave = isStoryOver(position) ? next : position;

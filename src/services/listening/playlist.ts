@@ -183,9 +183,8 @@ export function createPlaylist(options: PlaylistOptions): Playlist {
       if (sentence > 0 && !problem) options.onHeard(queue[index]);
       forgetFailures();
       // Silence after the last story would sound like a dead voice, so the closing words come first.
-      const needsClosing = index + 1 === queue.length && isSpeaking(current);
-      if (needsClosing && !isStoryOver(current)) enter({ progress: 1 });
-      else moveTo(index + 1);
+      if (index + 1 < queue.length || !isSpeaking(current)) moveTo(index + 1);
+      else if (!isStoryOver(current)) enter({ progress: 1 });
     },
 
     previous() {
