@@ -6,7 +6,7 @@ import { eventSchema } from "@/src/data/events/event";
 import { unlistedSchema } from "@/src/data/events/movedEvents";
 import { replyVersionSchema } from "@/src/data/network/conditional";
 import { dayAt } from "@/src/data/time/zone";
-import { timestampSchema, listOfValid, optionalIfInvalid } from "@/src/data/validation/schemas";
+import { listOfValid, optionalIfInvalid, timestampSchema } from "@/src/data/validation/schemas";
 
 import { cacheSlot, type Slot, type Store } from "./database";
 import { sourceKey } from "./sourceKeys";

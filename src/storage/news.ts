@@ -5,7 +5,7 @@ import { replyVersionSchema } from "@/src/data/network/conditional";
 import { feedAgeSchema } from "@/src/data/news/feedAge";
 import { siteListsSchema } from "@/src/data/news/siteLists";
 import { type Body, bodySchema, storySchema } from "@/src/data/news/story";
-import { timestampSchema, listOfValid, optionalIfInvalid } from "@/src/data/validation/schemas";
+import { listOfValid, optionalIfInvalid, timestampSchema } from "@/src/data/validation/schemas";
 
 import { cacheSlot, type Slot } from "./database";
 import { cityKey } from "./sourceKeys";

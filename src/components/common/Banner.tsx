@@ -4,8 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { RADIUS, TOUCH_TARGET } from "@/constants/theme";
 import { useColors } from "@/src/hooks/useColors";
 
-import AppText from "./AppText";
 import AnnouncedText from "./AnnouncedText";
+import AppText from "./AppText";
 import Touchable from "./Touchable";
 
 /** A banner does not scroll away, so at large text it must leave room for the screen under it. */

@@ -6,8 +6,8 @@ import { GAP, GUTTER } from "@/constants/theme";
 import { useColors } from "@/src/hooks/useColors";
 
 import ActionRow from "./ActionRow";
-import AppText from "./AppText";
 import AnnouncedText from "./AnnouncedText";
+import AppText from "./AppText";
 
 type Props = {
   message: string;

@@ -7,10 +7,10 @@ import { GAP } from "@/constants/theme";
 import ActionRow from "@/src/components/common/ActionRow";
 import CardList, { type CardListRef } from "@/src/components/common/CardList";
 import EmptyState from "@/src/components/common/EmptyState";
-import TextField from "@/src/components/common/TextField";
 import Heading from "@/src/components/common/Heading";
 import Picker from "@/src/components/common/Picker";
 import Screen from "@/src/components/common/Screen";
+import TextField from "@/src/components/common/TextField";
 import ToggleRow from "@/src/components/common/ToggleRow";
 import {
   cuisinesOf,

@@ -5,12 +5,12 @@ import { commonText } from "@/constants/strings/common";
 import { eventText } from "@/constants/strings/events";
 import Banner from "@/src/components/common/Banner";
 import CardList from "@/src/components/common/CardList";
-import SegmentedControl from "@/src/components/common/SegmentedControl";
 import EmptyState from "@/src/components/common/EmptyState";
 import Heading from "@/src/components/common/Heading";
 import ListCard from "@/src/components/common/ListCard";
 import RefreshButton from "@/src/components/common/RefreshButton";
 import Screen from "@/src/components/common/Screen";
+import SegmentedControl from "@/src/components/common/SegmentedControl";
 import {
   type EventGroup,
   hasEnded,

@@ -3,9 +3,9 @@ import { Platform } from "react-native";
 
 import { listenText } from "@/constants/strings/listening";
 import AppText from "@/src/components/common/AppText";
-import SegmentedControl from "@/src/components/common/SegmentedControl";
 import Heading from "@/src/components/common/Heading";
 import { OptionList } from "@/src/components/common/Picker";
+import SegmentedControl from "@/src/components/common/SegmentedControl";
 import { useListeningChoices } from "@/src/hooks/useListeningChoices";
 
 /** Accent, speed and In brief, laid out in full. */

@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 
 import { listenText } from "@/constants/strings/listening";
 import ActionRow from "@/src/components/common/ActionRow";
-import SegmentedControl from "@/src/components/common/SegmentedControl";
 import Heading from "@/src/components/common/Heading";
 import Screen from "@/src/components/common/Screen";
+import SegmentedControl from "@/src/components/common/SegmentedControl";
 import { useListeningChoices } from "@/src/hooks/useListeningChoices";
 import { previewVoice } from "@/src/services/listening/listening";
 

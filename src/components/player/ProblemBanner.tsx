@@ -4,8 +4,8 @@ import { StyleSheet, View, type ViewStyle } from "react-native";
 import { commonText } from "@/constants/strings/common";
 import { listenText } from "@/constants/strings/listening";
 import { brand, GAP, GUTTER } from "@/constants/theme";
-import AppText from "@/src/components/common/AppText";
 import AnnouncedText from "@/src/components/common/AnnouncedText";
+import AppText from "@/src/components/common/AppText";
 import Touchable from "@/src/components/common/Touchable";
 import { usePlayer } from "@/src/hooks/usePlayer";
 

@@ -17,8 +17,8 @@ import { useFontScale } from "@/src/hooks/useFontScale";
 import { useOpenedList } from "@/src/hooks/useOpenedList";
 import { useStoryLink } from "@/src/hooks/useStoryLink";
 import { city } from "@/src/services/app/environment";
-import { listenFrom } from "@/src/services/listening/listening";
 import { openLink } from "@/src/services/links/externalLinks";
+import { listenFrom } from "@/src/services/listening/listening";
 import { shareStory } from "@/src/services/platform/share";
 
 import PageView from "./PageView";

@@ -3,11 +3,11 @@ import type { TextInput } from "react-native";
 
 import { reportText } from "@/constants/strings/reports";
 import ActionRow from "@/src/components/common/ActionRow";
+import AnnouncedText from "@/src/components/common/AnnouncedText";
 import AppText from "@/src/components/common/AppText";
+import Heading from "@/src/components/common/Heading";
 import SegmentedControl from "@/src/components/common/SegmentedControl";
 import TextField from "@/src/components/common/TextField";
-import Heading from "@/src/components/common/Heading";
-import AnnouncedText from "@/src/components/common/AnnouncedText";
 import { editLocation } from "@/src/data/reports/position";
 import { CATEGORIES, handOff } from "@/src/data/reports/report";
 import { type ReportFormOptions, useReportForm } from "@/src/hooks/useReports";

@@ -3,12 +3,12 @@ import { StyleSheet, View } from "react-native";
 
 import { newsText } from "@/constants/strings/news";
 import { GAP, GUTTER } from "@/constants/theme";
+import AnnouncedText from "@/src/components/common/AnnouncedText";
 import AppText from "@/src/components/common/AppText";
 import CardList from "@/src/components/common/CardList";
 import EmptyState from "@/src/components/common/EmptyState";
-import TextField from "@/src/components/common/TextField";
-import AnnouncedText from "@/src/components/common/AnnouncedText";
 import Screen from "@/src/components/common/Screen";
+import TextField from "@/src/components/common/TextField";
 import StoryCard from "@/src/components/news/StoryCard";
 import { QUERY_LENGTH } from "@/src/data/search/search";
 import { snippetOf } from "@/src/data/search/snippet";

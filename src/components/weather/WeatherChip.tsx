@@ -10,8 +10,8 @@ import { joinParts } from "@/src/data/text/text";
 import { describeSky, formatTemperature, skyIcon } from "@/src/data/weather/conditions";
 import { conditionsAt, isStale } from "@/src/data/weather/outlook";
 import { useColors } from "@/src/hooks/useColors";
-import { useOutlook } from "@/src/hooks/useWeather";
 import { useTime } from "@/src/hooks/useTime";
+import { useOutlook } from "@/src/hooks/useWeather";
 import { city } from "@/src/services/app/environment";
 
 const WeatherChip = (): ReactElement | null => {

@@ -12,8 +12,8 @@ import { formatMoment } from "@/src/data/time/format";
 import { OPEN_METEO_SITE } from "@/src/data/weather/openMeteo";
 import { isStale } from "@/src/data/weather/outlook";
 import { useRefresh } from "@/src/hooks/useRefresh";
-import { useOutlook } from "@/src/hooks/useWeather";
 import { useTime } from "@/src/hooks/useTime";
+import { useOutlook } from "@/src/hooks/useWeather";
 import { openLink } from "@/src/services/links/externalLinks";
 
 import Forecast from "./Forecast";

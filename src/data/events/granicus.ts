@@ -9,7 +9,7 @@ import { DAY_MS, dayToIso, toIso, wallTime } from "../time/days";
 import { hourOfDay } from "../time/feedDates";
 import { fromWall } from "../time/zone";
 import { fieldText, readXmlItems } from "../text/xmlItems";
-import { type EventTimes, spanOf, overlapsWindow, type CalendarWindow } from "./event";
+import { type CalendarWindow, type EventTimes, overlapsWindow, spanOf } from "./event";
 import { readLinkedText } from "./linkedText";
 import { checkEventCount, NoEventsError, type Occurrence } from "./occurrence";
 

@@ -7,7 +7,7 @@ import { plainLine, plainParagraphs } from "../text/plainText";
 import { DAY_MS, dayToIso, toIso } from "../time/days";
 import { yieldToUI } from "../time/yieldToUI";
 import { fromWall } from "../time/zone";
-import { overlapsWindow, type CalendarWindow } from "./event";
+import { type CalendarWindow, overlapsWindow } from "./event";
 import { instancesOf, type OnSkip, readUidGroups } from "./icalEntries";
 import { lineOf, textOfLine, unescapeText } from "./icalLines";
 import { type IcalEntry, type Instance, ZONE_MARGIN_MS } from "./icalSeries";

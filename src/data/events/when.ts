@@ -9,8 +9,8 @@ import {
   longWeekday,
   shortDate,
   shortWeekday,
-  weekdayAndLongDate,
   weekdayAndDate,
+  weekdayAndLongDate,
 } from "../time/format";
 import { startOfDay } from "../time/zone";
 import type { Span } from "./event";

@@ -22,10 +22,10 @@ import { apiUrl } from "./wordpressAddress";
 import { hasStatus, isApiClosed } from "./wordpressErrors";
 import {
   entryOfPost,
-  type PostHead,
   HEAD_QUERY,
-  postHeadSchema,
   type Post,
+  type PostHead,
+  postHeadSchema,
   postSchema,
   WHOLE_POST_QUERY,
 } from "./wordpressPost";

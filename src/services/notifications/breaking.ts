@@ -6,8 +6,8 @@ import { settingsSlot } from "@/src/storage/personal";
 
 import { database, now } from "../app/environment";
 import { localPush } from "./localPush";
-import type { PushMessage, PushService } from "./types";
 import { scheduler } from "./scheduler";
+import type { PushMessage, PushService } from "./types";
 
 const IDS_REMEMBERED = 50;
 

@@ -21,7 +21,7 @@ import { yieldToUI } from "@/src/data/time/yieldToUI";
 import type { NewsroomVersion } from "@/src/storage/news";
 
 import type { NewsCache } from "./newsCache";
-import { reportIfFailed, type RefreshJob } from "./refreshJob";
+import { type RefreshJob, reportIfFailed } from "./refreshJob";
 import { dropRetracted, unlistedStories } from "./retractions";
 
 const FIRST_BATCH_SIZE = 5;

@@ -11,7 +11,7 @@ import type { WidgetKind } from "@/src/widgets/kinds";
 import { createPublisher } from "@/src/widgets/publisher";
 import { thumbnailStore } from "@/src/widgets/thumbnails";
 
-import { city, database, now, readClock, refresher, fetchSource } from "../app/environment";
+import { city, database, fetchSource, now, readClock, refresher } from "../app/environment";
 import { syncPushToken } from "../notifications/breaking";
 import { makePlan } from "../notifications/planning";
 import { reconcile } from "../notifications/reconcile";

@@ -2,7 +2,7 @@
 import { SourceError } from "@/src/data/network/http";
 import { STORY_LIMIT, trimStories } from "@/src/data/news/story";
 import { isFromApi, postIdOf } from "@/src/data/news/storyIdentity";
-import { type PostHeads, MAX_PAGE_SIZE, type WordPress } from "@/src/data/news/wordpress";
+import { MAX_PAGE_SIZE, type PostHeads, type WordPress } from "@/src/data/news/wordpress";
 import { slugOf } from "@/src/data/news/wordpressAddress";
 import { hasStatus } from "@/src/data/news/wordpressErrors";
 import type { PostHead } from "@/src/data/news/wordpressPost";

@@ -9,7 +9,7 @@ import { HOUR_MS, toIso } from "@/src/data/time/days";
 
 import { refreshFromFeed } from "./feedNews";
 import type { NewsCache, NewsRefresh } from "./newsCache";
-import { isFresh, reportIfFailed, type RefreshJob } from "./refreshJob";
+import { isFresh, type RefreshJob, reportIfFailed } from "./refreshJob";
 import { dropWithdrawn, listPosts } from "./wordpressListing";
 import { createPostUpdater, type PostUpdater, storiesByPostId } from "./wordpressPosts";
 

@@ -8,7 +8,7 @@ import type { PostHead } from "@/src/data/news/wordpressPost";
 
 import type { NewsCache } from "./newsCache";
 import { createBatchFetcher } from "./postBatches";
-import { reportIfFailed, type RefreshJob } from "./refreshJob";
+import { type RefreshJob, reportIfFailed } from "./refreshJob";
 
 /** Brings saved stories up to the revisions that WordPress lists. */
 export type PostUpdater = {
