@@ -3,10 +3,7 @@ import { observable } from "@/src/services/app/observable";
 
 import { useObservable } from "./useObservable";
 
-/**
- * The last card that was tapped, and its list. Not a route param, so that a story's link needs only
- * its id.
- */
+/** The last card tapped, and its list. Not a route param, so a story's link needs only its id. */
 export const openedFrom = observable<{ id: string; list: Story[] } | undefined>(undefined);
 
 export function useOpenedList(id: string): Story[] | undefined {

@@ -64,10 +64,7 @@ export type ReportFormOptions = {
 export function useReportForm({ initial, onChange, onSaved }: ReportFormOptions): ReportFormState {
   const [state, setState] = useState({ form: initial, stage: "editing" as FormStage });
   const [errors, setErrors] = useState<FormErrors>({});
-  /**
-   * A copy of the state for late callbacks (a slow position, a double tap), which must not see a
-   * stale one.
-   */
+  /** A copy of the state, so that a slow position or a double tap never sees a stale one. */
   const latest = useRef(state);
   /** Counts requests for a position. Only the answer to the last one is used. */
   const positionRequest = useRef(0);

@@ -18,9 +18,7 @@ const time = observable(readTime());
 let subscriberCount = 0;
 let stopTicking: (() => void) | undefined;
 
-/**
- * One timer for all screens, on the minute, so that "Today" changes at midnight on an open screen.
- */
+/** One timer for all screens, on the minute, so that an open screen notices midnight. */
 function startTicking(): () => void {
   let timer: ReturnType<typeof setTimeout>;
   function tick(): void {

@@ -14,7 +14,7 @@ export type Slot<T> = {
   schema: z.ZodMiniType<T>;
   empty: T;
   /** It is also written under a second key, so that damage to one copy loses nothing. */
-  twice?: boolean;
+  hasSecondCopy?: boolean;
   /** For a personal list, the field that tells its entries apart. */
   idField?: string;
 };
@@ -36,11 +36,11 @@ export const personalSlot = <T>(
   key: PERSONAL_PREFIX + name,
   schema,
   empty,
-  twice: true,
+  hasSecondCopy: true,
   idField,
 });
 
-/** One piece of work's access to storage. After a wipe its writes are refused. */
+/** Storage as one task sees it. After Clear all data, that task's writes are refused. */
 export type Store = {
   /** Aborted by a wipe. */
   signal: AbortSignal;
@@ -78,7 +78,7 @@ export function createDatabase(rows: KeyValueStore, migrations = MIGRATIONS): Da
   const disk = withLargeValues(rows);
   const writes = new PQueue({ concurrency: 1 });
   const listeners = new Set<(key?: string) => void>();
-  const announce = (key?: string): void => listeners.forEach((listener) => listener(key));
+  const notifyListeners = (key?: string): void => listeners.forEach((listener) => listener(key));
   let wipeController = new AbortController();
   /** On an empty disk, the first write also records that there is nothing to migrate. */
   let isEmpty = false;
@@ -95,8 +95,8 @@ export function createDatabase(rows: KeyValueStore, migrations = MIGRATIONS): Da
     if (texts.get(slot.key) === texts.get(slot.key + COPY_SUFFIX)) return first;
     const copy = decode(slot, texts.get(slot.key + COPY_SUFFIX));
     if (!first || !copy) return first ?? copy;
-    const damageTo = ({ stored, value }: Decoded<T>): number => countUnknown(stored, value);
-    return damageTo(copy) < damageTo(first) ? copy : first;
+    const unreadableCount = ({ stored, value }: Decoded<T>): number => countUnknown(stored, value);
+    return unreadableCount(copy) < unreadableCount(first) ? copy : first;
   }
 
   /**
@@ -123,7 +123,7 @@ export function createDatabase(rows: KeyValueStore, migrations = MIGRATIONS): Da
       let found = isCacheKey(slot.key)
         ? decodeCached(slot, texts.get(slot.key))
         : await readPersonal(slot);
-      if (!found && slot.twice && isCacheKey(slot.key)) {
+      if (!found && slot.hasSecondCopy && isCacheKey(slot.key)) {
         found = decode(slot, (await disk.multiGet([slot.key + COPY_SUFFIX]))[0]?.[1]);
       }
       values.push(found ? found.value : slot.empty);
@@ -146,17 +146,17 @@ export function createDatabase(rows: KeyValueStore, migrations = MIGRATIONS): Da
     for (const [slot, value] of records) {
       const text = await encode(slot, value);
       pairs.push([slot.key, text]);
-      if (slot.twice) pairs.push([slot.key + COPY_SUFFIX, text]);
+      if (slot.hasSecondCopy) pairs.push([slot.key + COPY_SUFFIX, text]);
     }
     try {
       await disk.multiSet(pairs);
     } catch (error) {
       const changed = await retryMakingRoom(disk, pairs);
       if (!changed) throw error;
-      changed.forEach((key) => announce(key));
+      changed.forEach((key) => notifyListeners(key));
     }
     isEmpty = false;
-    for (const [{ key }] of records) announce(key);
+    for (const [{ key }] of records) notifyListeners(key);
   }
 
   return {
@@ -184,7 +184,7 @@ export function createDatabase(rows: KeyValueStore, migrations = MIGRATIONS): Da
         remove: (keys) =>
           enqueue(async () => {
             await disk.multiRemove(keys);
-            keys.forEach(announce);
+            keys.forEach(notifyListeners);
           }),
         keys: () => migrated().then(disk.getAllKeys),
       };
@@ -199,7 +199,7 @@ export function createDatabase(rows: KeyValueStore, migrations = MIGRATIONS): Da
         isEmpty = true;
         lastIndex = undefined;
       });
-      announce();
+      notifyListeners();
     },
 
     subscribe(listener) {

@@ -25,7 +25,7 @@ const NO_NEWS: SavedNews = { stories: [] };
 /** Written twice: without the index, no saved story could be found. */
 export const newsSlot = (city: City): Slot<SavedNews> => ({
   ...cacheSlot(`news/${cityKey(city)}`, newsSchema, NO_NEWS),
-  twice: true,
+  hasSecondCopy: true,
 });
 
 export const bodySlot = (city: City, id: string): Slot<Body | null> =>
@@ -36,7 +36,7 @@ const newsroomVersionSchema = z.object({
   at: timestampSchema,
   feed: optionalIfInvalid(replyVersionSchema),
   changeToken: optionalIfInvalid(z.string()),
-  /** Set when something was missed: how many more refreshes try for it before the token counts. */
+  /** Set when something was missed: how many more refreshes retry before trusting the token. */
   retriesLeft: optionalIfInvalid(z.number()),
 });
 export type NewsroomVersion = z.infer<typeof newsroomVersionSchema>;
@@ -45,7 +45,7 @@ const unlistedStorySchema = z.object({ id: z.string(), url: z.string(), answered
 export type UnlistedStory = z.infer<typeof unlistedStorySchema>;
 
 const newsroomStateSchema = z.object({
-  /** The stories with this digest are in step with that version. Any change to them ends it. */
+  /** The newsroom version that the saved stories match, and their hash at that time. */
   inStep: optionalIfInvalid(z.object({ stories: z.string(), with: newsroomVersionSchema })),
   /** Revisions of stories that cannot be shown, so that they are not fetched or cleaned again. */
   unshowable: optionalIfInvalid(z.array(z.string())),

@@ -56,10 +56,7 @@ export function createPublisher(options: PublisherOptions): Publisher {
   /** The latest thumbnails, which may not have reached the shared cache yet. */
   let prepared: { names: string[]; signal: AbortSignal } | undefined;
 
-  /**
-   * Starts with every widget, since after an upgrade they hold faces that the new layout cannot
-   * draw.
-   */
+  /** All widgets at first: after an upgrade they hold faces that the new layout cannot draw. */
   const unpublished = new Set(WIDGET_KINDS);
 
   async function publish(cache: WidgetCache, kinds: readonly WidgetKind[]): Promise<void> {

@@ -6,7 +6,7 @@ import { withMark } from "@/src/data/news/storyMarks";
 import { toast } from "@/src/services/app/toast";
 import { createListeningService } from "@/src/services/listening/listeningService";
 import { isSpeaking } from "@/src/services/listening/playback";
-import type { Utterance, VoiceProblem } from "@/src/services/listening/ports";
+import type { Utterance, VoiceProblem } from "@/src/services/listening/types";
 import { createArticleRepository } from "@/src/services/news/articleRepository";
 import { createRefresher } from "@/src/services/refresh/refresher";
 import { createDatabase } from "@/src/storage/database";

@@ -8,9 +8,7 @@ const PAGE_URL = "about:srcdoc";
 const withJumpLinks = (html: string): string =>
   html.replaceAll('<a href="#', `<a href="${PAGE_URL}#`);
 
-/**
- * The frame runs no scripts. It shares our origin so that we can catch clicks and update its text.
- */
+/** The frame runs no scripts. It shares our origin, so we can catch clicks and update its text. */
 const PageView = ({ html, title, background, onLink }: PageProps): ReactElement => {
   const [frame, setFrame] = useState<HTMLIFrameElement | null>(null);
   const [firstHtml] = useState(html);

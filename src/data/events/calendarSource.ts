@@ -15,9 +15,7 @@ export const DAYS_KEPT = 35;
 const MAX_LINE_LENGTH = 500;
 const MAX_ADDRESS_LENGTH = 2000;
 const MAX_DESCRIPTION_LENGTH = 4000;
-/**
- * Characters for all of a calendar's descriptions, since showing any event reads the whole record.
- */
+/** Characters for all of a calendar's descriptions, since its record is always read whole. */
 const DESCRIPTION_BUDGET = 400_000;
 
 type OnProblem = (message: string) => void;

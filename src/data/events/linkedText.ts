@@ -12,9 +12,7 @@ export type LinkedText = { text: string; links?: Link[] };
 
 const ANCHOR = /<a\s[^<>]*>|<\/a>/gi;
 const HREF = /\shref\s*=\s*(?:"([^"]*)"|'([^']*)'|([^\s>]+))/i;
-/**
- * While tags are stripped, each anchor is replaced by its number between two of these characters.
- */
+/** While tags are stripped, each anchor is replaced by its number between two of these. */
 const ANCHOR_DELIMITER = "\ufdd0";
 
 const HOST = "(?:[a-z\\d-]{1,63}\\.){1,8}";

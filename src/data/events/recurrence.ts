@@ -9,9 +9,7 @@ import { type NthWeekday, PERIODS, type RepeatRule } from "./repeatRule";
 export const MAX_OCCURRENCES = 500;
 /** Days and times tried for one rule: enough to count a daily series through 50 years. */
 const MAX_STEPS = 20_000;
-/**
- * One period of an hourly or faster rule counts as this many steps, since it is slower to expand.
- */
+/** One period of an hourly or faster rule counts as this many steps, since it is slower. */
 const SHORT_PERIOD_STEPS = 10;
 
 /** Wall times, from `from` to `to` inclusive. */

@@ -17,9 +17,7 @@ import type { Span } from "./event";
 import { hasEnded, type ListedEvent } from "./agenda";
 import { isCancelled } from "./cancelled";
 
-/**
- * An end at midnight is shown as "through Sunday night", since "Sun 12:00 AM" reads as a day early.
- */
+/** Shown as "through Sunday night", since "Sun 12:00 AM" reads as a day early. */
 export const endsAtMidnight = (span: Pick<Span, "over" | "lastDay">, zone: string): boolean =>
   span.over === startOfDay(span.lastDay + 1, zone);
 

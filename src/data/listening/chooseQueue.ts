@@ -1,3 +1,4 @@
+// Decides which stories Listen plays: a new list, a replay, or the paused list.
 import { cueText } from "@/constants/strings/listening";
 
 import { latestOf, type Story } from "../news/story";
@@ -32,11 +33,11 @@ export type QueueChoice = {
   cue?: string;
 };
 
-/** All that Listen has to offer: unheard stories at the top of the list, and any marked New. */
+/** All that Listen has to offer: unheard stories at the top of the list, and any labelled New. */
 export const unheardStories = ({ stories, marks, playlistLength, now }: Segment): Story[] =>
-  stories.filter((story, place) => {
+  stories.filter((story, index) => {
     const status = storyStatus(story, marks, now);
-    return status === "new" || (place < playlistLength && status !== "heard");
+    return status === "new" || (index < playlistLength && status !== "heard");
   });
 
 /** A fresh list of what is unheard; failing that, a replay of the top stories, which may be none. */

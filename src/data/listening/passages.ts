@@ -12,8 +12,8 @@ export function passagesOf({ sentences }: Script): Passage[] {
   sentences.forEach(({ written, paragraph, isHeading }, index) => {
     if (index === 0) return;
     const last = passages.at(-1);
-    const goesOn = last && sentences[last.start].paragraph === paragraph;
-    if (goesOn && last.sentences.length < MAX_SENTENCES) last.sentences.push(written);
+    const isSameParagraph = last && sentences[last.start].paragraph === paragraph;
+    if (isSameParagraph && last.sentences.length < MAX_SENTENCES) last.sentences.push(written);
     else passages.push({ start: index, sentences: [written], isHeading });
   });
   return passages;

@@ -1,11 +1,11 @@
-// Between a saved position and a sentence of the story's script.
+// Converts between a saved position and a sentence of the story's script.
 import type { Script } from "../speech/script";
 import type { PlaybackPosition } from "./playbackPosition";
 
 type SentencePosition = Pick<PlaybackPosition, "sentence" | "sentenceText" | "progress">;
 
 /** The least share of words in common for a sentence to count as a rewording of another. */
-const LEAST_LIKENESS = 0.5;
+const MIN_SIMILARITY = 0.5;
 
 export const positionAt = ({ sentences }: Script, sentence: number): SentencePosition => ({
   sentence,
@@ -16,7 +16,7 @@ export const positionAt = ({ sentences }: Script, sentence: number): SentencePos
 const wordsOf = (text: string): Set<string> => new Set(text.toLowerCase().split(" "));
 
 /** The share of their words that two sentences have in common, from 0 to 1. */
-function likeness(one: Set<string>, other: Set<string>): number {
+function similarity(one: Set<string>, other: Set<string>): number {
   const shared = [...one].filter((word) => other.has(word)).length;
   return shared / Math.max(one.size, other.size);
 }
@@ -28,12 +28,12 @@ export function findSentence({ sentences }: Script, position: SentencePosition):
     return sentence;
   }
   const words = wordsOf(sentenceText);
-  // When the sentence has been split in two, its first part is the place.
+  // If a correction has split the sentence in two, resume at its first part.
   const scoreOf = (text: string): number =>
-    sentenceText.startsWith(text) ? 1 : likeness(words, wordsOf(text));
+    sentenceText.startsWith(text) ? 1 : similarity(words, wordsOf(text));
   const [best] = sentences
     .map(({ written }, index) => ({ index, score: scoreOf(written) }))
-    .filter(({ index, score }) => index > 0 && score >= LEAST_LIKENESS)
+    .filter(({ index, score }) => index > 0 && score >= MIN_SIMILARITY)
     .sort(
       (a, b) => b.score - a.score || Math.abs(a.index - sentence) - Math.abs(b.index - sentence),
     );

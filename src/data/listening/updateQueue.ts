@@ -27,9 +27,11 @@ function withArrivals(position: PlaybackPosition, latest: Segment): PlaybackPosi
   const unheard = unheardStories(latest);
   const knownIds = new Set([...queue.map(({ id }) => id), ...leftOutIds]);
   const arrivals = unheard.filter(({ id }) => !knownIds.has(id)).map(toQueuedStory);
-  const places = new Map(latest.stories.map(({ id }, place) => [id, place]));
-  const placeOf = ({ id }: QueuedStory): number => places.get(id) ?? STORY_LIMIT;
-  const toCome = [...arrivals, ...queue.slice(index + 1)].sort((a, b) => placeOf(a) - placeOf(b));
+  const indexById = new Map(latest.stories.map(({ id }, at) => [id, at]));
+  const indexInLatest = ({ id }: QueuedStory): number => indexById.get(id) ?? STORY_LIMIT;
+  const toCome = [...arrivals, ...queue.slice(index + 1)].sort(
+    (a, b) => indexInLatest(a) - indexInLatest(b),
+  );
   const kept = [...queue.slice(0, index + 1), ...toCome.slice(0, latest.playlistLength)];
   const leftOut = unheard.filter(({ id }) => !kept.some((story) => story.id === id));
   return { ...position, queue: kept, leftOutIds: leftOut.map(({ id }) => id) };
@@ -46,7 +48,7 @@ export function updateQueue(
   isSpeaking: boolean,
 ): PlaybackPosition {
   const { queue, index, list, isReplay } = position;
-  // No saved stories at all is a cache that made way on a full disk, and not a withdrawal.
+  // If no stories are saved at all, a full disk has removed them. They were not withdrawn.
   if (saved.length === 0) return position;
   const update = (stories: QueuedStory[]): QueuedStory[] =>
     stories.flatMap((story) => currentVersion(story, saved));
@@ -60,6 +62,6 @@ export function updateQueue(
     queue: [...played, ...current, ...update(queue.slice(index + 1))],
     index: played.length,
   };
-  // A replay takes in nothing: it gives way to the news as a whole.
+  // New stories are not added to a replay. They replace it, in `playlist.update`.
   return list === "latest" && !isReplay ? withArrivals(updated, segment) : updated;
 }

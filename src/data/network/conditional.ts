@@ -18,9 +18,7 @@ export type ReplyVersion = z.infer<typeof replyVersionSchema>;
 export const hasValidator = (version: ReplyVersion | undefined): boolean =>
   Object.keys(version?.validators ?? {}).length > 0;
 
-/**
- * Hashes four bytes at a time, so that on Hermes it costs far less than the parsing that it saves.
- */
+/** Hashes four bytes at a time, so that on Hermes it costs far less than parsing again. */
 async function digestOf(bytes: Uint8Array): Promise<string> {
   const words = new Int32Array(Math.ceil(bytes.length / 4));
   new Uint8Array(words.buffer).set(bytes);

@@ -50,9 +50,7 @@ const isCutShort = ({ prose, endsInReadMore, isPaywalled }: Cleaned): boolean =>
   isPaywalled ||
   (endsInEllipsis(prose) && (prose.endsWith("]") || prose.length <= LONGEST_SUMMARY));
 
-/**
- * A "By …" line in the text wins over the posting account, unless that already names the writer.
- */
+/** A "By …" line in the text wins over the posting account, unless that names the writer too. */
 function authorOf({ author }: Entry, byline: string | undefined): string | undefined {
   const written = byline && joinAuthors([byline]);
   return written && !author?.includes(written) ? written : author;

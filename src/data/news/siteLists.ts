@@ -29,10 +29,7 @@ export const readCategories = (rows: unknown[]): NonNullable<SiteLists["categori
 export const categoryNames = (ids: number[], { categories = [] }: SiteLists): string[] =>
   ids.flatMap((id) => categories.find((category) => category.id === id)?.name ?? []);
 
-/**
- * The last part of a post's revision. It changes when the post's sponsors, categories or
- * corrections do.
- */
+/** The end of a post's revision. It changes with its sponsors, categories or corrections. */
 export function listsDigest(
   lists: SiteLists,
   termIds: number[] = [],

@@ -56,9 +56,7 @@ const areFromApi = (listed: EntryFields, saved: StoryFields): boolean =>
 const isSameEdition = (listed: EntryFields, saved: StoryFields): boolean =>
   listed.time === saved.time || hasSameOpening(listed, saved);
 
-/**
- * The most reliable rule comes first. In doubt none matches: a duplicate card beats a lost story.
- */
+/** Most reliable first. In doubt none matches: a duplicate card is better than a lost story. */
 function matchRules(isShared: (address: string) => boolean): MatchRule[] {
   return [
     { keyOf: ({ postId }) => postId, confirm: areFromApi },

@@ -7,7 +7,7 @@ import type { City } from "../city/city";
 import { timestampSchema } from "../validation/schemas";
 
 export const CATEGORIES = ["pothole", "graffiti", "trash", "other"] as const;
-export const DESCRIPTION_LENGTH = { min: 10, max: 1000 };
+const DESCRIPTION_LENGTH = { min: 10, max: 1000 };
 
 /** A report as it is being typed. */
 export const formSchema = z.object({

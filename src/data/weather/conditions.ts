@@ -42,9 +42,7 @@ type Period = { code: number | null; tempC: number | null };
 /** Whether the code says that rain, snow or the like is coming down. */
 export const isPrecipitating = (code: number | null): boolean => code !== null && !isDry(code);
 
-/**
- * Freezing rain needs its own code. With a dry code, the temperature decides between rain and snow.
- */
+/** Freezing rain needs its own code. With a dry code, the temperature picks rain or snow. */
 function precipitationIn({ code, tempC }: Period): Precipitation {
   const sky = skyOf(code);
   if (sky === "snow" || sky === "freezing") return sky;

@@ -7,7 +7,7 @@ import { markStory } from "../news/storyMarks";
 import { changeSettings } from "../settings/settings";
 import { createListeningService } from "./listeningService";
 import { connectRemote, mediaSession } from "./mediaSession";
-import type { VoiceChoice } from "./ports";
+import type { VoiceChoice } from "./types";
 import { deviceVoice } from "./voice";
 
 export const {

@@ -28,9 +28,9 @@ import type { ArticleRepository } from "../news/articleRepository";
 import type { Refresher } from "../refresh/refresher";
 import { isPausable, isSpeaking, nowPlayingOf } from "./playback";
 import { createPlaylist, type Playlist } from "./playlist";
-import type { MediaSession, RemoteCommands, Voice } from "./ports";
 import { createQueueStorage, type QueueStorage } from "./queueStorage";
 import { remoteCommands } from "./remote";
+import type { MediaSession, RemoteCommands, Voice } from "./types";
 
 const LINK_WAIT_MS = 5000;
 
@@ -187,7 +187,7 @@ export function createListeningService(options: ListeningOptions): ListeningServ
   function listen(list: ListName): Promise<void> {
     return withChoice(list, (choice) => {
       start(choice);
-      // "All heard" was only true of the saved stories.
+      // Every saved story was heard, but the newsroom may have newer ones.
       if (choice.position.isReplay) void refresher.refresh(["news"]);
     });
   }

@@ -13,8 +13,8 @@ import TrackPlayer, {
 import silence from "@/assets/silence.m4a";
 import { withTimeout } from "@/src/data/time/withTimeout";
 
-import type { MediaSession, NowPlaying, RemoteCommands } from "./ports";
 import { RELEASE_AFTER_MS, REMOTE_COMMANDS } from "./sessionOptions";
+import type { MediaSession, NowPlaying, RemoteCommands } from "./types";
 
 const CALL_WAIT_MS = 10_000;
 
@@ -23,7 +23,7 @@ let ready = false;
 let playing = false;
 let story: NowPlaying | undefined;
 /** What the loaded track shows. Absent while the session is not held. */
-let shown: NowPlaying | undefined;
+let loadedTrack: NowPlaying | undefined;
 let releaseTimer: ReturnType<typeof setTimeout> | undefined;
 /** Android's timers run off screen only while a task does, at the cost of a callback every frame. */
 const runningTasks: (() => void)[] = [];
@@ -70,19 +70,19 @@ const metadataOf = ({ title, subtitle, artwork }: NowPlaying): TrackMetadataBase
 async function loadTrack(): Promise<void> {
   if (!ready) await setUp();
   const next = story;
-  if (shown || !next) return;
+  if (loadedTrack || !next) return;
   // `add` resolves a bundled asset, though its type admits only a string.
   await TrackPlayer.add({ url: silence as unknown as string, ...metadataOf(next) });
-  shown = next;
+  loadedTrack = next;
   // `RepeatMode.Track` pauses on every loop on iOS.
   await TrackPlayer.setRepeatMode(RepeatMode.Queue);
 }
 
 async function updateTrack(): Promise<void> {
-  const [before, next] = [shown, story];
+  const [before, next] = [loadedTrack, story];
   if (!before || !next || JSON.stringify(before) === JSON.stringify(next)) return;
   await TrackPlayer.updateMetadataForTrack(0, metadataOf(next));
-  shown = next;
+  loadedTrack = next;
   if (before.title !== next.title) await TrackPlayer.seekTo(0);
 }
 
@@ -90,7 +90,7 @@ function pauseTrack(): void {
   playing = false;
   clearTimeout(releaseTimer);
   void enqueue(async () => {
-    if (!shown) return;
+    if (!loadedTrack) return;
     await TrackPlayer.pause();
     await TrackPlayer.abandonWakeLock();
   });
@@ -120,8 +120,8 @@ export const mediaSession: MediaSession = {
   release() {
     pauseTrack();
     void enqueue(async () => {
-      if (!shown) return;
-      shown = undefined;
+      if (!loadedTrack) return;
+      loadedTrack = undefined;
       await TrackPlayer.reset();
       if (!playing) runningTasks.splice(0).forEach((finish) => finish());
     });
@@ -130,7 +130,7 @@ export const mediaSession: MediaSession = {
 
 /** Runs for as long as the session is held. Android starts it again with the next notification. */
 const playbackService = (): Promise<void> =>
-  new Promise((finish) => (playing || shown ? runningTasks.push(finish) : finish()));
+  new Promise((finish) => (playing || loadedTrack ? runningTasks.push(finish) : finish()));
 
 /** Called once, outside React, so that the buttons work with no screen mounted. */
 export function connectRemote(commands: RemoteCommands): void {
@@ -151,7 +151,7 @@ export function connectRemote(commands: RemoteCommands): void {
   TrackPlayer.addEventListener(Event.PlaybackPlayWhenReadyChanged, ({ playWhenReady }) => {
     if (playWhenReady) return;
     if (!playing) return commands.outputStopped();
-    // This may be the late echo of our own pause, so the player is asked how things stand.
+    // This may be a late event from our own pause, so check the player's current state.
     void enqueue(async () => {
       const stopped = !(await TrackPlayer.getPlayWhenReady());
       if (stopped && playing) commands.outputStopped();

@@ -2,7 +2,7 @@ import { Asset } from "expo-asset";
 
 import silence from "@/assets/silence.m4a";
 
-import type { MediaSession, NowPlaying, RemoteCommands } from "./ports";
+import type { MediaSession, NowPlaying, RemoteCommands } from "./types";
 
 // A browser shows its media controls only while an element plays, and speech is not one.
 let track: HTMLAudioElement | undefined;

@@ -11,8 +11,8 @@ import { findSentence, firstUnspoken, positionAt } from "@/src/data/listening/se
 import { sayText, type Script } from "@/src/data/speech/script";
 
 import type { Playback, PlaybackProblem } from "./playback";
-import type { Voice } from "./ports";
 import type { Speaker } from "./speaker";
+import type { Voice } from "./types";
 
 const AFTER_TITLE_MS = 500;
 const BETWEEN_STORIES_MS = 700;
@@ -71,8 +71,8 @@ export function createNarrator(options: NarratorOptions): Narrator {
     if (getPlayback().state !== "playing") change({ state: "playing" });
   }
 
-  /** Every utterance is begun through this, so a replay gives way between any two of them. */
-  function unlessNews(step: () => void): void {
+  /** Every utterance starts here, so that new stories can replace a replay between any two. */
+  function unlessNewsArrived(step: () => void): void {
     const { news } = getPlayback();
     if (news) options.onNews(news);
     else step();
@@ -83,13 +83,15 @@ export function createNarrator(options: NarratorOptions): Narrator {
       countingSince ??= now();
       showPlaying();
     };
-    unlessNews(() => speaker.say(text, { onStart, onDone, onError }));
+    unlessNewsArrived(() => speaker.say(text, { onStart, onDone, onError }));
   }
 
-  /** A cue that fails is no story's failure: the title after it will show if the voice is dead. */
+  /** A cue that fails is skipped. If the voice is broken, the next title fails and reports it. */
   function sayCue(cue: string | undefined, then: () => void): void {
     if (cue === undefined) return then();
-    unlessNews(() => speaker.say(cue, { onStart: showPlaying, onDone: then, onError: then }));
+    unlessNewsArrived(() =>
+      speaker.say(cue, { onStart: showPlaying, onDone: then, onError: then }),
+    );
   }
 
   /** The title needs no body, so the first words wait for neither the disk nor the network. */
@@ -147,7 +149,7 @@ export function createNarrator(options: NarratorOptions): Narrator {
     const count = options.countMoreStories();
     // A story can still arrive while the closing words are being said.
     sayCue(count > 0 ? cueText.moreStories(count) : cueText.end, () =>
-      unlessNews(storyAt(1) ? sayNextStory : options.onEnd),
+      unlessNewsArrived(storyAt(1) ? sayNextStory : options.onEnd),
     );
   }
 

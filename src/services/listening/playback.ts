@@ -7,7 +7,7 @@ import {
 } from "@/src/data/listening/playbackPosition";
 import { joinParts } from "@/src/data/text/text";
 
-import type { NowPlaying, VoiceProblem } from "./ports";
+import type { NowPlaying, VoiceProblem } from "./types";
 
 /** `text`: the story's body is neither on the phone nor to be had from the newsroom. */
 export type PlaybackProblem = VoiceProblem | "text";

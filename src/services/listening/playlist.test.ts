@@ -7,8 +7,8 @@ import city from "@/test/city";
 
 import { isSpeaking } from "./playback";
 import { createPlaylist } from "./playlist";
-import type { Utterance } from "./ports";
 import { remoteCommands } from "./remote";
+import type { Utterance } from "./types";
 
 const QUEUE = ["a", "b", "c", "d"].map((id) => ({ id, title: id }));
 const REMOTE = ["play", "pause", "next", "previous", "stop"] as const;

@@ -20,8 +20,8 @@ import {
   type Playback,
   type PlaybackProblem,
 } from "./playback";
-import type { VoiceProblem } from "./ports";
 import { createSpeaker, type SpeakerOptions } from "./speaker";
+import type { VoiceProblem } from "./types";
 
 const RESTART_AFTER_SECONDS = 5;
 const NEW_TRIP_AFTER_MS = 5 * MINUTE_MS;
@@ -36,7 +36,7 @@ export type PlaylistOptions = SpeakerOptions &
 export type Playlist = {
   playback: Observable<Playback>;
   start(position: PlaybackPosition, cue?: string): void;
-  /** Takes the session in silence, since a phone that is locked during the wait would refuse it. */
+  /** Takes the media session before speaking, since a phone locked meanwhile would refuse it. */
   wait(fallback: PlaybackPosition): void;
   /** Shows a saved place, paused, unless there is a queue already. */
   restore(position: PlaybackPosition): void;
@@ -88,7 +88,7 @@ export function createPlaylist(options: PlaylistOptions): Playlist {
   }
 
   /** Every command ends here, so that the voice and the media session agree with the state. */
-  function followState(opening: Opening = {}): void {
+  function syncVoiceAndSession(opening: Opening = {}): void {
     const { state } = playback.get();
     isPreviewing = false;
     if (state === "idle") session.release();
@@ -98,25 +98,29 @@ export function createPlaylist(options: PlaylistOptions): Playlist {
   }
 
   /** A command within the same queue. */
-  function enter(changes: Partial<Playback>): void {
+  function applyCommand(changes: Partial<Playback>): void {
     change({ positionSec: narrator.stop(), problem: undefined, ...changes });
-    followState();
+    syncVoiceAndSession();
   }
 
   /** A command that replaces the queue. */
-  function load(position: PlaybackPosition, state: Playback["state"], opening?: Opening): void {
+  function loadQueue(
+    position: PlaybackPosition,
+    state: Playback["state"],
+    opening?: Opening,
+  ): void {
     forgetFailures();
     narrator.stop();
     playback.set({ playedAt: now(), ...position, state, problem: undefined });
-    followState(opening);
+    syncVoiceAndSession(opening);
   }
 
   function start(position: PlaybackPosition, cue?: string): void {
     const isNewTrip = !!cue || pauseLengthMs(position, now()) > NEW_TRIP_AFTER_MS;
-    load(position, "loading", { cue, isNewTrip });
+    loadQueue(position, "loading", { cue, isNewTrip });
   }
 
-  const close = (): void => load(IDLE, "idle");
+  const close = (): void => loadQueue(IDLE, "idle");
 
   /** A move keeps playing or paused. It ends a wait, and after the end it plays again. */
   const stateAfterMove = (): Playback["state"] => {
@@ -125,8 +129,8 @@ export function createPlaylist(options: PlaylistOptions): Playlist {
   };
 
   function moveTo(index: number, state = stateAfterMove()): void {
-    if (index < playback.get().queue.length) enter({ ...STORY_START, index, state });
-    else enter({ state: "ended", progress: 1 });
+    if (index < playback.get().queue.length) applyCommand({ ...STORY_START, index, state });
+    else applyCommand({ state: "ended", progress: 1 });
   }
 
   function fail(problem: PlaybackProblem): void {
@@ -142,15 +146,15 @@ export function createPlaylist(options: PlaylistOptions): Playlist {
       const index = queue.findIndex(({ id }) => id === currentStory(failure)?.id);
       return index < 0 ? [] : { index, sentence, sentenceText, positionSec, progress, playsInFull };
     });
-    enter({ ...first, state: "paused", problem });
+    applyCommand({ ...first, state: "paused", problem });
   }
 
   function pause(): void {
     const current = playback.get();
-    if (isPreviewing) return enter({});
+    if (isPreviewing) return applyCommand({});
     if (!isPausable(current)) return;
     if (isStoryOver(current)) moveTo(current.index + 1, "paused");
-    else enter({ state: "paused" });
+    else applyCommand({ state: "paused" });
   }
 
   return {
@@ -158,7 +162,7 @@ export function createPlaylist(options: PlaylistOptions): Playlist {
     start,
     pause,
     close,
-    wait: (fallback) => load(fallback, "waiting"),
+    wait: (fallback) => loadQueue(fallback, "waiting"),
 
     restore(position) {
       if (playback.get().state !== "idle" || !currentStory(position)) return;
@@ -184,7 +188,7 @@ export function createPlaylist(options: PlaylistOptions): Playlist {
       forgetFailures();
       // Silence after the last story would sound like a dead voice, so the closing words come first.
       if (index + 1 < queue.length || !isSpeaking(current)) moveTo(index + 1);
-      else if (!isStoryOver(current)) enter({ progress: 1 });
+      else if (!isStoryOver(current)) applyCommand({ progress: 1 });
     },
 
     previous() {
@@ -198,7 +202,7 @@ export function createPlaylist(options: PlaylistOptions): Playlist {
     seek(script, sentence) {
       if (!currentStory(playback.get())) return;
       forgetFailures();
-      enter({
+      applyCommand({
         ...positionAt(script, sentence),
         state: stateAfterMove(),
         // Past the first sentence, Skip back restarts the story, however little has been spoken.
@@ -213,7 +217,7 @@ export function createPlaylist(options: PlaylistOptions): Playlist {
     },
 
     restartSentence() {
-      if (isSpeaking(playback.get())) enter({});
+      if (isSpeaking(playback.get())) applyCommand({});
     },
 
     preview(text, onError) {

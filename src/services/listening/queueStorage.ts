@@ -38,8 +38,8 @@ export function createQueueStorage(
   async function proseOnPhone(queue: QueuedStory[]): Promise<StoryProse[]> {
     const bodies = await Promise.all(queue.map(({ id }) => articleRepository.savedBody(id)));
     const copies = bodies.every(Boolean) ? [] : await database.open().read(proseSlot);
-    return queue.flatMap(({ id }, place) => {
-      const body = bodies[place] ?? copies.find((copy) => copy.id === id);
+    return queue.flatMap(({ id }, index) => {
+      const body = bodies[index] ?? copies.find((copy) => copy.id === id);
       return body ? [{ id, prose: body.prose, headings: body.headings }] : [];
     });
   }

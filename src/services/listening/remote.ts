@@ -1,6 +1,6 @@
 import { isPausable } from "./playback";
 import type { Playlist } from "./playlist";
-import type { RemoteCommands } from "./ports";
+import type { RemoteCommands } from "./types";
 
 /** iOS reports a call twice, as a stopped output and as an interruption, in either order. */
 const SAME_EVENT_MS = 1000;
@@ -48,10 +48,11 @@ export function remoteCommands(
 
     interrupted() {
       const lastPaused = Math.max(stoppedAt, interruptedAt ?? -Infinity);
-      const isCause = isPausable(playback.get()) || now() - lastPaused <= SAME_EVENT_MS;
+      const pausedByThis = isPausable(playback.get()) || now() - lastPaused <= SAME_EVENT_MS;
       playlist.pause();
-      // iOS never ends some interruptions, and a later call must not resume on their behalf.
-      interruptedAt = isCause ? now() : undefined;
+      // iOS never reports the end of some interruptions, so the end of a later call must not resume
+      // them.
+      interruptedAt = pausedByThis ? now() : undefined;
     },
 
     interruptionEnded() {

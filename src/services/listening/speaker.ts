@@ -1,6 +1,6 @@
 import { withTimeout } from "@/src/data/time/withTimeout";
 
-import type { MediaSession, Utterance, Voice, VoiceChoice } from "./ports";
+import type { MediaSession, Utterance, Voice, VoiceChoice } from "./types";
 
 /** A media session that is slow to start must not keep the listener waiting. */
 const SESSION_WAIT_MS = 1500;
@@ -15,7 +15,7 @@ export type SpeakerOptions = {
 
 type Callbacks = Pick<Utterance, "onStart" | "onDone" | "onError">;
 
-/** Does one thing at a time. Whatever is begun, and `stop`, make all earlier callbacks void. */
+/** Does one thing at a time. Each call, including `stop`, cancels earlier calls' callbacks. */
 export type Speaker = {
   /** Takes the session and reads the chosen voice, after which it can `say`. */
   start(then: () => void): void;
@@ -26,17 +26,17 @@ export type Speaker = {
 };
 
 export function createSpeaker({ voice, session, readVoice, onStopped }: SpeakerOptions): Speaker {
-  let turn = 0;
+  let currentTurn = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let choice: VoiceChoice;
 
   /** Begins a turn. Gives a wrapper for callbacks that must do nothing once the turn is over. */
   function beginTurn() {
-    const mine = ++turn;
+    const thisTurn = ++currentTurn;
     clearTimeout(timer);
     return <Args extends unknown[]>(callback: (...args: Args) => void) =>
       (...args: Args): void => {
-        if (mine === turn) callback(...args);
+        if (thisTurn === currentTurn) callback(...args);
       };
   }
 

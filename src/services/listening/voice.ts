@@ -6,7 +6,7 @@ import { type Accent, ACCENTS } from "@/src/data/settings/settings";
 import { observable } from "../app/observable";
 import { bestVoice, voiceFor } from "./bestVoice";
 import { needsTap } from "./needsTap";
-import type { Utterance, Voice } from "./ports";
+import type { Utterance, Voice } from "./types";
 import { voiceOptions } from "./voiceOptions";
 
 const START_WITHIN_MS = 8000;
@@ -28,7 +28,7 @@ const silentVoiceIds = new Set<string>();
 let speaking: Utterance | undefined;
 let watchdog: ReturnType<typeof setTimeout> | undefined;
 
-/** Android's first list can be empty while its engine starts, which would cost the title its accent. */
+/** Android's first list can be empty while its engine starts, so it is then asked again. */
 async function listVoices(): Promise<Speech.Voice[]> {
   const voices = await Speech.getAvailableVoicesAsync();
   if (voices.length > 0) return voices;

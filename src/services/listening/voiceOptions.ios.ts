@@ -2,7 +2,7 @@ import type { Voice } from "expo-speech";
 
 import type { Speed } from "@/src/data/settings/settings";
 
-import type { VoiceOptions } from "./ports";
+import type { VoiceOptions } from "./types";
 
 /** iOS's rate is not linear. These are estimates, still to be timed on a phone. */
 const RATES: Record<Speed, number> = { 0.75: 0.8, 1: 1, 1.25: 1.08, 1.5: 1.17 };

@@ -57,10 +57,7 @@ export function createArticleRepository(
   const savedStories = async (): Promise<Story[]> =>
     (await database.open().read(newsSlot(city))).stories;
 
-  /**
-   * Caches a fetched story and returns the newest copy. `undefined` means that the saved one is
-   * newer.
-   */
+  /** Caches a fetched story and returns the newest copy, or nothing if the saved one is newer. */
   function keepFetched({ story, body }: Article, saved: Story | undefined): Article | undefined {
     const earlier = fetchedArticles.get(story.id);
     if (isOlderRevision(story, earlier?.story ?? saved)) return earlier;

@@ -4,10 +4,7 @@ import { commonText } from "@/constants/strings/common";
 
 import { DOUBLE_TAP_MS, type Question } from "./question";
 
-/**
- * The system's alert. A double tap could hit a button by accident, so a very quick answer asks
- * again.
- */
+/** The system's alert. A double tap could hit a button, so a very quick answer asks again. */
 export function showAlert(question: Question): Promise<boolean> {
   const shownAt = Date.now();
   return new Promise((resolve) => {

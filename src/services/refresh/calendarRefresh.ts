@@ -49,9 +49,7 @@ function unvalidatedMaxAgeMs(now: number, zone: string): number {
   return UNVALIDATED_MAX_AGE_MS + (isNight ? untilMorningMs : 0);
 }
 
-/**
- * A broken site can look like an empty calendar, so saved future events are kept for a day first.
- */
+/** A broken site can look like an empty calendar, so saved future events are kept for a day. */
 async function acceptEmptyReply(
   calendar: Calendar,
   { saved, check }: Stored,

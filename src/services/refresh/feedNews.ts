@@ -100,9 +100,7 @@ async function saveChanged(
   await flush();
 }
 
-/**
- * Whether later pages can be skipped: this one has no entries, or ends with a story already saved.
- */
+/** Whether later pages can be skipped: this one is empty, or ends with a story already saved. */
 const isCaughtUp = ({ syncedVersion }: NewsCache, entries: IdentifiedEntry[]): boolean =>
   entries.length === 0 || !!(syncedVersion && entries[entries.length - 1].saved);
 

@@ -55,9 +55,7 @@ export type NewsCache = {
   rank(ids: string[]): void;
 };
 
-/**
- * Fills the cache from one kind of newsroom. Returns the newsroom's version if nothing was missed.
- */
+/** Fills the cache from one kind of newsroom. Returns its version if nothing was missed. */
 export type NewsRefresh = (
   job: RefreshJob,
   cache: NewsCache,
@@ -94,9 +92,7 @@ export async function refreshNews(job: RefreshJob, refresh: NewsRefresh): Promis
     cleanedWith === cleaningRulesId && bodyKeys.has(bodyKeyOf(id));
   const unshowableKey = (id: string, revision = ""): string =>
     `${id} ${revision} ${cleaningRulesId}`;
-  /**
-   * A hash of the saved stories. It changes when one is written, lost or due to be cleaned again.
-   */
+  /** A hash of the stories. It changes when one is written, lost or due to be cleaned again. */
   const digestStories = (): string =>
     fingerprint(
       cleaningRulesId + listed().map((story) => hasCurrentBody(story) && story.id + story.revision),

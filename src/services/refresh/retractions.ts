@@ -27,9 +27,7 @@ export function unlistedStories(
     .map(({ id, url }) => before.find((one) => one.id === id) ?? { id, url, answered: false });
 }
 
-/**
- * Removes the unlisted stories whose pages are gone. A page that has answered is not checked again.
- */
+/** Removes unlisted stories whose pages are gone. A page that has answered is not asked again. */
 export async function dropRetracted(
   { get, city }: RefreshJob,
   cache: NewsCache,

@@ -38,9 +38,7 @@ export async function listPosts(site: WordPress, newest: PostHeads): Promise<Lis
   return { heads: [...heads.values()], isWhole };
 }
 
-/**
- * Returns the ids that are gone. Only an empty reply proves that, since others may be cut short.
- */
+/** Returns the ids that are gone. Only an empty reply proves that: others may be cut short. */
 async function findWithdrawnIds(
   site: WordPress,
   ids: string[],

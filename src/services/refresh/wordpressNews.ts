@@ -16,10 +16,7 @@ import { createPostUpdater, type PostUpdater, storiesByPostId } from "./wordpres
 const NEWEST_COUNT = 10;
 /** The change token misses a new ranking, sponsor or correction, so it is trusted only this long. */
 const TOKEN_TRUST_MS = 6 * HOUR_MS;
-/**
- * How many background refreshes retry what was missed, so that a lasting fault is not retried for
- * ever.
- */
+/** How many background refreshes retry what was missed. The limit is for a lasting fault. */
 const RETRIES = 3;
 const MAX_API_BACKOFF_MS = 6 * HOUR_MS;
 
@@ -50,10 +47,7 @@ async function fetchNewestAndLists(
   return { newest, hasLists };
 }
 
-/**
- * Fetches older and ranked posts, and drops withdrawn ones. Returns the listing, if it was
- * complete.
- */
+/** Fetches older and ranked posts, and drops withdrawn ones. Returns the listing if complete. */
 async function fetchOlderPosts(
   job: RefreshJob,
   site: WordPress,

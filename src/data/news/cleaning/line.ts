@@ -84,9 +84,7 @@ const LONGEST_PLAIN_SUBHEAD = 40;
 /** Text that was pasted from an e-mail or a PDF has a break at least this often. */
 const LONGEST_WRAPPED_LINE = 100;
 
-/**
- * Most `<br>`s fall inside a sentence, so two lines are joined unless the break is clearly meant.
- */
+/** Most `<br>`s fall inside a sentence, so lines are joined unless the break is clearly meant. */
 function continuesParagraph(before: Line, line: Line): boolean {
   if (!line.afterBreak || before.text === "" || ITEM_START.test(line.text.slice(0, 24))) {
     return false;

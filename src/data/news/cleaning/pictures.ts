@@ -22,9 +22,7 @@ function attachCaptions({ pictures, lines }: Draft): void {
   }
 }
 
-/**
- * Prefers the copy with a caption, then the wider one. With no stated width, it counts as widest.
- */
+/** Prefers the copy with a caption, then the wider one. No stated width counts as widest. */
 function betterCopy(first: Picture, second: Picture): Picture {
   if (!first.caption !== !second.caption) return first.caption ? first : second;
   const widthOf = ({ attributes }: Picture): number => Number(attributes.width) || Infinity;

@@ -92,9 +92,7 @@ function dateColumn(
   );
 }
 
-/**
- * The line under a title. When it is too long the place is shortened or dropped, never the time.
- */
+/** The line under a title. If it is too long, the place is cut or dropped, never the time. */
 function detailOf(
   { place, isSchool }: WidgetEvent,
   when: WhenWords,

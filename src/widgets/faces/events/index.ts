@@ -49,9 +49,7 @@ function countUpTo(
   return count;
 }
 
-/**
- * Today's count for Events and the week's for Meetings. Android redraws late, so it names a date.
- */
+/** Today's count for Events, the week's for Meetings. Android redraws late, so it names a date. */
 function countOf(
   kind: Kind,
   data: EventsData,

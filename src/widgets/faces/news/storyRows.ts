@@ -85,9 +85,7 @@ function bestSize(count: number, atSize: (size: number) => MeasuredRows): Measur
   return enlargeRows(rows, count === 1 ? 12 : 4, (points) => atSize(USUAL_SIZE + points));
 }
 
-/**
- * Fits one long headline: first shrinks large text, then drops the photo, then cuts the headline.
- */
+/** Fits one long headline: shrinks large text, then drops the photo, then cuts the headline. */
 function loneHeadline(item: StoryItem, area: LayoutArea): StackNode | undefined {
   for (const photo of [photoOf(item.story, "wide", area, ROW_PHOTOS.small), undefined]) {
     for (let size = SMALLEST_SIZE; size >= SMALLEST_SIZE - area.extraPoints / 2; size--) {
