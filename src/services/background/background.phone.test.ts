@@ -50,8 +50,9 @@ const post = (id: number, at: number) => ({
 function serve(posts: ReturnType<typeof post>[], delay = 0): void {
   globalThis.fetch = async (url) => {
     await new Promise((resolve) => setTimeout(resolve, delay));
-    const ok = /wp(\/|%2F)v2(\/|%2F)posts/.test(String(url));
-    const parts = [new TextEncoder().encode(JSON.stringify(posts))];
+    const route = /wp\/v2\/(posts|categories)/.exec(String(url))?.[1];
+    const ok = route !== undefined;
+    const parts = [new TextEncoder().encode(JSON.stringify(route === "posts" ? posts : []))];
     const read = async () => ({ done: parts.length === 0, value: parts.pop() });
     const body = { getReader: () => ({ read }) };
     return { ok, status: ok ? 200 : 404, headers: new Map(), body } as unknown as Response;
