@@ -32,7 +32,7 @@ export function useRefresh(topic: Topic): Refresh {
     failed: statuses.filter(({ failure }) => failure),
     refresh() {
       setPulls((count) => count + 1);
-      void refreshAll([topic], { trigger: "pull" }).then(() => setPulls((count) => count - 1));
+      void refreshAll([topic], "pull").then(() => setPulls((count) => count - 1));
     },
   };
 }

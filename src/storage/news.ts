@@ -3,6 +3,7 @@ import * as z from "zod/mini";
 import type { City } from "@/src/data/city/city";
 import { replyVersionSchema } from "@/src/data/network/conditional";
 import { feedAgeSchema } from "@/src/data/news/feedAge";
+import { unlistedStorySchema } from "@/src/data/news/feedListing";
 import { siteListsSchema } from "@/src/data/news/siteLists";
 import { type Body, bodySchema, storySchema } from "@/src/data/news/story";
 import { listOfValid, optionalIfInvalid, timestampSchema } from "@/src/data/validation/schemas";
@@ -40,9 +41,6 @@ const newsroomVersionSchema = z.object({
   retriesLeft: optionalIfInvalid(z.number()),
 });
 export type NewsroomVersion = z.infer<typeof newsroomVersionSchema>;
-
-const unlistedStorySchema = z.object({ id: z.string(), url: z.string(), answered: z.boolean() });
-export type UnlistedStory = z.infer<typeof unlistedStorySchema>;
 
 const newsroomStateSchema = z.object({
   /** The newsroom version that the saved stories match, and their hash at that time. */

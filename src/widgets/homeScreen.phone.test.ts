@@ -6,6 +6,7 @@ import { PixelRatio, Platform } from "react-native";
 import { EXAMPLE_CONTEXT, EXAMPLE_NOW } from "@/scripts/widgets/example";
 import { HOUR_MS, MINUTE_MS } from "@/src/data/time/days";
 import { city, database } from "@/src/services/app/environment";
+import { refreshInBackground } from "@/src/services/background/backgroundRefresh";
 import { refreshAll, republishWidgets } from "@/src/services/refresh/publishing";
 import { readSaved } from "@/src/storage/saved";
 import { disk } from "@/test/fakes/files";
@@ -47,13 +48,9 @@ function servePictures(): string[] {
   return asked;
 }
 
-async function publishStory(
-  place: number,
-  picture: string,
-  options?: Parameters<typeof refreshAll>[1],
-) {
+async function publishStory(place: number, picture: string, refresh = () => refreshAll()) {
   await saveStories([story(place, { imageUrl: `https://city.test/${picture}.jpg` })]);
-  await finished(refreshAll([], options));
+  await finished(refresh());
 }
 
 /** As a new process has it: it has published nothing, and made no thumbnails. */
@@ -215,9 +212,9 @@ describe("after an upgrade", () => {
 });
 
 test("a background update a few seconds early is drawn on Android, and waits in iOS's timeline", async () => {
-  await publishStory(1, "none", { trigger: "background" });
+  await publishStory(1, "none", refreshInBackground);
   await wait(30 * MINUTE_MS - 10_000);
-  await publishStory(2, "none", { trigger: "background" });
+  await publishStory(2, "none", refreshInBackground);
   expect([latest().includes("Story 1"), latest().includes("Story 2")]).toEqual([
     Platform.OS === "ios",
     true,

@@ -57,7 +57,7 @@ export function startForeground(): () => void {
     // Phones also send this at launch and on a change of network, which need no new fetch.
     const forced: Topic[] = wasDisconnected ? ["news"] : [];
     wasDisconnected = !isConnected;
-    if (isConnected && isOnScreen()) void refreshAll(forced, { trigger: "reconnect" });
+    if (isConnected && isOnScreen()) void refreshAll(forced, "reconnect");
   });
   const timer = setInterval(() => void (isOnScreen() && refreshAll()), REFRESH_INTERVAL_MS);
   // Starts playback directly, since a navigator that is still starting would drop a link.

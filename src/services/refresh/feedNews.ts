@@ -11,9 +11,9 @@ import {
 import type { Entry } from "@/src/data/news/entry";
 import { isLocked, parseFeed, readFirstEntries } from "@/src/data/news/feed";
 import { type FeedAge, feedAgeOf, isOlderCopy } from "@/src/data/news/feedAge";
-import { type Story, STORY_LIMIT } from "@/src/data/news/story";
-import { ownTimeOf } from "@/src/data/news/storyDates";
-import { type IdentifiedEntry, identifyEntries, isFromApi } from "@/src/data/news/storyIdentity";
+import { identifyPage, unlistedStories } from "@/src/data/news/feedListing";
+import { STORY_LIMIT } from "@/src/data/news/story";
+import { type IdentifiedEntry, isFromApi } from "@/src/data/news/storyIdentity";
 import { hasStatus } from "@/src/data/news/wordpressErrors";
 import { fingerprint } from "@/src/data/text/text";
 import { DAY_MS, toIso } from "@/src/data/time/days";
@@ -22,7 +22,7 @@ import type { NewsroomVersion } from "@/src/storage/news";
 
 import type { NewsCache } from "./newsCache";
 import { type RefreshJob, reportIfFailed } from "./refreshJob";
-import { dropRetracted, unlistedStories } from "./retractions";
+import { dropRetracted } from "./retractions";
 
 const FIRST_BATCH_SIZE = 5;
 const BATCH_SIZE = 25;
@@ -51,23 +51,6 @@ async function fetchPage(
     job.onProblem?.(problemText.incomplete(error.message));
     return page;
   }
-}
-
-/** A page's entries, newest first. Of an item that is listed twice, the newer copy is kept. */
-function identifyPage(entries: Entry[], stories: Story[], now: number): IdentifiedEntry[] {
-  const newestCopies = new Map<string, Entry>();
-  for (const entry of entries) {
-    const other = newestCopies.get(entry.id);
-    const isNewest = !other || (entry.published ?? 0) > (other.published ?? 0);
-    if (isNewest) newestCopies.set(entry.id, entry);
-  }
-  return identifyEntries([...newestCopies.values()], stories)
-    .map((entry, place) => {
-      const time = entry.published ?? (entry.saved ? ownTimeOf(entry.saved) : now);
-      return { entry, place, time };
-    })
-    .sort((a, b) => b.time - a.time || a.place - b.place)
-    .map(({ entry }) => entry);
 }
 
 /** Saves the new and changed entries. What WordPress's API gave is fuller, and is left as it is. */

@@ -77,7 +77,8 @@ export async function refreshNews(job: RefreshJob, refresh: NewsRefresh): Promis
   let isFull = false;
   const checkedAt = toIso(now);
   const { imageHosts, removeClasses, sponsoredCategories } = newsroom;
-  const cleaningRulesId = fingerprint(
+  /** Identifies the cleaning rules, so that a change of them cleans every story again. */
+  const rulesId = fingerprint(
     JSON.stringify([CLEANING_VERSION, imageHosts, removeClasses, sponsoredCategories]),
   );
   let stories = new Map(index.stories.map((story) => [story.id, redate(story, now)]));
@@ -89,13 +90,12 @@ export async function refreshNews(job: RefreshJob, refresh: NewsRefresh): Promis
   const listed = (): Story[] => trimStories([...stories.values()]);
   const bodyKeyOf = (id: string): string => bodySlot(city, id).key;
   const hasCurrentBody = ({ id, cleanedWith }: Story): boolean =>
-    cleanedWith === cleaningRulesId && bodyKeys.has(bodyKeyOf(id));
-  const unshowableKey = (id: string, revision = ""): string =>
-    `${id} ${revision} ${cleaningRulesId}`;
+    cleanedWith === rulesId && bodyKeys.has(bodyKeyOf(id));
+  const unshowableKey = (id: string, revision = ""): string => `${id} ${revision} ${rulesId}`;
   /** A hash of the stories. It changes when one is written, lost or due to be cleaned again. */
   const digestStories = (): string =>
     fingerprint(
-      cleaningRulesId + listed().map((story) => hasCurrentBody(story) && story.id + story.revision),
+      rulesId + listed().map((story) => hasCurrentBody(story) && story.id + story.revision),
     );
 
   /** Bodies go before the index, so that no listed story is ever without its text. */
@@ -130,11 +130,7 @@ export async function refreshNews(job: RefreshJob, refresh: NewsRefresh): Promis
       const time = ownTimeOf(story);
       const isNews = !saved && time > (newsSince ?? Infinity) && time >= oldestTime;
       const arrivedAt = isNews ? checkedAt : saved?.arrivedAt;
-      const history = {
-        arrivedAt,
-        trendingRank: saved?.trendingRank,
-        cleanedWith: cleaningRulesId,
-      };
+      const history = { arrivedAt, trendingRank: saved?.trendingRank, cleanedWith: rulesId };
       stories.set(story.id, { ...story, ...history, postId, feedId, termIds });
       notCleaned.delete(story.id);
     }

@@ -17,7 +17,6 @@ import { makePlan } from "../notifications/planning";
 import { reconcile } from "../notifications/reconcile";
 import { scheduler } from "../notifications/scheduler";
 import { observable } from "../app/observable";
-import type { Trigger } from "./refresher";
 import type { Topic } from "./refreshJob";
 
 /** What is pending, for the screens that show it. */
@@ -77,8 +76,7 @@ export async function publishSaved(store: Store, isBackground: boolean): Promise
 function publishWhileAway(store: Store): () => void {
   function publishIfAway(): void {
     if (AppState.currentState !== "background") return;
-    // Notifications are rescheduled first, since publishing waits for thumbnails, which can hang
-    // too.
+    // Notifications go first, since publishing waits for thumbnails, which can hang too.
     void reschedule();
     void publishSaved(store, false);
   }
@@ -91,13 +89,10 @@ function publishWhileAway(store: Store): () => void {
 }
 
 /** Refreshes the `forced` topics and whatever is due, then publishes. */
-export async function refreshAll(
-  forced?: Topic[],
-  { trigger }: { trigger?: Trigger } = {},
-): Promise<void> {
+export async function refreshAll(forced?: Topic[], trigger?: "pull" | "reconnect"): Promise<void> {
   const store = database.open();
   const stopPublishing = publishWhileAway(store);
   await refresher.refresh(forced, trigger);
-  await publishSaved(store, trigger === "background");
+  await publishSaved(store, false);
   stopPublishing();
 }

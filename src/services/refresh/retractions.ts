@@ -1,31 +1,12 @@
 // A feed drops stories for many reasons, so one goes only when its own page is gone too.
 import { SourceError, StatusError } from "@/src/data/network/http";
-import type { Story } from "@/src/data/news/story";
-import { ownTimeOf } from "@/src/data/news/storyDates";
-import { type IdentifiedEntry, isFromApi } from "@/src/data/news/storyIdentity";
+import type { UnlistedStory } from "@/src/data/news/feedListing";
 import { hasStatus } from "@/src/data/news/wordpressErrors";
-import type { UnlistedStory } from "@/src/storage/news";
 
 import type { NewsCache } from "./newsCache";
 import type { RefreshJob } from "./refreshJob";
 
 const PAGES_CHECKED_PER_REFRESH = 10;
-
-/** The saved stories that a feed does not list, though it lists an older one. */
-export function unlistedStories(
-  entries: IdentifiedEntry[],
-  stories: Story[],
-  before: UnlistedStory[] = [],
-): UnlistedStory[] {
-  const listed = new Set(entries.map(({ id }) => id));
-  const oldest = entries.reduce(
-    (time, { published = time }) => Math.min(time, published),
-    Infinity,
-  );
-  return stories
-    .filter((story) => !listed.has(story.id) && !isFromApi(story) && ownTimeOf(story) > oldest)
-    .map(({ id, url }) => before.find((one) => one.id === id) ?? { id, url, answered: false });
-}
 
 /** Removes unlisted stories whose pages are gone. A page that has answered is not asked again. */
 export async function dropRetracted(

@@ -26,24 +26,24 @@ async function fetchNewestAndLists(
   site: WordPress,
   { state, syncedVersion }: NewsCache,
 ): Promise<{ newest: PostHeads; hasLists: boolean }> {
-  const listRequests = [site.sponsors(), site.corrections(), site.categories()] as const;
-  const answers = Promise.allSettled(listRequests);
+  const lists = Promise.allSettled([site.sponsors(), site.corrections(), site.categories()]);
   const newest = await site.heads(NEWEST_COUNT);
   if (newest.heads.length === 0 && !newest.total) throw new SourceError(problemText.noStories);
-  const saved = state.lists ?? {};
+  let hasLists = true;
+  function orLastCopy<T>(name: string, list: PromiseSettledResult<T>, lastCopy?: T): T | undefined {
+    if (list.status === "fulfilled") return list.value;
+    if (!(list.reason instanceof SourceError)) throw list.reason;
+    job.onProblem?.(problemText.partFailed(name, list.reason.message));
+    // A refused list counts as loaded if no earlier refresh got it either: retrying would not help.
+    hasLists &&= isApiClosed(list.reason) && !!syncedVersion && !lastCopy;
+    return lastCopy;
+  }
+  const [sponsors, corrections, categories] = await lists;
   state.lists = {
-    sponsors: (await reportIfFailed(job, problemText.sponsors, listRequests[0])) ?? saved.sponsors,
-    corrections:
-      (await reportIfFailed(job, problemText.corrections, listRequests[1])) ?? saved.corrections,
-    categories:
-      (await reportIfFailed(job, problemText.categories, listRequests[2])) ?? saved.categories,
+    sponsors: orLastCopy(problemText.sponsors, sponsors, state.lists?.sponsors),
+    corrections: orLastCopy(problemText.corrections, corrections, state.lists?.corrections),
+    categories: orLastCopy(problemText.categories, categories, state.lists?.categories),
   };
-  // A refused list counts as loaded if no earlier refresh got it either: retrying would not help.
-  const wasNeverGiven = (index: number): boolean =>
-    !!syncedVersion && ![saved.sponsors, saved.corrections, saved.categories][index];
-  const hasLists = (await answers).every(
-    (one, index) => "value" in one || (isApiClosed(one.reason) && wasNeverGiven(index)),
-  );
   return { newest, hasLists };
 }
 

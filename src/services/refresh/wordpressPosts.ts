@@ -70,12 +70,8 @@ export function createPostUpdater(job: RefreshJob, site: WordPress, cache: NewsC
 
     const notCleaned = await cache.save(identifyPosts(entries, cache.stories(), lists));
     for (const { id } of locked) cache.remove(storiesByPostId(cache).get(id)?.id ?? id);
-    for (const id of [
-      ...locked.map((head) => head.id),
-      ...notCleaned.map(({ postId }) => postId),
-    ]) {
-      if (id) cache.noteUnshowable(id, requestedRevisions.get(id));
-    }
+    const unshowable = [...locked.map(({ id }) => id), ...notCleaned.map(({ postId }) => postId)];
+    for (const id of unshowable) if (id) cache.noteUnshowable(id, requestedRevisions.get(id));
     state.failedIds = state.failedIds?.filter((id) => !answered.includes(id));
     for (const id of ids) if (!answered.includes(id)) onFailure(id, missing);
   }
