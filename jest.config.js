@@ -23,6 +23,8 @@ const phone = (platform) => ({
 
 module.exports = {
   testTimeout: 60_000,
+  // The default leaves a core idle, which on two cores doubles the time.
+  maxWorkers: "100%",
   projects: [
     {
       ...shared,

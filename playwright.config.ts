@@ -1,3 +1,5 @@
+import { availableParallelism } from "node:os";
+
 import { defineConfig } from "@playwright/test";
 
 import { launchOptions } from "./scripts/chromium";
@@ -7,8 +9,10 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   fullyParallel: true,
-  workers: 2,
+  // The tests spend much of their time waiting, so there are more workers than cores to spare.
+  workers: availableParallelism() > 2 ? 4 : 3,
   reporter: "list",
+  outputDir: "test-results/browser",
   use: {
     launchOptions: launchOptions(),
     viewport: { width: 375, height: 780 },

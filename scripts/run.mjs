@@ -1,6 +1,8 @@
 // Every npm script starts here. It is plain Node, because on a fresh clone nothing is installed yet.
-import { spawnSync } from "node:child_process";
+import { Buffer } from "node:buffer";
+import { spawn, spawnSync } from "node:child_process";
 import { createHash } from "node:crypto";
+import { once } from "node:events";
 import fs from "node:fs";
 import { createRequire } from "node:module";
 import path from "node:path";
@@ -30,9 +32,23 @@ function binOf(name, command = name) {
   return path.join(folder, typeof bin === "string" ? bin : bin[command]);
 }
 
-function run(bin, args, env) {
-  const status = attempt(process.execPath, [bin, ...args], { env: { ...process.env, ...env } });
+function run(bin, args) {
+  const status = attempt(process.execPath, [bin, ...args]);
   if (status !== 0) process.exit(status);
+}
+
+/** Runs commands side by side. Each one's output is printed whole, when it ends. */
+async function runTogether(...commands) {
+  const statuses = commands.map(async (args) => {
+    const child = spawn(process.execPath, args, { stdio: ["ignore", "pipe", "pipe"] });
+    const output = [];
+    for (const stream of [child.stdout, child.stderr])
+      stream.on("data", (part) => output.push(part));
+    const [status] = await once(child, "close");
+    await new Promise((resolve) => process.stdout.write(Buffer.concat(output), resolve));
+    return status;
+  });
+  if ((await Promise.all(statuses)).some((status) => status !== 0)) process.exit(1);
 }
 
 function fingerprint() {
@@ -92,9 +108,7 @@ function ensureChromium() {
 const expo = (...args) => run(binOf("expo"), args);
 const script = (name, args) => run(binOf("tsx"), [`scripts/${name}.ts`, ...args]);
 
-const exportAll = (...args) => expo("export", "--platform", "all", ...args);
-const playwright = (args, env) =>
-  run(binOf("@playwright/test", "playwright"), ["test", ...args], env);
+const EXPORT_ALL = ["export", "--platform", "all"];
 
 const commands = {
   start(args) {
@@ -106,24 +120,27 @@ const commands = {
     expo("start", ...(chosen ? [] : ["--port", port]), ...args);
   },
 
-  test(args) {
+  async test(args) {
     ensureChromium();
     process.env.CITY = "sample";
     const build = path.join(ROOT, ".generated", "test-build");
-    run(binOf("prettier"), ["--check", "."]);
-    run(binOf("eslint"), ["."]);
-    run(binOf("typescript", "tsc"), ["--noEmit"]);
+    Object.assign(process.env, { PHONE_BUILD: build, WEB_BUILD: build });
+    await runTogether(
+      [binOf("prettier"), "--check", "."],
+      [binOf("eslint"), "."],
+      [binOf("typescript", "tsc"), "--noEmit"],
+      // As text, which is what Hermes's compiler is given and what Node can run.
+      [binOf("expo"), ...EXPORT_ALL, "--no-bytecode", "--no-minify", "--output-dir", build],
+    );
     run(binOf("jest"), args);
-    // As text, which is what Hermes's compiler is given and what Node can run.
-    exportAll("--no-bytecode", "--no-minify", "--output-dir", build);
-    playwright(["--config", "e2e-phone"], { PHONE_BUILD: build });
-    playwright([], { WEB_BUILD: build });
+    const playwright = [binOf("@playwright/test", "playwright"), "test"];
+    await runTogether([...playwright, "--config", "e2e-phone"], playwright);
   },
 
   build(args) {
     // Hermes's compiler is not published for Linux on Arm.
     const hasCompiler = process.platform !== "linux" || !process.arch.startsWith("arm");
-    exportAll(...(hasCompiler ? [] : ["--no-bytecode"]), ...args);
+    expo(...EXPORT_ALL, ...(hasCompiler ? [] : ["--no-bytecode"]), ...args);
   },
 
   ios: (args) => expo("run:ios", ...args),
@@ -144,4 +161,4 @@ if (!Object.hasOwn(commands, name))
 process.chdir(ROOT);
 Object.assign(process.env, { EXPO_NO_TELEMETRY: "1", EXPO_OFFLINE: "1" });
 ensureInstalled();
-commands[name](args);
+await commands[name](args);
