@@ -6,11 +6,11 @@ import { launchOptions } from "./scripts/chromium";
 
 export default defineConfig({
   testDir: "e2e",
-  timeout: 120_000,
+  // The bundle tests share the machine, and the tour of every screen can take a minute.
+  timeout: 240_000,
   expect: { timeout: 20_000 },
   fullyParallel: true,
-  // The tests spend much of their time waiting, so there are more workers than cores to spare.
-  workers: availableParallelism() > 2 ? 4 : 3,
+  workers: Math.min(availableParallelism(), 4),
   reporter: "list",
   outputDir: "test-results/browser",
   use: {
